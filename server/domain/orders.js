@@ -1,0 +1,99 @@
+import { sumBy } from './decimal.js';
+import { RuleError } from './errors.js';
+import { assertAmountInRange, distributeCents, prorateCents } from './money.js';
+import { MILLI_PER_UNIT, parseTypedQty } from './quantity.js';
+
+export const ORDER_DIRECTIONS = ['sale', 'purchase'];
+export const ORDER_STATUSES = [
+  'issued',
+  'confirmed',
+  'partially_paid',
+  'paid',
+  'cancelled',
+];
+
+// Crockford's base 32 omits the letters that are misread as digits.
+const REFERENCE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
+
+export function calculateLineCents({ qty, unit, unitPriceCents }) {
+  return prorateCents(unitPriceCents, parseTypedQty(qty, unit), MILLI_PER_UNIT);
+}
+
+/** Returns the order's totals, and its lines with `lineCents` and their share of the discount. */
+export function calculateOrderTotals({ lines, discountCents = 0 }) {
+  const lineAmounts = lines.map(calculateLineCents);
+  const subtotalCents = sumBy(lineAmounts, lineCents => lineCents);
+  assertAmountInRange('subtotalCents', subtotalCents);
+  if (discountCents > subtotalCents) {
+    throw new RuleError(
+      'discount_exceeds_subtotal',
+      `discountCents (${discountCents}) exceeds subtotalCents (${subtotalCents})`,
+    );
+  }
+  const lineDiscounts = distributeCents(discountCents, lineAmounts);
+  return {
+    lines: lines.map((line, index) => ({
+      ...line,
+      lineCents: lineAmounts[index],
+      discountCents: lineDiscounts[index],
+    })),
+    subtotalCents,
+    discountCents,
+    totalCents: subtotalCents - discountCents,
+  };
+}
+
+export function calculateDueCents({ totalCents, paidCents, cancelledAt }) {
+  return cancelledAt ? 0 : totalCents - paidCents;
+}
+
+export function deriveOrderStatus(order) {
+  if (order.cancelledAt) {
+    return 'cancelled';
+  }
+  if (calculateDueCents(order) === 0) {
+    return 'paid';
+  }
+  if (order.paidCents > 0) {
+    return 'partially_paid';
+  }
+  return order.confirmedAt ? 'confirmed' : 'issued';
+}
+
+export function assertOrderAcceptsPayment(order, amountCents) {
+  if (order.cancelledAt) {
+    throw new RuleError('order_cancelled', `order (${order.id}) is cancelled`);
+  }
+  const dueCents = calculateDueCents(order);
+  if (amountCents > dueCents) {
+    throw new RuleError(
+      'payment_exceeds_due',
+      `amountCents (${amountCents}) exceeds dueCents (${dueCents})`,
+      { dueCents },
+    );
+  }
+}
+
+export function assertOrderCancellable({ id, paidCents }) {
+  if (paidCents > 0) {
+    throw new RuleError(
+      'order_has_payments',
+      `order (${id}) has paidCents (${paidCents})`,
+      {
+        paidCents,
+      },
+    );
+  }
+}
+
+/** Derives the four-character reference that identifies an order before it has a number. */
+export function deriveOrderReference(orderId) {
+  return orderId
+    .slice(-8)
+    .match(/../g)
+    .map(
+      hexByte =>
+        REFERENCE_ALPHABET[parseInt(hexByte, 16) % REFERENCE_ALPHABET.length],
+    )
+    .join('');
+}

@@ -1,0 +1,19 @@
+export const BUSINESS_ROLES = ['supplier', 'distributor', 'buyer'];
+export const PERMISSIONS = ['owner', 'manager', 'clerk'];
+
+const PERMISSIONS_BY_CAPABILITY = {
+  trade: ['owner', 'manager', 'clerk'],
+  viewFinance: ['owner', 'manager'],
+  manageRecords: ['owner', 'manager'],
+  manageBusiness: ['owner'],
+};
+
+export function hasCapability(permission, capability) {
+  return PERMISSIONS_BY_CAPABILITY[capability].includes(permission);
+}
+
+export function canCancelOrder({ permission, userId }, order) {
+  return (
+    hasCapability(permission, 'manageRecords') || order.createdBy === userId
+  );
+}

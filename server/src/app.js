@@ -1,0 +1,59 @@
+import { OpenAPIHono } from '@hono/zod-openapi';
+import { createDatabase } from './db/database.js';
+import { registerRoute } from './http/register-route.js';
+import {
+  createErrorHandler,
+  rejectInvalidInput,
+  rejectUnknownRoute,
+} from './middleware/errors.js';
+import { createRequestLogMiddleware } from './middleware/request-log.js';
+import { createChainSigner } from './modules/hash-chain/signer.js';
+import { routes } from './routes.js';
+
+function createRouter() {
+  const router = new OpenAPIHono({ defaultHook: rejectInvalidInput });
+  routes.forEach(route => registerRoute(router, route));
+  return router;
+}
+
+export function createOpenApiDocument(version) {
+  const router = createRouter();
+  router.openAPIRegistry.registerComponent('securitySchemes', 'bearerAuth', {
+    type: 'http',
+    scheme: 'bearer',
+  });
+  return router.getOpenAPI31Document({
+    openapi: '3.1.0',
+    info: { title: 'Dawnstall API', version },
+  });
+}
+
+/** Returns the first argument of every service function, before a caller's identity is added. */
+export function createContext({ pool, config, providers, clock, logger }) {
+  const chainSigner = createChainSigner(
+    config.CHAIN_SIGNING_KEY,
+    config.CHAIN_RETIRED_PUBLIC_KEYS,
+  );
+  return {
+    db: createDatabase(pool),
+    pool,
+    config,
+    providers,
+    clock,
+    logger,
+    chainSigner,
+  };
+}
+
+export function createApp(dependencies) {
+  const context = createContext(dependencies);
+  return new OpenAPIHono()
+    .use((honoContext, next) => {
+      honoContext.set('context', context);
+      return next();
+    })
+    .use(createRequestLogMiddleware(context.logger))
+    .onError(createErrorHandler(context.logger))
+    .notFound(rejectUnknownRoute)
+    .route('/', createRouter());
+}

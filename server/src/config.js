@@ -1,0 +1,73 @@
+import { createPrivateKey, createPublicKey } from 'node:crypto';
+import { z } from 'zod';
+import { StartupError } from './errors.js';
+
+function createKeySchema(createKey, type) {
+  return z
+    .string()
+    .transform(base64 => {
+      try {
+        return createKey({
+          key: Buffer.from(base64, 'base64'),
+          format: 'der',
+          type,
+        });
+      } catch {
+        return null;
+      }
+    })
+    .refine(key => key?.asymmetricKeyType === 'ed25519', {
+      error: `expected an Ed25519 key as base64 ${type} DER`,
+    });
+}
+
+const secretSchema = z.string().min(32);
+const integerSchema = z.coerce.number().int();
+
+const environmentSchema = z.object({
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+  DATABASE_POOL_SIZE: integerSchema.min(2).default(16),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: integerSchema.min(0).max(65535).default(3000),
+  LOG_LEVEL: z
+    .enum(['debug', 'info', 'warn', 'error', 'silent'])
+    .default('info'),
+  TRUSTED_PROXY_COUNT: integerSchema.min(0).default(0),
+  AUTH_CODE_SECRET: secretSchema,
+  AUTH_CODES_PER_ADDRESS_PER_HOUR: integerSchema.min(1).default(200),
+  CHAIN_SIGNING_KEY: createKeySchema(createPrivateKey, 'pkcs8'),
+  CHAIN_RETIRED_PUBLIC_KEYS: z
+    .string()
+    .transform(list => list.split(',').filter(Boolean))
+    .pipe(z.array(createKeySchema(createPublicKey, 'spki')))
+    .default([]),
+});
+
+const providerEnvironmentSchema = z.object({
+  SMS_GATEWAY_URL: z.url({ protocol: /^https?$/ }),
+  SMS_GATEWAY_SECRET: secretSchema,
+});
+
+function parseEnvironment(schema, environment) {
+  const result = schema.safeParse(environment);
+  if (!result.success) {
+    const descriptions = result.error.issues.map(
+      issue => `${issue.path[0]} (${issue.message})`,
+    );
+    throw new StartupError(`Invalid configuration: ${descriptions.join('; ')}`);
+  }
+  return result.data;
+}
+
+/** Validates the settings that every entry point needs. */
+export function parseConfig(environment) {
+  return parseEnvironment(environmentSchema, environment);
+}
+
+/** Validates those settings together with the gateways that the real providers call. */
+export function parseProductionConfig(environment) {
+  return parseEnvironment(
+    environmentSchema.extend(providerEnvironmentSchema.shape),
+    environment,
+  );
+}

@@ -1,0 +1,108 @@
+import { camelCase, memoize } from 'es-toolkit';
+import pg from 'pg';
+
+const CONNECTION_TIMEOUT_MS = 5_000;
+const STATEMENT_TIMEOUT_MS = 15_000;
+
+const { builtins } = pg.types;
+const parseTimestamp = pg.types.getTypeParser(builtins.TIMESTAMPTZ);
+const types = new pg.TypeOverrides();
+types.setTypeParser(builtins.INT8, Number);
+types.setTypeParser(builtins.DATE, text => text);
+types.setTypeParser(builtins.TIMESTAMPTZ, text =>
+  parseTimestamp(text).toISOString(),
+);
+
+const getFieldName = memoize(camelCase);
+const getStatementName = memoize(
+  () => `statement_${getStatementName.cache.size}`,
+);
+
+/** Connections are pipelined: queries issued together run in order and share one round trip. */
+export function createPool({ DATABASE_URL, DATABASE_POOL_SIZE }, logger) {
+  const pool = new pg.Pool({
+    connectionString: DATABASE_URL,
+    max: DATABASE_POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    statement_timeout: STATEMENT_TIMEOUT_MS,
+    pipeline: true,
+    types,
+  });
+  // An `error` event without a listener ends the process. The pool listens only to idle clients.
+  const logError = error =>
+    logger.warn({ err: error }, 'database connection failed');
+  pool.on('error', logError);
+  pool.on('connect', client => client.on('error', logError));
+  return pool;
+}
+
+function createQueryMethods(sendQuery) {
+  /**
+   * Runs an `sql` statement and returns its rows with camelCase keys. Pass `prepare: false` for a
+   * statement with optional filters, so that PostgreSQL plans it for the actual values.
+   */
+  async function queryRows({ text, values }, { prepare = true } = {}) {
+    const name = prepare ? getStatementName(text) : undefined;
+    const result = await sendQuery({ name, text, values, rowMode: 'array' });
+    const fieldNames = result.fields.map(field => getFieldName(field.name));
+    return result.rows.map(columns => {
+      const row = {};
+      fieldNames.forEach((fieldName, index) => {
+        row[fieldName] = columns[index];
+      });
+      return row;
+    });
+  }
+
+  async function queryRow(statement, options) {
+    const [row] = await queryRows(statement, options);
+    return row;
+  }
+
+  return { queryRows, queryRow };
+}
+
+async function runOnConnection(pool, beginStatement, callback) {
+  const client = await pool.connect();
+  let isOpen = true;
+  const transaction = {
+    // A branch of a rejected Promise.all may still be running; it must not write after ROLLBACK.
+    ...createQueryMethods(query =>
+      isOpen
+        ? client.query(query)
+        : Promise.reject(new Error('transaction has ended')),
+    ),
+    runTransaction: nestedCallback => nestedCallback(transaction),
+    readSnapshot: nestedCallback => nestedCallback(transaction),
+  };
+  let rollbackError;
+  try {
+    await client.query(beginStatement);
+    const result = await callback(transaction);
+    isOpen = false;
+    await client.query('COMMIT');
+    return result;
+  } catch (error) {
+    isOpen = false;
+    await client.query('ROLLBACK').catch(cause => {
+      rollbackError = cause;
+    });
+    throw error;
+  } finally {
+    client.release(rollbackError);
+  }
+}
+
+/** Wraps `pool`. A transaction has the same methods, and a nested one joins it. */
+export function createDatabase(pool) {
+  return {
+    ...createQueryMethods(query => pool.query(query)),
+    runTransaction: callback => runOnConnection(pool, 'BEGIN', callback),
+    readSnapshot: callback =>
+      runOnConnection(
+        pool,
+        'BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY',
+        callback,
+      ),
+  };
+}

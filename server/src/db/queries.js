@@ -1,0 +1,34 @@
+import sql from 'sql-template-tag';
+
+const FOREIGN_KEY_VIOLATION = '23503';
+
+export function lockBusiness({ db, businessId }) {
+  return db.queryRow(sql`
+    SELECT id, time_zone, day_cutoff_minutes FROM businesses
+    WHERE id = ${businessId} FOR NO KEY UPDATE`);
+}
+
+/** Stores the key, and returns the row that it already had, if any. Needs the business lock. */
+export function claimIdempotencyKey({ db, businessId }, id, requestHash) {
+  return db.queryRow(sql`
+    WITH claimed AS (
+      INSERT INTO idempotency_keys (business_id, id, request_hash)
+      VALUES (${businessId}, ${id}, ${requestHash}) ON CONFLICT DO NOTHING
+    )
+    SELECT request_hash FROM idempotency_keys WHERE business_id = ${businessId} AND id = ${id}`);
+}
+
+/** Runs `deleteStatement` in the open transaction. Returns false when a foreign key refuses it. */
+export async function deleteIfUnreferenced(db, deleteStatement) {
+  await db.queryRows(sql`SAVEPOINT before_delete`);
+  try {
+    await db.queryRows(deleteStatement);
+    return true;
+  } catch (error) {
+    if (error.code !== FOREIGN_KEY_VIOLATION) {
+      throw error;
+    }
+    await db.queryRows(sql`ROLLBACK TO SAVEPOINT before_delete`);
+    return false;
+  }
+}

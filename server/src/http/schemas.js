@@ -1,0 +1,82 @@
+import { MAX_AMOUNT_CENTS, MAX_NAME_LENGTH } from '@dawnstall/domain/limits';
+import { parseQty, serializeQty } from '@dawnstall/domain/quantity';
+import { UNITS } from '@dawnstall/domain/units';
+import { z } from '@hono/zod-openapi';
+import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
+
+// Order numbers carry a two-digit year, so they are unique within one century.
+const SUPPORTED_YEAR = /^20\d\d-/;
+const SUPPORTED_YEAR_ERROR = 'expected a year from 2000 to 2099';
+
+/** One line of NFC text. PostgreSQL rejects NUL, and RFC 8785 rejects lone surrogates. */
+export function createTextSchema(maxLength) {
+  return z
+    .string()
+    .trim()
+    .normalize('NFC')
+    .min(1)
+    .max(maxLength)
+    .refine(
+      text => !/[\p{Cc}\p{Cs}]/u.test(text),
+      'expected no control characters',
+    );
+}
+
+export const idSchema = z.uuid().toLowerCase();
+export const idParamsSchema = z.object({ id: idSchema });
+export const nameSchema = createTextSchema(MAX_NAME_LENGTH);
+export const unitSchema = z.enum(UNITS).openapi('Unit');
+export const centsSchema = z.int().min(0).max(MAX_AMOUNT_CENTS);
+export const positiveCentsSchema = z.int().min(1).max(MAX_AMOUNT_CENTS);
+export const dateSchema = z.iso
+  .date()
+  .refine(date => SUPPORTED_YEAR.test(date), SUPPORTED_YEAR_ERROR);
+
+/** An instant in a request, normalised to UTC so that instants compare as strings. */
+export const instantInputSchema = z.iso
+  .datetime({ offset: true })
+  .refine(instant => SUPPORTED_YEAR.test(instant), SUPPORTED_YEAR_ERROR)
+  .transform(instant => new Date(instant).toISOString());
+
+/** A positive quantity in a request, normalised to three decimal places. */
+export const qtyInputSchema = z
+  .string()
+  .regex(
+    /^\d{1,7}(\.\d{1,3})?$/,
+    'expected a decimal string of at most 9999999.999',
+  )
+  .refine(qty => /[1-9]/.test(qty), 'expected more than 0')
+  .transform(qty => serializeQty(parseQty(qty)));
+
+export const qtySchema = z
+  .string()
+  .regex(/^-?\d+\.\d{3}$/)
+  .openapi('Quantity');
+
+/** A mobile number in a request, normalised to E.164. The default country is China. */
+export const phoneInputSchema = z
+  .string()
+  .max(32)
+  .transform((text, refinement) => {
+    const phone = parsePhoneNumberFromString(text.trim(), {
+      defaultCountry: 'CN',
+      extract: false,
+    });
+    if (!phone?.isValid()) {
+      refinement.addIssue('expected a mobile phone number');
+      return z.NEVER;
+    }
+    return phone.number;
+  });
+
+export const removalSchema = z
+  .object({ outcome: z.enum(['deleted', 'archived']) })
+  .openapi('Removal');
+
+export const errorSchema = z
+  .object({
+    code: z.string(),
+    message: z.string(),
+    details: z.record(z.string(), z.unknown()),
+  })
+  .openapi('Error');

@@ -1,0 +1,23 @@
+import { createApp } from './app.js';
+import { systemClock } from './clock.js';
+import { parseProductionConfig } from './config.js';
+import { createPool } from './db/database.js';
+import { migrateDatabase } from './db/migrate.js';
+import { runUntilSignal, startServer } from './lifecycle.js';
+import { createLogger } from './logger.js';
+import { createSmsGateway } from './providers/sms-gateway.js';
+
+await runUntilSignal(async () => {
+  const config = parseProductionConfig(process.env);
+  const logger = createLogger(config.LOG_LEVEL);
+  await migrateDatabase(config.DATABASE_URL, logger);
+  const providers = {
+    smsGateway: createSmsGateway({
+      url: config.SMS_GATEWAY_URL,
+      secret: config.SMS_GATEWAY_SECRET,
+    }),
+  };
+  const pool = createPool(config, logger);
+  const dependencies = { pool, config, providers, clock: systemClock, logger };
+  return startServer(createApp(dependencies), dependencies);
+});

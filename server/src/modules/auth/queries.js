@@ -1,0 +1,69 @@
+import sql from 'sql-template-tag';
+
+/** Stores the code unless the phone has one created after `replaceableUntil`. Returns the row if so. */
+export function upsertAuthCode(
+  { db },
+  { phone, codeHash, createdAt, replaceableUntil },
+) {
+  return db.queryRow(sql`
+    INSERT INTO auth_codes (phone, code_hash, created_at) VALUES (${phone}, ${codeHash}, ${createdAt})
+    ON CONFLICT (phone) DO UPDATE
+    SET code_hash = excluded.code_hash, created_at = excluded.created_at, attempt_count = 0
+    WHERE auth_codes.created_at <= ${replaceableUntil}
+    RETURNING phone`);
+}
+
+export function findAuthCode({ db }, phone) {
+  return db.queryRow(
+    sql`SELECT created_at FROM auth_codes WHERE phone = ${phone}`,
+  );
+}
+
+export function incrementAttemptCount({ db }, phone) {
+  return db.queryRow(sql`
+    UPDATE auth_codes SET attempt_count = attempt_count + 1 WHERE phone = ${phone}
+    RETURNING attempt_count, created_at`);
+}
+
+/** Returns the deleted row, so that only one of two concurrent callers consumes a code. */
+export function deleteAuthCode({ db }, phone, codeHash) {
+  return db.queryRow(sql`
+    DELETE FROM auth_codes WHERE phone = ${phone} AND code_hash = ${codeHash} RETURNING phone`);
+}
+
+/** Returns the phone's user, whose id is `id` only if it was just created. */
+export function upsertUser({ db }, { id, phone, createdAt }) {
+  return db.queryRow(sql`
+    INSERT INTO users (id, phone, created_at) VALUES (${id}, ${phone}, ${createdAt})
+    ON CONFLICT (phone) DO UPDATE SET phone = excluded.phone
+    RETURNING id, phone`);
+}
+
+export function findUserById({ db }, id) {
+  return db.queryRow(sql`SELECT id, phone FROM users WHERE id = ${id}`);
+}
+
+export async function insertSession({ db }, { tokenHash, userId, expiresAt }) {
+  await db.queryRows(sql`
+    INSERT INTO sessions (token_hash, user_id, expires_at)
+    VALUES (${tokenHash}, ${userId}, ${expiresAt})`);
+}
+
+export function findUnexpiredSession({ db }, { tokenHash, businessId, now }) {
+  return db.queryRow(sql`
+    SELECT session.user_id, session.token_hash, member.permission
+    FROM sessions session
+    LEFT JOIN members member ON member.user_id = session.user_id
+      AND member.business_id = ${businessId} AND member.status = 'active'
+    WHERE session.token_hash = ${tokenHash} AND session.expires_at > ${now}`);
+}
+
+export async function updateSessionExpiry({ db }, tokenHash, expiresAt) {
+  await db.queryRows(
+    sql`UPDATE sessions SET expires_at = ${expiresAt} WHERE token_hash = ${tokenHash}`,
+  );
+}
+
+export async function deleteSession({ db }, tokenHash) {
+  await db.queryRows(sql`DELETE FROM sessions WHERE token_hash = ${tokenHash}`);
+}

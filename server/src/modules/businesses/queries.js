@@ -1,0 +1,35 @@
+import sql from 'sql-template-tag';
+
+/** Does nothing when the id or the owner already has a business. */
+export async function insertBusiness(
+  { db, userId },
+  { id, name, role, market, createdAt },
+) {
+  await db.queryRows(sql`
+    INSERT INTO businesses (id, name, role, market, owner_id, created_at)
+    VALUES (${id}, ${name}, ${role}, ${market}, ${userId}, ${createdAt})
+    ON CONFLICT DO NOTHING`);
+}
+
+export function findOwnedBusiness({ db, userId }) {
+  return db.queryRow(sql`SELECT id FROM businesses WHERE owner_id = ${userId}`);
+}
+
+export function listUserBusinesses({ db, userId }) {
+  return db.queryRows(sql`
+    SELECT business.id, name, role, market, owner_id, time_zone, day_cutoff_minutes,
+      business.created_at, member.permission
+    FROM members member
+    JOIN businesses business ON business.id = member.business_id
+    WHERE member.user_id = ${userId} AND member.status = 'active'
+    ORDER BY member.created_at, business.id`);
+}
+
+export async function updateBusiness(
+  { db, businessId },
+  { name, role, market },
+) {
+  await db.queryRows(sql`
+    UPDATE businesses SET name = ${name}, role = ${role}, market = ${market}
+    WHERE id = ${businessId}`);
+}

@@ -1,0 +1,49 @@
+import { RuleError } from '@dawnstall/domain/errors';
+import { getUtcOffsetMinutes } from '../../business-time.js';
+import { runBusinessTransaction } from '../../db/transactions.js';
+import * as queries from './queries.js';
+
+export async function listUserBusinesses(context) {
+  const businesses = await queries.listUserBusinesses(context);
+  return businesses.map(business => ({
+    ...business,
+    utcOffsetMinutes: getUtcOffsetMinutes(
+      business.timeZone,
+      context.clock.getInstant(),
+    ),
+  }));
+}
+
+export async function getCurrentBusiness(context) {
+  const businesses = await listUserBusinesses(context);
+  return businesses.find(business => business.id === context.businessId);
+}
+
+/** Inserts the business unless the user already owns it. A user owns at most one. */
+export async function ensureOwnedBusiness(context, input) {
+  await queries.insertBusiness(context, {
+    ...input,
+    createdAt: context.clock.getInstant(),
+  });
+  const ownedBusiness = await queries.findOwnedBusiness(context);
+  if (!ownedBusiness) {
+    throw new RuleError(
+      'id_conflict',
+      `id (${input.id}) belongs to another business`,
+    );
+  }
+  if (ownedBusiness.id !== input.id) {
+    throw new RuleError(
+      'business_already_owned',
+      `user already owns business (${ownedBusiness.id})`,
+    );
+  }
+}
+
+export function updateBusiness(context, changes) {
+  return runBusinessTransaction(context, async transaction => {
+    const business = await getCurrentBusiness(transaction);
+    await queries.updateBusiness(transaction, { ...business, ...changes });
+    return getCurrentBusiness(transaction);
+  });
+}

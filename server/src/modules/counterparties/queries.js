@@ -1,0 +1,52 @@
+import sql, { empty } from 'sql-template-tag';
+import { deleteIfUnreferenced } from '../../db/queries.js';
+import { createSearchKey } from '../../search-key.js';
+
+function selectCounterparties(businessId) {
+  return sql`
+    SELECT id, name, search_key, phone, is_walk_in, archived,
+      coalesce(receivable_cents, 0) AS receivable_cents,
+      coalesce(payable_cents, 0) AS payable_cents,
+      coalesce(receivable_cents - payable_cents, 0) AS balance_cents
+    FROM counterparties counterparty
+    LEFT JOIN counterparty_balances balance
+      ON balance.business_id = counterparty.business_id AND counterparty_id = id
+    WHERE counterparty.business_id = ${businessId}`;
+}
+
+export function findCounterpartyById({ db, businessId }, id) {
+  return db.queryRow(sql`${selectCounterparties(businessId)} AND id = ${id}`);
+}
+
+export function listCounterparties({ db, businessId }, { limit, cursor }) {
+  return db.queryRows(sql`
+    ${selectCounterparties(businessId)}
+      ${cursor ? sql`AND (search_key, id) > (${cursor[0]}, ${cursor[1]})` : empty}
+    ORDER BY search_key, id LIMIT ${limit + 1}`);
+}
+
+export async function insertCounterparty(
+  { db, businessId, now },
+  { id, name, phone, isWalkIn = false },
+) {
+  await db.queryRows(sql`
+    INSERT INTO counterparties (business_id, id, name, search_key, phone, is_walk_in, created_at)
+    VALUES (${businessId}, ${id}, ${name}, ${createSearchKey(name)}, ${phone}, ${isWalkIn}, ${now})`);
+}
+
+export async function updateCounterparty(
+  { db, businessId },
+  { id, name, phone, archived },
+) {
+  await db.queryRows(sql`
+    UPDATE counterparties
+    SET name = ${name}, search_key = ${createSearchKey(name)}, phone = ${phone}, archived = ${archived}
+    WHERE business_id = ${businessId} AND id = ${id}`);
+}
+
+export function deleteUnreferencedCounterparty({ db, businessId }, id) {
+  return deleteIfUnreferenced(
+    db,
+    sql`DELETE FROM counterparties WHERE business_id = ${businessId} AND id = ${id}`,
+  );
+}

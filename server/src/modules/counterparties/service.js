@@ -1,0 +1,85 @@
+import { randomUUID } from 'node:crypto';
+import { RuleError } from '@dawnstall/domain/errors';
+import { assertCapability } from '../../authorization.js';
+import {
+  createIdempotently,
+  runBusinessTransaction,
+} from '../../db/transactions.js';
+import { requireRecord } from '../../errors.js';
+import { createPage } from '../../http/pagination.js';
+import * as queries from './queries.js';
+
+export async function getCounterparty(context, id) {
+  return requireRecord(
+    await queries.findCounterpartyById(context, id),
+    'counterparty',
+    id,
+  );
+}
+
+export async function listCounterparties(context, query) {
+  const rows = await queries.listCounterparties(context, query);
+  return createPage(rows, query.limit, counterparty => [
+    counterparty.searchKey,
+    counterparty.id,
+  ]);
+}
+
+export function createCounterparty(context, input) {
+  return createIdempotently(context, {
+    operation: 'createCounterparty',
+    content: input,
+    async create(transaction) {
+      await queries.insertCounterparty(transaction, input);
+      return getCounterparty(transaction, input.id);
+    },
+    load: getCounterparty,
+  });
+}
+
+/** The app shows the walk-in counterparty under a translated name. */
+export function createWalkInCounterparty(transaction) {
+  return queries.insertCounterparty(transaction, {
+    id: randomUUID(),
+    name: 'Walk-in customer',
+    isWalkIn: true,
+  });
+}
+
+async function getEditableCounterparty(transaction, id) {
+  const counterparty = await getCounterparty(transaction, id);
+  if (counterparty.isWalkIn) {
+    throw new RuleError(
+      'walk_in_fixed',
+      `counterparty (${id}) is the built-in walk-in`,
+    );
+  }
+  return counterparty;
+}
+
+export function updateCounterparty(context, id, changes) {
+  return runBusinessTransaction(context, async transaction => {
+    const counterparty = await getEditableCounterparty(transaction, id);
+    const updatedCounterparty = { ...counterparty, ...changes };
+    if (updatedCounterparty.archived !== counterparty.archived) {
+      assertCapability(transaction, 'manageRecords');
+    }
+    await queries.updateCounterparty(transaction, updatedCounterparty);
+    return getCounterparty(transaction, id);
+  });
+}
+
+/** Deletes the counterparty, or archives it when a record refers to it. */
+export function removeCounterparty(context, id) {
+  return runBusinessTransaction(context, async transaction => {
+    const counterparty = await getEditableCounterparty(transaction, id);
+    if (await queries.deleteUnreferencedCounterparty(transaction, id)) {
+      return { outcome: 'deleted' };
+    }
+    await queries.updateCounterparty(transaction, {
+      ...counterparty,
+      archived: true,
+    });
+    return { outcome: 'archived' };
+  });
+}

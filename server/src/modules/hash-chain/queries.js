@@ -1,0 +1,32 @@
+import sql from 'sql-template-tag';
+
+export function findChainHead({ db, businessId }) {
+  return db.queryRow(sql`
+    SELECT sequence_number, hash FROM chain_revisions
+    WHERE business_id = ${businessId} ORDER BY sequence_number DESC LIMIT 1`);
+}
+
+export async function insertRevision({ db, businessId }, revision) {
+  await db.queryRows(sql`
+    INSERT INTO chain_revisions (business_id, sequence_number, record_type, record_id, payload,
+      prev_hash, hash, key_id, signature)
+    VALUES (${businessId}, ${revision.sequenceNumber}, ${revision.recordType}, ${revision.recordId},
+      ${revision.payload}, ${revision.prevHash}, ${revision.hash}, ${revision.keyId},
+      ${revision.signature})`);
+}
+
+/** Returns the record's newest revision with the hashes by which its neighbours link to it. */
+export function findNewestRevision({ db, businessId }, recordType, recordId) {
+  return db.queryRow(sql`
+    SELECT sequence_number, payload, prev_hash, hash, key_id, signature,
+      (SELECT hash FROM chain_revisions
+       WHERE business_id = revision.business_id AND sequence_number = revision.sequence_number - 1
+      ) AS predecessor_hash,
+      (SELECT prev_hash FROM chain_revisions
+       WHERE business_id = revision.business_id AND sequence_number > revision.sequence_number
+       ORDER BY sequence_number LIMIT 1
+      ) AS successor_prev_hash
+    FROM chain_revisions revision
+    WHERE business_id = ${businessId} AND record_type = ${recordType} AND record_id = ${recordId}
+    ORDER BY sequence_number DESC LIMIT 1`);
+}

@@ -1,0 +1,73 @@
+import canonicalize from 'canonicalize';
+import diff from 'microdiff';
+import { findNewestRevision } from './queries.js';
+import { calculateRevisionHash, GENESIS_HASH } from './revisions.js';
+
+function isAuthentic({ chainSigner, businessId }, revision) {
+  if (
+    calculateRevisionHash(revision) !== revision.hash ||
+    !chainSigner.hasValidSignature(revision)
+  ) {
+    return false;
+  }
+  const payload = JSON.parse(revision.payload);
+  return (
+    payload.businessId === businessId &&
+    payload.sequenceNumber === revision.sequenceNumber
+  );
+}
+
+function isLinked(revision, storedHashes) {
+  const expectedPrevHash =
+    revision.sequenceNumber === 1 ? GENESIS_HASH : revision.predecessorHash;
+  return (
+    revision.prevHash === expectedPrevHash &&
+    (revision.successorPrevHash === null ||
+      revision.successorPrevHash === revision.hash) &&
+    revision.prevHash === storedHashes.prevHash &&
+    revision.hash === storedHashes.hash
+  );
+}
+
+function listDifferences(revision, record) {
+  const changes = diff(
+    JSON.parse(revision.payload).record,
+    JSON.parse(canonicalize(record)),
+  );
+  return changes.map(({ path, oldValue = null, value = null }) => ({
+    path,
+    recordedValue: oldValue,
+    currentValue: value,
+  }));
+}
+
+/**
+ * Checks `record`, rebuilt from live rows, against its newest revision, that revision's signature
+ * and its links. `storedHashes` are the `prevHash` and `hash` on the record's own row.
+ */
+export async function verifyRecord(
+  context,
+  { recordType, record, storedHashes },
+) {
+  const revision = await findNewestRevision(context, recordType, record.id);
+  if (!revision) {
+    return {
+      sequenceNumber: null,
+      failure: 'revision_missing',
+      differences: [],
+    };
+  }
+  const { sequenceNumber } = revision;
+  if (!isAuthentic(context, revision)) {
+    return { sequenceNumber, failure: 'signature_invalid', differences: [] };
+  }
+  const differences = listDifferences(revision, record);
+  if (differences.length > 0) {
+    return { sequenceNumber, failure: 'content_changed', differences };
+  }
+  return {
+    sequenceNumber,
+    failure: isLinked(revision, storedHashes) ? null : 'link_broken',
+    differences,
+  };
+}

@@ -1,0 +1,1 @@
+export { postAccountEntry, postCounterpartyEntry } from './queries.js';

@@ -1,0 +1,65 @@
+import sql from 'sql-template-tag';
+
+const ACCOUNT_COLUMNS = sql`id, sequence_number, name, kind, default_method, balance_cents, archived`;
+
+export function findAccountById({ db, businessId }, id) {
+  return db.queryRow(sql`
+    SELECT ${ACCOUNT_COLUMNS} FROM accounts WHERE business_id = ${businessId} AND id = ${id}`);
+}
+
+export function findDefaultAccount({ db, businessId }, method) {
+  return db.queryRow(sql`
+    SELECT ${ACCOUNT_COLUMNS} FROM accounts
+    WHERE business_id = ${businessId} AND default_method = ${method}`);
+}
+
+export function listAccounts({ db, businessId }, { limit, cursor = [0] }) {
+  return db.queryRows(sql`
+    SELECT ${ACCOUNT_COLUMNS} FROM accounts
+    WHERE business_id = ${businessId} AND sequence_number > ${cursor[0]}
+    ORDER BY sequence_number LIMIT ${limit + 1}`);
+}
+
+export function insertAccount(
+  { db, businessId, now },
+  { id, name, kind, defaultMethod },
+) {
+  return db.queryRow(sql`
+    INSERT INTO accounts (business_id, id, name, kind, default_method, created_at)
+    VALUES (${businessId}, ${id}, ${name}, ${kind}, ${defaultMethod}, ${now})
+    RETURNING ${ACCOUNT_COLUMNS}`);
+}
+
+/** Appends an entry with a signed `amountCents`, and adds it to the account's balance. */
+export async function postAccountEntry({ db, businessId }, entry) {
+  await db.queryRows(sql`
+    WITH inserted AS (
+      INSERT INTO account_entries (business_id, account_id, kind, source_id, amount_cents,
+        occurred_at, business_date)
+      VALUES (${businessId}, ${entry.accountId}, ${entry.kind}, ${entry.sourceId},
+        ${entry.amountCents}, ${entry.occurredAt}, ${entry.businessDate})
+    )
+    UPDATE accounts SET balance_cents = balance_cents + ${entry.amountCents}
+    WHERE business_id = ${businessId} AND id = ${entry.accountId}`);
+}
+
+/** Appends an entry with a signed `amountCents`, and adds it to that `side` of the balance. */
+export async function postCounterpartyEntry({ db, businessId }, entry) {
+  await db.queryRows(sql`
+    WITH entry AS (
+      INSERT INTO counterparty_entries (business_id, counterparty_id, side, kind, source_id,
+        amount_cents, occurred_at, business_date)
+      VALUES (${businessId}, ${entry.counterpartyId}, ${entry.side}, ${entry.kind},
+        ${entry.sourceId}, ${entry.amountCents}, ${entry.occurredAt}, ${entry.businessDate})
+      RETURNING business_id, counterparty_id, side, amount_cents
+    )
+    INSERT INTO counterparty_balances AS balance
+      (business_id, counterparty_id, receivable_cents, payable_cents)
+    SELECT business_id, counterparty_id,
+      CASE side WHEN 'receivable' THEN amount_cents ELSE 0 END,
+      CASE side WHEN 'payable' THEN amount_cents ELSE 0 END
+    FROM entry
+    ON CONFLICT (business_id, counterparty_id) DO UPDATE
+    SET receivable_cents = balance.receivable_cents + excluded.receivable_cents,
+      payable_cents = balance.payable_cents + excluded.payable_cents`);
+}

@@ -1,0 +1,43 @@
+import { randomUUID } from 'node:crypto';
+import { createIdempotently } from '../../db/transactions.js';
+import { getCurrentUser } from '../auth/sessions.js';
+import {
+  ensureOwnedBusiness,
+  getCurrentBusiness,
+} from '../businesses/service.js';
+import { createWalkInCounterparty } from '../counterparties/service.js';
+import { resolvePaymentAccount } from '../ledger/accounts.js';
+import { insertMember } from './queries.js';
+
+async function initializeBusiness(transaction) {
+  const { id: userId, phone } = await getCurrentUser(transaction);
+  await insertMember(transaction, {
+    id: randomUUID(),
+    userId,
+    phone,
+    permission: 'owner',
+    status: 'active',
+  });
+  await createWalkInCounterparty(transaction);
+  await resolvePaymentAccount(transaction, { method: 'cash' });
+  return getCurrentBusiness(transaction);
+}
+
+/** Creates the business with its owner, walk-in counterparty and cash account. */
+export function createBusiness(context, input) {
+  return context.db.runTransaction(async db => {
+    const businessContext = {
+      ...context,
+      db,
+      businessId: input.id,
+      permission: 'owner',
+    };
+    await ensureOwnedBusiness(businessContext, input);
+    return createIdempotently(businessContext, {
+      operation: 'createBusiness',
+      content: input,
+      create: initializeBusiness,
+      load: getCurrentBusiness,
+    });
+  });
+}

@@ -1,0 +1,97 @@
+import { ORDER_DIRECTIONS, ORDER_STATUSES } from '@dawnstall/domain/orders';
+import { z } from '@hono/zod-openapi';
+import {
+  createPageQuerySchema,
+  createPageSchema,
+} from '../../http/pagination.js';
+import {
+  dateSchema,
+  idSchema,
+  instantInputSchema,
+  nameSchema,
+  qtySchema,
+  unitSchema,
+} from '../../http/schemas.js';
+
+export const orderLineSchema = z
+  .object({
+    id: idSchema,
+    productId: idSchema,
+    productName: z.string(),
+    origin: z.string().nullable(),
+    offInventory: z.boolean(),
+    qty: qtySchema,
+    unit: unitSchema,
+    unitPriceCents: z.int(),
+    lineCents: z.int(),
+    discountCents: z.int().describe("The line's share of the order's discount"),
+  })
+  .openapi('OrderLine');
+
+export const orderHeaderSchema = z
+  .object({
+    id: idSchema,
+    number: z.string(),
+    reference: z.string(),
+    direction: z.enum(ORDER_DIRECTIONS),
+    status: z.enum(ORDER_STATUSES),
+    counterpartyId: idSchema,
+    counterparty: z.object({ name: z.string(), isWalkIn: z.boolean() }),
+    subtotalCents: z.int(),
+    discountCents: z.int(),
+    totalCents: z.int(),
+    paidCents: z.int(),
+    dueCents: z.int(),
+    prevHash: z.string(),
+    hash: z.string(),
+    occurredAt: z.iso.datetime(),
+    businessDate: dateSchema,
+    confirmedAt: z.iso.datetime().nullable(),
+    cancelledAt: z.iso.datetime().nullable(),
+    createdBy: idSchema,
+    createdAt: z.iso.datetime(),
+  })
+  .openapi('OrderHeader');
+
+const orderSummarySchema = orderHeaderSchema
+  .extend({
+    lineCount: z.int(),
+    leadingLines: z.array(
+      orderLineSchema.pick({ productName: true, qty: true, unit: true }),
+    ),
+  })
+  .openapi('OrderSummary');
+
+export const orderQuerySchema = createPageQuerySchema([
+  dateSchema,
+  instantInputSchema,
+  z.int(),
+]).extend({
+  direction: z.enum(ORDER_DIRECTIONS).optional(),
+  status: z
+    .enum([...ORDER_STATUSES, 'unpaid'])
+    .optional()
+    .describe('`unpaid` matches every order with an amount due'),
+  counterpartyId: idSchema.optional(),
+  startDate: dateSchema.optional(),
+  endDate: dateSchema.optional(),
+  search: nameSchema
+    .optional()
+    .describe('A number, reference, counterparty name or product name'),
+});
+
+export const orderPageSchema = createPageSchema(orderSummarySchema)
+  .extend({
+    dayTotals: z
+      .array(
+        z.object({
+          businessDate: dateSchema,
+          orderCount: z.int(),
+          totalCents: z.int(),
+        }),
+      )
+      .describe(
+        "All matching orders on the page's dates, without cancelled ones",
+      ),
+  })
+  .openapi('OrderPage');

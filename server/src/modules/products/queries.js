@@ -1,0 +1,71 @@
+import sql, { empty } from 'sql-template-tag';
+import { deleteIfUnreferenced } from '../../db/queries.js';
+import { createSearchKey } from '../../search-key.js';
+
+const SELECT_PRODUCTS_WITH_STOCK = sql`
+  SELECT id, name, search_key, category, unit, default_price_cents, off_inventory, archived,
+    (lots.qty - shortages.qty)::quantity AS on_hand,
+    lots.value_cents, lots.open_lot_count, lots.oldest_lot_date, lots.newest_lot_date,
+    movement.product_id IS NOT NULL AS has_movements
+  FROM products product
+  CROSS JOIN LATERAL (
+    SELECT coalesce(sum(remaining_qty), 0) AS qty,
+      coalesce(sum(remaining_value_cents), 0)::bigint AS value_cents, count(*) AS open_lot_count,
+      min(business_date) AS oldest_lot_date, max(business_date) AS newest_lot_date
+    FROM stock_lots
+    WHERE business_id = product.business_id AND product_id = product.id AND is_open
+  ) lots
+  CROSS JOIN LATERAL (
+    SELECT coalesce(sum(remaining_qty), 0) AS qty FROM stock_shortages
+    WHERE business_id = product.business_id AND product_id = product.id AND remaining_qty > 0
+  ) shortages
+  LEFT JOIN LATERAL (
+    SELECT product_id FROM stock_movements
+    WHERE business_id = product.business_id AND product_id = product.id ORDER BY id LIMIT 1
+  ) movement ON true`;
+
+export function findProductById({ db, businessId }, id) {
+  return db.queryRow(
+    sql`${SELECT_PRODUCTS_WITH_STOCK} WHERE business_id = ${businessId} AND id = ${id}`,
+  );
+}
+
+export function listProducts({ db, businessId }, { limit, cursor }) {
+  return db.queryRows(sql`
+    ${SELECT_PRODUCTS_WITH_STOCK}
+    WHERE business_id = ${businessId}
+      ${cursor ? sql`AND (search_key, id) > (${cursor[0]}, ${cursor[1]})` : empty}
+    ORDER BY search_key, id LIMIT ${limit + 1}`);
+}
+
+export function listProductsByIds({ db, businessId }, ids) {
+  return db.queryRows(sql`
+    SELECT id, name, unit, off_inventory FROM products
+    WHERE business_id = ${businessId} AND id = ANY(${ids})`);
+}
+
+export async function insertProduct({ db, businessId, now }, product) {
+  await db.queryRows(sql`
+    INSERT INTO products (business_id, id, name, search_key, category, unit, default_price_cents,
+      off_inventory, created_at)
+    VALUES (${businessId}, ${product.id}, ${product.name}, ${createSearchKey(product.name)},
+      ${product.category}, ${product.unit}, ${product.defaultPriceCents}, ${product.offInventory},
+      ${now})`);
+}
+
+export async function updateProduct({ db, businessId }, product) {
+  await db.queryRows(sql`
+    UPDATE products
+    SET name = ${product.name}, search_key = ${createSearchKey(product.name)},
+      category = ${product.category}, unit = ${product.unit},
+      default_price_cents = ${product.defaultPriceCents}, off_inventory = ${product.offInventory},
+      archived = ${product.archived}
+    WHERE business_id = ${businessId} AND id = ${product.id}`);
+}
+
+export function deleteUnreferencedProduct({ db, businessId }, id) {
+  return deleteIfUnreferenced(
+    db,
+    sql`DELETE FROM products WHERE business_id = ${businessId} AND id = ${id}`,
+  );
+}

@@ -1,0 +1,73 @@
+import {
+  createPageSchema,
+  namePageQuerySchema,
+} from '../../http/pagination.js';
+import { idParamsSchema, removalSchema } from '../../http/schemas.js';
+import {
+  productChangesSchema,
+  productInputSchema,
+  productSchema,
+} from './schemas.js';
+import {
+  createProduct,
+  getProduct,
+  listProducts,
+  removeProduct,
+  updateProduct,
+} from './service.js';
+
+export const productRoutes = [
+  {
+    method: 'post',
+    path: '/products',
+    operationId: 'createProduct',
+    summary: 'Create a product',
+    access: 'trade',
+    body: productInputSchema,
+    response: productSchema,
+    status: 201,
+    handle: (context, { body }) => createProduct(context, body),
+  },
+  {
+    method: 'get',
+    path: '/products',
+    operationId: 'listProducts',
+    summary: 'List products by name, archived ones included',
+    access: 'trade',
+    query: namePageQuerySchema,
+    response: createPageSchema(productSchema),
+    handle: (context, { query }) => listProducts(context, query),
+  },
+  {
+    method: 'get',
+    path: '/products/{id}',
+    operationId: 'getProduct',
+    summary: 'Get a product',
+    access: 'trade',
+    params: idParamsSchema,
+    response: productSchema,
+    handle: (context, { params }) => getProduct(context, params.id),
+  },
+  {
+    method: 'patch',
+    path: '/products/{id}',
+    operationId: 'updateProduct',
+    summary: 'Change, archive or restore a product',
+    access: 'trade',
+    params: idParamsSchema,
+    body: productChangesSchema,
+    response: productSchema,
+    handle: (context, { params, body }) =>
+      updateProduct(context, params.id, body),
+  },
+  {
+    method: 'delete',
+    path: '/products/{id}',
+    operationId: 'removeProduct',
+    summary: 'Delete a product, or archive it when a record refers to it',
+    access: 'manageRecords',
+    params: idParamsSchema,
+    response: removalSchema,
+    handle: (context, { params }) => removeProduct(context, params.id),
+  },
+];

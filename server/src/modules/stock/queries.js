@@ -1,0 +1,87 @@
+import sql from 'sql-template-tag';
+
+export function listOpenLots({ db, businessId }, productIds) {
+  return db.queryRows(sql`
+    SELECT id, product_id, origin, (remaining_qty * 1000)::bigint AS qty_milli,
+      remaining_value_cents AS value_cents
+    FROM stock_lots
+    WHERE business_id = ${businessId} AND product_id = ANY(${productIds}) AND is_open
+    ORDER BY received_at, sequence_number`);
+}
+
+export function listOpenShortages({ db, businessId }, productIds) {
+  return db.queryRows(sql`
+    SELECT product_id, source_id, line_index, occurred_at, business_date,
+      (remaining_qty * 1000)::bigint AS qty_milli
+    FROM stock_shortages
+    WHERE business_id = ${businessId} AND product_id = ANY(${productIds}) AND remaining_qty > 0
+    ORDER BY occurred_at, sequence_number`);
+}
+
+export function findLotById({ db, businessId }, id) {
+  return db.queryRow(sql`
+    SELECT id, product_id, qty, cost_cents, remaining_qty, remaining_value_cents, origin,
+      received_at, business_date
+    FROM stock_lots WHERE business_id = ${businessId} AND id = ${id}`);
+}
+
+/** Inserts empty lots; their receipt movements fill them. */
+export async function insertLots({ db, businessId, userId, now }, lots) {
+  await db.queryRows(sql`
+    INSERT INTO stock_lots (business_id, created_by, created_at, id, product_id, qty, cost_cents,
+      origin, received_at, business_date)
+    SELECT ${businessId}, ${userId}, ${now}, lot.*
+    FROM json_to_recordset(${JSON.stringify(lots)}) AS lot (id uuid, "productId" uuid, qty numeric,
+      "costCents" bigint, origin text, "occurredAt" timestamptz, "businessDate" date)`);
+}
+
+function selectMovements(movements) {
+  return sql`
+    SELECT * FROM json_to_recordset(${JSON.stringify(movements)}) AS movement ("productId" uuid,
+      "lotId" uuid, kind text, "sourceId" uuid, "lineIndex" integer, "qtyMilli" bigint,
+      "valueCents" bigint, "occurredAt" timestamptz, "businessDate" date)`;
+}
+
+/** Appends `movements` and adds them to their lots. */
+export async function insertMovements({ db, businessId }, movements) {
+  // The lotIds condition is redundant; it keeps the plan from scanning all the business's lots.
+  const lotIds = movements.map(movement => movement.lotId);
+  await db.queryRows(sql`
+    WITH movement AS (${selectMovements(movements)}), inserted AS (
+      INSERT INTO stock_movements (business_id, product_id, lot_id, kind, source_id, line_index,
+        qty, value_cents, occurred_at, business_date)
+      SELECT ${businessId}, "productId", "lotId", kind, "sourceId", "lineIndex",
+        "qtyMilli" * 0.001, "valueCents", "occurredAt", "businessDate"
+      FROM movement
+    )
+    UPDATE stock_lots
+    SET remaining_qty = remaining_qty + total.qty,
+      remaining_value_cents = remaining_value_cents + total.value_cents
+    FROM (
+      SELECT "lotId", sum("qtyMilli") * 0.001 AS qty, sum("valueCents") AS value_cents
+      FROM movement GROUP BY "lotId"
+    ) total
+    WHERE business_id = ${businessId} AND id = ANY(${lotIds}) AND id = total."lotId"`);
+}
+
+/** Adds `movements`, which have no lot, to the shortages of their source lines. */
+export async function upsertShortages({ db, businessId }, movements) {
+  await db.queryRows(sql`
+    INSERT INTO stock_shortages (business_id, source_id, line_index, product_id, remaining_qty,
+      occurred_at, business_date)
+    SELECT ${businessId}, "sourceId", "lineIndex", "productId", -sum("qtyMilli") * 0.001,
+      min("occurredAt"), min("businessDate")
+    FROM (${selectMovements(movements)}) movement
+    GROUP BY "sourceId", "lineIndex", "productId" ORDER BY "lineIndex"
+    ON CONFLICT (business_id, source_id, line_index) DO UPDATE
+    SET remaining_qty = stock_shortages.remaining_qty + excluded.remaining_qty`);
+}
+
+/** Sums the movements of one source record by line and lot. */
+export function listNetMovements({ db, businessId }, sourceId) {
+  return db.queryRows(sql`
+    SELECT product_id, lot_id, line_index, (sum(qty) * 1000)::bigint AS qty_milli,
+      sum(value_cents)::bigint AS value_cents
+    FROM stock_movements WHERE business_id = ${businessId} AND source_id = ${sourceId}
+    GROUP BY product_id, lot_id, line_index HAVING sum(qty) <> 0 ORDER BY min(id)`);
+}

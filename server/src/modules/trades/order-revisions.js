@@ -1,0 +1,65 @@
+import { RuleError } from '@dawnstall/domain/errors';
+import { calculateDueCents, deriveOrderStatus } from '@dawnstall/domain/orders';
+import { readSnapshot } from '../../db/transactions.js';
+import { appendRevision } from '../hash-chain/revisions.js';
+import { verifyRecord } from '../hash-chain/verification.js';
+import { getOrderWithLines, updateOrderState } from '../orders/service.js';
+import { listOrderPayments } from '../payments/service.js';
+import { createOrderRecord } from './order-record.js';
+
+const RECORD_TYPE = 'order';
+
+function attachVerification(order, verification) {
+  const isAltered = verification.failure !== null;
+  return {
+    ...order,
+    dueCents: calculateDueCents(order),
+    isAltered,
+    verification,
+  };
+}
+
+/** Reads the order with its lines and payments, and verifies them against the chain. */
+export function getVerifiedOrder(context, id) {
+  // Without one snapshot, a payment committed between two reads would look like an alteration.
+  return readSnapshot(context, async snapshot => {
+    const [orderWithLines, payments] = await Promise.all([
+      getOrderWithLines(snapshot, id),
+      listOrderPayments(snapshot, id),
+    ]);
+    const order = { ...orderWithLines, payments };
+    const verification = await verifyRecord(snapshot, {
+      recordType: RECORD_TYPE,
+      record: createOrderRecord(order),
+      storedHashes: order,
+    });
+    return attachVerification(order, verification);
+  });
+}
+
+/** Appends the order's state to the chain. Returns it with its derived status and new hashes. */
+export async function appendOrderRevision(transaction, order, action) {
+  if (order.isAltered) {
+    throw new RuleError(
+      'record_altered',
+      `order (${order.id}) differs from its signed revision`,
+    );
+  }
+  const revisedOrder = { ...order, status: deriveOrderStatus(order) };
+  const { prevHash, hash, sequenceNumber } = await appendRevision(transaction, {
+    recordType: RECORD_TYPE,
+    action,
+    record: createOrderRecord(revisedOrder),
+  });
+  return attachVerification(
+    { ...revisedOrder, prevHash, hash },
+    { sequenceNumber, failure: null, differences: [] },
+  );
+}
+
+/** Stores a change to an order that `getVerifiedOrder` returned in this transaction. */
+export async function reviseOrder(transaction, order, action) {
+  const revisedOrder = await appendOrderRevision(transaction, order, action);
+  await updateOrderState(transaction, revisedOrder);
+  return revisedOrder;
+}

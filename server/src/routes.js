@@ -1,0 +1,25 @@
+import { authRoutes } from './modules/auth/routes.js';
+import { businessRoutes } from './modules/businesses/routes.js';
+import { counterpartyRoutes } from './modules/counterparties/routes.js';
+import { healthRoutes } from './modules/health/routes.js';
+import { inventoryRoutes } from './modules/inventory/routes.js';
+import { ledgerRoutes } from './modules/ledger/routes.js';
+import { memberRoutes } from './modules/members/routes.js';
+import { orderRoutes } from './modules/orders/routes.js';
+import { productRoutes } from './modules/products/routes.js';
+import { reportRoutes } from './modules/reports/routes.js';
+import { tradeRoutes } from './modules/trades/routes.js';
+
+export const routes = [
+  ...authRoutes,
+  ...businessRoutes,
+  ...counterpartyRoutes,
+  ...healthRoutes,
+  ...inventoryRoutes,
+  ...ledgerRoutes,
+  ...memberRoutes,
+  ...orderRoutes,
+  ...productRoutes,
+  ...reportRoutes,
+  ...tradeRoutes,
+];

@@ -1,0 +1,93 @@
+import { afterAll, expect, inject } from 'vitest';
+import { createDevConfig } from '../../dev/config.js';
+import { createFakeSmsGateway } from '../../dev/fake-sms-gateway.js';
+import { createApp } from '../../src/app.js';
+import { createPool } from '../../src/db/database.js';
+import { errorSchema } from '../../src/http/schemas.js';
+import { createLogger } from '../../src/logger.js';
+import { routes } from '../../src/routes.js';
+
+/** 04:00 on 9 January 2027 in Shanghai. */
+export const TEST_INSTANT = '2027-01-08T20:00:00.000Z';
+
+function createTestConfig(environment) {
+  return createDevConfig({
+    DATABASE_URL: inject('databaseUrl'),
+    ...environment,
+  });
+}
+
+export const pool = createPool(createTestConfig(), createLogger('error'));
+afterAll(() => pool.end());
+
+function findResponseSchema(method, url) {
+  const [path] = url.split('?');
+  return routes.find(
+    route =>
+      route.method === method.toLowerCase() &&
+      new RegExp(`^${route.path.replace(/{\w+}/g, '[^/]+')}$`).test(path),
+  )?.response;
+}
+
+/** The server does not validate its responses, so every test does. Undeclared fields fail too. */
+function assertMatchesSchema(method, url, { status, body }) {
+  const schema = status < 400 ? findResponseSchema(method, url) : errorSchema;
+  expect(body).toEqual(schema ? schema.parse(body) : {});
+}
+
+/** Creates the HTTP app on the test database, with a fake SMS gateway and a settable clock. */
+export function createTestApp({
+  environment,
+  providers,
+  logger = createLogger('error'),
+} = {}) {
+  let currentInstant = TEST_INSTANT;
+  const clock = {
+    getInstant: () => currentInstant,
+    setInstant(instant) {
+      currentInstant = new Date(instant).toISOString();
+    },
+  };
+  const smsGateway = createFakeSmsGateway();
+  const config = createTestConfig(environment);
+  const app = createApp({
+    pool,
+    config,
+    providers: { smsGateway, ...providers },
+    clock,
+    logger,
+  });
+
+  function fetchResponse(url, init) {
+    return app.request(url, init, {
+      incoming: { socket: { remoteAddress: '127.0.0.1' } },
+    });
+  }
+
+  /** Returns `get`, `post`, `patch` and `delete`, which resolve to `{ status, headers, body }`. */
+  function createClient(headers = {}) {
+    const createSender = method => async (url, requestBody) => {
+      const response = await fetchResponse(url, {
+        method,
+        headers: { 'Content-Type': 'application/json', ...headers },
+        body: JSON.stringify(requestBody),
+      });
+      const result = {
+        status: response.status,
+        headers: response.headers,
+        body: await response.json(),
+      };
+      assertMatchesSchema(method, url, result);
+      return result;
+    };
+    return {
+      headers,
+      get: createSender('GET'),
+      post: createSender('POST'),
+      patch: createSender('PATCH'),
+      delete: createSender('DELETE'),
+    };
+  }
+
+  return { clock, smsGateway, fetchResponse, createClient, ...createClient() };
+}

@@ -1,0 +1,10 @@
+// Runs a temporary server for the parent process, until the parent disconnects.
+import { startTemporaryServer } from '../../dev/temporary-server.js';
+
+try {
+  const { serverUrl, databaseUrl, stopServer } = await startTemporaryServer();
+  process.once('disconnect', stopServer);
+  process.send({ serverUrl, databaseUrl });
+} catch (error) {
+  process.send({ errorMessage: error.message });
+}
