@@ -1,0 +1,24 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Dawnstall</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="./preview.css" />
+  </head>
+  <body>
+    <main id="phone"></main>
+    <aside id="panel">
+      <h1>Dawnstall preview</h1>
+      <p>
+        Sign in with a test login, or with any other mobile number to start
+        empty. The code appears at the top of the phone.
+      </p>
+      <dl id="logins"></dl>
+      <label><input id="offline" type="checkbox" /> Simulate no signal</label>
+    </aside>
+    <output id="sms" hidden></output>
+    <script type="module" src="./index.js"></script>
+  </body>
+</html>

@@ -1,0 +1,46 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+function findChromium() {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    ['chromium', 'chromium-browser', 'google-chrome']
+      .map(name => which.sync(name, { nothrow: true }))
+      .find(Boolean);
+  if (!executablePath) {
+    throw new Error(
+      'Chromium is not on PATH. Set CHROMIUM_PATH to its executable.',
+    );
+  }
+  return executablePath;
+}
+
+export default defineConfig({
+  globalSetup: './support/global-setup.js',
+  outputDir: '../test-results',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--disable-gpu', '--disable-quic'],
+    },
+  },
+  projects: [
+    { name: 'flows', testDir: './flows' },
+    {
+      name: 'screenshots',
+      testDir: './screenshots',
+      timeout: 300_000,
+      use: { deviceScaleFactor: 2 },
+    },
+  ],
+});

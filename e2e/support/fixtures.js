@@ -1,0 +1,25 @@
+import { test as baseTest, expect } from '@playwright/test';
+import { runWithClient } from '../../server/src/db/migrate.js';
+import { createHttpBusiness } from '../../server/test/support/http-businesses.js';
+
+export { expect };
+
+export const test = baseTest.extend({
+  /** A new business, as a client for the factories in server/test/support. */
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
+  business: async ({}, provide) => provide(await createHttpBusiness()),
+
+  /** Fails the test on an uncaught error in the app. */
+  async page({ page }, provide) {
+    const errors = [];
+    page.on('pageerror', error => errors.push(error.stack));
+    await provide(page);
+    expect(errors).toEqual([]);
+  },
+});
+
+export function queryDatabase(text, values) {
+  return runWithClient(process.env.TEST_DATABASE_URL, client =>
+    client.query(text, values),
+  );
+}

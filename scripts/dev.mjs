@@ -1,0 +1,25 @@
+// Starts the development server, Metro and the browser preview, and stops them together.
+import { concurrently } from 'concurrently';
+import { createDevConfig } from '../server/dev/config.js';
+import { createDatabaseIfMissing } from '../server/dev/databases.js';
+
+try {
+  await createDatabaseIfMissing(createDevConfig().DATABASE_URL);
+} catch (error) {
+  console.error(error.message);
+  process.exit(1);
+}
+
+const { result } = concurrently(
+  [
+    {
+      name: 'server',
+      command: 'node --watch --watch-preserve-output dev/index.js',
+      cwd: 'server',
+    },
+    { name: 'metro', command: 'react-native start --no-interactive' },
+    { name: 'preview', command: 'vite --config dev/vite.config.mjs' },
+  ],
+  { killOthersOn: ['failure'], prefixColors: 'auto' },
+);
+await result.catch(() => process.exit(1));

@@ -1,0 +1,73 @@
+// The import rules of docs/architecture.md, as zones for import/no-restricted-paths.
+const { readdirSync } = require('node:fs');
+const { join } = require('node:path');
+
+/** A directory imports only from earlier layers. */
+const APP_LAYERS = [
+  ['theme', 'config', 'i18n'],
+  ['assets', 'utils', 'services'],
+  ['store'],
+  ['api'],
+  ['sync'],
+  ['components'],
+  ['screens'],
+  ['navigation'],
+];
+
+/** Every server module that is not listed here is in the lowest layer. */
+const UPPER_SERVER_LAYERS = [
+  ['trades', 'inventory', 'finance', 'members'],
+  ['reports'],
+];
+
+function listDirectories(path) {
+  return readdirSync(join(__dirname, '..', path), { withFileTypes: true })
+    .filter(entry => entry.isDirectory())
+    .map(entry => entry.name);
+}
+
+function createLayerZones(parentPath, layers) {
+  return layers.flatMap((layer, layerIndex) =>
+    layer.flatMap(name =>
+      layers
+        .slice(layerIndex)
+        .flat()
+        .filter(otherName => otherName !== name)
+        .map(otherName => ({
+          target: `${parentPath}/${name}`,
+          from: `${parentPath}/${otherName}`,
+          message: `${name} may import only from a lower layer.`,
+        })),
+    ),
+  );
+}
+
+const lowestServerLayer = listDirectories('server/src/modules').filter(
+  name => !UPPER_SERVER_LAYERS.flat().includes(name),
+);
+
+module.exports.importZones = [
+  ...createLayerZones('src', APP_LAYERS),
+  ...createLayerZones('src/screens', [listDirectories('src/screens')]),
+  ...createLayerZones('server/src/modules', [
+    lowestServerLayer,
+    ...UPPER_SERVER_LAYERS,
+  ]),
+  {
+    target: ['index.js', 'src/**/!(*.test).js'],
+    from: ['dev', 'test', 'e2e', 'server/src', 'server/dev', 'server/test'],
+  },
+  {
+    target: ['src/*.js', 'src/!(services)/**'],
+    from: 'src/services/native',
+    message: 'Only index.js imports the native services.',
+  },
+  {
+    target: 'server/src',
+    from: ['src', 'server/dev', 'server/test', 'server/bench'],
+  },
+  {
+    target: 'server/domain',
+    from: ['src', 'server/src', 'node_modules', 'server/node_modules'],
+  },
+];

@@ -1,0 +1,5 @@
+import { apiClient } from './client';
+
+export function checkHealth() {
+  return apiClient.get('/health');
+}

@@ -1,0 +1,5 @@
+import { apiClient } from './client';
+
+export function createLoss(input, config) {
+  return apiClient.post('/losses', input, config);
+}

@@ -1,0 +1,73 @@
+import { useCallback } from 'react';
+import { isUnsynced, useQueueItems } from '../store/offlineQueue';
+import { apiClient } from './client';
+import {
+  applyQueueToOrderPages,
+  createPendingOrder,
+  listMatchingPendingOrders,
+} from './pending/orders';
+import { refreshAfterWrite } from './queryClient';
+import {
+  usePagedQuery,
+  useQueryWithQueue,
+  useResourceQuery,
+} from './queryHooks';
+
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+const NO_PAGES = { pages: [] };
+
+/**
+ * `filter` must keep its identity between renders.
+ * @returns {{ data?: { orders: Schemas['OrderSummary'][], totalsByDate: object } }}
+ */
+export function useOrdersQuery(filter) {
+  const query = usePagedQuery('/orders', filter);
+  // Queued sales are listed even when the server's list has never been fetched.
+  const hasQueuedOrders =
+    listMatchingPendingOrders(useQueueItems(isUnsynced), filter).length > 0;
+  return useQueryWithQueue(
+    {
+      ...query,
+      data:
+        query.data ?? (query.isError && hasQueuedOrders ? NO_PAGES : undefined),
+    },
+    useCallback(
+      ({ pages }, items) => applyQueueToOrderPages(pages, items, filter),
+      [filter],
+    ),
+  );
+}
+
+/** @returns {{ data?: Schemas['Order'] }} An order that is still queued has a `queueItem`. */
+export function useOrderQuery(id) {
+  const [queueItem] = useQueueItems(item => item.id === id);
+  const query = useResourceQuery(`/orders/${id}`, {
+    enabled: !queueItem || !isUnsynced(queueItem),
+    // Each opening verifies the order against the chain again.
+    staleTime: 0,
+  });
+  return {
+    ...query,
+    data: query.data ?? (queueItem && createPendingOrder(queueItem)),
+  };
+}
+
+/** @param {Schemas['OrderInput']} input */
+export function issueOrder(input, config) {
+  return apiClient.post('/orders', input, config);
+}
+
+/**
+ * @param {Schemas['PaymentInput']} input
+ * @returns {Promise<Schemas['Payment']>}
+ */
+export function payOrder(orderId, input) {
+  return refreshAfterWrite(
+    apiClient.post(`/orders/${orderId}/payments`, input),
+  );
+}
+
+export function cancelOrder(orderId) {
+  return refreshAfterWrite(apiClient.post(`/orders/${orderId}/cancel`));
+}

@@ -1,0 +1,35 @@
+import { sumBy } from '@dawnstall/domain/decimal';
+import { groupBy } from 'es-toolkit';
+import { listPendingOrders } from './orders';
+import { appendPendingRecords } from './records';
+
+const NO_BALANCE = {
+  isWalkIn: false,
+  receivableCents: 0,
+  payableCents: 0,
+  balanceCents: 0,
+};
+
+function addReceivable(counterparty, orders) {
+  const dueCents = sumBy(orders, order => order.dueCents);
+  return {
+    ...counterparty,
+    receivableCents: counterparty.receivableCents + dueCents,
+    balanceCents: counterparty.balanceCents + dueCents,
+  };
+}
+
+export function applyQueueToCounterparties(counterparties, items) {
+  const ordersById = groupBy(
+    listPendingOrders(items),
+    order => order.counterpartyId,
+  );
+  return appendPendingRecords(counterparties, items, {
+    type: 'counterparty',
+    defaults: NO_BALANCE,
+  }).map(counterparty =>
+    ordersById[counterparty.id]
+      ? addReceivable(counterparty, ordersById[counterparty.id])
+      : counterparty,
+  );
+}

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { formatError } from '../utils/formatError';
+import { EmptyState } from './EmptyState';
+import { ScreenContent } from './layout/Screen';
+import { Skeleton } from './Skeleton';
+
+export function NotPermittedState() {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      illustration="locked"
+      title={t('common.notPermitted')}
+      message={t('errors.not_permitted')}
+    />
+  );
+}
+
+function ErrorState({ error, onRetry }) {
+  const { t } = useTranslation();
+  if (error.code === 'not_permitted') {
+    return <NotPermittedState />;
+  }
+  const action = {
+    label: t('common.retry'),
+    variant: 'secondary',
+    onPress: onRetry,
+  };
+  return error.code === 'connection_failed' ? (
+    <EmptyState
+      illustration="offline"
+      title={t('common.offlineTitle')}
+      message={t('common.offlineMessage')}
+      action={action}
+    />
+  ) : (
+    <EmptyState
+      illustration="error"
+      title={t('common.loadFailed')}
+      message={formatError(error)}
+      action={action}
+    />
+  );
+}
+
+/**
+ * Renders `children(data)` once `query` has data, cached or fresh, and until then the loading,
+ * offline or error state. `isInline` is for use inside content that already scrolls.
+ */
+export function QueryView({ query, isInline, children }) {
+  if (query.data !== undefined) {
+    return children(query.data);
+  }
+  const state = query.isError ? (
+    <ErrorState error={query.error} onRetry={query.refetch} />
+  ) : (
+    <Skeleton />
+  );
+  return isInline ? state : <ScreenContent>{state}</ScreenContent>;
+}

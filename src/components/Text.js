@@ -1,0 +1,34 @@
+import { Text as NativeText, StyleSheet } from 'react-native';
+import { colors, fontWeights, MAX_FONT_SCALE, typography } from '../theme';
+
+/** `variant`, `color` and `weight` are keys of the theme's `typography`, `colors` and `fontWeights`. */
+export function Text({
+  variant = 'body',
+  color = 'text',
+  weight,
+  align,
+  style,
+  ...props
+}) {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        styles.text,
+        typography[variant],
+        { color: colors[color], textAlign: align },
+        weight && { fontWeight: fontWeights[weight] },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+export function Caption(props) {
+  return <Text variant="caption" color="textSecondary" {...props} />;
+}
+
+const styles = StyleSheet.create({
+  text: { fontVariant: ['tabular-nums'], flexShrink: 1 },
+});

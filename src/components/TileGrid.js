@@ -1,0 +1,36 @@
+import { Children } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, spacing } from '../theme';
+import { Touchable } from './Touchable';
+
+/** Lays out `Tile` children three to a row. */
+export function TileGrid({ children }) {
+  return (
+    <View style={styles.grid}>
+      {Children.toArray(children).map(child => (
+        <View key={child.key} style={styles.cell}>
+          {child}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function Tile({ style, ...props }) {
+  return <Touchable style={[styles.tile, style]} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  cell: { width: '33.33%', padding: spacing.xs },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+    backgroundColor: colors.card,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.cardBorder,
+  },
+});

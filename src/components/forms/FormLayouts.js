@@ -1,0 +1,84 @@
+import { FormikProvider } from 'formik';
+import { Button } from '../Button';
+import { Footer, Screen, ScreenContent } from '../layout/Screen';
+import { StackHeader } from '../layout/StackHeader';
+import { ErrorNotice } from '../Notice';
+import { Sheet } from '../overlays/Sheet';
+import { Column } from '../Stack';
+import { confirmDiscard, useDiscardGuard } from './useDiscardGuard';
+
+function SubmitControls({ submission, label, isDisabled }) {
+  return (
+    <>
+      <ErrorNotice error={submission.error} />
+      <Button
+        label={label}
+        isBusy={submission.isRunning}
+        isDisabled={isDisabled}
+        onPress={submission.run}
+      />
+    </>
+  );
+}
+
+/** A screen for a `useForm` form. `isLeaving` lets an action other than submit close it unasked. */
+export function FormScreen({
+  form,
+  title,
+  submitLabel,
+  isSubmitDisabled,
+  headerActions,
+  onBack,
+  isLeaving,
+  children,
+}) {
+  useDiscardGuard(form.dirty && !form.submission.isRunning && !isLeaving);
+  return (
+    <FormikProvider value={form}>
+      <Screen>
+        <StackHeader title={title} onBack={onBack}>
+          {headerActions}
+        </StackHeader>
+        <ScreenContent gap="lg">{children}</ScreenContent>
+        <Footer>
+          <SubmitControls
+            submission={form.submission}
+            label={submitLabel}
+            isDisabled={isSubmitDisabled}
+          />
+        </Footer>
+      </Screen>
+    </FormikProvider>
+  );
+}
+
+/** A bottom sheet for a short `useForm` form. */
+export function FormSheet({
+  form,
+  submitLabel,
+  onClose,
+  children,
+  ...sheetProps
+}) {
+  async function dismissSheet() {
+    if (
+      !form.submission.isRunning &&
+      (!form.dirty || (await confirmDiscard()))
+    ) {
+      onClose();
+    }
+  }
+  return (
+    <FormikProvider value={form}>
+      <Sheet
+        onDismiss={dismissSheet}
+        footer={
+          <SubmitControls submission={form.submission} label={submitLabel} />
+        }
+        {...sheetProps}
+      >
+        <Column gap="lg">{children}</Column>
+      </Sheet>
+    </FormikProvider>
+  );
+}

@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../Button';
+import { Column } from '../Stack';
+import { Text } from '../Text';
+import { PrimaryBar } from './HeaderBars';
+
+/** The header of a pushed screen: back, title, and `children` as its actions. */
+export function StackHeader({ title, onBack, children }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <PrimaryBar>
+      <IconButton
+        label={t('common.back')}
+        icon={ChevronLeft}
+        onPress={onBack ?? navigation.goBack}
+      />
+      <Column isFlexible>
+        <Text
+          role="heading"
+          variant="title"
+          weight="medium"
+          color="textInverse"
+          numberOfLines={1}
+        >
+          {title}
+        </Text>
+      </Column>
+      {children}
+    </PrimaryBar>
+  );
+}

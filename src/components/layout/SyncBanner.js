@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useIsOnline } from '../../store/connection';
+import { useQueueItems } from '../../store/offlineQueue';
+import { radii, sizes, spacing, tones } from '../../theme';
+import { joinCaption } from '../../utils/formatNames';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+
+function useBannerContent() {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const pendingCount = useQueueItems(
+    item => item.syncStatus === 'pending',
+  ).length;
+  const rejectedCount = useQueueItems(
+    item => item.syncStatus === 'rejected',
+  ).length;
+  const pendingText =
+    pendingCount > 0 && t('sync.pendingCount', { count: pendingCount });
+  if (rejectedCount > 0) {
+    return {
+      tone: 'error',
+      Icon: TriangleAlert,
+      message: t('sync.rejectedCount', { count: rejectedCount }),
+    };
+  }
+  if (!isOnline) {
+    return {
+      tone: 'warning',
+      Icon: CloudOff,
+      message: joinCaption(
+        t('sync.offline'),
+        pendingText || t('sync.showingSaved'),
+      ),
+    };
+  }
+  return pendingText
+    ? { tone: 'info', Icon: CloudUpload, message: pendingText }
+    : null;
+}
+
+/** Shows that the phone is offline or has unsynced records, and opens the queue. */
+export function SyncBanner({ isRounded }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const content = useBannerContent();
+  if (!content) {
+    return null;
+  }
+  const { tone, Icon, message } = content;
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('SyncQueue')}
+      style={[
+        styles.banner,
+        isRounded && styles.rounded,
+        { backgroundColor: tones[tone].background },
+      ]}
+    >
+      <Icon size={sizes.icon} color={tones[tone].foreground} />
+      <Text
+        variant="label"
+        weight="regular"
+        color={tone}
+        style={styles.message}
+      >
+        {message}
+      </Text>
+      <Text variant="label" color={tone}>
+        {t('common.view')}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: sizes.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+  },
+  rounded: { borderRadius: radii.card },
+  message: { flex: 1 },
+});

@@ -1,0 +1,141 @@
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { colors, radii, sizes, spacing } from '../../theme';
+import { Divider } from '../Card';
+import { useBottomInset } from '../layout/useBottomInset';
+import { useRefreshControl } from '../layout/useRefreshControl';
+import { ErrorNotice } from '../Notice';
+import { SectionHeading } from './ListRow';
+
+// A record added at the top must appear, instead of being scrolled out of view.
+const SCROLL_ANCHORING = { disabled: true };
+
+function flattenSections(sections) {
+  return sections
+    .filter(section => section.items.length > 0)
+    .flatMap(({ items, ...section }) => [
+      ...(section.title
+        ? [{ ...section, type: 'heading', key: section.title }]
+        : []),
+      ...items.map((item, index) => ({
+        type: 'row',
+        key: item.id,
+        item,
+        isFirst: index === 0,
+        isLast: index === items.length - 1,
+      })),
+    ]);
+}
+
+function PagingFooter({ query }) {
+  const { t } = useTranslation();
+  if (query.isFetchNextPageError) {
+    return (
+      <ErrorNotice
+        error={query.error}
+        action={{ label: t('common.retry'), onPress: query.fetchNextPage }}
+      />
+    );
+  }
+  return query.isFetchingNextPage ? (
+    <ActivityIndicator
+      color={colors.secondary}
+      aria-label={t('common.loading')}
+    />
+  ) : null;
+}
+
+/**
+ * A virtualised list with pull to refresh that draws each of `sections` (`{ title, accessory,
+ * items }`) as a card. With `pagedQuery` it fetches the next page near the end.
+ */
+export function CardList({
+  sections,
+  renderItem,
+  header,
+  emptyState,
+  pagedQuery,
+  hasFloatingButton,
+}) {
+  const refreshControl = useRefreshControl();
+  const paddingBottom =
+    useBottomInset() +
+    (hasFloatingButton ? sizes.button + spacing.xl : spacing.xs);
+
+  function renderCell({ item: cell }) {
+    return cell.type === 'heading' ? (
+      <SectionHeading title={cell.title} style={styles.heading}>
+        {cell.accessory}
+      </SectionHeading>
+    ) : (
+      <View
+        style={[
+          styles.row,
+          cell.isFirst && styles.firstRow,
+          cell.isLast && styles.lastRow,
+        ]}
+      >
+        {!cell.isFirst && <Divider isInset />}
+        {renderItem(cell.item)}
+      </View>
+    );
+  }
+
+  function fetchNextPage() {
+    if (pagedQuery?.hasNextPage && !pagedQuery.isFetchingNextPage) {
+      pagedQuery.fetchNextPage();
+    }
+  }
+
+  return (
+    <FlashList
+      data={flattenSections(sections)}
+      renderItem={renderCell}
+      keyExtractor={cell => String(cell.key)}
+      getItemType={cell => cell.type}
+      ListHeaderComponent={
+        <View style={[styles.header, header && styles.filledHeader]}>
+          {header}
+        </View>
+      }
+      ListEmptyComponent={emptyState}
+      ListFooterComponent={pagedQuery && <PagingFooter query={pagedQuery} />}
+      onEndReached={fetchNextPage}
+      onEndReachedThreshold={1}
+      refreshControl={refreshControl}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
+    />
+  );
+}
+
+/** Search and filters that stay above a list while it scrolls or reloads. */
+export function ListToolbar({ children }) {
+  return <View style={[styles.header, styles.toolbar]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, paddingTop: spacing.md },
+  filledHeader: { paddingBottom: spacing.md },
+  toolbar: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  heading: { paddingBottom: spacing.sm },
+  row: {
+    backgroundColor: colors.card,
+    borderColor: colors.cardBorder,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+  },
+  firstRow: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  lastRow: {
+    marginBottom: spacing.md,
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
+});

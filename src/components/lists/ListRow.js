@@ -1,0 +1,80 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet } from 'react-native';
+import { colors, sizes, spacing } from '../../theme';
+import { Column, Row } from '../Stack';
+import { Caption, Text } from '../Text';
+import { Touchable } from '../Touchable';
+
+/** A row: `leading` avatar, `title` over `caption` or `badge`, and `children` on the right. */
+export function ListRow({
+  leading,
+  title,
+  caption,
+  badge,
+  hasChevron,
+  children,
+  style,
+  ...props
+}) {
+  return (
+    <Touchable style={[styles.row, style]} {...props}>
+      {leading}
+      <Column gap="xxs" isFlexible>
+        <Text variant="name" numberOfLines={2}>
+          {title}
+        </Text>
+        {Boolean(caption) && <Caption>{caption}</Caption>}
+        {badge && <Row>{badge}</Row>}
+      </Column>
+      {children && (
+        <Column gap="xxs" style={styles.trailing}>
+          {children}
+        </Column>
+      )}
+      {hasChevron && (
+        <ChevronRight size={sizes.icon} color={colors.textSecondary} />
+      )}
+    </Touchable>
+  );
+}
+
+/** A label with its value, given as `value` text or as `children`. */
+export function DetailRow({ label, value, children }) {
+  return (
+    <Row isSpread gap="lg">
+      <Text color="textSecondary" style={styles.label}>
+        {label}
+      </Text>
+      {children ?? (
+        <Text weight="medium" align="right">
+          {value}
+        </Text>
+      )}
+    </Row>
+  );
+}
+
+export function SectionHeading({ title, style, children }) {
+  return (
+    <Row isSpread style={[styles.heading, style]}>
+      <Text role="heading" variant="label" color="textSecondary">
+        {title}
+      </Text>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm + spacing.xxs,
+  },
+  trailing: { alignItems: 'flex-end' },
+  label: { flexShrink: 0, maxWidth: '55%' },
+  heading: { paddingHorizontal: spacing.xxs },
+});

@@ -1,0 +1,5 @@
+import { SyncBadge } from '../SyncBadge';
+
+export function QueuedLossRow({ queueItem }) {
+  return <SyncBadge queueItem={queueItem} />;
+}

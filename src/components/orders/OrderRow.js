@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useBusiness } from '../../store/session';
+import { spacing } from '../../theme';
+import { formatInstant } from '../../utils/formatDates';
+import { formatCounterpartyName, joinCaption } from '../../utils/formatNames';
+import { formatAmount } from '../../utils/formatNumbers';
+import { formatLineSummary, formatOrderNumber } from '../../utils/formatOrders';
+import { Amount } from '../Amount';
+import { Row } from '../Stack';
+import { Caption, Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { OrderStatusBadge } from './OrderStatusBadge';
+
+export function OrderRow({ order }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const business = useBusiness();
+  const color = order.status === 'cancelled' ? 'textSecondary' : 'text';
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
+      style={styles.row}
+    >
+      <Row isSpread>
+        <Text variant="name" color={color} numberOfLines={1}>
+          {formatCounterpartyName(order.counterparty)}
+        </Text>
+        <Amount cents={order.totalCents} variant="title" color={color} />
+      </Row>
+      <Row isSpread>
+        <Text variant="label" weight="regular" color={color} numberOfLines={1}>
+          {formatLineSummary(order)}
+        </Text>
+        {order.dueCents > 0 && (
+          <Text variant="label" color="warning" style={styles.due}>
+            {t('orders.amountDue', { amount: formatAmount(order.dueCents) })}
+          </Text>
+        )}
+      </Row>
+      <Row isSpread canWrap gap="xs">
+        <Caption>
+          {joinCaption(
+            formatOrderNumber(order),
+            formatInstant(order.occurredAt, business, 'time'),
+          )}
+        </Caption>
+        <OrderStatusBadge order={order} />
+      </Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    gap: spacing.xxs,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm + spacing.xxs,
+  },
+  due: { flexShrink: 0 },
+});

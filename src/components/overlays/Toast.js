@@ -1,0 +1,63 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import ToastMessage from 'react-native-toast-message';
+import { colors, radii, shadows, sizes, spacing } from '../../theme';
+import { TextButton } from '../Button';
+import { Row } from '../Stack';
+import { Text } from '../Text';
+
+// Clears the tallest footer, so that a toast never covers a screen's main button.
+const BOTTOM_OFFSET = 144;
+
+/** Confirms a success. `action` (`{ label, onPress }`) offers the next step. */
+export function showToast(message, action) {
+  ToastMessage.show({ type: 'success', text1: message, props: { action } });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function hideToast() {
+  ToastMessage.hide();
+}
+
+function renderToast({ isVisible, text1: message, props: { action } }) {
+  function runAction() {
+    hideToast();
+    action.onPress();
+  }
+  return (
+    isVisible && (
+      <Row style={styles.toast}>
+        <CircleCheck size={sizes.icon} color={colors.textInverse} />
+        <Text variant="label" color="textInverse" style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <TextButton label={action.label} color="accent" onPress={runAction} />
+        )}
+      </Row>
+    )
+  );
+}
+
+export function ToastHost() {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <ToastMessage
+      config={{ success: renderToast }}
+      position="bottom"
+      bottomOffset={bottom + BOTTOM_OFFSET}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    width: '92%',
+    paddingHorizontal: spacing.lg,
+    backgroundColor: colors.primary,
+    borderRadius: radii.card,
+    boxShadow: shadows.floating,
+  },
+  message: { flex: 1, paddingVertical: spacing.lg },
+});

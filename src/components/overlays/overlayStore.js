@@ -1,0 +1,34 @@
+import { Keyboard } from 'react-native';
+import { create } from 'zustand';
+
+/** The open sheets and dialogs, topmost last. */
+export const useOverlayStore = create(() => ({ overlays: [] }));
+
+let nextOverlayId = 0;
+
+/**
+ * Shows `Component` above the screens, with `props` and `onClose`. Resolves to the value passed to
+ * `onClose`, or to undefined when the user dismisses it.
+ */
+export function openOverlay(Component, props) {
+  Keyboard.dismiss();
+  const id = nextOverlayId++;
+  return new Promise(resolve => {
+    function closeOverlay(result) {
+      Keyboard.dismiss();
+      useOverlayStore.setState(({ overlays }) => ({
+        overlays: overlays.filter(overlay => overlay.id !== id),
+      }));
+      resolve(result);
+    }
+    useOverlayStore.setState(({ overlays }) => ({
+      overlays: [...overlays, { id, Component, props, closeOverlay }],
+    }));
+  });
+}
+
+export function closeAllOverlays() {
+  useOverlayStore
+    .getState()
+    .overlays.forEach(overlay => overlay.closeOverlay());
+}

@@ -1,0 +1,17 @@
+export { default as auth } from './auth.json';
+export { default as business } from './business.json';
+export { default as common } from './common.json';
+export { default as counterparties } from './counterparties.json';
+export { default as errors } from './errors.json';
+export { default as finance } from './finance.json';
+export { default as formats } from './formats.json';
+export { default as home } from './home.json';
+export { default as orderDetail } from './orderDetail.json';
+export { default as orders } from './orders.json';
+export { default as payments } from './payments.json';
+export { default as products } from './products.json';
+export { default as profile } from './profile.json';
+export { default as sale } from './sale.json';
+export { default as stock } from './stock.json';
+export { default as sync } from './sync.json';
+export { default as verification } from './verification.json';

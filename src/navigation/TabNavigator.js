@@ -1,0 +1,43 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useAccountsQuery } from '../api/accounts';
+import { useCounterpartiesQuery } from '../api/counterparties';
+import { useProductsQuery } from '../api/products';
+import { FinanceScreen } from '../screens/finance/FinanceScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { ProfileScreen } from '../screens/profile/ProfileScreen';
+import { StockScreen } from '../screens/stock/StockScreen';
+import { TradeScreen } from '../screens/trade/list/TradeScreen';
+import { useCapability } from '../store/session';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator();
+const renderTabBar = props => <TabBar {...props} />;
+
+/** Keeps what offline work needs on the device, whichever screens the user has opened. */
+function OfflineDataLoader() {
+  useProductsQuery();
+  useCounterpartiesQuery();
+  useAccountsQuery();
+  return null;
+}
+
+export function TabNavigator() {
+  const canViewFinance = useCapability('viewFinance');
+  return (
+    <>
+      <OfflineDataLoader />
+      <Tab.Navigator
+        tabBar={renderTabBar}
+        screenOptions={{ headerShown: false }}
+      >
+        <Tab.Screen name="Home" component={HomeScreen} />
+        <Tab.Screen name="Trade" component={TradeScreen} />
+        <Tab.Screen name="Stock" component={StockScreen} />
+        {canViewFinance && (
+          <Tab.Screen name="Finance" component={FinanceScreen} />
+        )}
+        <Tab.Screen name="Profile" component={ProfileScreen} />
+      </Tab.Navigator>
+    </>
+  );
+}

@@ -1,0 +1,16 @@
+import { counterpartyScreens } from '../screens/counterparties';
+import { profileScreens } from '../screens/profile';
+import { stockScreens } from '../screens/stock';
+import { syncScreens } from '../screens/sync';
+import { tradeScreens } from '../screens/trade';
+import { TabNavigator } from './TabNavigator';
+
+/** The root stack of a signed-in member, by route name. Each feature lists its own screens. */
+export const businessScreens = {
+  Tabs: TabNavigator,
+  ...counterpartyScreens,
+  ...profileScreens,
+  ...stockScreens,
+  ...syncScreens,
+  ...tradeScreens,
+};

@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import Plus from 'lucide-react-native/icons/plus';
+import Truck from 'lucide-react-native/icons/truck';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { Avatar } from '../../components/Avatar';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { colors, radii, shadows, sizes, spacing } from '../../theme';
+
+function Shortcut({ label, icon: Icon, color, onPress }) {
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={styles.tile}>
+      <View style={styles.wave}>
+        <Svg
+          width="100%"
+          height="100%"
+          viewBox="0 0 112 84"
+          preserveAspectRatio="none"
+          aria-hidden
+        >
+          <Path d="M0 82C22 60 66 51 112 53v31H0z" fill={colors.tint} />
+        </Svg>
+      </View>
+      <Text variant="label" style={styles.label}>
+        {label}
+      </Text>
+      <Avatar backgroundColor={color}>
+        <Icon size={sizes.iconLarge} color={colors.textInverse} />
+      </Avatar>
+    </Touchable>
+  );
+}
+
+export function Shortcuts() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.row}>
+      <View style={styles.backdrop} />
+      <Shortcut
+        label={t('sale.title')}
+        icon={Plus}
+        color={colors.success}
+        onPress={() => navigation.navigate('NewSale')}
+      />
+      <Shortcut
+        label={t('stock.receive')}
+        icon={Truck}
+        color={colors.info}
+        onPress={() => navigation.navigate('ReceiveStock')}
+      />
+      <Shortcut
+        label={t('home.takePayment')}
+        icon={HandCoins}
+        color={colors.orange}
+        onPress={() =>
+          navigation.navigate('Trade', { direction: 'sale', status: 'unpaid' })
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm + spacing.xxs },
+  // Continues the header behind the tiles, far enough up to cover a pull to refresh.
+  backdrop: {
+    position: 'absolute',
+    top: -sizes.shortWindow,
+    bottom: '45%',
+    left: -spacing.lg,
+    right: -spacing.lg,
+    backgroundColor: colors.primary,
+    borderRadius: radii.sheet,
+  },
+  tile: {
+    flex: 1,
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    padding: spacing.sm,
+    backgroundColor: colors.card,
+    borderRadius: radii.sheet,
+    boxShadow: shadows.raised,
+  },
+  wave: {
+    ...StyleSheet.absoluteFill,
+    borderRadius: radii.sheet,
+    overflow: 'hidden',
+  },
+  label: { alignSelf: 'stretch', paddingLeft: spacing.xs },
+});

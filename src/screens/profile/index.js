@@ -1,0 +1,5 @@
+import { BusinessProfileScreen } from './BusinessProfileScreen';
+
+export const profileScreens = {
+  BusinessProfile: BusinessProfileScreen,
+};

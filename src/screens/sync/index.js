@@ -1,0 +1,5 @@
+import { SyncQueueScreen } from './SyncQueueScreen';
+
+export const syncScreens = {
+  SyncQueue: SyncQueueScreen,
+};

@@ -1,0 +1,88 @@
+import { useTranslation } from 'react-i18next';
+import { useCounterpartiesQuery } from '../../../api/counterparties';
+import { Column, Row } from '../../../components/Stack';
+import { Caption, Text } from '../../../components/Text';
+import { useBusiness } from '../../../store/session';
+import { formatInstant } from '../../../utils/formatDates';
+import {
+  formatCounterpartyName,
+  joinCaption,
+} from '../../../utils/formatNames';
+import {
+  formatAmount,
+  formatUnit,
+  trimDecimal,
+} from '../../../utils/formatNumbers';
+
+function useValueFormatter() {
+  const { t } = useTranslation();
+  const business = useBusiness();
+  const counterparties = useCounterpartiesQuery().data ?? [];
+  const formattersByField = {
+    qty: trimDecimal,
+    unit: formatUnit,
+    method: method => t(`payments.methods.${method}`),
+    status: status =>
+      t([`orders.statuses.${status}`, `payments.statuses.${status}`]),
+    counterpartyId: id =>
+      formatCounterpartyName(
+        counterparties.find(counterparty => counterparty.id === id) ?? {
+          name: id,
+        },
+      ),
+  };
+
+  return function formatValue(fieldName, value) {
+    if (value === null) {
+      return t('common.none');
+    }
+    if (typeof value === 'object') {
+      return joinCaption(
+        value.productName,
+        formatAmount(value.lineCents ?? value.amountCents ?? 0),
+      );
+    }
+    if (fieldName.endsWith('Cents')) {
+      return formatAmount(value);
+    }
+    if (fieldName.endsWith('At')) {
+      return formatInstant(value, business);
+    }
+    return formattersByField[fieldName]?.(value) ?? String(value);
+  };
+}
+
+/** Shows each altered field's signed value beside its current one. */
+export function DifferenceTable({ differences }) {
+  const { t } = useTranslation();
+  const formatValue = useValueFormatter();
+
+  function formatPath([name, index, itemFieldName]) {
+    const formatField = fieldName =>
+      t([`verification.fields.${fieldName}`, 'verification.fields.other'], {
+        position: index + 1,
+      });
+    return joinCaption(
+      formatField(name),
+      itemFieldName && formatField(itemFieldName),
+    );
+  }
+
+  return differences.map(({ path, recordedValue, currentValue }) => (
+    <Column key={path.join()} gap="xs">
+      <Text variant="label">{formatPath(path)}</Text>
+      <Row>
+        <Column isFlexible>
+          <Caption>{t('verification.recordedValue')}</Caption>
+          <Text variant="name">{formatValue(path.at(-1), recordedValue)}</Text>
+        </Column>
+        <Column isFlexible>
+          <Caption>{t('verification.currentValue')}</Caption>
+          <Text variant="name" color="error">
+            {formatValue(path.at(-1), currentValue)}
+          </Text>
+        </Column>
+      </Row>
+    </Column>
+  ));
+}

@@ -1,0 +1,91 @@
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { IconAvatar } from '../../../components/Avatar';
+import { Card, CardBody, RowCard } from '../../../components/Card';
+import { DetailRow, ListRow } from '../../../components/lists/ListRow';
+import { Notice } from '../../../components/Notice';
+import { openOverlay } from '../../../components/overlays/overlayStore';
+import { Sheet } from '../../../components/overlays/Sheet';
+import { Column } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { colors } from '../../../theme';
+import { DifferenceTable } from './DifferenceTable';
+
+function useVerificationHeader({ isAltered }) {
+  const { t } = useTranslation();
+  return isAltered
+    ? {
+        title: t('verification.altered'),
+        leading: <IconAvatar icon={ShieldAlert} tone="error" />,
+      }
+    : {
+        title: t('verification.verified'),
+        leading: <IconAvatar icon={ShieldCheck} tone="info" />,
+      };
+}
+
+function HashRow({ label, hash }) {
+  return (
+    <Column gap="xs">
+      <Text color="textSecondary">{label}</Text>
+      <Text variant="code" selectable>
+        {hash}
+      </Text>
+    </Column>
+  );
+}
+
+function VerificationSheet({ order, onClose }) {
+  const { t } = useTranslation();
+  return (
+    <Sheet {...useVerificationHeader(order)} onDismiss={onClose}>
+      <Text color="textSecondary">{t('verification.explanation')}</Text>
+      <Card>
+        <DetailRow
+          label={t('verification.reference')}
+          value={order.reference}
+        />
+        <DetailRow
+          label={t('verification.sequenceNumber')}
+          value={String(order.verification.sequenceNumber ?? t('common.none'))}
+        />
+        <HashRow label={t('verification.hash')} hash={order.hash} />
+        <HashRow label={t('verification.prevHash')} hash={order.prevHash} />
+      </Card>
+    </Sheet>
+  );
+}
+
+export function VerificationCard({ order }) {
+  const { t } = useTranslation();
+  const shortHash = (
+    <Text variant="code" color="textSecondary">
+      {`${order.hash.slice(0, 8)}…${order.hash.slice(-8)}`}
+    </Text>
+  );
+  return (
+    <RowCard style={order.isAltered && styles.altered}>
+      <ListRow
+        {...useVerificationHeader(order)}
+        badge={shortHash}
+        onPress={() => openOverlay(VerificationSheet, { order })}
+        hasChevron
+      />
+      {order.isAltered && (
+        <CardBody>
+          <Notice
+            tone="error"
+            message={t(`verification.failures.${order.verification.failure}`)}
+          />
+          <DifferenceTable differences={order.verification.differences} />
+        </CardBody>
+      )}
+    </RowCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  altered: { borderColor: colors.error },
+});

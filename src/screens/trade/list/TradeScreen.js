@@ -1,0 +1,113 @@
+import { ORDER_DIRECTIONS } from '@dawnstall/domain/orders';
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDebounce } from 'use-debounce';
+import { EmptyState } from '../../../components/EmptyState';
+import { FloatingButton, Screen } from '../../../components/layout/Screen';
+import { SyncBanner } from '../../../components/layout/SyncBanner';
+import { TabHeader } from '../../../components/layout/TabHeader';
+import { ListToolbar } from '../../../components/lists/CardList';
+import {
+  NoResultsState,
+  SearchField,
+  SearchToggle,
+} from '../../../components/lists/SearchField';
+import { OrderList } from '../../../components/orders/OrderList';
+import { Tabs } from '../../../components/Tabs';
+import { useToday } from '../../../store/session';
+import { OrderFilters } from './OrderFilters';
+import { calculateDateRange } from './periods';
+
+const SEARCH_DEBOUNCE_MS = 250;
+
+/** The filters are route params, so that other screens can open a filtered list. */
+export function TradeScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const {
+    direction = 'sale',
+    status,
+    counterpartyId,
+    period,
+  } = route.params ?? {};
+  const [searchText, setSearchText] = useState(null);
+  const [search] = useDebounce(
+    searchText?.trim() || undefined,
+    SEARCH_DEBOUNCE_MS,
+  );
+  const filter = useMemo(
+    () => ({
+      direction,
+      status,
+      counterpartyId,
+      search,
+      ...(period && calculateDateRange(period, today)),
+    }),
+    [direction, status, counterpartyId, search, period, today],
+  );
+
+  function clearFilters() {
+    setSearchText(null);
+    navigation.replaceParams({ direction });
+  }
+
+  const emptyState =
+    status || counterpartyId || period || search ? (
+      <NoResultsState
+        action={{
+          label: t('common.clearFilters'),
+          variant: 'secondary',
+          onPress: clearFilters,
+        }}
+      />
+    ) : (
+      <EmptyState
+        illustration="receipt"
+        title={t(`orders.emptyTitles.${direction}`)}
+        message={t(`orders.emptyMessages.${direction}`)}
+      />
+    );
+
+  return (
+    <Screen>
+      <TabHeader title={t('common.tabs.Trade')}>
+        <SearchToggle searchText={searchText} onChange={setSearchText} />
+      </TabHeader>
+      <Tabs
+        options={ORDER_DIRECTIONS.map(value => ({
+          value,
+          label: t(`orders.directions.${value}`),
+        }))}
+        value={direction}
+        onChange={value =>
+          navigation.setParams({ direction: value, counterpartyId: undefined })
+        }
+      />
+      <SyncBanner />
+      <ListToolbar>
+        {searchText !== null && (
+          <SearchField
+            label={t('orders.search')}
+            value={searchText}
+            onChange={setSearchText}
+            autoFocus
+          />
+        )}
+        <OrderFilters
+          direction={direction}
+          status={status}
+          counterpartyId={counterpartyId}
+          period={period}
+          onChange={navigation.setParams}
+        />
+      </ListToolbar>
+      <OrderList filter={filter} emptyState={emptyState} hasFloatingButton />
+      <FloatingButton
+        label={t('sale.title')}
+        icon={Plus}
+        onPress={() => navigation.navigate('NewSale')}
+      />
+    </Screen>
+  );
+}

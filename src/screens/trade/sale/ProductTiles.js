@@ -1,0 +1,128 @@
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Chip } from '../../../components/Chips';
+import { SearchField } from '../../../components/lists/SearchField';
+import { useFuzzySearch } from '../../../components/lists/useFuzzySearch';
+import { openOverlay } from '../../../components/overlays/overlayStore';
+import { NewProductSheet } from '../../../components/products/NewProductSheet';
+import { ProductAvatar } from '../../../components/products/ProductAvatar';
+import {
+  ProductPickerSheet,
+  selectActiveProducts,
+} from '../../../components/products/ProductPickerSheet';
+import { Row } from '../../../components/Stack';
+import { Caption, Text } from '../../../components/Text';
+import { Tile, TileGrid } from '../../../components/TileGrid';
+import { colors, sizes, spacing } from '../../../theme';
+import { formatUnitPrice } from '../../../utils/formatNumbers';
+
+function ProductTile({ product, isSelected, onPress }) {
+  return (
+    <Tile onPress={onPress} style={isSelected && styles.selected}>
+      <ProductAvatar product={product} size={sizes.avatarSmall} />
+      <Text weight="medium" align="center" numberOfLines={2}>
+        {product.name}
+      </Text>
+      {product.defaultPriceCents > 0 && (
+        <Caption align="center">
+          {formatUnitPrice(product.defaultPriceCents, product.unit)}
+        </Caption>
+      )}
+    </Tile>
+  );
+}
+
+/** Search and tiles for the first products. The tile count leaves room for the lines beneath. */
+export function ProductTiles({ products, selectedIds, onSelect }) {
+  const { t } = useTranslation();
+  const tileCount = useWindowDimensions().height >= sizes.tallWindow ? 8 : 5;
+  const [searchText, setSearchText] = useState('');
+  const activeProducts = useMemo(
+    () => selectActiveProducts(products),
+    [products],
+  );
+  const matches = useFuzzySearch(activeProducts, searchText);
+
+  function selectProduct(product) {
+    if (product) {
+      setSearchText('');
+      onSelect(product);
+    }
+  }
+
+  async function selectFromSheet(Component) {
+    selectProduct(
+      await openOverlay(Component, {
+        name: searchText.trim(),
+        offInventory: true,
+      }),
+    );
+  }
+
+  return (
+    <>
+      {activeProducts.length > 0 && (
+        <Row>
+          <SearchField
+            label={t('products.search')}
+            value={searchText}
+            onChange={setSearchText}
+            style={styles.search}
+          />
+          {activeProducts.length > tileCount && (
+            <Chip
+              label={t('common.all')}
+              icon={LayoutGrid}
+              onPress={() => selectFromSheet(ProductPickerSheet)}
+            />
+          )}
+        </Row>
+      )}
+      {searchText !== '' && matches.length === 0 && (
+        <Caption>{t('sale.noMatchingProduct')}</Caption>
+      )}
+      <TileGrid>
+        {matches.slice(0, tileCount).map(product => (
+          <ProductTile
+            key={product.id}
+            product={product}
+            isSelected={selectedIds.includes(product.id)}
+            onPress={() => selectProduct(product)}
+          />
+        ))}
+        <Tile
+          onPress={() => selectFromSheet(NewProductSheet)}
+          style={styles.addTile}
+        >
+          <Plus size={sizes.iconLarge} color={colors.primary} />
+          <Text
+            variant="caption"
+            weight="medium"
+            color="primary"
+            align="center"
+          >
+            {t('products.addOffInventory')}
+          </Text>
+        </Tile>
+      </TileGrid>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { flex: 1 },
+  selected: {
+    borderColor: colors.primary,
+    boxShadow: `inset 0 0 0 1px ${colors.primary}`,
+  },
+  addTile: {
+    justifyContent: 'center',
+    paddingVertical: spacing.md,
+    backgroundColor: colors.page,
+    borderStyle: 'dashed',
+    borderColor: colors.fieldBorder,
+  },
+});

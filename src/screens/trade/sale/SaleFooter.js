@@ -1,0 +1,95 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Amount } from '../../../components/Amount';
+import { Button } from '../../../components/Button';
+import { ChoiceChips } from '../../../components/Chips';
+import { Footer } from '../../../components/layout/Screen';
+import { useKeyboardVisible } from '../../../components/layout/useKeyboardVisible';
+import { ErrorNotice } from '../../../components/Notice';
+import { openOverlay } from '../../../components/overlays/overlayStore';
+import { Column, Row } from '../../../components/Stack';
+import { Caption } from '../../../components/Text';
+import { joinCaption } from '../../../utils/formatNames';
+import { formatAmount } from '../../../utils/formatNumbers';
+import { PaymentSheet } from '../PaymentSheet';
+import { getPaymentMode, PAID_NOW_METHODS } from './orderDraft';
+
+export function SaleFooter({
+  draft,
+  figures: { totalCents, paidCents },
+  submission,
+  onPaymentChange,
+}) {
+  const { t } = useTranslation();
+  const isKeyboardVisible = useKeyboardVisible();
+  const paymentMode = getPaymentMode(draft);
+  const options = [
+    { value: 'credit', label: t('sale.credit') },
+    ...PAID_NOW_METHODS.map(value => ({
+      value,
+      label: t(`payments.methods.${value}`),
+    })),
+    { value: 'part', label: t('sale.part') },
+  ];
+
+  async function selectPaymentMode(nextMode) {
+    if (nextMode !== 'part') {
+      onPaymentChange({ paymentMode: nextMode });
+      return;
+    }
+    const partTender = await openOverlay(PaymentSheet, {
+      title: t('sale.paidNow'),
+      order: { totalCents, paidCents: 0 },
+      methods: PAID_NOW_METHODS,
+      initialTender: draft.partTender ?? { method: 'cash', amountCents: 0 },
+    });
+    if (partTender) {
+      onPaymentChange({ paymentMode: nextMode, partTender });
+    }
+  }
+
+  return (
+    <Footer>
+      <ErrorNotice error={submission.error} />
+      {!isKeyboardVisible && (
+        <ChoiceChips
+          label={t('sale.paidNow')}
+          options={options}
+          value={paymentMode}
+          onChange={selectPaymentMode}
+          isStretched
+        />
+      )}
+      <Row canWrap>
+        <Column style={styles.total}>
+          <Caption>
+            {joinCaption(
+              t('orders.total'),
+              paymentMode === 'part' &&
+                t('sale.amountPaidNow', { amount: formatAmount(paidCents) }),
+            )}
+          </Caption>
+          <Amount
+            role="status"
+            cents={totalCents}
+            variant="total"
+            color="primary"
+            hasSmallCents
+          />
+        </Column>
+        <Button
+          label={t('sale.save')}
+          isDisabled={draft.lines.length === 0}
+          isBusy={submission.isRunning}
+          onPress={submission.run}
+          style={styles.save}
+        />
+      </Row>
+    </Footer>
+  );
+}
+
+const styles = StyleSheet.create({
+  total: { minWidth: '48%' },
+  save: { flexGrow: 1 },
+});

@@ -1,0 +1,58 @@
+import { configureApiClient } from './api/client';
+import {
+  clearQueries,
+  queryClient,
+  removeExpiredQueries,
+} from './api/queryClient';
+import { closeAllOverlays } from './components/overlays/overlayStore';
+import { applyLanguage } from './i18n';
+import { configureDeviceStorage } from './store/deviceStorage';
+import { restoreOfflineQueue } from './store/offlineQueue';
+import { restoreSession, useSessionStore } from './store/session';
+import { restoreSettings, useSettingsStore } from './store/settings';
+import { startConnectionMonitor } from './sync/connectionMonitor';
+import { startQueueSync } from './sync/queueSync';
+
+function updateLanguage({ locale }) {
+  applyLanguage(
+    useSettingsStore.getState().language ?? locale.getLanguageTag(),
+  );
+}
+
+function resetSessionState(session, previousSession) {
+  if (session.businessId !== previousSession.businessId) {
+    closeAllOverlays();
+  }
+  if (session.user?.id !== previousSession.user?.id) {
+    restoreOfflineQueue();
+  }
+  if (previousSession.user && !session.user) {
+    clearQueries();
+  }
+}
+
+/** Loads what the first screen needs from the device. It awaits no request. */
+export async function restoreState(services) {
+  configureDeviceStorage(services);
+  configureApiClient(services.config);
+  try {
+    await Promise.all([restoreSettings(), restoreSession()]);
+    await restoreOfflineQueue();
+  } finally {
+    updateLanguage(services);
+  }
+}
+
+/** Starts the work that runs beside the screens. Returns the function that stops it. */
+export function startBackgroundTasks(services) {
+  const stopFunctions = [
+    useSettingsStore.subscribe(() => updateLanguage(services)),
+    useSessionStore.subscribe(resetSessionState),
+    startConnectionMonitor(services.network),
+    startQueueSync(),
+    closeAllOverlays,
+    () => queryClient.clear(),
+  ];
+  removeExpiredQueries();
+  return () => stopFunctions.forEach(stopTask => stopTask());
+}

@@ -1,0 +1,27 @@
+import { createCounterparty } from '../api/counterparties';
+import { createFinanceEntry } from '../api/financeEntries';
+import { createLoss } from '../api/losses';
+import { issueOrder } from '../api/orders';
+import { createProduct } from '../api/products';
+import { createBusinessConfig } from '../api/queryHooks';
+
+const SENDERS_BY_TYPE = {
+  product: ({ body }, config) => createProduct(body, config),
+  counterparty: ({ body }, config) => createCounterparty(body, config),
+  loss: ({ body }, config) => createLoss(body, config),
+  financeEntry: ({ body }, config) => createFinanceEntry(body, config),
+  // Once the form has closed the goods have left, so a shortage must not refuse the sale.
+  sale: ({ body }, config, { isFormOpen }) =>
+    issueOrder(
+      isFormOpen ? body : { ...body, allowNegativeStock: true },
+      config,
+    ),
+};
+
+export function sendQueueItem(item, { isFormOpen }) {
+  return SENDERS_BY_TYPE[item.type](
+    item,
+    createBusinessConfig(item.businessId),
+    { isFormOpen },
+  );
+}

@@ -1,0 +1,42 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { App } from '../src/App';
+
+const PHONE_METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 44, right: 0, bottom: 34, left: 0 },
+};
+
+/** Starts the whole app on `services`, against the real server. */
+export function renderApp(services) {
+  return render(
+    <SafeAreaProvider initialMetrics={PHONE_METRICS}>
+      <App services={services} />
+    </SafeAreaProvider>,
+  );
+}
+
+/** Ends the app and starts it again on the same phone. */
+export async function restartApp(services) {
+  await screen.unmount();
+  await renderApp(services);
+}
+
+async function pressControl(role, name) {
+  const [control] = await screen.findAllByRole(role, { name, disabled: false });
+  await fireEvent.press(control);
+}
+
+export const pressButton = name => pressControl('button', name);
+export const selectOption = name => pressControl('radio', name);
+export const selectTab = name => pressControl('tab', name);
+
+export async function fillField(label, text) {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function pressKeys(digits) {
+  for (const digit of digits) {
+    await pressButton(digit === '.' ? 'Decimal point' : digit);
+  }
+}
