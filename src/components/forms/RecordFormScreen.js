@@ -9,10 +9,14 @@ import { useAsyncAction } from '../useAsyncAction';
 import { SwitchField } from './fields';
 import { FormScreen } from './FormLayouts';
 
-/** The form of a named record that can be archived, or deleted by `removeRecord` while unused. */
+/**
+ * The form of a named record that can be archived, or deleted by `removeRecord` while unused.
+ * `onRemoved` replaces going back after a deletion, when the previous screen showed the record.
+ */
 export function RecordFormScreen({
   record,
   removeRecord,
+  onRemoved,
   children,
   ...formProps
 }) {
@@ -31,7 +35,11 @@ export function RecordFormScreen({
     if (isConfirmed) {
       const { outcome } = await removeRecord(record.id);
       showToast(t(`common.removalOutcomes.${outcome}`, { name: record.name }));
-      navigation.goBack();
+      if (outcome === 'deleted' && onRemoved) {
+        onRemoved();
+      } else {
+        navigation.goBack();
+      }
     }
   }
 
