@@ -12,3 +12,14 @@ export async function readSuccessBody(responsePromise) {
 export function generatePhone() {
   return `+8618${String(randomInt(1e9)).padStart(9, '0')}`;
 }
+
+/** Resolves to the statuses of concurrent requests, in ascending order. */
+export async function listStatuses(responsePromises) {
+  const responses = await Promise.all(responsePromises);
+  return responses.map(response => response.status).sort();
+}
+
+/** Returns a refusal's status and error code, such as `409 stock_shortage`. */
+export function describeRefusal({ status, body }) {
+  return `${status} ${body.code}`;
+}
