@@ -1,6 +1,7 @@
 import { OpenAPIHono } from '@hono/zod-openapi';
 import { createDatabase } from './db/database.js';
 import { registerRoute } from './http/register-route.js';
+import { idSchema } from './http/schemas.js';
 import {
   createErrorHandler,
   rejectInvalidInput,
@@ -8,6 +9,8 @@ import {
 } from './middleware/errors.js';
 import { createRequestLogMiddleware } from './middleware/request-log.js';
 import { createChainSigner } from './modules/hash-chain/signer.js';
+import { addEventPublishing } from './realtime/events.js';
+import { getEventPublisher } from './realtime/publisher.js';
 import { routes } from './routes.js';
 
 function createRouter() {
@@ -34,14 +37,16 @@ export function createContext({ pool, config, providers, clock, logger }) {
     config.CHAIN_SIGNING_KEY,
     config.CHAIN_RETIRED_PUBLIC_KEYS,
   );
+  const eventPublisher = getEventPublisher({ pool, logger });
   return {
-    db: createDatabase(pool),
+    db: addEventPublishing(createDatabase(pool), eventPublisher),
     pool,
     config,
     providers,
     clock,
     logger,
     chainSigner,
+    eventPublisher,
   };
 }
 
@@ -49,7 +54,11 @@ export function createApp(dependencies) {
   const context = createContext(dependencies);
   return new OpenAPIHono()
     .use((honoContext, next) => {
-      honoContext.set('context', context);
+      const clientId = honoContext.req.header('x-client-id');
+      honoContext.set('context', {
+        ...context,
+        clientId: clientId && idSchema.safeParse(clientId).data,
+      });
       return next();
     })
     .use(createRequestLogMiddleware(context.logger))

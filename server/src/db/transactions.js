@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import { RuleError } from '@dawnstall/domain/errors';
 import canonicalize from 'canonicalize';
+import { markBusinessChanged } from '../realtime/events.js';
 import { claimIdempotencyKey, lockBusiness } from './queries.js';
 
 /** Runs `callback` with a context whose reads all see the same committed state. */
@@ -8,12 +9,7 @@ export function readSnapshot(context, callback) {
   return context.db.readSnapshot(db => callback({ ...context, db }));
 }
 
-/**
- * Runs `callback` in a transaction that holds the business row lock, which serialises numbering,
- * stock, balances and the chain. Its argument is `context` with the transaction as `db`, the locked
- * `business`, and `now`, the instant at which the lock was taken.
- */
-export function runBusinessTransaction(context, callback) {
+function runWithBusinessLock(context, callback) {
   return context.db.runTransaction(async db => {
     const business = await lockBusiness({ db, businessId: context.businessId });
     return callback({
@@ -22,6 +18,45 @@ export function runBusinessTransaction(context, callback) {
       business,
       now: context.clock.getInstant(),
     });
+  });
+}
+
+/**
+ * Runs `callback` in a transaction that holds the business row lock, which serialises numbering,
+ * stock, balances and the chain. Its argument is `context` with the transaction as `db`, the locked
+ * `business`, and `now`, the instant at which the lock was taken. The commit makes the members'
+ * devices refetch, so a read uses `readSnapshot` instead.
+ */
+export function runBusinessTransaction(context, callback) {
+  return runWithBusinessLock(context, transaction => {
+    markBusinessChanged(transaction);
+    return callback(transaction);
+  });
+}
+
+/**
+ * Runs `callback(transaction, otherTransaction)` in one transaction that holds both business locks.
+ * It must be the first to lock either row, because only id order rules out a deadlock.
+ * `otherTransaction` has the caller's `userId` and no `permission`.
+ */
+export function runLinkedTransaction(context, otherBusinessId, callback) {
+  return context.db.runTransaction(async db => {
+    const businessesById = new Map();
+    for (const businessId of [context.businessId, otherBusinessId].sort()) {
+      businessesById.set(businessId, await lockBusiness({ db, businessId }));
+    }
+    const now = context.clock.getInstant();
+    const transactions = [
+      context,
+      { ...context, businessId: otherBusinessId, permission: null },
+    ].map(businessContext => ({
+      ...businessContext,
+      db,
+      business: businessesById.get(businessContext.businessId),
+      now,
+    }));
+    transactions.forEach(markBusinessChanged);
+    return callback(...transactions);
   });
 }
 
@@ -57,9 +92,11 @@ export function createIdempotently(
   context,
   { operation, content, create, load },
 ) {
-  return runBusinessTransaction(context, async transaction =>
-    (await isRepeatedRequest(transaction, operation, content))
-      ? load(transaction, content.id)
-      : create(transaction),
-  );
+  return runWithBusinessLock(context, async transaction => {
+    if (await isRepeatedRequest(transaction, operation, content)) {
+      return load(transaction, content.id);
+    }
+    markBusinessChanged(transaction);
+    return create(transaction);
+  });
 }
