@@ -2,6 +2,7 @@ import { authRoutes } from './modules/auth/routes.js';
 import { businessRoutes } from './modules/businesses/routes.js';
 import { counterpartyRoutes } from './modules/counterparties/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
+import { receiptRoutes } from './modules/inventory/receipt-routes.js';
 import { inventoryRoutes } from './modules/inventory/routes.js';
 import { ledgerRoutes } from './modules/ledger/routes.js';
 import { memberRoutes } from './modules/members/routes.js';
@@ -15,6 +16,7 @@ export const routes = [
   ...businessRoutes,
   ...counterpartyRoutes,
   ...healthRoutes,
+  ...receiptRoutes,
   ...inventoryRoutes,
   ...ledgerRoutes,
   ...memberRoutes,

@@ -1,7 +1,19 @@
 import { apiClient } from './client';
 import { refreshAfterWrite } from './queryClient';
 
-/** @param {import('./schema').components['schemas']['LotInput']} input */
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+/** @param {Schemas['LotInput']} input */
 export function createLot(input) {
   return refreshAfterWrite(apiClient.post('/lots', input));
+}
+
+/** @param {Schemas['ReceiptInput']} input */
+export function createReceipt(input) {
+  return refreshAfterWrite(apiClient.post('/stock-receipts', input));
+}
+
+/** @returns {Promise<Schemas['Lot']>} */
+export function voidLot(id) {
+  return refreshAfterWrite(apiClient.post(`/lots/${id}/void`));
 }

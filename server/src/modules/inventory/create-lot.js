@@ -1,35 +1,66 @@
-import { parseTypedQty } from '@dawnstall/domain/quantity';
+// Stock received without a supplier: own harvest or opening stock.
+import { parseTypedQty, serializeQty } from '@dawnstall/domain/quantity';
+import { convertQty } from '@dawnstall/domain/units';
 import { createRecordMetadata } from '../../business-time.js';
 import { createIdempotently } from '../../db/transactions.js';
-import { getProduct, updateProduct } from '../products/service.js';
-import { getLot, receiveLots } from '../stock/service.js';
+import { getProductsById } from '../products/service.js';
+import { startTrackingProducts } from '../products/tracking.js';
+import { listReceivedLots, postReceipt } from '../stock/receipts.js';
+import { getLot } from '../stock/service.js';
 
-async function receiveLot(transaction, input) {
-  const product = await getProduct(transaction, input.productId);
-  // Throws when qty has more decimal places than the product's unit takes.
-  parseTypedQty(input.qty, product.unit);
-  if (product.offInventory) {
-    await updateProduct(transaction, product.id, { offInventory: false });
-  }
-  const metadata = createRecordMetadata(transaction, input.occurredAt);
-  await receiveLots(transaction, [
-    {
-      ...input,
-      ...metadata,
-      kind: 'receipt',
-      sourceId: input.id,
-      lineIndex: 0,
-    },
-  ]);
-  return getLot(transaction, input.id);
+/** Throws when `qty` has more decimal places than `unit` takes. */
+function convertToProductUnit(product, { qty, unit = product.unit }) {
+  return serializeQty(convertQty(parseTypedQty(qty, unit), unit, product.unit));
 }
 
-/** Receives stock without a supplier. An off-inventory product becomes a stocked one. */
+/** An off-inventory product becomes a stocked one. */
+async function receiveOwnStock(transaction, { id, lots, occurredAt }) {
+  const productsById = await getProductsById(
+    transaction,
+    lots.map(lot => lot.productId),
+  );
+  await startTrackingProducts(transaction, lots);
+  await postReceipt(
+    transaction,
+    { id, ...createRecordMetadata(transaction, occurredAt) },
+    lots.map((lot, lineIndex) => ({
+      ...lot,
+      lineIndex,
+      qty: convertToProductUnit(productsById.get(lot.productId), lot),
+    })),
+  );
+}
+
+async function getReceipt(context, id) {
+  const lots = await listReceivedLots(context, id);
+  return {
+    id,
+    lots: await Promise.all(lots.map(lot => getLot(context, lot.id))),
+  };
+}
+
 export function createLot(context, input) {
+  const { id, occurredAt, ...lot } = input;
   return createIdempotently(context, {
     operation: 'createLot',
     content: input,
-    create: transaction => receiveLot(transaction, input),
+    async create(transaction) {
+      const lots = [{ ...lot, lotId: id }];
+      await receiveOwnStock(transaction, { id, occurredAt, lots });
+      return getLot(transaction, id);
+    },
     load: getLot,
+  });
+}
+
+export function createReceipt(context, input) {
+  return createIdempotently(context, {
+    operation: 'createReceipt',
+    content: input,
+    async create(transaction) {
+      await receiveOwnStock(transaction, input);
+      return getReceipt(transaction, input.id);
+    },
+    load: getReceipt,
   });
 }

@@ -5,15 +5,18 @@ import {
   calculateOrderTotals,
   deriveOrderReference,
 } from '@dawnstall/domain/orders';
+import { omit } from 'es-toolkit';
 import { createRecordMetadata } from '../../business-time.js';
 import { createIdempotently } from '../../db/transactions.js';
 import { getCounterparty } from '../counterparties/service.js';
 import { allocateOrderNumber, insertOrder } from '../orders/service.js';
 import { allocatePayment } from '../payments/service.js';
 import { getProductsById } from '../products/service.js';
+import { startTrackingProducts } from '../products/tracking.js';
 import { loadPositions, savePositions } from '../stock/service.js';
 import { appendOrderRevision, getVerifiedOrder } from './order-revisions.js';
 import { postOrderEntry, postPayment } from './postings.js';
+import { receivePurchaseLines } from './purchase-stock.js';
 import { assertNoShortage, drawSaleLines } from './sale-stock.js';
 
 function buildOrder(input, { metadata, number, counterparty, productsById }) {
@@ -55,13 +58,15 @@ async function postInitialPayments(transaction, order, tenders) {
   return { payments, paidCents };
 }
 
-async function postOrder(transaction, input, { allowNegativeStock }) {
+/** Numbers the order and resolves its counterparty and products. It is not stored yet. */
+async function prepareOrder(transaction, input) {
   const metadata = createRecordMetadata(transaction, input.occurredAt);
-  const productIds = input.lines.map(line => line.productId);
-  const [counterparty, productsById, positions, number] = await Promise.all([
+  const [counterparty, productsById, number] = await Promise.all([
     getCounterparty(transaction, input.counterpartyId),
-    getProductsById(transaction, productIds),
-    loadPositions(transaction, productIds),
+    getProductsById(
+      transaction,
+      input.lines.map(line => line.productId),
+    ),
     allocateOrderNumber(transaction, {
       ...metadata,
       direction: input.direction,
@@ -73,26 +78,27 @@ async function postOrder(transaction, input, { allowNegativeStock }) {
     counterparty,
     productsById,
   });
-  if (!allowNegativeStock) {
-    assertNoShortage(input.lines, { productsById, positions });
-  }
+  return { unpaidOrder, productsById };
+}
+
+/** Stores the order with its first revision, its ledger entry and the payments made at issue. */
+async function storeOrder(transaction, unpaidOrder, tenders) {
   const order = await appendOrderRevision(
     transaction,
     {
       ...unpaidOrder,
-      lines: drawSaleLines(unpaidOrder, { productsById, positions }),
-      ...(await postInitialPayments(transaction, unpaidOrder, input.payments)),
+      ...(await postInitialPayments(transaction, unpaidOrder, tenders)),
     },
     'issue',
   );
   // The connection runs these in order, so the order exists before its allocations.
   await Promise.all([
     insertOrder(transaction, order),
-    savePositions(transaction, positions),
     postOrderEntry(transaction, order, {
-      ...metadata,
       kind: 'order',
       amountCents: order.totalCents,
+      occurredAt: order.occurredAt,
+      businessDate: order.businessDate,
     }),
     ...order.payments.map(payment =>
       allocatePayment(transaction, payment, order.id),
@@ -101,12 +107,49 @@ async function postOrder(transaction, input, { allowNegativeStock }) {
   return order;
 }
 
-export function issueOrder(context, { allowNegativeStock, ...input }) {
+async function postSale(transaction, input) {
+  const [{ unpaidOrder, productsById }, positions] = await Promise.all([
+    prepareOrder(transaction, input),
+    loadPositions(
+      transaction,
+      input.lines.map(line => line.productId),
+    ),
+  ]);
+  if (!input.allowNegativeStock) {
+    assertNoShortage(input.lines, { productsById, positions });
+  }
+  const lines = drawSaleLines(unpaidOrder, { productsById, positions });
+  const order = await storeOrder(
+    transaction,
+    { ...unpaidOrder, lines },
+    input.payments,
+  );
+  await savePositions(transaction, positions);
+  return order;
+}
+
+async function postPurchase(transaction, input) {
+  if (input.startTracking) {
+    await startTrackingProducts(transaction, input.lines);
+  }
+  const { unpaidOrder, productsById } = await prepareOrder(transaction, input);
+  const order = await storeOrder(transaction, unpaidOrder, input.payments);
+  await receivePurchaseLines(transaction, order, productsById);
+  return order;
+}
+
+/** Issues a parsed `OrderInput` in a transaction that holds the business lock. */
+export function postOrder(transaction, input) {
+  return input.direction === 'sale'
+    ? postSale(transaction, input)
+    : postPurchase(transaction, input);
+}
+
+export function issueOrder(context, input) {
   return createIdempotently(context, {
     operation: 'issueOrder',
-    content: input,
-    create: transaction =>
-      postOrder(transaction, input, { allowNegativeStock }),
+    content: omit(input, ['allowNegativeStock']),
+    create: transaction => postOrder(transaction, input),
     load: getVerifiedOrder,
   });
 }

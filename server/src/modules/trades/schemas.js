@@ -1,9 +1,11 @@
 import { MAX_ORDER_LINES } from '@dawnstall/domain/limits';
+import { ORDER_DIRECTIONS } from '@dawnstall/domain/orders';
 import { z } from '@hono/zod-openapi';
 import {
   centsSchema,
   idSchema,
   instantInputSchema,
+  nameSchema,
   qtyInputSchema,
   unitSchema,
 } from '../../http/schemas.js';
@@ -18,17 +20,24 @@ const lineInputSchema = z.object({
   qty: qtyInputSchema,
   unit: unitSchema,
   unitPriceCents: centsSchema,
+  origin: nameSchema
+    .optional()
+    .describe('A stocked sale line takes the origin of its lots instead'),
 });
 
 export const orderInputSchema = z
   .object({
     id: idSchema,
-    direction: z.enum(['sale']),
+    direction: z.enum(ORDER_DIRECTIONS),
     counterpartyId: idSchema,
     lines: z.array(lineInputSchema).min(1).max(MAX_ORDER_LINES),
     discountCents: centsSchema.default(0),
     payments: z.array(tenderSchema).max(MAX_INITIAL_PAYMENTS).default([]),
     allowNegativeStock: z.boolean().default(false),
+    startTracking: z
+      .boolean()
+      .optional()
+      .describe('On a purchase, makes its off-inventory products stocked ones'),
     occurredAt: instantInputSchema.optional(),
   })
   .openapi('OrderInput');

@@ -1,0 +1,33 @@
+import sql from 'sql-template-tag';
+
+/** Lists the lots that the record `sourceId` received, in line order. */
+export function listReceivedLots({ db, businessId }, sourceId) {
+  return db.queryRows(sql`
+    SELECT lot_id AS id, product_id, line_index, qty FROM stock_movements
+    WHERE business_id = ${businessId} AND source_id = ${sourceId} AND kind = 'receipt'
+    ORDER BY line_index`);
+}
+
+export async function linkLotsToOrder({ db, businessId }, lotIds, order) {
+  await db.queryRows(sql`
+    UPDATE stock_lots SET supplier_id = ${order.counterpartyId}, order_id = ${order.id}
+    WHERE business_id = ${businessId} AND id = ANY(${lotIds})`);
+}
+
+export async function insertLotVoids({ db, businessId }, lots, source) {
+  const lotIds = lots.map(lot => lot.id);
+  await db.queryRows(sql`
+    WITH inserted AS (
+      INSERT INTO stock_lot_voids (business_id, source_id, business_date, lot_id, line_index)
+      SELECT ${businessId}, ${source.sourceId}, ${source.businessDate}, lot.*
+      FROM json_to_recordset(${JSON.stringify(lots)}) AS lot (id uuid, "lineIndex" integer)
+    )
+    UPDATE stock_lots SET voided_at = ${source.occurredAt}
+    WHERE business_id = ${businessId} AND id = ANY(${lotIds})`);
+}
+
+export function findLotForVoid({ db, businessId }, id) {
+  return db.queryRow(sql`
+    SELECT id, product_id, qty, order_id, voided_at FROM stock_lots
+    WHERE business_id = ${businessId} AND id = ${id}`);
+}
