@@ -1,5 +1,7 @@
 export const BUSINESS_ROLES = ['supplier', 'distributor', 'buyer'];
-export const PERMISSIONS = ['owner', 'manager', 'clerk'];
+/** The permissions that an owner can grant. */
+export const STAFF_PERMISSIONS = ['manager', 'clerk'];
+export const PERMISSIONS = ['owner', ...STAFF_PERMISSIONS];
 
 const PERMISSIONS_BY_CAPABILITY = {
   trade: ['owner', 'manager', 'clerk'],

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { createTestApp, pool } from './app.js';
+import { createTestApp } from './app.js';
+import { addMember } from './members.js';
 import { generatePhone, readSuccessBody } from './requests.js';
 
 /** Signs a new user in. Returns the user with a client that carries their token. */
@@ -39,13 +40,9 @@ export async function createTestBusiness({ app, ...overrides } = {}) {
   return createMemberClient(user, input.id);
 }
 
-/** Adds a member to `business`. Returns a client that acts as that member. */
+/** Adds a member to `business`. Returns its `memberId` with a client that acts as that member. */
 export async function createTestMember(business, permission) {
   const user = await createTestUser(business.app);
-  await pool.query(
-    `INSERT INTO members (business_id, id, user_id, phone, permission, status, created_at)
-     VALUES ($1, $2, $3, $4, $5, 'active', now())`,
-    [business.id, randomUUID(), user.id, user.phone, permission],
-  );
-  return createMemberClient(user, business.id);
+  const member = await addMember(business, user, { phone: user.phone, permission });
+  return { ...createMemberClient(user, business.id), memberId: member.id };
 }

@@ -1,5 +1,6 @@
 // Creates users and businesses on a running development server, for the app's tests.
 import { randomUUID } from 'node:crypto';
+import { addMember } from './members.js';
 import { generatePhone, readSuccessBody } from './requests.js';
 
 function createHttpClient(headers = {}) {
@@ -18,6 +19,10 @@ function createHttpClient(headers = {}) {
     patch: createSender('PATCH'),
     delete: createSender('DELETE'),
   };
+}
+
+function createUserClient({ token }) {
+  return createHttpClient({ Authorization: `Bearer ${token}` });
 }
 
 export async function readAuthCode(phone) {
@@ -67,10 +72,21 @@ export async function createHttpBusiness(overrides) {
     ...overrides,
   };
   await readSuccessBody(
-    createHttpClient({ Authorization: `Bearer ${session.token}` }).post(
+    createUserClient(session).post(
       '/businesses',
       input,
     ),
   );
   return createHttpMemberClient(session, input.id);
+}
+
+/** Adds a member to `business`. Returns its `memberId` with a client that acts as that member. */
+export async function createHttpMember(business, permission, overrides) {
+  const session = await createHttpSession();
+  const member = await addMember(business, createUserClient(session), {
+    phone: session.user.phone,
+    permission,
+    ...overrides,
+  });
+  return { ...(await createHttpMemberClient(session, business.id)), memberId: member.id };
 }

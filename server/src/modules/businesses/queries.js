@@ -17,19 +17,28 @@ export function findOwnedBusiness({ db, userId }) {
 
 export function listUserBusinesses({ db, userId }) {
   return db.queryRows(sql`
-    SELECT business.id, name, role, market, owner_id, time_zone, day_cutoff_minutes,
-      business.created_at, member.permission
+    SELECT business.id, business.name, role, market, stall_number, address, contact_phone,
+      owner_id, time_zone, day_cutoff_minutes, business.created_at, member.permission,
+      member.name AS member_name
     FROM members member
     JOIN businesses business ON business.id = member.business_id
     WHERE member.user_id = ${userId} AND member.status = 'active'
     ORDER BY member.created_at, business.id`);
 }
 
-export async function updateBusiness(
-  { db, businessId },
-  { name, role, market },
-) {
+export async function updateBusiness({ db, businessId }, business) {
   await db.queryRows(sql`
-    UPDATE businesses SET name = ${name}, role = ${role}, market = ${market}
+    UPDATE businesses
+    SET name = ${business.name}, role = ${business.role}, market = ${business.market},
+      stall_number = ${business.stallNumber}, address = ${business.address},
+      contact_phone = ${business.contactPhone}, time_zone = ${business.timeZone},
+      day_cutoff_minutes = ${business.dayCutoffMinutes}
+    WHERE id = ${businessId}`);
+}
+
+/** Erases the contact details. The name, market and stall still identify the seller on receipts. */
+export async function closeBusiness({ db, businessId, now }) {
+  await db.queryRows(sql`
+    UPDATE businesses SET closed_at = ${now}, address = NULL, contact_phone = NULL
     WHERE id = ${businessId}`);
 }

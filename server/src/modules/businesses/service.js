@@ -3,6 +3,8 @@ import { getUtcOffsetMinutes } from '../../business-time.js';
 import { runBusinessTransaction } from '../../db/transactions.js';
 import * as queries from './queries.js';
 
+export { closeBusiness } from './queries.js';
+
 export async function listUserBusinesses(context) {
   const businesses = await queries.listUserBusinesses(context);
   return businesses.map(business => ({

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createIdempotently } from '../../db/transactions.js';
-import { getCurrentUser } from '../auth/sessions.js';
+import { lockCurrentUser } from '../auth/users.js';
 import {
   ensureOwnedBusiness,
   getCurrentBusiness,
@@ -9,14 +9,14 @@ import { createWalkInCounterparty } from '../counterparties/service.js';
 import { resolvePaymentAccount } from '../ledger/accounts.js';
 import { insertMember } from './queries.js';
 
-async function initializeBusiness(transaction) {
-  const { id: userId, phone } = await getCurrentUser(transaction);
+async function initializeBusiness(transaction, owner) {
   await insertMember(transaction, {
     id: randomUUID(),
-    userId,
-    phone,
+    userId: owner.id,
+    phone: owner.phone,
     permission: 'owner',
     status: 'active',
+    joinedAt: transaction.now,
   });
   await createWalkInCounterparty(transaction);
   await resolvePaymentAccount(transaction, { method: 'cash' });
@@ -32,11 +32,12 @@ export function createBusiness(context, input) {
       businessId: input.id,
       permission: 'owner',
     };
+    const owner = await lockCurrentUser(businessContext);
     await ensureOwnedBusiness(businessContext, input);
     return createIdempotently(businessContext, {
       operation: 'createBusiness',
       content: input,
-      create: initializeBusiness,
+      create: transaction => initializeBusiness(transaction, owner),
       load: getCurrentBusiness,
     });
   });

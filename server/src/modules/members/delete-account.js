@@ -1,0 +1,35 @@
+// No hashed field changes here: revisions contain user and counterparty ids, never phones or names.
+import { runBusinessTransaction } from '../../db/transactions.js';
+import { eraseUser, lockCurrentUser } from '../auth/users.js';
+import { closeBusiness } from '../businesses/service.js';
+import { eraseCounterpartyPhones } from '../counterparties/erasure-queries.js';
+import { eraseMembers, listActiveMembers, listMemberships } from './queries.js';
+import { saveMember } from './service.js';
+
+async function closeOwnedBusiness(transaction) {
+  for (const member of await listActiveMembers(transaction)) {
+    await saveMember(transaction, { ...member, status: 'removed' });
+  }
+  await eraseMembers(transaction);
+  await eraseCounterpartyPhones(transaction);
+  await closeBusiness(transaction);
+}
+
+async function eraseMembership(transaction, member) {
+  await saveMember(transaction, { ...member, status: 'removed' });
+  await eraseMembers(transaction, { id: member.id });
+}
+
+/** Erases the user's personal data, ends their memberships and closes the business that they own. */
+export function deleteAccount(context) {
+  return context.db.runTransaction(async db => {
+    const userContext = { ...context, db };
+    const user = await lockCurrentUser(userContext);
+    for (const member of await listMemberships(userContext, user.phone)) {
+      await runBusinessTransaction({ ...userContext, businessId: member.businessId }, transaction =>
+        member.permission === 'owner' ? closeOwnedBusiness(transaction) : eraseMembership(transaction, member),
+      );
+    }
+    await eraseUser(userContext, user);
+  });
+}
