@@ -10,6 +10,7 @@ import { createContext } from '../../src/app.js';
 import { createSession } from '../../src/modules/auth/sessions.js';
 import { TEST_LOGINS } from '../test-logins.js';
 import { createSampleBusiness } from './businesses.js';
+import { addSampleMember, completeSampleProfile } from './members.js';
 import { createRandom } from './random.js';
 
 const DAY_COUNT = 30;
@@ -68,10 +69,19 @@ export function seedDatabase(dependencies) {
       if (!isNew) {
         return;
       }
-      businesses[login.role] = await createSampleBusiness(
-        { ...context, db, userId: user.id },
-        login,
-      );
+      const userContext = { ...context, db, userId: user.id };
+      if (login.permission === 'owner') {
+        const business = await createSampleBusiness(userContext, login);
+        await completeSampleProfile(business.context, login);
+        businesses[login.role] = { ...business, staffContexts: {} };
+      } else {
+        const business = businesses[login.role];
+        business.staffContexts[login.permission] = await addSampleMember(
+          business.context,
+          userContext,
+          login,
+        );
+      }
     }
     await runDays(businesses, {
       endInstant,

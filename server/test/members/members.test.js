@@ -21,14 +21,20 @@ test('pages members and open invitations, without removed ones', async () => {
   await createInvitation(business);
 
   const { body: firstPage } = await business.get('/members?limit=1');
-  const { body: lastPage } = await business.get(`/members?cursor=${firstPage.nextCursor}`);
+  const { body: lastPage } = await business.get(
+    `/members?cursor=${firstPage.nextCursor}`,
+  );
 
   expect(firstPage.items).toMatchObject([{ permission: 'owner' }]);
-  expect(lastPage).toMatchObject({ items: [{ status: 'invited' }], nextCursor: null });
+  expect(lastPage).toMatchObject({
+    items: [{ status: 'invited' }],
+    nextCursor: null,
+  });
 });
 
 test("applies a demotion to the member's next request", async () => {
-  const { business, member, memberPath } = await createBusinessWithMember('manager');
+  const { business, member, memberPath } =
+    await createBusinessWithMember('manager');
 
   await business.patch(memberPath, { permission: 'clerk' });
 
@@ -37,7 +43,8 @@ test("applies a demotion to the member's next request", async () => {
 });
 
 test("refuses a removed member's next request", async () => {
-  const { business, member, memberPath } = await createBusinessWithMember('clerk');
+  const { business, member, memberPath } =
+    await createBusinessWithMember('clerk');
 
   await business.delete(memberPath);
 
@@ -86,7 +93,10 @@ test("stores the owner's own name", async () => {
 });
 
 test.each([
-  ['demotion', (business, path) => business.patch(path, { permission: 'clerk' })],
+  [
+    'demotion',
+    (business, path) => business.patch(path, { permission: 'clerk' }),
+  ],
   ['removal', (business, path) => business.delete(path)],
   ['departure', business => business.post('/businesses/current/leave')],
 ])("refuses the owner's %s", async (_name, sendRequest) => {

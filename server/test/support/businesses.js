@@ -43,6 +43,9 @@ export async function createTestBusiness({ app, ...overrides } = {}) {
 /** Adds a member to `business`. Returns its `memberId` with a client that acts as that member. */
 export async function createTestMember(business, permission) {
   const user = await createTestUser(business.app);
-  const member = await addMember(business, user, { phone: user.phone, permission });
+  const member = await addMember(business, user, {
+    phone: user.phone,
+    permission,
+  });
   return { ...createMemberClient(user, business.id), memberId: member.id };
 }

@@ -71,12 +71,7 @@ export async function createHttpBusiness(overrides) {
     market: 'East Market',
     ...overrides,
   };
-  await readSuccessBody(
-    createUserClient(session).post(
-      '/businesses',
-      input,
-    ),
-  );
+  await readSuccessBody(createUserClient(session).post('/businesses', input));
   return createHttpMemberClient(session, input.id);
 }
 
@@ -88,5 +83,8 @@ export async function createHttpMember(business, permission, overrides) {
     permission,
     ...overrides,
   });
-  return { ...(await createHttpMemberClient(session, business.id)), memberId: member.id };
+  return {
+    ...(await createHttpMemberClient(session, business.id)),
+    memberId: member.id,
+  };
 }

@@ -10,7 +10,11 @@ export { eraseUser } from './user-queries.js';
 export async function lockCurrentUser(transaction) {
   const user = await lockUser(transaction, transaction.userId);
   if (!user) {
-    throw new ApiError(401, 'unauthenticated', `user (${transaction.userId}) is deleted`);
+    throw new ApiError(
+      401,
+      'unauthenticated',
+      `user (${transaction.userId}) is deleted`,
+    );
   }
   return user;
 }

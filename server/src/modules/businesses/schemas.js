@@ -19,8 +19,13 @@ const contactPhoneSchema = z
   .string()
   .trim()
   .max(32)
-  .transform(text => parsePhoneNumberFromString(text, { defaultCountry: 'CN', extract: false }))
-  .refine(phone => phone?.isValid() && !phone.ext, 'expected a phone number with its area code and no extension')
+  .transform(text =>
+    parsePhoneNumberFromString(text, { defaultCountry: 'CN', extract: false }),
+  )
+  .refine(
+    phone => phone?.isValid() && !phone.ext,
+    'expected a phone number with its area code and no extension',
+  )
   .transform(phone => phone.number);
 
 const profileSchema = z.object({
@@ -56,7 +61,10 @@ export const businessSchema = profileSchema
     permission: z
       .enum(PERMISSIONS)
       .describe("The caller's permission in this business"),
-    memberName: z.string().nullable().describe("The caller's display name in this business"),
+    memberName: z
+      .string()
+      .nullable()
+      .describe("The caller's display name in this business"),
     createdAt: z.iso.datetime(),
   })
   .openapi('Business');

@@ -1,6 +1,7 @@
 import { RuleError } from '@dawnstall/domain/errors';
 import { getUtcOffsetMinutes } from '../../business-time.js';
 import { runBusinessTransaction } from '../../db/transactions.js';
+import { publishEvent } from '../../realtime/events.js';
 import * as queries from './queries.js';
 
 export { closeBusiness } from './queries.js';
@@ -46,6 +47,7 @@ export function updateBusiness(context, changes) {
   return runBusinessTransaction(context, async transaction => {
     const business = await getCurrentBusiness(transaction);
     await queries.updateBusiness(transaction, { ...business, ...changes });
+    publishEvent(transaction, 'business_updated');
     return getCurrentBusiness(transaction);
   });
 }

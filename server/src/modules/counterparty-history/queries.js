@@ -1,11 +1,17 @@
 import sql, { empty, join } from 'sql-template-tag';
 
 export function findCounterparty({ db, businessId }, id) {
-  return db.queryRow(sql`SELECT id FROM counterparties WHERE business_id = ${businessId} AND id = ${id}`);
+  return db.queryRow(
+    sql`SELECT id FROM counterparties WHERE business_id = ${businessId} AND id = ${id}`,
+  );
 }
 
 /** An entry's order is its source, or the order of its source payment's newest allocation. */
-export function listEntries({ db, businessId }, counterpartyId, { limit, cursor }) {
+export function listEntries(
+  { db, businessId },
+  counterpartyId,
+  { limit, cursor },
+) {
   return db.queryRows(sql`
     SELECT entry.*, payment.method, trade_order.id AS order_id, trade_order.number AS order_number
     FROM (

@@ -13,6 +13,7 @@ export const counterpartyHistoryRoutes = [
     params: idParamsSchema,
     query: entryPageQuerySchema,
     response: createPageSchema(entrySchema),
-    handle: (context, { params, query }) => listCounterpartyEntries(context, params.id, query),
+    handle: (context, { params, query }) =>
+      listCounterpartyEntries(context, params.id, query),
   },
 ];

@@ -3,7 +3,10 @@ import { z } from '@hono/zod-openapi';
 import { createPageQuerySchema } from '../../http/pagination.js';
 import { dateSchema, idSchema } from '../../http/schemas.js';
 
-export const entryPageQuerySchema = createPageQuerySchema([dateSchema, z.int()]);
+export const entryPageQuerySchema = createPageQuerySchema([
+  dateSchema,
+  z.int(),
+]);
 
 export const entrySchema = z
   .object({

@@ -16,7 +16,9 @@ async function closeOwnedBusiness(transaction) {
 }
 
 async function eraseMembership(transaction, member) {
-  await saveMember(transaction, { ...member, status: 'removed' });
+  if (member.status !== 'removed') {
+    await saveMember(transaction, { ...member, status: 'removed' });
+  }
   await eraseMembers(transaction, { id: member.id });
 }
 
@@ -26,8 +28,12 @@ export function deleteAccount(context) {
     const userContext = { ...context, db };
     const user = await lockCurrentUser(userContext);
     for (const member of await listMemberships(userContext, user.phone)) {
-      await runBusinessTransaction({ ...userContext, businessId: member.businessId }, transaction =>
-        member.permission === 'owner' ? closeOwnedBusiness(transaction) : eraseMembership(transaction, member),
+      await runBusinessTransaction(
+        { ...userContext, businessId: member.businessId },
+        transaction =>
+          member.permission === 'owner'
+            ? closeOwnedBusiness(transaction)
+            : eraseMembership(transaction, member),
       );
     }
     await eraseUser(userContext, user);

@@ -13,10 +13,16 @@ async function applyAnswer(transaction, id, status) {
     await saveMember(transaction, {
       ...member,
       status,
-      ...(status === 'active' && { userId: transaction.userId, joinedAt: transaction.now }),
+      ...(status === 'active' && {
+        userId: transaction.userId,
+        joinedAt: transaction.now,
+      }),
     });
   } else if (member.status !== status) {
-    throw new RuleError('invitation_closed', `member (${id}) has status (${member.status})`);
+    throw new RuleError(
+      'invitation_closed',
+      `member (${id}) has status (${member.status})`,
+    );
   }
   return readProfile(transaction);
 }
@@ -24,7 +30,11 @@ async function applyAnswer(transaction, id, status) {
 function answerInvitation(context, id, status) {
   return context.db.runTransaction(async db => {
     const { phone } = await lockCurrentUser({ ...context, db });
-    const { businessId } = requireRecord(await findMembership({ db }, { id, phone }), 'invitation', id);
+    const { businessId } = requireRecord(
+      await findMembership({ db }, { id, phone }),
+      'invitation',
+      id,
+    );
     return runBusinessTransaction({ ...context, db, businessId }, transaction =>
       applyAnswer(transaction, id, status),
     );

@@ -1,5 +1,9 @@
 import { consumeAuthCode } from '../auth/codes.js';
-import { createSession, getCurrentUser, renewSession } from '../auth/sessions.js';
+import {
+  createSession,
+  getCurrentUser,
+  renewSession,
+} from '../auth/sessions.js';
 import { listUserBusinesses } from '../businesses/service.js';
 import { listInvitations } from './queries.js';
 
@@ -21,6 +25,9 @@ export async function verifyAuthCode(context, credentials) {
 
 /** Also renews the session, so that a phone in regular use stays signed in. */
 export async function getProfile(context) {
-  const [profile] = await Promise.all([readProfile(context), renewSession(context)]);
+  const [profile] = await Promise.all([
+    readProfile(context),
+    renewSession(context),
+  ]);
   return profile;
 }

@@ -30,11 +30,15 @@ export function findMemberById({ db, businessId }, id) {
 
 /** Returns the phone's active membership or open invitation. */
 export function findMemberByPhone({ db, businessId }, phone) {
-  return db.queryRow(sql`${selectMembers(businessId)} AND phone = ${phone} AND status <> 'removed'`);
+  return db.queryRow(
+    sql`${selectMembers(businessId)} AND phone = ${phone} AND status <> 'removed'`,
+  );
 }
 
 export function findCurrentMember({ db, businessId, userId }) {
-  return db.queryRow(sql`${selectMembers(businessId)} AND user_id = ${userId} AND status = 'active'`);
+  return db.queryRow(
+    sql`${selectMembers(businessId)} AND user_id = ${userId} AND status = 'active'`,
+  );
 }
 
 export function listActiveMembers({ db, businessId }) {

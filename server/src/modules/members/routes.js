@@ -5,8 +5,22 @@ import { createBusiness } from './create-business.js';
 import { deleteAccount } from './delete-account.js';
 import { acceptInvitation, declineInvitation } from './invitations.js';
 import { getProfile, verifyAuthCode } from './profile.js';
-import { credentialsSchema, memberChangesSchema, memberInputSchema, memberPageQuerySchema, memberSchema, profileSchema, sessionSchema } from './schemas.js';
-import { inviteMember, leaveBusiness, listMembers, removeMember, updateMember } from './service.js';
+import {
+  credentialsSchema,
+  memberChangesSchema,
+  memberInputSchema,
+  memberPageQuerySchema,
+  memberSchema,
+  profileSchema,
+  sessionSchema,
+} from './schemas.js';
+import {
+  inviteMember,
+  leaveBusiness,
+  listMembers,
+  removeMember,
+  updateMember,
+} from './service.js';
 
 export const memberRoutes = [
   {
@@ -23,7 +37,8 @@ export const memberRoutes = [
     method: 'get',
     path: '/profile',
     operationId: 'getProfile',
-    summary: 'Get the user with their businesses and invitations, and renew the session',
+    summary:
+      'Get the user with their businesses and invitations, and renew the session',
     access: 'user',
     response: profileSchema,
     handle: getProfile,
@@ -86,7 +101,8 @@ export const memberRoutes = [
     params: idParamsSchema,
     body: memberChangesSchema,
     response: memberSchema,
-    handle: (context, { params, body }) => updateMember(context, params.id, body),
+    handle: (context, { params, body }) =>
+      updateMember(context, params.id, body),
   },
   {
     method: 'delete',

@@ -2,7 +2,12 @@ import { AUTH_CODE_LENGTH } from '@dawnstall/domain/limits';
 import { PERMISSIONS, STAFF_PERMISSIONS } from '@dawnstall/domain/permissions';
 import { z } from '@hono/zod-openapi';
 import { createPageQuerySchema } from '../../http/pagination.js';
-import { idSchema, instantInputSchema, nameSchema, phoneInputSchema } from '../../http/schemas.js';
+import {
+  idSchema,
+  instantInputSchema,
+  nameSchema,
+  phoneInputSchema,
+} from '../../http/schemas.js';
 import { businessSchema } from '../businesses/schemas.js';
 
 export const credentialsSchema = z.object({
@@ -26,13 +31,18 @@ export const memberChangesSchema = z
   .partial()
   .openapi('MemberChanges');
 
-export const memberPageQuerySchema = createPageQuerySchema([instantInputSchema, idSchema]);
+export const memberPageQuerySchema = createPageQuerySchema([
+  instantInputSchema,
+  idSchema,
+]);
 
 export const memberSchema = z
   .object({
     id: idSchema,
     businessId: idSchema,
-    userId: idSchema.nullable().describe('Null until the invitation is accepted'),
+    userId: idSchema
+      .nullable()
+      .describe('Null until the invitation is accepted'),
     phone: z.string().nullable().describe('Null once the account is deleted'),
     name: z.string().nullable(),
     permission: z.enum(PERMISSIONS),

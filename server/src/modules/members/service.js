@@ -1,7 +1,11 @@
 import { RuleError } from '@dawnstall/domain/errors';
-import { createIdempotently, runBusinessTransaction } from '../../db/transactions.js';
+import {
+  createIdempotently,
+  runBusinessTransaction,
+} from '../../db/transactions.js';
 import { requireRecord } from '../../errors.js';
 import { createPage } from '../../http/pagination.js';
+import { publishEvent } from '../../realtime/events.js';
 import { readProfile } from './profile.js';
 import * as queries from './queries.js';
 
@@ -14,12 +18,22 @@ export async function listMembers(context, query) {
   return createPage(rows, query.limit, member => [member.createdAt, member.id]);
 }
 
-export async function saveMember(transaction, member) {
+/** Stores `member` and announces the change. `userId` is null for an invitation. */
+export function saveMember(transaction, member) {
+  const { userId, status } = member;
+  publishEvent(
+    transaction,
+    status === 'removed' ? 'member_removed' : 'member_updated',
+    { userId },
+  );
   return queries.updateMember(transaction, member);
 }
 
 async function insertInvitation(transaction, input) {
-  const existingMember = await queries.findMemberByPhone(transaction, input.phone);
+  const existingMember = await queries.findMemberByPhone(
+    transaction,
+    input.phone,
+  );
   if (existingMember) {
     throw new RuleError(
       'member_exists',
@@ -40,7 +54,10 @@ export function inviteMember(context, input) {
 
 function assertNotOwner(member) {
   if (member.permission === 'owner') {
-    throw new RuleError('owner_fixed', `member (${member.id}) is the owner, who cannot be removed or demoted`);
+    throw new RuleError(
+      'owner_fixed',
+      `member (${member.id}) is the owner, who cannot be removed or demoted`,
+    );
   }
 }
 
@@ -60,7 +77,9 @@ export function updateMember(context, id, changes) {
 /** The row stays, so that the member's records keep their author's name. */
 function endMembership(transaction, member) {
   assertNotOwner(member);
-  return member.status === 'removed' ? member : saveMember(transaction, { ...member, status: 'removed' });
+  return member.status === 'removed'
+    ? member
+    : saveMember(transaction, { ...member, status: 'removed' });
 }
 
 export function removeMember(context, id) {
