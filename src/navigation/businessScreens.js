@@ -1,3 +1,4 @@
+import { catalogueScreens } from '../screens/catalogue';
 import { counterpartyScreens } from '../screens/counterparties';
 import { profileScreens } from '../screens/profile';
 import { stockScreens } from '../screens/stock';
@@ -8,6 +9,7 @@ import { TabNavigator } from './TabNavigator';
 /** The root stack of a signed-in member, by route name. Each feature lists its own screens. */
 export const businessScreens = {
   Tabs: TabNavigator,
+  ...catalogueScreens,
   ...counterpartyScreens,
   ...profileScreens,
   ...stockScreens,

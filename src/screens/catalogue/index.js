@@ -1,0 +1,3 @@
+import { StarterCatalogueScreen } from './StarterCatalogueScreen';
+
+export const catalogueScreens = { StarterCatalogue: StarterCatalogueScreen };
