@@ -1,4 +1,6 @@
 import { hash } from 'node:crypto';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { parseConfig } from '../src/config.js';
 
 const ED25519_PKCS8_PREFIX = '302e020100300506032b657004220420';
@@ -15,10 +17,15 @@ const DEVELOPMENT_ENVIRONMENT = {
   ).toString('base64'),
 };
 
+/** Every process that uses a test database gets that database's temporary upload directory. */
 export function createDevConfig(overrides = {}) {
-  return parseConfig({
+  const config = parseConfig({
     ...DEVELOPMENT_ENVIRONMENT,
     ...process.env,
     ...overrides,
   });
+  const testDatabaseName = config.DATABASE_URL.match(/dawnstall_test_\d+/)?.[0];
+  return testDatabaseName
+    ? { ...config, UPLOAD_DIRECTORY: join(tmpdir(), testDatabaseName) }
+    : config;
 }

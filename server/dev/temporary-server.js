@@ -1,3 +1,4 @@
+import { rm } from 'node:fs/promises';
 import { createDevConfig } from './config.js';
 import { dropDatabase, replaceDatabaseName } from './databases.js';
 import { startDevServer } from './server.js';
@@ -21,6 +22,7 @@ export async function startTemporaryServer({ shouldSeed = false } = {}) {
     async stopServer() {
       await server.stopServer();
       await dropDatabase(databaseUrl);
+      await rm(config.UPLOAD_DIRECTORY, { recursive: true, force: true });
     },
   };
 }

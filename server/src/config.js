@@ -1,6 +1,9 @@
 import { createPrivateKey, createPublicKey } from 'node:crypto';
+import { fileURLToPath } from 'node:url';
 import { z } from 'zod';
 import { StartupError } from './errors.js';
+
+const DEFAULT_UPLOAD_DIRECTORY = fileURLToPath(new URL('../data/uploads', import.meta.url));
 
 function createKeySchema(createKey, type) {
   return z
@@ -33,6 +36,7 @@ const environmentSchema = z.object({
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
     .default('info'),
   TRUSTED_PROXY_COUNT: integerSchema.min(0).default(0),
+  UPLOAD_DIRECTORY: z.string().min(1).default(DEFAULT_UPLOAD_DIRECTORY),
   AUTH_CODE_SECRET: secretSchema,
   AUTH_CODES_PER_ADDRESS_PER_HOUR: integerSchema.min(1).default(200),
   CHAIN_SIGNING_KEY: createKeySchema(createPrivateKey, 'pkcs8'),

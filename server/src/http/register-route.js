@@ -1,6 +1,6 @@
 import { z } from '@hono/zod-openapi';
 import { createAccessMiddleware } from '../middleware/access.js';
-import { limitJsonBody } from '../middleware/body-limit.js';
+import { createMultipartLimit, limitJsonBody } from '../middleware/body-limit.js';
 import { errorSchema } from './schemas.js';
 
 const BUSINESS_HEADER = {
@@ -10,15 +10,26 @@ const BUSINESS_HEADER = {
   schema: { type: 'string', format: 'uuid' },
 };
 
-function describeJson(description, schema) {
-  return { description, content: { 'application/json': { schema } } };
+const RAW_BODY_SCHEMA = { type: 'string', format: 'binary' };
+
+function describeContent(description, schema, mediaType = 'application/json') {
+  return { description, content: { [mediaType]: { schema } } };
+}
+
+function describeRequestBody({ body, multipart }) {
+  const content = multipart
+    ? describeContent('Request', multipart.schema, 'multipart/form-data')
+    : body && describeContent('Request', body);
+  return content && { ...content, required: true };
 }
 
 /**
- * Adds a JSON route to `app` and to its OpenAPI document.
+ * Adds a route to `app` and to its OpenAPI document.
  *
  * - `access` is `public`, `user` (any signed-in user) or the capability that a member needs.
  * - `params`, `query`, `body` and `response` are zod schemas.
+ * - `multipart` (`{ schema, maxFileBytes }`) replaces the JSON `body` with a form.
+ * - `responseMediaType` replaces the JSON `response` with bytes or text of that type.
  * - `handle(context, { params, query, body, honoContext })` returns the response body.
  */
 export function registerRoute(app, route) {
@@ -27,7 +38,9 @@ export function registerRoute(app, route) {
     params,
     query,
     body,
+    multipart,
     response = z.object({}),
+    responseMediaType,
     status = 200,
     handle,
     ...operation
@@ -42,24 +55,31 @@ export function registerRoute(app, route) {
       middleware: [
         createAccessMiddleware(access),
         ...(body ? [limitJsonBody] : []),
+...(multipart ? [createMultipartLimit(multipart.maxFileBytes)] : []),
       ],
       request: {
         params,
         query,
-        body: body && { ...describeJson('Request', body), required: true },
+        body: describeRequestBody(route),
       },
       responses: {
-        [status]: describeJson('Success', response),
-        default: describeJson('Error', errorSchema),
+        [status]: responseMediaType ? describeContent('Success', RAW_BODY_SCHEMA, responseMediaType) : describeContent('Success', response),
+        default: describeContent('Error', errorSchema),
       },
     },
     async honoContext => {
       const result = await handle(honoContext.get('context'), {
         params: honoContext.req.valid('param'),
         query: honoContext.req.valid('query'),
-        body: honoContext.req.valid('json'),
+        body: honoContext.req.valid(multipart ? 'form' : 'json'),
         honoContext,
       });
+      if (responseMediaType) {
+        return honoContext.body(result, status, {
+          'Content-Type': responseMediaType,
+          'X-Content-Type-Options': 'nosniff',
+        });
+      }
       return honoContext.json(result ?? {}, status);
     },
   );

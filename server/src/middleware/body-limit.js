@@ -2,14 +2,28 @@ import { bodyLimit } from 'hono/body-limit';
 import { ApiError } from '../errors.js';
 
 const MAX_JSON_BYTES = 1024 * 1024;
+// Allows for the boundaries, part headers and text fields around the file.
+const MULTIPART_OVERHEAD_BYTES = 2048;
 
-export const limitJsonBody = bodyLimit({
-  maxSize: MAX_JSON_BYTES,
-  onError() {
-    throw new ApiError(
-      413,
-      'body_too_large',
-      `request body exceeds ${MAX_JSON_BYTES} bytes`,
-    );
-  },
-});
+function createBodyLimit(maxSize, code, message) {
+  return bodyLimit({
+    maxSize,
+    onError() {
+      throw new ApiError(413, code, message);
+    },
+  });
+}
+
+export const limitJsonBody = createBodyLimit(
+  MAX_JSON_BYTES,
+  'body_too_large',
+  `request body exceeds ${MAX_JSON_BYTES} bytes`,
+);
+
+export function createMultipartLimit(maxFileBytes) {
+  return createBodyLimit(
+    maxFileBytes + MULTIPART_OVERHEAD_BYTES,
+    'file_too_large',
+    `file exceeds ${maxFileBytes} bytes`,
+  );
+}
