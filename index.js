@@ -7,12 +7,28 @@ import {
 import { name as appName } from './app.json';
 import { App } from './src/App';
 import { config } from './src/config';
+import { datePicker } from './src/services/native/datePicker';
+import { imagePicker } from './src/services/native/imagePicker';
+import { imageStorage } from './src/services/native/imageStorage';
 import { locale } from './src/services/native/locale';
 import { network } from './src/services/native/network';
+import { permissions } from './src/services/native/permissions';
 import { secureStorage } from './src/services/native/secureStorage';
+import { sharing } from './src/services/native/sharing';
 import { storage } from './src/services/native/storage';
 
-const services = { config, locale, network, secureStorage, storage };
+const services = {
+  config,
+  datePicker,
+  imagePicker,
+  imageStorage,
+  locale,
+  network,
+  permissions,
+  secureStorage,
+  sharing,
+  storage,
+};
 
 function PhoneApp() {
   return (

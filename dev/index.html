@@ -17,7 +17,15 @@
       </p>
       <dl id="logins"></dl>
       <label><input id="offline" type="checkbox" /> Simulate no signal</label>
+      <label
+        ><input id="camera-denied" type="checkbox" /> Deny camera access</label
+      >
     </aside>
+    <dialog id="system-dialog">
+      <h2></h2>
+      <p></p>
+      <form method="dialog"><button>Close</button></form>
+    </dialog>
     <output id="sms" hidden></output>
     <script type="module" src="./index.js"></script>
   </body>

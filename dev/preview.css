@@ -43,6 +43,43 @@ body {
 #panel dd {
   margin: 0;
 }
+#panel label {
+  display: block;
+}
+#system-dialog {
+  width: 260px;
+  border: 0;
+  border-radius: 16px;
+}
+#system-dialog p {
+  white-space: pre-wrap;
+}
+.calendar {
+  display: grid;
+  grid-template: 44px 24px repeat(6, 42px) / repeat(7, 1fr);
+  place-items: center;
+}
+.calendar h2 {
+  grid-column: span 5;
+  justify-self: start;
+  margin: 0;
+  font-size: 16px;
+}
+.calendar button {
+  width: 40px;
+  height: 40px;
+  padding: 0;
+  border: 0;
+  border-radius: 50%;
+  background: none;
+  font: inherit;
+  font-size: 18px;
+}
+.calendar button[aria-pressed='true'] {
+  background: #233e55;
+  color: #fff;
+  font-weight: 700;
+}
 #sms {
   position: fixed;
   top: max(6px, calc(50% - 416px));

@@ -1,3 +1,8 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+export const PHOTO_PATH = join(__dirname, 'receipt.jpg');
+
 export function createFakeStorage(initialEntries = {}) {
   const entries = new Map(Object.entries(initialEntries));
   const readItem = key => entries.get(key) ?? null;
@@ -27,12 +32,39 @@ function createFakeNetwork() {
   };
 }
 
+function createFakeImageStorage() {
+  const filesById = new Map();
+  return {
+    storeImage: async (id, sourceUri) =>
+      filesById.set(
+        id,
+        new Blob([await readFile(sourceUri)], { type: 'image/jpeg' }),
+      ),
+    listImageIds: async () => [...filesById.keys()],
+    removeImage: async id => filesById.delete(id),
+    findImageFile: async id => filesById.get(id),
+    loadLocalSource: async id => ({ uri: `file:///${id}.jpg` }),
+    loadRemoteSource: async request => request,
+  };
+}
+
 /** Creates the services of one phone. With `business`, its member is already signed in. */
 export function createFakeServices(business) {
   return {
     config: { serverUrl: process.env.TEST_SERVER_URL },
+    datePicker: { openDialog: jest.fn(async ({ value }) => value) },
+    imagePicker: {
+      takePhoto: jest.fn(async () => [PHOTO_PATH]),
+      pickPhotos: jest.fn(async () => [PHOTO_PATH]),
+    },
+    imageStorage: createFakeImageStorage(),
     locale: { getLanguageTag: () => 'en-GB' },
     network: createFakeNetwork(),
+    permissions: {
+      requestCamera: jest.fn(async () => 'granted'),
+      openSettings: jest.fn(async () => {}),
+    },
+    sharing: { shareText: jest.fn(async () => {}) },
     secureStorage: createFakeStorage(
       business && { sessionToken: business.token },
     ),

@@ -1,5 +1,8 @@
+import { datePicker } from './datePicker';
+import { imagePicker, imageStorage } from './images';
 import { network } from './network';
 import { createBrowserStorage } from './storage';
+import { permissions, sharing } from './system';
 
 export const services = {
   config: {
@@ -7,8 +10,13 @@ export const services = {
     termsUrl: '/legal.html',
     privacyUrl: '/legal.html',
   },
+  datePicker,
+  imagePicker,
+  imageStorage,
   locale: { getLanguageTag: () => navigator.language },
   network,
+  permissions,
   secureStorage: createBrowserStorage('secure:'),
+  sharing,
   storage: createBrowserStorage('storage:'),
 };

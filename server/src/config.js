@@ -3,7 +3,9 @@ import { fileURLToPath } from 'node:url';
 import { z } from 'zod';
 import { StartupError } from './errors.js';
 
-const DEFAULT_UPLOAD_DIRECTORY = fileURLToPath(new URL('../data/uploads', import.meta.url));
+const DEFAULT_UPLOAD_DIRECTORY = fileURLToPath(
+  new URL('../data/uploads', import.meta.url),
+);
 
 function createKeySchema(createKey, type) {
   return z

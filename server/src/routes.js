@@ -11,6 +11,7 @@ import { orderRoutes } from './modules/orders/routes.js';
 import { productRoutes } from './modules/products/routes.js';
 import { reportRoutes } from './modules/reports/routes.js';
 import { tradeRoutes } from './modules/trades/routes.js';
+import { uploadRoutes } from './modules/uploads/routes.js';
 
 export const routes = [
   ...authRoutes,
@@ -26,4 +27,5 @@ export const routes = [
   ...productRoutes,
   ...reportRoutes,
   ...tradeRoutes,
+  ...uploadRoutes,
 ];

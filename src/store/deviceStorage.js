@@ -1,12 +1,20 @@
 // JSON access to the storage services, for the stores and the query cache.
 let services;
 
-export function configureDeviceStorage({ storage, secureStorage }) {
-  services = { storage, secureStorage };
+export function configureDeviceStorage({
+  storage,
+  secureStorage,
+  imageStorage,
+}) {
+  services = { storage, secureStorage, imageStorage };
 }
 
 export function getSecureStorage() {
   return services.secureStorage;
+}
+
+export function getImageStorage() {
+  return services.imageStorage;
 }
 
 export async function readValue(key) {

@@ -17,6 +17,7 @@ const FORMAT_VERSION = 1;
  * @property {object} body The request body.
  * @property {object} [labels] Names that the screens show and the body lacks.
  * @property {string[]} dependencyIds Records that must reach the server first, if they are queued.
+ * @property {import('./localImages').LocalImage[]} images Uploaded before the record is sent.
  * @property {string} createdAt
  * @property {string} businessDate
  * @property {'pending' | 'rejected' | 'synced'} syncStatus A synced item stays until the cached
@@ -80,7 +81,12 @@ export function findQueueItem(id) {
 }
 
 /** Builds a pending item at the end of the current business's queue, without storing it. */
-export function createQueueItem({ body, dependencyIds = [], ...fields }) {
+export function createQueueItem({
+  body,
+  dependencyIds = [],
+  images = [],
+  ...fields
+}) {
   const session = useSessionStore.getState();
   const createdAt = new Date().toISOString();
   lastSequenceNumber += 1;
@@ -93,6 +99,7 @@ export function createQueueItem({ body, dependencyIds = [], ...fields }) {
     sequenceNumber: lastSequenceNumber,
     body,
     dependencyIds,
+    images,
     createdAt,
     businessDate: calculateBusinessDate(
       body.occurredAt ?? createdAt,

@@ -8,8 +8,13 @@ import { createBusinessConfig } from '../api/queryHooks';
 const SENDERS_BY_TYPE = {
   product: ({ body }, config) => createProduct(body, config),
   counterparty: ({ body }, config) => createCounterparty(body, config),
-  loss: ({ body }, config) => createLoss(body, config),
-  financeEntry: ({ body }, config) => createFinanceEntry(body, config),
+  loss: ({ body, images }, config) =>
+    createLoss({ ...body, photoUrl: images[0]?.url }, config),
+  financeEntry: ({ body, images }, config) =>
+    createFinanceEntry(
+      { ...body, imageUrls: images.map(image => image.url) },
+      config,
+    ),
   // Once the form has closed the goods have left, so a shortage must not refuse the sale.
   sale: ({ body }, config, { isFormOpen }) =>
     issueOrder(

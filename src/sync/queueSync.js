@@ -8,6 +8,7 @@ import {
   saveQueueItem,
   useOfflineQueueStore,
 } from '../store/offlineQueue';
+import { uploadImage } from './imageUploads';
 import { sendQueueItem } from './queueSenders';
 import { createRetryTimer } from './retryTimer';
 
@@ -30,7 +31,10 @@ function findSendableItem() {
 async function syncItem(item) {
   const isFormOpen = resultListenersById.has(item.id);
   try {
-    await sendQueueItem(item, { isFormOpen });
+    const images = await Promise.all(
+      item.images.map(image => uploadImage(image, item.businessId)),
+    );
+    await sendQueueItem({ ...item, images }, { isFormOpen });
   } catch (error) {
     if (!isRefusal(error)) {
       throw error;

@@ -1,6 +1,9 @@
 import { z } from '@hono/zod-openapi';
 import { createAccessMiddleware } from '../middleware/access.js';
-import { createMultipartLimit, limitJsonBody } from '../middleware/body-limit.js';
+import {
+  createMultipartLimit,
+  limitJsonBody,
+} from '../middleware/body-limit.js';
 import { errorSchema } from './schemas.js';
 
 const BUSINESS_HEADER = {
@@ -55,7 +58,7 @@ export function registerRoute(app, route) {
       middleware: [
         createAccessMiddleware(access),
         ...(body ? [limitJsonBody] : []),
-...(multipart ? [createMultipartLimit(multipart.maxFileBytes)] : []),
+        ...(multipart ? [createMultipartLimit(multipart.maxFileBytes)] : []),
       ],
       request: {
         params,
@@ -63,7 +66,9 @@ export function registerRoute(app, route) {
         body: describeRequestBody(route),
       },
       responses: {
-        [status]: responseMediaType ? describeContent('Success', RAW_BODY_SCHEMA, responseMediaType) : describeContent('Success', response),
+        [status]: responseMediaType
+          ? describeContent('Success', RAW_BODY_SCHEMA, responseMediaType)
+          : describeContent('Success', response),
         default: describeContent('Error', errorSchema),
       },
     },

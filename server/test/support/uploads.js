@@ -4,7 +4,9 @@ import { readSuccessBody } from './requests.js';
 
 /** Returns a sharp pipeline of one colour. */
 export function createImage({ width = 40, height = 30 } = {}) {
-  return sharp({ create: { width, height, channels: 3, background: 'tomato' } });
+  return sharp({
+    create: { width, height, channels: 3, background: 'tomato' },
+  });
 }
 
 /** Sends `POST /uploads` as the member that `business` acts as. Resolves to `{ status, body }`. */

@@ -7,6 +7,7 @@ export { default as errors } from './errors.json';
 export { default as finance } from './finance.json';
 export { default as formats } from './formats.json';
 export { default as home } from './home.json';
+export { default as images } from './images.json';
 export { default as losses } from './losses.json';
 export { default as orderDetail } from './orderDetail.json';
 export { default as orders } from './orders.json';

@@ -1,7 +1,10 @@
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { InputError } from '@dawnstall/domain/errors';
-import { MAX_IMAGE_BYTES, MAX_IMAGE_EDGE_PIXELS } from '@dawnstall/domain/images';
+import {
+  MAX_IMAGE_BYTES,
+  MAX_IMAGE_EDGE_PIXELS,
+} from '@dawnstall/domain/images';
 import sharp from 'sharp';
 import { ApiError } from '../../errors.js';
 

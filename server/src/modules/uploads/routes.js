@@ -20,13 +20,17 @@ export const uploadRoutes = [
     method: 'get',
     path: '/uploads/{businessId}/{id}',
     operationId: 'readUpload',
-    summary: 'Read an image, as its uploader or a member who may see its record',
+    summary:
+      'Read an image, as its uploader or a member who may see its record',
     access: 'user',
     params: uploadKeySchema,
     responseMediaType: IMAGE_MEDIA_TYPE,
     async handle(context, { params, honoContext }) {
       const bytes = await readUpload(context, params);
-      honoContext.header('Cache-Control', `private, max-age=${CACHE_SECONDS}, immutable`);
+      honoContext.header(
+        'Cache-Control',
+        `private, max-age=${CACHE_SECONDS}, immutable`,
+      );
       honoContext.header('Vary', 'Authorization');
       return bytes;
     },

@@ -1,0 +1,21 @@
+// Stand-ins for the screens that belong to the phone's operating system.
+function showSystemDialog(title, message) {
+  const dialog = document.getElementById('system-dialog');
+  dialog.querySelector('h2').textContent = title;
+  dialog.querySelector('p').textContent = message;
+  dialog.showModal();
+}
+
+export const permissions = {
+  requestCamera: async () =>
+    document.getElementById('camera-denied').checked ? 'denied' : 'granted',
+  openSettings: async () =>
+    showSystemDialog(
+      'Settings',
+      'A phone opens its settings for Dawnstall. In the preview, clear "Deny camera access".',
+    ),
+};
+
+export const sharing = {
+  shareText: async ({ message }) => showSystemDialog('Share sheet', message),
+};

@@ -1,0 +1,44 @@
+import {
+  IMAGE_MEDIA_TYPE,
+  MAX_IMAGE_EDGE_PIXELS,
+} from '@dawnstall/domain/images';
+import BlobUtil from 'react-native-blob-util';
+import { Image as ImageCompressor } from 'react-native-compressor';
+
+const { fs } = BlobUtil;
+const FILE_NAME = /^image-(.+)\.jpg$/;
+
+// The system may purge the cache directory, and iOS moves the document directory on each update.
+// Stored records therefore hold an image's id, never its path.
+const getPath = id => `${fs.dirs.DocumentDir}/image-${id}.jpg`;
+const getUri = id => `file://${getPath(id)}`;
+
+export const imageStorage = {
+  /** Stores the picture at `sourceUri` as a JPEG within the upload limits. */
+  async storeImage(id, sourceUri) {
+    // Asked for a file, the compressor returns the PNG or HEIC source whenever that is smaller.
+    const base64 = await ImageCompressor.compress(sourceUri, {
+      compressionMethod: 'auto',
+      maxWidth: MAX_IMAGE_EDGE_PIXELS,
+      maxHeight: MAX_IMAGE_EDGE_PIXELS,
+      quality: 0.8,
+      output: 'jpg',
+      returnableOutputType: 'base64',
+    });
+    await fs.writeFile(getPath(id), base64, 'base64');
+  },
+  async listImageIds() {
+    const fileNames = await fs.ls(fs.dirs.DocumentDir);
+    return fileNames.flatMap(fileName => fileName.match(FILE_NAME)?.[1] ?? []);
+  },
+  removeImage: id => fs.unlink(getPath(id)),
+  /** Resolves to the value that `FormData` takes for the image, or to undefined if it is missing. */
+  async findImageFile(id) {
+    return (await fs.exists(getPath(id)))
+      ? { uri: getUri(id), name: `${id}.jpg`, type: IMAGE_MEDIA_TYPE }
+      : undefined;
+  },
+  /** These two resolve to the `source` of an `Image`. */
+  loadLocalSource: async id => ({ uri: getUri(id) }),
+  loadRemoteSource: async ({ uri, headers }) => ({ uri, headers }),
+};

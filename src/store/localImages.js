@@ -1,0 +1,28 @@
+import { v4 as createUuid } from 'uuid';
+import { getImageStorage } from './deviceStorage';
+
+/**
+ * @typedef {object} LocalImage A JPEG in the device's image storage.
+ * @property {string} id Its key there, and the id of its upload.
+ * @property {string} [url] Set once it has been uploaded.
+ */
+
+/** @returns {Promise<LocalImage>} A durable copy of the picker's temporary file at `sourceUri`. */
+export async function createLocalImage(sourceUri) {
+  const id = createUuid();
+  try {
+    await getImageStorage().storeImage(id, sourceUri);
+  } catch (cause) {
+    throw Object.assign(new Error(`cannot store image (${id})`, { cause }), {
+      code: 'image_unreadable',
+    });
+  }
+  return { id };
+}
+
+/** Never rejects: a file that stays is unreferenced, so the next start deletes it. */
+export function removeLocalImages(imageIds) {
+  return Promise.allSettled(
+    imageIds.map(id => getImageStorage().removeImage(id)),
+  );
+}
