@@ -2,15 +2,22 @@ import { once } from 'node:events';
 import { promisify } from 'node:util';
 import { serve } from '@hono/node-server';
 import { StartupError } from './errors.js';
+import { getEventPublisher } from './realtime/publisher.js';
+import { isSocketRequest, startRealtimeServer } from './realtime/server.js';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 
-/** Serves `app`. The returned `stopServer` lets requests in progress finish, then closes `pool`. */
-export async function startServer(app, { config, pool, logger }) {
+/**
+ * Serves `app` and the realtime socket. The returned `stopServer` closes the sockets, lets requests
+ * in progress finish and publish their events, then closes `pool`.
+ */
+export async function startServer(app, dependencies) {
+  const { config, pool, logger } = dependencies;
   const server = serve({
     fetch: app.fetch,
     hostname: config.HOST,
     port: config.PORT,
+    serverOptions: { shouldUpgradeCallback: isSocketRequest },
   });
   try {
     await once(server, 'listening');
@@ -20,6 +27,7 @@ export async function startServer(app, { config, pool, logger }) {
       { cause },
     );
   }
+  const stopRealtimeServer = await startRealtimeServer(server, dependencies);
   const { port } = server.address();
   logger.info({ host: config.HOST, port }, 'server started');
 
@@ -28,8 +36,12 @@ export async function startServer(app, { config, pool, logger }) {
       () => server.closeAllConnections(),
       SHUTDOWN_TIMEOUT_MS,
     );
-    await promisify(server.close).call(server);
+    await Promise.all([
+      promisify(server.close).call(server),
+      stopRealtimeServer(),
+    ]);
     clearTimeout(timeout);
+    await getEventPublisher(dependencies).waitUntilDrained();
     await pool.end();
     logger.info('server stopped');
   }

@@ -7,6 +7,7 @@ import { receiptRoutes } from './modules/inventory/receipt-routes.js';
 import { inventoryRoutes } from './modules/inventory/routes.js';
 import { ledgerRoutes } from './modules/ledger/routes.js';
 import { memberRoutes } from './modules/members/routes.js';
+import { notificationRoutes } from './modules/notifications/routes.js';
 import { orderRoutes } from './modules/orders/routes.js';
 import { productRoutes } from './modules/products/routes.js';
 import { reportRoutes } from './modules/reports/routes.js';
@@ -23,6 +24,7 @@ export const routes = [
   ...inventoryRoutes,
   ...ledgerRoutes,
   ...memberRoutes,
+  ...notificationRoutes,
   ...orderRoutes,
   ...productRoutes,
   ...reportRoutes,

@@ -10,12 +10,24 @@ import { createOwnerContext } from '../support/contexts.js';
 import { readSuccessBody } from '../support/requests.js';
 
 /** Creates `count` notifications, whose `params.index` counts from 0. */
-function createNotifications(business, { count = 1, capability = 'trade', userId } = {}) {
-  return runBusinessTransaction({ ...createOwnerContext(business), userId }, async transaction => {
-    for (const index of range(count)) {
-      await createNotification(transaction, { type: 'test', recordType: 'order', recordId: randomUUID(), capability, params: { index } });
-    }
-  });
+function createNotifications(
+  business,
+  { count = 1, capability = 'trade', userId } = {},
+) {
+  return runBusinessTransaction(
+    { ...createOwnerContext(business), userId },
+    async transaction => {
+      for (const index of range(count)) {
+        await createNotification(transaction, {
+          type: 'test',
+          recordType: 'order',
+          recordId: randomUUID(),
+          capability,
+          params: { index },
+        });
+      }
+    },
+  );
 }
 
 async function listNotifications(member) {
@@ -27,18 +39,24 @@ async function listReadStates(member) {
 }
 
 async function getUnreadCount(member) {
-  return (await readSuccessBody(member.get('/notifications/unread-count'))).unreadCount;
+  return (await readSuccessBody(member.get('/notifications/unread-count')))
+    .unreadCount;
 }
 
 function setPermission(member, permission) {
-  return pool.query('UPDATE members SET permission = $1 WHERE user_id = $2', [permission, member.user.id]);
+  return pool.query('UPDATE members SET permission = $1 WHERE user_id = $2', [
+    permission,
+    member.user.id,
+  ]);
 }
 
 async function reportShortage(business, onHand) {
   const clerk = await createTestMember(business, 'clerk');
   const order = { id: randomUUID(), number: 'S-1' };
   await runBusinessTransaction(createOwnerContext(clerk), transaction =>
-    notifyStockOversold(transaction, order, [{ name: 'Tomato', unit: 'kg', onHand, requestedQty: '120.500' }]),
+    notifyStockOversold(transaction, order, [
+      { name: 'Tomato', unit: 'kg', onHand, requestedQty: '120.500' },
+    ]),
   );
   return order;
 }
@@ -50,7 +68,9 @@ test('notifies only the members who have the capability', async () => {
 
   await createNotifications(business, { capability: 'viewFinance' });
 
-  expect(await Promise.all([business, manager, clerk].map(getUnreadCount))).toEqual([1, 1, 0]);
+  expect(
+    await Promise.all([business, manager, clerk].map(getUnreadCount)),
+  ).toEqual([1, 1, 0]);
 });
 
 test('does not notify the member who caused the notification', async () => {
@@ -77,10 +97,15 @@ test('pages newest first', async () => {
   await createNotifications(business, { count: 3 });
 
   const { body: firstPage } = await business.get('/notifications?limit=2');
-  const { body: secondPage } = await business.get(`/notifications?limit=2&cursor=${firstPage.nextCursor}`);
+  const { body: secondPage } = await business.get(
+    `/notifications?limit=2&cursor=${firstPage.nextCursor}`,
+  );
 
   expect(firstPage.items.map(item => item.params.index)).toEqual([2, 1]);
-  expect(secondPage).toMatchObject({ items: [{ params: { index: 0 } }], nextCursor: null });
+  expect(secondPage).toMatchObject({
+    items: [{ params: { index: 0 } }],
+    nextCursor: null,
+  });
 });
 
 test('caps unreadCount at 100', async () => {
@@ -108,7 +133,9 @@ test('marks all as read for the caller only', async () => {
 
   await clerk.post('/notifications/read', {});
 
-  expect(await Promise.all([business, clerk].map(getUnreadCount))).toEqual([2, 0]);
+  expect(await Promise.all([business, clerk].map(getUnreadCount))).toEqual([
+    2, 0,
+  ]);
 });
 
 test('leaves a notification newer than latestId unread', async () => {
@@ -142,7 +169,12 @@ test('warns the owner when a shortage takes stock below zero', async () => {
       type: 'stock_oversold',
       recordType: 'order',
       recordId: order.id,
-      params: { orderNumber: 'S-1', productName: 'Tomato', shortageQty: '20.500', unit: 'kg' },
+      params: {
+        orderNumber: 'S-1',
+        productName: 'Tomato',
+        shortageQty: '20.500',
+        unit: 'kg',
+      },
       createdAt: TEST_INSTANT,
       isRead: false,
     },

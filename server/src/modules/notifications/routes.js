@@ -1,7 +1,17 @@
 import { createPageSchema } from '../../http/pagination.js';
 import { idParamsSchema } from '../../http/schemas.js';
-import { markAllReadInputSchema, notificationPageQuerySchema, notificationSchema, unreadCountSchema } from './schemas.js';
-import { countUnreadNotifications, listNotifications, markAllNotificationsRead, markNotificationRead } from './service.js';
+import {
+  markAllReadInputSchema,
+  notificationPageQuerySchema,
+  notificationSchema,
+  unreadCountSchema,
+} from './schemas.js';
+import {
+  countUnreadNotifications,
+  listNotifications,
+  markAllNotificationsRead,
+  markNotificationRead,
+} from './service.js';
 
 export const notificationRoutes = [
   {

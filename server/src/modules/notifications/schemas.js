@@ -16,4 +16,6 @@ export const notificationSchema = z
 
 export const notificationPageQuerySchema = createPageQuerySchema([z.int()]);
 export const unreadCountSchema = z.object({ unreadCount: z.int() });
-export const markAllReadInputSchema = z.object({ latestId: idSchema.optional() });
+export const markAllReadInputSchema = z.object({
+  latestId: idSchema.optional(),
+});

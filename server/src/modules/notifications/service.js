@@ -11,9 +11,18 @@ const MAX_UNREAD_COUNT = 100;
  * of the text; the app formats a name that ends in `Cents` as an amount, and one that ends in `Qty`
  * as a quantity of `params.unit`.
  */
-export function createNotification(transaction, { capability, params = {}, ...notification }) {
-  const permissions = PERMISSIONS.filter(permission => hasCapability(permission, capability));
-  return queries.insertNotifications(transaction, { ...notification, params, permissions });
+export function createNotification(
+  transaction,
+  { capability, params = {}, ...notification },
+) {
+  const permissions = PERMISSIONS.filter(permission =>
+    hasCapability(permission, capability),
+  );
+  return queries.insertNotifications(transaction, {
+    ...notification,
+    params,
+    permissions,
+  });
 }
 
 export async function listNotifications(context, { cursor, limit }) {

@@ -18,7 +18,9 @@ export async function notifyStockOversold(transaction, order, shortages) {
           params: {
             orderNumber: order.number,
             productName: name,
-            shortageQty: serializeQty(parseQty(requestedQty) - parseQty(onHand)),
+            shortageQty: serializeQty(
+              parseQty(requestedQty) - parseQty(onHand),
+            ),
             unit,
           },
         }),
