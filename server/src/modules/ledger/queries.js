@@ -1,6 +1,8 @@
 import sql from 'sql-template-tag';
+import { deleteIfUnreferenced } from '../../db/queries.js';
 
-const ACCOUNT_COLUMNS = sql`id, sequence_number, name, kind, default_method, balance_cents, archived`;
+const ACCOUNT_COLUMNS = sql`
+  id, sequence_number, name, kind, default_method, opening_balance_cents, balance_cents, archived`;
 
 export function findAccountById({ db, businessId }, id) {
   return db.queryRow(sql`
@@ -30,6 +32,17 @@ export function insertAccount(
     RETURNING ${ACCOUNT_COLUMNS}`);
 }
 
+export async function updateAccount({ db, businessId }, { id, name, archived, openingBalanceCents }) {
+  await db.queryRows(sql`
+    UPDATE accounts
+    SET name = ${name}, archived = ${archived}, opening_balance_cents = ${openingBalanceCents}
+    WHERE business_id = ${businessId} AND id = ${id}`);
+}
+
+export function deleteUnreferencedAccount({ db, businessId }, id) {
+  return deleteIfUnreferenced(db, sql`DELETE FROM accounts WHERE business_id = ${businessId} AND id = ${id}`);
+}
+
 /** Appends an entry with a signed `amountCents`, and adds it to the account's balance. */
 export async function postAccountEntry({ db, businessId }, entry) {
   await db.queryRows(sql`
@@ -38,8 +51,10 @@ export async function postAccountEntry({ db, businessId }, entry) {
         occurred_at, business_date)
       VALUES (${businessId}, ${entry.accountId}, ${entry.kind}, ${entry.sourceId},
         ${entry.amountCents}, ${entry.occurredAt}, ${entry.businessDate})
+      RETURNING id
     )
-    UPDATE accounts SET balance_cents = balance_cents + ${entry.amountCents}
+    UPDATE accounts
+    SET balance_cents = balance_cents + ${entry.amountCents}, last_entry_id = (SELECT id FROM inserted)
     WHERE business_id = ${businessId} AND id = ${entry.accountId}`);
 }
 
