@@ -1,11 +1,40 @@
+import { useCallback } from 'react';
 import { useCapability } from '../store/session';
+import { apiClient } from './client';
 import { applyQueueToAccounts } from './pending/accounts';
+import { refreshAfterWrite } from './queryClient';
 import { useCollectionQuery, useQueryWithQueue } from './queryHooks';
 
-/** @returns {{ data?: import('./schema').components['schemas']['Account'][] }} */
-export function useAccountsQuery() {
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+/**
+ * The balances omit the queue item `excludedItemId`, for the form that is editing it.
+ * @returns {{ data?: Schemas['Account'][] }} A clerk gets no data.
+ */
+export function useAccountsQuery({ excludedItemId } = {}) {
   const query = useCollectionQuery('/accounts', {
     enabled: useCapability('viewFinance'),
   });
-  return useQueryWithQueue(query, applyQueueToAccounts);
+  return useQueryWithQueue(
+    query,
+    useCallback(
+      (accounts, items) => applyQueueToAccounts(accounts, items.filter(item => item.id !== excludedItemId)),
+      [excludedItemId],
+    ),
+  );
+}
+
+/** @param {Schemas['AccountInput']} input */
+export function createAccount(input) {
+  return refreshAfterWrite(apiClient.post('/accounts', input));
+}
+
+/** @param {Schemas['AccountChanges']} changes */
+export function updateAccount(id, changes) {
+  return refreshAfterWrite(apiClient.patch(`/accounts/${id}`, changes));
+}
+
+/** @returns {Promise<Schemas['Removal']>} */
+export function removeAccount(id) {
+  return refreshAfterWrite(apiClient.delete(`/accounts/${id}`));
 }

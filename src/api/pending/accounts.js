@@ -1,25 +1,19 @@
 import { DEFAULT_ACCOUNTS } from '@dawnstall/domain/payments';
-import { listPendingOrders } from './orders';
+import { isPostedToAccount, listPendingAccountEntries } from './ledger';
+
+/** Represents the account that the server creates when `method` is first used. */
+export function createPendingAccount(method) {
+  return { ...DEFAULT_ACCOUNTS[method], id: method, defaultMethod: method, balanceCents: 0, isPending: true };
+}
 
 export function applyQueueToAccounts(storedAccounts, items) {
   const accounts = storedAccounts.map(account => ({ ...account }));
-  for (const { method, amountCents } of listPendingOrders(items).flatMap(
-    order => order.payments,
-  )) {
-    const account = accounts.find(
-      ({ defaultMethod }) => defaultMethod === method,
-    );
+  for (const entry of listPendingAccountEntries(items)) {
+    const account = accounts.find(candidate => isPostedToAccount(entry, candidate));
     if (account) {
-      account.balanceCents += amountCents;
-    } else {
-      // The server creates this account when the sale syncs.
-      accounts.push({
-        ...DEFAULT_ACCOUNTS[method],
-        id: method,
-        defaultMethod: method,
-        balanceCents: amountCents,
-        isPending: true,
-      });
+      account.balanceCents += entry.amountCents;
+    } else if (!entry.accountId) {
+      accounts.push({ ...createPendingAccount(entry.method), balanceCents: entry.amountCents });
     }
   }
   return accounts;

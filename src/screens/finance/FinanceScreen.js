@@ -1,58 +1,40 @@
-import { sumBy } from '@dawnstall/domain/decimal';
 import { useTranslation } from 'react-i18next';
-import { useAccountsQuery } from '../../api/accounts';
-import { Amount } from '../../components/Amount';
-import { Card } from '../../components/Card';
-import { KeyFigure } from '../../components/KeyFigure';
 import { Screen } from '../../components/layout/Screen';
 import { SyncBanner } from '../../components/layout/SyncBanner';
 import { TabHeader } from '../../components/layout/TabHeader';
-import { CardList } from '../../components/lists/CardList';
-import { ListRow } from '../../components/lists/ListRow';
-import { PaymentMethodAvatar } from '../../components/PaymentMethodAvatar';
-import { QueryView } from '../../components/QueryView';
-import { formatAccountName } from '../../utils/formatNames';
+import { PeriodPicker } from '../../components/periods/PeriodPicker';
+import { createCalendarPeriod } from '../../components/periods/periods';
+import { Tabs } from '../../components/Tabs';
+import { useToday } from '../../store/session';
+import { AccountsTab } from './accounts/AccountsTab';
+import { LedgerTab } from './ledger/LedgerTab';
+import { TransfersTab } from './ledger/TransfersTab';
 
-function AccountRow({ account }) {
-  const { t } = useTranslation();
-  return (
-    <ListRow
-      leading={
-        <PaymentMethodAvatar method={account.defaultMethod ?? account.kind} />
-      }
-      title={formatAccountName(account.name)}
-      caption={t(`finance.accountKinds.${account.kind}`)}
-    >
-      <Amount
-        cents={account.balanceCents}
-        color={account.balanceCents < 0 ? 'error' : 'text'}
-      />
-    </ListRow>
-  );
-}
+const TABS = ['ledger', 'transfers', 'accounts'];
 
-export function FinanceScreen() {
+/**
+ * `tab`, `startDate`, `endDate`, and the Ledger's `kind` and `category` are route params, so that
+ * other screens can open the records behind a figure.
+ */
+export function FinanceScreen({ navigation, route }) {
   const { t } = useTranslation();
+  const currentMonth = createCalendarPeriod(useToday(), 'month');
+  const { tab = 'ledger', startDate = currentMonth.startDate, endDate = currentMonth.endDate, kind, category } = route.params ?? {};
+  const period = { startDate, endDate };
   return (
     <Screen>
-      <TabHeader title={t('common.tabs.Finance')} />
+      <TabHeader title={t('common.tabs.Finance')}>
+        {tab !== 'accounts' && <PeriodPicker period={period} onChange={navigation.setParams} />}
+      </TabHeader>
+      <Tabs
+        options={TABS.map(value => ({ value, label: t(`finance.tabs.${value}`) }))}
+        value={tab}
+        onChange={value => navigation.setParams({ tab: value })}
+      />
       <SyncBanner />
-      <QueryView query={useAccountsQuery()}>
-        {accounts => (
-          <CardList
-            header={
-              <Card>
-                <KeyFigure
-                  label={t('finance.totalBalance')}
-                  cents={sumBy(accounts, account => account.balanceCents)}
-                />
-              </Card>
-            }
-            sections={[{ title: t('finance.accounts'), items: accounts }]}
-            renderItem={account => <AccountRow account={account} />}
-          />
-        )}
-      </QueryView>
+      {tab === 'ledger' && <LedgerTab period={period} kind={kind} category={category} onFilterChange={navigation.setParams} />}
+      {tab === 'transfers' && <TransfersTab period={period} />}
+      {tab === 'accounts' && <AccountsTab />}
     </Screen>
   );
 }
