@@ -21,7 +21,12 @@ export const BUILT_IN_FINANCE_CATEGORIES = {
 };
 
 /** Returns the account entries that a finance entry posts, each with a signed `amountCents`. */
-export function listEntryPostings({ kind, amountCents, fromAccountId, toAccountId }) {
+export function listEntryPostings({
+  kind,
+  amountCents,
+  fromAccountId,
+  toAccountId,
+}) {
   const outflow = { kind, accountId: fromAccountId, amountCents: -amountCents };
   const inflow = { kind, accountId: toAccountId, amountCents };
   if (kind === 'transfer') {

@@ -2,6 +2,7 @@ import { authRoutes } from './modules/auth/routes.js';
 import { businessRoutes } from './modules/businesses/routes.js';
 import { counterpartyRoutes } from './modules/counterparties/routes.js';
 import { counterpartyHistoryRoutes } from './modules/counterparty-history/routes.js';
+import { financeRoutes } from './modules/finance/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
 import { receiptRoutes } from './modules/inventory/receipt-routes.js';
 import { inventoryRoutes } from './modules/inventory/routes.js';
@@ -19,6 +20,7 @@ export const routes = [
   ...businessRoutes,
   ...counterpartyRoutes,
   ...counterpartyHistoryRoutes,
+  ...financeRoutes,
   ...healthRoutes,
   ...receiptRoutes,
   ...inventoryRoutes,

@@ -18,7 +18,11 @@ export function useAccountsQuery({ excludedItemId } = {}) {
   return useQueryWithQueue(
     query,
     useCallback(
-      (accounts, items) => applyQueueToAccounts(accounts, items.filter(item => item.id !== excludedItemId)),
+      (accounts, items) =>
+        applyQueueToAccounts(
+          accounts,
+          items.filter(item => item.id !== excludedItemId),
+        ),
       [excludedItemId],
     ),
   );

@@ -14,7 +14,10 @@ export function useFinanceEntryQuery(id) {
   const query = useResourceQuery(`/finance-entries/${id}`, {
     enabled: !queueItem || !isUnsynced(queueItem),
   });
-  return { ...query, data: query.data ?? (queueItem && createPendingFinanceEntry(queueItem)) };
+  return {
+    ...query,
+    data: query.data ?? (queueItem && createPendingFinanceEntry(queueItem)),
+  };
 }
 
 /** Returns the built-in categories of `kind`, then the business's own. */

@@ -6,7 +6,11 @@ import {
   applyQueueToStatementPages,
   listMatchingPendingEntries,
 } from './pending/ledger';
-import { usePagedQuery, useQueryWithQueue, useResourceQuery } from './queryHooks';
+import {
+  usePagedQuery,
+  useQueryWithQueue,
+  useResourceQuery,
+} from './queryHooks';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
@@ -19,11 +23,17 @@ const QUEUE_ONLY_DATA = { pages: [] };
  */
 export function useLedgerQuery(filter) {
   const query = usePagedQuery('/ledger', filter);
-  const pendingEntries = listMatchingPendingEntries(useQueueItems(isUnsynced), filter);
+  const pendingEntries = listMatchingPendingEntries(
+    useQueueItems(isUnsynced),
+    filter,
+  );
   const isPartial = !query.data && query.isError && pendingEntries.length > 0;
   return useQueryWithQueue(
     { ...query, isPartial, data: isPartial ? QUEUE_ONLY_DATA : query.data },
-    useCallback(({ pages }, items) => applyQueueToLedgerPages(pages, items, filter), [filter]),
+    useCallback(
+      ({ pages }, items) => applyQueueToLedgerPages(pages, items, filter),
+      [filter],
+    ),
   );
 }
 
@@ -32,7 +42,8 @@ export function useCategoryTotalsQuery({ startDate, endDate }) {
   return useQueryWithQueue(
     useResourceQuery('/ledger/totals', { params: { startDate, endDate } }),
     useCallback(
-      (totals, items) => applyQueueToCategoryTotals(totals.items, items, { startDate, endDate }),
+      (totals, items) =>
+        applyQueueToCategoryTotals(totals.items, items, { startDate, endDate }),
       [startDate, endDate],
     ),
   );
@@ -43,7 +54,8 @@ export function useAccountStatementQuery({ id, defaultMethod }) {
   return useQueryWithQueue(
     usePagedQuery(`/accounts/${id}/entries`),
     useCallback(
-      ({ pages }, items) => applyQueueToStatementPages(pages, items, { id, defaultMethod }),
+      ({ pages }, items) =>
+        applyQueueToStatementPages(pages, items, { id, defaultMethod }),
       [id, defaultMethod],
     ),
   );

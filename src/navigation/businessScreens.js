@@ -1,5 +1,6 @@
 import { catalogueScreens } from '../screens/catalogue';
 import { counterpartyScreens } from '../screens/counterparties';
+import { financeScreens } from '../screens/finance';
 import { profileScreens } from '../screens/profile';
 import { stockScreens } from '../screens/stock';
 import { syncScreens } from '../screens/sync';
@@ -11,6 +12,7 @@ export const businessScreens = {
   Tabs: TabNavigator,
   ...catalogueScreens,
   ...counterpartyScreens,
+  ...financeScreens,
   ...profileScreens,
   ...stockScreens,
   ...syncScreens,

@@ -5,14 +5,24 @@ import { readSuccessBody } from './requests.js';
 
 /** Returns the current date of a business with the default time zone and cutoff. */
 export function getToday(business) {
-  return calculateBusinessDate(business.app?.clock.getInstant() ?? new Date().toISOString(), {
-    utcOffsetMinutes: 480,
-    dayCutoffMinutes: 0,
-  });
+  return calculateBusinessDate(
+    business.app?.clock.getInstant() ?? new Date().toISOString(),
+    {
+      utcOffsetMinutes: 480,
+      dayCutoffMinutes: 0,
+    },
+  );
 }
 
 export function createAccount(business, overrides) {
-  return readSuccessBody(business.post('/accounts', { id: randomUUID(), name: 'Rural Bank', kind: 'bank', ...overrides }));
+  return readSuccessBody(
+    business.post('/accounts', {
+      id: randomUUID(),
+      name: 'Rural Bank',
+      kind: 'bank',
+      ...overrides,
+    }),
+  );
 }
 
 export async function listAccounts(business) {
@@ -20,13 +30,20 @@ export async function listAccounts(business) {
 }
 
 export async function getBalancesByName(business) {
-  return Object.fromEntries((await listAccounts(business)).map(account => [account.name, account.balanceCents]));
+  return Object.fromEntries(
+    (await listAccounts(business)).map(account => [
+      account.name,
+      account.balanceCents,
+    ]),
+  );
 }
 
 /** Returns the cash account that a business starts with. */
 export async function setOpeningCash(business, openingBalanceCents) {
   const [cashAccount] = await listAccounts(business);
-  return readSuccessBody(business.patch(`/accounts/${cashAccount.id}`, { openingBalanceCents }));
+  return readSuccessBody(
+    business.patch(`/accounts/${cashAccount.id}`, { openingBalanceCents }),
+  );
 }
 
 export function postFinanceEntry(business, overrides) {
@@ -43,8 +60,16 @@ export function createFinanceEntry(business, overrides) {
   return readSuccessBody(postFinanceEntry(business, overrides));
 }
 
-export function postTransfer(business, { fromAccount, toAccount, ...overrides }) {
-  return postFinanceEntry(business, { kind: 'transfer', fromAccountId: fromAccount.id, toAccountId: toAccount.id, ...overrides });
+export function postTransfer(
+  business,
+  { fromAccount, toAccount, ...overrides },
+) {
+  return postFinanceEntry(business, {
+    kind: 'transfer',
+    fromAccountId: fromAccount.id,
+    toAccountId: toAccount.id,
+    ...overrides,
+  });
 }
 
 export function voidFinanceEntry(business, entry) {

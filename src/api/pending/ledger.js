@@ -40,17 +40,28 @@ export function listPendingAccountEntries(items) {
         queueItem.type === 'financeEntry'
           ? listFinancePostings(queueItem)
           : listPendingOrders([queueItem]).flatMap(listPaymentPostings);
-      return postings.map((posting, index) => ({ ...posting, id: `${queueItem.id}/${index}`, queueItem }));
+      return postings.map((posting, index) => ({
+        ...posting,
+        id: `${queueItem.id}/${index}`,
+        queueItem,
+      }));
     })
     .reverse();
 }
 
 export function isPostedToAccount({ accountId, method }, account) {
-  return accountId ? accountId === account.id : method === account.defaultMethod;
+  return accountId
+    ? accountId === account.id
+    : method === account.defaultMethod;
 }
 
-export function listMatchingPendingEntries(items, { kind, category, startDate, endDate }) {
-  const kinds = kind ? [kind === 'transfer' ? 'transfer_out' : kind] : ['expense', 'income', 'payment'];
+export function listMatchingPendingEntries(
+  items,
+  { kind, category, startDate, endDate },
+) {
+  const kinds = kind
+    ? [kind === 'transfer' ? 'transfer_out' : kind]
+    : ['expense', 'income', 'payment'];
   return listPendingAccountEntries(items).filter(
     entry =>
       kinds.includes(entry.kind) &&
@@ -63,21 +74,35 @@ export function listMatchingPendingEntries(items, { kind, category, startDate, e
 /** Returns `entries`, newest first, and `addedEntries`: those of `pendingEntries` that `pages` lack. */
 function mergeEntries(pages, pendingEntries) {
   const storedEntries = pages.flatMap(page => page.items);
-  const storedRecordIds = new Set(storedEntries.map(entry => entry.payment?.order?.id ?? entry.sourceId));
-  const addedEntries = pendingEntries.filter(entry => !storedRecordIds.has(entry.queueItem.id));
+  const storedRecordIds = new Set(
+    storedEntries.map(entry => entry.payment?.order?.id ?? entry.sourceId),
+  );
+  const addedEntries = pendingEntries.filter(
+    entry => !storedRecordIds.has(entry.queueItem.id),
+  );
   return {
     addedEntries,
-    entries: orderBy([...addedEntries, ...storedEntries], ['businessDate'], ['desc']),
+    entries: orderBy(
+      [...addedEntries, ...storedEntries],
+      ['businessDate'],
+      ['desc'],
+    ),
   };
 }
 
 export function applyQueueToLedgerPages(pages, items, filter) {
-  const { entries, addedEntries } = mergeEntries(pages, listMatchingPendingEntries(items, filter));
+  const { entries, addedEntries } = mergeEntries(
+    pages,
+    listMatchingPendingEntries(items, filter),
+  );
   const totalCentsByDate = Object.fromEntries(
-    pages.flatMap(page => page.dayTotals).map(day => [day.businessDate, day.totalCents]),
+    pages
+      .flatMap(page => page.dayTotals)
+      .map(day => [day.businessDate, day.totalCents]),
   );
   for (const { businessDate, amountCents } of addedEntries) {
-    totalCentsByDate[businessDate] = (totalCentsByDate[businessDate] ?? 0) + amountCents;
+    totalCentsByDate[businessDate] =
+      (totalCentsByDate[businessDate] ?? 0) + amountCents;
   }
   return { entries, totalCentsByDate };
 }
@@ -85,9 +110,13 @@ export function applyQueueToLedgerPages(pages, items, filter) {
 export function applyQueueToStatementPages(pages, items, account) {
   const { entries, addedEntries } = mergeEntries(
     pages,
-    listPendingAccountEntries(items).filter(entry => isPostedToAccount(entry, account)),
+    listPendingAccountEntries(items).filter(entry =>
+      isPostedToAccount(entry, account),
+    ),
   );
-  let balanceCents = (pages[0].items[0]?.balanceCents ?? 0) + sumBy(addedEntries, entry => entry.amountCents);
+  let balanceCents =
+    (pages[0].items[0]?.balanceCents ?? 0) +
+    sumBy(addedEntries, entry => entry.amountCents);
   return entries.map(entry => {
     const entryWithBalance = { ...entry, balanceCents };
     balanceCents -= entry.amountCents;
@@ -98,10 +127,20 @@ export function applyQueueToStatementPages(pages, items, account) {
 export function applyQueueToCategoryTotals(storedTotals, items, period) {
   const pendingTotals = listMatchingPendingEntries(items, period)
     .filter(entry => entry.financeEntry)
-    .map(({ financeEntry: { kind, category, amountCents } }) => ({ kind, category, totalCents: amountCents }));
-  const groups = groupBy([...storedTotals, ...pendingTotals], ({ kind, category }) => `${kind}/${category}`);
+    .map(({ financeEntry: { kind, category, amountCents } }) => ({
+      kind,
+      category,
+      totalCents: amountCents,
+    }));
+  const groups = groupBy(
+    [...storedTotals, ...pendingTotals],
+    ({ kind, category }) => `${kind}/${category}`,
+  );
   return orderBy(
-    Object.values(groups).map(totals => ({ ...totals[0], totalCents: sumBy(totals, total => total.totalCents) })),
+    Object.values(groups).map(totals => ({
+      ...totals[0],
+      totalCents: sumBy(totals, total => total.totalCents),
+    })),
     ['totalCents'],
     ['desc'],
   );

@@ -9,15 +9,24 @@ const RING_WIDTH = 16;
 const PAD_ANGLE_RADIANS = 0.04;
 const MUTED_OPACITY = 0.25;
 
-const createArcPath = arc().innerRadius(RADIUS - RING_WIDTH).outerRadius(RADIUS);
-const calculateArcs = pie().value(slice => slice.value).sort(null).padAngle(PAD_ANGLE_RADIANS);
+const createArcPath = arc()
+  .innerRadius(RADIUS - RING_WIDTH)
+  .outerRadius(RADIUS);
+const calculateArcs = pie()
+  .value(slice => slice.value)
+  .sort(null)
+  .padAngle(PAD_ANGLE_RADIANS);
 const FULL_RING_PATH = createArcPath({ startAngle: 0, endAngle: 2 * Math.PI });
 
 /** A ring of `slices` (`{ key, value, color, isMuted }`) around `children`. `label` is its text alternative. */
 export function DonutChart({ slices, label, children }) {
   return (
     <View accessible role="img" aria-label={label} style={styles.chart}>
-      <Svg width={DIAMETER} height={DIAMETER} viewBox={`${-RADIUS} ${-RADIUS} ${DIAMETER} ${DIAMETER}`}>
+      <Svg
+        width={DIAMETER}
+        height={DIAMETER}
+        viewBox={`${-RADIUS} ${-RADIUS} ${DIAMETER} ${DIAMETER}`}
+      >
         {slices.length === 0 && <Path d={FULL_RING_PATH} fill={colors.tint} />}
         {calculateArcs(slices).map(sliceArc => (
           <Path

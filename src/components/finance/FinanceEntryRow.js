@@ -14,18 +14,28 @@ export function FinanceEntryRow({ entry, ...rowProps }) {
   const navigation = useNavigation();
   const canViewFinance = useCapability('viewFinance');
   const isTransfer = entry.kind === 'transfer';
-  const accountNames = [entry.fromAccountName, entry.toAccountName].filter(Boolean).map(formatAccountName).join(' → ');
+  const accountNames = [entry.fromAccountName, entry.toAccountName]
+    .filter(Boolean)
+    .map(formatAccountName)
+    .join(' → ');
   return (
     <MoneyRow
       avatar={getEntryAvatar(entry)}
       title={(isTransfer && entry.note) || formatEntryTitle(entry)}
       caption={joinCaption(accountNames, !isTransfer && entry.note)}
       imageCount={listEntryImages(entry).length}
-      amountCents={entry.kind === 'expense' ? -entry.amountCents : entry.amountCents}
+      amountCents={
+        entry.kind === 'expense' ? -entry.amountCents : entry.amountCents
+      }
       isSigned={!isTransfer}
       isVoided={Boolean(entry.voidedAt)}
       queueItem={entry.queueItem}
-      onPress={canViewFinance ? () => navigation.navigate('FinanceEntryDetail', { entryId: entry.id }) : undefined}
+      onPress={
+        canViewFinance
+          ? () =>
+              navigation.navigate('FinanceEntryDetail', { entryId: entry.id })
+          : undefined
+      }
       {...rowProps}
     />
   );

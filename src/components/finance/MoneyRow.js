@@ -14,7 +14,12 @@ import { Touchable } from '../Touchable';
 function ImageCount({ count }) {
   const { t } = useTranslation();
   return (
-    <Row gap="xxs" accessible role="img" aria-label={t('finance.photoCount', { count })}>
+    <Row
+      gap="xxs"
+      accessible
+      role="img"
+      aria-label={t('finance.photoCount', { count })}
+    >
       <ImageIcon size={sizes.iconSmall} color={colors.textSecondary} />
       <Caption>{count}</Caption>
     </Row>
@@ -22,7 +27,18 @@ function ImageCount({ count }) {
 }
 
 /** A movement of money. `balanceCents` is the running balance, in an account's statement. */
-export function MoneyRow({ avatar, title, caption, imageCount, amountCents, isSigned = true, balanceCents, isVoided, queueItem, onPress }) {
+export function MoneyRow({
+  avatar,
+  title,
+  caption,
+  imageCount,
+  amountCents,
+  isSigned = true,
+  balanceCents,
+  isVoided,
+  queueItem,
+  onPress,
+}) {
   const { t } = useTranslation();
   const amountColor = isSigned && amountCents > 0 ? 'success' : 'text';
   return (
@@ -31,7 +47,11 @@ export function MoneyRow({ avatar, title, caption, imageCount, amountCents, isSi
         <IconAvatar {...avatar} />
         <Column gap="xxs" isFlexible>
           <Row isSpread>
-            <Text variant="name" color={isVoided ? 'textSecondary' : 'text'} numberOfLines={2}>
+            <Text
+              variant="name"
+              color={isVoided ? 'textSecondary' : 'text'}
+              numberOfLines={2}
+            >
               {title}
             </Text>
             <Amount
@@ -43,14 +63,22 @@ export function MoneyRow({ avatar, title, caption, imageCount, amountCents, isSi
           </Row>
           <Row isSpread>
             <Row gap="xs" isFlexible>
-              {Boolean(caption) && <Caption numberOfLines={1}>{caption}</Caption>}
+              {Boolean(caption) && (
+                <Caption numberOfLines={1}>{caption}</Caption>
+              )}
               {imageCount > 0 && <ImageCount count={imageCount} />}
             </Row>
             <Column gap="xxs" style={styles.status}>
               {balanceCents !== undefined && (
-                <Caption>{t('finance.balanceOf', { amount: formatAmount(balanceCents) })}</Caption>
+                <Caption>
+                  {t('finance.balanceOf', {
+                    amount: formatAmount(balanceCents),
+                  })}
+                </Caption>
               )}
-              <SyncBadge queueItem={queueItem}>{isVoided && <Badge label={t('finance.voided')} />}</SyncBadge>
+              <SyncBadge queueItem={queueItem}>
+                {isVoided && <Badge label={t('finance.voided')} />}
+              </SyncBadge>
             </Column>
           </Row>
         </Column>
@@ -60,7 +88,11 @@ export function MoneyRow({ avatar, title, caption, imageCount, amountCents, isSi
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: sizes.row, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  row: {
+    minHeight: sizes.row,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
   amount: { flexShrink: 0 },
   voided: { textDecorationLine: 'line-through' },
   status: { alignItems: 'flex-end' },

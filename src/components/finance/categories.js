@@ -32,13 +32,19 @@ const CATEGORY_AVATARS = new Map([
 
 /** Returns the `IconAvatar` props of a finance entry. */
 export function getEntryAvatar({ kind, category }) {
-  return kind === 'transfer' ? { icon: ArrowLeftRight, tone: 'info' } : CATEGORY_AVATARS.get(category) ?? { icon: Tag };
+  return kind === 'transfer'
+    ? { icon: ArrowLeftRight, tone: 'info' }
+    : (CATEGORY_AVATARS.get(category) ?? { icon: Tag });
 }
 
 export function formatFinanceCategory({ kind, category }) {
-  return BUILT_IN_FINANCE_CATEGORIES[kind].includes(category) ? t(`finance.categories.${kind}.${category}`) : category;
+  return BUILT_IN_FINANCE_CATEGORIES[kind].includes(category)
+    ? t(`finance.categories.${kind}.${category}`)
+    : category;
 }
 
 export function formatEntryTitle(entry) {
-  return entry.kind === 'transfer' ? t('finance.kinds.transfer') : formatFinanceCategory(entry);
+  return entry.kind === 'transfer'
+    ? t('finance.kinds.transfer')
+    : formatFinanceCategory(entry);
 }

@@ -23,9 +23,14 @@ export function PeriodPicker({ period, onChange, color = 'textInverse' }) {
   }
 
   return (
-    <Touchable aria-label={`${t('periods.title')}: ${label}`} onPress={changePeriod}>
+    <Touchable
+      aria-label={`${t('periods.title')}: ${label}`}
+      onPress={changePeriod}
+    >
       <Row gap="xs" style={styles.picker}>
-        <Text color={color} align="right">{label}</Text>
+        <Text color={color} align="right">
+          {label}
+        </Text>
         <ChevronDown size={sizes.icon} color={colors[color]} />
       </Row>
     </Touchable>
@@ -33,5 +38,9 @@ export function PeriodPicker({ period, onChange, color = 'textInverse' }) {
 }
 
 const styles = StyleSheet.create({
-  picker: { minHeight: sizes.target, maxWidth: sizes.chipWidth, paddingHorizontal: spacing.sm },
+  picker: {
+    minHeight: sizes.target,
+    maxWidth: sizes.chipWidth,
+    paddingHorizontal: spacing.sm,
+  },
 });

@@ -17,22 +17,41 @@ import { useForm } from '../forms/useForm';
 import { Sheet } from '../overlays/Sheet';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
-import { createCalendarPeriod, isSamePeriod, listPeriodPresets } from './periods';
+import {
+  createCalendarPeriod,
+  isSamePeriod,
+  listPeriodPresets,
+} from './periods';
 
 const MONTH_COUNT = 12;
 
 function CustomPeriodSheet({ period, today, onClose }) {
   const { t } = useTranslation();
   const form = useForm({
-    initialValues: { startDate: period.startDate, endDate: period.endDate < today ? period.endDate : today },
+    initialValues: {
+      startDate: period.startDate,
+      endDate: period.endDate < today ? period.endDate : today,
+    },
     schema: z
       .object({ startDate: z.string(), endDate: z.string() })
-      .refine(({ startDate, endDate }) => startDate <= endDate, { path: ['endDate'], error: t('periods.endBeforeStart') }),
+      .refine(({ startDate, endDate }) => startDate <= endDate, {
+        path: ['endDate'],
+        error: t('periods.endBeforeStart'),
+      }),
     onSubmit: onClose,
   });
   return (
-    <FormSheet form={form} title={t('periods.custom')} submitLabel={t('common.done')} onClose={onClose}>
-      <DateField name="startDate" label={t('periods.startDate')} maxDate={today} />
+    <FormSheet
+      form={form}
+      title={t('periods.custom')}
+      submitLabel={t('common.done')}
+      onClose={onClose}
+    >
+      <DateField
+        name="startDate"
+        label={t('periods.startDate')}
+        maxDate={today}
+      />
       <DateField name="endDate" label={t('periods.endDate')} maxDate={today} />
     </FormSheet>
   );
@@ -45,11 +64,16 @@ export function PeriodSheet({ period, onClose }) {
   const [year, setYear] = useState(dayjs(period.endDate).year());
   const [isCustom, setIsCustom] = useState(false);
   if (isCustom) {
-    return <CustomPeriodSheet period={period} today={today} onClose={onClose} />;
+    return (
+      <CustomPeriodSheet period={period} today={today} onClose={onClose} />
+    );
   }
   const monthOptions = range(MONTH_COUNT).map(monthIndex => {
     const date = dayjs(new Date(year, monthIndex));
-    return { label: date.format('MMM'), period: createCalendarPeriod(date, 'month') };
+    return {
+      label: date.format('MMM'),
+      period: createCalendarPeriod(date, 'month'),
+    };
   });
 
   function renderOption(option, style) {
@@ -71,14 +95,27 @@ export function PeriodSheet({ period, onClose }) {
   return (
     <Sheet title={t('periods.title')} onDismiss={onClose}>
       <Row canWrap>
-        {listPeriodPresets(today).map(option => renderOption(option, styles.preset))}
-        <Chip label={t('periods.custom')} onPress={() => setIsCustom(true)} style={styles.preset} />
+        {listPeriodPresets(today).map(option =>
+          renderOption(option, styles.preset),
+        )}
+        <Chip
+          label={t('periods.custom')}
+          onPress={() => setIsCustom(true)}
+          style={styles.preset}
+        />
       </Row>
       <Divider />
       <Column gap="xs">
         <Row isSpread>
-          <IconButton label={t('periods.previousYear')} icon={ChevronLeft} color="primary" onPress={() => setYear(year - 1)} />
-          <Text variant="title" color="primary">{t('periods.year', { year })}</Text>
+          <IconButton
+            label={t('periods.previousYear')}
+            icon={ChevronLeft}
+            color="primary"
+            onPress={() => setYear(year - 1)}
+          />
+          <Text variant="title" color="primary">
+            {t('periods.year', { year })}
+          </Text>
           <IconButton
             label={t('periods.nextYear')}
             icon={ChevronRight}
@@ -87,7 +124,9 @@ export function PeriodSheet({ period, onClose }) {
             onPress={() => setYear(year + 1)}
           />
         </Row>
-        <Row canWrap>{monthOptions.map(option => renderOption(option, styles.month))}</Row>
+        <Row canWrap>
+          {monthOptions.map(option => renderOption(option, styles.month))}
+        </Row>
       </Column>
     </Sheet>
   );

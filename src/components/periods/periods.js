@@ -27,7 +27,10 @@ export function listPeriodPresets(today) {
     createPreset('common.yesterday', 1, addDays(today, -1)),
     createPreset('common.last7Days', 7),
     createPreset('common.last30Days', 30),
-    { label: t('periods.thisYear'), period: createCalendarPeriod(today, 'year') },
+    {
+      label: t('periods.thisYear'),
+      period: createCalendarPeriod(today, 'year'),
+    },
   ];
 }
 
@@ -37,11 +40,15 @@ export function formatPeriod(period, today) {
   if (isSamePeriod(period, createCalendarPeriod(startDate, 'month'))) {
     return dayjs(startDate).format(t('periods.monthYearFormat'));
   }
-  const preset = listPeriodPresets(today).find(candidate => isSamePeriod(candidate.period, period));
+  const preset = listPeriodPresets(today).find(candidate =>
+    isSamePeriod(candidate.period, period),
+  );
   if (preset) {
     return preset.label;
   }
-  const formatName = dayjs(startDate).isSame(today, 'year') ? 'monthDay' : 'date';
+  const formatName = dayjs(startDate).isSame(today, 'year')
+    ? 'monthDay'
+    : 'date';
   const dates = startDate === endDate ? [startDate] : [startDate, endDate];
   return dates.map(date => formatDate(date, formatName)).join(' – ');
 }

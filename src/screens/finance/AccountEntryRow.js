@@ -9,28 +9,47 @@ import { FinanceEntryRow } from '../../components/finance/FinanceEntryRow';
 import { MoneyRow } from '../../components/finance/MoneyRow';
 import { useBusiness } from '../../store/session';
 import { formatInstant } from '../../utils/formatDates';
-import { formatAccountName, formatCounterpartyName, joinCaption } from '../../utils/formatNames';
+import {
+  formatAccountName,
+  formatCounterpartyName,
+  joinCaption,
+} from '../../utils/formatNames';
 
 function PaymentRow({ entry, ...rowProps }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { side, counterparty, order } = entry.payment;
-  const accountName = entry.queueItem ? t(`payments.methods.${entry.method}`) : formatAccountName(entry.accountName);
+  const accountName = entry.queueItem
+    ? t(`payments.methods.${entry.method}`)
+    : formatAccountName(entry.accountName);
   return (
     <MoneyRow
-      avatar={entry.amountCents > 0 ? { icon: ArrowDownLeft } : { icon: ArrowUpRight }}
+      avatar={
+        entry.amountCents > 0 ? { icon: ArrowDownLeft } : { icon: ArrowUpRight }
+      }
       title={formatCounterpartyName(counterparty)}
-      caption={joinCaption(t(`finance.paymentSides.${side}`), entry.balanceCents === undefined && accountName, order?.number)}
+      caption={joinCaption(
+        t(`finance.paymentSides.${side}`),
+        entry.balanceCents === undefined && accountName,
+        order?.number,
+      )}
       amountCents={entry.amountCents}
       queueItem={entry.queueItem}
-      onPress={order && (() => navigation.navigate('OrderDetail', { orderId: order.id }))}
+      onPress={
+        order &&
+        (() => navigation.navigate('OrderDetail', { orderId: order.id }))
+      }
       {...rowProps}
     />
   );
 }
 
 export function LedgerRow({ entry }) {
-  return entry.payment ? <PaymentRow entry={entry} /> : <FinanceEntryRow entry={entry.financeEntry} />;
+  return entry.payment ? (
+    <PaymentRow entry={entry} />
+  ) : (
+    <FinanceEntryRow entry={entry.financeEntry} />
+  );
 }
 
 /** A row of one account's statement, signed for that account and with its running balance. */
@@ -43,7 +62,11 @@ export function StatementRow({ entry }) {
     return (
       <MoneyRow
         avatar={{ icon: Flag }}
-        title={amountCents === balanceCents ? t('finance.openingBalance') : t('finance.openingCorrection')}
+        title={
+          amountCents === balanceCents
+            ? t('finance.openingBalance')
+            : t('finance.openingCorrection')
+        }
         caption={formatInstant(entry.occurredAt, business, 'monthDayTime')}
         {...rowProps}
       />
@@ -68,8 +91,14 @@ export function StatementRow({ entry }) {
   const caption =
     financeEntry.kind === 'transfer'
       ? t(`finance.transferCaptions.${kind}`, {
-          name: formatAccountName(amountCents > 0 ? financeEntry.fromAccountName : financeEntry.toAccountName),
+          name: formatAccountName(
+            amountCents > 0
+              ? financeEntry.fromAccountName
+              : financeEntry.toAccountName,
+          ),
         })
       : financeEntry.note;
-  return <FinanceEntryRow entry={financeEntry} caption={caption} {...rowProps} />;
+  return (
+    <FinanceEntryRow entry={financeEntry} caption={caption} {...rowProps} />
+  );
 }

@@ -19,20 +19,38 @@ const TABS = ['ledger', 'transfers', 'accounts'];
 export function FinanceScreen({ navigation, route }) {
   const { t } = useTranslation();
   const currentMonth = createCalendarPeriod(useToday(), 'month');
-  const { tab = 'ledger', startDate = currentMonth.startDate, endDate = currentMonth.endDate, kind, category } = route.params ?? {};
+  const {
+    tab = 'ledger',
+    startDate = currentMonth.startDate,
+    endDate = currentMonth.endDate,
+    kind,
+    category,
+  } = route.params ?? {};
   const period = { startDate, endDate };
   return (
     <Screen>
       <TabHeader title={t('common.tabs.Finance')}>
-        {tab !== 'accounts' && <PeriodPicker period={period} onChange={navigation.setParams} />}
+        {tab !== 'accounts' && (
+          <PeriodPicker period={period} onChange={navigation.setParams} />
+        )}
       </TabHeader>
       <Tabs
-        options={TABS.map(value => ({ value, label: t(`finance.tabs.${value}`) }))}
+        options={TABS.map(value => ({
+          value,
+          label: t(`finance.tabs.${value}`),
+        }))}
         value={tab}
         onChange={value => navigation.setParams({ tab: value })}
       />
       <SyncBanner />
-      {tab === 'ledger' && <LedgerTab period={period} kind={kind} category={category} onFilterChange={navigation.setParams} />}
+      {tab === 'ledger' && (
+        <LedgerTab
+          period={period}
+          kind={kind}
+          category={category}
+          onFilterChange={navigation.setParams}
+        />
+      )}
       {tab === 'transfers' && <TransfersTab period={period} />}
       {tab === 'accounts' && <AccountsTab />}
     </Screen>

@@ -1,8 +1,16 @@
 import { InputError } from '@dawnstall/domain/errors';
-import { assertNoCashOverdraft, DEFAULT_CATEGORY, isCashOverdraft, listEntryPostings } from '@dawnstall/domain/finance';
+import {
+  assertNoCashOverdraft,
+  DEFAULT_CATEGORY,
+  isCashOverdraft,
+  listEntryPostings,
+} from '@dawnstall/domain/finance';
 import { assertCapability, redactFinanceFields } from '../../authorization.js';
 import { createRecordMetadata, getBusinessDate } from '../../business-time.js';
-import { createIdempotently, runBusinessTransaction } from '../../db/transactions.js';
+import {
+  createIdempotently,
+  runBusinessTransaction,
+} from '../../db/transactions.js';
 import { requireRecord } from '../../errors.js';
 import { resolvePaymentAccount } from '../ledger/accounts.js';
 import { postAccountEntry } from '../ledger/entries.js';
@@ -11,14 +19,21 @@ import * as queries from './queries.js';
 
 export async function getFinanceEntry(context, id) {
   const [entry] = await queries.listFinanceEntriesById(context, [id]);
-  return redactFinanceFields(context, requireRecord(entry, 'financeEntry', id), ['overdrawsCash']);
+  return redactFinanceFields(
+    context,
+    requireRecord(entry, 'financeEntry', id),
+    ['overdrawsCash'],
+  );
 }
 
 /** `recordedDate` is the business date of `occurredAt`, so an entry that syncs late is not backdated. */
 function assertDateAllowed(transaction, date, recordedDate) {
   const today = getBusinessDate(transaction.business, transaction.now);
   if (date > today) {
-    throw new InputError('entry_date_in_future', `date (${date}) is after the current business date (${today})`);
+    throw new InputError(
+      'entry_date_in_future',
+      `date (${date}) is after the current business date (${today})`,
+    );
   }
   if (date < recordedDate) {
     assertCapability(transaction, 'manageRecords');
@@ -28,16 +43,20 @@ function assertDateAllowed(transaction, date, recordedDate) {
 /** Returns the entry's account ids and `overdrawsCash`. Only a transfer is refused for an overdraft. */
 async function resolveEntryAccounts(transaction, input) {
   const { kind, amountCents, method = 'cash' } = input;
-  const resolveAccount = accountId => resolvePaymentAccount(transaction, { accountId, method });
-  const fromAccount = kind === 'income' ? null : await resolveAccount(input.fromAccountId);
-  const toAccount = kind === 'expense' ? null : await resolveAccount(input.toAccountId);
+  const resolveAccount = accountId =>
+    resolvePaymentAccount(transaction, { accountId, method });
+  const fromAccount =
+    kind === 'income' ? null : await resolveAccount(input.fromAccountId);
+  const toAccount =
+    kind === 'expense' ? null : await resolveAccount(input.toAccountId);
   if (kind === 'transfer') {
     assertNoCashOverdraft(fromAccount, amountCents);
   }
   return {
     fromAccountId: fromAccount?.id,
     toAccountId: toAccount?.id,
-    overdrawsCash: kind === 'expense' && isCashOverdraft(fromAccount, amountCents),
+    overdrawsCash:
+      kind === 'expense' && isCashOverdraft(fromAccount, amountCents),
   };
 }
 
@@ -49,7 +68,8 @@ async function postFinanceEntry(transaction, input) {
     ...metadata,
     ...(await resolveEntryAccounts(transaction, input)),
     businessDate: input.date,
-    category: input.category ?? (input.kind === 'transfer' ? null : DEFAULT_CATEGORY),
+    category:
+      input.category ?? (input.kind === 'transfer' ? null : DEFAULT_CATEGORY),
     note: input.note || null,
   };
   await attachUploads(transaction, entry.imageUrls, {
@@ -59,7 +79,11 @@ async function postFinanceEntry(transaction, input) {
   });
   await queries.insertFinanceEntry(transaction, entry);
   for (const posting of listEntryPostings(entry)) {
-    await postAccountEntry(transaction, { ...entry, ...posting, sourceId: entry.id });
+    await postAccountEntry(transaction, {
+      ...entry,
+      ...posting,
+      sourceId: entry.id,
+    });
   }
   return getFinanceEntry(transaction, entry.id);
 }

@@ -19,7 +19,9 @@ async function attachSources(context, entries) {
     queries.listPaymentSources(context, sourceIds),
   ]);
   const financeEntriesById = keyBy(financeEntries, ({ id }) => id);
-  const paymentsById = Object.fromEntries(payments.map(({ id, ...payment }) => [id, payment]));
+  const paymentsById = Object.fromEntries(
+    payments.map(({ id, ...payment }) => [id, payment]),
+  );
   return entries.map(entry => ({
     ...entry,
     financeEntry: financeEntriesById[entry.sourceId],
@@ -30,7 +32,10 @@ async function attachSources(context, entries) {
 export function listLedger(context, query) {
   return readSnapshot(context, async snapshot => {
     const rows = await queries.listLedgerEntries(snapshot, query);
-    const page = createPage(rows, query.limit, entry => [entry.businessDate, entry.id]);
+    const page = createPage(rows, query.limit, entry => [
+      entry.businessDate,
+      entry.id,
+    ]);
     const businessDates = uniq(page.items.map(entry => entry.businessDate));
     const [items, dayTotals] = await Promise.all([
       attachSources(snapshot, page.items),
@@ -46,9 +51,20 @@ export function listLedger(context, query) {
  * backdated between two pages cannot shift the second.
  */
 export async function listAccountStatement(context, accountId, query) {
-  const position = requireRecord(await queries.findAccountPosition(context, accountId), 'account', accountId);
-  const [lastEntryId, closingBalanceCents] = query.cursor?.slice(2) ?? [position.lastEntryId, position.balanceCents];
-  const entries = await queries.listStatementEntries(context, { accountId, lastEntryId }, query);
+  const position = requireRecord(
+    await queries.findAccountPosition(context, accountId),
+    'account',
+    accountId,
+  );
+  const [lastEntryId, closingBalanceCents] = query.cursor?.slice(2) ?? [
+    position.lastEntryId,
+    position.balanceCents,
+  ];
+  const entries = await queries.listStatementEntries(
+    context,
+    { accountId, lastEntryId },
+    query,
+  );
   let balanceCents = closingBalanceCents;
   for (const entry of entries) {
     entry.balanceCents = balanceCents;
@@ -69,7 +85,10 @@ export async function listCategoryTotals(context, period) {
 
 /** Lists the recently used categories by name. A clerk gets those of expenses only. */
 export async function listRecentCategories(context) {
-  const endDate = getBusinessDate(await getCurrentBusiness(context), context.clock.getInstant());
+  const endDate = getBusinessDate(
+    await getCurrentBusiness(context),
+    context.clock.getInstant(),
+  );
   const totals = await queries.listCategoryTotals(context, {
     startDate: addDays(endDate, -CATEGORY_RETENTION_DAYS),
     endDate,
@@ -79,6 +98,8 @@ export async function listRecentCategories(context) {
     items: totals
       .filter(({ kind }) => canViewFinance || kind === 'expense')
       .map(({ kind, category }) => ({ kind, category }))
-      .sort((left, right) => left.category.localeCompare(right.category, 'zh-CN')),
+      .sort((left, right) =>
+        left.category.localeCompare(right.category, 'zh-CN'),
+      ),
   };
 }

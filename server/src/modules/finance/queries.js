@@ -22,7 +22,10 @@ export async function insertFinanceEntry({ db, businessId }, entry) {
       ${entry.createdBy}, ${entry.createdAt})`);
 }
 
-export async function markFinanceEntryVoided({ db, businessId, userId, now }, id) {
+export async function markFinanceEntryVoided(
+  { db, businessId, userId, now },
+  id,
+) {
   await db.queryRows(sql`
     UPDATE finance_entries SET voided_by = ${userId}, voided_at = ${now}
     WHERE business_id = ${businessId} AND id = ${id}`);
@@ -112,6 +115,14 @@ export function findAccountPosition({ db, businessId }, id) {
     WHERE business_id = ${businessId} AND id = ${id}`);
 }
 
-export function listStatementEntries(context, { accountId, lastEntryId }, query) {
-  return listAccountEntries(context, sql`account_id = ${accountId} AND id <= ${lastEntryId}`, query);
+export function listStatementEntries(
+  context,
+  { accountId, lastEntryId },
+  query,
+) {
+  return listAccountEntries(
+    context,
+    sql`account_id = ${accountId} AND id <= ${lastEntryId}`,
+    query,
+  );
 }

@@ -1,6 +1,15 @@
 import { idParamsSchema } from '../../http/schemas.js';
-import { createFinanceEntry, getFinanceEntry, voidFinanceEntry } from './entries.js';
-import { listAccountStatement, listCategoryTotals, listLedger, listRecentCategories } from './lists.js';
+import {
+  createFinanceEntry,
+  getFinanceEntry,
+  voidFinanceEntry,
+} from './entries.js';
+import {
+  listAccountStatement,
+  listCategoryTotals,
+  listLedger,
+  listRecentCategories,
+} from './lists.js';
 import * as schemas from './schemas.js';
 
 export const financeRoutes = [
@@ -8,7 +17,8 @@ export const financeRoutes = [
     method: 'post',
     path: '/finance-entries',
     operationId: 'createFinanceEntry',
-    summary: 'Record income, an expense or a transfer; a clerk may record only an expense',
+    summary:
+      'Record income, an expense or a transfer; a clerk may record only an expense',
     access: 'trade',
     body: schemas.financeEntryInputSchema,
     response: schemas.financeEntrySchema,
@@ -73,6 +83,7 @@ export const financeRoutes = [
     params: idParamsSchema,
     query: schemas.statementQuerySchema,
     response: schemas.statementPageSchema,
-    handle: (context, { params, query }) => listAccountStatement(context, params.id, query),
+    handle: (context, { params, query }) =>
+      listAccountStatement(context, params.id, query),
   },
 ];

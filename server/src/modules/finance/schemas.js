@@ -1,10 +1,23 @@
-import { FINANCE_ENTRY_KINDS, MAX_ENTRY_IMAGES } from '@dawnstall/domain/finance';
+import {
+  FINANCE_ENTRY_KINDS,
+  MAX_ENTRY_IMAGES,
+} from '@dawnstall/domain/finance';
 import { MAX_NOTE_LENGTH } from '@dawnstall/domain/limits';
 import { STAGES } from '@dawnstall/domain/losses';
 import { LEDGER_SIDES, PAYMENT_METHODS } from '@dawnstall/domain/payments';
 import { z } from '@hono/zod-openapi';
-import { createPageQuerySchema, createPageSchema } from '../../http/pagination.js';
-import { createTextSchema, dateSchema, idSchema, instantInputSchema, nameSchema, positiveCentsSchema } from '../../http/schemas.js';
+import {
+  createPageQuerySchema,
+  createPageSchema,
+} from '../../http/pagination.js';
+import {
+  createTextSchema,
+  dateSchema,
+  idSchema,
+  instantInputSchema,
+  nameSchema,
+  positiveCentsSchema,
+} from '../../http/schemas.js';
 import { imageUrlSchema } from '../uploads/schemas.js';
 
 const kindSchema = z.enum(FINANCE_ENTRY_KINDS);
@@ -17,14 +30,21 @@ const INAPPLICABLE_FIELDS = {
 
 function validateFieldsForKind(input, refinement) {
   const { kind, fromAccountId, toAccountId } = input;
-  const addIssue = (fieldName, message) => refinement.addIssue({ code: 'custom', path: [fieldName], message });
+  const addIssue = (fieldName, message) =>
+    refinement.addIssue({ code: 'custom', path: [fieldName], message });
   for (const fieldName of INAPPLICABLE_FIELDS[kind]) {
     if (input[fieldName]) {
       addIssue(fieldName, `expected no value when kind is ${kind}`);
     }
   }
-  if (kind === 'transfer' && (!fromAccountId || !toAccountId || fromAccountId === toAccountId)) {
-    addIssue('toAccountId', 'expected fromAccountId and a different toAccountId');
+  if (
+    kind === 'transfer' &&
+    (!fromAccountId || !toAccountId || fromAccountId === toAccountId)
+  ) {
+    addIssue(
+      'toAccountId',
+      'expected fromAccountId and a different toAccountId',
+    );
   }
 }
 
@@ -34,11 +54,18 @@ export const financeEntryInputSchema = z
     kind: kindSchema,
     amountCents: positiveCentsSchema,
     date: dateSchema.describe('The business date'),
-    category: nameSchema.nullish().describe("A built-in key or the business's own text; `other` by default"),
+    category: nameSchema
+      .nullish()
+      .describe(
+        "A built-in key or the business's own text; `other` by default",
+      ),
     stage: z.enum(STAGES).nullish(),
     fromAccountId: idSchema.nullish(),
     toAccountId: idSchema.nullish(),
-    method: z.enum(PAYMENT_METHODS).optional().describe('Selects the account when none is named; `cash` by default'),
+    method: z
+      .enum(PAYMENT_METHODS)
+      .optional()
+      .describe('Selects the account when none is named; `cash` by default'),
     note: createTextSchema(MAX_NOTE_LENGTH).or(z.literal('')).nullish(),
     imageUrls: z.array(imageUrlSchema).max(MAX_ENTRY_IMAGES).default([]),
     occurredAt: instantInputSchema.optional(),
@@ -60,7 +87,12 @@ export const financeEntrySchema = z
     toAccountName: z.string().nullable(),
     note: z.string().nullable(),
     imageUrls: z.array(z.string()),
-    overdrawsCash: z.boolean().optional().describe('Whether saving it left a cash account below 0. Omitted for a clerk'),
+    overdrawsCash: z
+      .boolean()
+      .optional()
+      .describe(
+        'Whether saving it left a cash account below 0. Omitted for a clerk',
+      ),
     occurredAt: z.iso.datetime(),
     createdBy: idSchema,
     createdAt: z.iso.datetime(),
@@ -93,25 +125,43 @@ const accountEntrySchema = z
   })
   .openapi('AccountEntry');
 
-export const periodQuerySchema = z.object({ startDate: dateSchema, endDate: dateSchema });
+export const periodQuerySchema = z.object({
+  startDate: dateSchema,
+  endDate: dateSchema,
+});
 
-export const ledgerQuerySchema = createPageQuerySchema([dateSchema, z.int()]).extend({
+export const ledgerQuerySchema = createPageQuerySchema([
+  dateSchema,
+  z.int(),
+]).extend({
   ...periodQuerySchema.partial().shape,
-  kind: z.enum([...FINANCE_ENTRY_KINDS, 'payment']).optional().describe('By default, every kind but `transfer`'),
+  kind: z
+    .enum([...FINANCE_ENTRY_KINDS, 'payment'])
+    .optional()
+    .describe('By default, every kind but `transfer`'),
   category: nameSchema.optional(),
 });
 
 export const ledgerPageSchema = createPageSchema(accountEntrySchema).extend({
   dayTotals: z
     .array(z.object({ businessDate: dateSchema, totalCents: z.int() }))
-    .describe('For each date on the page, the sum of all its matching entries that are not voided'),
+    .describe(
+      'For each date on the page, the sum of all its matching entries that are not voided',
+    ),
 });
 
 // The cursor is [businessDate, id, lastEntryId, balanceCents].
-export const statementQuerySchema = createPageQuerySchema([dateSchema, z.int(), z.int(), z.int()]);
+export const statementQuerySchema = createPageQuerySchema([
+  dateSchema,
+  z.int(),
+  z.int(),
+  z.int(),
+]);
 
 export const statementPageSchema = createPageSchema(
-  accountEntrySchema.extend({ balanceCents: z.int().describe('The balance after this entry') }),
+  accountEntrySchema.extend({
+    balanceCents: z.int().describe('The balance after this entry'),
+  }),
 );
 
 const categorySchema = z.object({ kind: kindSchema, category: z.string() });
@@ -119,5 +169,7 @@ const categorySchema = z.object({ kind: kindSchema, category: z.string() });
 export const categoryListSchema = z.object({ items: z.array(categorySchema) });
 
 export const categoryTotalsSchema = z.object({
-  items: z.array(categorySchema.extend({ totalCents: z.int() }).openapi('CategoryTotal')),
+  items: z.array(
+    categorySchema.extend({ totalCents: z.int() }).openapi('CategoryTotal'),
+  ),
 });

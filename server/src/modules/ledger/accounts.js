@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { RuleError } from '@dawnstall/domain/errors';
 import { DEFAULT_ACCOUNTS } from '@dawnstall/domain/payments';
-import { createIdempotently, runBusinessTransaction } from '../../db/transactions.js';
+import {
+  createIdempotently,
+  runBusinessTransaction,
+} from '../../db/transactions.js';
 import { requireRecord } from '../../errors.js';
 import { createPage } from '../../http/pagination.js';
 import * as queries from './queries.js';
@@ -23,7 +26,10 @@ export async function listAccounts(context, query) {
 }
 
 /** Returns the named account, or else the method's default one, which its use creates or restores. */
-export async function resolvePaymentAccount(transaction, { accountId, method }) {
+export async function resolvePaymentAccount(
+  transaction,
+  { accountId, method },
+) {
   if (accountId) {
     return getAccount(transaction, accountId);
   }
@@ -35,14 +41,17 @@ export async function resolvePaymentAccount(transaction, { accountId, method }) 
       defaultMethod: method,
     });
   }
-  return account.archived ? applyAccountChanges(transaction, account, { archived: false }) : account;
+  return account.archived
+    ? applyAccountChanges(transaction, account, { archived: false })
+    : account;
 }
 
 /** A changed `openingBalanceCents` posts the difference, so its earlier values stay visible. */
 async function applyAccountChanges(transaction, account, changes) {
   const updatedAccount = { ...account, ...changes };
   await queries.updateAccount(transaction, updatedAccount);
-  const differenceCents = updatedAccount.openingBalanceCents - account.openingBalanceCents;
+  const differenceCents =
+    updatedAccount.openingBalanceCents - account.openingBalanceCents;
   if (differenceCents !== 0) {
     await queries.postAccountEntry(transaction, {
       accountId: account.id,
@@ -58,7 +67,10 @@ async function applyAccountChanges(transaction, account, changes) {
 
 function assertAccountRemovable({ id, defaultMethod }) {
   if (defaultMethod === 'cash') {
-    throw new RuleError('cash_account_fixed', `account (${id}) is the default cash account`);
+    throw new RuleError(
+      'cash_account_fixed',
+      `account (${id}) is the default cash account`,
+    );
   }
 }
 
@@ -68,7 +80,9 @@ export function createAccount(context, input) {
     content: input,
     async create(transaction) {
       const account = await queries.insertAccount(transaction, input);
-      return applyAccountChanges(transaction, account, { openingBalanceCents: input.openingBalanceCents });
+      return applyAccountChanges(transaction, account, {
+        openingBalanceCents: input.openingBalanceCents,
+      });
     },
     load: getAccount,
   });

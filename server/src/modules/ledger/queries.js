@@ -32,7 +32,10 @@ export function insertAccount(
     RETURNING ${ACCOUNT_COLUMNS}`);
 }
 
-export async function updateAccount({ db, businessId }, { id, name, archived, openingBalanceCents }) {
+export async function updateAccount(
+  { db, businessId },
+  { id, name, archived, openingBalanceCents },
+) {
   await db.queryRows(sql`
     UPDATE accounts
     SET name = ${name}, archived = ${archived}, opening_balance_cents = ${openingBalanceCents}
@@ -40,7 +43,10 @@ export async function updateAccount({ db, businessId }, { id, name, archived, op
 }
 
 export function deleteUnreferencedAccount({ db, businessId }, id) {
-  return deleteIfUnreferenced(db, sql`DELETE FROM accounts WHERE business_id = ${businessId} AND id = ${id}`);
+  return deleteIfUnreferenced(
+    db,
+    sql`DELETE FROM accounts WHERE business_id = ${businessId} AND id = ${id}`,
+  );
 }
 
 /** Appends an entry with a signed `amountCents`, and adds it to the account's balance. */

@@ -1,7 +1,17 @@
 import { createPageSchema } from '../../http/pagination.js';
 import { idParamsSchema, removalSchema } from '../../http/schemas.js';
-import { createAccount, listAccounts, removeAccount, updateAccount } from './accounts.js';
-import { accountChangesSchema, accountInputSchema, accountQuerySchema, accountSchema } from './schemas.js';
+import {
+  createAccount,
+  listAccounts,
+  removeAccount,
+  updateAccount,
+} from './accounts.js';
+import {
+  accountChangesSchema,
+  accountInputSchema,
+  accountQuerySchema,
+  accountSchema,
+} from './schemas.js';
 
 export const ledgerRoutes = [
   {
@@ -29,12 +39,14 @@ export const ledgerRoutes = [
     method: 'patch',
     path: '/accounts/{id}',
     operationId: 'updateAccount',
-    summary: 'Rename, archive or restore an account, or set its opening balance',
+    summary:
+      'Rename, archive or restore an account, or set its opening balance',
     access: 'manageRecords',
     params: idParamsSchema,
     body: accountChangesSchema,
     response: accountSchema,
-    handle: (context, { params, body }) => updateAccount(context, params.id, body),
+    handle: (context, { params, body }) =>
+      updateAccount(context, params.id, body),
   },
   {
     method: 'delete',

@@ -15,7 +15,11 @@ export const accountInputSchema = z
   .openapi('AccountInput');
 
 export const accountChangesSchema = z
-  .object({ name: nameSchema, openingBalanceCents: centsSchema, archived: z.boolean() })
+  .object({
+    name: nameSchema,
+    openingBalanceCents: centsSchema,
+    archived: z.boolean(),
+  })
   .partial()
   .openapi('AccountChanges');
 

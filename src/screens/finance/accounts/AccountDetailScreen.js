@@ -9,7 +9,11 @@ import { IconButton } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { KeyFigure } from '../../../components/KeyFigure';
-import { FloatingButton, Screen, ScreenContent } from '../../../components/layout/Screen';
+import {
+  FloatingButton,
+  Screen,
+  ScreenContent,
+} from '../../../components/layout/Screen';
 import { StackHeader } from '../../../components/layout/StackHeader';
 import { SyncBanner } from '../../../components/layout/SyncBanner';
 import { CardList } from '../../../components/lists/CardList';
@@ -26,11 +30,21 @@ function BalanceCard({ account: { kind, balanceCents, archived } }) {
     <Card>
       <KeyFigure
         label={t('finance.balance')}
-        badge={<Badge label={archived ? t('common.archived') : t(`finance.accountKinds.${kind}`)} />}
+        badge={
+          <Badge
+            label={
+              archived
+                ? t('common.archived')
+                : t(`finance.accountKinds.${kind}`)
+            }
+          />
+        }
         cents={balanceCents}
         color={balanceCents < 0 ? 'error' : 'primary'}
       />
-      {kind === 'cash' && balanceCents < 0 && <Notice tone="warning" message={t('finance.negativeCash')} />}
+      {kind === 'cash' && balanceCents < 0 && (
+        <Notice tone="warning" message={t('finance.negativeCash')} />
+      )}
     </Card>
   );
 }
@@ -42,12 +56,17 @@ function Statement({ account }) {
   const today = useToday();
   const query = useAccountStatementQuery(account);
   const entriesByTitle = groupBy(query.data ?? [], entry =>
-    entry.kind === 'opening_balance' ? t('finance.opening') : formatRelativeDate(entry.businessDate, today),
+    entry.kind === 'opening_balance'
+      ? t('finance.opening')
+      : formatRelativeDate(entry.businessDate, today),
   );
   return (
     <CardList
       header={<BalanceCard account={account} />}
-      sections={Object.entries(entriesByTitle).map(([title, items]) => ({ title, items }))}
+      sections={Object.entries(entriesByTitle).map(([title, items]) => ({
+        title,
+        items,
+      }))}
       renderItem={renderEntry}
       emptyState={
         <QueryView query={query} isInline>
@@ -92,7 +111,9 @@ export function AccountDetailScreen({ navigation, route }) {
         <IconButton
           label={t('finance.editAccount')}
           icon={Pencil}
-          onPress={() => navigation.navigate('AccountForm', { recordId: accountId })}
+          onPress={() =>
+            navigation.navigate('AccountForm', { recordId: accountId })
+          }
         />
       </StackHeader>
       <SyncBanner />
@@ -100,7 +121,12 @@ export function AccountDetailScreen({ navigation, route }) {
       <FloatingButton
         label={t('finance.kinds.transfer')}
         icon={ArrowLeftRight}
-        onPress={() => navigation.navigate('FinanceEntryForm', { kind: 'transfer', fromAccountId: accountId })}
+        onPress={() =>
+          navigation.navigate('FinanceEntryForm', {
+            kind: 'transfer',
+            fromAccountId: accountId,
+          })
+        }
       />
     </Screen>
   );

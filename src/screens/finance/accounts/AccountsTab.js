@@ -25,9 +25,16 @@ function AccountRow({ account }) {
       leading={<PaymentMethodAvatar method={account.defaultMethod ?? kind} />}
       title={formatAccountName(account.name)}
       caption={t(`finance.accountKinds.${kind}`)}
-      onPress={isPending ? undefined : () => navigation.navigate('AccountDetail', { accountId: id })}
+      onPress={
+        isPending
+          ? undefined
+          : () => navigation.navigate('AccountDetail', { accountId: id })
+      }
     >
-      <Amount cents={balanceCents} color={balanceCents < 0 ? 'error' : 'text'} />
+      <Amount
+        cents={balanceCents}
+        color={balanceCents < 0 ? 'error' : 'text'}
+      />
       {isPending && <Badge label={t('sync.statuses.pending')} />}
     </ListRow>
   );
@@ -36,21 +43,30 @@ function AccountRow({ account }) {
 function AccountsHeader({ accounts }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const cashAccount = accounts.find(account => account.defaultMethod === 'cash');
+  const cashAccount = accounts.find(
+    account => account.defaultMethod === 'cash',
+  );
   return (
     <>
       <Card>
-        <KeyFigure label={t('finance.totalBalance')} cents={sumBy(accounts, account => account.balanceCents)} />
-      </Card>
-      {cashAccount.openingBalanceCents === 0 && cashAccount.balanceCents <= 0 && (
-        <Notice
-          message={t('finance.openingCashPrompt')}
-          action={{
-            label: t('finance.enterOpeningCash'),
-            onPress: () => navigation.navigate('AccountForm', { recordId: cashAccount.id }),
-          }}
+        <KeyFigure
+          label={t('finance.totalBalance')}
+          cents={sumBy(accounts, account => account.balanceCents)}
         />
-      )}
+      </Card>
+      {cashAccount.openingBalanceCents === 0 &&
+        cashAccount.balanceCents <= 0 && (
+          <Notice
+            message={t('finance.openingCashPrompt')}
+            action={{
+              label: t('finance.enterOpeningCash'),
+              onPress: () =>
+                navigation.navigate('AccountForm', {
+                  recordId: cashAccount.id,
+                }),
+            }}
+          />
+        )}
     </>
   );
 }
@@ -72,7 +88,11 @@ export function AccountsTab() {
           />
         )}
       </QueryView>
-      <FloatingButton label={t('finance.addAccount')} icon={Plus} onPress={() => navigation.navigate('AccountForm')} />
+      <FloatingButton
+        label={t('finance.addAccount')}
+        icon={Plus}
+        onPress={() => navigation.navigate('AccountForm')}
+      />
     </>
   );
 }

@@ -14,7 +14,12 @@ import { Notice } from '../../../components/Notice';
 import { useCapability } from '../../../store/session';
 import { formatAccountName } from '../../../utils/formatNames';
 import { formatAmount } from '../../../utils/formatNumbers';
-import { commonFieldsSchema, createCommonValues, EntryAmountField, EntryDetailFields } from './entryForm';
+import {
+  commonFieldsSchema,
+  createCommonValues,
+  EntryAmountField,
+  EntryDetailFields,
+} from './entryForm';
 import { FinanceCategoryField } from './FinanceCategoryField';
 
 const KINDS = ['expense', 'income'];
@@ -27,7 +32,8 @@ function getAccountKey(account) {
 
 function OverdraftWarning({ account, typedAmount }) {
   const { t } = useTranslation();
-  const amountCents = commonFieldsSchema.shape.amountCents.safeParse(typedAmount).data;
+  const amountCents =
+    commonFieldsSchema.shape.amountCents.safeParse(typedAmount).data;
   return amountCents && isCashOverdraft(account, amountCents) ? (
     <Notice
       tone="warning"
@@ -44,15 +50,20 @@ export function BookkeepingForm({ draft, saveEntry }) {
   const { t } = useTranslation();
   const canViewFinance = useCapability('viewFinance');
   const storedAccounts = useAccountsQuery({ excludedItemId: draft.id }).data;
-  const accounts = uniqBy([...(storedAccounts ?? []), ...METHOD_ACCOUNTS], getAccountKey).filter(({ archived }) => !archived);
-  const findAccount = key => accounts.find(candidate => getAccountKey(candidate) === key);
+  const accounts = uniqBy(
+    [...(storedAccounts ?? []), ...METHOD_ACCOUNTS],
+    getAccountKey,
+  ).filter(({ archived }) => !archived);
+  const findAccount = key =>
+    accounts.find(candidate => getAccountKey(candidate) === key);
   const form = useForm({
     initialValues: {
       ...createCommonValues(draft),
       kind: draft.kind,
       category: draft.category ?? null,
       stage: draft.stage ?? null,
-      account: draft.fromAccountId ?? draft.toAccountId ?? draft.method ?? 'cash',
+      account:
+        draft.fromAccountId ?? draft.toAccountId ?? draft.method ?? 'cash',
     },
     schema: commonFieldsSchema.extend({
       kind: z.enum(KINDS),
@@ -62,39 +73,70 @@ export function BookkeepingForm({ draft, saveEntry }) {
     }),
     onSubmit({ account, ...fields }) {
       const side = fields.kind === 'expense' ? 'from' : 'to';
-      const accountFields = account.defaultMethod ? { method: account.defaultMethod } : { [`${side}AccountId`]: account.id };
-      return saveEntry({ ...fields, ...accountFields }, { [`${side}AccountName`]: account.name });
+      const accountFields = account.defaultMethod
+        ? { method: account.defaultMethod }
+        : { [`${side}AccountId`]: account.id };
+      return saveEntry(
+        { ...fields, ...accountFields },
+        { [`${side}AccountName`]: account.name },
+      );
     },
   });
   const { kind, stage, amountCents } = form.values;
   const isExpense = kind === 'expense';
-  const accountWithBalance = canViewFinance && storedAccounts && findAccount(form.values.account);
+  const accountWithBalance =
+    canViewFinance && storedAccounts && findAccount(form.values.account);
 
   function changeKind(newKind) {
     if (newKind !== kind) {
-      form.setValues({ ...form.values, kind: newKind, category: null, stage: null });
+      form.setValues({
+        ...form.values,
+        kind: newKind,
+        category: null,
+        stage: null,
+      });
     }
   }
 
   return (
-    <FormScreen form={form} title={canViewFinance ? t('finance.newEntry') : t('finance.newExpense')} submitLabel={t('common.save')}>
+    <FormScreen
+      form={form}
+      title={canViewFinance ? t('finance.newEntry') : t('finance.newExpense')}
+      submitLabel={t('common.save')}
+    >
       {canViewFinance && (
         <ChoiceChips
           label={t('finance.kind')}
-          options={KINDS.map(value => ({ value, label: t(`finance.kinds.${value}`) }))}
+          options={KINDS.map(value => ({
+            value,
+            label: t(`finance.kinds.${value}`),
+          }))}
           value={kind}
           onChange={changeKind}
           isStretched
         />
       )}
       <EntryAmountField autoFocus={!draft.id} />
-      {isExpense && accountWithBalance && <OverdraftWarning account={accountWithBalance} typedAmount={amountCents} />}
+      {isExpense && accountWithBalance && (
+        <OverdraftWarning
+          account={accountWithBalance}
+          typedAmount={amountCents}
+        />
+      )}
       <FinanceCategoryField kind={kind} />
       <ChoiceField
         name="account"
         label={t(`finance.accountRoles.${kind}`)}
-        hint={accountWithBalance && t('finance.balanceOf', { amount: formatAmount(accountWithBalance.balanceCents) })}
-        options={accounts.map(account => ({ value: getAccountKey(account), label: formatAccountName(account.name) }))}
+        hint={
+          accountWithBalance &&
+          t('finance.balanceOf', {
+            amount: formatAmount(accountWithBalance.balanceCents),
+          })
+        }
+        options={accounts.map(account => ({
+          value: getAccountKey(account),
+          label: formatAccountName(account.name),
+        }))}
       />
       <EntryDetailFields />
       {isExpense && (
@@ -102,8 +144,13 @@ export function BookkeepingForm({ draft, saveEntry }) {
           name="stage"
           label={t('finance.stage')}
           hint={t('finance.stageHint')}
-          options={STAGES.map(value => ({ value, label: t(`losses.stages.${value}`) }))}
-          onChange={value => form.setFieldValue('stage', value === stage ? null : value)}
+          options={STAGES.map(value => ({
+            value,
+            label: t(`losses.stages.${value}`),
+          }))}
+          onChange={value =>
+            form.setFieldValue('stage', value === stage ? null : value)
+          }
         />
       )}
     </FormScreen>

@@ -11,14 +11,19 @@ import { openOverlay } from '../../../components/overlays/overlayStore';
 export function FinanceCategoryField({ kind }) {
   const { t } = useTranslation();
   const { value, setValue } = useFormField('category');
-  const options = union(useFinanceCategories(kind), compact([value])).map(category => ({
-    value: category,
-    label: formatFinanceCategory({ kind, category }),
-  }));
+  const options = union(useFinanceCategories(kind), compact([value])).map(
+    category => ({
+      value: category,
+      label: formatFinanceCategory({ kind, category }),
+    }),
+  );
 
   /** A name that an option already has selects that option, so that its total is not split. */
   function selectCategoryByName(name) {
-    setValue(options.find(({ label }) => label.toLowerCase() === name.toLowerCase())?.value ?? name);
+    setValue(
+      options.find(({ label }) => label.toLowerCase() === name.toLowerCase())
+        ?.value ?? name,
+    );
   }
 
   function promptForCategory() {
@@ -31,8 +36,16 @@ export function FinanceCategoryField({ kind }) {
   }
 
   return (
-    <ChoiceField name="category" label={t('finance.category')} options={options}>
-      <Chip label={t('finance.newCategory')} icon={Plus} onPress={promptForCategory} />
+    <ChoiceField
+      name="category"
+      label={t('finance.category')}
+      options={options}
+    >
+      <Chip
+        label={t('finance.newCategory')}
+        icon={Plus}
+        onPress={promptForCategory}
+      />
     </ChoiceField>
   );
 }

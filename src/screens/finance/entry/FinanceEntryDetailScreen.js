@@ -1,14 +1,24 @@
 import { useTranslation } from 'react-i18next';
-import { useFinanceEntryQuery, voidFinanceEntry } from '../../../api/financeEntries';
+import {
+  useFinanceEntryQuery,
+  voidFinanceEntry,
+} from '../../../api/financeEntries';
 import { IconAvatar } from '../../../components/Avatar';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Card, Divider } from '../../../components/Card';
-import { formatEntryTitle, getEntryAvatar } from '../../../components/finance/categories';
+import {
+  formatEntryTitle,
+  getEntryAvatar,
+} from '../../../components/finance/categories';
 import { listEntryImages } from '../../../components/finance/FinanceEntryRow';
 import { ImageGallery } from '../../../components/images/ImageGallery';
 import { KeyFigure } from '../../../components/KeyFigure';
-import { Footer, Screen, ScreenContent } from '../../../components/layout/Screen';
+import {
+  Footer,
+  Screen,
+  ScreenContent,
+} from '../../../components/layout/Screen';
 import { StackHeader } from '../../../components/layout/StackHeader';
 import { SyncBanner } from '../../../components/layout/SyncBanner';
 import { DetailRow, SectionHeading } from '../../../components/lists/ListRow';
@@ -30,10 +40,17 @@ function EntryCard({ entry }) {
   const { t } = useTranslation();
   const business = useBusiness();
   const { kind, voidedAt } = entry;
-  const formatAccountLabel = transferKey => t(kind === 'transfer' ? transferKey : `finance.accountRoles.${kind}`);
+  const formatAccountLabel = transferKey =>
+    t(kind === 'transfer' ? transferKey : `finance.accountRoles.${kind}`);
   const details = [
-    [formatAccountLabel('finance.fromAccount'), formatAccountName(entry.fromAccountName)],
-    [formatAccountLabel('finance.toAccount'), formatAccountName(entry.toAccountName)],
+    [
+      formatAccountLabel('finance.fromAccount'),
+      formatAccountName(entry.fromAccountName),
+    ],
+    [
+      formatAccountLabel('finance.toAccount'),
+      formatAccountName(entry.toAccountName),
+    ],
     [t('common.date'), formatDate(entry.date)],
     [t('finance.stage'), entry.stage && t(`losses.stages.${entry.stage}`)],
     [t('finance.note'), entry.note],
@@ -49,14 +66,25 @@ function EntryCard({ entry }) {
       </Row>
       <KeyFigure
         label={t('finance.amount')}
-        badge={<SyncBadge queueItem={entry.queueItem}>{voidedAt ? <Badge label={t('finance.voided')} /> : null}</SyncBadge>}
+        badge={
+          <SyncBadge queueItem={entry.queueItem}>
+            {voidedAt ? <Badge label={t('finance.voided')} /> : null}
+          </SyncBadge>
+        }
         cents={entry.amountCents}
         color={voidedAt ? 'textSecondary' : 'primary'}
       />
       {voidedAt ? (
-        <Notice tone="neutral" message={t('finance.voidedAt', { time: formatInstant(voidedAt, business) })} />
+        <Notice
+          tone="neutral"
+          message={t('finance.voidedAt', {
+            time: formatInstant(voidedAt, business),
+          })}
+        />
       ) : (
-        entry.overdrawsCash && <Notice tone="warning" message={t('finance.overdrewCash')} />
+        entry.overdrawsCash && (
+          <Notice tone="warning" message={t('finance.overdrewCash')} />
+        )
       )}
       <Divider />
       {details.map(([label, value]) => (
@@ -72,7 +100,9 @@ function VoidButton({ entry }) {
   async function confirmAndVoid() {
     const isConfirmed = await confirmAction({
       title: t('finance.voidTitle'),
-      message: t(`finance.voidMessages.${entry.kind}`, { amount: formatAmount(entry.amountCents) }),
+      message: t(`finance.voidMessages.${entry.kind}`, {
+        amount: formatAmount(entry.amountCents),
+      }),
       confirmLabel: t('finance.confirmVoid'),
       isDestructive: true,
     });
@@ -83,7 +113,14 @@ function VoidButton({ entry }) {
   }
 
   const voiding = useAsyncAction(confirmAndVoid, { onError: showError });
-  return <Button label={t('finance.void')} variant="secondary" isDisabled={voiding.isRunning} onPress={voiding.run} />;
+  return (
+    <Button
+      label={t('finance.void')}
+      variant="secondary"
+      isDisabled={voiding.isRunning}
+      onPress={voiding.run}
+    />
+  );
 }
 
 export function FinanceEntryDetailScreen({ navigation, route }) {
@@ -91,13 +128,24 @@ export function FinanceEntryDetailScreen({ navigation, route }) {
   const query = useFinanceEntryQuery(route.params.entryId);
   return (
     <Screen>
-      <StackHeader title={query.data ? t(`finance.kinds.${query.data.kind}`) : t('finance.entry')} />
+      <StackHeader
+        title={
+          query.data
+            ? t(`finance.kinds.${query.data.kind}`)
+            : t('finance.entry')
+        }
+      />
       <SyncBanner />
       <QueryView query={query}>
         {entry => (
           <>
             <ScreenContent canRefresh>
-              {entry.queueItem?.error && <QueueItemActions queueItem={entry.queueItem} onDiscard={navigation.goBack} />}
+              {entry.queueItem?.error && (
+                <QueueItemActions
+                  queueItem={entry.queueItem}
+                  onDiscard={navigation.goBack}
+                />
+              )}
               <EntryCard entry={entry} />
               {listEntryImages(entry).length > 0 && (
                 <>

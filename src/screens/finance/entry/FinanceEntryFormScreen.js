@@ -18,7 +18,14 @@ export function FinanceEntryFormScreen({ navigation, route }) {
   const [draft] = useState(() => {
     const { body, images } = findQueueItem(id) ?? {};
     const date = body?.date < today ? body.date : today;
-    return { kind, fromAccountId, occurredAt: new Date().toISOString(), ...body, date, images };
+    return {
+      kind,
+      fromAccountId,
+      occurredAt: new Date().toISOString(),
+      ...body,
+      date,
+      images,
+    };
   });
 
   async function saveEntry({ images, ...fields }, labels) {
@@ -29,7 +36,11 @@ export function FinanceEntryFormScreen({ navigation, route }) {
       images,
     });
     showToast(
-      isSynced ? t(`finance.saved.${fields.kind}`, { amount: formatAmount(fields.amountCents) }) : t('sync.savedOnPhone'),
+      isSynced
+        ? t(`finance.saved.${fields.kind}`, {
+            amount: formatAmount(fields.amountCents),
+          })
+        : t('sync.savedOnPhone'),
     );
     navigation.goBack();
   }

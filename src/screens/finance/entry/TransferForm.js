@@ -8,13 +8,22 @@ import { useAccountsQuery } from '../../../api/accounts';
 import { Chip } from '../../../components/Chips';
 import { ChoiceField, useFormField } from '../../../components/forms/fields';
 import { FormScreen } from '../../../components/forms/FormLayouts';
-import { createFieldSchema, selectionSchema } from '../../../components/forms/schemas';
+import {
+  createFieldSchema,
+  selectionSchema,
+} from '../../../components/forms/schemas';
 import { useForm } from '../../../components/forms/useForm';
 import { Notice } from '../../../components/Notice';
 import { useIsOnline } from '../../../store/connection';
 import { formatAccountName } from '../../../utils/formatNames';
 import { formatAmount } from '../../../utils/formatNumbers';
-import { commonFieldsSchema, createCommonValues, EntryAmountField, EntryDetailFields, parseEntryAmount } from './entryForm';
+import {
+  commonFieldsSchema,
+  createCommonValues,
+  EntryAmountField,
+  EntryDetailFields,
+  parseEntryAmount,
+} from './entryForm';
 
 function AccountField({ accounts, ...fieldProps }) {
   const { t } = useTranslation();
@@ -22,8 +31,14 @@ function AccountField({ accounts, ...fieldProps }) {
   const account = accounts.find(({ id }) => id === value);
   return (
     <ChoiceField
-      hint={account && t('finance.balanceOf', { amount: formatAmount(account.balanceCents) })}
-      options={accounts.map(({ id, name }) => ({ value: id, label: formatAccountName(name) }))}
+      hint={
+        account &&
+        t('finance.balanceOf', { amount: formatAmount(account.balanceCents) })
+      }
+      options={accounts.map(({ id, name }) => ({
+        value: id,
+        label: formatAccountName(name),
+      }))}
       {...fieldProps}
     />
   );
@@ -50,8 +65,11 @@ export function TransferForm({ draft, saveEntry }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const accounts = (useAccountsQuery({ excludedItemId: draft.id }).data ?? []).filter(
-    ({ id, archived, isPending }) => !isPending && (!archived || id === draft.fromAccountId),
+  const accounts = (
+    useAccountsQuery({ excludedItemId: draft.id }).data ?? []
+  ).filter(
+    ({ id, archived, isPending }) =>
+      !isPending && (!archived || id === draft.fromAccountId),
   );
   const form = useForm({
     initialValues: {
@@ -62,10 +80,18 @@ export function TransferForm({ draft, saveEntry }) {
     schema: values => createTransferSchema(values, accounts),
     onSubmit({ fromAccount, toAccount, ...fields }) {
       if (!isOnline) {
-        throw new RuleError('connection_failed', 'a transfer needs a connection');
+        throw new RuleError(
+          'connection_failed',
+          'a transfer needs a connection',
+        );
       }
       return saveEntry(
-        { ...fields, kind: 'transfer', fromAccountId: fromAccount.id, toAccountId: toAccount.id },
+        {
+          ...fields,
+          kind: 'transfer',
+          fromAccountId: fromAccount.id,
+          toAccountId: toAccount.id,
+        },
         { fromAccountName: fromAccount.name, toAccountName: toAccount.name },
       );
     },
@@ -74,16 +100,39 @@ export function TransferForm({ draft, saveEntry }) {
   /** Choosing the destination as the source swaps the two. */
   function changeFromAccount(accountId) {
     const { fromAccount, toAccount } = form.values;
-    form.setValues({ ...form.values, fromAccount: accountId, toAccount: accountId === toAccount ? fromAccount : toAccount });
+    form.setValues({
+      ...form.values,
+      fromAccount: accountId,
+      toAccount: accountId === toAccount ? fromAccount : toAccount,
+    });
   }
 
   return (
-    <FormScreen form={form} title={t('finance.newTransfer')} submitLabel={t('common.save')}>
-      {!isOnline && <Notice tone="warning" message={t('finance.transferOffline')} />}
+    <FormScreen
+      form={form}
+      title={t('finance.newTransfer')}
+      submitLabel={t('common.save')}
+    >
+      {!isOnline && (
+        <Notice tone="warning" message={t('finance.transferOffline')} />
+      )}
       <EntryAmountField autoFocus={!draft.id} />
-      <AccountField name="fromAccount" label={t('finance.fromAccount')} accounts={accounts} onChange={changeFromAccount} />
-      <AccountField name="toAccount" label={t('finance.toAccount')} accounts={accounts.filter(({ id }) => id !== form.values.fromAccount)}>
-        <Chip label={t('finance.addAccount')} icon={Plus} onPress={() => navigation.navigate('AccountForm')} />
+      <AccountField
+        name="fromAccount"
+        label={t('finance.fromAccount')}
+        accounts={accounts}
+        onChange={changeFromAccount}
+      />
+      <AccountField
+        name="toAccount"
+        label={t('finance.toAccount')}
+        accounts={accounts.filter(({ id }) => id !== form.values.fromAccount)}
+      >
+        <Chip
+          label={t('finance.addAccount')}
+          icon={Plus}
+          onPress={() => navigation.navigate('AccountForm')}
+        />
       </AccountField>
       <EntryDetailFields />
     </FormScreen>

@@ -7,7 +7,11 @@ import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { DateField } from '../../../components/forms/DateField';
 import { AmountField, TextField } from '../../../components/forms/fields';
-import { createFieldSchema, createTextSchema, requirePositive } from '../../../components/forms/schemas';
+import {
+  createFieldSchema,
+  createTextSchema,
+  requirePositive,
+} from '../../../components/forms/schemas';
 import { ImageField } from '../../../components/images/ImageField';
 import { Text } from '../../../components/Text';
 import { useCapability, useToday } from '../../../store/session';
@@ -25,7 +29,12 @@ export const commonFieldsSchema = z.object({
   images: z.array(z.unknown()),
 });
 
-export function createCommonValues({ amountCents, date, note = '', images = [] }) {
+export function createCommonValues({
+  amountCents,
+  date,
+  note = '',
+  images = [],
+}) {
   return { amountCents: formatAmountInput(amountCents), date, note, images };
 }
 
@@ -48,13 +57,27 @@ export function EntryDetailFields() {
   const canBackdate = useCapability('manageRecords');
   return (
     <>
-      <TextField name="note" label={t('finance.note')} placeholder={t('common.optional')} />
-      <ImageField name="images" label={t('finance.photos')} maxCount={MAX_ENTRY_IMAGES} />
-      {canBackdate && <DateField name="date" label={t('common.date')} maxDate={today} />}
+      <TextField
+        name="note"
+        label={t('finance.note')}
+        placeholder={t('common.optional')}
+      />
+      <ImageField
+        name="images"
+        label={t('finance.photos')}
+        maxCount={MAX_ENTRY_IMAGES}
+      />
+      {canBackdate && (
+        <DateField name="date" label={t('common.date')} maxDate={today} />
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  amountInput: { minHeight: sizes.key, fontSize: typography.total.fontSize, fontWeight: typography.total.fontWeight },
+  amountInput: {
+    minHeight: sizes.key,
+    fontSize: typography.total.fontSize,
+    fontWeight: typography.total.fontWeight,
+  },
 });

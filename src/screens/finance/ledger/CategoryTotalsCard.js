@@ -10,25 +10,52 @@ import { Row } from '../../../components/Stack';
 import { Caption, Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { colors, radii, sizes, spacing } from '../../../theme';
-import { formatAmount, formatCompactAmount, trimDecimal } from '../../../utils/formatNumbers';
+import {
+  formatAmount,
+  formatCompactAmount,
+  trimDecimal,
+} from '../../../utils/formatNumbers';
 
-const SLICE_COLORS = [colors.info, colors.success, colors.orange, colors.fieldBorder, colors.accent, colors.primary, colors.error];
+const SLICE_COLORS = [
+  colors.info,
+  colors.success,
+  colors.orange,
+  colors.fieldBorder,
+  colors.accent,
+  colors.primary,
+  colors.error,
+];
 const COLLAPSED_ROW_COUNT = 4;
 const MIN_LEGEND_WIDTH = 180;
 // The most characters that fit inside the ring, by text variant.
 const MAX_CENTER_LENGTHS = { title: 8, label: 10 };
 
 function formatCenterAmount(amountCents) {
-  const text = amountCents % 100 === 0 ? trimDecimal(formatAmount(amountCents)) : formatAmount(amountCents);
-  return text.length > MAX_CENTER_LENGTHS.label ? `¥${formatCompactAmount(amountCents)}` : text;
+  const text =
+    amountCents % 100 === 0
+      ? trimDecimal(formatAmount(amountCents))
+      : formatAmount(amountCents);
+  return text.length > MAX_CENTER_LENGTHS.label
+    ? `¥${formatCompactAmount(amountCents)}`
+    : text;
 }
 
 function LegendRow({ slice }) {
   return (
-    <Touchable aria-label={`${slice.label} ${formatAmount(slice.value)}`} aria-selected={slice.isSelected} onPress={slice.onPress}>
+    <Touchable
+      aria-label={`${slice.label} ${formatAmount(slice.value)}`}
+      aria-selected={slice.isSelected}
+      onPress={slice.onPress}
+    >
       <Row style={[styles.legendRow, slice.isSelected && styles.selected]}>
         <View style={[styles.dot, { backgroundColor: slice.color }]} />
-        <Text variant="label" weight="regular" color="textSecondary" numberOfLines={2} style={styles.label}>
+        <Text
+          variant="label"
+          weight="regular"
+          color="textSecondary"
+          numberOfLines={2}
+          style={styles.label}
+        >
           {slice.label}
         </Text>
         <Amount cents={slice.value} variant="label" />
@@ -38,7 +65,12 @@ function LegendRow({ slice }) {
 }
 
 /** The `totals` of one `kind`, largest first. Pressing a category selects it, or clears the selection. */
-export function CategoryTotalsCard({ kind, totals, selectedCategory, onSelect }) {
+export function CategoryTotalsCard({
+  kind,
+  totals,
+  selectedCategory,
+  onSelect,
+}) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const slices = totals.map((total, index) => {
@@ -54,7 +86,10 @@ export function CategoryTotalsCard({ kind, totals, selectedCategory, onSelect })
     };
   });
   const minorSlices = slices.slice(COLLAPSED_ROW_COUNT - 1);
-  const isCollapsed = !isExpanded && minorSlices.length > 1 && !minorSlices.some(slice => slice.isSelected);
+  const isCollapsed =
+    !isExpanded &&
+    minorSlices.length > 1 &&
+    !minorSlices.some(slice => slice.isSelected);
   const visibleSlices = isCollapsed
     ? [
         ...slices.slice(0, COLLAPSED_ROW_COUNT - 1),
@@ -72,9 +107,18 @@ export function CategoryTotalsCard({ kind, totals, selectedCategory, onSelect })
   return (
     <Card isPadded={false}>
       <Row canWrap style={styles.content}>
-        <DonutChart slices={visibleSlices} label={`${title} ${formatAmount(totalCents)}`}>
+        <DonutChart
+          slices={visibleSlices}
+          label={`${title} ${formatAmount(totalCents)}`}
+        >
           <Caption allowFontScaling={false}>{title}</Caption>
-          <Text variant={centerText.length <= MAX_CENTER_LENGTHS.title ? 'title' : 'label'} weight="bold" allowFontScaling={false}>
+          <Text
+            variant={
+              centerText.length <= MAX_CENTER_LENGTHS.title ? 'title' : 'label'
+            }
+            weight="bold"
+            allowFontScaling={false}
+          >
             {centerText}
           </Text>
         </DonutChart>
@@ -91,7 +135,11 @@ export function CategoryTotalsCard({ kind, totals, selectedCategory, onSelect })
 const styles = StyleSheet.create({
   content: { justifyContent: 'center', padding: spacing.sm },
   legend: { flexGrow: 1, flexBasis: MIN_LEGEND_WIDTH },
-  legendRow: { minHeight: sizes.target, paddingHorizontal: spacing.sm, borderRadius: radii.control },
+  legendRow: {
+    minHeight: sizes.target,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.control,
+  },
   selected: { backgroundColor: colors.tint },
   dot: { width: spacing.sm, height: spacing.sm, borderRadius: radii.pill },
   label: { flex: 1 },

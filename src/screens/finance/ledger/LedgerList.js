@@ -13,21 +13,42 @@ import { LedgerRow } from '../AccountEntryRow';
 const renderEntry = entry => <LedgerRow entry={entry} />;
 
 /** The period's entries, grouped by day. `header` stays on screen while another filter loads. */
-export function LedgerList({ period: { startDate, endDate }, kind, category, header, emptyState }) {
+export function LedgerList({
+  period: { startDate, endDate },
+  kind,
+  category,
+  header,
+  emptyState,
+}) {
   const { t } = useTranslation();
   const today = useToday();
-  const query = useLedgerQuery(useMemo(() => ({ startDate, endDate, kind, category }), [startDate, endDate, kind, category]));
+  const query = useLedgerQuery(
+    useMemo(
+      () => ({ startDate, endDate, kind, category }),
+      [startDate, endDate, kind, category],
+    ),
+  );
   const { entries = [], totalCentsByDate } = query.data ?? {};
-  const sections = Object.entries(groupBy(entries, entry => entry.businessDate)).map(([date, items]) => ({
+  const sections = Object.entries(
+    groupBy(entries, entry => entry.businessDate),
+  ).map(([date, items]) => ({
     title: formatRelativeDate(date, today),
-    accessory: kind !== 'transfer' && <Amount cents={totalCentsByDate[date] ?? 0} variant="label" hasPlusSign />,
+    accessory: kind !== 'transfer' && (
+      <Amount cents={totalCentsByDate[date] ?? 0} variant="label" hasPlusSign />
+    ),
     items,
   }));
   // The key returns the list to the top when the period or kind changes.
   return (
     <CardList
       key={`${startDate}/${endDate}/${kind}`}
-      header={query.isPartial ? <Notice tone="neutral" message={t('finance.partialList')} /> : header}
+      header={
+        query.isPartial ? (
+          <Notice tone="neutral" message={t('finance.partialList')} />
+        ) : (
+          header
+        )
+      }
       sections={sections}
       renderItem={renderEntry}
       emptyState={

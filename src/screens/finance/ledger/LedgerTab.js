@@ -15,7 +15,10 @@ export function LedgerTab({ period, kind, category, onFilterChange }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const chartKind = kind ?? 'expense';
-  const totals = useCategoryTotalsQuery(period).data?.filter(total => total.kind === chartKind) ?? [];
+  const totals =
+    useCategoryTotalsQuery(period).data?.filter(
+      total => total.kind === chartKind,
+    ) ?? [];
   return (
     <>
       <ListToolbar>
@@ -23,10 +26,18 @@ export function LedgerTab({ period, kind, category, onFilterChange }) {
           label={t('finance.kind')}
           options={[
             { value: 'all', label: t('common.all') },
-            ...FILTER_KINDS.map(value => ({ value, label: t(`finance.filters.${value}`) })),
+            ...FILTER_KINDS.map(value => ({
+              value,
+              label: t(`finance.filters.${value}`),
+            })),
           ]}
           value={kind ?? 'all'}
-          onChange={value => onFilterChange({ kind: value === 'all' ? undefined : value, category: undefined })}
+          onChange={value =>
+            onFilterChange({
+              kind: value === 'all' ? undefined : value,
+              category: undefined,
+            })
+          }
           isStretched
         />
       </ListToolbar>
@@ -40,7 +51,9 @@ export function LedgerTab({ period, kind, category, onFilterChange }) {
               kind={chartKind}
               totals={totals}
               selectedCategory={category}
-              onSelect={value => onFilterChange({ kind: chartKind, category: value })}
+              onSelect={value =>
+                onFilterChange({ kind: chartKind, category: value })
+              }
             />
           )
         }
@@ -56,7 +69,11 @@ export function LedgerTab({ period, kind, category, onFilterChange }) {
       <FloatingButton
         label={t('finance.newEntry')}
         icon={Plus}
-        onPress={() => navigation.navigate('FinanceEntryForm', { kind: kind === 'income' ? kind : 'expense' })}
+        onPress={() =>
+          navigation.navigate('FinanceEntryForm', {
+            kind: kind === 'income' ? kind : 'expense',
+          })
+        }
       />
     </>
   );

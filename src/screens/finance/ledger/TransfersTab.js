@@ -25,7 +25,9 @@ export function TransfersTab({ period }) {
       <FloatingButton
         label={t('finance.newTransfer')}
         icon={Plus}
-        onPress={() => navigation.navigate('FinanceEntryForm', { kind: 'transfer' })}
+        onPress={() =>
+          navigation.navigate('FinanceEntryForm', { kind: 'transfer' })
+        }
       />
     </>
   );

@@ -1,0 +1,125 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  createAccount,
+  createFinanceEntry,
+  getBalancesByName,
+  getLedger,
+} from '../../../server/test/support/finance';
+import { createHttpBusiness } from '../../../server/test/support/http-businesses';
+import { createSale } from '../../../server/test/support/trades';
+import { createFakeServices } from '../../../test/fakeServices';
+import {
+  fillField,
+  pressButton,
+  renderApp,
+  selectOption,
+  selectTab,
+} from '../../../test/renderApp';
+
+async function openFinance(createRecords) {
+  const business = await createHttpBusiness();
+  await createRecords?.(business);
+  const services = createFakeServices(business);
+  await renderApp(services);
+  await selectTab('Finance');
+  return { business, services };
+}
+
+async function fillTransferForm() {
+  const context = await openFinance(business =>
+    createAccount(business, { openingBalanceCents: 50000 }),
+  );
+  await selectTab('Accounts');
+  await pressButton(/Rural Bank/);
+  await pressButton('Transfer');
+  await fillField('Amount', '60');
+  const [, destinationOption] = screen.getAllByRole('radio', {
+    name: 'Cash drawer',
+  });
+  await fireEvent.press(destinationOption);
+  return context;
+}
+
+test("saves income under the business's own category", async () => {
+  const { business } = await openFinance();
+  await pressButton('New entry');
+  await selectOption('Income');
+  await fillField('Amount', '80');
+  await pressButton('New category');
+  await fillField('Category name', 'Sublet');
+  await pressButton('Add');
+  await screen.findByRole('radio', { name: 'Sublet', checked: true });
+
+  await pressButton('Save');
+
+  await screen.findByLabelText('Sublet ¥80.00');
+  expect((await getLedger(business)).items).toMatchObject([
+    { amountCents: 8000, financeEntry: { category: 'Sublet' } },
+  ]);
+});
+
+test('lists only the category that is pressed in the legend', async () => {
+  await openFinance(async business => {
+    await createFinanceEntry(business, { category: 'freight', note: 'Truck' });
+    await createFinanceEntry(business, { category: 'meals', note: 'Noodles' });
+  });
+
+  await pressButton('Freight ¥100.00');
+
+  await screen.findByText(/Truck/);
+  expect(screen.queryByText(/Noodles/)).toBeNull();
+});
+
+test('voids an entry from its detail screen', async () => {
+  await openFinance(business =>
+    createFinanceEntry(business, { note: 'Typed twice' }),
+  );
+  await pressButton(/Typed twice/);
+
+  await pressButton('Void entry');
+  await pressButton('Void');
+
+  expect(await screen.findByText(/^Voided on/)).toBeVisible();
+});
+
+test('opens the order of a trade receipt', async () => {
+  await openFinance(business =>
+    createSale(business, { payments: [{ amountCents: 200, method: 'cash' }] }),
+  );
+
+  await pressButton(/Sale · Cash drawer/);
+
+  expect(await screen.findByText('Record verified')).toBeVisible();
+});
+
+test('sets the opening balance of the cash drawer', async () => {
+  const { business } = await openFinance();
+  await selectTab('Accounts');
+  await pressButton('Enter it');
+  await fillField('Opening balance', '2000');
+
+  await pressButton('Save');
+
+  await screen.findByText('Total balance');
+  expect(await getBalancesByName(business)).toEqual({ 'Cash drawer': 200000 });
+});
+
+test("shows a transfer in the account's running balance", async () => {
+  await fillTransferForm();
+
+  await pressButton('Save');
+
+  expect(
+    await screen.findByRole('button', { name: /To Cash drawer/ }),
+  ).toHaveTextContent(/Balance ¥440.00/);
+});
+
+test('keeps the transfer form when it is saved without a connection', async () => {
+  const { services } = await fillTransferForm();
+  await act(() => services.network.setConnected(false));
+
+  await pressButton('Save');
+
+  await screen.findByText(/^This needs a connection/);
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('60');
+});
