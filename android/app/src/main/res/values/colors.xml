@@ -1,0 +1,3 @@
+<resources>
+    <color name="primary">#233E55</color>
+</resources>
