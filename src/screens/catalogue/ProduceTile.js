@@ -7,6 +7,8 @@ import { colors, radii, sizes, spacing } from '../../theme';
 import { formatUnit } from '../../utils/formatNumbers';
 
 export function ProduceTile({ product, isSelected, onPress }) {
+  // One line for each word makes a long word shrink instead of breaking.
+  const wordCount = product.name.split(' ').length;
   return (
     <Tile
       role="checkbox"
@@ -16,7 +18,7 @@ export function ProduceTile({ product, isSelected, onPress }) {
       style={[styles.tile, isSelected && styles.selectedTile]}
     >
       <ProductAvatar product={product} size={sizes.avatarLarge} />
-      <Text weight="medium" align="center" style={styles.name}>
+      <Text weight="medium" align="center" numberOfLines={wordCount} adjustsFontSizeToFit style={styles.name}>
         {product.name}
       </Text>
       <Caption>{formatUnit(product.unit)}</Caption>
