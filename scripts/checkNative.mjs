@@ -1,6 +1,12 @@
 // Checks both phone projects as far as is possible without the Android SDK and Xcode.
-import { checkAndroidPermissions, checkAndroidResources } from './native/android.mjs';
-import { checkInfoPlistTranslations, checkXcodeProject } from './native/ios.mjs';
+import {
+  checkAndroidPermissions,
+  checkAndroidResources,
+} from './native/android.mjs';
+import {
+  checkInfoPlistTranslations,
+  checkXcodeProject,
+} from './native/ios.mjs';
 import { checkAutolinking, checkCodegen } from './native/libraries.mjs';
 import { checkSyntax } from './native/syntax.mjs';
 

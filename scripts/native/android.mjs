@@ -6,7 +6,8 @@ import { listPaths, parseFile } from './syntax.mjs';
 
 const MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
 // AppCompat defines the resources whose names start with abc_.
-const RESOURCE_REFERENCE = /@(color|drawable|mipmap|string|style|xml)\/(?!abc_)\w+/g;
+const RESOURCE_REFERENCE =
+  /@(color|drawable|mipmap|string|style|xml)\/(?!abc_)\w+/g;
 
 function listElements(path, tagName) {
   return Array.from(parseFile(path).getElementsByTagName(tagName));
@@ -37,7 +38,9 @@ export function checkAndroidPermissions() {
 function listDefinedResources(path) {
   const [resourceType] = basename(dirname(path)).split('-');
   return resourceType === 'values'
-    ? listElements(path, '*').map(element => `@${element.tagName}/${element.getAttribute('name')}`)
+    ? listElements(path, '*').map(
+        element => `@${element.tagName}/${element.getAttribute('name')}`,
+      )
     : [`@${resourceType}/${parsePath(path).name}`];
 }
 
@@ -45,8 +48,13 @@ export function checkAndroidResources() {
   const paths = listPaths(dirname(MANIFEST_PATH));
   const resources = paths.flatMap(listDefinedResources);
   for (const xmlPath of paths.filter(path => path.endsWith('.xml'))) {
-    for (const [reference] of readFileSync(xmlPath, 'utf8').matchAll(RESOURCE_REFERENCE)) {
-      assert(resources.includes(reference), `resource (${reference}) in ${xmlPath} is not defined`);
+    for (const [reference] of readFileSync(xmlPath, 'utf8').matchAll(
+      RESOURCE_REFERENCE,
+    )) {
+      assert(
+        resources.includes(reference),
+        `resource (${reference}) in ${xmlPath} is not defined`,
+      );
     }
   }
 }

@@ -6,8 +6,13 @@ import { parseFile } from './syntax.mjs';
 const OBJECT_ID = /\b[0-9A-F]{24}\b/g;
 
 export function checkXcodeProject() {
-  const project = xcode.project('ios/Dawnstall.xcodeproj/project.pbxproj').parseSync();
-  const objectsById = Object.assign({}, ...Object.values(project.hash.project.objects));
+  const project = xcode
+    .project('ios/Dawnstall.xcodeproj/project.pbxproj')
+    .parseSync();
+  const objectsById = Object.assign(
+    {},
+    ...Object.values(project.hash.project.objects),
+  );
   for (const [id] of JSON.stringify(objectsById).matchAll(OBJECT_ID)) {
     assert(id in objectsById, `object (${id}) is referenced but not defined`);
   }
@@ -15,7 +20,10 @@ export function checkXcodeProject() {
     .map(reference => reference.path?.replaceAll('"', ''))
     .filter(path => path?.startsWith('Dawnstall/'));
   for (const path of sourcePaths) {
-    assert(existsSync(`ios/${path}`), `referenced file (${path}) does not exist`);
+    assert(
+      existsSync(`ios/${path}`),
+      `referenced file (${path}) does not exist`,
+    );
   }
 }
 
@@ -25,7 +33,9 @@ export function checkInfoPlistTranslations() {
     key => key === 'CFBundleDisplayName' || key.endsWith('UsageDescription'),
   );
   for (const language of infoPlist.CFBundleLocalizations) {
-    const translations = parseFile(`ios/Dawnstall/${language}.lproj/InfoPlist.strings`);
+    const translations = parseFile(
+      `ios/Dawnstall/${language}.lproj/InfoPlist.strings`,
+    );
     for (const key of visibleKeys) {
       assert(translations[key], `key (${key}) has no ${language} translation`);
     }

@@ -8,9 +8,13 @@ import { listPaths, parseFile } from './syntax.mjs';
 const PLATFORMS = ['android', 'ios'];
 
 function runReactNativeCli(...args) {
-  return execFileSync(process.execPath, ['node_modules/react-native/cli.js', ...args], {
-    encoding: 'utf8',
-  });
+  return execFileSync(
+    process.execPath,
+    ['node_modules/react-native/cli.js', ...args],
+    {
+      encoding: 'utf8',
+    },
+  );
 }
 
 /** Lists the app's dependencies that have native code. */
@@ -39,7 +43,13 @@ export function checkAutolinking() {
 function listGeneratedNames(platform) {
   const outputDirectory = mkdtempSync(join(tmpdir(), 'dawnstall-codegen-'));
   try {
-    runReactNativeCli('codegen', '--platform', platform, '--outputPath', outputDirectory);
+    runReactNativeCli(
+      'codegen',
+      '--platform',
+      platform,
+      '--outputPath',
+      outputDirectory,
+    );
     return listPaths(outputDirectory).map(path => basename(path, '.h'));
   } finally {
     rmSync(outputDirectory, { recursive: true });
@@ -48,12 +58,16 @@ function listGeneratedNames(platform) {
 
 export function checkCodegen() {
   const specNames = listNativeLibraries().flatMap(
-    name => parseFile(`node_modules/${name}/package.json`).codegenConfig?.name ?? [],
+    name =>
+      parseFile(`node_modules/${name}/package.json`).codegenConfig?.name ?? [],
   );
   for (const platform of PLATFORMS) {
     const generatedNames = listGeneratedNames(platform);
     for (const specName of specNames) {
-      assert(generatedNames.includes(specName), `spec (${specName}) has no output on ${platform}`);
+      assert(
+        generatedNames.includes(specName),
+        `spec (${specName}) has no output on ${platform}`,
+      );
     }
   }
 }

@@ -19,7 +19,10 @@ function assertValidNode(node) {
 }
 
 function parseXml(text) {
-  return new DOMParser({ onError: onWarningStopParsing }).parseFromString(text, 'text/xml');
+  return new DOMParser({ onError: onWarningStopParsing }).parseFromString(
+    text,
+    'text/xml',
+  );
 }
 
 const PARSERS_BY_EXTENSION = {
@@ -36,7 +39,9 @@ const PARSERS_BY_EXTENSION = {
 };
 
 export function listPaths(directory) {
-  return readdirSync(directory, { recursive: true }).map(path => join(directory, path));
+  return readdirSync(directory, { recursive: true }).map(path =>
+    join(directory, path),
+  );
 }
 
 export function parseFile(path) {

@@ -18,7 +18,13 @@ export function ProduceTile({ product, isSelected, onPress }) {
       style={[styles.tile, isSelected && styles.selectedTile]}
     >
       <ProductAvatar product={product} size={sizes.avatarLarge} />
-      <Text weight="medium" align="center" numberOfLines={wordCount} adjustsFontSizeToFit style={styles.name}>
+      <Text
+        weight="medium"
+        align="center"
+        numberOfLines={wordCount}
+        adjustsFontSizeToFit
+        style={styles.name}
+      >
         {product.name}
       </Text>
       <Caption>{formatUnit(product.unit)}</Caption>
