@@ -23,3 +23,9 @@ export async function listStatuses(responsePromises) {
 export function describeRefusal({ status, body }) {
   return `${status} ${body.code}`;
 }
+
+/** Follows `nextCursor` to the end of the list at `path`. */
+export async function listAllItems(client, path, query = {}) {
+  const { items, nextCursor } = await readSuccessBody(client.get(`${path}?${new URLSearchParams(query)}`));
+  return nextCursor ? [...items, ...(await listAllItems(client, path, { ...query, cursor: nextCursor }))] : items;
+}

@@ -1,4 +1,4 @@
-import sql, { empty, join } from 'sql-template-tag';
+import sql from 'sql-template-tag';
 
 const LEADING_LINE_COUNT = 2;
 
@@ -35,9 +35,9 @@ export async function insertOrder({ db, businessId }, order) {
         ${order.hash}, ${order.occurredAt}, ${order.businessDate}, ${order.createdBy},
         ${order.createdAt})
     )
-    INSERT INTO trade_lines (business_id, order_id, line_index, id, product_id, product_name,
-      origin, off_inventory, qty, unit, unit_price_cents, line_cents, discount_cents)
-    SELECT ${businessId}, ${order.id}, line.*
+    INSERT INTO trade_lines (business_id, order_id, business_date, line_index, id, product_id,
+      product_name, origin, off_inventory, qty, unit, unit_price_cents, line_cents, discount_cents)
+    SELECT ${businessId}, ${order.id}, ${order.businessDate}, line.*
     FROM json_to_recordset(${JSON.stringify(lines)}) AS line ("lineIndex" integer, id uuid,
       "productId" uuid, "productName" text, origin text, "offInventory" boolean, qty numeric,
       unit text, "unitPriceCents" bigint, "lineCents" bigint, "discountCents" bigint)`);
@@ -67,77 +67,15 @@ export function listOrderLines({ db, businessId }, orderId) {
     ORDER BY line_index`);
 }
 
-/** Returns the ids of the counterparties and products whose name or pinyin contains `search`. */
-export function findSearchMatches({ db, businessId }, search) {
-  const isMatch = sql`
-    business_id = ${businessId} AND strpos(lower(name) || ' ' || search_key, lower(${search})) > 0`;
-  return db.queryRow(sql`
-    SELECT ARRAY(SELECT id FROM counterparties WHERE ${isMatch}) AS counterparty_ids,
-      ARRAY(SELECT id FROM products WHERE ${isMatch}) AS product_ids`);
-}
-
-function buildSearchCondition({ search, counterpartyIds, productIds }) {
-  const conditions = [
-    sql`reference = ${search.toUpperCase()}`,
-    /^[SP]?[\d-]+$/i.test(search) &&
-      sql`strpos(number, ${search.toUpperCase()}) > 0`,
-    counterpartyIds.length > 0 &&
-      sql`counterparty_id = ANY(${counterpartyIds})`,
-    productIds.length > 0 &&
-      sql`EXISTS (
-        SELECT FROM trade_lines WHERE business_id = trade_order.business_id
-          AND order_id = trade_order.id AND product_id = ANY(${productIds}))`,
-  ];
-  return join(conditions.filter(Boolean), ' OR ', '(', ')');
-}
-
-function buildFilterCondition(businessId, filter) {
-  const {
-    direction,
-    statuses,
-    counterpartyId,
-    startDate,
-    endDate,
-    searchMatches,
-  } = filter;
-  const conditions = [
-    sql`business_id = ${businessId}`,
-    direction && sql`direction = ${direction}`,
-    statuses && sql`status = ANY(${statuses})`,
-    counterpartyId && sql`counterparty_id = ${counterpartyId}`,
-    startDate && sql`business_date >= ${startDate}`,
-    endDate && sql`business_date <= ${endDate}`,
-    searchMatches && buildSearchCondition(searchMatches),
-  ];
-  return join(conditions.filter(Boolean), ' AND ');
-}
-
-export function listOrders({ db, businessId }, filter, { limit, cursor }) {
+export function listOrderSummaries({ db, businessId }, ids) {
   const fromLines = sql`
     FROM trade_lines WHERE business_id = trade_order.business_id AND order_id = trade_order.id`;
-  return db.queryRows(
-    sql`
-      SELECT ${HEADER_COLUMNS}, sequence_number, (SELECT count(*) ${fromLines}) AS line_count,
-        to_json(ARRAY(
-          SELECT json_build_object('productName', product_name, 'qty', qty::text, 'unit', unit)
-          ${fromLines} ORDER BY line_index LIMIT ${LEADING_LINE_COUNT}
-        )) AS leading_lines
-      FROM trade_orders trade_order
-      WHERE ${buildFilterCondition(businessId, filter)}
-        ${cursor ? sql`AND (business_date, occurred_at, sequence_number) < (${join(cursor)})` : empty}
-      ORDER BY business_date DESC, occurred_at DESC, sequence_number DESC LIMIT ${limit + 1}`,
-    { prepare: false },
-  );
-}
-
-export function listDayTotals({ db, businessId }, filter, businessDates) {
-  return db.queryRows(
-    sql`
-      SELECT business_date, count(*) AS order_count, sum(total_cents)::bigint AS total_cents
-      FROM trade_orders trade_order
-      WHERE ${buildFilterCondition(businessId, filter)}
-        AND business_date = ANY(${businessDates}) AND status <> 'cancelled'
-      GROUP BY business_date ORDER BY business_date DESC`,
-    { prepare: false },
-  );
+  return db.queryRows(sql`
+    SELECT ${HEADER_COLUMNS}, (SELECT count(*) ${fromLines}) AS line_count,
+      to_json(ARRAY(
+        SELECT json_build_object('productName', product_name, 'qty', qty::text, 'unit', unit)
+        ${fromLines} ORDER BY line_index LIMIT ${LEADING_LINE_COUNT}
+      )) AS leading_lines
+    FROM trade_orders trade_order WHERE business_id = ${businessId} AND id = ANY(${ids})
+    ORDER BY array_position(${ids}::uuid[], id)`);
 }

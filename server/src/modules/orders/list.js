@@ -1,0 +1,69 @@
+import { addDays } from '@dawnstall/domain/dates';
+import { calculateDueCents } from '@dawnstall/domain/orders';
+import { createPage } from '../../http/pagination.js';
+import { findLastCandidateDate, listDayTotals, listSortKeys } from './list-queries.js';
+import { listOrderSummaries } from './queries.js';
+import { listSearchSources } from './search-queries.js';
+
+const UNPAID_STATUSES = ['issued', 'confirmed', 'partially_paid'];
+const UNBOUNDED_PERIOD = { startDate: '1970-01-01', endDate: '9999-12-31' };
+const MAX_WINDOW_DAYS = 3650;
+
+/**
+ * Searches windows of dates, newest first, until it has `rowCount` orders. Each window skips the
+ * dates that have no candidate, and is sized by the yield of the previous one. The work therefore
+ * depends on the page size, for a text that matches every order and for one that matches few.
+ */
+async function searchSortKeys(context, filter, { rowCount, cursor }) {
+  const sortKeys = [];
+  let lastDate = cursor && cursor[0] < filter.endDate ? cursor[0] : filter.endDate;
+  let dayCount = 2;
+  while (sortKeys.length < rowCount) {
+    const endDate = await findLastCandidateDate(context, { ...filter, endDate: lastDate });
+    if (!endDate) {
+      break;
+    }
+    lastDate = addDays(endDate, -dayCount);
+    const startDate = lastDate < filter.startDate ? filter.startDate : addDays(lastDate, 1);
+    const windowKeys = await listSortKeys(
+      context,
+      { ...filter, startDate, endDate },
+      { rowCount: rowCount - sortKeys.length, cursor },
+    );
+    sortKeys.push(...windowKeys);
+    dayCount = Math.min(Math.ceil((dayCount * rowCount) / Math.max(windowKeys.length, 1)), MAX_WINDOW_DAYS);
+  }
+  return sortKeys;
+}
+
+async function resolveFilter(context, { status, search, ...filter }) {
+  return {
+    ...filter,
+    startDate: filter.startDate ?? UNBOUNDED_PERIOD.startDate,
+    endDate: filter.endDate ?? UNBOUNDED_PERIOD.endDate,
+    statuses: status && (status === 'unpaid' ? UNPAID_STATUSES : [status]),
+    searchSources: search && (await listSearchSources(context, search)),
+  };
+}
+
+export async function listOrders(context, { limit, cursor, ...query }) {
+  const filter = await resolveFilter(context, query);
+  const findSortKeys = filter.searchSources ? searchSortKeys : listSortKeys;
+  const { items: sortKeys, nextCursor } = createPage(
+    await findSortKeys(context, filter, { rowCount: limit + 1, cursor }),
+    limit,
+    order => [order.businessDate, order.occurredAt, order.sequenceNumber],
+  );
+  if (sortKeys.length === 0) {
+    return { items: [], nextCursor, dayTotals: [] };
+  }
+  const [orders, dayTotals] = await Promise.all([
+    listOrderSummaries(context, sortKeys.map(order => order.id)),
+    listDayTotals(context, { ...filter, startDate: sortKeys.at(-1).businessDate, endDate: sortKeys[0].businessDate }),
+  ]);
+  return {
+    items: orders.map(order => ({ ...order, dueCents: calculateDueCents(order) })),
+    nextCursor,
+    dayTotals,
+  };
+}
