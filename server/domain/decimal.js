@@ -1,5 +1,7 @@
 import { InputError } from './errors.js';
 
+// NFKC on the whole text would also turn `1²` into `12`.
+const FULL_WIDTH_CHARACTER = /[０-９．，｡]/g;
 const PLAIN_NUMBER = /^(\d+\.?\d*|\.\d+)$/;
 const GROUPED_NUMBER = /^[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
 const AMBIGUOUS_COMMA = /^[1-9]\d{0,2},\d{3}$/;
@@ -37,7 +39,10 @@ export function serializeDecimal(scaledValue, decimalPlaces) {
 
 /** Like `parseDecimal`, for user input: accepts full-width digits, `。`, `4,50` and `1,234.50`. */
 export function parseTypedNumber(typedText, decimalPlaces) {
-  const text = typedText.normalize('NFKC').replace('。', '.').trim();
+  const text = typedText
+    .replace(FULL_WIDTH_CHARACTER, character => character.normalize('NFKC'))
+    .replace('。', '.')
+    .trim();
   if (AMBIGUOUS_COMMA.test(text)) {
     throw new InputError(
       'number_ambiguous',

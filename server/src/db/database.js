@@ -3,6 +3,8 @@ import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 5_000;
 const STATEMENT_TIMEOUT_MS = 15_000;
+// Releases the business lock of a process that froze or lost its network.
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
 const { builtins } = pg.types;
 const parseTimestamp = pg.types.getTypeParser(builtins.TIMESTAMPTZ);
@@ -25,6 +27,9 @@ export function createPool({ DATABASE_URL, DATABASE_POOL_SIZE }, logger) {
     max: DATABASE_POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    // Compiling a plan takes far longer than running any of these statements.
+    options: '-c jit=off',
     pipeline: true,
     types,
   });
@@ -80,7 +85,11 @@ async function runOnConnection(pool, beginStatement, callback) {
     await client.query(beginStatement);
     const result = await callback(transaction);
     isOpen = false;
-    await client.query('COMMIT');
+    const { command } = await client.query('COMMIT');
+    // After a failed statement, PostgreSQL answers COMMIT with ROLLBACK instead of an error.
+    if (command !== 'COMMIT') {
+      throw new Error('transaction was rolled back after a failed statement');
+    }
     return result;
   } catch (error) {
     isOpen = false;

@@ -1,7 +1,7 @@
 // Lists use keyset pagination: a cursor is the last row's sort key, as base64url JSON.
 import { MAX_PAGE_SIZE } from '@dawnstall/domain/limits';
 import { z } from '@hono/zod-openapi';
-import { createTextSchema, idSchema } from './schemas.js';
+import { idSchema, isPrintableText } from './schemas.js';
 
 const DEFAULT_PAGE_SIZE = 50;
 const MAX_SEARCH_KEY_LENGTH = 400;
@@ -52,6 +52,6 @@ export function createPage(rows, limit, getSortKey) {
 
 /** The query of a list that is sorted by `searchKey`, then `id`. */
 export const namePageQuerySchema = createPageQuerySchema([
-  createTextSchema(MAX_SEARCH_KEY_LENGTH),
+  z.string().max(MAX_SEARCH_KEY_LENGTH).refine(isPrintableText),
   idSchema,
 ]);

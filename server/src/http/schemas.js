@@ -8,7 +8,12 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
 const SUPPORTED_YEAR = /^20\d\d-/;
 const SUPPORTED_YEAR_ERROR = 'expected a year from 2000 to 2099';
 
-/** One line of NFC text. PostgreSQL rejects NUL, and RFC 8785 rejects lone surrogates. */
+/** PostgreSQL rejects NUL, and RFC 8785 rejects lone surrogates. */
+export function isPrintableText(text) {
+  return !/[\p{Cc}\p{Cs}]/u.test(text);
+}
+
+/** One line of NFC text. */
 export function createTextSchema(maxLength) {
   return z
     .string()
@@ -17,7 +22,7 @@ export function createTextSchema(maxLength) {
     .min(1)
     .max(maxLength)
     .refine(
-      text => !/[\p{Cc}\p{Cs}]/u.test(text),
+      isPrintableText,
       'expected no control characters',
     );
 }
@@ -35,8 +40,8 @@ export const dateSchema = z.iso
 /** An instant in a request, normalised to UTC so that instants compare as strings. */
 export const instantInputSchema = z.iso
   .datetime({ offset: true })
-  .refine(instant => SUPPORTED_YEAR.test(instant), SUPPORTED_YEAR_ERROR)
-  .transform(instant => new Date(instant).toISOString());
+  .transform(instant => new Date(instant).toISOString())
+  .refine(instant => SUPPORTED_YEAR.test(instant), SUPPORTED_YEAR_ERROR);
 
 /** A positive quantity in a request, normalised to three decimal places. */
 export const qtyInputSchema = z

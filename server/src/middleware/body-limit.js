@@ -6,12 +6,18 @@ const MAX_JSON_BYTES = 1024 * 1024;
 const MULTIPART_OVERHEAD_BYTES = 2048;
 
 function createBodyLimit(maxSize, code, message) {
-  return bodyLimit({
+  const enforceBodyLimit = bodyLimit({
     maxSize,
     onError() {
       throw new ApiError(413, code, message);
     },
   });
+  // bodyLimit reads `request.body`, for which the Node adapter builds a `Request` and a web stream.
+  // A declared length within the limit needs neither, because Node's HTTP parser enforces it.
+  return (honoContext, next) =>
+    Number(honoContext.req.header('content-length')) <= maxSize
+      ? next()
+      : enforceBodyLimit(honoContext, next);
 }
 
 export const limitJsonBody = createBodyLimit(
