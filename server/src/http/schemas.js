@@ -21,10 +21,7 @@ export function createTextSchema(maxLength) {
     .normalize('NFC')
     .min(1)
     .max(maxLength)
-    .refine(
-      isPrintableText,
-      'expected no control characters',
-    );
+    .refine(isPrintableText, 'expected no control characters');
 }
 
 export const idSchema = z.uuid().toLowerCase();

@@ -3,7 +3,17 @@ import { pool, TEST_INSTANT } from '../support/app.js';
 import { createTestBusiness } from '../support/businesses.js';
 import { assertLedgerInvariants } from '../support/invariants.js';
 import { describeRefusal } from '../support/requests.js';
-import { buildLine, createLot, createProduct, createSale, createStockedProduct, getBalanceCents, getOrder, getStock, postSale } from '../support/trades.js';
+import {
+  buildLine,
+  createLot,
+  createProduct,
+  createSale,
+  createStockedProduct,
+  getBalanceCents,
+  getOrder,
+  getStock,
+  postSale,
+} from '../support/trades.js';
 
 let business;
 
@@ -18,32 +28,52 @@ async function buildRepeatedLines(lineCount, lineOptions) {
 }
 
 test('totals three lines of 0.335 kg at 1.00 as 1.02', async () => {
-  const lines = await buildRepeatedLines(3, { qty: '0.335', unitPriceCents: 100 });
+  const lines = await buildRepeatedLines(3, {
+    qty: '0.335',
+    unitPriceCents: 100,
+  });
 
   expect((await createSale(business, { lines })).subtotalCents).toBe(102);
 });
 
 test('returns the same order that a later read does', async () => {
-  const order = await createSale(business, { discountCents: 20, payments: [{ amountCents: 50, method: 'wechat' }] });
+  const order = await createSale(business, {
+    discountCents: 20,
+    payments: [{ amountCents: 50, method: 'wechat' }],
+  });
 
   expect(await getOrder(business, order.id)).toMatchObject(order);
 });
 
 test("adds the unpaid part to the counterparty's balance", async () => {
-  const order = await createSale(business, { unitPriceCents: 20000, discountCents: 500, payments: [{ amountCents: 5000, method: 'cash' }] });
+  const order = await createSale(business, {
+    unitPriceCents: 20000,
+    discountCents: 500,
+    payments: [{ amountCents: 5000, method: 'cash' }],
+  });
 
   expect(await getBalanceCents(business, order.counterpartyId)).toBe(14500);
 });
 
 test('accepts a discount of the whole subtotal', async () => {
-  const order = await createSale(business, { qty: '2.25', unitPriceCents: 6422, discountCents: 14450 });
+  const order = await createSale(business, {
+    qty: '2.25',
+    unitPriceCents: 6422,
+    discountCents: 14450,
+  });
 
   expect(order).toMatchObject({ totalCents: 0, status: 'paid' });
 });
 
 test.each([
-  ['409 discount_exceeds_subtotal', { qty: '2.25', unitPriceCents: 6422, discountCents: 14451 }],
-  ['409 payment_exceeds_due', { payments: [{ amountCents: 201, method: 'cash' }] }],
+  [
+    '409 discount_exceeds_subtotal',
+    { qty: '2.25', unitPriceCents: 6422, discountCents: 14451 },
+  ],
+  [
+    '409 payment_exceeds_due',
+    { payments: [{ amountCents: 201, method: 'cash' }] },
+  ],
   ['409 unit_mismatch', { unit: 'box' }],
   ['409 stock_shortage', { qty: '100.001' }],
   ['400 number_too_precise', { qty: '1.005', unit: 'jin' }],
@@ -57,34 +87,66 @@ test.each([
   expect((await getStock(business, product.id)).onHand).toBe('100.000');
 });
 
-test.each([[200, 201], [201, 400]])('answers %i lines with %i', async (lineCount, expectedStatus) => {
+test.each([
+  [200, 201],
+  [201, 400],
+])('answers %i lines with %i', async (lineCount, expectedStatus) => {
   const lines = await buildRepeatedLines(lineCount, { qty: '0.1' });
 
   expect((await postSale(business, { lines })).status).toBe(expectedStatus);
 });
 
 test.each([
-  { lots: [['100', 10000]], qty: '10', unit: 'jin', onHand: '95.000', valueCents: 9500 },
-  { lots: [['10', 10000], ['10', 20000]], qty: '15', unit: 'kg', onHand: '5.000', valueCents: 10000 },
-  { lots: [['0.1', 33], ['0.2', 67]], qty: '0.3', unit: 'kg', onHand: '0.000', valueCents: 0 },
+  {
+    lots: [['100', 10000]],
+    qty: '10',
+    unit: 'jin',
+    onHand: '95.000',
+    valueCents: 9500,
+  },
+  {
+    lots: [
+      ['10', 10000],
+      ['10', 20000],
+    ],
+    qty: '15',
+    unit: 'kg',
+    onHand: '5.000',
+    valueCents: 10000,
+  },
+  {
+    lots: [
+      ['0.1', 33],
+      ['0.2', 67],
+    ],
+    qty: '0.3',
+    unit: 'kg',
+    onHand: '0.000',
+    valueCents: 0,
+  },
   { lots: [['3', 100]], qty: '2', unit: 'kg', onHand: '1.000', valueCents: 33 },
-])('draws $qty $unit from the oldest lots, leaving $onHand', async ({ lots, qty, unit, ...expectedStock }) => {
-  const product = await createProduct(business);
-  for (const [lotQty, costCents] of lots) {
-    await createLot(business, product, { qty: lotQty, costCents });
-  }
+])(
+  'draws $qty $unit from the oldest lots, leaving $onHand',
+  async ({ lots, qty, unit, ...expectedStock }) => {
+    const product = await createProduct(business);
+    for (const [lotQty, costCents] of lots) {
+      await createLot(business, product, { qty: lotQty, costCents });
+    }
 
-  await createSale(business, { product, qty, unit });
+    await createSale(business, { product, qty, unit });
 
-  expect(await getStock(business, product.id)).toEqual(expectedStock);
-});
+    expect(await getStock(business, product.id)).toEqual(expectedStock);
+  },
+);
 
 test('sums the lines of a product for the shortage warning', async () => {
   const lines = await buildRepeatedLines(2, { qty: '60' });
 
   const { body } = await postSale(business, { lines });
 
-  expect(body.details.shortages).toMatchObject([{ name: 'Tomato', onHand: '100.000', requestedQty: '120.000' }]);
+  expect(body.details.shortages).toMatchObject([
+    { name: 'Tomato', onHand: '100.000', requestedQty: '120.000' },
+  ]);
 });
 
 test('takes stock below zero with consent', async () => {
@@ -92,7 +154,10 @@ test('takes stock below zero with consent', async () => {
 
   await createSale(business, { lines, allowNegativeStock: true });
 
-  expect(await getStock(business, lines[0].productId)).toEqual({ onHand: '-20.000', valueCents: 0 });
+  expect(await getStock(business, lines[0].productId)).toEqual({
+    onHand: '-20.000',
+    valueCents: 0,
+  });
 });
 
 test('covers a shortage from the next receipt', async () => {
@@ -101,7 +166,10 @@ test('covers a shortage from the next receipt', async () => {
 
   await createLot(business, product, { qty: '20', costCents: 6600 });
 
-  expect(await getStock(business, product.id)).toEqual({ onHand: '18.000', valueCents: 5940 });
+  expect(await getStock(business, product.id)).toEqual({
+    onHand: '18.000',
+    valueCents: 5940,
+  });
 });
 
 test('moves no stock for an off-inventory product', async () => {
@@ -119,27 +187,43 @@ test("keeps the product's name and origin at the time of sale", async () => {
 
   await business.patch(`/products/${product.id}`, { name: 'Chive' });
 
-  expect(await getOrder(business, order.id)).toMatchObject({ lines: [{ productName: 'Leek', origin: '寿光' }], isAltered: false });
+  expect(await getOrder(business, order.id)).toMatchObject({
+    lines: [{ productName: 'Leek', origin: '寿光' }],
+    isAltered: false,
+  });
 });
 
 test('numbers a sale within its own business date', async () => {
   await createSale(business);
 
-  const order = await createSale(business, { occurredAt: '2026-01-31T19:30:00Z' });
+  const order = await createSale(business, {
+    occurredAt: '2026-01-31T19:30:00Z',
+  });
 
-  expect(order).toMatchObject({ businessDate: '2026-02-01', number: 'S260201-001', createdAt: TEST_INSTANT });
+  expect(order).toMatchObject({
+    businessDate: '2026-02-01',
+    number: 'S260201-001',
+    createdAt: TEST_INSTANT,
+  });
 });
 
 test("applies the business's day cutoff", async () => {
-  await pool.query('UPDATE businesses SET day_cutoff_minutes = 18 * 60 WHERE id = $1', [business.id]);
+  await pool.query(
+    'UPDATE businesses SET day_cutoff_minutes = 18 * 60 WHERE id = $1',
+    [business.id],
+  );
 
-  const order = await createSale(business, { occurredAt: '2027-01-08T23:40:00+08:00' });
+  const order = await createSale(business, {
+    occurredAt: '2027-01-08T23:40:00+08:00',
+  });
 
   expect(order.businessDate).toBe('2027-01-09');
 });
 
 test("caps the device's time at server time", async () => {
-  const order = await createSale(business, { occurredAt: '2030-01-01T00:00:00Z' });
+  const order = await createSale(business, {
+    occurredAt: '2030-01-01T00:00:00Z',
+  });
 
   expect(order.occurredAt).toBe(TEST_INSTANT);
 });

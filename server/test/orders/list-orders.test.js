@@ -1,7 +1,13 @@
 import { beforeAll, expect, test } from 'vitest';
 import { createTestBusiness } from '../support/businesses.js';
 import { listAllItems } from '../support/requests.js';
-import { buildLine, cancelOrder, createCounterparty, createProduct, createSale } from '../support/trades.js';
+import {
+  buildLine,
+  cancelOrder,
+  createCounterparty,
+  createProduct,
+  createSale,
+} from '../support/trades.js';
 
 // Newest first, as the list returns them.
 const CANCELLED = 'S270109-003';
@@ -17,12 +23,20 @@ let canteen;
 
 beforeAll(async () => {
   business = await createTestBusiness();
-  const [tomato, leek] = await Promise.all(['西红柿', 'Leek'].map(name => createProduct(business, { name, offInventory: true })));
+  const [tomato, leek] = await Promise.all(
+    ['西红柿', 'Leek'].map(name =>
+      createProduct(business, { name, offInventory: true }),
+    ),
+  );
   const restaurant = await createCounterparty(business, { name: 'Golden Wok' });
   canteen = await createCounterparty(business, { name: 'A区食堂' });
   const sales = [
     { payments: [{ amountCents: 200, method: 'cash' }] },
-    { counterparty: canteen, lines: [leek, tomato, tomato].map(product => buildLine(product)), payments: [{ amountCents: 100, method: 'cash' }] },
+    {
+      counterparty: canteen,
+      lines: [leek, tomato, tomato].map(product => buildLine(product)),
+      payments: [{ amountCents: 100, method: 'cash' }],
+    },
     {},
     { occurredAt: '2019-06-15T00:00:00Z', product: leek },
     { occurredAt: '2027-01-08T00:00:00Z', counterparty: canteen },
@@ -32,13 +46,22 @@ beforeAll(async () => {
   for (const [index, sale] of sales.entries()) {
     // The ids give the references ZZZ0 to ZZZ5, which no other search matches by chance.
     const id = `${business.id.slice(0, -8)}ffffff0${index}`;
-    orders.push(await createSale(business, { id, product: tomato, counterparty: restaurant, ...sale }));
+    orders.push(
+      await createSale(business, {
+        id,
+        product: tomato,
+        counterparty: restaurant,
+        ...sale,
+      }),
+    );
   }
   await cancelOrder(business, orders[2]);
 });
 
 async function listNumbers(query) {
-  return (await listAllItems(business, '/orders', query)).map(order => order.number);
+  return (await listAllItems(business, '/orders', query)).map(
+    order => order.number,
+  );
 }
 
 test.each([
@@ -71,36 +94,73 @@ test.each([
   [{ search: 'leek', status: 'issued' }, [OLDEST]],
   [{ search: 'xhs', direction: 'purchase' }, []],
   [{ search: 'xhs', startDate: '2027-01-09' }, TODAY],
-  [{ search: 'xhs', startDate: '2027-01-03', endDate: '2027-01-08' }, [YESTERDAY]],
-])('lists %j newest first, at any page size', async (query, expectedNumbers) => {
-  expect(await listNumbers(query)).toEqual(expectedNumbers);
-  expect(await listNumbers({ ...query, limit: 1 })).toEqual(expectedNumbers);
-});
+  [
+    { search: 'xhs', startDate: '2027-01-03', endDate: '2027-01-08' },
+    [YESTERDAY],
+  ],
+])(
+  'lists %j newest first, at any page size',
+  async (query, expectedNumbers) => {
+    expect(await listNumbers(query)).toEqual(expectedNumbers);
+    expect(await listNumbers({ ...query, limit: 1 })).toEqual(expectedNumbers);
+  },
+);
 
 test('filters by counterparty', async () => {
-  expect(await listNumbers({ counterpartyId: canteen.id })).toEqual([PARTIALLY_PAID, YESTERDAY]);
+  expect(await listNumbers({ counterpartyId: canteen.id })).toEqual([
+    PARTIALLY_PAID,
+    YESTERDAY,
+  ]);
 });
 
 test('summarises an order with its counterparty, amount due and first two lines', async () => {
-  const [order] = await listAllItems(business, '/orders', { status: 'partially_paid' });
+  const [order] = await listAllItems(business, '/orders', {
+    status: 'partially_paid',
+  });
 
   expect(order).toMatchObject({
-    counterparty: { name: 'A区食堂' }, dueCents: 500, lineCount: 3,
-    leadingLines: [{ productName: 'Leek', qty: '1.000', unit: 'kg' }, { productName: '西红柿' }],
+    counterparty: { name: 'A区食堂' },
+    dueCents: 500,
+    lineCount: 3,
+    leadingLines: [
+      { productName: 'Leek', qty: '1.000', unit: 'kg' },
+      { productName: '西红柿' },
+    ],
   });
 });
 
 test.each([
   ['limit=1', [['2027-01-09', 2, 800]]],
-  ['limit=4&search=xhs', [['2027-01-09', 2, 800], ['2027-01-08', 1, 200]]],
-  ['search=leek', [['2027-01-09', 1, 600], ['2019-06-15', 1, 200]]],
+  [
+    'limit=4&search=xhs',
+    [
+      ['2027-01-09', 2, 800],
+      ['2027-01-08', 1, 200],
+    ],
+  ],
+  [
+    'search=leek',
+    [
+      ['2027-01-09', 1, 600],
+      ['2019-06-15', 1, 200],
+    ],
+  ],
   ['status=paid', [['2027-01-09', 1, 200]]],
   ['status=cancelled', []],
-])('totals the whole days of the page %s, without cancelled orders', async (query, expectedTotals) => {
-  const { body } = await business.get(`/orders?${query}`);
+])(
+  'totals the whole days of the page %s, without cancelled orders',
+  async (query, expectedTotals) => {
+    const { body } = await business.get(`/orders?${query}`);
 
-  expect(body.dayTotals.map(day => [day.businessDate, day.orderCount, day.totalCents])).toEqual(expectedTotals);
-});
+    expect(
+      body.dayTotals.map(day => [
+        day.businessDate,
+        day.orderCount,
+        day.totalCents,
+      ]),
+    ).toEqual(expectedTotals);
+  },
+);
 
 test('repeats no order when one is issued between two pages', async () => {
   const seller = await createTestBusiness();
@@ -110,5 +170,7 @@ test('repeats no order when one is issued between two pages', async () => {
 
   await createSale(seller);
 
-  expect(await listAllItems(seller, '/orders', { cursor: nextCursor })).toMatchObject([{ id: oldestOrder.id }]);
+  expect(
+    await listAllItems(seller, '/orders', { cursor: nextCursor }),
+  ).toMatchObject([{ id: oldestOrder.id }]);
 });

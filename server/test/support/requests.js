@@ -26,6 +26,13 @@ export function describeRefusal({ status, body }) {
 
 /** Follows `nextCursor` to the end of the list at `path`. */
 export async function listAllItems(client, path, query = {}) {
-  const { items, nextCursor } = await readSuccessBody(client.get(`${path}?${new URLSearchParams(query)}`));
-  return nextCursor ? [...items, ...(await listAllItems(client, path, { ...query, cursor: nextCursor }))] : items;
+  const { items, nextCursor } = await readSuccessBody(
+    client.get(`${path}?${new URLSearchParams(query)}`),
+  );
+  return nextCursor
+    ? [
+        ...items,
+        ...(await listAllItems(client, path, { ...query, cursor: nextCursor })),
+      ]
+    : items;
 }

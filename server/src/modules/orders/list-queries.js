@@ -5,7 +5,14 @@ import { selectMatches } from './search-queries.js';
 const UNPREPARED = { prepare: false };
 
 function buildFilterCondition(businessId, filter) {
-  const { direction, statuses, counterpartyId, startDate, endDate, searchSources } = filter;
+  const {
+    direction,
+    statuses,
+    counterpartyId,
+    startDate,
+    endDate,
+    searchSources,
+  } = filter;
   const isInPeriod = sql`business_date BETWEEN ${startDate} AND ${endDate}`;
   const conditions = [
     sql`business_id = ${businessId}`,
@@ -47,7 +54,10 @@ export function listSortKeys({ db, businessId }, filter, page) {
 }
 
 /** Returns a date after which no order matches `filter`, or null when none matches at all. */
-export async function findLastCandidateDate({ db, businessId }, { searchSources, ...filter }) {
+export async function findLastCandidateDate(
+  { db, businessId },
+  { searchSources, ...filter },
+) {
   const newestMatch = sql`
     WHERE business_date BETWEEN ${filter.startDate} AND newest.business_date
     ORDER BY business_date DESC LIMIT 1`;

@@ -1,7 +1,11 @@
 import { addDays } from '@dawnstall/domain/dates';
 import { calculateDueCents } from '@dawnstall/domain/orders';
 import { createPage } from '../../http/pagination.js';
-import { findLastCandidateDate, listDayTotals, listSortKeys } from './list-queries.js';
+import {
+  findLastCandidateDate,
+  listDayTotals,
+  listSortKeys,
+} from './list-queries.js';
 import { listOrderSummaries } from './queries.js';
 import { listSearchSources } from './search-queries.js';
 
@@ -16,22 +20,30 @@ const MAX_WINDOW_DAYS = 3650;
  */
 async function searchSortKeys(context, filter, { rowCount, cursor }) {
   const sortKeys = [];
-  let lastDate = cursor && cursor[0] < filter.endDate ? cursor[0] : filter.endDate;
+  let lastDate =
+    cursor && cursor[0] < filter.endDate ? cursor[0] : filter.endDate;
   let dayCount = 2;
   while (sortKeys.length < rowCount) {
-    const endDate = await findLastCandidateDate(context, { ...filter, endDate: lastDate });
+    const endDate = await findLastCandidateDate(context, {
+      ...filter,
+      endDate: lastDate,
+    });
     if (!endDate) {
       break;
     }
     lastDate = addDays(endDate, -dayCount);
-    const startDate = lastDate < filter.startDate ? filter.startDate : addDays(lastDate, 1);
+    const startDate =
+      lastDate < filter.startDate ? filter.startDate : addDays(lastDate, 1);
     const windowKeys = await listSortKeys(
       context,
       { ...filter, startDate, endDate },
       { rowCount: rowCount - sortKeys.length, cursor },
     );
     sortKeys.push(...windowKeys);
-    dayCount = Math.min(Math.ceil((dayCount * rowCount) / Math.max(windowKeys.length, 1)), MAX_WINDOW_DAYS);
+    dayCount = Math.min(
+      Math.ceil((dayCount * rowCount) / Math.max(windowKeys.length, 1)),
+      MAX_WINDOW_DAYS,
+    );
   }
   return sortKeys;
 }
@@ -58,11 +70,21 @@ export async function listOrders(context, { limit, cursor, ...query }) {
     return { items: [], nextCursor, dayTotals: [] };
   }
   const [orders, dayTotals] = await Promise.all([
-    listOrderSummaries(context, sortKeys.map(order => order.id)),
-    listDayTotals(context, { ...filter, startDate: sortKeys.at(-1).businessDate, endDate: sortKeys[0].businessDate }),
+    listOrderSummaries(
+      context,
+      sortKeys.map(order => order.id),
+    ),
+    listDayTotals(context, {
+      ...filter,
+      startDate: sortKeys.at(-1).businessDate,
+      endDate: sortKeys[0].businessDate,
+    }),
   ]);
   return {
-    items: orders.map(order => ({ ...order, dueCents: calculateDueCents(order) })),
+    items: orders.map(order => ({
+      ...order,
+      dueCents: calculateDueCents(order),
+    })),
     nextCursor,
     dayTotals,
   };

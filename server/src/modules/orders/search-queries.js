@@ -25,7 +25,10 @@ export async function listSearchSources(context, search) {
   const { businessId } = context;
   const text = search.toUpperCase();
   const { datePart, serial } = parseNumberSearch(text);
-  const { counterpartyIds, productIds } = await findNameMatches(context, search);
+  const { counterpartyIds, productIds } = await findNameMatches(
+    context,
+    search,
+  );
   const selectOrders = condition => sql`
     SELECT id, business_date FROM trade_orders WHERE business_id = ${businessId} AND ${condition}`;
   // OFFSET 0 keeps a subquery from being merged into a join that may scan its table.
