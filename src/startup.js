@@ -4,6 +4,7 @@ import {
   queryClient,
   removeExpiredQueries,
 } from './api/queryClient';
+import { configureClientId } from './api/tradeChannel';
 import { closeAllOverlays } from './components/overlays/overlayStore';
 import { applyLanguage } from './i18n';
 import { configureDeviceStorage } from './store/deviceStorage';
@@ -12,6 +13,7 @@ import { restoreSession, useSessionStore } from './store/session';
 import { restoreSettings, useSettingsStore } from './store/settings';
 import { startConnectionMonitor } from './sync/connectionMonitor';
 import { startQueueSync } from './sync/queueSync';
+import { startRealtimeSync } from './sync/realtimeSync';
 
 function updateLanguage({ locale }) {
   applyLanguage(
@@ -35,6 +37,7 @@ function resetSessionState(session, previousSession) {
 export async function restoreState(services) {
   configureDeviceStorage(services);
   configureApiClient(services.config);
+  configureClientId();
   try {
     await Promise.all([restoreSettings(), restoreSession()]);
     await restoreOfflineQueue();
@@ -50,6 +53,7 @@ export function startBackgroundTasks(services) {
     useSessionStore.subscribe(resetSessionState),
     startConnectionMonitor(services.network),
     startQueueSync(),
+    startRealtimeSync(),
     closeAllOverlays,
     () => queryClient.clear(),
   ];

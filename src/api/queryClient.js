@@ -42,8 +42,16 @@ export const queryClient = new QueryClient({
   },
 });
 
+let refreshCount = 0;
+
+/** Returns how many times `refreshQueries` has been called. */
+export function getRefreshCount() {
+  return refreshCount;
+}
+
 /** Marks the current business's reads as stale and refetches those in use. A write affects several. */
 export function refreshQueries() {
+  refreshCount += 1;
   return queryClient.invalidateQueries({
     queryKey: [useSessionStore.getState().businessId],
   });
