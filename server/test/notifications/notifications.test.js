@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { runBusinessTransaction } from '../../src/db/transactions.js';
 import { createNotification } from '../../src/modules/notifications/service.js';
 import { notifyStockOversold } from '../../src/modules/notifications/stock-oversold.js';
-import { pool, TEST_INSTANT } from '../support/app.js';
+import { TEST_INSTANT } from '../support/app.js';
 import { createTestBusiness, createTestMember } from '../support/businesses.js';
 import { createOwnerContext } from '../support/contexts.js';
 import { readSuccessBody } from '../support/requests.js';
@@ -43,13 +43,6 @@ async function getUnreadCount(member) {
     .unreadCount;
 }
 
-function setPermission(member, permission) {
-  return pool.query('UPDATE members SET permission = $1 WHERE user_id = $2', [
-    permission,
-    member.user.id,
-  ]);
-}
-
 async function reportShortage(business, onHand) {
   const clerk = await createTestMember(business, 'clerk');
   const order = { id: randomUUID(), number: 'S-1' };
@@ -86,7 +79,7 @@ test('hides a notification from a member who has lost the capability', async () 
   const manager = await createTestMember(business, 'manager');
   await createNotifications(business, { capability: 'viewFinance' });
 
-  await setPermission(manager, 'clerk');
+  await business.patch(`/members/${manager.memberId}`, { permission: 'clerk' });
 
   expect(await listNotifications(manager)).toEqual([]);
   expect(await getUnreadCount(manager)).toBe(0);

@@ -1,5 +1,4 @@
 import { expect, test } from 'vitest';
-import { publishEvent } from '../../src/realtime/events.js';
 import { createTestBusiness, createTestMember } from '../support/businesses.js';
 import {
   collectEvents,
@@ -45,12 +44,13 @@ test.each(['trade:1', 'trade:', 'lobby'])(
 );
 
 test("ends only the removed member's channel", async () => {
-  const { business, context, server, subscription } =
+  const { business, server, subscription } =
     await createSubscribedBusiness();
   const clerk = await createTestMember(business, 'clerk');
+  await collectEvents(subscription);
   const { channel, events } = await joinChannel(server, clerk);
 
-  publishEvent(context, 'member_removed', { userId: clerk.user.id });
+  await business.delete(`/members/${clerk.memberId}`);
   await waitUntil(() => channel.state === 'closed');
   await createProduct(business);
 

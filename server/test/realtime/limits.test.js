@@ -1,10 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { range } from 'es-toolkit';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { WebSocket } from 'ws';
-import { pool } from '../support/app.js';
 import { createTestBusiness } from '../support/businesses.js';
+import { addMember } from '../support/members.js';
 import {
   createSubscribedBusiness,
   getToken,
@@ -70,16 +69,11 @@ test("refuses a socket's sixth channel", async () => {
   const { business, server, subscription } = await createSubscribedBusiness();
   const firstReplies = [];
 
-  for (const { id } of await Promise.all(
-    range(5).map(() => createTestBusiness({ app: business.app })),
-  )) {
-    await pool.query(
-      `INSERT INTO members (business_id, id, user_id, phone, permission, status, created_at)
-       VALUES ($1, $2, $3, $4, 'clerk', 'active', now())`,
-      [id, randomUUID(), business.user.id, business.user.phone],
-    );
+  for (let index = 0; index < 5; index++) {
+    const otherBusiness = await createTestBusiness();
+    await addMember(otherBusiness, business.user, { phone: business.user.phone });
     const { replies } = await joinChannel(server, business, {
-      topic: `trade:${id}`,
+      topic: `trade:${otherBusiness.id}`,
       socket: subscription.socket,
     });
     firstReplies.push(replies[0]);

@@ -1,10 +1,8 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { beforeAll, expect, inject, test } from 'vitest';
-import { publishEvent } from '../../src/realtime/events.js';
 import { createTestApp } from '../support/app.js';
 import { createTestBusiness, createTestMember } from '../support/businesses.js';
-import { createOwnerContext } from '../support/contexts.js';
 import {
   collectEvents,
   joinChannel,
@@ -55,9 +53,7 @@ test("ends a removed member's channels on every process", async () => {
     await joinChannel(secondServer, clerk),
   ];
 
-  publishEvent(createOwnerContext(business), 'member_removed', {
-    userId: clerk.user.id,
-  });
+  await business.delete(`/members/${clerk.memberId}`);
 
   await waitUntil(() =>
     subscriptions.every(({ channel }) => channel.state === 'closed'),

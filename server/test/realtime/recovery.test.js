@@ -59,8 +59,9 @@ test('requests a resync and resumes after PostgreSQL drops the LISTEN connection
 });
 
 test('ends the channel of a member whose removal event was lost', async () => {
-  const { business, server } = await createSubscribedBusiness();
+  const { business, server, subscription } = await createSubscribedBusiness();
   const clerk = await createTestMember(business, 'clerk');
+  await collectEvents(subscription);
   const { channel, events } = await joinChannel(server, clerk);
   await pool.query(`UPDATE members SET status = 'removed' WHERE user_id = $1`, [
     clerk.user.id,
