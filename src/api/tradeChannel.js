@@ -13,7 +13,10 @@ export function configureClientId() {
 
 // The jitter spreads the reconnections that follow a server restart.
 function calculateRetryDelayMs(attemptCount) {
-  const delayMs = Math.min(INITIAL_RETRY_DELAY_MS * 2 ** (attemptCount - 1), MAX_RETRY_DELAY_MS);
+  const delayMs = Math.min(
+    INITIAL_RETRY_DELAY_MS * 2 ** (attemptCount - 1),
+    MAX_RETRY_DELAY_MS,
+  );
   return delayMs * (0.5 + Math.random() / 2);
 }
 
@@ -25,13 +28,19 @@ function calculateRetryDelayMs(attemptCount) {
  * - `onAccessError()` follows a refused or ended channel, and a failed connection, because a
  *   WebSocket does not reveal whether the server answered 401.
  */
-export function openTradeChannel({ token, businessId }, { onJoin, onEvent, onAccessError }) {
+export function openTradeChannel(
+  { token, businessId },
+  { onJoin, onEvent, onAccessError },
+) {
   const { baseURL, headers } = apiClient.defaults;
-  const socket = new Socket(`${baseURL.replace(/^http/, 'ws').replace(/\/$/, '')}/socket`, {
-    authToken: token,
-    reconnectAfterMs: calculateRetryDelayMs,
-    rejoinAfterMs: calculateRetryDelayMs,
-  });
+  const socket = new Socket(
+    `${baseURL.replace(/^http/, 'ws').replace(/\/$/, '')}/socket`,
+    {
+      authToken: token,
+      reconnectAfterMs: calculateRetryDelayMs,
+      rejoinAfterMs: calculateRetryDelayMs,
+    },
+  );
   const listenerRefs = [
     socket.onError(() => onAccessError()),
     // A broadcast is the only frame without a ref.
@@ -39,7 +48,9 @@ export function openTradeChannel({ token, businessId }, { onJoin, onEvent, onAcc
   ];
 
   function joinChannel() {
-    const channel = socket.channel(`trade:${businessId}`, { clientId: headers.common[CLIENT_ID_HEADER] });
+    const channel = socket.channel(`trade:${businessId}`, {
+      clientId: headers.common[CLIENT_ID_HEADER],
+    });
     channel.onClose(() => {
       onAccessError();
       joinChannel();

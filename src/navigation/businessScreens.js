@@ -1,6 +1,7 @@
 import { catalogueScreens } from '../screens/catalogue';
 import { counterpartyScreens } from '../screens/counterparties';
 import { financeScreens } from '../screens/finance';
+import { notificationScreens } from '../screens/notifications';
 import { profileScreens } from '../screens/profile';
 import { stockScreens } from '../screens/stock';
 import { syncScreens } from '../screens/sync';
@@ -13,6 +14,7 @@ export const businessScreens = {
   ...catalogueScreens,
   ...counterpartyScreens,
   ...financeScreens,
+  ...notificationScreens,
   ...profileScreens,
   ...stockScreens,
   ...syncScreens,

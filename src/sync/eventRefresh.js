@@ -1,11 +1,20 @@
 // Decides when an event makes the app refetch.
-import { getRefreshCount, queryClient, refreshQueries } from '../api/queryClient';
+import {
+  getRefreshCount,
+  queryClient,
+  refreshQueries,
+} from '../api/queryClient';
 import { useOfflineQueueStore } from '../store/offlineQueue';
 import { useSessionStore } from '../store/session';
 import { createRefreshScheduler } from './refreshScheduler';
 
 const PROFILE_FILTER = { queryKey: ['profile'] };
-const PROFILE_EVENTS = ['business_updated', 'member_updated', 'member_removed', 'resync_required'];
+const PROFILE_EVENTS = [
+  'business_updated',
+  'member_updated',
+  'member_removed',
+  'resync_required',
+];
 /** A queue without progress for this long is stalled, and no longer defers a refresh. */
 const QUEUE_STALL_TIMEOUT_MS = 3_000;
 
@@ -17,14 +26,19 @@ export function startEventRefresh() {
   function isQueueDraining() {
     return (
       Date.now() - queueChangedAtMs < QUEUE_STALL_TIMEOUT_MS &&
-      useOfflineQueueStore.getState().items.some(item => item.syncStatus === 'pending')
+      useOfflineQueueStore
+        .getState()
+        .items.some(item => item.syncStatus === 'pending')
     );
   }
 
   // A fetch in progress may predate the event, and an invalidation would reuse or cancel it.
   const recordScheduler = createRefreshScheduler({
     shouldDefer: () =>
-      isQueueDraining() || queryClient.isFetching({ queryKey: [useSessionStore.getState().businessId] }) > 0,
+      isQueueDraining() ||
+      queryClient.isFetching({
+        queryKey: [useSessionStore.getState().businessId],
+      }) > 0,
     refresh() {
       // Any refresh that started after the last event, such as the queue's, has covered it.
       if (getRefreshCount() === refreshCountAtLastEvent) {

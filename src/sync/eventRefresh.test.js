@@ -22,7 +22,12 @@ afterEach(() => {
 /** Observes a query that has fresh data. Returns its mocked `queryFn`. */
 function observeQuery(queryKey = ['business', '/orders']) {
   const queryFn = jest.fn(async () => ({}));
-  new QueryObserver(queryClient, { queryKey, queryFn, initialData: {}, meta: { isTransient: true } }).subscribe(() => {});
+  new QueryObserver(queryClient, {
+    queryKey,
+    queryFn,
+    initialData: {},
+    meta: { isTransient: true },
+  }).subscribe(() => {});
   return queryFn;
 }
 
@@ -82,7 +87,9 @@ test('refetches when the queue has stalled', async () => {
 
 test('refetches again after a fetch that started before the event', async () => {
   const queryFn = observeQuery();
-  queryFn.mockImplementation(() => new Promise(resolve => setTimeout(resolve, 1_000, {})));
+  queryFn.mockImplementation(
+    () => new Promise(resolve => setTimeout(resolve, 1_000, {})),
+  );
   refreshQueries();
 
   receiveEvent();
@@ -95,11 +102,14 @@ test.each([
   ['member_updated', 1],
   ['business_updated', 1],
   ['order_issued', 0],
-])('on %s, refetches the profile %i times', async (eventName, expectedCount) => {
-  const queryFn = observeQuery(['profile', 'user']);
+])(
+  'on %s, refetches the profile %i times',
+  async (eventName, expectedCount) => {
+    const queryFn = observeQuery(['profile', 'user']);
 
-  receiveEvent(eventName);
-  await jest.advanceTimersByTimeAsync(5_000);
+    receiveEvent(eventName);
+    await jest.advanceTimersByTimeAsync(5_000);
 
-  expect(queryFn).toHaveBeenCalledTimes(expectedCount);
-});
+    expect(queryFn).toHaveBeenCalledTimes(expectedCount);
+  },
+);

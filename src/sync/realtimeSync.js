@@ -9,7 +9,8 @@ import { startEventRefresh } from './eventRefresh';
 /** Returns null while the app should have no socket. */
 function getChannelCredentials() {
   const { token, businessId } = useSessionStore.getState();
-  const isActive = focusManager.isFocused() && selectIsOnline(useConnectionStore.getState());
+  const isActive =
+    focusManager.isFocused() && selectIsOnline(useConnectionStore.getState());
   return isActive && token && businessId ? { token, businessId } : null;
 }
 
@@ -24,7 +25,8 @@ export function startRealtimeSync() {
     if (!isEqual(credentials, currentCredentials)) {
       currentCredentials = credentials;
       closeChannel?.();
-      closeChannel = credentials && openTradeChannel(credentials, channelListeners);
+      closeChannel =
+        credentials && openTradeChannel(credentials, channelListeners);
     }
   }
 
@@ -34,7 +36,11 @@ export function startRealtimeSync() {
     }
     throw error;
   });
-  const unsubscribeFunctions = [useSessionStore, useConnectionStore, focusManager].map(source => source.subscribe(updateChannel));
+  const unsubscribeFunctions = [
+    useSessionStore,
+    useConnectionStore,
+    focusManager,
+  ].map(source => source.subscribe(updateChannel));
   updateChannel();
 
   return function stopRealtimeSync() {

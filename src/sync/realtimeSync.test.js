@@ -1,6 +1,9 @@
 import { focusManager } from '@tanstack/react-query';
 import { screen, waitFor } from '@testing-library/react-native';
-import { createHttpBusiness, createHttpMember } from '../../server/test/support/http-businesses';
+import {
+  createHttpBusiness,
+  createHttpMember,
+} from '../../server/test/support/http-businesses';
 import { createSale } from '../../server/test/support/trades';
 import { createFakeServices } from '../../test/fakeServices';
 import { renderApp } from '../../test/renderApp';
@@ -51,7 +54,9 @@ test('refetches what changed while it was disconnected in the background', async
 });
 
 test('closes the socket when the phone goes offline', async () => {
-  const { services, socket } = await renderJoinedApp(await createHttpBusiness());
+  const { services, socket } = await renderJoinedApp(
+    await createHttpBusiness(),
+  );
 
   services.network.setConnected(false);
 

@@ -44,8 +44,7 @@ test.each(['trade:1', 'trade:', 'lobby'])(
 );
 
 test("ends only the removed member's channel", async () => {
-  const { business, server, subscription } =
-    await createSubscribedBusiness();
+  const { business, server, subscription } = await createSubscribedBusiness();
   const clerk = await createTestMember(business, 'clerk');
   await collectEvents(subscription);
   const { channel, events } = await joinChannel(server, clerk);

@@ -71,7 +71,9 @@ test("refuses a socket's sixth channel", async () => {
 
   for (let index = 0; index < 5; index++) {
     const otherBusiness = await createTestBusiness();
-    await addMember(otherBusiness, business.user, { phone: business.user.phone });
+    await addMember(otherBusiness, business.user, {
+      phone: business.user.phone,
+    });
     const { replies } = await joinChannel(server, business, {
       topic: `trade:${otherBusiness.id}`,
       socket: subscription.socket,

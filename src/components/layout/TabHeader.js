@@ -10,6 +10,7 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { BusinessSwitcher } from './BusinessSwitcher';
 import { PrimaryBar, SecondaryBar } from './HeaderBars';
+import { NotificationBell } from './NotificationBell';
 
 /** The header of a tab. `title` adds the slate tier, with `children` as its actions. */
 export function TabHeader({ title, children }) {
@@ -21,6 +22,7 @@ export function TabHeader({ title, children }) {
       <PrimaryBar style={styles.primary}>
         <BrandMark size={sizes.avatarSmall} />
         <BusinessSwitcher />
+        <NotificationBell />
         <Touchable
           aria-label={t('profile.open')}
           onPress={() => navigation.navigate('Profile')}
