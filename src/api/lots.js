@@ -3,11 +3,6 @@ import { refreshAfterWrite } from './queryClient';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
-/** @param {Schemas['LotInput']} input */
-export function createLot(input) {
-  return refreshAfterWrite(apiClient.post('/lots', input));
-}
-
 /** @param {Schemas['ReceiptInput']} input */
 export function createReceipt(input) {
   return refreshAfterWrite(apiClient.post('/stock-receipts', input));

@@ -58,6 +58,11 @@ export function issueOrder(input, config) {
   return apiClient.post('/orders', input, config);
 }
 
+/** @param {Schemas['OrderInput']} input A purchase, which does not go through the offline queue. */
+export function issuePurchase(input) {
+  return refreshAfterWrite(issueOrder(input));
+}
+
 /**
  * @param {Schemas['PaymentInput']} input
  * @returns {Promise<Schemas['Payment']>}

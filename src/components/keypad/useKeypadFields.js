@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 const MAX_WHOLE_DIGITS = 8;
 
@@ -39,8 +40,10 @@ export function useKeypadFields(initialTexts) {
     });
   }
 
-  const focusField = activeName =>
+  function focusField(activeName) {
+    Keyboard.dismiss();
     setState(current => ({ ...current, activeName, isTextSelected: true }));
+  }
 
   return {
     texts: state.texts,

@@ -13,7 +13,8 @@ export function OrderLineRow({ line, category, onPress }) {
       title={line.productName}
       caption={joinCaption(
         `${formatQty(line.qty, line.unit)} × ${formatAmount(line.unitPriceCents)}`,
-        line.offInventory ? t('orders.offInventoryLine') : line.origin,
+        line.origin,
+        line.offInventory && t('orders.offInventoryLine'),
       )}
       onPress={onPress}
     >

@@ -1,7 +1,9 @@
 import { OrderDetailScreen } from './detail/OrderDetailScreen';
+import { ReceiveStockScreen } from './receipt/ReceiveStockScreen';
 import { NewSaleScreen } from './sale/NewSaleScreen';
 
 export const tradeScreens = {
   NewSale: NewSaleScreen,
   OrderDetail: OrderDetailScreen,
+  ReceiveStock: ReceiveStockScreen,
 };

@@ -34,12 +34,14 @@ export function TotalCard({ order }) {
         <Notice
           tone="neutral"
           message={t('orderDetail.cancelledAt', {
+context: order.direction,
             time: formatInstant(order.cancelledAt, business),
           })}
         />
       ) : (
         <ProgressPanel
           label={t('orderDetail.amountPaid', {
+context: order.direction,
             amount: formatAmount(order.paidCents),
           })}
           valueLabel={
@@ -83,12 +85,12 @@ export function LinesCard({ order }) {
   );
 }
 
-export function PaymentsCard({ payments }) {
+export function PaymentsCard({ order: { direction, payments } }) {
   const { t } = useTranslation();
   const business = useBusiness();
   return (
     <>
-      <SectionHeading title={t('payments.title')} />
+      <SectionHeading title={t('payments.title', { context: direction })} />
       <RowCard>
         {payments.map(
           ({ id, method, occurredAt, accountName, allocatedCents }) => (

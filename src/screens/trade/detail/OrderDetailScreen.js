@@ -1,4 +1,5 @@
 import { canCancelOrder } from '@dawnstall/domain/permissions';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useOrderQuery } from '../../../api/orders';
 import { Button } from '../../../components/Button';
@@ -17,12 +18,15 @@ import { QueueItemActions } from '../../../components/QueueItemActions';
 import { useAsyncAction } from '../../../components/useAsyncAction';
 import { useBusiness, useSessionStore } from '../../../store/session';
 import { formatCounterpartyName } from '../../../utils/formatNames';
+import { getOrderForm } from '../orderForms';
 import { confirmAndCancelOrder, recordPayment } from './orderActions';
 import { LinesCard, PaymentsCard, TotalCard } from './OrderCards';
 import { VerificationCard } from './VerificationCard';
 
-function OrderFooter({ order, onNewSale }) {
+function OrderFooter({ order }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const orderForm = getOrderForm(order.direction);
   const member = {
     permission: useBusiness().permission,
     userId: useSessionStore(state => state.user?.id),
@@ -42,11 +46,11 @@ function OrderFooter({ order, onNewSale }) {
         )}
         {isOpen && order.dueCents > 0 ? (
           <Button
-            label={t('payments.record')}
+            label={t('payments.record', { context: order.direction })}
             onPress={() => recordPayment(order)}
           />
         ) : (
-          <Button label={t('sale.title')} onPress={onNewSale} />
+          <Button label={orderForm.label} onPress={() => navigation.replace(orderForm.routeName)} />
         )}
       </ButtonRow>
     </Footer>
@@ -83,7 +87,7 @@ export function OrderDetailScreen({ navigation, route }) {
               <TotalCard order={order} />
               <LinesCard order={order} />
               {order.payments.length > 0 && (
-                <PaymentsCard payments={order.payments} />
+                <PaymentsCard order={order} />
               )}
               {order.isAltered === false && <VerificationCard order={order} />}
               {order.queueItem?.syncStatus === 'pending' && (
@@ -92,7 +96,6 @@ export function OrderDetailScreen({ navigation, route }) {
             </ScreenContent>
             <OrderFooter
               order={order}
-              onNewSale={() => navigation.replace('NewSale')}
             />
           </>
         )}

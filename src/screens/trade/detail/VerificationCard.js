@@ -60,6 +60,7 @@ function VerificationSheet({ order, onClose }) {
 
 export function VerificationCard({ order }) {
   const { t } = useTranslation();
+  const { failure, differences } = order.verification;
   const shortHash = (
     <Text variant="code" color="textSecondary">
       {`${order.hash.slice(0, 8)}…${order.hash.slice(-8)}`}
@@ -77,9 +78,9 @@ export function VerificationCard({ order }) {
         <CardBody>
           <Notice
             tone="error"
-            message={t(`verification.failures.${order.verification.failure}`)}
+            message={order.direction === 'purchase' && failure === 'content_changed' ? t('purchases.altered') : t(`verification.failures.${failure}`)}
           />
-          <DifferenceTable differences={order.verification.differences} />
+          <DifferenceTable differences={differences} />
         </CardBody>
       )}
     </RowCard>

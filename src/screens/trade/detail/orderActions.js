@@ -13,7 +13,7 @@ const MANUAL_PAYMENT_METHODS = ['cash', 'wechat', 'alipay', 'bank', 'other'];
 export async function recordPayment(order) {
   const id = createUuid();
   const payment = await openOverlay(PaymentSheet, {
-    title: t('payments.record'),
+    title: t('payments.record', { context: order.direction }),
     order,
     methods: MANUAL_PAYMENT_METHODS,
     initialTender: { method: 'cash', amountCents: order.dueCents },
@@ -24,7 +24,7 @@ export async function recordPayment(order) {
     showToast(
       payment.allocatedCents > 0
         ? t('payments.recorded', { amount })
-        : t('payments.recordedAsPrepayment', { amount }),
+        : t('payments.recordedAsPrepayment', { amount, context: order.direction }),
     );
   }
 }
@@ -35,6 +35,7 @@ export async function confirmAndCancelOrder(order) {
     const isConfirmed = await confirmAction({
       title: t('orderDetail.cancelTitle'),
       message: t('orderDetail.cancelMessage', {
+context: order.direction,
         amount: formatAmount(order.totalCents),
       }),
       confirmLabel: t('orderDetail.cancel'),

@@ -16,6 +16,7 @@ import {
 import { OrderList } from '../../../components/orders/OrderList';
 import { Tabs } from '../../../components/Tabs';
 import { useToday } from '../../../store/session';
+import { getOrderForm } from '../orderForms';
 import { OrderFilters } from './OrderFilters';
 import { calculateDateRange } from './periods';
 
@@ -46,6 +47,8 @@ export function TradeScreen({ navigation, route }) {
     }),
     [direction, status, counterpartyId, search, period, today],
   );
+
+  const orderForm = getOrderForm(direction);
 
   function clearFilters() {
     setSearchText(null);
@@ -104,9 +107,9 @@ export function TradeScreen({ navigation, route }) {
       </ListToolbar>
       <OrderList filter={filter} emptyState={emptyState} hasFloatingButton />
       <FloatingButton
-        label={t('sale.title')}
+        label={orderForm.label}
         icon={Plus}
-        onPress={() => navigation.navigate('NewSale')}
+        onPress={() => navigation.navigate(orderForm.routeName)}
       />
     </Screen>
   );

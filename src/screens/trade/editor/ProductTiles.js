@@ -17,26 +17,29 @@ import { Row } from '../../../components/Stack';
 import { Caption, Text } from '../../../components/Text';
 import { Tile, TileGrid } from '../../../components/TileGrid';
 import { colors, sizes, spacing } from '../../../theme';
-import { formatUnitPrice } from '../../../utils/formatNumbers';
+import { formatQty, formatUnitPrice } from '../../../utils/formatNumbers';
 
-function ProductTile({ product, isSelected, onPress }) {
+/** A sale's tile shows the selling price, and a purchase's the quantity on hand. */
+function formatTileCaption({ defaultPriceCents, offInventory, onHand, unit }, direction) {
+  return direction === 'sale'
+    ? defaultPriceCents > 0 && formatUnitPrice(defaultPriceCents, unit)
+    : !offInventory && formatQty(onHand, unit);
+}
+
+function ProductTile({ product, caption, isSelected, onPress }) {
   return (
     <Tile onPress={onPress} style={isSelected && styles.selected}>
       <ProductAvatar product={product} size={sizes.avatarSmall} />
       <Text weight="medium" align="center" numberOfLines={2}>
         {product.name}
       </Text>
-      {product.defaultPriceCents > 0 && (
-        <Caption align="center">
-          {formatUnitPrice(product.defaultPriceCents, product.unit)}
-        </Caption>
-      )}
+      {Boolean(caption) && <Caption align="center">{caption}</Caption>}
     </Tile>
   );
 }
 
 /** Search and tiles for the first products. The tile count leaves room for the lines beneath. */
-export function ProductTiles({ products, selectedIds, onSelect }) {
+export function ProductTiles({ direction, products, selectedIds, addsOffInventory, onSelect }) {
   const { t } = useTranslation();
   const tileCount = useWindowDimensions().height >= sizes.tallWindow ? 8 : 5;
   const [searchText, setSearchText] = useState('');
@@ -57,7 +60,7 @@ export function ProductTiles({ products, selectedIds, onSelect }) {
     selectProduct(
       await openOverlay(Component, {
         name: searchText.trim(),
-        offInventory: true,
+        offInventory: addsOffInventory,
       }),
     );
   }
@@ -89,6 +92,7 @@ export function ProductTiles({ products, selectedIds, onSelect }) {
           <ProductTile
             key={product.id}
             product={product}
+            caption={formatTileCaption(product, direction)}
             isSelected={selectedIds.includes(product.id)}
             onPress={() => selectProduct(product)}
           />
@@ -104,7 +108,7 @@ export function ProductTiles({ products, selectedIds, onSelect }) {
             color="primary"
             align="center"
           >
-            {t('products.addOffInventory')}
+            {addsOffInventory ? t('products.addOffInventory') : t('products.add')}
           </Text>
         </Tile>
       </TileGrid>

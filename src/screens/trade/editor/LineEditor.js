@@ -1,8 +1,11 @@
+import { MAX_ORDER_LINES } from '@dawnstall/domain/limits';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 import { RowCard } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { OrderLineRow } from '../../../components/orders/OrderLineRow';
+import { showMessage } from '../../../components/overlays/Dialog';
 import { openOverlay } from '../../../components/overlays/overlayStore';
 import { LineKeypadSheet } from './LineKeypadSheet';
 import { ProductTiles } from './ProductTiles';
@@ -20,11 +23,22 @@ function findLineProduct(products, line) {
   );
 }
 
-export function LineEditor({ products, lines, onChange }) {
+/**
+ * Opens the keypad of `initialProductId` on mount. With `startsTracking`, saving will make every
+ * product a stocked one.
+ */
+export function LineEditor({ direction, products, lines, initialProductId, startsTracking, onChange }) {
   const { t } = useTranslation();
 
   async function addLine(product) {
-    const line = await openOverlay(LineKeypadSheet, { product });
+    if (lines.length >= MAX_ORDER_LINES) {
+      await showMessage({
+        title: t('sale.lineLimitTitle'),
+        message: t('sale.lineLimitMessage', { maxCount: MAX_ORDER_LINES }),
+      });
+      return;
+    }
+    const line = await openOverlay(LineKeypadSheet, { direction, product });
     if (line) {
       onChange([...lines, { ...line, id: createUuid() }]);
     }
@@ -32,6 +46,7 @@ export function LineEditor({ products, lines, onChange }) {
 
   async function editLine(initialLine) {
     const result = await openOverlay(LineKeypadSheet, {
+      direction,
       product: findLineProduct(products, initialLine),
       initialLine,
     });
@@ -46,10 +61,20 @@ export function LineEditor({ products, lines, onChange }) {
     }
   }
 
+  const addInitialLine = useEffectEvent(() => {
+    const product = products.find(({ id }) => id === initialProductId);
+    if (product) {
+      addLine(product);
+    }
+  });
+  useEffect(() => addInitialLine(), []);
+
   return (
     <>
       <ProductTiles
+        direction={direction}
         products={products}
+        addsOffInventory={!startsTracking}
         selectedIds={lines.map(line => line.productId)}
         onSelect={addLine}
       />
@@ -59,8 +84,8 @@ export function LineEditor({ products, lines, onChange }) {
           title={t('sale.emptyTitle')}
           message={
             products.length > 0
-              ? t('sale.emptyMessage')
-              : t('sale.emptyCatalogueMessage')
+              ? t('sale.emptyMessage', { context: direction })
+              : t('sale.emptyCatalogueMessage', { context: direction })
           }
           isCompact
         />
@@ -69,7 +94,7 @@ export function LineEditor({ products, lines, onChange }) {
           {lines.map(line => (
             <OrderLineRow
               key={line.id}
-              line={line}
+              line={startsTracking ? { ...line, offInventory: false } : line}
               category={findLineProduct(products, line).category}
               onPress={() => editLine(line)}
             />

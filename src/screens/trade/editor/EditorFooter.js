@@ -12,20 +12,23 @@ import { Caption } from '../../../components/Text';
 import { joinCaption } from '../../../utils/formatNames';
 import { formatAmount } from '../../../utils/formatNumbers';
 import { PaymentSheet } from '../PaymentSheet';
-import { getPaymentMode, PAID_NOW_METHODS } from './orderDraft';
+import { calculateDraftFigures, getPaymentMode } from './orderDraft';
 
-export function SaleFooter({
-  draft,
-  figures: { totalCents, paidCents },
+/** The payment choice, total and submit button. Empty `methods` hide the payment choice. */
+export function EditorFooter({
+  editor: { direction, draft, updateDraft },
+  methods,
+  submitLabel,
   submission,
-  onPaymentChange,
 }) {
   const { t } = useTranslation();
   const isKeyboardVisible = useKeyboardVisible();
+  const { totalCents, paidCents } = calculateDraftFigures(draft);
+  const paidNowLabel = t('sale.paidNow', { context: direction });
   const paymentMode = getPaymentMode(draft);
   const options = [
     { value: 'credit', label: t('sale.credit') },
-    ...PAID_NOW_METHODS.map(value => ({
+    ...methods.map(value => ({
       value,
       label: t(`payments.methods.${value}`),
     })),
@@ -34,26 +37,26 @@ export function SaleFooter({
 
   async function selectPaymentMode(nextMode) {
     if (nextMode !== 'part') {
-      onPaymentChange({ paymentMode: nextMode });
+      updateDraft({ paymentMode: nextMode });
       return;
     }
     const partTender = await openOverlay(PaymentSheet, {
-      title: t('sale.paidNow'),
+      title: paidNowLabel,
       order: { totalCents, paidCents: 0 },
-      methods: PAID_NOW_METHODS,
+      methods,
       initialTender: draft.partTender ?? { method: 'cash', amountCents: 0 },
     });
     if (partTender) {
-      onPaymentChange({ paymentMode: nextMode, partTender });
+      updateDraft({ paymentMode: nextMode, partTender });
     }
   }
 
   return (
     <Footer>
       <ErrorNotice error={submission.error} />
-      {!isKeyboardVisible && (
+      {methods.length > 0 && !isKeyboardVisible && (
         <ChoiceChips
-          label={t('sale.paidNow')}
+          label={paidNowLabel}
           options={options}
           value={paymentMode}
           onChange={selectPaymentMode}
@@ -78,7 +81,7 @@ export function SaleFooter({
           />
         </Column>
         <Button
-          label={t('sale.save')}
+          label={submitLabel}
           isDisabled={draft.lines.length === 0}
           isBusy={submission.isRunning}
           onPress={submission.run}

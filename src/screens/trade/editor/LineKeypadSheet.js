@@ -1,3 +1,4 @@
+import { MAX_NAME_LENGTH } from '@dawnstall/domain/limits';
 import {
   assertAmountInRange,
   MONEY_DECIMAL_PLACES,
@@ -21,22 +22,27 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AmountPanel } from '../../../components/AmountPanel';
 import { IconButton } from '../../../components/Button';
-import { tryParse } from '../../../components/forms/schemas';
+import { Input } from '../../../components/forms/Input';
+import { createTextSchema, tryParse } from '../../../components/forms/schemas';
 import { Keypad } from '../../../components/keypad/Keypad';
 import { KeypadField } from '../../../components/keypad/KeypadField';
 import { useKeypadFields } from '../../../components/keypad/useKeypadFields';
+import { useKeyboardVisible } from '../../../components/layout/useKeyboardVisible';
 import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { ProductAvatar } from '../../../components/products/ProductAvatar';
 import { formatAvailability } from '../../../components/products/ProductPickerSheet';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Row } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
 import {
   formatAmountInput,
   formatQty,
   formatUnit,
   trimDecimal,
 } from '../../../utils/formatNumbers';
+
+const originSchema = createTextSchema({ emptyValue: undefined });
 
 function parseLine(texts, unit) {
   const line = {
@@ -60,8 +66,12 @@ function formatEquivalentQty({ qty, unit }) {
 }
 
 /** Edits `initialLine`, or a new line of `product`. Closes with the line, or null to remove it. */
-export function LineKeypadSheet({ product, initialLine, onClose }) {
+export function LineKeypadSheet({ direction, product, initialLine, onClose }) {
   const { t } = useTranslation();
+  const isKeyboardVisible = useKeyboardVisible();
+  // The product's default price is its selling price, so a purchase starts without one.
+  const defaultPriceCents = direction === 'sale' ? product.defaultPriceCents : 0;
+  const [originText, setOriginText] = useState(initialLine?.origin ?? '');
   const [unit, setUnit] = useState(initialLine?.unit ?? product.unit);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const keypad = useKeypadFields(
@@ -70,7 +80,7 @@ export function LineKeypadSheet({ product, initialLine, onClose }) {
           qty: trimDecimal(initialLine.qty),
           price: serializeAmount(initialLine.unitPriceCents),
         }
-      : { qty: '', price: formatAmountInput(product.defaultPriceCents) },
+      : { qty: '', price: formatAmountInput(defaultPriceCents) },
   );
   const { value: line, errorText } = tryParse(() =>
     parseLine(keypad.texts, unit),
@@ -82,7 +92,7 @@ export function LineKeypadSheet({ product, initialLine, onClose }) {
     wasSubmitted &&
     (isQtyMissing
       ? t('sale.enterQty')
-      : isPriceMissing && t('sale.enterPrice'));
+      : isPriceMissing && t('sale.enterPrice', { context: direction }));
   const units = listCompatibleUnits(unit);
 
   function changeUnit(nextUnit) {
@@ -90,9 +100,9 @@ export function LineKeypadSheet({ product, initialLine, onClose }) {
     // Halving an odd price rounds it, so converting back must restore the original.
     const isDefaultPrice =
       priceCents ===
-      convertUnitPrice(product.defaultPriceCents, product.unit, unit);
+      convertUnitPrice(defaultPriceCents, product.unit, unit);
     const nextPriceCents = isDefaultPrice
-      ? convertUnitPrice(product.defaultPriceCents, product.unit, nextUnit)
+      ? convertUnitPrice(defaultPriceCents, product.unit, nextUnit)
       : convertUnitPrice(priceCents, unit, nextUnit);
     keypad.setText('price', formatAmountInput(nextPriceCents));
     setUnit(nextUnit);
@@ -110,6 +120,7 @@ export function LineKeypadSheet({ product, initialLine, onClose }) {
         productId: product.id,
         productName: product.name,
         offInventory: product.offInventory,
+        origin: originSchema.parse(originText),
       });
     }
   }
@@ -135,7 +146,7 @@ export function LineKeypadSheet({ product, initialLine, onClose }) {
       }
       onDismiss={onClose}
       footer={
-        <Keypad
+        !isKeyboardVisible && <Keypad
           onKey={key => keypad.pressKey(key, decimalPlaces)}
           submitLabel={isPriceNext ? t('common.next') : t('common.done')}
           onSubmit={submitLine}
@@ -148,7 +159,7 @@ export function LineKeypadSheet({ product, initialLine, onClose }) {
           {...keypad.getFieldProps('qty')}
         />
         <KeypadField
-          label={t('sale.pricePerUnit', { unit: formatUnit(unit) })}
+          label={t('sale.pricePerUnit', { context: direction, unit: formatUnit(unit) })}
           {...keypad.getFieldProps('price')}
         />
         {initialLine && (
@@ -160,6 +171,17 @@ export function LineKeypadSheet({ product, initialLine, onClose }) {
           />
         )}
       </Row>
+      {direction === 'purchase' && (
+        <Input
+          aria-label={t('purchases.origin')}
+          leading={<Text variant="label">{t('purchases.origin')}</Text>}
+          placeholder={t('common.optional')}
+          maxLength={MAX_NAME_LENGTH}
+          enterKeyHint="done"
+          value={originText}
+          onChangeText={setOriginText}
+        />
+      )}
       {errorText || missingText ? (
         <Notice tone="error" message={errorText || missingText} />
       ) : (

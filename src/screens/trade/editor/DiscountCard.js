@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card, CardBody } from '../../../components/Card';
+import { FieldError } from '../../../components/forms/fields';
+import { Input } from '../../../components/forms/Input';
+import { Row } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { fontWeights, sizes } from '../../../theme';
+import { calculateDraftFigures } from './orderDraft';
+
+export function DiscountCard({ editor: { draft, updateDraft } }) {
+  const { t } = useTranslation();
+  const { errorText } = calculateDraftFigures(draft);
+  return (
+    <Card isPadded={false}><CardBody>
+      <Row isSpread>
+        <Text>{t('orders.discount')}</Text>
+        <Input
+          aria-label={t('orders.discount')}
+          inputMode="decimal"
+          placeholder="0.00"
+          value={draft.discountText}
+          onChangeText={discountText => updateDraft({ discountText })}
+          isInvalid={Boolean(errorText)}
+          leading={<Text variant="name">¥</Text>}
+          style={styles.field}
+          inputStyle={styles.input}
+        />
+      </Row>
+      <FieldError message={errorText} />
+    </CardBody></Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { width: '45%', minHeight: sizes.target },
+  input: { textAlign: 'right', fontWeight: fontWeights.medium },
+});

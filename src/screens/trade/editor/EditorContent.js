@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { ScreenContent } from '../../../components/layout/Screen';
+import { ErrorNotice, Notice } from '../../../components/Notice';
+import { Skeleton } from '../../../components/Skeleton';
+import { useEditorProductsQuery } from './editorQueries';
+import { LineEditor } from './LineEditor';
+
+/**
+ * The scrolling part of an order form. `editor` is the result of `useOrderDraft`, `children`
+ * follow the lines, and `lineProps` go to `LineEditor`.
+ */
+export function EditorContent({ editor, notice, children, ...lineProps }) {
+  const { t } = useTranslation();
+  const productsQuery = useEditorProductsQuery();
+  const { lines } = editor.draft;
+  return (
+    <ScreenContent>
+      <ErrorNotice error={editor.storageError} />
+      {notice}
+      {editor.wasRestored && lines.length > 0 && (
+        <Notice
+          message={t('sale.draftRestored')}
+          action={{ label: t('sale.startOver'), onPress: editor.resetDraft }}
+        />
+      )}
+      {productsQuery.isPartial && (
+        <Notice
+          tone="warning"
+          message={t('sale.catalogueUnavailable')}
+          action={{ label: t('common.retry'), onPress: productsQuery.refetch }}
+        />
+      )}
+      {editor.isLoading || !productsQuery.data ? (
+        <Skeleton />
+      ) : (
+        <>
+          <LineEditor
+            direction={editor.direction}
+            products={productsQuery.data}
+            lines={lines}
+            onChange={nextLines => editor.updateDraft({ lines: nextLines })}
+            {...lineProps}
+          />
+          {lines.length > 0 && children}
+        </>
+      )}
+    </ScreenContent>
+  );
+}

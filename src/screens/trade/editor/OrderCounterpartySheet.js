@@ -1,0 +1,93 @@
+import { partition, pick } from 'es-toolkit';
+import Sprout from 'lucide-react-native/icons/sprout';
+import { useTranslation } from 'react-i18next';
+import { IconAvatar } from '../../../components/Avatar';
+import { CounterpartyFields, useCounterpartySchema } from '../../../components/counterparties/CounterpartyFields';
+import { CounterpartyRow } from '../../../components/counterparties/CounterpartyRow';
+import { FormSheet } from '../../../components/forms/FormLayouts';
+import { useForm, useRecordId } from '../../../components/forms/useForm';
+import { ListRow } from '../../../components/lists/ListRow';
+import { openOverlay } from '../../../components/overlays/overlayStore';
+import { PickerSheet } from '../../../components/overlays/PickerSheet';
+import { submitRecord } from '../../../sync/submitRecord';
+import { useEditorCounterpartiesQuery } from './editorQueries';
+import { NO_SUPPLIER } from './orderDraft';
+
+function listChoices(counterparties, firstChoices) {
+  const [walkIns, others] = partition(
+    counterparties.filter(counterparty => !counterparty.archived),
+    counterparty => counterparty.isWalkIn,
+  );
+  return [...(firstChoices ?? walkIns), ...others];
+}
+
+const SELECTORS_BY_DIRECTION = {
+  sale: counterparties => listChoices(counterparties),
+  purchase: counterparties => listChoices(counterparties, [NO_SUPPLIER]),
+};
+
+function NewCounterpartySheet({ name, ...sheetProps }) {
+  const { t } = useTranslation();
+  const id = useRecordId();
+  const form = useForm({
+    initialValues: { id, name, phone: '' },
+    schema: useCounterpartySchema(id),
+    async onSubmit(body) {
+      await submitRecord({ type: 'counterparty', body });
+      sheetProps.onClose({ ...body, isWalkIn: false });
+    },
+  });
+  return (
+    <FormSheet form={form} submitLabel={t('common.add')} {...sheetProps}>
+      <CounterpartyFields shouldFocus />
+    </FormSheet>
+  );
+}
+
+function OrderCounterpartySheet({ direction, onClose }) {
+  const { t } = useTranslation();
+  const [title, addLabel] =
+    direction === 'sale'
+      ? [t('sale.chooseCustomer'), t('sale.addCustomer')]
+      : [t('purchases.chooseSupplier'), t('purchases.addSupplier')];
+
+  async function addCounterparty(name) {
+    const counterparty = await openOverlay(NewCounterpartySheet, { title: addLabel, name });
+    if (counterparty) {
+      onClose(counterparty);
+    }
+  }
+
+  function renderChoice(choice) {
+    return choice === NO_SUPPLIER ? (
+      <ListRow
+        leading={<IconAvatar icon={Sprout} tone="success" />}
+        title={t('purchases.ownStock')}
+        caption={t('purchases.ownStockHint')}
+        onPress={() => onClose(choice)}
+      />
+    ) : (
+      <CounterpartyRow counterparty={choice} onPress={() => onClose(choice)} />
+    );
+  }
+
+  return (
+    <PickerSheet
+      title={title}
+      searchLabel={t('counterparties.search')}
+      query={useEditorCounterpartiesQuery()}
+      selectRecords={SELECTORS_BY_DIRECTION[direction]}
+      renderRecord={renderChoice}
+      action={{ label: addLabel, onPress: addCounterparty }}
+      onClose={onClose}
+    />
+  );
+}
+
+/** Sets the draft's counterparty to a chosen or added one. A purchase may choose `NO_SUPPLIER`. */
+export async function pickCounterparty({ direction, updateDraft }) {
+  const selection = await openOverlay(OrderCounterpartySheet, { direction });
+  if (selection) {
+    updateDraft({ counterparty: pick(selection, ['id', 'name', 'isWalkIn']) });
+  }
+}

@@ -1,0 +1,25 @@
+// An order form stays usable on a device that has never fetched its products or counterparties.
+import { useCounterpartiesQuery } from '../../../api/counterparties';
+import { applyQueueToCounterparties } from '../../../api/pending/counterparties';
+import { applyQueueToProducts } from '../../../api/pending/products';
+import { useProductsQuery } from '../../../api/products';
+import { useQueryWithQueue } from '../../../api/queryHooks';
+import { useIsOnline } from '../../../store/connection';
+
+const NO_RECORDS = [];
+
+/** When `query` has no data and cannot get any, returns the queued records with `isPartial`. */
+function useQueueFallback(query, applyItems) {
+  const isOnline = useIsOnline();
+  const fallbackQuery = useQueryWithQueue({ ...query, data: NO_RECORDS, isPartial: true }, applyItems);
+  // Unlike isError, errorUpdateCount keeps its value during a refetch.
+  return !query.data && (!isOnline || query.errorUpdateCount > 0) ? fallbackQuery : query;
+}
+
+export function useEditorProductsQuery() {
+  return useQueueFallback(useProductsQuery(), applyQueueToProducts);
+}
+
+export function useEditorCounterpartiesQuery() {
+  return useQueueFallback(useCounterpartiesQuery(), applyQueueToCounterparties);
+}

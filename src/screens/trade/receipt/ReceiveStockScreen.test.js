@@ -1,0 +1,88 @@
+import { screen } from '@testing-library/react-native';
+import { createProduct, getStock } from '../../../../server/test/support/trades';
+import { createStall, getTotal, listOrders } from '../../../../test/orderForms';
+import { fillField, pressButton, pressKeys, renderApp, selectOption, selectTab } from '../../../../test/renderApp';
+
+async function openReceiveStock({ services }, sourceName = /Golden Wok/) {
+  await renderApp(services);
+  await selectTab('Trade');
+  await selectTab('Purchases');
+  await pressButton('Receive stock');
+  await pressButton('Choose supplier');
+  await pressButton(sourceName);
+}
+
+/** Adds 5 units at a cost of 3.00. */
+async function addLine(productName, origin = '') {
+  await pressButton(productName);
+  await fillField('Origin', origin);
+  await pressKeys('5');
+  await pressButton('Next');
+  await pressKeys('3');
+  await pressButton('Done');
+}
+
+async function savePurchase() {
+  await pressButton('Save purchase');
+  await screen.findByText('Record verified');
+}
+
+test('saves a purchase that is paid by bank', async () => {
+  const stall = await createStall();
+  await openReceiveStock(stall);
+  await addLine(/^Tomato/);
+
+  await selectOption('Bank');
+  await savePurchase();
+
+  expect(await listOrders(stall.business)).toMatchObject([{ direction: 'purchase', totalCents: 1500, status: 'paid' }]);
+});
+
+test("shows a line's origin on the saved purchase", async () => {
+  await openReceiveStock(await createStall());
+
+  await addLine(/^Tomato/, ' Shouguang ');
+  await savePurchase();
+
+  expect(screen.getByText('5 kg × ¥3.00 · Shouguang')).toBeOnTheScreen();
+});
+
+test('receives several products as own stock, without an order', async () => {
+  const stall = await createStall();
+  const carrot = await createProduct(stall.business, { name: 'Carrot' });
+  await openReceiveStock(stall, /^Own harvest/);
+  await addLine(/^Tomato/);
+  await addLine(/^Carrot/);
+
+  await pressButton('Add to stock');
+
+  await screen.findByText('2 lots added to stock');
+  expect(await getStock(stall.business, carrot.id)).toEqual({ onHand: '5.000', valueCents: 1500 });
+  expect(await listOrders(stall.business)).toEqual([]);
+});
+
+test.each([
+  ['distributor', '5.000'],
+  ['buyer', '0.000'],
+])("a %s's purchase of an off-inventory product leaves %s on hand", async (role, expectedOnHand) => {
+  const stall = await createStall({ role });
+  const { id } = await createProduct(stall.business, { name: 'Leek', offInventory: true });
+  await openReceiveStock(stall);
+  await addLine(/^Leek/);
+
+  await savePurchase();
+
+  expect((await getStock(stall.business, id)).onHand).toBe(expectedOnHand);
+});
+
+test('keeps the form when there is no connection', async () => {
+  const stall = await createStall();
+  await openReceiveStock(stall);
+  await addLine(/^Tomato/);
+  stall.services.network.setConnected(false);
+
+  await pressButton('Save purchase');
+
+  await screen.findByText(/^This needs a connection/);
+  expect(getTotal()).toHaveTextContent('¥15.00');
+});
