@@ -9,6 +9,7 @@ import { useAsyncAction } from '../../../components/useAsyncAction';
 import { useIsOnline } from '../../../store/connection';
 import { useBusiness } from '../../../store/session';
 import { formatAmount } from '../../../utils/formatNumbers';
+import { DateButton } from '../editor/DateButton';
 import { DiscountCard } from '../editor/DiscountCard';
 import { EditorContent } from '../editor/EditorContent';
 import { EditorFooter } from '../editor/EditorFooter';
@@ -72,7 +73,7 @@ export function ReceiveStockScreen({ navigation, route }) {
 
   return (
     <Screen>
-      <StackHeader title={t('purchases.title')} />
+      <StackHeader title={t('purchases.title')}><DateButton editor={editor} /></StackHeader>
       <CounterpartyBar
         name={isOwnStock ? t('purchases.ownStock') : (draft.counterparty?.name ?? t('purchases.chooseSupplier'))}
         note={payableCents > 0 && t('purchases.youOwe', { amount: formatAmount(payableCents) })}

@@ -75,6 +75,21 @@ test.each([
   expect((await getStock(stall.business, id)).onHand).toBe(expectedOnHand);
 });
 
+test('backdates own stock', async () => {
+  const stall = await createStall();
+  stall.services.datePicker.openDialog.mockResolvedValue('2020-03-01');
+  await openReceiveStock(stall, /^Own harvest/);
+  await addLine(/^Tomato/);
+
+  await pressButton('Date: Today');
+  await screen.findByText('1 Mar 2020');
+  await pressButton('Add to stock');
+
+  await screen.findByText('1 lot added to stock');
+  const { body } = await stall.business.get(`/products/${stall.product.id}`);
+  expect(body.oldestLotDate).toBe('2020-03-01');
+});
+
 test('keeps the form when there is no connection', async () => {
   const stall = await createStall();
   await openReceiveStock(stall);

@@ -7,6 +7,7 @@ import { useAsyncAction } from '../../../components/useAsyncAction';
 import { findQueueItem } from '../../../store/offlineQueue';
 import { formatCounterpartyName } from '../../../utils/formatNames';
 import { formatAmount } from '../../../utils/formatNumbers';
+import { DateButton } from '../editor/DateButton';
 import { DiscountCard } from '../editor/DiscountCard';
 import { EditorContent } from '../editor/EditorContent';
 import { EditorFooter } from '../editor/EditorFooter';
@@ -64,7 +65,7 @@ export function NewSaleScreen({ navigation, route }) {
 
   return (
     <Screen>
-      <StackHeader title={t('sale.title')} />
+      <StackHeader title={t('sale.title')}><DateButton editor={editor} /></StackHeader>
       <CounterpartyBar
         name={counterparty ? formatCounterpartyName(counterparty) : t('sale.chooseCustomer')}
         note={receivableCents > 0 && t('sale.owes', { amount: formatAmount(receivableCents) })}

@@ -101,6 +101,19 @@ test('sells to the walk-in customer when paid in full', async () => {
   expect(await listOrders(business)).toMatchObject([{ status: 'paid', counterparty: { isWalkIn: true } }]);
 });
 
+test('backdates a sale', async () => {
+  const { business, services } = await openNewSale();
+  services.datePicker.openDialog.mockResolvedValue('2020-03-01');
+  await addSaleLine('5');
+  await selectOption('Cash');
+
+  await pressButton('Date: Today');
+  await screen.findByText('1 Mar 2020');
+  await saveSale();
+
+  expect(await listOrders(business)).toMatchObject([{ number: 'S200301-001' }]);
+});
+
 test('saves one order for a double tap on Save', async () => {
   const { business } = await openNewSale();
   await addSaleLine('5');

@@ -1,0 +1,43 @@
+import { addMilliseconds, calculateBusinessDate, countDaysBetween, DAY_MS } from '@dawnstall/domain/dates';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useTranslation } from 'react-i18next';
+import { TextButton } from '../../../components/Button';
+import { pickDate } from '../../../components/forms/DateField';
+import { useBusiness, useCapability, useToday } from '../../../store/session';
+import { formatRelativeDate } from '../../../utils/formatDates';
+
+/** Returns the current time of day on `businessDate`, or undefined when that is today. */
+function calculateBackdatedInstant(businessDate, business) {
+  const now = new Date().toISOString();
+  const ageDays = countDaysBetween(businessDate, calculateBusinessDate(now, business));
+  return ageDays > 0 ? addMilliseconds(now, -ageDays * DAY_MS) : undefined;
+}
+
+/** The header action with which an owner or manager backdates the draft. */
+export function DateButton({ editor: { draft, updateDraft } }) {
+  const { t } = useTranslation();
+  const business = useBusiness();
+  const today = useToday();
+  const canBackdate = useCapability('manageRecords');
+  const date = draft.occurredAt ? calculateBusinessDate(draft.occurredAt, business) : today;
+  const label = formatRelativeDate(date, today);
+
+  async function changeDate() {
+    const selectedDate = await pickDate({ title: t('common.date'), value: date, maxDate: today });
+    if (selectedDate && selectedDate !== date) {
+      updateDraft({ occurredAt: calculateBackdatedInstant(selectedDate, business) });
+    }
+  }
+
+  return (
+    canBackdate && (
+      <TextButton
+        label={label}
+        aria-label={`${t('common.date')}: ${label}`}
+        icon={CalendarDays}
+        color={date === today ? 'textInverse' : 'accent'}
+        onPress={changeDate}
+      />
+    )
+  );
+}
