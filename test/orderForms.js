@@ -1,17 +1,28 @@
 import { screen } from '@testing-library/react-native';
 import { createHttpBusiness } from '../server/test/support/http-businesses';
-import { createCounterparty, createStockedProduct } from '../server/test/support/trades';
+import {
+  createCounterparty,
+  createStockedProduct,
+} from '../server/test/support/trades';
 import { createFakeServices } from './fakeServices';
 import { pressButton, pressKeys, renderApp } from './renderApp';
 
 /** A business with 100 kg of Tomato at 2.00, the counterparty Golden Wok, and its owner's phone. */
-export async function createStall({ role = 'distributor', ...productOptions } = {}) {
+export async function createStall({
+  role = 'distributor',
+  ...productOptions
+} = {}) {
   const business = await createHttpBusiness({ role });
   const [product, counterparty] = await Promise.all([
     createStockedProduct(business, productOptions),
     createCounterparty(business),
   ]);
-  return { business, product, counterparty, services: createFakeServices(business) };
+  return {
+    business,
+    product,
+    counterparty,
+    services: createFakeServices(business),
+  };
 }
 
 export async function openNewSale(options) {

@@ -15,7 +15,8 @@ export function createDraftStorage(direction) {
       // The process can end between queueing a sale and removing its draft.
       return draft && !findQueueItem(draft.id) ? draft : null;
     },
-    writeDraft: draft => writeValue(key, { formatVersion: FORMAT_VERSION, draft }),
+    writeDraft: draft =>
+      writeValue(key, { formatVersion: FORMAT_VERSION, draft }),
     removeDraft: () => removeValue(key),
   };
 }

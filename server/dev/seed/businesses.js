@@ -46,5 +46,13 @@ export async function createSampleBusiness(userContext, { role, name }) {
       }),
     );
   }
-  return { ...sample, context, products, customers, walkIn };
+  const suppliers = sample.suppliers.map((supplier, index) => ({
+    ...supplier,
+    id: randomUUID(),
+    phone: `+861390000200${index}`,
+  }));
+  for (const { id, name: supplierName, phone } of suppliers) {
+    await createCounterparty(context, { id, name: supplierName, phone });
+  }
+  return { ...sample, context, products, customers, suppliers, walkIn };
 }

@@ -39,6 +39,18 @@ const FARM_PRODUCTS = STALL_PRODUCTS.slice(0, 4).map(product => ({
   saleQty: product.saleQty * 6,
 }));
 
+const RESTAURANT_PRODUCTS = STALL_PRODUCTS.filter(
+  ({ unit }) => unit === 'jin' || unit === 'kg',
+).map(product => ({
+  ...product,
+  costCents: product.priceCents,
+  offInventory: true,
+}));
+
+/** The distributor's products that show each stock warning today. */
+export const AGEING_PRODUCT_NAME = 'Apple';
+export const OVERSOLD_PRODUCT_NAME = 'Lettuce';
+
 export const SAMPLE_BUSINESSES = {
   distributor: {
     products: STALL_PRODUCTS,
@@ -51,12 +63,32 @@ export const SAMPLE_BUSINESSES = {
       'Harbour Hotel',
       '李记饺子馆',
     ],
+    suppliers: [
+      {
+        name: 'Green Valley Co-op',
+        categories: ['vegetables', 'beans', 'leafy_greens'],
+      },
+      { name: 'Ma Family Roots', categories: ['roots', 'aromatics'] },
+      { name: 'Southern Orchards', categories: ['fruit'] },
+    ],
     dailySaleCount: 14,
   },
   supplier: {
     products: FARM_PRODUCTS,
     customerNames: ['Wang Brothers Produce', 'North Gate Wholesale'],
+    suppliers: [],
     dailySaleCount: 2,
   },
-  buyer: { products: [], customerNames: [], dailySaleCount: 0 },
+  buyer: {
+    products: RESTAURANT_PRODUCTS,
+    customerNames: [],
+    suppliers: [
+      {
+        name: 'Wang Brothers Produce',
+        categories: ['vegetables', 'beans', 'leafy_greens'],
+      },
+      { name: 'North Gate Wholesale', categories: ['roots', 'aromatics'] },
+    ],
+    dailySaleCount: 0,
+  },
 };

@@ -16,6 +16,7 @@ export { default as payments } from './payments.json';
 export { default as periods } from './periods.json';
 export { default as products } from './products.json';
 export { default as profile } from './profile.json';
+export { default as purchases } from './purchases.json';
 export { default as sale } from './sale.json';
 export { default as stock } from './stock.json';
 export { default as sync } from './sync.json';

@@ -34,14 +34,14 @@ export function TotalCard({ order }) {
         <Notice
           tone="neutral"
           message={t('orderDetail.cancelledAt', {
-context: order.direction,
+            context: order.direction,
             time: formatInstant(order.cancelledAt, business),
           })}
         />
       ) : (
         <ProgressPanel
           label={t('orderDetail.amountPaid', {
-context: order.direction,
+            context: order.direction,
             amount: formatAmount(order.paidCents),
           })}
           valueLabel={

@@ -50,7 +50,10 @@ function OrderFooter({ order }) {
             onPress={() => recordPayment(order)}
           />
         ) : (
-          <Button label={orderForm.label} onPress={() => navigation.replace(orderForm.routeName)} />
+          <Button
+            label={orderForm.label}
+            onPress={() => navigation.replace(orderForm.routeName)}
+          />
         )}
       </ButtonRow>
     </Footer>
@@ -86,17 +89,13 @@ export function OrderDetailScreen({ navigation, route }) {
               )}
               <TotalCard order={order} />
               <LinesCard order={order} />
-              {order.payments.length > 0 && (
-                <PaymentsCard order={order} />
-              )}
+              {order.payments.length > 0 && <PaymentsCard order={order} />}
               {order.isAltered === false && <VerificationCard order={order} />}
               {order.queueItem?.syncStatus === 'pending' && (
                 <Notice tone="neutral" message={t('orderDetail.pendingSync')} />
               )}
             </ScreenContent>
-            <OrderFooter
-              order={order}
-            />
+            <OrderFooter order={order} />
           </>
         )}
       </QueryView>

@@ -1,14 +1,29 @@
 import { screen } from '@testing-library/react-native';
 import { queryDatabase } from '../../../../server/test/support/query-database';
-import { createSale, getOrder, getStock } from '../../../../server/test/support/trades';
+import {
+  createSale,
+  getOrder,
+  getStock,
+} from '../../../../server/test/support/trades';
 import { createStall } from '../../../../test/orderForms';
-import { pressButton, pressKeys, renderApp, selectOption, selectTab } from '../../../../test/renderApp';
+import {
+  pressButton,
+  pressKeys,
+  renderApp,
+  selectOption,
+  selectTab,
+} from '../../../../test/renderApp';
 
 /** Creates an order of 200.00. */
 async function createOrder(options) {
   const stall = await createStall();
   const { business, product, counterparty } = stall;
-  const order = await createSale(business, { product, counterparty, qty: '100', ...options });
+  const order = await createSale(business, {
+    product,
+    counterparty,
+    qty: '100',
+    ...options,
+  });
   return { ...stall, order };
 }
 
@@ -26,38 +41,52 @@ async function recordPayment(amountText, method = 'Cash') {
   await pressButton('Done');
 }
 
-test.each(['sale', 'purchase'])('records a part payment on a %s', async direction => {
-  const stall = await createOrder({ direction });
-  await openOrder(stall);
+test.each(['sale', 'purchase'])(
+  'records a part payment on a %s',
+  async direction => {
+    const stall = await createOrder({ direction });
+    await openOrder(stall);
 
-  await recordPayment('50', 'WeChat');
+    await recordPayment('50', 'WeChat');
 
-  await screen.findByText('¥50.00 recorded');
-  expect((await getOrder(stall.business, stall.order.id)).payments).toMatchObject([{ amountCents: 5000, method: 'wechat' }]);
-});
+    await screen.findByText('¥50.00 recorded');
+    expect(
+      (await getOrder(stall.business, stall.order.id)).payments,
+    ).toMatchObject([{ amountCents: 5000, method: 'wechat' }]);
+  },
+);
 
 test('refuses a payment above the amount due', async () => {
   await openOrder(await createOrder());
 
   await recordPayment('201');
 
-  expect(await screen.findByRole('alert')).toHaveTextContent('The payment is more than the ¥200.00 due.');
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    'The payment is more than the ¥200.00 due.',
+  );
 });
 
-test.each(['sale', 'purchase'])('reverses the stock of a cancelled %s', async direction => {
-  const stall = await createOrder({ direction });
-  await openOrder(stall);
+test.each(['sale', 'purchase'])(
+  'reverses the stock of a cancelled %s',
+  async direction => {
+    const stall = await createOrder({ direction });
+    await openOrder(stall);
 
-  await pressButton('Cancel order');
-  await screen.findByText('Cancel this order?');
-  await pressButton('Cancel order');
+    await pressButton('Cancel order');
+    await screen.findByText('Cancel this order?');
+    await pressButton('Cancel order');
 
-  await screen.findByText('Order cancelled');
-  expect((await getStock(stall.business, stall.product.id)).onHand).toBe('100.000');
-});
+    await screen.findByText('Order cancelled');
+    expect((await getStock(stall.business, stall.product.id)).onHand).toBe(
+      '100.000',
+    );
+  },
+);
 
 test('refuses to cancel an order that has a payment', async () => {
-  await openOrder(await createOrder({ payments: [{ amountCents: 5000, method: 'cash' }] }));
+  await openOrder(
+    await createOrder({ payments: [{ amountCents: 5000, method: 'cash' }] }),
+  );
 
   await pressButton('Cancel order');
 
@@ -66,7 +95,10 @@ test('refuses to cancel an order that has a payment', async () => {
 
 test('shows the recorded total of an altered order', async () => {
   const stall = await createOrder({ discountCents: 100 });
-  await queryDatabase('UPDATE trade_orders SET total_cents = 15000 WHERE id = $1', [stall.order.id]);
+  await queryDatabase(
+    'UPDATE trade_orders SET total_cents = 15000 WHERE id = $1',
+    [stall.order.id],
+  );
 
   await openOrder(stall);
 

@@ -78,7 +78,11 @@ export function VerificationCard({ order }) {
         <CardBody>
           <Notice
             tone="error"
-            message={order.direction === 'purchase' && failure === 'content_changed' ? t('purchases.altered') : t(`verification.failures.${failure}`)}
+            message={
+              order.direction === 'purchase' && failure === 'content_changed'
+                ? t('purchases.altered')
+                : t(`verification.failures.${failure}`)
+            }
           />
           <DifferenceTable differences={differences} />
         </CardBody>

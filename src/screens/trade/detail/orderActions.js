@@ -24,7 +24,10 @@ export async function recordPayment(order) {
     showToast(
       payment.allocatedCents > 0
         ? t('payments.recorded', { amount })
-        : t('payments.recordedAsPrepayment', { amount, context: order.direction }),
+        : t('payments.recordedAsPrepayment', {
+            amount,
+            context: order.direction,
+          }),
     );
   }
 }
@@ -35,7 +38,7 @@ export async function confirmAndCancelOrder(order) {
     const isConfirmed = await confirmAction({
       title: t('orderDetail.cancelTitle'),
       message: t('orderDetail.cancelMessage', {
-context: order.direction,
+        context: order.direction,
         amount: formatAmount(order.totalCents),
       }),
       confirmLabel: t('orderDetail.cancel'),

@@ -1,4 +1,9 @@
-import { addMilliseconds, calculateBusinessDate, countDaysBetween, DAY_MS } from '@dawnstall/domain/dates';
+import {
+  addMilliseconds,
+  calculateBusinessDate,
+  countDaysBetween,
+  DAY_MS,
+} from '@dawnstall/domain/dates';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useTranslation } from 'react-i18next';
 import { TextButton } from '../../../components/Button';
@@ -9,7 +14,10 @@ import { formatRelativeDate } from '../../../utils/formatDates';
 /** Returns the current time of day on `businessDate`, or undefined when that is today. */
 function calculateBackdatedInstant(businessDate, business) {
   const now = new Date().toISOString();
-  const ageDays = countDaysBetween(businessDate, calculateBusinessDate(now, business));
+  const ageDays = countDaysBetween(
+    businessDate,
+    calculateBusinessDate(now, business),
+  );
   return ageDays > 0 ? addMilliseconds(now, -ageDays * DAY_MS) : undefined;
 }
 
@@ -19,13 +27,21 @@ export function DateButton({ editor: { draft, updateDraft } }) {
   const business = useBusiness();
   const today = useToday();
   const canBackdate = useCapability('manageRecords');
-  const date = draft.occurredAt ? calculateBusinessDate(draft.occurredAt, business) : today;
+  const date = draft.occurredAt
+    ? calculateBusinessDate(draft.occurredAt, business)
+    : today;
   const label = formatRelativeDate(date, today);
 
   async function changeDate() {
-    const selectedDate = await pickDate({ title: t('common.date'), value: date, maxDate: today });
+    const selectedDate = await pickDate({
+      title: t('common.date'),
+      value: date,
+      maxDate: today,
+    });
     if (selectedDate && selectedDate !== date) {
-      updateDraft({ occurredAt: calculateBackdatedInstant(selectedDate, business) });
+      updateDraft({
+        occurredAt: calculateBackdatedInstant(selectedDate, business),
+      });
     }
   }
 

@@ -12,23 +12,25 @@ export function DiscountCard({ editor: { draft, updateDraft } }) {
   const { t } = useTranslation();
   const { errorText } = calculateDraftFigures(draft);
   return (
-    <Card isPadded={false}><CardBody>
-      <Row isSpread>
-        <Text>{t('orders.discount')}</Text>
-        <Input
-          aria-label={t('orders.discount')}
-          inputMode="decimal"
-          placeholder="0.00"
-          value={draft.discountText}
-          onChangeText={discountText => updateDraft({ discountText })}
-          isInvalid={Boolean(errorText)}
-          leading={<Text variant="name">¥</Text>}
-          style={styles.field}
-          inputStyle={styles.input}
-        />
-      </Row>
-      <FieldError message={errorText} />
-    </CardBody></Card>
+    <Card isPadded={false}>
+      <CardBody>
+        <Row isSpread>
+          <Text>{t('orders.discount')}</Text>
+          <Input
+            aria-label={t('orders.discount')}
+            inputMode="decimal"
+            placeholder="0.00"
+            value={draft.discountText}
+            onChangeText={discountText => updateDraft({ discountText })}
+            isInvalid={Boolean(errorText)}
+            leading={<Text variant="name">¥</Text>}
+            style={styles.field}
+            inputStyle={styles.input}
+          />
+        </Row>
+        <FieldError message={errorText} />
+      </CardBody>
+    </Card>
   );
 }
 

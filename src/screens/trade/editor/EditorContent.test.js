@@ -1,8 +1,21 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { buildLine } from '../../../../server/test/support/trades';
-import { addSaleLine, createStall, getTotal, listOrders, openNewSale } from '../../../../test/orderForms';
-import { fillField, pressButton, pressKeys, renderApp, restartApp, selectOption } from '../../../../test/renderApp';
+import {
+  addSaleLine,
+  createStall,
+  getTotal,
+  listOrders,
+  openNewSale,
+} from '../../../../test/orderForms';
+import {
+  fillField,
+  pressButton,
+  pressKeys,
+  renderApp,
+  restartApp,
+  selectOption,
+} from '../../../../test/renderApp';
 import { createDraftStorage } from '../../../store/orderDrafts';
 import { createEmptyDraft } from './orderDraft';
 
@@ -94,5 +107,7 @@ test('sells offline on a phone that has never fetched the catalogue', async () =
   services.network.setConnected(true);
 
   await screen.findByText('Record verified');
-  expect(await listOrders(business)).toMatchObject([{ totalCents: 900, counterparty: { name: 'Auntie Zhao' } }]);
+  expect(await listOrders(business)).toMatchObject([
+    { totalCents: 900, counterparty: { name: 'Auntie Zhao' } },
+  ]);
 });

@@ -27,7 +27,14 @@ function findLineProduct(products, line) {
  * Opens the keypad of `initialProductId` on mount. With `startsTracking`, saving will make every
  * product a stocked one.
  */
-export function LineEditor({ direction, products, lines, initialProductId, startsTracking, onChange }) {
+export function LineEditor({
+  direction,
+  products,
+  lines,
+  initialProductId,
+  startsTracking,
+  onChange,
+}) {
   const { t } = useTranslation();
 
   async function addLine(product) {

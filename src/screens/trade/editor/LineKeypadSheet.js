@@ -70,7 +70,8 @@ export function LineKeypadSheet({ direction, product, initialLine, onClose }) {
   const { t } = useTranslation();
   const isKeyboardVisible = useKeyboardVisible();
   // The product's default price is its selling price, so a purchase starts without one.
-  const defaultPriceCents = direction === 'sale' ? product.defaultPriceCents : 0;
+  const defaultPriceCents =
+    direction === 'sale' ? product.defaultPriceCents : 0;
   const [originText, setOriginText] = useState(initialLine?.origin ?? '');
   const [unit, setUnit] = useState(initialLine?.unit ?? product.unit);
   const [wasSubmitted, setWasSubmitted] = useState(false);
@@ -99,8 +100,7 @@ export function LineKeypadSheet({ direction, product, initialLine, onClose }) {
     const priceCents = parseTypedAmount(keypad.texts.price || '0');
     // Halving an odd price rounds it, so converting back must restore the original.
     const isDefaultPrice =
-      priceCents ===
-      convertUnitPrice(defaultPriceCents, product.unit, unit);
+      priceCents === convertUnitPrice(defaultPriceCents, product.unit, unit);
     const nextPriceCents = isDefaultPrice
       ? convertUnitPrice(defaultPriceCents, product.unit, nextUnit)
       : convertUnitPrice(priceCents, unit, nextUnit);
@@ -146,11 +146,13 @@ export function LineKeypadSheet({ direction, product, initialLine, onClose }) {
       }
       onDismiss={onClose}
       footer={
-        !isKeyboardVisible && <Keypad
-          onKey={key => keypad.pressKey(key, decimalPlaces)}
-          submitLabel={isPriceNext ? t('common.next') : t('common.done')}
-          onSubmit={submitLine}
-        />
+        !isKeyboardVisible && (
+          <Keypad
+            onKey={key => keypad.pressKey(key, decimalPlaces)}
+            submitLabel={isPriceNext ? t('common.next') : t('common.done')}
+            onSubmit={submitLine}
+          />
+        )
       }
     >
       <Row>
@@ -159,7 +161,10 @@ export function LineKeypadSheet({ direction, product, initialLine, onClose }) {
           {...keypad.getFieldProps('qty')}
         />
         <KeypadField
-          label={t('sale.pricePerUnit', { context: direction, unit: formatUnit(unit) })}
+          label={t('sale.pricePerUnit', {
+            context: direction,
+            unit: formatUnit(unit),
+          })}
           {...keypad.getFieldProps('price')}
         />
         {initialLine && (

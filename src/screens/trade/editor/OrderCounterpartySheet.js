@@ -2,7 +2,10 @@ import { partition, pick } from 'es-toolkit';
 import Sprout from 'lucide-react-native/icons/sprout';
 import { useTranslation } from 'react-i18next';
 import { IconAvatar } from '../../../components/Avatar';
-import { CounterpartyFields, useCounterpartySchema } from '../../../components/counterparties/CounterpartyFields';
+import {
+  CounterpartyFields,
+  useCounterpartySchema,
+} from '../../../components/counterparties/CounterpartyFields';
 import { CounterpartyRow } from '../../../components/counterparties/CounterpartyRow';
 import { FormSheet } from '../../../components/forms/FormLayouts';
 import { useForm, useRecordId } from '../../../components/forms/useForm';
@@ -52,7 +55,10 @@ function OrderCounterpartySheet({ direction, onClose }) {
       : [t('purchases.chooseSupplier'), t('purchases.addSupplier')];
 
   async function addCounterparty(name) {
-    const counterparty = await openOverlay(NewCounterpartySheet, { title: addLabel, name });
+    const counterparty = await openOverlay(NewCounterpartySheet, {
+      title: addLabel,
+      name,
+    });
     if (counterparty) {
       onClose(counterparty);
     }

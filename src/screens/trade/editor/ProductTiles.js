@@ -20,7 +20,10 @@ import { colors, sizes, spacing } from '../../../theme';
 import { formatQty, formatUnitPrice } from '../../../utils/formatNumbers';
 
 /** A sale's tile shows the selling price, and a purchase's the quantity on hand. */
-function formatTileCaption({ defaultPriceCents, offInventory, onHand, unit }, direction) {
+function formatTileCaption(
+  { defaultPriceCents, offInventory, onHand, unit },
+  direction,
+) {
   return direction === 'sale'
     ? defaultPriceCents > 0 && formatUnitPrice(defaultPriceCents, unit)
     : !offInventory && formatQty(onHand, unit);
@@ -39,7 +42,13 @@ function ProductTile({ product, caption, isSelected, onPress }) {
 }
 
 /** Search and tiles for the first products. The tile count leaves room for the lines beneath. */
-export function ProductTiles({ direction, products, selectedIds, addsOffInventory, onSelect }) {
+export function ProductTiles({
+  direction,
+  products,
+  selectedIds,
+  addsOffInventory,
+  onSelect,
+}) {
   const { t } = useTranslation();
   const tileCount = useWindowDimensions().height >= sizes.tallWindow ? 8 : 5;
   const [searchText, setSearchText] = useState('');
@@ -108,7 +117,9 @@ export function ProductTiles({ direction, products, selectedIds, addsOffInventor
             color="primary"
             align="center"
           >
-            {addsOffInventory ? t('products.addOffInventory') : t('products.add')}
+            {addsOffInventory
+              ? t('products.addOffInventory')
+              : t('products.add')}
           </Text>
         </Tile>
       </TileGrid>

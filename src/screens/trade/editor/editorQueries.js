@@ -11,9 +11,14 @@ const NO_RECORDS = [];
 /** When `query` has no data and cannot get any, returns the queued records with `isPartial`. */
 function useQueueFallback(query, applyItems) {
   const isOnline = useIsOnline();
-  const fallbackQuery = useQueryWithQueue({ ...query, data: NO_RECORDS, isPartial: true }, applyItems);
+  const fallbackQuery = useQueryWithQueue(
+    { ...query, data: NO_RECORDS, isPartial: true },
+    applyItems,
+  );
   // Unlike isError, errorUpdateCount keeps its value during a refetch.
-  return !query.data && (!isOnline || query.errorUpdateCount > 0) ? fallbackQuery : query;
+  return !query.data && (!isOnline || query.errorUpdateCount > 0)
+    ? fallbackQuery
+    : query;
 }
 
 export function useEditorProductsQuery() {

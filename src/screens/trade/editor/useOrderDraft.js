@@ -10,7 +10,9 @@ import { createEmptyDraft } from './orderDraft';
  * is a sale from the offline queue; editing it leaves the stored draft as it is.
  */
 export function useOrderDraft(direction, queuedDraft) {
-  const [storage] = useState(() => (queuedDraft ? null : createDraftStorage(direction)));
+  const [storage] = useState(() =>
+    queuedDraft ? null : createDraftStorage(direction),
+  );
   const [draft, setDraft] = useState(() => queuedDraft ?? createEmptyDraft());
   const [status, setStatus] = useState(storage ? 'loading' : 'new');
   const [storageError, setStorageError] = useState(null);
@@ -31,7 +33,9 @@ export function useOrderDraft(direction, queuedDraft) {
   useEffect(() => {
     if (storage && !isLoading && !isClosedRef.current) {
       const write =
-        draft.lines.length > 0 && !isQueued ? storage.writeDraft(draft) : storage.removeDraft();
+        draft.lines.length > 0 && !isQueued
+          ? storage.writeDraft(draft)
+          : storage.removeDraft();
       write.then(() => setStorageError(null), setStorageError);
     }
   }, [storage, draft, isLoading, isQueued]);
@@ -60,10 +64,13 @@ export function useOrderDraft(direction, queuedDraft) {
 /** Asks before the user leaves a draft that has lines, and removes it when the user agrees. */
 export function useDraftDiscardGuard({ draft, closeDraft }, submission) {
   const navigation = useNavigation();
-  usePreventRemove(draft.lines.length > 0 && !submission.isRunning, async ({ data }) => {
-    if (await confirmDiscard()) {
-      closeDraft();
-      navigation.dispatch(data.action);
-    }
-  });
+  usePreventRemove(
+    draft.lines.length > 0 && !submission.isRunning,
+    async ({ data }) => {
+      if (await confirmDiscard()) {
+        closeDraft();
+        navigation.dispatch(data.action);
+      }
+    },
+  );
 }

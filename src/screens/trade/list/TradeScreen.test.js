@@ -1,9 +1,18 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { createPurchase } from '../../../../server/test/support/purchases';
-import { createCounterparty, createSale } from '../../../../server/test/support/trades';
+import {
+  createCounterparty,
+  createSale,
+} from '../../../../server/test/support/trades';
 import { createStall } from '../../../../test/orderForms';
-import { fillField, pressButton, renderApp, selectOption, selectTab } from '../../../../test/renderApp';
+import {
+  fillField,
+  pressButton,
+  renderApp,
+  selectOption,
+  selectTab,
+} from '../../../../test/renderApp';
 
 const PAST_INSTANT = '2020-03-01T04:00:00Z';
 
@@ -26,7 +35,9 @@ async function openTradeList() {
 
 function expectListedOrders(...orders) {
   return waitFor(() => {
-    const numbers = screen.queryAllByText(/^[SP]\d{6}-/).map(caption => caption.props.children.split(' ')[0]);
+    const numbers = screen
+      .queryAllByText(/^[SP]\d{6}-/)
+      .map(caption => caption.props.children.split(' ')[0]);
     expect(numbers).toEqual(orders.map(order => order.number));
   });
 }
@@ -90,7 +101,10 @@ test('clears a search that found nothing', async () => {
 
 test('loads the next page at the end of the list', async () => {
   const { business, services, ...saleOptions } = await createStall();
-  const oldestSale = await createSale(business, { ...saleOptions, occurredAt: PAST_INSTANT });
+  const oldestSale = await createSale(business, {
+    ...saleOptions,
+    occurredAt: PAST_INSTANT,
+  });
   await Promise.all(range(50).map(() => createSale(business, saleOptions)));
   await renderApp(services);
   await selectTab('Trade');
@@ -104,5 +118,7 @@ test('loads the next page at the end of the list', async () => {
     },
   });
 
-  expect(await screen.findByText(new RegExp(oldestSale.number))).toBeOnTheScreen();
+  expect(
+    await screen.findByText(new RegExp(oldestSale.number)),
+  ).toBeOnTheScreen();
 });

@@ -22,13 +22,18 @@ import { TrackingCard } from './TrackingCard';
 const PAID_NOW_METHODS = ['cash', 'wechat', 'alipay', 'bank'];
 
 /** Stock without a supplier has no discount or payment, and is always tracked. */
-const OWN_STOCK_FIELDS = { discountText: '', paymentMode: 'credit', startTracking: true };
+const OWN_STOCK_FIELDS = {
+  discountText: '',
+  paymentMode: 'credit',
+  startTracking: true,
+};
 
 /** `useOrderDraft` with the defaults of the business's role. */
 function useReceiptDraft() {
   const { role } = useBusiness();
   const editor = useOrderDraft('purchase');
-  const counterparty = editor.draft.counterparty ?? (role === 'supplier' ? NO_SUPPLIER : null);
+  const counterparty =
+    editor.draft.counterparty ?? (role === 'supplier' ? NO_SUPPLIER : null);
   const isOwnStock = counterparty?.id === NO_SUPPLIER.id;
   return {
     ...editor,
@@ -68,20 +73,35 @@ export function ReceiveStockScreen({ navigation, route }) {
   }
 
   const saveDraft = isOwnStock ? saveOwnStock : savePurchase;
-  const submission = useAsyncAction(draft.counterparty ? saveDraft : pickSupplier);
+  const submission = useAsyncAction(
+    draft.counterparty ? saveDraft : pickSupplier,
+  );
   useDraftDiscardGuard(editor, submission);
 
   return (
     <Screen>
-      <StackHeader title={t('purchases.title')}><DateButton editor={editor} /></StackHeader>
+      <StackHeader title={t('purchases.title')}>
+        <DateButton editor={editor} />
+      </StackHeader>
       <CounterpartyBar
-        name={isOwnStock ? t('purchases.ownStock') : (draft.counterparty?.name ?? t('purchases.chooseSupplier'))}
-        note={payableCents > 0 && t('purchases.youOwe', { amount: formatAmount(payableCents) })}
+        name={
+          isOwnStock
+            ? t('purchases.ownStock')
+            : (draft.counterparty?.name ?? t('purchases.chooseSupplier'))
+        }
+        note={
+          payableCents > 0 &&
+          t('purchases.youOwe', { amount: formatAmount(payableCents) })
+        }
         onChange={pickSupplier}
       />
       <EditorContent
         editor={editor}
-        notice={!isOnline && <Notice tone="warning" message={t('purchases.needsConnection')} />}
+        notice={
+          !isOnline && (
+            <Notice tone="warning" message={t('purchases.needsConnection')} />
+          )
+        }
         initialProductId={route.params?.productId}
         startsTracking={draft.startTracking}
       >
@@ -90,13 +110,18 @@ export function ReceiveStockScreen({ navigation, route }) {
           (isOwnStock ? (
             <Notice message={t('purchases.trackingOn')} />
           ) : (
-            <TrackingCard value={draft.startTracking} onChange={startTracking => editor.updateDraft({ startTracking })} />
+            <TrackingCard
+              value={draft.startTracking}
+              onChange={startTracking => editor.updateDraft({ startTracking })}
+            />
           ))}
       </EditorContent>
       <EditorFooter
         editor={editor}
         methods={isOwnStock ? [] : PAID_NOW_METHODS}
-        submitLabel={isOwnStock ? t('purchases.addToStock') : t('purchases.save')}
+        submitLabel={
+          isOwnStock ? t('purchases.addToStock') : t('purchases.save')
+        }
         submission={submission}
       />
     </Screen>

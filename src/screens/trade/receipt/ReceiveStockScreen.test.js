@@ -1,7 +1,17 @@
 import { screen } from '@testing-library/react-native';
-import { createProduct, getStock } from '../../../../server/test/support/trades';
+import {
+  createProduct,
+  getStock,
+} from '../../../../server/test/support/trades';
 import { createStall, getTotal, listOrders } from '../../../../test/orderForms';
-import { fillField, pressButton, pressKeys, renderApp, selectOption, selectTab } from '../../../../test/renderApp';
+import {
+  fillField,
+  pressButton,
+  pressKeys,
+  renderApp,
+  selectOption,
+  selectTab,
+} from '../../../../test/renderApp';
 
 async function openReceiveStock({ services }, sourceName = /Golden Wok/) {
   await renderApp(services);
@@ -35,7 +45,9 @@ test('saves a purchase that is paid by bank', async () => {
   await selectOption('Bank');
   await savePurchase();
 
-  expect(await listOrders(stall.business)).toMatchObject([{ direction: 'purchase', totalCents: 1500, status: 'paid' }]);
+  expect(await listOrders(stall.business)).toMatchObject([
+    { direction: 'purchase', totalCents: 1500, status: 'paid' },
+  ]);
 });
 
 test("shows a line's origin on the saved purchase", async () => {
@@ -57,23 +69,32 @@ test('receives several products as own stock, without an order', async () => {
   await pressButton('Add to stock');
 
   await screen.findByText('2 lots added to stock');
-  expect(await getStock(stall.business, carrot.id)).toEqual({ onHand: '5.000', valueCents: 1500 });
+  expect(await getStock(stall.business, carrot.id)).toEqual({
+    onHand: '5.000',
+    valueCents: 1500,
+  });
   expect(await listOrders(stall.business)).toEqual([]);
 });
 
 test.each([
   ['distributor', '5.000'],
   ['buyer', '0.000'],
-])("a %s's purchase of an off-inventory product leaves %s on hand", async (role, expectedOnHand) => {
-  const stall = await createStall({ role });
-  const { id } = await createProduct(stall.business, { name: 'Leek', offInventory: true });
-  await openReceiveStock(stall);
-  await addLine(/^Leek/);
+])(
+  "a %s's purchase of an off-inventory product leaves %s on hand",
+  async (role, expectedOnHand) => {
+    const stall = await createStall({ role });
+    const { id } = await createProduct(stall.business, {
+      name: 'Leek',
+      offInventory: true,
+    });
+    await openReceiveStock(stall);
+    await addLine(/^Leek/);
 
-  await savePurchase();
+    await savePurchase();
 
-  expect((await getStock(stall.business, id)).onHand).toBe(expectedOnHand);
-});
+    expect((await getStock(stall.business, id)).onHand).toBe(expectedOnHand);
+  },
+);
 
 test('backdates own stock', async () => {
   const stall = await createStall();

@@ -13,7 +13,9 @@ export function TrackingCard({ value, onChange }) {
       <Row gap="lg">
         <Column gap="xxs" isFlexible>
           <Text>{t('purchases.startTracking')}</Text>
-          <Caption>{value ? t('purchases.trackingOn') : t('purchases.trackingOff')}</Caption>
+          <Caption>
+            {value ? t('purchases.trackingOn') : t('purchases.trackingOff')}
+          </Caption>
         </Column>
         <Switch
           aria-label={t('purchases.startTracking')}

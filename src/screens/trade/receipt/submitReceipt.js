@@ -11,7 +11,10 @@ function assertDependenciesSynced(draft) {
     .map(findQueueItem)
     .find(item => item && isUnsynced(item));
   if (queueItem) {
-    throw new RuleError('receipt_dependency_unsynced', `${queueItem.type} (${queueItem.id}) is still queued`);
+    throw new RuleError(
+      'receipt_dependency_unsynced',
+      `${queueItem.type} (${queueItem.id}) is still queued`,
+    );
   }
 }
 

@@ -11,7 +11,10 @@ import { DateButton } from '../editor/DateButton';
 import { DiscountCard } from '../editor/DiscountCard';
 import { EditorContent } from '../editor/EditorContent';
 import { EditorFooter } from '../editor/EditorFooter';
-import { useEditorCounterpartiesQuery, useEditorProductsQuery } from '../editor/editorQueries';
+import {
+  useEditorCounterpartiesQuery,
+  useEditorProductsQuery,
+} from '../editor/editorQueries';
 import { pickCounterparty } from '../editor/OrderCounterpartySheet';
 import { useDraftDiscardGuard, useOrderDraft } from '../editor/useOrderDraft';
 import { buildSaleRequest, createDraftFromQueueItem } from './saleRequest';
@@ -26,7 +29,10 @@ export function NewSaleScreen({ navigation, route }) {
   const products = useEditorProductsQuery().data ?? [];
   const counterparties = useEditorCounterpartiesQuery().data ?? [];
   const queueItem = findQueueItem(route.params?.recordId);
-  const editor = useOrderDraft('sale', queueItem && createDraftFromQueueItem(queueItem));
+  const editor = useOrderDraft(
+    'sale',
+    queueItem && createDraftFromQueueItem(queueItem),
+  );
   const { draft } = editor;
   // A sale that is paid in full needs no named customer.
   const counterparty =
@@ -65,10 +71,19 @@ export function NewSaleScreen({ navigation, route }) {
 
   return (
     <Screen>
-      <StackHeader title={t('sale.title')}><DateButton editor={editor} /></StackHeader>
+      <StackHeader title={t('sale.title')}>
+        <DateButton editor={editor} />
+      </StackHeader>
       <CounterpartyBar
-        name={counterparty ? formatCounterpartyName(counterparty) : t('sale.chooseCustomer')}
-        note={receivableCents > 0 && t('sale.owes', { amount: formatAmount(receivableCents) })}
+        name={
+          counterparty
+            ? formatCounterpartyName(counterparty)
+            : t('sale.chooseCustomer')
+        }
+        note={
+          receivableCents > 0 &&
+          t('sale.owes', { amount: formatAmount(receivableCents) })
+        }
         onChange={pickCustomer}
       />
       <EditorContent editor={editor}>

@@ -1,8 +1,18 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { getStock } from '../../../../server/test/support/trades';
-import { addSaleLine, getTotal, listOrders, openNewSale } from '../../../../test/orderForms';
-import { fillField, pressButton, pressKeys, selectOption } from '../../../../test/renderApp';
+import {
+  addSaleLine,
+  getTotal,
+  listOrders,
+  openNewSale,
+} from '../../../../test/orderForms';
+import {
+  fillField,
+  pressButton,
+  pressKeys,
+  selectOption,
+} from '../../../../test/renderApp';
 
 async function saveSale() {
   await pressButton('Save sale');
@@ -29,7 +39,9 @@ test('sells beyond the stock once the user consents', async () => {
   await pressButton('Sell anyway');
 
   await screen.findByText('Record verified');
-  expect(await getStock(business, product.id)).toMatchObject({ onHand: '-20.000' });
+  expect(await getStock(business, product.id)).toMatchObject({
+    onHand: '-20.000',
+  });
 });
 
 test('converts the price when the keypad changes unit', async () => {
@@ -38,7 +50,9 @@ test('converts the price when the keypad changes unit', async () => {
 
   await selectOption('jin');
 
-  expect(screen.getByRole('radio', { name: '¥ per jin: 2.25' })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('radio', { name: '¥ per jin: 2.25' }),
+  ).toBeOnTheScreen();
 });
 
 test('asks for a missing quantity', async () => {
@@ -74,7 +88,9 @@ test('refuses a discount above the subtotal', async () => {
 
   await fillField('Discount', '144.51');
 
-  expect(screen.getByRole('alert')).toHaveTextContent('The discount is more than the subtotal.');
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    'The discount is more than the subtotal.',
+  );
 });
 
 test('saves a part payment with the sale', async () => {
@@ -88,7 +104,9 @@ test('saves a part payment with the sale', async () => {
   await pressButton('Done');
   await saveSale();
 
-  expect(await listOrders(business)).toMatchObject([{ paidCents: 400, dueCents: 600 }]);
+  expect(await listOrders(business)).toMatchObject([
+    { paidCents: 400, dueCents: 600 },
+  ]);
 });
 
 test('sells to the walk-in customer when paid in full', async () => {
@@ -98,7 +116,9 @@ test('sells to the walk-in customer when paid in full', async () => {
   await selectOption('WeChat');
   await saveSale();
 
-  expect(await listOrders(business)).toMatchObject([{ status: 'paid', counterparty: { isWalkIn: true } }]);
+  expect(await listOrders(business)).toMatchObject([
+    { status: 'paid', counterparty: { isWalkIn: true } },
+  ]);
 });
 
 test('backdates a sale', async () => {
