@@ -31,3 +31,9 @@ export function assertLossWithinLot(qtyMilli, remainingMilli) {
     );
   }
 }
+
+/** Returns the lost fraction of the cost that left stock, or null when no cost left it. */
+export function calculateLossRate({ lossCents, soldCostCents }) {
+  const outgoingCents = lossCents + soldCostCents;
+  return outgoingCents > 0 ? lossCents / outgoingCents : null;
+}

@@ -1,4 +1,5 @@
 import { z } from '@hono/zod-openapi';
+import { createPageQuerySchema } from '../../http/pagination.js';
 import {
   centsSchema,
   dateSchema,
@@ -7,7 +8,10 @@ import {
   nameSchema,
   qtyInputSchema,
   qtySchema,
+  unitSchema,
 } from '../../http/schemas.js';
+
+export const restrictedCentsSchema = z.int().optional().describe('Omitted for a clerk');
 
 export const lotInputSchema = z
   .object({
@@ -24,12 +28,38 @@ export const lotSchema = z
   .object({
     id: idSchema,
     productId: idSchema,
+    productName: z.string(),
+    unit: unitSchema,
     qty: qtySchema,
-    costCents: z.int().optional().describe('Omitted for a clerk'),
+    costCents: restrictedCentsSchema,
     remainingQty: qtySchema,
-    remainingValueCents: z.int().optional().describe('Omitted for a clerk'),
+    remainingValueCents: restrictedCentsSchema,
     origin: z.string().nullable(),
     receivedAt: z.iso.datetime(),
     businessDate: dateSchema,
+    supplierId: idSchema.nullable(),
+    supplierName: z.string().nullable(),
+    orderId: idSchema.nullable().describe('The purchase that created the lot'),
+    stockCountId: idSchema.nullable().describe('The stock count that found it'),
+    voidedAt: z.iso.datetime().nullable(),
   })
   .openapi('Lot');
+
+export const lotQuerySchema = createPageQuerySchema([idSchema]);
+
+export const movementQuerySchema = createPageQuerySchema([z.int(), z.int()]);
+
+export const movementSchema = z
+  .object({
+    id: z.int(),
+    kind: z.string().describe('Such as `receipt`, `sale` or `loss`'),
+    qty: qtySchema.describe("The record's net change, over all lots"),
+    balanceQty: qtySchema.describe('`onHand` after the change'),
+    occurredAt: z.iso.datetime(),
+    businessDate: dateSchema,
+    recordType: z.enum(['order', 'loss', 'stockCount', 'lot']),
+    recordId: idSchema,
+    counterparty: z.object({ name: z.string(), isWalkIn: z.boolean() }).nullable(),
+    lossReason: z.string().nullable(),
+  })
+  .openapi('StockMovement');

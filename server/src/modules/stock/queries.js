@@ -18,13 +18,6 @@ export function listOpenShortages({ db, businessId }, productIds) {
     ORDER BY occurred_at, sequence_number`);
 }
 
-export function findLotById({ db, businessId }, id) {
-  return db.queryRow(sql`
-    SELECT id, product_id, qty, cost_cents, remaining_qty, remaining_value_cents, origin,
-      received_at, business_date
-    FROM stock_lots WHERE business_id = ${businessId} AND id = ${id}`);
-}
-
 /** Inserts empty lots; their receipt movements fill them. */
 export async function insertLots({ db, businessId, userId, now }, lots) {
   await db.queryRows(sql`
@@ -84,4 +77,12 @@ export function listNetMovements({ db, businessId }, sourceId) {
       sum(value_cents)::bigint AS value_cents
     FROM stock_movements WHERE business_id = ${businessId} AND source_id = ${sourceId}
     GROUP BY product_id, lot_id, line_index HAVING sum(qty) <> 0 ORDER BY min(id)`);
+}
+
+/** Lists each lot's share of a loss. */
+export function listLossMovements({ db, businessId }, lossId) {
+  return db.queryRows(sql`
+    SELECT product_id, lot_id, line_index, (qty * 1000)::bigint AS qty_milli, value_cents
+    FROM stock_movements
+    WHERE business_id = ${businessId} AND source_id = ${lossId} AND kind = 'loss' ORDER BY id`);
 }

@@ -1,6 +1,9 @@
+import { prorateCents } from '@dawnstall/domain/money';
 import { parseQty } from '@dawnstall/domain/quantity';
 import { redactFinanceFields } from '../../authorization.js';
 import { requireRecord } from '../../errors.js';
+import { createPage } from '../../http/pagination.js';
+import * as lotQueries from './lot-queries.js';
 import { coverShortages } from './position.js';
 import * as queries from './queries.js';
 
@@ -69,10 +72,8 @@ export async function receiveLots(transaction, lots) {
   );
 }
 
-/** Returns what `source.sourceId` drew to the same lots, and closes its open shortages. */
-export async function reverseDraws(transaction, source) {
-  const draws = await queries.listNetMovements(transaction, source.sourceId);
-  await increaseStock(
+function returnDraws(transaction, source, draws) {
+  return increaseStock(
     transaction,
     draws.map(draw => ({
       ...source,
@@ -83,10 +84,35 @@ export async function reverseDraws(transaction, source) {
   );
 }
 
+/** Returns what `source.sourceId` drew to the same lots, and closes its open shortages. */
+export async function reverseDraws(transaction, source) {
+  const draws = await queries.listNetMovements(transaction, source.sourceId);
+  await returnDraws(transaction, source, draws);
+}
+
+/** Returns the quantity and value of the loss `source.sourceId` to the lots that supplied it. */
+export async function reverseLoss(transaction, source) {
+  const draws = await queries.listLossMovements(transaction, source.sourceId);
+  await returnDraws(transaction, source, draws);
+}
+
+/** Values `qtyMilli` at the cost of the product's latest receipt, or at 0 when it has none. */
+export async function calculateLatestCostCents(context, productId, qtyMilli) {
+  const lot = await lotQueries.findLatestReceivedLot(context, productId);
+  return lot ? prorateCents(lot.costCents, qtyMilli, parseQty(lot.qty)) : 0;
+}
+
+function redactLot(context, lot) {
+  return redactFinanceFields(context, lot, ['costCents', 'remainingValueCents']);
+}
+
 export async function getLot(context, id) {
-  const lot = requireRecord(await queries.findLotById(context, id), 'lot', id);
-  return redactFinanceFields(context, lot, [
-    'costCents',
-    'remainingValueCents',
-  ]);
+  const lot = await lotQueries.findLotById(context, id);
+  return redactLot(context, requireRecord(lot, 'lot', id));
+}
+
+export async function listProductLots(context, productId, query) {
+  const rows = await lotQueries.listProductLots(context, productId, query);
+  const lots = rows.map(lot => redactLot(context, lot));
+  return createPage(lots, query.limit, lot => [lot.id]);
 }

@@ -1,0 +1,65 @@
+import { parseQty, serializeQty } from '@dawnstall/domain/quantity';
+import { MAX_STOCK_COUNT_LINES } from '@dawnstall/domain/stock';
+import { z } from '@hono/zod-openapi';
+import { uniqBy } from 'es-toolkit';
+import { createPageQuerySchema } from '../../http/pagination.js';
+import { dateSchema, idSchema, qtySchema, unitSchema } from '../../http/schemas.js';
+import { restrictedCentsSchema } from './schemas.js';
+
+function createDecimalSchema(pattern, message) {
+  return z.string().regex(pattern, message).transform(qty => serializeQty(parseQty(qty)));
+}
+
+const lineInputSchema = z.object({
+  productId: idSchema,
+  countedQty: createDecimalSchema(/^\d{1,7}(\.\d{1,3})?$/, 'expected a decimal string from 0 to 9999999.999'),
+  expectedQty: createDecimalSchema(/^-?\d{1,12}(\.\d{1,3})?$/, 'expected a decimal string')
+    .optional()
+    .describe('The `onHand` that the user saw. Any other refuses the count.'),
+});
+
+export const stockCountInputSchema = z
+  .object({
+    id: idSchema,
+    lines: z
+      .array(lineInputSchema)
+      .min(1)
+      .max(MAX_STOCK_COUNT_LINES)
+      .refine(
+        lines => uniqBy(lines, line => line.productId).length === lines.length,
+        'expected each productId once',
+      ),
+  })
+  .openapi('StockCountInput');
+
+export const stockCountSummarySchema = z
+  .object({
+    id: idSchema,
+    occurredAt: z.iso.datetime(),
+    businessDate: dateSchema,
+    createdBy: idSchema,
+    lineCount: z.int(),
+    differenceCount: z.int(),
+    differenceCents: restrictedCentsSchema,
+  })
+  .openapi('StockCountSummary');
+
+export const stockCountSchema = stockCountSummarySchema
+  .extend({
+    lines: z.array(
+      z.object({
+        productId: idSchema,
+        productName: z.string(),
+        category: z.string().nullable(),
+        unit: unitSchema,
+        expectedQty: qtySchema,
+        countedQty: qtySchema,
+        differenceCents: restrictedCentsSchema,
+        lossId: idSchema.nullable(),
+        lotId: idSchema.nullable(),
+      }),
+    ),
+  })
+  .openapi('StockCount');
+
+export const stockCountQuerySchema = createPageQuerySchema([z.int()]);

@@ -1,0 +1,47 @@
+import sql, { empty } from 'sql-template-tag';
+
+const FROM_SAME_POSTING = sql`
+  FROM stock_movements sibling
+  WHERE sibling.source_id = movement.source_id AND sibling.business_id = movement.business_id
+    AND sibling.product_id = movement.product_id AND sibling.kind = movement.kind`;
+
+/**
+ * Lists a product's movements, latest posting first, with those of one record and kind summed into
+ * one row. Shortage covers and revaluations are left out, because they do not change `onHand`.
+ */
+export function listMovements({ db, businessId }, productId, { limit, beforeId }) {
+  return db.queryRows(sql`
+    WITH posting AS (
+      SELECT movement.id, kind, source_id, lot_id, occurred_at, business_date, total.qty
+      FROM stock_movements movement
+      CROSS JOIN LATERAL (
+        SELECT min(sibling.id) AS first_id, sum(sibling.qty) AS qty ${FROM_SAME_POSTING}
+      ) total
+      WHERE business_id = ${businessId} AND product_id = ${productId}
+        AND kind NOT IN ('shortage_cover', 'revaluation') AND movement.id = total.first_id
+        ${beforeId === undefined ? empty : sql`AND movement.id < ${beforeId}`}
+      ORDER BY movement.id DESC LIMIT ${limit + 1}
+    )
+    SELECT posting.id, posting.kind, posting.qty, posting.occurred_at, posting.business_date,
+      coalesce(source.type, 'lot') AS record_type,
+      coalesce(source.id, posting.lot_id, posting.source_id) AS record_id,
+      source.counterparty, source.loss_reason
+    FROM posting
+    LEFT JOIN LATERAL (
+      SELECT 'order' AS type, trade_order.id, NULL AS loss_reason,
+        (SELECT json_build_object('name', name, 'isWalkIn', is_walk_in) FROM counterparties
+          WHERE business_id = ${businessId} AND id = trade_order.counterparty_id) AS counterparty
+      FROM trade_orders trade_order WHERE business_id = ${businessId} AND id = posting.source_id
+      UNION ALL
+      SELECT 'loss', id, reason, NULL FROM loss_records
+      WHERE business_id = ${businessId} AND id = posting.source_id
+      UNION ALL
+      SELECT 'stockCount', id, NULL, NULL FROM stock_counts
+      WHERE business_id = ${businessId} AND id = posting.source_id
+      UNION ALL
+      SELECT 'lot', id, NULL, NULL FROM stock_lots
+      WHERE business_id = ${businessId} AND id = posting.source_id
+      LIMIT 1
+    ) source ON true
+    ORDER BY posting.id DESC`);
+}
