@@ -1,4 +1,5 @@
 import { countDaysBetween } from './dates.js';
+import { parseQty } from './quantity.js';
 
 export const MAX_STOCK_COUNT_LINES = 500;
 
@@ -16,4 +17,22 @@ export function isLotAgeing(category, lotDate, today) {
     countDaysBetween(lotDate, today) >=
     (AGEING_DAYS_BY_CATEGORY.get(category) ?? DEFAULT_AGEING_DAYS)
   );
+}
+
+/** Returns `oversold`, `ageing` or null. */
+export function deriveStockFlag({ onHand, category, oldestLotDate }, today) {
+  const onHandMilli = parseQty(onHand);
+  if (onHandMilli < 0) {
+    return 'oversold';
+  }
+  return onHandMilli > 0 && isLotAgeing(category, oldestLotDate, today) ? 'ageing' : null;
+}
+
+/** Returns a count line's gain, which is negative for shrinkage. */
+export function calculateDifferenceMilli({ countedQty, expectedQty }) {
+  return parseQty(countedQty) - parseQty(expectedQty);
+}
+
+export function isInStock({ onHand }) {
+  return parseQty(onHand) > 0;
 }

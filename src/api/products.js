@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { apiClient } from './client';
 import { applyQueueToProducts } from './pending/products';
 import { refreshAfterWrite } from './queryClient';
@@ -5,11 +6,18 @@ import { useCollectionQuery, useQueryWithQueue } from './queryHooks';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
-/** @returns {{ data?: Schemas['Product'][] }} All products, archived ones included. */
-export function useProductsQuery() {
+/**
+ * The stock leaves out the queued record `excludedRecordId`, for the form that writes that record.
+ * @returns {{ data?: Schemas['Product'][] }} All products, archived ones included.
+ */
+export function useProductsQuery({ excludedRecordId } = {}) {
   return useQueryWithQueue(
     useCollectionQuery('/products'),
-    applyQueueToProducts,
+    useCallback(
+      (products, items) =>
+        applyQueueToProducts(products, items.filter(item => item.id !== excludedRecordId)),
+      [excludedRecordId],
+    ),
   );
 }
 

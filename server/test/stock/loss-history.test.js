@@ -43,6 +43,14 @@ test('totals the whole of each listed date, without voided losses', async () => 
   expect(body.dayTotals).toEqual([{ businessDate: '2027-01-09', valueCents: 300 }]);
 });
 
+test('totals the whole period on its first page', async () => {
+  const { business } = await createBusinessWithLosses();
+
+  const { body } = await business.get('/losses?limit=1&startDate=2027-01-03');
+
+  expect(body.valueCents).toBe(500);
+});
+
 test('sums the losses and the cost sold in 7 days, without reversed records', async () => {
   const { business, product } = await createBusinessWithLosses();
   await createSale(business, { product, qty: '45' });

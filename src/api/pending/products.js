@@ -1,6 +1,7 @@
 import { prorateCents } from '@dawnstall/domain/money';
 import { parseQty, serializeQty } from '@dawnstall/domain/quantity';
 import { sumStockedQtyByProduct } from '@dawnstall/domain/shortages';
+import { listPendingLosses } from './losses';
 import { listPendingOrders } from './orders';
 import { appendPendingRecords } from './records';
 
@@ -11,7 +12,7 @@ const NO_STOCK = {
   hasMovements: false,
 };
 
-/** The device has no lots, so it estimates the value at the average cost until the sale syncs. */
+/** The device has no lots, so it estimates the value at the average cost until the record syncs. */
 function subtractStock(product, qtyMilli) {
   const onHandMilli = parseQty(product.onHand);
   const remainingMilli = onHandMilli - qtyMilli;
@@ -33,13 +34,13 @@ export function applyQueueToProducts(storedProducts, items) {
     type: 'product',
     defaults: NO_STOCK,
   });
-  const soldQtyById = sumStockedQtyByProduct(
-    listPendingOrders(items).flatMap(order => order.lines),
+  const drawnQtyById = sumStockedQtyByProduct(
+    [...listPendingOrders(items).flatMap(order => order.lines), ...listPendingLosses(items)],
     new Map(products.map(product => [product.id, product])),
   );
   return products.map(product =>
-    soldQtyById.has(product.id)
-      ? subtractStock(product, soldQtyById.get(product.id))
+    drawnQtyById.has(product.id)
+      ? subtractStock(product, drawnQtyById.get(product.id))
       : product,
   );
 }

@@ -25,7 +25,7 @@ function createFormValues(product) {
   };
 }
 
-export function ProductFormScreen() {
+export function ProductFormScreen({ navigation }) {
   const { t } = useTranslation();
   const {
     id,
@@ -48,6 +48,7 @@ export function ProductFormScreen() {
       title={product ? t('products.edit') : t('products.add')}
       record={product}
       removeRecord={removeProduct}
+      onRemoved={() => navigation.popToTop()}
     >
       <ProductFields
         isUnitFixed={product?.hasMovements}

@@ -1,16 +1,15 @@
 import { countDaysBetween } from '@dawnstall/domain/dates';
-import { parseQty } from '@dawnstall/domain/quantity';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { deriveStockFlag } from '@dawnstall/domain/stock';
 import { useTranslation } from 'react-i18next';
-import { Amount } from '../../components/Amount';
 import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/lists/ListRow';
 import { ProductAvatar } from '../../components/products/ProductAvatar';
+import { QuantityWithValue } from '../../components/products/QuantityWithValue';
 import { SyncBadge } from '../../components/SyncBadge';
-import { Text } from '../../components/Text';
-import { useToday } from '../../store/session';
+import { useCapability, useToday } from '../../store/session';
 import { joinCaption } from '../../utils/formatNames';
-import { formatQty, formatUnitPrice } from '../../utils/formatNumbers';
+import { formatUnitPrice } from '../../utils/formatNumbers';
+import { StockFlagBadge } from './StockBadges';
 
 function useStockStatus(product) {
   const { t } = useTranslation();
@@ -18,12 +17,8 @@ function useStockStatus(product) {
   if (product.queueItem) {
     return { badge: <SyncBadge queueItem={product.queueItem} /> };
   }
-  if (parseQty(product.onHand) < 0) {
-    return {
-      badge: (
-        <Badge tone="error" icon={TriangleAlert} label={t('stock.oversold')} />
-      ),
-    };
+  if (deriveStockFlag(product, today)) {
+    return { badge: <StockFlagBadge product={product} /> };
   }
   if (product.openLotCount === 0) {
     return {
@@ -45,6 +40,7 @@ function useStockStatus(product) {
 
 export function StockRow({ product, onPress }) {
   const { t } = useTranslation();
+  const canViewFinance = useCapability('viewFinance');
   return (
     <ListRow
       leading={<ProductAvatar product={product} />}
@@ -55,16 +51,7 @@ export function StockRow({ product, onPress }) {
       {product.offInventory ? (
         <Badge label={t('products.offInventory')} />
       ) : (
-        <>
-          <Text variant="name">{formatQty(product.onHand, product.unit)}</Text>
-          {product.valueCents !== undefined && (
-            <Amount
-              cents={product.valueCents}
-              variant="caption"
-              color="textSecondary"
-            />
-          )}
-        </>
+        <QuantityWithValue qty={product.onHand} unit={product.unit} valueCents={canViewFinance ? product.valueCents : undefined} />
       )}
     </ListRow>
   );

@@ -1,93 +1,84 @@
-import { sumBy } from '@dawnstall/domain/decimal';
-import { parseQty } from '@dawnstall/domain/quantity';
+import { isInStock } from '@dawnstall/domain/stock';
 import { useNavigation } from '@react-navigation/native';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import PackageX from 'lucide-react-native/icons/package-x';
 import Plus from 'lucide-react-native/icons/plus';
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProductsQuery } from '../../api/products';
-import { Button, IconButton } from '../../components/Button';
-import { Card } from '../../components/Card';
+import { IconButton, TextButton } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { FigureStrip } from '../../components/FigureStrip';
-import { Footer, Screen } from '../../components/layout/Screen';
+import { Screen, ScreenContent } from '../../components/layout/Screen';
 import { SyncBanner } from '../../components/layout/SyncBanner';
 import { TabHeader } from '../../components/layout/TabHeader';
-import { CardList, ListToolbar } from '../../components/lists/CardList';
+import { CardList } from '../../components/lists/CardList';
 import { createArchiveSections } from '../../components/lists/createArchiveSections';
-import {
-  NoResultsState,
-  SearchField,
-  SearchToggle,
-} from '../../components/lists/SearchField';
-import { useFuzzySearch } from '../../components/lists/useFuzzySearch';
+import { NoResultsState, SearchToggle } from '../../components/lists/SearchField';
+import { showActionMenu } from '../../components/overlays/OptionSheet';
 import { QueryView } from '../../components/QueryView';
-import { useCapability } from '../../store/session';
+import { ProductSearchBar, useProductFilter } from './ProductFilter';
+import { StockFigures } from './StockFigures';
+import { StockFooter } from './StockFooter';
 import { StockRow } from './StockRow';
 
-function StockFigures({ products }) {
+const MENU_ITEMS = [
+  { labelKey: 'stock.count.start', icon: ClipboardCheck, routeName: 'StockCountForm' },
+  { labelKey: 'losses.history', icon: PackageX, routeName: 'Losses' },
+  { labelKey: 'stock.count.history', icon: ClipboardList, routeName: 'StockCounts' },
+  { labelKey: 'stock.pickCommonProduce', icon: ShoppingBasket, routeName: 'StarterCatalogue' },
+];
+
+function EmptyCatalogue() {
   const { t } = useTranslation();
-  const canViewFinance = useCapability('viewFinance');
-  const oversoldCount = products.filter(
-    product => parseQty(product.onHand) < 0,
-  ).length;
+  const navigation = useNavigation();
   return (
-    <Card>
-      <FigureStrip
-        figures={[
-          canViewFinance && {
-            label: t('stock.value'),
-            cents: sumBy(products, product => product.valueCents ?? 0),
-          },
-          {
-            label: t('stock.productCount'),
-            text: String(products.filter(product => !product.archived).length),
-          },
-          {
-            label: t('stock.oversold'),
-            text: String(oversoldCount),
-            color: oversoldCount > 0 ? 'error' : 'text',
-          },
-        ]}
+    <ScreenContent canRefresh gap={null}>
+      <EmptyState
+        illustration="crate"
+        title={t('stock.emptyTitle')}
+        message={t('stock.emptyMessage')}
+        action={{
+          label: t('stock.pickCommonProduce'),
+          onPress: () => navigation.navigate('StarterCatalogue'),
+        }}
       />
-    </Card>
+      <TextButton label={t('stock.addOwnProduct')} onPress={() => navigation.navigate('ProductForm')} />
+    </ScreenContent>
   );
 }
 
 function StockList({ products, searchText }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const matches = useFuzzySearch(products, searchText);
-  const addAction = {
-    label: t('products.add'),
-    variant: 'secondary',
-    onPress: () => navigation.navigate('ProductForm'),
-  };
+  const { matches, chips } = useProductFilter(products, searchText);
   return (
     <CardList
       header={
-        products.length > 0 &&
-        !searchText && <StockFigures products={products} />
+        searchText ? null : (
+          <>
+            <StockFigures products={products} />
+            {chips}
+          </>
+        )
       }
       sections={createArchiveSections(matches)}
       renderItem={product => (
         <StockRow
           product={product}
-          onPress={() =>
-            navigation.navigate('ProductForm', { recordId: product.id })
-          }
+          onPress={() => navigation.navigate('ProductDetail', { productId: product.id })}
         />
       )}
       emptyState={
-        searchText ? (
-          <NoResultsState action={addAction} />
-        ) : (
-          <EmptyState
-            illustration="crate"
-            title={t('stock.emptyTitle')}
-            message={t('stock.emptyMessage')}
-            action={addAction}
-          />
-        )
+        <NoResultsState
+          action={{
+            label: t('products.add'),
+            variant: 'secondary',
+            onPress: () => navigation.navigate('ProductForm'),
+          }}
+        />
       }
     />
   );
@@ -96,36 +87,34 @@ function StockList({ products, searchText }) {
 export function StockScreen({ navigation }) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState(null);
+  const query = useProductsQuery();
+
+  function openMenu() {
+    showActionMenu({
+      title: t('common.tabs.Stock'),
+      actions: MENU_ITEMS.map(({ labelKey, icon, routeName }) => ({
+        label: t(labelKey),
+        icon,
+        onPress: () => navigation.navigate(routeName),
+      })),
+    });
+  }
+
   return (
     <Screen>
       <TabHeader title={t('common.tabs.Stock')}>
         <SearchToggle searchText={searchText} onChange={setSearchText} />
-        <IconButton
-          label={t('products.add')}
-          icon={Plus}
-          onPress={() => navigation.navigate('ProductForm')}
-        />
+        <IconButton label={t('products.add')} icon={Plus} onPress={() => navigation.navigate('ProductForm')} />
+        <IconButton label={t('stock.more')} icon={Ellipsis} onPress={openMenu} />
       </TabHeader>
       <SyncBanner />
-      {searchText !== null && (
-        <ListToolbar>
-          <SearchField
-            label={t('products.search')}
-            value={searchText}
-            onChange={setSearchText}
-            autoFocus
-          />
-        </ListToolbar>
-      )}
-      <QueryView query={useProductsQuery()}>
-        {products => <StockList products={products} searchText={searchText} />}
+      <ProductSearchBar searchText={searchText} onChange={setSearchText} />
+      <QueryView query={query}>
+        {products =>
+          products.length > 0 ? <StockList products={products} searchText={searchText} /> : <EmptyCatalogue />
+        }
       </QueryView>
-      <Footer>
-        <Button
-          label={t('stock.receive')}
-          onPress={() => navigation.navigate('ReceiveStock')}
-        />
-      </Footer>
+      <StockFooter hasStock={query.data?.some(isInStock)} />
     </Screen>
   );
 }

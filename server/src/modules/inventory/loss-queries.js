@@ -62,6 +62,15 @@ export function sumLossesByDate({ db, businessId }, filter, businessDates) {
   );
 }
 
+export function sumLosses({ db, businessId }, filter) {
+  return db.queryRow(
+    sql`
+      SELECT coalesce(sum(value_cents), 0)::bigint AS value_cents FROM loss_records
+      WHERE ${buildFilterCondition(businessId, filter)} AND voided_at IS NULL`,
+    { prepare: false },
+  );
+}
+
 /** Movements are reached through their orders, which spares a sale one more index to write. */
 export function sumLossesAndSoldCost({ db, businessId }, period) {
   const isInPeriod = buildFilterCondition(businessId, period);

@@ -56,6 +56,7 @@ export const lossQuerySchema = createPageQuerySchema([dateSchema, instantInputSc
 
 export const lossPageSchema = createPageSchema(lossSchema)
   .extend({
+    valueCents: z.int().optional().describe('The total of all pages, on the first page of a query with `startDate`. Omitted for a clerk'),
     dayTotals: z
       .array(z.object({ businessDate: dateSchema, valueCents: restrictedCentsSchema }))
       .describe("All matching losses on the page's dates, without voided ones"),

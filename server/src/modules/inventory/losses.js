@@ -38,7 +38,9 @@ export function listLosses(context, query) {
     );
     const dates = uniq(items.map(row => row.businessDate));
     const dayTotals = await queries.sumLossesByDate(snapshot, query, dates);
+    const hasTotal = query.startDate && !query.cursor;
     return {
+      ...(hasTotal && redactValue(context, await queries.sumLosses(snapshot, query))),
       items: items.map(row => serializeLoss(context, row)),
       nextCursor,
       dayTotals: dayTotals.map(totals => redactValue(context, totals)),

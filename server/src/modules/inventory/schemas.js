@@ -29,6 +29,7 @@ export const lotSchema = z
     id: idSchema,
     productId: idSchema,
     productName: z.string(),
+    category: z.string().nullable(),
     unit: unitSchema,
     qty: qtySchema,
     costCents: restrictedCentsSchema,

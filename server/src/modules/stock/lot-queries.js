@@ -1,7 +1,7 @@
 import sql, { empty } from 'sql-template-tag';
 
 const SELECT_LOTS = sql`
-  SELECT lot.id, lot.product_id, product.name AS product_name, product.unit, lot.qty,
+  SELECT lot.id, lot.product_id, product.name AS product_name, product.category, product.unit, lot.qty,
     lot.cost_cents, lot.remaining_qty, lot.remaining_value_cents, lot.origin, lot.received_at,
     lot.business_date, lot.supplier_id, supplier.name AS supplier_name, lot.order_id,
     count_line.stock_count_id, lot.voided_at

@@ -1,0 +1,85 @@
+import { addMilliseconds, calculateBusinessDate, countDaysBetween, DAY_MS } from '@dawnstall/domain/dates';
+import { MAX_NOTE_LENGTH } from '@dawnstall/domain/limits';
+import { assertLossWithinLot, calculateLossCents, DEFAULT_LOSS_STAGE } from '@dawnstall/domain/losses';
+import { parseQty, parseTypedQty, serializeQty } from '@dawnstall/domain/quantity';
+import { pick } from 'es-toolkit';
+import { z } from 'zod';
+import { createFieldSchema, createTextSchema, requirePositive, selectionSchema } from '../../../components/forms/schemas';
+import { trimDecimal } from '../../../utils/formatNumbers';
+
+export function createEmptyLossValues({ productId = null, today }) {
+  return {
+    productId,
+    qty: '',
+    reason: 'spoilage',
+    stage: DEFAULT_LOSS_STAGE,
+    lot: null,
+    images: [],
+    note: '',
+    date: today,
+  };
+}
+
+export function createQueuedLossValues({ body, labels, images, businessDate }) {
+  return {
+    ...pick(body, ['productId', 'reason', 'stage']),
+    qty: trimDecimal(body.qty),
+    lot: labels.lot,
+    images,
+    note: body.note ?? '',
+    date: businessDate,
+  };
+}
+
+/** Returns the typed loss's `qty` and `valueCents`. Throws when the product or lot has less. */
+export function parseLossQty(qtyText, product, lot) {
+  const qtyMilli = requirePositive(parseTypedQty(qtyText, product.unit));
+  const valueCents = calculateLossCents(qtyMilli, {
+    onHandMilli: parseQty(product.onHand),
+    valueCents: product.valueCents ?? 0,
+  });
+  if (lot) {
+    assertLossWithinLot(qtyMilli, parseQty(lot.remainingQty));
+  }
+  return {
+    qty: serializeQty(qtyMilli),
+    valueCents: product.valueCents === undefined ? undefined : valueCents,
+  };
+}
+
+export function createLossSchema(product, lot) {
+  return z.looseObject({
+    productId: z.preprocess(() => product?.id, selectionSchema),
+    qty: createFieldSchema(text => product && parseLossQty(text, product, lot).qty),
+    note: createTextSchema({ maxLength: MAX_NOTE_LENGTH, emptyValue: undefined }),
+  });
+}
+
+/** Moves `instant` by whole days to the business date `date`. */
+export function moveInstantToDate(instant, date, business) {
+  const dayCount = countDaysBetween(calculateBusinessDate(instant, business), date);
+  return addMilliseconds(instant, dayCount * DAY_MS);
+}
+
+/** Builds the argument of `submitRecord` from the parsed form values. */
+export function buildLossRequest(values, { id, product, occurredAt }) {
+  const { lot, images } = values;
+  return {
+    type: 'loss',
+    body: {
+      id,
+      ...pick(values, ['productId', 'qty', 'reason', 'stage', 'note']),
+      lotId: lot?.id,
+      occurredAt,
+    },
+    labels: {
+      productName: product.name,
+      category: product.category,
+      unit: product.unit,
+      valueCents: parseLossQty(values.qty, product).valueCents,
+      lot: lot && pick(lot, ['id', 'receivedAt', 'remainingQty']),
+    },
+    dependencyIds: [product.id],
+    images,
+  };
+}
