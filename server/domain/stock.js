@@ -25,7 +25,9 @@ export function deriveStockFlag({ onHand, category, oldestLotDate }, today) {
   if (onHandMilli < 0) {
     return 'oversold';
   }
-  return onHandMilli > 0 && isLotAgeing(category, oldestLotDate, today) ? 'ageing' : null;
+  return onHandMilli > 0 && isLotAgeing(category, oldestLotDate, today)
+    ? 'ageing'
+    : null;
 }
 
 /** Returns a count line's gain, which is negative for shrinkage. */

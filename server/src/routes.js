@@ -4,6 +4,8 @@ import { counterpartyRoutes } from './modules/counterparties/routes.js';
 import { counterpartyHistoryRoutes } from './modules/counterparty-history/routes.js';
 import { financeRoutes } from './modules/finance/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
+import { stockCountRoutes } from './modules/inventory/count-routes.js';
+import { lossRoutes } from './modules/inventory/loss-routes.js';
 import { receiptRoutes } from './modules/inventory/receipt-routes.js';
 import { inventoryRoutes } from './modules/inventory/routes.js';
 import { ledgerRoutes } from './modules/ledger/routes.js';
@@ -22,6 +24,8 @@ export const routes = [
   ...counterpartyHistoryRoutes,
   ...financeRoutes,
   ...healthRoutes,
+  ...stockCountRoutes,
+  ...lossRoutes,
   ...receiptRoutes,
   ...inventoryRoutes,
   ...ledgerRoutes,

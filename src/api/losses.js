@@ -1,9 +1,17 @@
 import { useCallback } from 'react';
 import { isUnsynced, useQueueItems } from '../store/offlineQueue';
 import { apiClient } from './client';
-import { applyQueueToLossPages, createPendingLoss, listMatchingQueuedLosses } from './pending/losses';
+import {
+  applyQueueToLossPages,
+  createPendingLoss,
+  listMatchingQueuedLosses,
+} from './pending/losses';
 import { refreshAfterWrite } from './queryClient';
-import { usePagedQuery, useQueryWithQueue, useResourceQuery } from './queryHooks';
+import {
+  usePagedQuery,
+  useQueryWithQueue,
+  useResourceQuery,
+} from './queryHooks';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
@@ -15,18 +23,26 @@ const NO_PAGES = { pages: [] };
  */
 export function useLossesQuery(filter) {
   const query = usePagedQuery('/losses', filter);
-  const queuedLosses = listMatchingQueuedLosses(useQueueItems(isUnsynced), filter);
+  const queuedLosses = listMatchingQueuedLosses(
+    useQueueItems(isUnsynced),
+    filter,
+  );
   const isQueueOnly = !query.data && query.isError && queuedLosses.length > 0;
   return useQueryWithQueue(
     isQueueOnly ? { ...query, data: NO_PAGES } : query,
-    useCallback(({ pages }, items) => applyQueueToLossPages(pages, items, filter), [filter]),
+    useCallback(
+      ({ pages }, items) => applyQueueToLossPages(pages, items, filter),
+      [filter],
+    ),
   );
 }
 
 /** @returns {{ data?: Schemas['Loss'] }} A loss that is still queued has a `queueItem`. */
 export function useLossQuery(id) {
   const items = useQueueItems(item => item.id === id);
-  const query = useResourceQuery(`/losses/${id}`, { enabled: !items.some(isUnsynced) });
+  const query = useResourceQuery(`/losses/${id}`, {
+    enabled: !items.some(isUnsynced),
+  });
   return { ...query, data: query.data ?? items.map(createPendingLoss)[0] };
 }
 

@@ -15,7 +15,10 @@ export function useProductsQuery({ excludedRecordId } = {}) {
     useCollectionQuery('/products'),
     useCallback(
       (products, items) =>
-        applyQueueToProducts(products, items.filter(item => item.id !== excludedRecordId)),
+        applyQueueToProducts(
+          products,
+          items.filter(item => item.id !== excludedRecordId),
+        ),
       [excludedRecordId],
     ),
   );

@@ -2,7 +2,12 @@ import { useCallback } from 'react';
 import { apiClient } from './client';
 import { applyQueueToLots, applyQueueToMovementPages } from './pending/stock';
 import { refreshAfterWrite, refreshQueries } from './queryClient';
-import { useCollectionQuery, usePagedQuery, useQueryWithQueue, useResourceQuery } from './queryHooks';
+import {
+  useCollectionQuery,
+  usePagedQuery,
+  useQueryWithQueue,
+  useResourceQuery,
+} from './queryHooks';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
@@ -10,7 +15,10 @@ import { useCollectionQuery, usePagedQuery, useQueryWithQueue, useResourceQuery 
 export function useOpenLotsQuery(product) {
   return useQueryWithQueue(
     useCollectionQuery(`/products/${product.id}/lots`),
-    useCallback((lots, items) => applyQueueToLots(lots, items, product), [product]),
+    useCallback(
+      (lots, items) => applyQueueToLots(lots, items, product),
+      [product],
+    ),
   );
 }
 
@@ -23,7 +31,10 @@ export function useLotQuery(id) {
 export function useMovementsQuery(product) {
   return useQueryWithQueue(
     usePagedQuery(`/products/${product.id}/movements`),
-    useCallback(({ pages }, items) => applyQueueToMovementPages(pages, items, product), [product]),
+    useCallback(
+      ({ pages }, items) => applyQueueToMovementPages(pages, items, product),
+      [product],
+    ),
   );
 }
 

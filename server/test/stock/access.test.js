@@ -1,7 +1,12 @@
 import { expect, test } from 'vitest';
 import { createTestBusiness, createTestMember } from '../support/businesses.js';
 import { readSuccessBody } from '../support/requests.js';
-import { createLoss, createProductWithLots, createStockCount, voidLoss } from '../support/stock.js';
+import {
+  createLoss,
+  createProductWithLots,
+  createStockCount,
+  voidLoss,
+} from '../support/stock.js';
 import { createStockedProduct } from '../support/trades.js';
 
 async function createRecordPaths(member) {
@@ -19,9 +24,16 @@ async function createRecordPaths(member) {
 
 test('omits every amount from what a clerk reads', async () => {
   const clerk = await createTestMember(await createTestBusiness(), 'clerk');
-  const paths = [...(await createRecordPaths(clerk)), '/losses', '/loss-summary', '/stock-counts'];
+  const paths = [
+    ...(await createRecordPaths(clerk)),
+    '/losses',
+    '/loss-summary',
+    '/stock-counts',
+  ];
 
-  const bodies = await Promise.all(paths.map(path => readSuccessBody(clerk.get(path))));
+  const bodies = await Promise.all(
+    paths.map(path => readSuccessBody(clerk.get(path))),
+  );
 
   expect(JSON.stringify(bodies)).not.toContain('Cents');
 });
@@ -30,9 +42,13 @@ test("answers 404 for another business's records", async () => {
   const paths = await createRecordPaths(await createTestBusiness());
   const otherBusiness = await createTestBusiness();
 
-  const responses = await Promise.all(paths.map(path => otherBusiness.get(path)));
+  const responses = await Promise.all(
+    paths.map(path => otherBusiness.get(path)),
+  );
 
-  expect(responses.map(response => response.status)).toEqual([404, 404, 404, 404, 404]);
+  expect(responses.map(response => response.status)).toEqual([
+    404, 404, 404, 404, 404,
+  ]);
 });
 
 test('refuses a void by a clerk', async () => {

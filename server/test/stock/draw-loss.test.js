@@ -16,7 +16,11 @@ function drawRandomLoss(seed) {
   const maxQtyMilli = sumBy(namedLot ? [namedLot] : lots, lot => lot.qtyMilli);
   const initialCents = sumValueCents(lots);
   const position = { lots, shortages: [], movements: [] };
-  const lossCents = drawLoss(position, {}, { qtyMilli: random.pickInteger(1, maxQtyMilli), lotId: namedLot?.id });
+  const lossCents = drawLoss(
+    position,
+    {},
+    { qtyMilli: random.pickInteger(1, maxQtyMilli), lotId: namedLot?.id },
+  );
   return { ...position, seed, initialCents, lossCents };
 }
 
@@ -24,7 +28,8 @@ const SEEDS = range(2000);
 
 test('conserves the total value over random lots', () => {
   const violations = SEEDS.map(drawRandomLoss).filter(
-    ({ lots, lossCents, initialCents }) => sumValueCents(lots) + lossCents !== initialCents,
+    ({ lots, lossCents, initialCents }) =>
+      sumValueCents(lots) + lossCents !== initialCents,
   );
 
   expect(violations).toEqual([]);
@@ -40,7 +45,8 @@ test('posts movements that sum to the value of the loss', () => {
 
 test('leaves no negative value, and no value in an empty lot', () => {
   const violations = SEEDS.flatMap(seed => drawRandomLoss(seed).lots).filter(
-    ({ qtyMilli, valueCents }) => valueCents < 0 || (qtyMilli === 0 && valueCents > 0),
+    ({ qtyMilli, valueCents }) =>
+      valueCents < 0 || (qtyMilli === 0 && valueCents > 0),
   );
 
   expect(violations).toEqual([]);

@@ -4,7 +4,13 @@ import { readSuccessBody } from './requests.js';
 import { createLot, createProduct } from './trades.js';
 
 /** Creates a product with one lot for each `[qty, costCents]`; by default 10 at 10.00, then 10 at 20.00. */
-export async function createProductWithLots(business, receipts = [['10', 10000], ['10', 20000]]) {
+export async function createProductWithLots(
+  business,
+  receipts = [
+    ['10', 10000],
+    ['10', 20000],
+  ],
+) {
   const product = await createProduct(business);
   const lots = [];
   for (const [qty, costCents] of receipts) {
@@ -53,6 +59,8 @@ export async function listLosses(business, queryString = '') {
 
 /** Returns `[remainingQty, remainingValueCents]` for each open lot, oldest first. */
 export async function listLotBalances(business, product) {
-  const { items } = await readSuccessBody(business.get(`/products/${product.id}/lots`));
+  const { items } = await readSuccessBody(
+    business.get(`/products/${product.id}/lots`),
+  );
   return items.map(lot => [lot.remainingQty, lot.remainingValueCents]);
 }

@@ -20,7 +20,10 @@ export function listPendingLosses(items) {
   return listQueuedLosses(items).filter(isAccepted);
 }
 
-export function listMatchingQueuedLosses(items, { reason, startDate, endDate }) {
+export function listMatchingQueuedLosses(
+  items,
+  { reason, startDate, endDate },
+) {
   return listQueuedLosses(items).filter(
     loss =>
       (!reason || loss.reason === reason) &&
@@ -41,13 +44,22 @@ export function applyQueueToLossPages(pages, items, filter) {
   const pendingLosses = queuedLosses.filter(isAccepted);
   // A date that spans two pages has its total in both.
   const storedTotals = new Map(
-    pages.flatMap(page => page.dayTotals).map(totals => [totals.businessDate, totals]),
+    pages
+      .flatMap(page => page.dayTotals)
+      .map(totals => [totals.businessDate, totals]),
   );
   return {
-    losses: orderBy([...queuedLosses, ...storedLosses], ['businessDate', 'occurredAt'], ['desc']),
+    losses: orderBy(
+      [...queuedLosses, ...storedLosses],
+      ['businessDate', 'occurredAt'],
+      ['desc'],
+    ),
     valueCents: sumValueCents([...pages.slice(0, 1), ...pendingLosses]),
     valueCentsByDate: mapValues(
-      groupBy([...storedTotals.values(), ...pendingLosses], record => record.businessDate),
+      groupBy(
+        [...storedTotals.values(), ...pendingLosses],
+        record => record.businessDate,
+      ),
       sumValueCents,
     ),
   };

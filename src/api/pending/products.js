@@ -35,7 +35,10 @@ export function applyQueueToProducts(storedProducts, items) {
     defaults: NO_STOCK,
   });
   const drawnQtyById = sumStockedQtyByProduct(
-    [...listPendingOrders(items).flatMap(order => order.lines), ...listPendingLosses(items)],
+    [
+      ...listPendingOrders(items).flatMap(order => order.lines),
+      ...listPendingLosses(items),
+    ],
     new Map(products.map(product => [product.id, product])),
   );
   return products.map(product =>

@@ -10,7 +10,11 @@ import { listPendingOrders } from './orders';
 function listPendingDraws(items, product) {
   const productsById = new Map([[product.id, product]]);
   const records = [
-    ...listPendingOrders(items).map(order => ({ ...order, kind: 'sale', recordType: 'order' })),
+    ...listPendingOrders(items).map(order => ({
+      ...order,
+      kind: 'sale',
+      recordType: 'order',
+    })),
     ...listPendingLosses(items).map(loss => ({
       ...loss,
       kind: 'loss',
@@ -23,7 +27,9 @@ function listPendingDraws(items, product) {
     .map(record => ({
       ...record,
       recordId: record.id,
-      qtyMilli: sumStockedQtyByProduct(record.lines, productsById).get(product.id),
+      qtyMilli: sumStockedQtyByProduct(record.lines, productsById).get(
+        product.id,
+      ),
     }))
     .filter(draw => draw.qtyMilli > 0);
 }
@@ -50,7 +56,10 @@ export function applyQueueToMovementPages(pages, items, product) {
 export function applyQueueToLots(lots, items, product) {
   const draws = listPendingDraws(items, product);
   const sumDrawsMilli = lotId =>
-    sumBy(draws.filter(draw => draw.lotId === lotId), draw => draw.qtyMilli);
+    sumBy(
+      draws.filter(draw => draw.lotId === lotId),
+      draw => draw.qtyMilli,
+    );
   let unassignedMilli = sumDrawsMilli(undefined);
   const openLots = [];
   for (const lot of lots) {

@@ -22,13 +22,23 @@ export function LossRow({ loss }) {
   const navigation = useNavigation();
   return (
     <ListRow
-      leading={<ProductAvatar product={{ name: loss.productName, category: loss.category }} />}
+      leading={
+        <ProductAvatar
+          product={{ name: loss.productName, category: loss.category }}
+        />
+      }
       title={loss.productName}
       caption={joinCaption(
         t(`losses.reasons.${loss.reason}`),
-        loss.stockCountId ? t('stock.count.title') : t(`losses.stages.${loss.stage}`),
+        loss.stockCountId
+          ? t('stock.count.title')
+          : t(`losses.stages.${loss.stage}`),
       )}
-      badge={Boolean(loss.queueItem || loss.voidedAt) && <LossStatusBadge loss={loss} />}
+      badge={
+        Boolean(loss.queueItem || loss.voidedAt) && (
+          <LossStatusBadge loss={loss} />
+        )
+      }
       onPress={() => navigation.navigate('LossDetail', { lossId: loss.id })}
     >
       <QuantityWithValue

@@ -4,13 +4,27 @@ import { Amount } from '../Amount';
 import { Text } from '../Text';
 
 /** The right side of a stock row. `valueCents` is undefined for a member who may not see it. */
-export function QuantityWithValue({ qty, unit, valueCents, color, hasPlusSign }) {
+export function QuantityWithValue({
+  qty,
+  unit,
+  valueCents,
+  color,
+  hasPlusSign,
+}) {
   const sign = hasPlusSign && parseQty(qty) > 0 ? '+' : '';
   return (
     <>
-      <Text variant="name" color={color}>{`${sign}${formatQty(qty, unit)}`}</Text>
+      <Text
+        variant="name"
+        color={color}
+      >{`${sign}${formatQty(qty, unit)}`}</Text>
       {valueCents !== undefined && (
-        <Amount cents={valueCents} variant="caption" color="textSecondary" hasPlusSign={hasPlusSign} />
+        <Amount
+          cents={valueCents}
+          variant="caption"
+          color="textSecondary"
+          hasPlusSign={hasPlusSign}
+        />
       )}
     </>
   );

@@ -5,7 +5,10 @@ import { useState } from 'react';
 import { ListToolbar } from '../../components/lists/CardList';
 import { SearchField } from '../../components/lists/SearchField';
 import { useFuzzySearch } from '../../components/lists/useFuzzySearch';
-import { BUILT_IN_CATEGORIES, formatCategory } from '../../components/products/categories';
+import {
+  BUILT_IN_CATEGORIES,
+  formatCategory,
+} from '../../components/products/categories';
 import { useToday } from '../../store/session';
 import { FilterChips } from './FilterChips';
 
@@ -14,17 +17,26 @@ function listFilterOptions(products, today) {
   const flagOptions = ['oversold', 'ageing'].map(flag => {
     const isMatch = product => deriveStockFlag(product, today) === flag;
     const productCount = products.filter(isMatch).length;
-    return { value: `flag:${flag}`, label: t(`stock.flagFilters.${flag}`, { productCount }), isMatch };
+    return {
+      value: `flag:${flag}`,
+      label: t(`stock.flagFilters.${flag}`, { productCount }),
+      isMatch,
+    };
   });
   const categories = uniq(
-    compact([...BUILT_IN_CATEGORIES.keys(), ...products.map(product => product.category)]),
+    compact([
+      ...BUILT_IN_CATEGORIES.keys(),
+      ...products.map(product => product.category),
+    ]),
   );
   const categoryOptions = categories.map(category => ({
     value: `category:${category}`,
     label: formatCategory(category),
     isMatch: product => product.category === category,
   }));
-  return [...flagOptions, ...categoryOptions].filter(option => products.some(option.isMatch));
+  return [...flagOptions, ...categoryOptions].filter(option =>
+    products.some(option.isMatch),
+  );
 }
 
 /** Returns the `matches` among `products` and the `chips` that filter them. A search ignores the chips. */
@@ -37,8 +49,16 @@ export function useProductFilter(products, searchText) {
   }
   const selectedOption = options.find(option => option.value === value);
   return {
-    matches: selectedOption ? products.filter(selectedOption.isMatch) : products,
-    chips: <FilterChips options={options} value={selectedOption?.value} onChange={setValue} />,
+    matches: selectedOption
+      ? products.filter(selectedOption.isMatch)
+      : products,
+    chips: (
+      <FilterChips
+        options={options}
+        value={selectedOption?.value}
+        onChange={setValue}
+      />
+    ),
   };
 }
 
@@ -47,7 +67,12 @@ export function ProductSearchBar({ searchText, onChange }) {
   return (
     searchText !== null && (
       <ListToolbar>
-        <SearchField label={t('products.search')} value={searchText} onChange={onChange} autoFocus />
+        <SearchField
+          label={t('products.search')}
+          value={searchText}
+          onChange={onChange}
+          autoFocus
+        />
       </ListToolbar>
     )
   );

@@ -5,7 +5,13 @@ import { sizes } from '../../theme';
 import { formatQty } from '../../utils/formatNumbers';
 
 /** The large quantity that leads a card. `product` needs `name` and `unit`. */
-export function QuantityFigure({ product, label, badge, qty, color = 'primary' }) {
+export function QuantityFigure({
+  product,
+  label,
+  badge,
+  qty,
+  color = 'primary',
+}) {
   return (
     <Row gap="md">
       <ProductAvatar product={product} size={sizes.avatarLarge} />

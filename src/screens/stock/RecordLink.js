@@ -11,8 +11,16 @@ const DETAIL_SCREENS = {
   order: { routeName: 'OrderDetail', paramName: 'orderId', icon: ReceiptText },
   loss: { routeName: 'LossDetail', paramName: 'lossId', icon: PackageX },
   lot: { routeName: 'LotDetail', paramName: 'lotId', icon: Package },
-  product: { routeName: 'ProductDetail', paramName: 'productId', icon: ShoppingBasket },
-  stockCount: { routeName: 'StockCountDetail', paramName: 'stockCountId', icon: ClipboardCheck },
+  product: {
+    routeName: 'ProductDetail',
+    paramName: 'productId',
+    icon: ShoppingBasket,
+  },
+  stockCount: {
+    routeName: 'StockCountDetail',
+    paramName: 'stockCountId',
+    icon: ClipboardCheck,
+  },
 };
 
 /** A `ListRow` that opens a record's detail screen. */

@@ -20,7 +20,10 @@ export function StockFigures({ products }) {
   const summary = useLossSummaryQuery().data;
   const lossFigure = canViewFinance
     ? { label: t('stock.lossRate'), text: formatLossRate(summary) }
-    : { label: t('stock.lossCount'), text: String(summary?.lossCount ?? MISSING_FIGURE) };
+    : {
+        label: t('stock.lossCount'),
+        text: String(summary?.lossCount ?? MISSING_FIGURE),
+      };
   return (
     <Card>
       <FigureStrip
@@ -36,7 +39,10 @@ export function StockFigures({ products }) {
           {
             ...lossFigure,
             onPress: () =>
-              navigation.navigate('Losses', { startDate: summary?.startDate, endDate: summary?.endDate }),
+              navigation.navigate('Losses', {
+                startDate: summary?.startDate,
+                endDate: summary?.endDate,
+              }),
           },
         ]}
       />

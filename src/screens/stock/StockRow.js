@@ -51,7 +51,11 @@ export function StockRow({ product, onPress }) {
       {product.offInventory ? (
         <Badge label={t('products.offInventory')} />
       ) : (
-        <QuantityWithValue qty={product.onHand} unit={product.unit} valueCents={canViewFinance ? product.valueCents : undefined} />
+        <QuantityWithValue
+          qty={product.onHand}
+          unit={product.unit}
+          valueCents={canViewFinance ? product.valueCents : undefined}
+        />
       )}
     </ListRow>
   );

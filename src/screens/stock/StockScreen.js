@@ -16,7 +16,10 @@ import { SyncBanner } from '../../components/layout/SyncBanner';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { CardList } from '../../components/lists/CardList';
 import { createArchiveSections } from '../../components/lists/createArchiveSections';
-import { NoResultsState, SearchToggle } from '../../components/lists/SearchField';
+import {
+  NoResultsState,
+  SearchToggle,
+} from '../../components/lists/SearchField';
 import { showActionMenu } from '../../components/overlays/OptionSheet';
 import { QueryView } from '../../components/QueryView';
 import { ProductSearchBar, useProductFilter } from './ProductFilter';
@@ -25,10 +28,22 @@ import { StockFooter } from './StockFooter';
 import { StockRow } from './StockRow';
 
 const MENU_ITEMS = [
-  { labelKey: 'stock.count.start', icon: ClipboardCheck, routeName: 'StockCountForm' },
+  {
+    labelKey: 'stock.count.start',
+    icon: ClipboardCheck,
+    routeName: 'StockCountForm',
+  },
   { labelKey: 'losses.history', icon: PackageX, routeName: 'Losses' },
-  { labelKey: 'stock.count.history', icon: ClipboardList, routeName: 'StockCounts' },
-  { labelKey: 'stock.pickCommonProduce', icon: ShoppingBasket, routeName: 'StarterCatalogue' },
+  {
+    labelKey: 'stock.count.history',
+    icon: ClipboardList,
+    routeName: 'StockCounts',
+  },
+  {
+    labelKey: 'stock.pickCommonProduce',
+    icon: ShoppingBasket,
+    routeName: 'StarterCatalogue',
+  },
 ];
 
 function EmptyCatalogue() {
@@ -45,7 +60,10 @@ function EmptyCatalogue() {
           onPress: () => navigation.navigate('StarterCatalogue'),
         }}
       />
-      <TextButton label={t('stock.addOwnProduct')} onPress={() => navigation.navigate('ProductForm')} />
+      <TextButton
+        label={t('stock.addOwnProduct')}
+        onPress={() => navigation.navigate('ProductForm')}
+      />
     </ScreenContent>
   );
 }
@@ -68,7 +86,9 @@ function StockList({ products, searchText }) {
       renderItem={product => (
         <StockRow
           product={product}
-          onPress={() => navigation.navigate('ProductDetail', { productId: product.id })}
+          onPress={() =>
+            navigation.navigate('ProductDetail', { productId: product.id })
+          }
         />
       )}
       emptyState={
@@ -104,14 +124,26 @@ export function StockScreen({ navigation }) {
     <Screen>
       <TabHeader title={t('common.tabs.Stock')}>
         <SearchToggle searchText={searchText} onChange={setSearchText} />
-        <IconButton label={t('products.add')} icon={Plus} onPress={() => navigation.navigate('ProductForm')} />
-        <IconButton label={t('stock.more')} icon={Ellipsis} onPress={openMenu} />
+        <IconButton
+          label={t('products.add')}
+          icon={Plus}
+          onPress={() => navigation.navigate('ProductForm')}
+        />
+        <IconButton
+          label={t('stock.more')}
+          icon={Ellipsis}
+          onPress={openMenu}
+        />
       </TabHeader>
       <SyncBanner />
       <ProductSearchBar searchText={searchText} onChange={setSearchText} />
       <QueryView query={query}>
         {products =>
-          products.length > 0 ? <StockList products={products} searchText={searchText} /> : <EmptyCatalogue />
+          products.length > 0 ? (
+            <StockList products={products} searchText={searchText} />
+          ) : (
+            <EmptyCatalogue />
+          )
         }
       </QueryView>
       <StockFooter hasStock={query.data?.some(isInStock)} />

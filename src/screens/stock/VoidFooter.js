@@ -9,11 +9,24 @@ import { useBusiness, useCapability } from '../../store/session';
 import { formatInstant } from '../../utils/formatDates';
 
 /** Offers `voidRecord` to an owner or manager, who first confirms `title` and `message`. */
-export function VoidFooter({ label, title, message, successMessage, voidRecord }) {
+export function VoidFooter({
+  label,
+  title,
+  message,
+  successMessage,
+  voidRecord,
+}) {
   const { t } = useTranslation();
 
   async function confirmAndVoid() {
-    if (await confirmAction({ title, message, confirmLabel: t('stock.void'), isDestructive: true })) {
+    if (
+      await confirmAction({
+        title,
+        message,
+        confirmLabel: t('stock.void'),
+        isDestructive: true,
+      })
+    ) {
       await voidRecord();
       showToast(successMessage);
     }
@@ -23,7 +36,12 @@ export function VoidFooter({ label, title, message, successMessage, voidRecord }
   return (
     useCapability('manageRecords') && (
       <Footer>
-        <Button label={label} variant="secondary" isDisabled={voiding.isRunning} onPress={voiding.run} />
+        <Button
+          label={label}
+          variant="secondary"
+          isDisabled={voiding.isRunning}
+          onPress={voiding.run}
+        />
       </Footer>
     )
   );
@@ -33,6 +51,9 @@ export function VoidedNotice({ voidedAt }) {
   const { t } = useTranslation();
   const business = useBusiness();
   return voidedAt ? (
-    <Notice tone="neutral" message={t('stock.voidedAt', { time: formatInstant(voidedAt, business) })} />
+    <Notice
+      tone="neutral"
+      message={t('stock.voidedAt', { time: formatInstant(voidedAt, business) })}
+    />
   ) : null;
 }

@@ -5,7 +5,11 @@ import { getProduct } from '../../../src/modules/products/service.js';
 
 const CAUSES = [
   { reason: 'spoilage', stage: 'storage' },
-  { reason: 'spoilage', stage: 'sorting', note: 'Soft at the bottom of the crate' },
+  {
+    reason: 'spoilage',
+    stage: 'sorting',
+    note: 'Soft at the bottom of the crate',
+  },
   { reason: 'damage', stage: 'transport', note: 'Crushed on the truck' },
   { reason: 'damage', stage: 'sale' },
   { reason: 'shrinkage', stage: 'receiving' },
@@ -33,7 +37,8 @@ async function countStock(random, { context, products }) {
   for (const { id } of products) {
     const { onHand } = await getProduct(context, id);
     const factor = random.pickItem([1, 1, 1, 0.98, 0.99, 1.005]);
-    const countedQty = factor === 1 ? Number(onHand) : Math.round(onHand * factor);
+    const countedQty =
+      factor === 1 ? Number(onHand) : Math.round(onHand * factor);
     lines.push({ productId: id, countedQty: String(Math.max(countedQty, 0)) });
   }
   await createStockCount(context, { id: randomUUID(), lines });
@@ -42,9 +47,18 @@ async function countStock(random, { context, products }) {
 export function listEvents({ random, businesses, ageDays }) {
   const { distributor, supplier } = businesses;
   return [
-    { hour: 2.2, run: () => recordLoss(random, distributor, { isMistake: ageDays === 2 }) },
+    {
+      hour: 2.2,
+      run: () => recordLoss(random, distributor, { isMistake: ageDays === 2 }),
+    },
     { hour: 8, run: () => recordLoss(random, distributor, {}) },
-    ageDays % 3 === 0 && { hour: 8, run: () => recordLoss(random, supplier, {}) },
-    ageDays % 7 === 1 && { hour: 9, run: () => countStock(random, distributor) },
+    ageDays % 3 === 0 && {
+      hour: 8,
+      run: () => recordLoss(random, supplier, {}),
+    },
+    ageDays % 7 === 1 && {
+      hour: 9,
+      run: () => countStock(random, distributor),
+    },
   ].filter(Boolean);
 }

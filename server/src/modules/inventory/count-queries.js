@@ -11,7 +11,9 @@ const SELECT_STOCK_COUNTS = sql`
   ) totals`;
 
 export function findStockCountById({ db, businessId }, id) {
-  return db.queryRow(sql`${SELECT_STOCK_COUNTS} WHERE business_id = ${businessId} AND id = ${id}`);
+  return db.queryRow(
+    sql`${SELECT_STOCK_COUNTS} WHERE business_id = ${businessId} AND id = ${id}`,
+  );
 }
 
 export function listStockCounts({ db, businessId }, { limit, cursor }) {
@@ -38,7 +40,11 @@ export async function insertStockCount({ db, businessId }, stockCount) {
       ${stockCount.createdBy}, ${stockCount.createdAt})`);
 }
 
-export async function insertStockCountLines({ db, businessId }, stockCountId, lines) {
+export async function insertStockCountLines(
+  { db, businessId },
+  stockCountId,
+  lines,
+) {
   await db.queryRows(sql`
     INSERT INTO stock_count_lines (business_id, stock_count_id, line_index, product_id, unit,
       expected_qty, counted_qty, difference_cents, loss_id, lot_id)

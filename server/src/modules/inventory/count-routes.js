@@ -1,14 +1,23 @@
 import { createPageSchema } from '../../http/pagination.js';
 import { idParamsSchema } from '../../http/schemas.js';
-import { stockCountInputSchema, stockCountQuerySchema, stockCountSchema, stockCountSummarySchema } from './count-schemas.js';
-import { createStockCount, getStockCount, listStockCounts } from './stock-counts.js';
+import {
+  stockCountInputSchema,
+  stockCountQuerySchema,
+  stockCountSchema,
+  stockCountSummarySchema,
+} from './count-schemas.js';
+import {
+  createStockCount,
+  getStockCount,
+  listStockCounts,
+} from './stock-counts.js';
 
 export const stockCountRoutes = [
   {
     method: 'post',
     path: '/stock-counts',
     operationId: 'createStockCount',
-    summary: "Post the differences of a stock count",
+    summary: 'Post the differences of a stock count',
     access: 'trade',
     body: stockCountInputSchema,
     status: 201,
@@ -19,7 +28,7 @@ export const stockCountRoutes = [
     method: 'get',
     path: '/stock-counts',
     operationId: 'listStockCounts',
-    summary: "List stock counts, newest first",
+    summary: 'List stock counts, newest first',
     access: 'trade',
     query: stockCountQuerySchema,
     response: createPageSchema(stockCountSummarySchema),
@@ -29,7 +38,7 @@ export const stockCountRoutes = [
     method: 'get',
     path: '/stock-counts/{id}',
     operationId: 'getStockCount',
-    summary: "Get a stock count",
+    summary: 'Get a stock count',
     access: 'trade',
     params: idParamsSchema,
     response: stockCountSchema,

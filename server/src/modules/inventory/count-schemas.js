@@ -3,17 +3,31 @@ import { MAX_STOCK_COUNT_LINES } from '@dawnstall/domain/stock';
 import { z } from '@hono/zod-openapi';
 import { uniqBy } from 'es-toolkit';
 import { createPageQuerySchema } from '../../http/pagination.js';
-import { dateSchema, idSchema, qtySchema, unitSchema } from '../../http/schemas.js';
+import {
+  dateSchema,
+  idSchema,
+  qtySchema,
+  unitSchema,
+} from '../../http/schemas.js';
 import { restrictedCentsSchema } from './schemas.js';
 
 function createDecimalSchema(pattern, message) {
-  return z.string().regex(pattern, message).transform(qty => serializeQty(parseQty(qty)));
+  return z
+    .string()
+    .regex(pattern, message)
+    .transform(qty => serializeQty(parseQty(qty)));
 }
 
 const lineInputSchema = z.object({
   productId: idSchema,
-  countedQty: createDecimalSchema(/^\d{1,7}(\.\d{1,3})?$/, 'expected a decimal string from 0 to 9999999.999'),
-  expectedQty: createDecimalSchema(/^-?\d{1,12}(\.\d{1,3})?$/, 'expected a decimal string')
+  countedQty: createDecimalSchema(
+    /^\d{1,7}(\.\d{1,3})?$/,
+    'expected a decimal string from 0 to 9999999.999',
+  ),
+  expectedQty: createDecimalSchema(
+    /^-?\d{1,12}(\.\d{1,3})?$/,
+    'expected a decimal string',
+  )
     .optional()
     .describe('The `onHand` that the user saw. Any other refuses the count.'),
 });

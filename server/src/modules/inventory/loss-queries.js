@@ -10,7 +10,9 @@ const SELECT_LOSSES = sql`
   ) product`;
 
 export function findLossById({ db, businessId }, id) {
-  return db.queryRow(sql`${SELECT_LOSSES} WHERE business_id = ${businessId} AND id = ${id}`);
+  return db.queryRow(
+    sql`${SELECT_LOSSES} WHERE business_id = ${businessId} AND id = ${id}`,
+  );
 }
 
 export async function insertLoss({ db, businessId }, loss) {
@@ -29,7 +31,10 @@ export async function markLossVoided({ db, businessId, userId, now }, id) {
     WHERE business_id = ${businessId} AND id = ${id}`);
 }
 
-function buildFilterCondition(businessId, { productId, reason, stage, startDate, endDate }) {
+function buildFilterCondition(
+  businessId,
+  { productId, reason, stage, startDate, endDate },
+) {
   const conditions = [
     sql`business_id = ${businessId}`,
     startDate && sql`business_date >= ${startDate}`,

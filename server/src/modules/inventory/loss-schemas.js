@@ -1,8 +1,23 @@
 import { MAX_NOTE_LENGTH } from '@dawnstall/domain/limits';
-import { DEFAULT_LOSS_STAGE, LOSS_REASONS, STAGES } from '@dawnstall/domain/losses';
+import {
+  DEFAULT_LOSS_STAGE,
+  LOSS_REASONS,
+  STAGES,
+} from '@dawnstall/domain/losses';
 import { z } from '@hono/zod-openapi';
-import { createPageQuerySchema, createPageSchema } from '../../http/pagination.js';
-import { createTextSchema, dateSchema, idSchema, instantInputSchema, qtyInputSchema, qtySchema, unitSchema } from '../../http/schemas.js';
+import {
+  createPageQuerySchema,
+  createPageSchema,
+} from '../../http/pagination.js';
+import {
+  createTextSchema,
+  dateSchema,
+  idSchema,
+  instantInputSchema,
+  qtyInputSchema,
+  qtySchema,
+  unitSchema,
+} from '../../http/schemas.js';
 import { imageUrlSchema } from '../uploads/schemas.js';
 import { restrictedCentsSchema } from './schemas.js';
 
@@ -46,7 +61,11 @@ export const lossSchema = z
   })
   .openapi('Loss');
 
-export const lossQuerySchema = createPageQuerySchema([dateSchema, instantInputSchema, z.int()]).extend({
+export const lossQuerySchema = createPageQuerySchema([
+  dateSchema,
+  instantInputSchema,
+  z.int(),
+]).extend({
   productId: idSchema.optional(),
   reason: reasonSchema.optional(),
   stage: stageSchema.optional(),
@@ -56,9 +75,19 @@ export const lossQuerySchema = createPageQuerySchema([dateSchema, instantInputSc
 
 export const lossPageSchema = createPageSchema(lossSchema)
   .extend({
-    valueCents: z.int().optional().describe('The total of all pages, on the first page of a query with `startDate`. Omitted for a clerk'),
+    valueCents: z
+      .int()
+      .optional()
+      .describe(
+        'The total of all pages, on the first page of a query with `startDate`. Omitted for a clerk',
+      ),
     dayTotals: z
-      .array(z.object({ businessDate: dateSchema, valueCents: restrictedCentsSchema }))
+      .array(
+        z.object({
+          businessDate: dateSchema,
+          valueCents: restrictedCentsSchema,
+        }),
+      )
       .describe("All matching losses on the page's dates, without voided ones"),
   })
   .openapi('LossPage');

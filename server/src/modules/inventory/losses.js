@@ -3,14 +3,23 @@ import { parseQty, parseTypedQty } from '@dawnstall/domain/quantity';
 import { compact, omit, uniq } from 'es-toolkit';
 import { redactFinanceFields } from '../../authorization.js';
 import { createRecordMetadata, getBusinessDate } from '../../business-time.js';
-import { createIdempotently, readSnapshot, runBusinessTransaction } from '../../db/transactions.js';
+import {
+  createIdempotently,
+  readSnapshot,
+  runBusinessTransaction,
+} from '../../db/transactions.js';
 import { NotFoundError, requireRecord } from '../../errors.js';
 import { createPage } from '../../http/pagination.js';
 import { getCurrentBusiness } from '../businesses/service.js';
 import { getProduct } from '../products/service.js';
 import { startTrackingProducts } from '../products/tracking.js';
 import { drawLoss } from '../stock/draw-loss.js';
-import { getLot, loadPositions, reverseLoss, savePositions } from '../stock/service.js';
+import {
+  getLot,
+  loadPositions,
+  reverseLoss,
+  savePositions,
+} from '../stock/service.js';
 import { attachUploads } from '../uploads/service.js';
 import * as queries from './loss-queries.js';
 
@@ -40,7 +49,8 @@ export function listLosses(context, query) {
     const dayTotals = await queries.sumLossesByDate(snapshot, query, dates);
     const hasTotal = query.startDate && !query.cursor;
     return {
-      ...(hasTotal && redactValue(context, await queries.sumLosses(snapshot, query))),
+      ...(hasTotal &&
+        redactValue(context, await queries.sumLosses(snapshot, query))),
       items: items.map(row => serializeLoss(context, row)),
       nextCursor,
       dayTotals: dayTotals.map(totals => redactValue(context, totals)),
@@ -51,9 +61,15 @@ export function listLosses(context, query) {
 export async function getLossSummary(context) {
   const business = await getCurrentBusiness(context);
   const endDate = getBusinessDate(business, context.clock.getInstant());
-  const period = { startDate: addDays(endDate, 1 - SUMMARY_DAY_COUNT), endDate };
+  const period = {
+    startDate: addDays(endDate, 1 - SUMMARY_DAY_COUNT),
+    endDate,
+  };
   const totals = await queries.sumLossesAndSoldCost(context, period);
-  return redactFinanceFields(context, { ...period, ...totals }, ['lossCents', 'soldCostCents']);
+  return redactFinanceFields(context, { ...period, ...totals }, [
+    'lossCents',
+    'soldCostCents',
+  ]);
 }
 
 /** Stores `loss`, which has its record metadata, and draws it from `position`. The caller saves that. */

@@ -9,7 +9,11 @@ const FROM_SAME_POSTING = sql`
  * Lists a product's movements, latest posting first, with those of one record and kind summed into
  * one row. Shortage covers and revaluations are left out, because they do not change `onHand`.
  */
-export function listMovements({ db, businessId }, productId, { limit, beforeId }) {
+export function listMovements(
+  { db, businessId },
+  productId,
+  { limit, beforeId },
+) {
   return db.queryRows(sql`
     WITH posting AS (
       SELECT movement.id, kind, source_id, lot_id, occurred_at, business_date, total.qty

@@ -3,7 +3,13 @@ import { idParamsSchema } from '../../http/schemas.js';
 import { getLot } from '../stock/service.js';
 import { createLot } from './create-lot.js';
 import { listMovements, listOpenLots } from './product-stock.js';
-import { lotInputSchema, lotQuerySchema, lotSchema, movementQuerySchema, movementSchema } from './schemas.js';
+import {
+  lotInputSchema,
+  lotQuerySchema,
+  lotSchema,
+  movementQuerySchema,
+  movementSchema,
+} from './schemas.js';
 
 export const inventoryRoutes = [
   {
@@ -21,7 +27,7 @@ export const inventoryRoutes = [
     method: 'get',
     path: '/lots/{id}',
     operationId: 'getLot',
-    summary: "Get a lot",
+    summary: 'Get a lot',
     access: 'trade',
     params: idParamsSchema,
     response: lotSchema,
@@ -36,7 +42,8 @@ export const inventoryRoutes = [
     params: idParamsSchema,
     query: lotQuerySchema,
     response: createPageSchema(lotSchema),
-    handle: (context, { params, query }) => listOpenLots(context, params.id, query),
+    handle: (context, { params, query }) =>
+      listOpenLots(context, params.id, query),
   },
   {
     method: 'get',
@@ -47,6 +54,7 @@ export const inventoryRoutes = [
     params: idParamsSchema,
     query: movementQuerySchema,
     response: createPageSchema(movementSchema),
-    handle: (context, { params, query }) => listMovements(context, params.id, query),
+    handle: (context, { params, query }) =>
+      listMovements(context, params.id, query),
   },
 ];

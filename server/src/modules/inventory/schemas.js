@@ -11,7 +11,10 @@ import {
   unitSchema,
 } from '../../http/schemas.js';
 
-export const restrictedCentsSchema = z.int().optional().describe('Omitted for a clerk');
+export const restrictedCentsSchema = z
+  .int()
+  .optional()
+  .describe('Omitted for a clerk');
 
 export const lotInputSchema = z
   .object({
@@ -60,7 +63,9 @@ export const movementSchema = z
     businessDate: dateSchema,
     recordType: z.enum(['order', 'loss', 'stockCount', 'lot']),
     recordId: idSchema,
-    counterparty: z.object({ name: z.string(), isWalkIn: z.boolean() }).nullable(),
+    counterparty: z
+      .object({ name: z.string(), isWalkIn: z.boolean() })
+      .nullable(),
     lossReason: z.string().nullable(),
   })
   .openapi('StockMovement');

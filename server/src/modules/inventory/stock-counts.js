@@ -11,16 +11,27 @@ import { requireRecord } from '../../errors.js';
 import { createPage } from '../../http/pagination.js';
 import { getProductsById } from '../products/service.js';
 import { calculateOnHandMilli } from '../stock/position.js';
-import { calculateLatestCostCents, loadPositions, receiveLots, savePositions } from '../stock/service.js';
+import {
+  calculateLatestCostCents,
+  loadPositions,
+  receiveLots,
+  savePositions,
+} from '../stock/service.js';
 import * as queries from './count-queries.js';
 import { postLoss } from './losses.js';
 
 function serializeRow(context, row) {
-  return redactFinanceFields(context, omit(row, ['sequenceNumber']), ['differenceCents']);
+  return redactFinanceFields(context, omit(row, ['sequenceNumber']), [
+    'differenceCents',
+  ]);
 }
 
 export async function getStockCount(context, id) {
-  const row = requireRecord(await queries.findStockCountById(context, id), 'stockCount', id);
+  const row = requireRecord(
+    await queries.findStockCountById(context, id),
+    'stockCount',
+    id,
+  );
   const lines = await queries.listStockCountLines(context, id);
   return {
     ...serializeRow(context, row),
@@ -39,7 +50,11 @@ function compareWithStock({ countedQty, expectedQty }, product, position) {
   const onHand = serializeQty(onHandMilli);
   const details = { productId: product.id, name: product.name };
   if (product.offInventory) {
-    throw new RuleError('count_off_inventory', `product (${product.id}) is off-inventory`, details);
+    throw new RuleError(
+      'count_off_inventory',
+      `product (${product.id}) is off-inventory`,
+      details,
+    );
   }
   if (expectedQty !== undefined && expectedQty !== onHand) {
     throw new RuleError(
@@ -73,7 +88,11 @@ async function postShrinkage(transaction, stockCount, line, position) {
 
 async function postGain(transaction, stockCount, line) {
   const { productId, lineIndex, differenceMilli } = line;
-  const costCents = await calculateLatestCostCents(transaction, productId, differenceMilli);
+  const costCents = await calculateLatestCostCents(
+    transaction,
+    productId,
+    differenceMilli,
+  );
   assertAmountInRange('costCents', costCents);
   const lot = {
     ...stockCount,
@@ -103,14 +122,25 @@ async function postStockCount(transaction, input) {
   const productsById = await getProductsById(transaction, productIds);
   const positions = await loadPositions(transaction, productIds);
   const lines = input.lines.map((line, lineIndex) => ({
-    ...compareWithStock(line, productsById.get(line.productId), positions.get(line.productId)),
+    ...compareWithStock(
+      line,
+      productsById.get(line.productId),
+      positions.get(line.productId),
+    ),
     lineIndex,
   }));
   const stockCount = { id: input.id, ...createRecordMetadata(transaction) };
   await queries.insertStockCount(transaction, stockCount);
   // Each line has a product of its own, so the lines do not affect each other.
   const postedLines = await Promise.all(
-    lines.map(line => postDifference(transaction, stockCount, line, positions.get(line.productId))),
+    lines.map(line =>
+      postDifference(
+        transaction,
+        stockCount,
+        line,
+        positions.get(line.productId),
+      ),
+    ),
   );
   await savePositions(transaction, positions);
   await queries.insertStockCountLines(transaction, input.id, postedLines);
@@ -122,7 +152,10 @@ export function createStockCount(context, input) {
   return createIdempotently(context, {
     operation: 'createStockCount',
     // expectedQty is a precondition: after a lost response, the retry sees the counted stock.
-    content: { ...input, lines: input.lines.map(line => omit(line, ['expectedQty'])) },
+    content: {
+      ...input,
+      lines: input.lines.map(line => omit(line, ['expectedQty'])),
+    },
     create: transaction => postStockCount(transaction, input),
     load: getStockCount,
   });

@@ -10,7 +10,10 @@ import { addMovement, calculateOnHandMilli, drawFromLots } from './position.js';
 function projectLotsAfterDraw(lots, { qtyMilli, lotId }) {
   const copies = lots.map(lot => ({ ...lot }));
   const sourceLots = lotId ? copies.filter(lot => lot.id === lotId) : copies;
-  assertLossWithinLot(qtyMilli, sumBy(sourceLots, lot => lot.qtyMilli));
+  assertLossWithinLot(
+    qtyMilli,
+    sumBy(sourceLots, lot => lot.qtyMilli),
+  );
   drawFromLots({ lots: sourceLots, movements: [] }, {}, qtyMilli);
   return copies;
 }
@@ -49,7 +52,10 @@ export function drawLoss(position, source, { qtyMilli, lotId }) {
     (lot, index) => lot.qtyMilli - remainingLots[index].qtyMilli,
   );
   const lossCentsByLot = distributeCents(lossCents, drawnMilliByLot);
-  const remainingCentsByLot = distributeOverLots(stockCents - lossCents, remainingLots);
+  const remainingCentsByLot = distributeOverLots(
+    stockCents - lossCents,
+    remainingLots,
+  );
   lots.forEach((lot, index) => {
     adjustLot(position, { ...source, kind: 'loss' }, lot, {
       qtyMilli: -drawnMilliByLot[index],

@@ -19,7 +19,11 @@ export function findLotById({ db, businessId }, id) {
 }
 
 /** Lists a product's open lots, oldest first. `cursor` holds the id of the previous page's last lot. */
-export function listProductLots({ db, businessId }, productId, { limit, cursor }) {
+export function listProductLots(
+  { db, businessId },
+  productId,
+  { limit, cursor },
+) {
   const isAfterCursor = cursor
     ? sql`AND (lot.received_at, lot.sequence_number) > (
         SELECT received_at, sequence_number FROM stock_lots

@@ -103,7 +103,10 @@ export async function calculateLatestCostCents(context, productId, qtyMilli) {
 }
 
 function redactLot(context, lot) {
-  return redactFinanceFields(context, lot, ['costCents', 'remainingValueCents']);
+  return redactFinanceFields(context, lot, [
+    'costCents',
+    'remainingValueCents',
+  ]);
 }
 
 export async function getLot(context, id) {

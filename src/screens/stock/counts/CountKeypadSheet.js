@@ -1,4 +1,8 @@
-import { getQtyDecimalPlaces, parseTypedQty, serializeQty } from '@dawnstall/domain/quantity';
+import {
+  getQtyDecimalPlaces,
+  parseTypedQty,
+  serializeQty,
+} from '@dawnstall/domain/quantity';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,7 +16,11 @@ import { ProductAvatar } from '../../../components/products/ProductAvatar';
 import { Row } from '../../../components/Stack';
 import { Caption, Text } from '../../../components/Text';
 import { spacing } from '../../../theme';
-import { formatQty, formatUnit, trimDecimal } from '../../../utils/formatNumbers';
+import {
+  formatQty,
+  formatUnit,
+  trimDecimal,
+} from '../../../utils/formatNumbers';
 import { MISSING_FIGURE } from '../formatStock';
 import { DifferenceBadge } from './DifferenceBadge';
 
@@ -20,21 +28,34 @@ function parseLine(qtyText, { id, unit, onHand }) {
   if (qtyText === '') {
     return undefined;
   }
-  return { productId: id, countedQty: serializeQty(parseTypedQty(qtyText, unit)), expectedQty: onHand };
+  return {
+    productId: id,
+    countedQty: serializeQty(parseTypedQty(qtyText, unit)),
+    expectedQty: onHand,
+  };
 }
 
 /**
  * Steps through `products` from `initialIndex`. Leaving a product, also by closing the sheet, calls
  * `onChangeLine(productId, line)`, where `line` is undefined for a product that was not counted.
  */
-export function CountKeypadSheet({ products, initialIndex, linesByProductId, onChangeLine, onClose }) {
+export function CountKeypadSheet({
+  products,
+  initialIndex,
+  linesByProductId,
+  onChangeLine,
+  onClose,
+}) {
   const { t } = useTranslation();
   const [index, setIndex] = useState(initialIndex);
   const product = products[index];
   const nextProduct = products[index + 1];
-  const getInitialText = ({ id }) => trimDecimal(linesByProductId[id]?.countedQty ?? '');
+  const getInitialText = ({ id }) =>
+    trimDecimal(linesByProductId[id]?.countedQty ?? '');
   const keypad = useKeypadFields({ qty: getInitialText(product) });
-  const { value: line, errorText } = tryParse(() => parseLine(keypad.texts.qty, product.unit));
+  const { value: line, errorText } = tryParse(() =>
+    parseLine(keypad.texts.qty, product),
+  );
 
   function saveAndClose() {
     if (!errorText) {
@@ -60,7 +81,10 @@ export function CountKeypadSheet({ products, initialIndex, linesByProductId, onC
   return (
     <Sheet
       title={product.name}
-      caption={t('stock.count.position', { number: index + 1, total: products.length })}
+      caption={t('stock.count.position', {
+        number: index + 1,
+        total: products.length,
+      })}
       leading={<ProductAvatar product={product} />}
       onDismiss={saveAndClose}
       footer={
@@ -73,14 +97,24 @@ export function CountKeypadSheet({ products, initialIndex, linesByProductId, onC
     >
       <Row>
         <KeypadField
-          label={t('stock.count.countedQty', { unit: formatUnit(product.unit, 2) })}
+          label={t('stock.count.countedQty', {
+            unit: formatUnit(product.unit, 2),
+          })}
           {...keypad.getFieldProps('qty')}
           text={keypad.texts.qty || MISSING_FIGURE}
         />
       </Row>
       <Row isSpread canWrap style={styles.comparison}>
-        <Text>{t('stock.count.expectedQty', { qty: formatQty(product.onHand, product.unit) })}</Text>
-        {line ? <DifferenceBadge line={line} unit={product.unit} /> : <Caption>{t('stock.count.skipHint')}</Caption>}
+        <Text>
+          {t('stock.count.expectedQty', {
+            qty: formatQty(product.onHand, product.unit),
+          })}
+        </Text>
+        {line ? (
+          <DifferenceBadge line={line} unit={product.unit} />
+        ) : (
+          <Caption>{t('stock.count.skipHint')}</Caption>
+        )}
       </Row>
       <FieldError message={errorText} />
     </Sheet>

@@ -21,7 +21,9 @@ function selectLinkedRecord({ lossId, lotId, productId }) {
   if (lossId) {
     return { recordType: 'loss', recordId: lossId };
   }
-  return lotId ? { recordType: 'lot', recordId: lotId } : { recordType: 'product', recordId: productId };
+  return lotId
+    ? { recordType: 'lot', recordId: lotId }
+    : { recordType: 'product', recordId: productId };
 }
 
 function CountedLineRow({ line }) {
@@ -32,7 +34,9 @@ function CountedLineRow({ line }) {
       {...selectLinkedRecord(line)}
       leading={<ProductAvatar product={{ name: productName, category }} />}
       title={productName}
-      caption={t('stock.count.expectedQty', { qty: formatQty(line.expectedQty, unit) })}
+      caption={t('stock.count.expectedQty', {
+        qty: formatQty(line.expectedQty, unit),
+      })}
     >
       <Text variant="name">{formatQty(line.countedQty, unit)}</Text>
       <DifferenceBadge line={line} unit={unit} />
@@ -51,11 +55,16 @@ function StockCountDetail({ stockCount }) {
     <CardList
       header={
         <Card>
-          <Caption>{formatInstant(stockCount.occurredAt, useBusiness())}</Caption>
+          <Caption>
+            {formatInstant(stockCount.occurredAt, useBusiness())}
+          </Caption>
           <FigureStrip
             figures={[
               { label: t('stock.productCount'), text: String(lineCount) },
-              { label: t('stock.count.differences'), text: String(differenceCount) },
+              {
+                label: t('stock.count.differences'),
+                text: String(differenceCount),
+              },
               differenceCents !== undefined && {
                 label: t('stock.count.differenceValue'),
                 cents: differenceCents,

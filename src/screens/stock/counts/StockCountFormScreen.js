@@ -1,6 +1,9 @@
 import { RuleError } from '@dawnstall/domain/errors';
 import { parseQty } from '@dawnstall/domain/quantity';
-import { calculateDifferenceMilli, MAX_STOCK_COUNT_LINES } from '@dawnstall/domain/stock';
+import {
+  calculateDifferenceMilli,
+  MAX_STOCK_COUNT_LINES,
+} from '@dawnstall/domain/stock';
 import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
 import { useMemo, useState } from 'react';
@@ -17,7 +20,10 @@ import { StackHeader } from '../../../components/layout/StackHeader';
 import { SyncBanner } from '../../../components/layout/SyncBanner';
 import { CardList } from '../../../components/lists/CardList';
 import { ListRow } from '../../../components/lists/ListRow';
-import { NoResultsState, SearchToggle } from '../../../components/lists/SearchField';
+import {
+  NoResultsState,
+  SearchToggle,
+} from '../../../components/lists/SearchField';
 import { ErrorNotice } from '../../../components/Notice';
 import { confirmAction } from '../../../components/overlays/Dialog';
 import { openOverlay } from '../../../components/overlays/overlayStore';
@@ -38,9 +44,13 @@ function isCountable({ offInventory, archived, onHand }) {
 
 function assertLineCount(lines) {
   if (lines.length > MAX_STOCK_COUNT_LINES) {
-    throw new RuleError('count_too_large', `lines (${lines.length}) exceeds ${MAX_STOCK_COUNT_LINES}`, {
-      maxCount: MAX_STOCK_COUNT_LINES,
-    });
+    throw new RuleError(
+      'count_too_large',
+      `lines (${lines.length}) exceeds ${MAX_STOCK_COUNT_LINES}`,
+      {
+        maxCount: MAX_STOCK_COUNT_LINES,
+      },
+    );
   }
 }
 
@@ -73,7 +83,9 @@ function StockCountForm({ catalogue, searchText }) {
   const products = useMemo(() => catalogue.filter(isCountable), [catalogue]);
   const { matches, chips } = useProductFilter(products, searchText);
   const lines = compact(products.map(product => linesByProductId[product.id]));
-  const differenceCount = lines.filter(line => calculateDifferenceMilli(line) !== 0).length;
+  const differenceCount = lines.filter(
+    line => calculateDifferenceMilli(line) !== 0,
+  ).length;
   const submission = useAsyncAction(confirmAndSave);
   useDiscardGuard(lines.length > 0 && !submission.isRunning);
 
@@ -98,7 +110,8 @@ function StockCountForm({ catalogue, searchText }) {
       products: matches,
       initialIndex: matches.indexOf(product),
       linesByProductId,
-      onChangeLine: (productId, line) => setLinesByProductId(current => ({ ...current, [productId]: line })),
+      onChangeLine: (productId, line) =>
+        setLinesByProductId(current => ({ ...current, [productId]: line })),
     });
   }
 
@@ -109,8 +122,14 @@ function StockCountForm({ catalogue, searchText }) {
           products.length > 0 && (
             <>
               <ProgressPanel
-                label={t('stock.count.progress', { number: lines.length, total: products.length })}
-                valueLabel={lines.length > 0 && t('stock.count.differenceCount', { count: differenceCount })}
+                label={t('stock.count.progress', {
+                  number: lines.length,
+                  total: products.length,
+                })}
+                valueLabel={
+                  lines.length > 0 &&
+                  t('stock.count.differenceCount', { count: differenceCount })
+                }
                 fraction={lines.length / products.length}
                 tone="info"
               />
@@ -131,7 +150,11 @@ function StockCountForm({ catalogue, searchText }) {
           searchText ? (
             <NoResultsState />
           ) : (
-            <EmptyState illustration="crate" title={t('stock.count.noProductsTitle')} message={t('stock.count.noProductsMessage')} />
+            <EmptyState
+              illustration="crate"
+              title={t('stock.count.noProductsTitle')}
+              message={t('stock.count.noProductsMessage')}
+            />
           )
         }
       />
@@ -159,7 +182,9 @@ export function StockCountFormScreen() {
       <SyncBanner />
       <ProductSearchBar searchText={searchText} onChange={setSearchText} />
       <QueryView query={useProductsQuery()}>
-        {catalogue => <StockCountForm catalogue={catalogue} searchText={searchText} />}
+        {catalogue => (
+          <StockCountForm catalogue={catalogue} searchText={searchText} />
+        )}
       </QueryView>
     </Screen>
   );

@@ -15,7 +15,8 @@ import { RecordLink } from '../RecordLink';
 
 function StockCountRow({ stockCount }) {
   const { t } = useTranslation();
-  const { id, occurredAt, lineCount, differenceCount, differenceCents } = stockCount;
+  const { id, occurredAt, lineCount, differenceCount, differenceCents } =
+    stockCount;
   return (
     <RecordLink
       recordType="stockCount"
@@ -26,7 +27,9 @@ function StockCountRow({ stockCount }) {
         t('stock.count.differenceCount', { count: differenceCount }),
       )}
     >
-      {differenceCents !== undefined && <Amount cents={differenceCents} hasPlusSign />}
+      {differenceCents !== undefined && (
+        <Amount cents={differenceCents} hasPlusSign />
+      )}
     </RecordLink>
   );
 }
@@ -44,14 +47,22 @@ export function StockCountsScreen({ navigation }) {
             sections={[{ items: pages.flatMap(page => page.items) }]}
             renderItem={stockCount => <StockCountRow stockCount={stockCount} />}
             emptyState={
-              <EmptyState illustration="receipt" title={t('stock.count.emptyTitle')} message={t('stock.count.emptyMessage')} />
+              <EmptyState
+                illustration="receipt"
+                title={t('stock.count.emptyTitle')}
+                message={t('stock.count.emptyMessage')}
+              />
             }
             pagedQuery={query}
             hasFloatingButton
           />
         )}
       </QueryView>
-      <FloatingButton label={t('stock.count.start')} icon={Plus} onPress={() => navigation.navigate('StockCountForm')} />
+      <FloatingButton
+        label={t('stock.count.start')}
+        icon={Plus}
+        onPress={() => navigation.navigate('StockCountForm')}
+      />
     </Screen>
   );
 }

@@ -33,14 +33,27 @@ function LossCard({ loss }) {
       <Divider />
       {loss.valueCents !== undefined && (
         <DetailRow
-          label={loss.queueItem ? t('losses.estimatedValue') : t('losses.value')}
+          label={
+            loss.queueItem ? t('losses.estimatedValue') : t('losses.value')
+          }
           value={formatAmount(loss.valueCents)}
         />
       )}
-      <DetailRow label={t('losses.reason')} value={t(`losses.reasons.${loss.reason}`)} />
-      <DetailRow label={t('losses.stage')} value={t(`losses.stages.${loss.stage}`)} />
-      <DetailRow label={t('common.date')} value={formatInstant(loss.occurredAt, useBusiness())} />
-      {Boolean(loss.note) && <DetailRow label={t('losses.note')} value={loss.note} />}
+      <DetailRow
+        label={t('losses.reason')}
+        value={t(`losses.reasons.${loss.reason}`)}
+      />
+      <DetailRow
+        label={t('losses.stage')}
+        value={t(`losses.stages.${loss.stage}`)}
+      />
+      <DetailRow
+        label={t('common.date')}
+        value={formatInstant(loss.occurredAt, useBusiness())}
+      />
+      {Boolean(loss.note) && (
+        <DetailRow label={t('losses.note')} value={loss.note} />
+      )}
       {images.length > 0 && <ImageGallery images={images} />}
     </Card>
   );
@@ -52,7 +65,9 @@ function LossDetail({ loss, onDiscard }) {
   return (
     <>
       <ScreenContent canRefresh>
-        {queueItem?.error && <QueueItemActions queueItem={queueItem} onDiscard={onDiscard} />}
+        {queueItem?.error && (
+          <QueueItemActions queueItem={queueItem} onDiscard={onDiscard} />
+        )}
         <LossCard loss={loss} />
         <RowCard>
           <RecordLink
@@ -61,9 +76,19 @@ function LossDetail({ loss, onDiscard }) {
             title={loss.productName}
             caption={t('losses.openProduct')}
           />
-          {Boolean(lotId) && <RecordLink recordType="lot" recordId={lotId} title={t('losses.openLot')} />}
+          {Boolean(lotId) && (
+            <RecordLink
+              recordType="lot"
+              recordId={lotId}
+              title={t('losses.openLot')}
+            />
+          )}
           {Boolean(stockCountId) && (
-            <RecordLink recordType="stockCount" recordId={stockCountId} title={t('stock.count.source')} />
+            <RecordLink
+              recordType="stockCount"
+              recordId={stockCountId}
+              title={t('stock.count.source')}
+            />
           )}
         </RowCard>
       </ScreenContent>
@@ -71,7 +96,9 @@ function LossDetail({ loss, onDiscard }) {
         <VoidFooter
           label={t('losses.void')}
           title={t('losses.voidTitle')}
-          message={t('losses.voidMessage', { qty: formatQty(loss.qty, loss.unit) })}
+          message={t('losses.voidMessage', {
+            qty: formatQty(loss.qty, loss.unit),
+          })}
           successMessage={t('losses.voided')}
           voidRecord={() => voidLoss(loss.id)}
         />

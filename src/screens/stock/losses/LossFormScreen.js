@@ -4,7 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useProductsQuery } from '../../../api/products';
 import { AmountPanel } from '../../../components/AmountPanel';
 import { DateField } from '../../../components/forms/DateField';
-import { ChoiceField, NumberField, TextField } from '../../../components/forms/fields';
+import {
+  ChoiceField,
+  NumberField,
+  TextField,
+} from '../../../components/forms/fields';
 import { FormScreen } from '../../../components/forms/FormLayouts';
 import { tryParse } from '../../../components/forms/schemas';
 import { useForm, useRecordId } from '../../../components/forms/useForm';
@@ -15,7 +19,14 @@ import { findQueueItem } from '../../../store/offlineQueue';
 import { useBusiness, useCapability, useToday } from '../../../store/session';
 import { submitRecord } from '../../../sync/submitRecord';
 import { formatQty, formatUnit } from '../../../utils/formatNumbers';
-import { buildLossRequest, createEmptyLossValues, createLossSchema, createQueuedLossValues, moveInstantToDate, parseLossQty } from './lossDraft';
+import {
+  buildLossRequest,
+  createEmptyLossValues,
+  createLossSchema,
+  createQueuedLossValues,
+  moveInstantToDate,
+  parseLossQty,
+} from './lossDraft';
 import { LossLotField, LossProductField } from './LossSourceFields';
 
 export function LossFormScreen({ navigation, route }) {
@@ -27,7 +38,8 @@ export function LossFormScreen({ navigation, route }) {
   const id = useRecordId(route.params?.recordId);
   const [queueItem] = useState(() => findQueueItem(id));
   const products = useProductsQuery({ excludedRecordId: id }).data;
-  const findProduct = values => products?.find(product => product.id === values.productId);
+  const findProduct = values =>
+    products?.find(product => product.id === values.productId);
   const form = useForm({
     initialValues: queueItem
       ? createQueuedLossValues(queueItem)
@@ -41,18 +53,31 @@ export function LossFormScreen({ navigation, route }) {
     const instant = queueItem?.body.occurredAt ?? new Date().toISOString();
     // An untouched date must not backdate a form that stayed open across the day cutoff.
     const occurredAt =
-      values.date === form.initialValues.date ? instant : moveInstantToDate(instant, values.date, business);
-    const { isSynced } = await submitRecord(buildLossRequest(values, { id, product, occurredAt }));
+      values.date === form.initialValues.date
+        ? instant
+        : moveInstantToDate(instant, values.date, business);
+    const { isSynced } = await submitRecord(
+      buildLossRequest(values, { id, product, occurredAt }),
+    );
     const qty = formatQty(values.qty, product.unit);
-    showToast(isSynced ? t('losses.recorded', { name: product.name, qty }) : t('sync.savedOnPhone'));
+    showToast(
+      isSynced
+        ? t('losses.recorded', { name: product.name, qty })
+        : t('sync.savedOnPhone'),
+    );
     navigation.goBack();
   }
 
   const selectedProduct = findProduct(form.values);
   const preview =
-    selectedProduct && tryParse(() => parseLossQty(form.values.qty, selectedProduct)).value;
+    selectedProduct &&
+    tryParse(() => parseLossQty(form.values.qty, selectedProduct)).value;
   return (
-    <FormScreen form={form} title={t('losses.record')} submitLabel={t('losses.save')}>
+    <FormScreen
+      form={form}
+      title={t('losses.record')}
+      submitLabel={t('losses.save')}
+    >
       <LossProductField product={selectedProduct} />
       <NumberField
         name="qty"
@@ -61,23 +86,40 @@ export function LossFormScreen({ navigation, route }) {
         suffix={selectedProduct && formatUnit(selectedProduct.unit, 2)}
         hint={selectedProduct && formatAvailability(selectedProduct)}
       />
-      {canViewFinance && <AmountPanel label={t('losses.value')} cents={preview?.valueCents ?? 0} />}
+      {canViewFinance && (
+        <AmountPanel
+          label={t('losses.value')}
+          cents={preview?.valueCents ?? 0}
+        />
+      )}
       <ChoiceField
         name="reason"
         label={t('losses.reason')}
-        options={LOSS_REASONS.map(value => ({ value, label: t(`losses.reasons.${value}`) }))}
+        options={LOSS_REASONS.map(value => ({
+          value,
+          label: t(`losses.reasons.${value}`),
+        }))}
         isStretched
       />
       <ChoiceField
         name="stage"
         label={t('losses.stage')}
-        options={STAGES.map(value => ({ value, label: t(`losses.stages.${value}`) }))}
+        options={STAGES.map(value => ({
+          value,
+          label: t(`losses.stages.${value}`),
+        }))}
         isStretched
       />
       <ImageField name="images" label={t('losses.photo')} maxCount={1} />
       {selectedProduct && <LossLotField product={selectedProduct} />}
-      {canBackdate && <DateField name="date" label={t('common.date')} maxDate={today} />}
-      <TextField name="note" label={t('losses.note')} placeholder={t('common.optional')} />
+      {canBackdate && (
+        <DateField name="date" label={t('common.date')} maxDate={today} />
+      )}
+      <TextField
+        name="note"
+        label={t('losses.note')}
+        placeholder={t('common.optional')}
+      />
     </FormScreen>
   );
 }

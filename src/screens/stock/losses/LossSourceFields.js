@@ -25,7 +25,9 @@ function StockPickerSheet({ onClose }) {
       searchLabel={t('products.search')}
       query={useProductsQuery()}
       selectRecords={selectProductsInStock}
-      renderRecord={product => <StockRow product={product} onPress={() => onClose(product.id)} />}
+      renderRecord={product => (
+        <StockRow product={product} onPress={() => onClose(product.id)} />
+      )}
       onClose={onClose}
     />
   );
@@ -48,7 +50,9 @@ export function LossProductField({ product }) {
       label={t('products.product')}
       placeholder={t('products.choose')}
       valueLabel={product?.name}
-      leading={product && <ProductAvatar product={product} size={sizes.avatarSmall} />}
+      leading={
+        product && <ProductAvatar product={product} size={sizes.avatarSmall} />
+      }
       pickValue={changeProduct}
     />
   );
@@ -87,7 +91,11 @@ export function LossLotField({ product }) {
     <PickerField
       name="lot"
       label={t('stock.lot.title')}
-      valueLabel={selectedLot ? formatLotName(selectedLot, business) : t('losses.oldestFirst')}
+      valueLabel={
+        selectedLot
+          ? formatLotName(selectedLot, business)
+          : t('losses.oldestFirst')
+      }
       pickValue={pickLot}
     />
   );

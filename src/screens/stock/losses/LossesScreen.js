@@ -39,12 +39,18 @@ function LossList({ query }) {
       }
       sections={Object.entries(lossesByDate).map(([date, items]) => ({
         title: formatRelativeDate(date, today),
-        accessory: hasTotals && <Amount cents={valueCentsByDate[date] ?? 0} variant="label" />,
+        accessory: hasTotals && (
+          <Amount cents={valueCentsByDate[date] ?? 0} variant="label" />
+        ),
         items,
       }))}
       renderItem={loss => <LossRow loss={loss} />}
       emptyState={
-        <EmptyState illustration="crate" title={t('losses.emptyTitle')} message={t('losses.emptyMessage')} />
+        <EmptyState
+          illustration="crate"
+          title={t('losses.emptyTitle')}
+          message={t('losses.emptyMessage')}
+        />
       }
       pagedQuery={query}
       hasFloatingButton
@@ -55,24 +61,43 @@ function LossList({ query }) {
 export function LossesScreen({ navigation, route }) {
   const { t } = useTranslation();
   const today = useToday();
-  const { reason, endDate = today, startDate = addDays(endDate, 1 - DEFAULT_DAY_COUNT) } = route.params ?? {};
-  const filter = useMemo(() => ({ startDate, endDate, reason }), [startDate, endDate, reason]);
+  const {
+    reason,
+    endDate = today,
+    startDate = addDays(endDate, 1 - DEFAULT_DAY_COUNT),
+  } = route.params ?? {};
+  const filter = useMemo(
+    () => ({ startDate, endDate, reason }),
+    [startDate, endDate, reason],
+  );
   const query = useLossesQuery(filter);
   return (
     <Screen>
       <StackHeader title={t('losses.title')}>
-        <PeriodPicker period={{ startDate, endDate }} onChange={period => navigation.setParams(period)} />
+        <PeriodPicker
+          period={{ startDate, endDate }}
+          onChange={period => navigation.setParams(period)}
+        />
       </StackHeader>
       <SyncBanner />
       <ListToolbar>
         <FilterChips
-          options={LOSS_REASONS.map(value => ({ value, label: t(`losses.reasons.${value}`) }))}
+          options={LOSS_REASONS.map(value => ({
+            value,
+            label: t(`losses.reasons.${value}`),
+          }))}
           value={reason}
           onChange={value => navigation.setParams({ reason: value })}
         />
       </ListToolbar>
-      <QueryView query={query}>{() => <LossList key={JSON.stringify(filter)} query={query} />}</QueryView>
-      <FloatingButton label={t('losses.record')} icon={Plus} onPress={() => navigation.navigate('LossForm')} />
+      <QueryView query={query}>
+        {() => <LossList key={JSON.stringify(filter)} query={query} />}
+      </QueryView>
+      <FloatingButton
+        label={t('losses.record')}
+        icon={Plus}
+        onPress={() => navigation.navigate('LossForm')}
+      />
     </Screen>
   );
 }

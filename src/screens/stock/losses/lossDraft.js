@@ -1,10 +1,28 @@
-import { addMilliseconds, calculateBusinessDate, countDaysBetween, DAY_MS } from '@dawnstall/domain/dates';
+import {
+  addMilliseconds,
+  calculateBusinessDate,
+  countDaysBetween,
+  DAY_MS,
+} from '@dawnstall/domain/dates';
 import { MAX_NOTE_LENGTH } from '@dawnstall/domain/limits';
-import { assertLossWithinLot, calculateLossCents, DEFAULT_LOSS_STAGE } from '@dawnstall/domain/losses';
-import { parseQty, parseTypedQty, serializeQty } from '@dawnstall/domain/quantity';
+import {
+  assertLossWithinLot,
+  calculateLossCents,
+  DEFAULT_LOSS_STAGE,
+} from '@dawnstall/domain/losses';
+import {
+  parseQty,
+  parseTypedQty,
+  serializeQty,
+} from '@dawnstall/domain/quantity';
 import { pick } from 'es-toolkit';
 import { z } from 'zod';
-import { createFieldSchema, createTextSchema, requirePositive, selectionSchema } from '../../../components/forms/schemas';
+import {
+  createFieldSchema,
+  createTextSchema,
+  requirePositive,
+  selectionSchema,
+} from '../../../components/forms/schemas';
 import { trimDecimal } from '../../../utils/formatNumbers';
 
 export function createEmptyLossValues({ productId = null, today }) {
@@ -50,14 +68,22 @@ export function parseLossQty(qtyText, product, lot) {
 export function createLossSchema(product, lot) {
   return z.looseObject({
     productId: z.preprocess(() => product?.id, selectionSchema),
-    qty: createFieldSchema(text => product && parseLossQty(text, product, lot).qty),
-    note: createTextSchema({ maxLength: MAX_NOTE_LENGTH, emptyValue: undefined }),
+    qty: createFieldSchema(
+      text => product && parseLossQty(text, product, lot).qty,
+    ),
+    note: createTextSchema({
+      maxLength: MAX_NOTE_LENGTH,
+      emptyValue: undefined,
+    }),
   });
 }
 
 /** Moves `instant` by whole days to the business date `date`. */
 export function moveInstantToDate(instant, date, business) {
-  const dayCount = countDaysBetween(calculateBusinessDate(instant, business), date);
+  const dayCount = countDaysBetween(
+    calculateBusinessDate(instant, business),
+    date,
+  );
   return addMilliseconds(instant, dayCount * DAY_MS);
 }
 

@@ -29,7 +29,9 @@ function RemainingCard({ lot }) {
         qty={lot.remainingQty}
       />
       <ProgressPanel
-        label={t('stock.lot.receivedQty', { qty: formatQty(lot.qty, lot.unit) })}
+        label={t('stock.lot.receivedQty', {
+          qty: formatQty(lot.qty, lot.unit),
+        })}
         valueLabel={t('stock.age', { count: ageDays })}
         fraction={parseQty(lot.remainingQty) / parseQty(lot.qty)}
         tone="info"
@@ -43,13 +45,27 @@ function LotFactsCard({ lot }) {
   const { t } = useTranslation();
   return (
     <Card>
-      <DetailRow label={t('stock.lot.receivedAt')} value={formatInstant(lot.receivedAt, useBusiness())} />
-      {Boolean(lot.origin) && <DetailRow label={t('stock.origin')} value={lot.origin} />}
+      <DetailRow
+        label={t('stock.lot.receivedAt')}
+        value={formatInstant(lot.receivedAt, useBusiness())}
+      />
+      {Boolean(lot.origin) && (
+        <DetailRow label={t('stock.origin')} value={lot.origin} />
+      )}
       {lot.costCents !== undefined && (
         <>
-          <DetailRow label={t('stock.unitCost')} value={formatUnitCost(lot.costCents, lot.qty, lot.unit)} />
-          <DetailRow label={t('stock.lotCost')} value={formatAmount(lot.costCents)} />
-          <DetailRow label={t('stock.lot.remainingValue')} value={formatAmount(lot.remainingValueCents)} />
+          <DetailRow
+            label={t('stock.unitCost')}
+            value={formatUnitCost(lot.costCents, lot.qty, lot.unit)}
+          />
+          <DetailRow
+            label={t('stock.lotCost')}
+            value={formatAmount(lot.costCents)}
+          />
+          <DetailRow
+            label={t('stock.lot.remainingValue')}
+            value={formatAmount(lot.remainingValueCents)}
+          />
         </>
       )}
     </Card>
@@ -65,12 +81,21 @@ function LotDetail({ lot }) {
         <LotFactsCard lot={lot} />
         {Boolean(lot.orderId) && (
           <RowCard>
-            <RecordLink recordType="order" recordId={lot.orderId} title={t('stock.lot.purchase')} caption={lot.supplierName} />
+            <RecordLink
+              recordType="order"
+              recordId={lot.orderId}
+              title={t('stock.lot.purchase')}
+              caption={lot.supplierName}
+            />
           </RowCard>
         )}
         {Boolean(lot.stockCountId) && (
           <RowCard>
-            <RecordLink recordType="stockCount" recordId={lot.stockCountId} title={t('stock.count.source')} />
+            <RecordLink
+              recordType="stockCount"
+              recordId={lot.stockCountId}
+              title={t('stock.count.source')}
+            />
           </RowCard>
         )}
       </ScreenContent>
@@ -78,7 +103,9 @@ function LotDetail({ lot }) {
         <VoidFooter
           label={t('stock.lot.void')}
           title={t('stock.lot.voidTitle')}
-          message={t('stock.lot.voidMessage', { qty: formatQty(lot.qty, lot.unit) })}
+          message={t('stock.lot.voidMessage', {
+            qty: formatQty(lot.qty, lot.unit),
+          })}
           successMessage={t('stock.lot.voided')}
           voidRecord={() => voidLot(lot.id)}
         />
@@ -93,7 +120,9 @@ export function LotDetailScreen({ route }) {
     <Screen>
       <StackHeader title={t('stock.lot.title')} />
       <SyncBanner />
-      <QueryView query={useLotQuery(route.params.lotId)}>{lot => <LotDetail lot={lot} />}</QueryView>
+      <QueryView query={useLotQuery(route.params.lotId)}>
+        {lot => <LotDetail lot={lot} />}
+      </QueryView>
     </Screen>
   );
 }

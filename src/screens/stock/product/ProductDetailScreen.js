@@ -70,7 +70,12 @@ function ProductContent({ product, onDiscard }) {
   if (product.queueItem) {
     return (
       <ScreenContent>
-        {product.queueItem.error && <QueueItemActions queueItem={product.queueItem} onDiscard={onDiscard} />}
+        {product.queueItem.error && (
+          <QueueItemActions
+            queueItem={product.queueItem}
+            onDiscard={onDiscard}
+          />
+        )}
         <ProductSummaryCard product={product} />
         <NoMovementsState />
       </ScreenContent>
@@ -96,13 +101,17 @@ export function ProductDetailScreen({ navigation, route }) {
           <IconButton
             label={t('products.edit')}
             icon={Pencil}
-            onPress={() => navigation.navigate('ProductForm', { recordId: productId })}
+            onPress={() =>
+              navigation.navigate('ProductForm', { recordId: productId })
+            }
           />
         )}
       </StackHeader>
       <SyncBanner />
       <QueryView query={query}>
-        {() => <ProductContent product={product} onDiscard={navigation.goBack} />}
+        {() => (
+          <ProductContent product={product} onDiscard={navigation.goBack} />
+        )}
       </QueryView>
     </Screen>
   );

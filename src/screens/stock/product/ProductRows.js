@@ -7,19 +7,29 @@ import { SyncBadge } from '../../../components/SyncBadge';
 import { Caption } from '../../../components/Text';
 import { useBusiness, useToday } from '../../../store/session';
 import { formatInstant } from '../../../utils/formatDates';
-import { formatCounterpartyName, joinCaption } from '../../../utils/formatNames';
+import {
+  formatCounterpartyName,
+  joinCaption,
+} from '../../../utils/formatNames';
 import { formatQty } from '../../../utils/formatNumbers';
 import { formatLotName, formatUnitCost } from '../formatStock';
 import { RecordLink } from '../RecordLink';
 import { AgeingBadge } from '../StockBadges';
 
-const TONES_BY_KIND = { receipt: 'success', count_gain: 'success', sale: 'info', loss: 'error' };
+const TONES_BY_KIND = {
+  receipt: 'success',
+  count_gain: 'success',
+  sale: 'info',
+  loss: 'error',
+};
 
 export function LotRow({ lot, category }) {
   const { t } = useTranslation();
   const today = useToday();
   const isAgeing = isLotAgeing(category, lot.businessDate, today);
-  const ageText = t('stock.age', { count: countDaysBetween(lot.businessDate, today) });
+  const ageText = t('stock.age', {
+    count: countDaysBetween(lot.businessDate, today),
+  });
   return (
     <RecordLink
       recordType="lot"
@@ -30,7 +40,9 @@ export function LotRow({ lot, category }) {
       badge={isAgeing && <AgeingBadge lotDate={lot.businessDate} />}
     >
       <QuantityWithValue qty={lot.remainingQty} unit={lot.unit} />
-      {lot.costCents !== undefined && <Caption>{formatUnitCost(lot.costCents, lot.qty, lot.unit)}</Caption>}
+      {lot.costCents !== undefined && (
+        <Caption>{formatUnitCost(lot.costCents, lot.qty, lot.unit)}</Caption>
+      )}
     </RecordLink>
   );
 }
@@ -38,7 +50,8 @@ export function LotRow({ lot, category }) {
 export function MovementRow({ movement, unit }) {
   const { t } = useTranslation();
   const { kind, qty, counterparty, lossReason, queueItem } = movement;
-  const isCurrentYear = movement.businessDate.slice(0, 4) === useToday().slice(0, 4);
+  const isCurrentYear =
+    movement.businessDate.slice(0, 4) === useToday().slice(0, 4);
   return (
     <RecordLink
       recordType={movement.recordType}
@@ -49,11 +62,22 @@ export function MovementRow({ movement, unit }) {
         counterparty && formatCounterpartyName(counterparty),
         lossReason && t(`losses.reasons.${lossReason}`),
       )}
-      caption={formatInstant(movement.occurredAt, useBusiness(), isCurrentYear ? 'monthDayTime' : 'dateTime')}
+      caption={formatInstant(
+        movement.occurredAt,
+        useBusiness(),
+        isCurrentYear ? 'monthDayTime' : 'dateTime',
+      )}
       badge={queueItem && <SyncBadge queueItem={queueItem} />}
     >
-      <QuantityWithValue qty={qty} unit={unit} color={parseQty(qty) > 0 ? 'success' : 'text'} hasPlusSign />
-      <Caption>{t('stock.remaining', { qty: formatQty(movement.balanceQty, unit) })}</Caption>
+      <QuantityWithValue
+        qty={qty}
+        unit={unit}
+        color={parseQty(qty) > 0 ? 'success' : 'text'}
+        hasPlusSign
+      />
+      <Caption>
+        {t('stock.remaining', { qty: formatQty(movement.balanceQty, unit) })}
+      </Caption>
     </RecordLink>
   );
 }

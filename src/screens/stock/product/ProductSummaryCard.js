@@ -14,7 +14,8 @@ import { StockFlagBadge } from '../StockBadges';
 export function ProductSummaryCard({ product }) {
   const { t } = useTranslation();
   const { onHand, unit, valueCents, defaultPriceCents, offInventory } = product;
-  const hasValue = useCapability('viewFinance') && !offInventory && valueCents !== undefined;
+  const hasValue =
+    useCapability('viewFinance') && !offInventory && valueCents !== undefined;
   return (
     <Card>
       <QuantityFigure
@@ -24,7 +25,11 @@ export function ProductSummaryCard({ product }) {
         color={parseQty(onHand) < 0 ? 'error' : 'primary'}
         badge={
           <SyncBadge queueItem={product.queueItem}>
-            {product.archived ? <Badge label={t('common.archived')} /> : <StockFlagBadge product={product} />}
+            {product.archived ? (
+              <Badge label={t('common.archived')} />
+            ) : (
+              <StockFlagBadge product={product} />
+            )}
           </SyncBadge>
         }
       />
@@ -32,10 +37,16 @@ export function ProductSummaryCard({ product }) {
       <FigureStrip
         figures={[
           hasValue && { label: t('stock.value'), cents: valueCents },
-          hasValue && { label: t('stock.averageCost'), text: formatUnitCost(valueCents, onHand, unit) },
+          hasValue && {
+            label: t('stock.averageCost'),
+            text: formatUnitCost(valueCents, onHand, unit),
+          },
           {
             label: t('products.price'),
-            text: defaultPriceCents > 0 ? formatUnitPrice(defaultPriceCents, unit) : MISSING_FIGURE,
+            text:
+              defaultPriceCents > 0
+                ? formatUnitPrice(defaultPriceCents, unit)
+                : MISSING_FIGURE,
           },
         ]}
       />
