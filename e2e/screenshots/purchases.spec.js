@@ -29,7 +29,7 @@ defineTour(
     await createProduct(business, { name: names.product, offInventory: true });
 
     async function enterLine(productName, qty, cost) {
-      await fillField(page, t('products.search'), productName);
+      await page.getByRole('searchbox').fill(productName);
       await pressButton(page, new RegExp(productName));
       await pressKeys(page, qty);
       await pressButton(page, t('common.next'));

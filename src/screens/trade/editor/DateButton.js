@@ -6,9 +6,11 @@ import {
 } from '@dawnstall/domain/dates';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { TextButton } from '../../../components/Button';
 import { pickDate } from '../../../components/forms/DateField';
 import { useBusiness, useCapability, useToday } from '../../../store/session';
+import { spacing } from '../../../theme';
 import { formatRelativeDate } from '../../../utils/formatDates';
 
 /** Returns the current time of day on `businessDate`, or undefined when that is today. */
@@ -47,13 +49,19 @@ export function DateButton({ editor: { draft, updateDraft } }) {
 
   return (
     canBackdate && (
-      <TextButton
-        label={label}
-        aria-label={`${t('common.date')}: ${label}`}
-        icon={CalendarDays}
-        color={date === today ? 'textInverse' : 'accent'}
-        onPress={changeDate}
-      />
+      <View style={styles.action}>
+        <TextButton
+          label={label}
+          aria-label={`${t('common.date')}: ${label}`}
+          icon={CalendarDays}
+          color={date === today ? 'textInverse' : 'accent'}
+          onPress={changeDate}
+        />
+      </View>
     )
   );
 }
+
+const styles = StyleSheet.create({
+  action: { paddingRight: spacing.sm },
+});

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Amount } from '../../../components/Amount';
 import { Button } from '../../../components/Button';
 import { ChoiceChips } from '../../../components/Chips';
@@ -14,6 +14,9 @@ import { formatAmount } from '../../../utils/formatNumbers';
 import { PaymentSheet } from '../PaymentSheet';
 import { calculateDraftFigures, getPaymentMode } from './orderDraft';
 
+// A narrower window has room for three method chips; the others stay in the part-payment sheet.
+const MIN_WIDTH_FOR_ALL_METHODS = 375;
+
 /** The payment choice, total and submit button. Empty `methods` hide the payment choice. */
 export function EditorFooter({
   editor: { direction, draft, updateDraft },
@@ -26,9 +29,13 @@ export function EditorFooter({
   const { totalCents, paidCents } = calculateDraftFigures(draft);
   const paidNowLabel = t('sale.paidNow', { context: direction });
   const paymentMode = getPaymentMode(draft);
+  const chipMethods =
+    useWindowDimensions().width < MIN_WIDTH_FOR_ALL_METHODS
+      ? methods.slice(0, 3)
+      : methods;
   const options = [
     { value: 'credit', label: t('sale.credit') },
-    ...methods.map(value => ({
+    ...chipMethods.map(value => ({
       value,
       label: t(`payments.methods.${value}`),
     })),

@@ -179,7 +179,7 @@ export function LineKeypadSheet({ direction, product, initialLine, onClose }) {
       {direction === 'purchase' && (
         <Input
           aria-label={t('purchases.origin')}
-          leading={<Text variant="label">{t('purchases.origin')}</Text>}
+          leading={<Text color="textSecondary">{t('purchases.origin')}</Text>}
           placeholder={t('common.optional')}
           maxLength={MAX_NAME_LENGTH}
           enterKeyHint="done"

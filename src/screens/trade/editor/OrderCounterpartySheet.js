@@ -1,4 +1,4 @@
-import { partition, pick } from 'es-toolkit';
+import { orderBy, partition, pick } from 'es-toolkit';
 import Sprout from 'lucide-react-native/icons/sprout';
 import { useTranslation } from 'react-i18next';
 import { IconAvatar } from '../../../components/Avatar';
@@ -26,7 +26,10 @@ function listChoices(counterparties, firstChoices) {
 
 const SELECTORS_BY_DIRECTION = {
   sale: counterparties => listChoices(counterparties),
-  purchase: counterparties => listChoices(counterparties, [NO_SUPPLIER]),
+  purchase: counterparties =>
+    listChoices(orderBy(counterparties, ['payableCents'], ['desc']), [
+      NO_SUPPLIER,
+    ]),
 };
 
 function NewCounterpartySheet({ name, ...sheetProps }) {

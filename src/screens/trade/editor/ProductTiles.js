@@ -10,6 +10,7 @@ import { openOverlay } from '../../../components/overlays/overlayStore';
 import { NewProductSheet } from '../../../components/products/NewProductSheet';
 import { ProductAvatar } from '../../../components/products/ProductAvatar';
 import {
+  formatAvailability,
   ProductPickerSheet,
   selectActiveProducts,
 } from '../../../components/products/ProductPickerSheet';
@@ -24,9 +25,12 @@ function formatTileCaption(
   { defaultPriceCents, offInventory, onHand, unit },
   direction,
 ) {
-  return direction === 'sale'
-    ? defaultPriceCents > 0 && formatUnitPrice(defaultPriceCents, unit)
-    : !offInventory && formatQty(onHand, unit);
+  if (direction === 'sale') {
+    return defaultPriceCents > 0 && formatUnitPrice(defaultPriceCents, unit);
+  }
+  return offInventory
+    ? formatAvailability({ offInventory })
+    : formatQty(onHand, unit);
 }
 
 function ProductTile({ product, caption, isSelected, onPress }) {

@@ -19,7 +19,7 @@ import { useDraftDiscardGuard, useOrderDraft } from '../editor/useOrderDraft';
 import { submitOwnStock, submitPurchase } from './submitReceipt';
 import { TrackingCard } from './TrackingCard';
 
-const PAID_NOW_METHODS = ['cash', 'wechat', 'alipay', 'bank'];
+const PAID_NOW_METHODS = ['cash', 'wechat', 'bank', 'alipay'];
 
 /** Stock without a supplier has no discount or payment, and is always tracked. */
 const OWN_STOCK_FIELDS = {
