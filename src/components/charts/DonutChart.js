@@ -1,7 +1,7 @@
 import { arc, pie } from 'd3-shape';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { colors, spacing } from '../../theme';
+import { spacing } from '../../theme';
 
 const DIAMETER = 124;
 const RADIUS = DIAMETER / 2;
@@ -16,7 +16,6 @@ const calculateArcs = pie()
   .value(slice => slice.value)
   .sort(null)
   .padAngle(PAD_ANGLE_RADIANS);
-const FULL_RING_PATH = createArcPath({ startAngle: 0, endAngle: 2 * Math.PI });
 
 /** A ring of `slices` (`{ key, value, color, isMuted }`) around `children`. `label` is its text alternative. */
 export function DonutChart({ slices, label, children }) {
@@ -27,8 +26,7 @@ export function DonutChart({ slices, label, children }) {
         height={DIAMETER}
         viewBox={`${-RADIUS} ${-RADIUS} ${DIAMETER} ${DIAMETER}`}
       >
-        {slices.length === 0 && <Path d={FULL_RING_PATH} fill={colors.tint} />}
-        {calculateArcs(slices).map(sliceArc => (
+                {calculateArcs(slices).map(sliceArc => (
           <Path
             key={sliceArc.data.key}
             d={createArcPath(sliceArc)}

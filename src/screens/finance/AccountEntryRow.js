@@ -97,8 +97,9 @@ export function StatementRow({ entry }) {
               : financeEntry.toAccountName,
           ),
         })
-      : financeEntry.note;
+      : financeEntry.note ?? t(`finance.kinds.${kind}`);
+  // A voided entry is not struck through here, because it moves the balance until its reversal.
   return (
-    <FinanceEntryRow entry={financeEntry} caption={caption} {...rowProps} />
+<FinanceEntryRow entry={financeEntry} caption={joinCaption(financeEntry.voidedAt && t('finance.voided'), caption)} isVoided={false} {...rowProps} />
   );
 }

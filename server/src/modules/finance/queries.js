@@ -72,6 +72,7 @@ function buildSourceCondition(financeEntryCondition) {
 function buildLedgerCondition({ kind, category, startDate, endDate }) {
   const conditions = [
     buildKindCondition(kind),
+    category && sql`kind IN ('expense', 'income')`,
     category && buildSourceCondition(sql`category = ${category}`),
     startDate && sql`business_date >= ${startDate}`,
     endDate && sql`business_date <= ${endDate}`,

@@ -143,7 +143,7 @@ export function BookkeepingForm({ draft, saveEntry }) {
         <ChoiceField
           name="stage"
           label={t('finance.stage')}
-          hint={t('finance.stageHint')}
+          hint={t('finance.stageHint')} isStretched
           options={STAGES.map(value => ({
             value,
             label: t(`losses.stages.${value}`),

@@ -1,12 +1,12 @@
 import { sumBy } from '@dawnstall/domain/decimal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Amount } from '../../../components/Amount';
 import { Card } from '../../../components/Card';
 import { DonutChart } from '../../../components/charts/DonutChart';
 import { formatFinanceCategory } from '../../../components/finance/categories';
-import { Row } from '../../../components/Stack';
+import { Column, Row } from '../../../components/Stack';
 import { Caption, Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { colors, radii, sizes, spacing } from '../../../theme';
@@ -26,7 +26,8 @@ const SLICE_COLORS = [
   colors.error,
 ];
 const COLLAPSED_ROW_COUNT = 4;
-const MIN_LEGEND_WIDTH = 180;
+// In a narrower window, a legend row puts its amount under its name.
+const MIN_INLINE_WINDOW_WIDTH = 384;
 // The most characters that fit inside the ring, by text variant.
 const MAX_CENTER_LENGTHS = { title: 8, label: 10 };
 
@@ -41,6 +42,8 @@ function formatCenterAmount(amountCents) {
 }
 
 function LegendRow({ slice }) {
+ const { width, fontScale } = useWindowDimensions();
+ const Layout = width / fontScale < MIN_INLINE_WINDOW_WIDTH ? Column : Row;
   return (
     <Touchable
       aria-label={`${slice.label} ${formatAmount(slice.value)}`}
@@ -49,16 +52,7 @@ function LegendRow({ slice }) {
     >
       <Row style={[styles.legendRow, slice.isSelected && styles.selected]}>
         <View style={[styles.dot, { backgroundColor: slice.color }]} />
-        <Text
-          variant="label"
-          weight="regular"
-          color="textSecondary"
-          numberOfLines={2}
-          style={styles.label}
-        >
-          {slice.label}
-        </Text>
-        <Amount cents={slice.value} variant="label" />
+        <Layout isFlexible style={styles.legendText}><Text variant="label" weight="regular" color="textSecondary" numberOfLines={2}>{slice.label}</Text><Amount cents={slice.value} variant="label" /></Layout>
       </Row>
     </Touchable>
   );
@@ -106,7 +100,7 @@ export function CategoryTotalsCard({
   const centerText = formatCenterAmount(totalCents);
   return (
     <Card isPadded={false}>
-      <Row canWrap style={styles.content}>
+      <Row gap="xs" style={styles.content}>
         <DonutChart
           slices={visibleSlices}
           label={`${title} ${formatAmount(totalCents)}`}
@@ -122,19 +116,16 @@ export function CategoryTotalsCard({
             {centerText}
           </Text>
         </DonutChart>
-        <View style={styles.legend}>
+        <Column isFlexible>
           {visibleSlices.map(slice => (
             <LegendRow key={slice.key} slice={slice} />
           ))}
-        </View>
-      </Row>
-    </Card>
+</Column></Row></Card>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: 'center', padding: spacing.sm },
-  legend: { flexGrow: 1, flexBasis: MIN_LEGEND_WIDTH },
+  content: { padding: spacing.sm },
   legendRow: {
     minHeight: sizes.target,
     paddingHorizontal: spacing.sm,
@@ -142,5 +133,5 @@ const styles = StyleSheet.create({
   },
   selected: { backgroundColor: colors.tint },
   dot: { width: spacing.sm, height: spacing.sm, borderRadius: radii.pill },
-  label: { flex: 1 },
+  legendText: { justifyContent: 'space-between' },
 });

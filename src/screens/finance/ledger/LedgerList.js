@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLedgerQuery } from '../../../api/ledger';
 import { Amount } from '../../../components/Amount';
+import { EmptyState } from '../../../components/EmptyState';
 import { CardList } from '../../../components/lists/CardList';
 import { Notice } from '../../../components/Notice';
 import { QueryView } from '../../../components/QueryView';
@@ -18,7 +19,8 @@ export function LedgerList({
   kind,
   category,
   header,
-  emptyState,
+  emptyTitle,
+  emptyMessage,
 }) {
   const { t } = useTranslation();
   const today = useToday();
@@ -53,7 +55,7 @@ export function LedgerList({
       renderItem={renderEntry}
       emptyState={
         <QueryView query={query} isInline>
-          {() => emptyState}
+          {() => <EmptyState illustration="receipt" title={emptyTitle} message={emptyMessage} isCompact />}
         </QueryView>
       }
       pagedQuery={query}

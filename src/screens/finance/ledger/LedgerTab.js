@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { groupBy } from 'es-toolkit';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { useCategoryTotalsQuery } from '../../../api/ledger';
 import { ChoiceChips } from '../../../components/Chips';
-import { EmptyState } from '../../../components/EmptyState';
 import { FloatingButton } from '../../../components/layout/Screen';
 import { ListToolbar } from '../../../components/lists/CardList';
 import { CategoryTotalsCard } from './CategoryTotalsCard';
@@ -14,11 +14,9 @@ const FILTER_KINDS = ['expense', 'income', 'payment'];
 export function LedgerTab({ period, kind, category, onFilterChange }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const chartKind = kind ?? 'expense';
-  const totals =
-    useCategoryTotalsQuery(period).data?.filter(
-      total => total.kind === chartKind,
-    ) ?? [];
+  const totalsByKind = groupBy(useCategoryTotalsQuery(period).data ?? [], total => total.kind);
+  const chartKind = kind ?? (totalsByKind.expense ? 'expense' : 'income');
+  const totals = totalsByKind[chartKind];
   return (
     <>
       <ListToolbar>
@@ -46,7 +44,7 @@ export function LedgerTab({ period, kind, category, onFilterChange }) {
         kind={kind}
         category={category}
         header={
-          totals.length > 0 && (
+          totals && (
             <CategoryTotalsCard
               kind={chartKind}
               totals={totals}
@@ -57,14 +55,7 @@ export function LedgerTab({ period, kind, category, onFilterChange }) {
             />
           )
         }
-        emptyState={
-          <EmptyState
-            illustration="receipt"
-            title={t('finance.emptyLedgerTitle')}
-            message={t('finance.emptyLedgerMessage')}
-            isCompact
-          />
-        }
+        emptyTitle={t('finance.emptyLedgerTitle')} emptyMessage={t('finance.emptyLedgerMessage')}
       />
       <FloatingButton
         label={t('finance.newEntry')}

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../../components/EmptyState';
 import { FloatingButton } from '../../../components/layout/Screen';
 import { LedgerList } from './LedgerList';
 
@@ -13,14 +12,7 @@ export function TransfersTab({ period }) {
       <LedgerList
         period={period}
         kind="transfer"
-        emptyState={
-          <EmptyState
-            illustration="receipt"
-            title={t('finance.emptyTransfersTitle')}
-            message={t('finance.emptyTransfersMessage')}
-            isCompact
-          />
-        }
+        emptyTitle={t('finance.emptyTransfersTitle')} emptyMessage={t('finance.emptyTransfersMessage')}
       />
       <FloatingButton
         label={t('finance.newTransfer')}
