@@ -26,7 +26,7 @@ export function DonutChart({ slices, label, children }) {
         height={DIAMETER}
         viewBox={`${-RADIUS} ${-RADIUS} ${DIAMETER} ${DIAMETER}`}
       >
-                {calculateArcs(slices).map(sliceArc => (
+        {calculateArcs(slices).map(sliceArc => (
           <Path
             key={sliceArc.data.key}
             d={createArcPath(sliceArc)}

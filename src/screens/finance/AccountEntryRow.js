@@ -97,9 +97,17 @@ export function StatementRow({ entry }) {
               : financeEntry.toAccountName,
           ),
         })
-      : financeEntry.note ?? t(`finance.kinds.${kind}`);
+      : (financeEntry.note ?? t(`finance.kinds.${kind}`));
   // A voided entry is not struck through here, because it moves the balance until its reversal.
   return (
-<FinanceEntryRow entry={financeEntry} caption={joinCaption(financeEntry.voidedAt && t('finance.voided'), caption)} isVoided={false} {...rowProps} />
+    <FinanceEntryRow
+      entry={financeEntry}
+      caption={joinCaption(
+        financeEntry.voidedAt && t('finance.voided'),
+        caption,
+      )}
+      isVoided={false}
+      {...rowProps}
+    />
   );
 }

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { v4 as createUuid } from 'uuid';
 import {
   createAccount,
   createFinanceEntry,
@@ -122,4 +123,27 @@ test('keeps the transfer form when it is saved without a connection', async () =
 
   await screen.findByText(/^This needs a connection/);
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('60');
+});
+
+test('fixes a queued expense whose account was deleted', async () => {
+  const accountId = createUuid();
+  const { business, services } = await openFinance(owner =>
+    createAccount(owner, { id: accountId }),
+  );
+  await pressButton('New entry');
+  await fillField('Amount', '35');
+  await selectOption('Meals');
+  await selectOption('Rural Bank');
+  await act(() => services.network.setConnected(false));
+  await pressButton('Save');
+  await pressButton(/Pending sync/);
+  await business.delete(`/accounts/${accountId}`);
+  await act(() => services.network.setConnected(true));
+
+  await pressButton('Fix');
+  await selectOption('Cash drawer');
+  await pressButton('Save');
+
+  await screen.findByRole('button', { name: 'Void entry' });
+  expect(await getBalancesByName(business)).toEqual({ 'Cash drawer': -3500 });
 });

@@ -143,7 +143,8 @@ export function BookkeepingForm({ draft, saveEntry }) {
         <ChoiceField
           name="stage"
           label={t('finance.stage')}
-          hint={t('finance.stageHint')} isStretched
+          hint={t('finance.stageHint')}
+          isStretched
           options={STAGES.map(value => ({
             value,
             label: t(`losses.stages.${value}`),

@@ -42,8 +42,8 @@ function formatCenterAmount(amountCents) {
 }
 
 function LegendRow({ slice }) {
- const { width, fontScale } = useWindowDimensions();
- const Layout = width / fontScale < MIN_INLINE_WINDOW_WIDTH ? Column : Row;
+  const { width, fontScale } = useWindowDimensions();
+  const Layout = width / fontScale < MIN_INLINE_WINDOW_WIDTH ? Column : Row;
   return (
     <Touchable
       aria-label={`${slice.label} ${formatAmount(slice.value)}`}
@@ -52,7 +52,17 @@ function LegendRow({ slice }) {
     >
       <Row style={[styles.legendRow, slice.isSelected && styles.selected]}>
         <View style={[styles.dot, { backgroundColor: slice.color }]} />
-        <Layout isFlexible style={styles.legendText}><Text variant="label" weight="regular" color="textSecondary" numberOfLines={2}>{slice.label}</Text><Amount cents={slice.value} variant="label" /></Layout>
+        <Layout isFlexible style={styles.legendText}>
+          <Text
+            variant="label"
+            weight="regular"
+            color="textSecondary"
+            numberOfLines={2}
+          >
+            {slice.label}
+          </Text>
+          <Amount cents={slice.value} variant="label" />
+        </Layout>
       </Row>
     </Touchable>
   );
@@ -120,7 +130,9 @@ export function CategoryTotalsCard({
           {visibleSlices.map(slice => (
             <LegendRow key={slice.key} slice={slice} />
           ))}
-</Column></Row></Card>
+        </Column>
+      </Row>
+    </Card>
   );
 }
 

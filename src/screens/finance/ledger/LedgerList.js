@@ -55,7 +55,14 @@ export function LedgerList({
       renderItem={renderEntry}
       emptyState={
         <QueryView query={query} isInline>
-          {() => <EmptyState illustration="receipt" title={emptyTitle} message={emptyMessage} isCompact />}
+          {() => (
+            <EmptyState
+              illustration="receipt"
+              title={emptyTitle}
+              message={emptyMessage}
+              isCompact
+            />
+          )}
         </QueryView>
       }
       pagedQuery={query}

@@ -14,7 +14,10 @@ const FILTER_KINDS = ['expense', 'income', 'payment'];
 export function LedgerTab({ period, kind, category, onFilterChange }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const totalsByKind = groupBy(useCategoryTotalsQuery(period).data ?? [], total => total.kind);
+  const totalsByKind = groupBy(
+    useCategoryTotalsQuery(period).data ?? [],
+    total => total.kind,
+  );
   const chartKind = kind ?? (totalsByKind.expense ? 'expense' : 'income');
   const totals = totalsByKind[chartKind];
   return (
@@ -55,7 +58,8 @@ export function LedgerTab({ period, kind, category, onFilterChange }) {
             />
           )
         }
-        emptyTitle={t('finance.emptyLedgerTitle')} emptyMessage={t('finance.emptyLedgerMessage')}
+        emptyTitle={t('finance.emptyLedgerTitle')}
+        emptyMessage={t('finance.emptyLedgerMessage')}
       />
       <FloatingButton
         label={t('finance.newEntry')}

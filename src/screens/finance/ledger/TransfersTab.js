@@ -12,7 +12,8 @@ export function TransfersTab({ period }) {
       <LedgerList
         period={period}
         kind="transfer"
-        emptyTitle={t('finance.emptyTransfersTitle')} emptyMessage={t('finance.emptyTransfersMessage')}
+        emptyTitle={t('finance.emptyTransfersTitle')}
+        emptyMessage={t('finance.emptyTransfersMessage')}
       />
       <FloatingButton
         label={t('finance.newTransfer')}
