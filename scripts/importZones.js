@@ -16,7 +16,16 @@ const APP_LAYERS = [
 
 /** Every server module that is not listed here is in the lowest layer. */
 const UPPER_SERVER_LAYERS = [
-  ['trades', 'inventory', 'finance', 'members'],
+  [
+    'trades',
+    'inventory',
+    'finance',
+    'members',
+    'onboarding',
+    'market',
+    'plans',
+  ],
+  ['payment-collections', 'receipts', 'audit'],
   ['reports'],
 ];
 
