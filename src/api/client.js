@@ -1,6 +1,7 @@
 import axios from 'axios';
 import { useConnectionStore } from '../store/connection';
 import { clearSession, useSessionStore } from '../store/session';
+import { getWriteCount, waitForQueuedWrites } from './readBarrier';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -39,18 +40,28 @@ function addSessionHeaders(request) {
   return request;
 }
 
+/** Only a read that names its business waits for the queue, so the health probe never does. */
+async function prepareRequest(request) {
+  const businessId = request.headers['X-Business-Id'];
+  if (request.method === 'get' && businessId) {
+    request.writeCount = await waitForQueuedWrites(businessId);
+  }
+  return addSessionHeaders(request);
+}
+
 function createConnectionError(message) {
   useConnectionStore.setState({ isServerReachable: false });
   return new ApiError(0, { code: 'connection_failed', message });
 }
 
-function readResponseBody({ data, status }) {
+function readResponseBody({ config, data, status }) {
   // A captive portal answers 200 with a web page, which must not count as a saved record.
   if (typeof data !== 'object') {
     throw createConnectionError(`response with status ${status} is not JSON`);
   }
   useConnectionStore.setState({ isServerReachable: true });
-  return data;
+  const overlapsWrite = config.writeCount < getWriteCount();
+  return overlapsWrite ? apiClient.request(config) : data;
 }
 
 async function throwApiError({ response, message }) {
@@ -67,5 +78,5 @@ async function throwApiError({ response, message }) {
   throw new ApiError(response.status, response.data);
 }
 
-apiClient.interceptors.request.use(addSessionHeaders);
+apiClient.interceptors.request.use(prepareRequest);
 apiClient.interceptors.response.use(readResponseBody, throwApiError);

@@ -1,12 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { removeQueueItem } from '../store/offlineQueue';
+import { StyleSheet } from 'react-native';
+import { useServices } from '../services/ServicesContext';
+import { isUnsynced, removeQueueItem } from '../store/offlineQueue';
+import { useBusiness } from '../store/session';
 import { resendQueueItem } from '../sync/submitRecord';
+import { spacing } from '../theme';
 import { TextButton } from './Button';
-import { ErrorNotice } from './Notice';
+import { formatQueueError, formatQueueItem } from './formatQueueItem';
+import { Notice } from './Notice';
 import { confirmAction, showError } from './overlays/Dialog';
 import { Column, Row } from './Stack';
 import { useAsyncAction } from './useAsyncAction';
@@ -20,10 +26,12 @@ const FORM_SCREENS = {
   counterparty: 'CounterpartyForm',
 };
 
-/** Shows why the server refused `queueItem`, with the ways to resolve it. */
+/** Shows why `queueItem` did not sync, with the ways to resolve it. */
 export function QueueItemActions({ queueItem, onDiscard }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { sharing } = useServices();
+  const business = useBusiness();
 
   async function confirmAndDiscard() {
     const isConfirmed = await confirmAction({
@@ -42,31 +50,38 @@ export function QueueItemActions({ queueItem, onDiscard }) {
   const resend = useAsyncAction(() => resendQueueItem(queueItem), {
     onError: showError,
   });
+  const share = useAsyncAction(
+    () => sharing.shareText({ title: t('sync.shareTitle'), message: formatQueueItem(queueItem, business) }),
+    { onError: showError },
+  );
+  const isDraft = queueItem.syncStatus === 'draft';
   return (
     <Column gap="xs">
-      <ErrorNotice error={queueItem.error} />
-      <Row isSpread canWrap>
-        <TextButton
-          label={t('sync.fix')}
-          icon={Pencil}
-          onPress={() =>
-            navigation.navigate(FORM_SCREENS[queueItem.type], {
-              recordId: queueItem.id,
-            })
-          }
-        />
-        <TextButton
-          label={t('sync.resend')}
-          icon={RefreshCw}
-          onPress={resend.run}
-        />
-        <TextButton
-          label={t('common.discard')}
-          icon={Trash}
-          color="error"
-          onPress={discard.run}
-        />
+      <Notice tone={isDraft ? 'warning' : 'error'} message={formatQueueError(queueItem)} />
+      <Row canWrap style={styles.actions}>
+        {isUnsynced(queueItem) && (
+          <>
+            <TextButton
+              label={isDraft ? t('sync.edit') : t('sync.fix')}
+              icon={Pencil}
+              onPress={() => navigation.navigate(FORM_SCREENS[queueItem.type], { recordId: queueItem.id })}
+            />
+            <TextButton label={isDraft ? t('common.retry') : t('sync.resend')} icon={RefreshCw} onPress={resend.run} />
+          </>
+        )}
+        <TextButton label={t('common.discard')} icon={Trash} color="error" onPress={discard.run} />
+        {!isDraft && (
+          <TextButton
+            label={business.permission === 'owner' ? t('sync.share') : t('sync.shareWithOwner')}
+            icon={Share2}
+            onPress={share.run}
+          />
+        )}
       </Row>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { columnGap: spacing.lg, rowGap: 0 },
+});

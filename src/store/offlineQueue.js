@@ -1,7 +1,9 @@
 import { calculateBusinessDate } from '@dawnstall/domain/dates';
+import { difference, Mutex } from 'es-toolkit';
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { readEntries, removeValue, writeValue } from './deviceStorage';
+import { getImageStorage, readEntries, removeValue, writeValue } from './deviceStorage';
+import { removeLocalImages } from './localImages';
 import { selectBusiness, useSessionStore } from './session';
 
 const FORMAT_VERSION = 1;
@@ -20,15 +22,19 @@ const FORMAT_VERSION = 1;
  * @property {import('./localImages').LocalImage[]} images Uploaded before the record is sent.
  * @property {string} createdAt
  * @property {string} businessDate
- * @property {'pending' | 'rejected' | 'synced'} syncStatus A synced item stays until the cached
- *   reads include it.
- * @property {{ code: string, details: object }} [error] Why it was rejected.
+ * @property {'pending' | 'draft' | 'rejected' | 'conflict' | 'synced'} syncStatus A draft has an
+ *   image whose upload failed. A conflict is a changed version of a record that the server already
+ *   has. A synced item stays until the cached reads include it.
+ * @property {boolean} [isUnacknowledged] The record was sent without a response so far, so the
+ *   server may or may not have it.
+ * @property {{ code: string, details?: object }} [error] Why it needs the user's attention.
  * @property {number} [syncedAtMs]
  */
 
 /** Holds the signed-in user's items, for all their businesses, oldest first. */
 export const useOfflineQueueStore = create(() => ({ items: [] }));
 
+const mutex = new Mutex();
 let lastSequenceNumber = 0;
 
 function getStorageKey({ userId, businessId, id }) {
@@ -49,35 +55,82 @@ function listOtherItems(id) {
   return useOfflineQueueStore.getState().items.filter(item => item.id !== id);
 }
 
+/** Runs `operation` after the earlier ones, so that the device and the memory change together. */
+async function runExclusively(operation) {
+  await mutex.acquire();
+  try {
+    return await operation();
+  } finally {
+    mutex.release();
+  }
+}
+
+async function readStoredItems(keyPrefix) {
+  return (await readEntries(keyPrefix)).map(([, item]) => item);
+}
+
 /** Replaces the items in memory with the stored items of the signed-in user, if any. */
-export async function restoreOfflineQueue() {
+export function restoreOfflineQueue() {
   setItems([]);
-  const { user } = useSessionStore.getState();
-  if (user) {
-    const items = (await readEntries(`queue/${user.id}/`)).map(
-      ([, item]) => item,
-    );
+  return runExclusively(async () => {
+    const { user } = useSessionStore.getState();
+    const items = user ? await readStoredItems(`queue/${user.id}/`) : [];
     lastSequenceNumber = Math.max(
       lastSequenceNumber,
       ...items.map(item => item.sequenceNumber),
     );
     setItems(items);
-  }
-}
-
-/** Writes `item` to the device before it becomes visible to the screens and the sender. */
-export async function saveQueueItem(item) {
-  await writeValue(getStorageKey(item), item);
-  setItems([...listOtherItems(item.id), item]);
-}
-
-export async function removeQueueItem(item) {
-  await removeValue(getStorageKey(item));
-  setItems(listOtherItems(item.id));
+  });
 }
 
 export function findQueueItem(id) {
   return useOfflineQueueStore.getState().items.find(item => item.id === id);
+}
+
+async function writeItem(item) {
+  await writeValue(getStorageKey(item), item);
+  setItems([...listOtherItems(item.id), item]);
+  return findQueueItem(item.id);
+}
+
+/** Writes `item` to the device before it becomes visible to the screens and the sender. */
+export function saveQueueItem(item) {
+  return runExclusively(() => writeItem(item));
+}
+
+/**
+ * Resolves to the item with `changes`, or to undefined when it has since been discarded or replaced
+ * by a fixed version, or its user has signed out.
+ */
+export function updateQueueItem({ id, sequenceNumber }, changes) {
+  return runExclusively(() => {
+    const item = findQueueItem(id);
+    return item?.sequenceNumber === sequenceNumber ? writeItem({ ...item, ...changes }) : undefined;
+  });
+}
+
+/** `shouldKeepImages` is for an item whose form is open and still shows them. */
+export function removeQueueItem(item, { shouldKeepImages = false } = {}) {
+  return runExclusively(async () => {
+    if (findQueueItem(item.id)?.sequenceNumber !== item.sequenceNumber) {
+      return;
+    }
+    await removeValue(getStorageKey(item));
+    setItems(listOtherItems(item.id));
+    if (!shouldKeepImages) {
+      await removeLocalImages(item.images.map(image => image.id));
+    }
+  });
+}
+
+/** Deletes the images of abandoned forms. It must start before any form can open. */
+export async function removeUnreferencedImages() {
+  const storedIds = await getImageStorage().listImageIds();
+  if (storedIds.length > 0) {
+    const itemsOfAllUsers = await runExclusively(() => readStoredItems('queue/'));
+    const referencedIds = itemsOfAllUsers.flatMap(item => item.images.map(image => image.id));
+    await removeLocalImages(difference(storedIds, referencedIds));
+  }
 }
 
 /** Builds a pending item at the end of the current business's queue, without storing it. */
@@ -121,6 +174,16 @@ export function useQueueItems(predicate) {
   );
 }
 
-export function isUnsynced(item) {
-  return item.syncStatus !== 'synced';
+/** Tells whether the server is not known to have a record with the item's id. */
+export function isUnsynced({ syncStatus }) {
+  return syncStatus !== 'synced' && syncStatus !== 'conflict';
+}
+
+/** Returns a rejected item that keeps `queueItem` from being sent, if there is one. */
+export function useRejectedDependency(queueItem) {
+  return useOfflineQueueStore(({ items }) =>
+    queueItem?.syncStatus === 'pending'
+      ? items.find(item => item.syncStatus === 'rejected' && queueItem.dependencyIds.includes(item.id))
+      : undefined,
+  );
 }

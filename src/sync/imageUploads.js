@@ -12,8 +12,8 @@ export function useUploadProgress(imageId) {
   return useUploadProgressStore(progressById => progressById[imageId]);
 }
 
-/** Uploads a `LocalImage`, and resolves to it with its `url`. */
-export async function uploadImage({ id }, businessId) {
+/** Uploads the stored image `id`. Resolves to its `LocalImage`, with `url`. */
+export async function uploadImage(id, businessId) {
   const file = await getImageStorage().findImageFile(id);
   if (!file) {
     throw new RuleError(

@@ -1,124 +1,137 @@
 // Sends the offline queue, first in first out, one request at a time.
-import { isRefusal } from '../api/client';
-import { refreshQueries } from '../api/queryClient';
+import { checkHealth } from '../api/health';
+import { queryClient, refreshQueries } from '../api/queryClient';
+import { unblockReads } from '../api/readBarrier';
 import { selectIsOnline, useConnectionStore } from '../store/connection';
 import {
   isUnsynced,
   removeQueueItem,
-  saveQueueItem,
+  removeUnreferencedImages,
   useOfflineQueueStore,
 } from '../store/offlineQueue';
-import { uploadImage } from './imageUploads';
-import { sendQueueItem } from './queueSenders';
+import { useSessionStore } from '../store/session';
 import { createRetryTimer } from './retryTimer';
+import { openFormsById, syncItem } from './syncItem';
 
-/** For each item whose form is still open, the function that takes `{ isSynced, error }`. */
-export const resultListenersById = new Map();
+const retryTimer = createRetryTimer(retryQueue);
+const retryableDraftIds = new Set();
+let isStarted = false;
+let activeSync = null;
 
-/** A rejected item blocks only the items that depend on it. */
+function listItems(syncStatus) {
+  return useOfflineQueueStore.getState().items.filter(item => item.syncStatus === syncStatus);
+}
+
+/** A rejected item blocks only the items that depend on it, and a draft yields to all others. */
 function findSendableItem() {
-  const unsyncedItems = useOfflineQueueStore
-    .getState()
-    .items.filter(isUnsynced);
+  if (!isStarted || !useConnectionStore.getState().isNetworkConnected) {
+    return undefined;
+  }
+  const unsyncedItems = useOfflineQueueStore.getState().items.filter(isUnsynced);
   const unsyncedIds = new Set(unsyncedItems.map(item => item.id));
-  return unsyncedItems.find(
-    item =>
-      item.syncStatus === 'pending' &&
-      !item.dependencyIds.some(id => unsyncedIds.has(id)),
+  return (
+    unsyncedItems.find(item => item.isUnacknowledged) ??
+    [...listItems('pending'), ...listItems('draft').filter(item => retryableDraftIds.has(item.id))].find(
+      item => !item.dependencyIds.some(id => unsyncedIds.has(id)),
+    )
   );
 }
 
-async function syncItem(item) {
-  const isFormOpen = resultListenersById.has(item.id);
-  try {
-    const images = await Promise.all(
-      item.images.map(image => uploadImage(image, item.businessId)),
-    );
-    await sendQueueItem({ ...item, images }, { isFormOpen });
-  } catch (error) {
-    if (!isRefusal(error)) {
-      throw error;
-    }
-    // If the form closed during the request, the item stays pending and is sent again with consent.
-    if (isFormOpen === resultListenersById.has(item.id)) {
-      await saveQueueItem({
-        ...item,
-        syncStatus: 'rejected',
-        error: { code: error.code, details: error.details },
-      });
-      resultListenersById.get(item.id)?.({ error });
-    }
+/** Refetches the current business's reads, then removes the synced items that they all include. */
+async function removeSyncedItems() {
+  const { businessId } = useSessionStore.getState();
+  const syncedItems = listItems('synced').filter(item => item.businessId === businessId);
+  if (syncedItems.length === 0) {
     return;
   }
-  await saveQueueItem({
-    ...item,
-    syncStatus: 'synced',
-    syncedAtMs: Date.now(),
-  });
-  resultListenersById.get(item.id)?.({ isSynced: true });
+  await refreshQueries();
+  const readTimesMs = queryClient
+    .getQueryCache()
+    .findAll({ queryKey: [businessId], type: 'active' })
+    .map(query => query.state.dataUpdatedAt)
+    .filter(Boolean);
+  const oldestReadMs = readTimesMs.length > 0 ? Math.min(...readTimesMs) : 0;
+  await Promise.allSettled(
+    syncedItems.filter(item => item.syncedAtMs <= oldestReadMs).map(item => removeQueueItem(item)),
+  );
 }
 
-/** Refetches the cached reads, then removes the synced items, which those reads now include. */
-async function removeSyncedItems() {
-  const syncedItems = useOfflineQueueStore
-    .getState()
-    .items.filter(item => !isUnsynced(item));
-  if (syncedItems.length > 0) {
-    await refreshQueries();
-    if (selectIsOnline(useConnectionStore.getState())) {
-      await Promise.all(syncedItems.map(removeQueueItem));
+/** Resolves to the error that interrupted it, if any. */
+async function sendItems(firstItem) {
+  try {
+    for (let item = firstItem; item; item = findSendableItem()) {
+      await syncItem(item);
+      retryableDraftIds.delete(item.id);
+      if (listItems('draft').length > 0) {
+        retryTimer.scheduleRetry();
+      } else {
+        retryTimer.cancelRetry();
+      }
     }
+  } catch (error) {
+    retryTimer.scheduleRetry();
+    return error;
+  } finally {
+    activeSync = null;
+    unblockReads();
+    removeSyncedItems();
+  }
+}
+
+async function syncQueue() {
+  const item = !activeSync && findSendableItem();
+  if (item) {
+    activeSync = sendItems(item);
+  }
+  const error = await activeSync;
+  if (error) {
+    openFormsById.forEach(form => form.resolve({ isSynced: false }));
+  }
+  return error;
+}
+
+function retryQueue() {
+  if (!activeSync) {
+    listItems('draft').forEach(item => retryableDraftIds.add(item.id));
+  }
+  return syncQueue();
+}
+
+function resumeQueue() {
+  retryQueue();
+  if (!activeSync) {
+    removeSyncedItems();
+  }
+}
+
+/** Sends the queue without waiting for the retry delay. Rejects with the reason that it cannot. */
+export async function syncNow() {
+  await checkHealth();
+  const error = await retryQueue();
+  if (error) {
+    throw error;
   }
 }
 
 /** Sends items as they are queued and when the connection returns. Returns `stopQueueSync`. */
 export function startQueueSync() {
-  const retryTimer = createRetryTimer(syncQueue);
-  let isSyncing = false;
-  let isStopped = false;
-
-  async function syncQueue() {
-    if (isSyncing || isStopped) {
-      return;
-    }
-    isSyncing = true;
-    try {
-      for (
-        let item = findSendableItem();
-        item && !isStopped;
-        item = findSendableItem()
-      ) {
-        await syncItem(item);
-        retryTimer.cancelRetry();
-      }
-    } catch {
-      resultListenersById.forEach(listener => listener({ isSynced: false }));
-      retryTimer.scheduleRetry();
-      return;
-    } finally {
-      isSyncing = false;
-    }
-    await removeSyncedItems();
-  }
-
-  const unsubscribeFromQueue = useOfflineQueueStore.subscribe(() => {
-    if (!isSyncing && findSendableItem()) {
-      syncQueue();
+  isStarted = true;
+  const unsubscribeFromQueue = useOfflineQueueStore.subscribe(syncQueue);
+  const unsubscribeFromConnection = useConnectionStore.subscribe((state, previousState) => {
+    if (selectIsOnline(state) && !selectIsOnline(previousState)) {
+      resumeQueue();
     }
   });
-  const unsubscribeFromConnection = useConnectionStore.subscribe(
-    (state, previousState) => {
-      if (selectIsOnline(state) && !selectIsOnline(previousState)) {
-        syncQueue();
-      }
-    },
-  );
-  syncQueue();
+  Promise.allSettled([removeUnreferencedImages()]);
+  resumeQueue();
 
-  return function stopQueueSync() {
-    isStopped = true;
-    retryTimer.cancelRetry();
+  return async function stopQueueSync() {
+    isStarted = false;
     unsubscribeFromQueue();
     unsubscribeFromConnection();
+    await activeSync;
+    if (!isStarted) {
+      retryTimer.cancelRetry();
+    }
   };
 }

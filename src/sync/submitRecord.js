@@ -4,51 +4,49 @@ import {
   findQueueItem,
   removeQueueItem,
   saveQueueItem,
+  updateQueueItem,
 } from '../store/offlineQueue';
-import { resultListenersById } from './queueSync';
+import { openFormsById, rejectQueueItem } from './syncItem';
 
 const FORM_TIMEOUT_MS = 2_500;
 
-async function storeAndWaitForResult(item) {
-  let timeout;
-  try {
-    const result = new Promise(resolve =>
-      resultListenersById.set(item.id, resolve),
-    );
-    await saveQueueItem(item);
-    timeout = setTimeout(resultListenersById.get(item.id), FORM_TIMEOUT_MS, {
-      isSynced: false,
-    });
-    return await result;
-  } finally {
-    clearTimeout(timeout);
-    resultListenersById.delete(item.id);
-  }
+function registerOpenForm(item) {
+  const wasQueued = Boolean(findQueueItem(item.id));
+  return new Promise((resolve, reject) => {
+    // The form holds a new record. One that was being fixed stays queued until the user discards
+    // it, unless the server turns out to have its earlier version.
+    function handleRefusal(error) {
+      reject(error);
+      return wasQueued && error.code !== 'id_conflict'
+        ? rejectQueueItem(item, error)
+        : removeQueueItem(item, { shouldKeepImages: true });
+    }
+    openFormsById.set(item.id, { resolve, handleRefusal });
+  });
 }
 
 /**
  * Saves a form's record through the offline queue. `request` is `{ type, body, labels,
- * dependencyIds }`. Resolves to `{ isSynced }`, which is false when the record stays queued, and
- * rejects when the server refuses it while the form is waiting.
+ * dependencyIds, images }`. Resolves to `{ isSynced }`, which is false when the record stays queued,
+ * and rejects when the server refuses it while the form is waiting.
  */
 export async function submitRecord(request) {
-  const wasQueued = Boolean(findQueueItem(request.body.id));
   const item = createQueueItem(request);
   if (!selectIsOnline(useConnectionStore.getState())) {
     await saveQueueItem(item);
     return { isSynced: false };
   }
-  const { isSynced, error } = await storeAndWaitForResult(item);
-  if (!error) {
-    return { isSynced };
+  const resultPromise = registerOpenForm(item);
+  const timeout = setTimeout(openFormsById.get(item.id).resolve, FORM_TIMEOUT_MS, { isSynced: false });
+  try {
+    await saveQueueItem(item);
+    return await resultPromise;
+  } finally {
+    clearTimeout(timeout);
+    openFormsById.delete(item.id);
   }
-  // The form holds a new record. One that was being fixed stays queued until the user discards it.
-  if (!wasQueued) {
-    await removeQueueItem(item);
-  }
-  throw error;
 }
 
 export function resendQueueItem(item) {
-  return saveQueueItem({ ...item, syncStatus: 'pending', error: undefined });
+  return updateQueueItem(item, { syncStatus: 'pending', error: undefined });
 }

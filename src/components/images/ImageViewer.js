@@ -12,6 +12,7 @@ import { openOverlay } from '../overlays/overlayStore';
 import { Row } from '../Stack';
 import { Text } from '../Text';
 import { Photo } from './Photo';
+import { ZoomView } from './ZoomView';
 
 function ImageViewer({ images, initialIndex, onClose }) {
   const { t } = useTranslation();
@@ -44,7 +45,7 @@ function ImageViewer({ images, initialIndex, onClose }) {
         </Text>
         <IconButton label={t('common.close')} icon={X} onPress={onClose} />
       </Row>
-      <Photo key={index} image={images[index]} isFullSize />
+      <ZoomView key={index} onSwipe={moveIndex}><Photo image={images[index]} isFullSize /></ZoomView>
       <Row gap="xl" style={styles.footer}>
         {images.length > 1 && (
           <>

@@ -17,16 +17,14 @@ function useBannerContent() {
   const pendingCount = useQueueItems(
     item => item.syncStatus === 'pending',
   ).length;
-  const rejectedCount = useQueueItems(
-    item => item.syncStatus === 'rejected',
-  ).length;
+  const failedCount = useQueueItems(item => item.error).length;
   const pendingText =
     pendingCount > 0 && t('sync.pendingCount', { count: pendingCount });
-  if (rejectedCount > 0) {
+  if (failedCount > 0) {
     return {
       tone: 'error',
       Icon: TriangleAlert,
-      message: t('sync.rejectedCount', { count: rejectedCount }),
+      message: t('sync.rejectedCount', { count: failedCount }),
     };
   }
   if (!isOnline) {

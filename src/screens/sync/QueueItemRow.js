@@ -2,11 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { createPendingOrder } from '../../api/pending/orders';
 import { CardBody } from '../../components/Card';
 import { QueuedFinanceEntryRow } from '../../components/finance/FinanceEntryRow';
+import { ImageGallery } from '../../components/images/ImageGallery';
 import { ListRow } from '../../components/lists/ListRow';
 import { QueuedLossRow } from '../../components/losses/LossRow';
+import { Notice } from '../../components/Notice';
 import { OrderRow } from '../../components/orders/OrderRow';
 import { QueueItemActions } from '../../components/QueueItemActions';
 import { SyncBadge } from '../../components/SyncBadge';
+import { useRejectedDependency } from '../../store/offlineQueue';
 
 function SaleRow({ queueItem }) {
   return <OrderRow order={createPendingOrder(queueItem)} />;
@@ -33,13 +36,18 @@ const ROWS_BY_TYPE = {
 };
 
 export function QueueItemRow({ queueItem }) {
+  const { t } = useTranslation();
+  const rejectedDependency = useRejectedDependency(queueItem);
+  const hasImages = queueItem.images.length > 0;
   const RecordRow = ROWS_BY_TYPE[queueItem.type];
   return (
     <>
       <RecordRow queueItem={queueItem} />
-      {queueItem.error && (
+      {(hasImages || rejectedDependency || queueItem.error) && (
         <CardBody>
-          <QueueItemActions queueItem={queueItem} />
+          {hasImages && <ImageGallery images={queueItem.images} />}
+{rejectedDependency && <Notice tone="warning" message={t('sync.blockedBy', { name: rejectedDependency.body.name })} />}
+{queueItem.error && <QueueItemActions queueItem={queueItem} />}
         </CardBody>
       )}
     </>

@@ -1,0 +1,87 @@
+import { isRefusal } from '../api/client';
+import { checkHealth } from '../api/health';
+import { blockReads, unblockReads } from '../api/readBarrier';
+import { updateQueueItem } from '../store/offlineQueue';
+import { uploadImage } from './imageUploads';
+import { sendQueueItem } from './queueSenders';
+
+/** For each item whose form is waiting: `{ resolve({ isSynced }), handleRefusal(error) }`. */
+export const openFormsById = new Map();
+
+export function rejectQueueItem(item, { code, details }) {
+  return updateQueueItem(item, {
+    syncStatus: code === 'id_conflict' ? 'conflict' : 'rejected',
+    isUnacknowledged: false,
+    error: { code, details },
+  });
+}
+
+function recordRefusal(item, error) {
+  const openForm = openFormsById.get(item.id);
+  return openForm ? openForm.handleRefusal(error) : rejectQueueItem(item, error);
+}
+
+async function recordUploadFailure(item, error) {
+  if (isRefusal(error) || error.code === 'image_missing') {
+    await recordRefusal(item, error);
+    return;
+  }
+  // This throws when the whole connection is down, which leaves the item pending.
+  await checkHealth();
+  await updateQueueItem(item, { syncStatus: 'draft', error: { code: 'upload_failed' } });
+  openFormsById.get(item.id)?.resolve({ isSynced: false });
+}
+
+/** Stores each `url` as it arrives, so a retry sends only the rest. Resolves to true on success. */
+async function uploadImages(item) {
+  let { images } = item;
+  for (const { id } of images.filter(image => !image.url)) {
+    unblockReads();
+    try {
+      const uploadedImage = await uploadImage(id, item.businessId);
+      images = images.map(image => (image.id === id ? uploadedImage : image));
+    } catch (error) {
+      await recordUploadFailure(item, error);
+      return false;
+    }
+    if (!(await updateQueueItem(item, { images }))) {
+      return false;
+    }
+  }
+  return true;
+}
+
+async function sendRecord(item) {
+  const isFormOpen = openFormsById.has(item.id);
+  try {
+    await sendQueueItem(item, { isFormOpen });
+  } catch (error) {
+    // If the form closed during the request, the item stays pending and is sent again with consent.
+    if (isRefusal(error) && isFormOpen === openFormsById.has(item.id)) {
+      await recordRefusal(item, error);
+    } else if (error.status !== 0) {
+      await updateQueueItem(item, { isUnacknowledged: false });
+    }
+    if (!isRefusal(error)) {
+      throw error;
+    }
+    return;
+  }
+  await updateQueueItem(item, { syncStatus: 'synced', isUnacknowledged: false, syncedAtMs: Date.now() });
+  openFormsById.get(item.id)?.resolve({ isSynced: true });
+}
+
+/** Uploads the item's images and sends its record. Rejects when the queue must wait and retry. */
+export async function syncItem(item) {
+  if (item.images.every(image => image.url) || (await uploadImages(item))) {
+    blockReads();
+    const currentItem = await updateQueueItem(item, {
+      syncStatus: 'pending',
+      isUnacknowledged: true,
+      error: undefined,
+    });
+    if (currentItem) {
+      await sendRecord(currentItem);
+    }
+  }
+}
