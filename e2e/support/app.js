@@ -61,3 +61,12 @@ export async function pressKeys(page, digits) {
       .click();
   }
 }
+
+/** Waits until the catalogue, counterparties and accounts are stored for offline use. */
+export function waitForOfflineData(page) {
+  return page.waitForFunction(() =>
+    ['"/products"', '"/counterparties"', '"/accounts"'].every(path =>
+      Object.keys(localStorage).some(key => key.includes(path)),
+    ),
+  );
+}

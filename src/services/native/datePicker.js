@@ -19,7 +19,7 @@ function createPickerProps({ value, minDate, maxDate, onChange }) {
   };
 }
 
-function Calendar({ language, ...props }) {
+export function Calendar({ language, ...props }) {
   return (
     <DateTimePicker
       {...createPickerProps(props)}
@@ -32,7 +32,7 @@ function Calendar({ language, ...props }) {
   );
 }
 
-function openDialog(options) {
+export function openDialog(options) {
   return new Promise((resolve, reject) =>
     DateTimePickerAndroid.open({
       ...createPickerProps({ ...options, onChange: resolve }),

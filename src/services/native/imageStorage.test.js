@@ -1,0 +1,42 @@
+import { fs } from 'react-native-blob-util';
+import { Image as ImageCompressor } from 'react-native-compressor';
+import { imageStorage } from './imageStorage';
+
+jest.mock('react-native-compressor', () => ({ Image: { compress: jest.fn() } }));
+jest.mock('react-native-blob-util', () => ({
+  fs: { dirs: { DocumentDir: '/documents' }, exists: jest.fn(), ls: jest.fn(), writeFile: jest.fn() },
+}));
+
+afterEach(() => jest.clearAllMocks());
+
+test('stores a 1600 px JPEG in the document directory', async () => {
+  ImageCompressor.compress.mockResolvedValue('/9j/');
+
+  await imageStorage.storeImage('a1', 'file:///cache/photo.heic');
+
+  expect(ImageCompressor.compress).toHaveBeenCalledWith(
+    'file:///cache/photo.heic',
+    expect.objectContaining({ maxWidth: 1600, maxHeight: 1600, output: 'jpg' }),
+  );
+  expect(fs.writeFile).toHaveBeenCalledWith('/documents/image-a1.jpg', '/9j/', 'base64');
+});
+
+test('writes nothing when the source cannot be decoded', async () => {
+  ImageCompressor.compress.mockRejectedValue(new Error('unsupported_value'));
+
+  await expect(imageStorage.storeImage('a1', 'file:///a.raw')).rejects.toThrow('unsupported_value');
+
+  expect(fs.writeFile).not.toHaveBeenCalled();
+});
+
+test('lists only its own files', async () => {
+  fs.ls.mockResolvedValue(['image-a1.jpg', 'receipt.pdf']);
+
+  expect(await imageStorage.listImageIds()).toEqual(['a1']);
+});
+
+test('finds no file for a missing image', async () => {
+  fs.exists.mockResolvedValue(false);
+
+  expect(await imageStorage.findImageFile('a1')).toBeUndefined();
+});

@@ -1,0 +1,21 @@
+import Share from 'react-native-share';
+import { sharing } from './sharing';
+
+jest.mock('react-native-share', () => ({ open: jest.fn() }));
+
+test('resolves when the user cancels', async () => {
+  Share.open.mockImplementation(async ({ failOnCancel = true }) => {
+    if (failOnCancel) {
+      throw new Error('User did not share');
+    }
+    return { success: false, dismissedAction: true };
+  });
+
+  await expect(sharing.shareText({ message: 'Sale' })).resolves.toBeUndefined();
+});
+
+test('rejects when the share sheet cannot open', async () => {
+  Share.open.mockRejectedValue(new Error('not_available'));
+
+  await expect(sharing.shareText({ message: 'Sale' })).rejects.toThrow('not_available');
+});
