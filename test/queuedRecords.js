@@ -32,7 +32,7 @@ export function buildSaleRequest({ product, counterparty, qty }) {
 export async function buildExpenseRequest({ imageCount }) {
   return {
     type: 'financeEntry',
-    body: { id: randomUUID(), kind: 'expense', amountCents: 1200, date: '2026-01-05' },
+    body: { id: randomUUID(), kind: 'expense', category: 'freight', amountCents: 1200, date: '2026-01-05' },
     labels: {},
     images: await Promise.all(Array.from({ length: imageCount }, () => createLocalImage(PHOTO_PATH))),
   };

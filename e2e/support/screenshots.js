@@ -10,7 +10,7 @@ const VIEWPORTS = [
   { width: 320, height: 640 },
 ];
 
-async function createTranslator(language) {
+export async function createTranslator(language) {
   const directoryUrl = new URL(`../../src/i18n/${language}/`, import.meta.url);
   const entries = readdirSync(directoryUrl)
     .filter(fileName => fileName.endsWith('.json'))

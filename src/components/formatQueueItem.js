@@ -5,6 +5,7 @@ import { formatError } from '../utils/formatError';
 import { formatCounterpartyName, joinCaption } from '../utils/formatNames';
 import { formatAmount, formatQty, formatUnitPrice } from '../utils/formatNumbers';
 import { formatOrderNumber } from '../utils/formatOrders';
+import { formatEntryTitle } from './finance/categories';
 
 function formatSale(queueItem) {
   const order = createPendingOrder(queueItem);
@@ -22,7 +23,7 @@ const FORMATTERS_BY_TYPE = {
   loss: ({ body, labels }) =>
     joinCaption(t('sync.types.loss'), labels.productName, formatQty(body.qty, labels.unit), t(`losses.reasons.${body.reason}`), body.note),
   financeEntry: ({ body }) =>
-    joinCaption(t(`finance.kinds.${body.kind}`), formatAmount(body.amountCents), body.note),
+    joinCaption(t(`finance.kinds.${body.kind}`), formatEntryTitle(body), formatAmount(body.amountCents), body.note),
   product: ({ body }) =>
     joinCaption(t('sync.types.product'), body.name, formatUnitPrice(body.defaultPriceCents, body.unit)),
   counterparty: ({ body }) => joinCaption(t('sync.types.counterparty'), body.name, body.phone),

@@ -17,7 +17,7 @@ import { submitRecord } from './submitRecord';
 
 const FAULTS = ['dropRequest', 'dropResponse', 'repeatRequest', 'serverError', 'killApp'];
 const FAULT_PROBABILITY = 0.3;
-const LIST_PATHS = ['/counterparties', '/products', '/orders', '/losses', '/finance-entries'];
+const LIST_PATHS = ['/counterparties', '/products', '/orders', '/losses', '/ledger'];
 
 /** Builds 200 records: 20 customers, 20 products, 120 sales, 20 losses and 20 expenses. */
 async function buildRequests(stockedSale) {
@@ -39,7 +39,7 @@ async function buildRequests(stockedSale) {
 
 async function listServerIds(business) {
   const responses = await Promise.all(LIST_PATHS.map(path => business.get(`${path}?limit=500`)));
-  return responses.flatMap(({ body }) => body.items.map(({ id }) => id));
+  return responses.flatMap(({ body }) => body.items.map(item => (item.financeEntry ?? item).id));
 }
 
 async function cloneStorage(storage) {

@@ -14,7 +14,7 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { useAsyncAction } from '../useAsyncAction';
 import { CameraDeniedSheet } from './CameraDeniedSheet';
-import { ImageGallery, THUMBNAIL_SIZE } from './ImageGallery';
+import { ImageGallery, REMOVE_BUTTON_OVERHANG, THUMBNAIL_SIZE } from './ImageGallery';
 
 /** A form field whose value is an array of at most `maxCount` `LocalImage`s. */
 export function ImageField({ name, label, hint, maxCount }) {
@@ -107,6 +107,7 @@ const styles = StyleSheet.create({
   addButton: {
     width: THUMBNAIL_SIZE,
     minHeight: THUMBNAIL_SIZE,
+    marginTop: REMOVE_BUTTON_OVERHANG,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,

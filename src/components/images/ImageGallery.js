@@ -9,7 +9,9 @@ import { Touchable } from '../Touchable';
 import { openImageViewer } from './ImageViewer';
 import { getImageKey, Photo } from './Photo';
 
-export const THUMBNAIL_SIZE = 80;
+export const THUMBNAIL_SIZE = 84;
+// The remove button overhangs the corner, so that a tap near the centre never removes a photo.
+export const REMOVE_BUTTON_OVERHANG = spacing.md;
 
 function UploadProgress({ imageId }) {
   const { t } = useTranslation();
@@ -45,17 +47,17 @@ function UploadProgress({ imageId }) {
 export function ImageGallery({ images, onRemove, children }) {
   const { t } = useTranslation();
   return (
-    <Row canWrap>
+    <Row canWrap style={onRemove && styles.editableRow}>
       {images.map((image, index) => (
-        <View key={getImageKey(image)} style={styles.thumbnail}>
+        <View key={getImageKey(image)} style={onRemove && styles.editableCell}>
           <Touchable
             aria-label={t('images.view', { number: index + 1 })}
             onPress={() => openImageViewer(images, index)}
-            style={StyleSheet.absoluteFill}
+            style={styles.thumbnail}
           >
             <Photo image={image} />
+<UploadProgress imageId={image.id} />
           </Touchable>
-          <UploadProgress imageId={image.id} />
           {onRemove && (
             <Touchable
               aria-label={t('images.remove', { number: index + 1 })}
@@ -75,6 +77,8 @@ export function ImageGallery({ images, onRemove, children }) {
 }
 
 const styles = StyleSheet.create({
+  editableRow: { gap: 0 },
+  editableCell: { paddingTop: REMOVE_BUTTON_OVERHANG, paddingRight: REMOVE_BUTTON_OVERHANG },
   thumbnail: {
     width: THUMBNAIL_SIZE,
     height: THUMBNAIL_SIZE,
@@ -94,7 +98,9 @@ const styles = StyleSheet.create({
   },
   progressBar: { height: spacing.xs, backgroundColor: colors.accent },
   removeButton: {
-    alignSelf: 'flex-end',
+    position: 'absolute',
+    top: 0,
+    right: 0,
     alignItems: 'flex-end',
     width: sizes.target,
     height: sizes.target,
