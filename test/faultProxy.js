@@ -5,7 +5,10 @@ import { buffer } from 'node:stream/consumers';
 const JSON_HEADERS = { 'Content-Type': 'application/json' };
 
 async function forwardRequest({ url, method, headers }, body) {
-  const upstreamRequest = createRequest(process.env.TEST_SERVER_URL + url, { method, headers }).end(body);
+  const upstreamRequest = createRequest(process.env.TEST_SERVER_URL + url, {
+    method,
+    headers,
+  }).end(body);
   const [response] = await once(upstreamRequest, 'response');
   return { status: response.statusCode, body: await buffer(response) };
 }
@@ -19,12 +22,16 @@ export async function startFaultProxy() {
 
   async function handleRequest(request, response) {
     const body = await buffer(request);
-    const fault = await selectFault(`${request.method} ${request.url.split('?')[0]}`);
+    const fault = await selectFault(
+      `${request.method} ${request.url.split('?')[0]}`,
+    );
     if (fault === 'dropRequest') {
       return response.destroy();
     }
     if (fault === 'serverError') {
-      return response.writeHead(500, JSON_HEADERS).end('{"code":"internal_error"}');
+      return response
+        .writeHead(500, JSON_HEADERS)
+        .end('{"code":"internal_error"}');
     }
     const [result] = await Promise.all([
       forwardRequest(request, body),
@@ -42,8 +49,10 @@ export async function startFaultProxy() {
   return {
     serverUrl: `http://127.0.0.1:${server.address().port}`,
     selectFault,
-    setFaults: faultsByRoute => selectFault.mockImplementation(route => faultsByRoute[route]),
-    countRequests: route => selectFault.mock.calls.filter(([name]) => name === route).length,
+    setFaults: faultsByRoute =>
+      selectFault.mockImplementation(route => faultsByRoute[route]),
+    countRequests: route =>
+      selectFault.mock.calls.filter(([name]) => name === route).length,
     stopProxy: () => server.close().closeAllConnections(),
   };
 }

@@ -16,5 +16,7 @@ export async function startHeadlessApp(services) {
 }
 
 export function waitForSyncStatus({ body }, syncStatus) {
-  return waitFor(() => expect(findQueueItem(body.id)?.syncStatus).toBe(syncStatus));
+  return waitFor(() =>
+    expect(findQueueItem(body.id)?.syncStatus).toBe(syncStatus),
+  );
 }

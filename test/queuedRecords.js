@@ -5,11 +5,20 @@ import { createLocalImage } from '../src/store/localImages';
 import { PHOTO_PATH } from './fakeServices';
 
 export function buildCounterpartyRequest(overrides) {
-  return { type: 'counterparty', body: { id: randomUUID(), name: 'Golden Wok', ...overrides } };
+  return {
+    type: 'counterparty',
+    body: { id: randomUUID(), name: 'Golden Wok', ...overrides },
+  };
 }
 
 export function buildProductRequest(overrides) {
-  const body = { id: randomUUID(), name: 'Bok choy', unit: 'kg', defaultPriceCents: 200, offInventory: true };
+  const body = {
+    id: randomUUID(),
+    name: 'Bok choy',
+    unit: 'kg',
+    defaultPriceCents: 200,
+    offInventory: true,
+  };
   return { type: 'product', body: { ...body, ...overrides } };
 }
 
@@ -24,7 +33,10 @@ export function buildSaleRequest({ product, counterparty, qty }) {
       payments: [],
       occurredAt: new Date().toISOString(),
     },
-    labels: { counterparty: { name: counterparty.name }, lines: [{ productName: product.name }] },
+    labels: {
+      counterparty: { name: counterparty.name },
+      lines: [{ productName: product.name }],
+    },
     dependencyIds: [counterparty.id, product.id],
   };
 }
@@ -32,16 +44,29 @@ export function buildSaleRequest({ product, counterparty, qty }) {
 export async function buildExpenseRequest({ imageCount }) {
   return {
     type: 'financeEntry',
-    body: { id: randomUUID(), kind: 'expense', category: 'freight', amountCents: 1200, date: '2026-01-05' },
+    body: {
+      id: randomUUID(),
+      kind: 'expense',
+      category: 'freight',
+      amountCents: 1200,
+      date: '2026-01-05',
+    },
     labels: {},
-    images: await Promise.all(Array.from({ length: imageCount }, () => createLocalImage(PHOTO_PATH))),
+    images: await Promise.all(
+      Array.from({ length: imageCount }, () => createLocalImage(PHOTO_PATH)),
+    ),
   };
 }
 
 export function buildLossRequest(product) {
   return {
     type: 'loss',
-    body: { id: randomUUID(), productId: product.id, qty: '1', reason: 'spoilage' },
+    body: {
+      id: randomUUID(),
+      productId: product.id,
+      qty: '1',
+      reason: 'spoilage',
+    },
     labels: { productName: product.name, unit: product.unit },
   };
 }

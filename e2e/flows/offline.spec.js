@@ -14,7 +14,12 @@ import {
 } from '../support/app.js';
 import { expect, test } from '../support/fixtures.js';
 import { addPhoto, choosePhoto } from '../support/images.js';
-import { denyCamera, fillExpenseForm, interceptUploads, saveSaleOfNewRecords } from '../support/offline.js';
+import {
+  denyCamera,
+  fillExpenseForm,
+  interceptUploads,
+  saveSaleOfNewRecords,
+} from '../support/offline.js';
 import { createTranslator } from '../support/screenshots.js';
 
 const t = await createTranslator('en');
@@ -23,11 +28,17 @@ async function listOrders(business) {
   return (await business.get('/orders')).body.items;
 }
 
-test('an offline sale to a new customer of a new product survives a restart', async ({ page, business }) => {
+test('an offline sale to a new customer of a new product survives a restart', async ({
+  page,
+  business,
+}) => {
   await openApp(page, business);
   await waitForOfflineData(page);
   await disconnectServer(page);
-  await saveSaleOfNewRecords(page, t, { customerName: 'Lotus Canteen', productName: 'Bok choy' });
+  await saveSaleOfNewRecords(page, t, {
+    customerName: 'Lotus Canteen',
+    productName: 'Bok choy',
+  });
   await expect(getText(page, 'Pending sync')).toBeVisible();
 
   await page.reload();
@@ -36,7 +47,11 @@ test('an offline sale to a new customer of a new product survives a restart', as
 
   await expect(getText(page, 'All synced')).toBeVisible();
   expect(await listOrders(business)).toMatchObject([
-    { totalCents: 4500, counterparty: { name: 'Lotus Canteen' }, leadingLines: [{ productName: 'Bok choy' }] },
+    {
+      totalCents: 4500,
+      counterparty: { name: 'Lotus Canteen' },
+      leadingLines: [{ productName: 'Bok choy' }],
+    },
   ]);
 });
 
@@ -82,7 +97,9 @@ test.describe('an expense with a photo', () => {
     await fillExpenseForm(page, t);
   });
 
-  test('takes it from the library when the camera is denied', async ({ page }) => {
+  test('takes it from the library when the camera is denied', async ({
+    page,
+  }) => {
     await denyCamera(page);
 
     await pressButton(page, 'Add photo');
@@ -93,7 +110,29 @@ test.describe('an expense with a photo', () => {
     await expect(getControl(page, 'button', 'View photo 1')).toBeVisible();
   });
 
-  test('stays a draft when the upload fails, and syncs on Retry', async ({ page, business }) => {
+  test('shows it from the server once synced', async ({ page }) => {
+    await addPhoto(page);
+    const entryResponse = page.waitForResponse('**/finance-entries');
+    await pressButton(page, 'Save');
+    await entryResponse;
+    await page.waitForFunction(
+      () =>
+        !Object.keys(localStorage).some(key =>
+          key.startsWith('storage:queue/'),
+        ),
+    );
+
+    await pressButton(page, /−¥1,400.00/);
+
+    await expect(
+      getControl(page, 'button', 'View photo 1').locator('img'),
+    ).toHaveJSProperty('naturalWidth', 600);
+  });
+
+  test('stays a draft when the upload fails, and syncs on Retry', async ({
+    page,
+    business,
+  }) => {
     await interceptUploads(page, route => route.abort());
     await addPhoto(page);
     await pressButton(page, 'Save');
@@ -102,7 +141,9 @@ test.describe('an expense with a photo', () => {
 
     // Uploads are held until the press, so that an automatic retry cannot remove the button.
     const retryPress = Promise.withResolvers();
-    await interceptUploads(page, route => retryPress.promise.then(() => route.continue()));
+    await interceptUploads(page, route =>
+      retryPress.promise.then(() => route.continue()),
+    );
     await pressButton(page, 'Retry');
     retryPress.resolve();
 

@@ -1,6 +1,18 @@
-import { disconnectServer, getText, openApp, pressButton, reconnectServer, waitForOfflineData } from '../support/app.js';
+import {
+  disconnectServer,
+  getText,
+  openApp,
+  pressButton,
+  reconnectServer,
+  waitForOfflineData,
+} from '../support/app.js';
 import { addPhoto, choosePhoto } from '../support/images.js';
-import { denyCamera, fillExpenseForm, interceptUploads, saveSaleOfNewRecords } from '../support/offline.js';
+import {
+  denyCamera,
+  fillExpenseForm,
+  interceptUploads,
+  saveSaleOfNewRecords,
+} from '../support/offline.js';
 import { defineTour } from '../support/screenshots.js';
 
 const SAMPLE_NAMES = {
@@ -64,7 +76,9 @@ defineTour('photos', async ({ page, business, t, captureScreen }) => {
   await pressButton(page, t('common.close'));
 
   const uploadFailure = Promise.withResolvers();
-  await interceptUploads(page, route => uploadFailure.promise.then(() => route.abort()));
+  await interceptUploads(page, route =>
+    uploadFailure.promise.then(() => route.abort()),
+  );
   await pressButton(page, t('common.save'));
   await pressButton(page, new RegExp(t('sync.pendingCount', { count: 1 })));
   await page.getByLabel(t('images.uploading')).waitFor();

@@ -1,6 +1,16 @@
-import { fillField, pressButton, pressKeys, selectOption, selectTab } from './app.js';
+import {
+  fillField,
+  pressButton,
+  pressKeys,
+  selectOption,
+  selectTab,
+} from './app.js';
 
-export async function saveSaleOfNewRecords(page, t, { customerName, productName }) {
+export async function saveSaleOfNewRecords(
+  page,
+  t,
+  { customerName, productName },
+) {
   await pressButton(page, t('sale.title'));
   await pressButton(page, t('sale.chooseCustomer'));
   await pressButton(page, t('sale.addCustomer'));

@@ -18,13 +18,11 @@ export async function createTranslator(language) {
       basename(fileName, '.json'),
       JSON.parse(readFileSync(new URL(fileName, directoryUrl))),
     ]);
-  return i18next
-    .createInstance()
-    .init({
-      lng: language,
-      resources: { [language]: { translation: Object.fromEntries(entries) } },
-      interpolation: { escapeValue: false },
-    });
+  return i18next.createInstance().init({
+    lng: language,
+    resources: { [language]: { translation: Object.fromEntries(entries) } },
+    interpolation: { escapeValue: false },
+  });
 }
 
 function waitForEntranceAnimations(page) {

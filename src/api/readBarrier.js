@@ -28,9 +28,13 @@ export async function waitForQueuedWrites(businessId) {
   }
   const unacknowledgedItem = useOfflineQueueStore
     .getState()
-    .items.find(item => item.businessId === businessId && item.isUnacknowledged);
+    .items.find(
+      item => item.businessId === businessId && item.isUnacknowledged,
+    );
   if (unacknowledgedItem) {
-    throw new Error(`queue item (${unacknowledgedItem.id}) was sent without a response`);
+    throw new Error(
+      `queue item (${unacknowledgedItem.id}) was sent without a response`,
+    );
   }
   return writeCount;
 }

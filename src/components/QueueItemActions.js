@@ -4,12 +4,10 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useServices } from '../services/ServicesContext';
 import { isUnsynced, removeQueueItem } from '../store/offlineQueue';
 import { useBusiness } from '../store/session';
 import { resendQueueItem } from '../sync/submitRecord';
-import { spacing } from '../theme';
 import { TextButton } from './Button';
 import { formatQueueError, formatQueueItem } from './formatQueueItem';
 import { Notice } from './Notice';
@@ -51,28 +49,52 @@ export function QueueItemActions({ queueItem, onDiscard }) {
     onError: showError,
   });
   const share = useAsyncAction(
-    () => sharing.shareText({ title: t('sync.shareTitle'), message: formatQueueItem(queueItem, business) }),
+    () =>
+      sharing.shareText({
+        title: t('sync.shareTitle'),
+        message: formatQueueItem(queueItem, business),
+      }),
     { onError: showError },
   );
   const isDraft = queueItem.syncStatus === 'draft';
   return (
     <Column gap="xs">
-      <Notice tone={isDraft ? 'warning' : 'error'} message={formatQueueError(queueItem)} />
-      <Row canWrap style={styles.actions}>
+      <Notice
+        tone={isDraft ? 'warning' : 'error'}
+        message={formatQueueError(queueItem)}
+      />
+      <Row isSpread canWrap>
         {isUnsynced(queueItem) && (
           <>
             <TextButton
               label={isDraft ? t('sync.edit') : t('sync.fix')}
               icon={Pencil}
-              onPress={() => navigation.navigate(FORM_SCREENS[queueItem.type], { recordId: queueItem.id })}
+              onPress={() =>
+                navigation.navigate(FORM_SCREENS[queueItem.type], {
+                  recordId: queueItem.id,
+                })
+              }
             />
-            <TextButton label={isDraft ? t('common.retry') : t('sync.resend')} icon={RefreshCw} onPress={resend.run} />
+            <TextButton
+              label={isDraft ? t('common.retry') : t('sync.resend')}
+              icon={RefreshCw}
+              onPress={resend.run}
+            />
           </>
         )}
-        <TextButton label={t('common.discard')} icon={Trash} color="error" onPress={discard.run} />
+        <TextButton
+          label={t('common.discard')}
+          icon={Trash}
+          color="error"
+          onPress={discard.run}
+        />
         {!isDraft && (
           <TextButton
-            label={business.permission === 'owner' ? t('sync.share') : t('sync.shareWithOwner')}
+            label={
+              business.permission === 'owner'
+                ? t('sync.share')
+                : t('sync.shareWithOwner')
+            }
             icon={Share2}
             onPress={share.run}
           />
@@ -81,7 +103,3 @@ export function QueueItemActions({ queueItem, onDiscard }) {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { columnGap: spacing.lg, rowGap: 0 },
-});

@@ -17,7 +17,9 @@ const BADGES = {
 /** Shows the state of an unsynced `queueItem`, and `children` for a record that is on the server. */
 export function SyncBadge({ queueItem, children = null }) {
   const { t } = useTranslation();
-  const status = useRejectedDependency(queueItem) ? 'blocked' : queueItem?.syncStatus;
+  const status = useRejectedDependency(queueItem)
+    ? 'blocked'
+    : queueItem?.syncStatus;
   const badge = BADGES[status];
   return badge ? (
     <Badge label={t(`sync.statuses.${status}`)} {...badge} />

@@ -3,41 +3,77 @@ import { createPendingOrder } from '../api/pending/orders';
 import { formatInstant } from '../utils/formatDates';
 import { formatError } from '../utils/formatError';
 import { formatCounterpartyName, joinCaption } from '../utils/formatNames';
-import { formatAmount, formatQty, formatUnitPrice } from '../utils/formatNumbers';
+import {
+  formatAmount,
+  formatQty,
+  formatUnitPrice,
+} from '../utils/formatNumbers';
 import { formatOrderNumber } from '../utils/formatOrders';
 import { formatEntryTitle } from './finance/categories';
 
 function formatSale(queueItem) {
   const order = createPendingOrder(queueItem);
   return [
-    joinCaption(t('sync.types.sale'), formatOrderNumber(order), formatCounterpartyName(order.counterparty)),
-    ...order.lines.map(({ productName, qty, unit, unitPriceCents }) =>
-      joinCaption(productName, formatQty(qty, unit), formatUnitPrice(unitPriceCents, unit)),
+    joinCaption(
+      t('sync.types.sale'),
+      formatOrderNumber(order),
+      formatCounterpartyName(order.counterparty),
     ),
-    t('sync.shareTotals', { total: formatAmount(order.totalCents), paid: formatAmount(order.paidCents) }),
+    ...order.lines.map(({ productName, qty, unit, unitPriceCents }) =>
+      joinCaption(
+        productName,
+        formatQty(qty, unit),
+        formatUnitPrice(unitPriceCents, unit),
+      ),
+    ),
+    t('sync.shareTotals', {
+      total: formatAmount(order.totalCents),
+      paid: formatAmount(order.paidCents),
+    }),
   ].join('\n');
 }
 
 const FORMATTERS_BY_TYPE = {
   sale: formatSale,
   loss: ({ body, labels }) =>
-    joinCaption(t('sync.types.loss'), labels.productName, formatQty(body.qty, labels.unit), t(`losses.reasons.${body.reason}`), body.note),
+    joinCaption(
+      t('sync.types.loss'),
+      labels.productName,
+      formatQty(body.qty, labels.unit),
+      t(`losses.reasons.${body.reason}`),
+      body.note,
+    ),
   financeEntry: ({ body }) =>
-    joinCaption(t(`finance.kinds.${body.kind}`), formatEntryTitle(body), formatAmount(body.amountCents), body.note),
+    joinCaption(
+      t(`finance.kinds.${body.kind}`),
+      formatEntryTitle(body),
+      formatAmount(body.amountCents),
+      body.note,
+    ),
   product: ({ body }) =>
-    joinCaption(t('sync.types.product'), body.name, formatUnitPrice(body.defaultPriceCents, body.unit)),
-  counterparty: ({ body }) => joinCaption(t('sync.types.counterparty'), body.name, body.phone),
+    joinCaption(
+      t('sync.types.product'),
+      body.name,
+      formatUnitPrice(body.defaultPriceCents, body.unit),
+    ),
+  counterparty: ({ body }) =>
+    joinCaption(t('sync.types.counterparty'), body.name, body.phone),
 };
 
 export function formatQueueError({ syncStatus, error }) {
-  return syncStatus === 'conflict' ? t('sync.conflictMessage') : formatError(error);
+  return syncStatus === 'conflict'
+    ? t('sync.conflictMessage')
+    : formatError(error);
 }
 
 /** Describes a refused record as plain text, from which another member can enter it. */
 export function formatQueueItem(queueItem, business) {
   return [
     t('sync.shareTitle'),
-    joinCaption(business.name, formatInstant(queueItem.body.occurredAt ?? queueItem.createdAt, business)),
+    joinCaption(
+      business.name,
+      formatInstant(queueItem.body.occurredAt ?? queueItem.createdAt, business),
+    ),
     FORMATTERS_BY_TYPE[queueItem.type](queueItem),
     t('sync.shareReason', { reason: formatQueueError(queueItem) }),
   ].join('\n');

@@ -2,7 +2,12 @@ import { calculateBusinessDate } from '@dawnstall/domain/dates';
 import { difference, Mutex } from 'es-toolkit';
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { getImageStorage, readEntries, removeValue, writeValue } from './deviceStorage';
+import {
+  getImageStorage,
+  readEntries,
+  removeValue,
+  writeValue,
+} from './deviceStorage';
 import { removeLocalImages } from './localImages';
 import { selectBusiness, useSessionStore } from './session';
 
@@ -105,7 +110,9 @@ export function saveQueueItem(item) {
 export function updateQueueItem({ id, sequenceNumber }, changes) {
   return runExclusively(() => {
     const item = findQueueItem(id);
-    return item?.sequenceNumber === sequenceNumber ? writeItem({ ...item, ...changes }) : undefined;
+    return item?.sequenceNumber === sequenceNumber
+      ? writeItem({ ...item, ...changes })
+      : undefined;
   });
 }
 
@@ -127,8 +134,12 @@ export function removeQueueItem(item, { shouldKeepImages = false } = {}) {
 export async function removeUnreferencedImages() {
   const storedIds = await getImageStorage().listImageIds();
   if (storedIds.length > 0) {
-    const itemsOfAllUsers = await runExclusively(() => readStoredItems('queue/'));
-    const referencedIds = itemsOfAllUsers.flatMap(item => item.images.map(image => image.id));
+    const itemsOfAllUsers = await runExclusively(() =>
+      readStoredItems('queue/'),
+    );
+    const referencedIds = itemsOfAllUsers.flatMap(item =>
+      item.images.map(image => image.id),
+    );
     await removeLocalImages(difference(storedIds, referencedIds));
   }
 }
@@ -183,7 +194,11 @@ export function isUnsynced({ syncStatus }) {
 export function useRejectedDependency(queueItem) {
   return useOfflineQueueStore(({ items }) =>
     queueItem?.syncStatus === 'pending'
-      ? items.find(item => item.syncStatus === 'rejected' && queueItem.dependencyIds.includes(item.id))
+      ? items.find(
+          item =>
+            item.syncStatus === 'rejected' &&
+            queueItem.dependencyIds.includes(item.id),
+        )
       : undefined,
   );
 }

@@ -1,6 +1,10 @@
 import seedrandom from 'seedrandom';
 import { createHttpBusiness } from '../../server/test/support/http-businesses';
-import { createCounterparty, createStockedProduct, getStock } from '../../server/test/support/trades';
+import {
+  createCounterparty,
+  createStockedProduct,
+  getStock,
+} from '../../server/test/support/trades';
 import { createFakeServices, createFakeStorage } from '../../test/fakeServices';
 import { startFaultProxy } from '../../test/faultProxy';
 import { startHeadlessApp } from '../../test/headlessApp';
@@ -15,9 +19,21 @@ import { useOfflineQueueStore } from '../store/offlineQueue';
 import { syncNow } from './queueSync';
 import { submitRecord } from './submitRecord';
 
-const FAULTS = ['dropRequest', 'dropResponse', 'repeatRequest', 'serverError', 'killApp'];
+const FAULTS = [
+  'dropRequest',
+  'dropResponse',
+  'repeatRequest',
+  'serverError',
+  'killApp',
+];
 const FAULT_PROBABILITY = 0.3;
-const LIST_PATHS = ['/counterparties', '/products', '/orders', '/losses', '/ledger'];
+const LIST_PATHS = [
+  '/counterparties',
+  '/products',
+  '/orders',
+  '/losses',
+  '/ledger',
+];
 
 /** Builds 200 records: 20 customers, 20 products, 120 sales, 20 losses and 20 expenses. */
 async function buildRequests(stockedSale) {
@@ -38,8 +54,12 @@ async function buildRequests(stockedSale) {
 }
 
 async function listServerIds(business) {
-  const responses = await Promise.all(LIST_PATHS.map(path => business.get(`${path}?limit=500`)));
-  return responses.flatMap(({ body }) => body.items.map(item => (item.financeEntry ?? item).id));
+  const responses = await Promise.all(
+    LIST_PATHS.map(path => business.get(`${path}?limit=500`)),
+  );
+  return responses.flatMap(({ body }) =>
+    body.items.map(item => (item.financeEntry ?? item).id),
+  );
 }
 
 async function cloneStorage(storage) {
@@ -47,7 +67,9 @@ async function cloneStorage(storage) {
 }
 
 function hasSendableItems() {
-  return useOfflineQueueStore.getState().items.some(item => ['pending', 'draft'].includes(item.syncStatus));
+  return useOfflineQueueStore
+    .getState()
+    .items.some(item => ['pending', 'draft'].includes(item.syncStatus));
 }
 
 let proxy;

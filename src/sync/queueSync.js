@@ -19,7 +19,9 @@ let isStarted = false;
 let activeSync = null;
 
 function listItems(syncStatus) {
-  return useOfflineQueueStore.getState().items.filter(item => item.syncStatus === syncStatus);
+  return useOfflineQueueStore
+    .getState()
+    .items.filter(item => item.syncStatus === syncStatus);
 }
 
 /** A rejected item blocks only the items that depend on it, and a draft yields to all others. */
@@ -27,20 +29,25 @@ function findSendableItem() {
   if (!isStarted || !useConnectionStore.getState().isNetworkConnected) {
     return undefined;
   }
-  const unsyncedItems = useOfflineQueueStore.getState().items.filter(isUnsynced);
+  const unsyncedItems = useOfflineQueueStore
+    .getState()
+    .items.filter(isUnsynced);
   const unsyncedIds = new Set(unsyncedItems.map(item => item.id));
   return (
     unsyncedItems.find(item => item.isUnacknowledged) ??
-    [...listItems('pending'), ...listItems('draft').filter(item => retryableDraftIds.has(item.id))].find(
-      item => !item.dependencyIds.some(id => unsyncedIds.has(id)),
-    )
+    [
+      ...listItems('pending'),
+      ...listItems('draft').filter(item => retryableDraftIds.has(item.id)),
+    ].find(item => !item.dependencyIds.some(id => unsyncedIds.has(id)))
   );
 }
 
 /** Refetches the current business's reads, then removes the synced items that they all include. */
 async function removeSyncedItems() {
   const { businessId } = useSessionStore.getState();
-  const syncedItems = listItems('synced').filter(item => item.businessId === businessId);
+  const syncedItems = listItems('synced').filter(
+    item => item.businessId === businessId,
+  );
   if (syncedItems.length === 0) {
     return;
   }
@@ -52,7 +59,9 @@ async function removeSyncedItems() {
     .filter(Boolean);
   const oldestReadMs = readTimesMs.length > 0 ? Math.min(...readTimesMs) : 0;
   await Promise.allSettled(
-    syncedItems.filter(item => item.syncedAtMs <= oldestReadMs).map(item => removeQueueItem(item)),
+    syncedItems
+      .filter(item => item.syncedAtMs <= oldestReadMs)
+      .map(item => removeQueueItem(item)),
   );
 }
 
@@ -117,11 +126,13 @@ export async function syncNow() {
 export function startQueueSync() {
   isStarted = true;
   const unsubscribeFromQueue = useOfflineQueueStore.subscribe(syncQueue);
-  const unsubscribeFromConnection = useConnectionStore.subscribe((state, previousState) => {
-    if (selectIsOnline(state) && !selectIsOnline(previousState)) {
-      resumeQueue();
-    }
-  });
+  const unsubscribeFromConnection = useConnectionStore.subscribe(
+    (state, previousState) => {
+      if (selectIsOnline(state) && !selectIsOnline(previousState)) {
+        resumeQueue();
+      }
+    },
+  );
   Promise.allSettled([removeUnreferencedImages()]);
   resumeQueue();
 

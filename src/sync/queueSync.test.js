@@ -1,9 +1,17 @@
 import { createHttpBusiness } from '../../server/test/support/http-businesses';
-import { createCounterparty, createStockedProduct, getStock } from '../../server/test/support/trades';
+import {
+  createCounterparty,
+  createStockedProduct,
+  getStock,
+} from '../../server/test/support/trades';
 import { createFakeServices } from '../../test/fakeServices';
 import { startFaultProxy } from '../../test/faultProxy';
 import { startHeadlessApp, waitForSyncStatus } from '../../test/headlessApp';
-import { buildCounterpartyRequest, buildExpenseRequest, buildSaleRequest } from '../../test/queuedRecords';
+import {
+  buildCounterpartyRequest,
+  buildExpenseRequest,
+  buildSaleRequest,
+} from '../../test/queuedRecords';
 import { apiClient } from '../api/client';
 import { clearQueries } from '../api/queryClient';
 import { createBusinessConfig } from '../api/queryHooks';
@@ -35,7 +43,8 @@ afterEach(async () => {
   proxy.stopProxy();
 });
 
-const buildSale = overrides => buildSaleRequest({ product, counterparty, ...overrides });
+const buildSale = overrides =>
+  buildSaleRequest({ product, counterparty, ...overrides });
 
 async function restartApp() {
   await stopApp();
@@ -64,7 +73,10 @@ async function countOrders() {
 }
 
 function readProduct() {
-  return apiClient.get(`/products/${product.id}`, createBusinessConfig(business.id));
+  return apiClient.get(
+    `/products/${product.id}`,
+    createBusinessConfig(business.id),
+  );
 }
 
 test('syncs by itself when the connection returns', async () => {
@@ -96,7 +108,11 @@ test('sends an offline sale with consent to a shortage', async () => {
 describe('refusals', () => {
   test('syncs A and C, and keeps the refused B with its reason', async () => {
     const unknownCounterparty = buildCounterpartyRequest().body;
-    await submitOffline(buildSale(), buildSale({ counterparty: unknownCounterparty }), buildSale());
+    await submitOffline(
+      buildSale(),
+      buildSale({ counterparty: unknownCounterparty }),
+      buildSale(),
+    );
 
     await reconnectAndSync();
 
@@ -113,7 +129,9 @@ describe('refusals', () => {
     await submitOffline(customer, sale);
     await reconnectAndSync();
 
-    await submitRecord(buildCounterpartyRequest({ id: customer.body.id, name: 'Li' }));
+    await submitRecord(
+      buildCounterpartyRequest({ id: customer.body.id, name: 'Li' }),
+    );
 
     await waitForSyncStatus(sale, 'synced');
     expect(proxy.countRequests('POST /orders')).toBe(1);
@@ -122,7 +140,9 @@ describe('refusals', () => {
   test('gives a refusal to the open form and leaves nothing queued', async () => {
     const sale = buildSale({ qty: '120' });
 
-    await expect(submitRecord(sale)).rejects.toMatchObject({ code: 'stock_shortage' });
+    await expect(submitRecord(sale)).rejects.toMatchObject({
+      code: 'stock_shortage',
+    });
 
     await restartApp();
     expect(findQueueItem(sale.body.id)).toBeUndefined();
@@ -146,7 +166,9 @@ describe('duplicates', () => {
 
     await submitRecord(buildSale());
 
-    await expect(readProduct()).rejects.toMatchObject({ code: 'connection_failed' });
+    await expect(readProduct()).rejects.toMatchObject({
+      code: 'connection_failed',
+    });
   });
 
   test('repeats a read that overlapped a sale', async () => {
@@ -212,16 +234,21 @@ describe('photos', () => {
     await reconnectAndSync();
 
     const { body } = await business.get(`/finance-entries/${expense.body.id}`);
-    expect(body.imageUrls).toEqual(expense.images.map(({ id }) => `/uploads/${business.id}/${id}`));
+    expect(body.imageUrls).toEqual(
+      expense.images.map(({ id }) => `/uploads/${business.id}/${id}`),
+    );
   });
 
-  test.each(['serverError', 'dropRequest'])('keeps a draft when an upload meets %s', async fault => {
-    proxy.setFaults({ 'POST /uploads': fault });
+  test.each(['serverError', 'dropRequest'])(
+    'keeps a draft when an upload meets %s',
+    async fault => {
+      proxy.setFaults({ 'POST /uploads': fault });
 
-    await submitRecord(expense);
+      await submitRecord(expense);
 
-    await waitForSyncStatus(expense, 'draft');
-  });
+      await waitForSyncStatus(expense, 'draft');
+    },
+  );
 
   test('stays pending when the whole connection drops during an upload', async () => {
     proxy.selectFault.mockReturnValue('dropRequest');
@@ -241,7 +268,9 @@ describe('photos', () => {
   });
 
   test('retries only the photo that failed', async () => {
-    proxy.selectFault.mockReturnValueOnce(undefined).mockReturnValueOnce('serverError');
+    proxy.selectFault
+      .mockReturnValueOnce(undefined)
+      .mockReturnValueOnce('serverError');
     await submitRecord(expense);
 
     await resendQueueItem(findQueueItem(expense.body.id));
@@ -253,7 +282,9 @@ describe('photos', () => {
   test('does not send an entry that was discarded during its upload', async () => {
     await submitOffline(expense);
     const item = findQueueItem(expense.body.id);
-    proxy.selectFault.mockImplementation(route => route === 'POST /uploads' && removeQueueItem(item));
+    proxy.selectFault.mockImplementation(
+      route => route === 'POST /uploads' && removeQueueItem(item),
+    );
 
     await reconnectAndSync();
 
@@ -285,6 +316,8 @@ describe('photos', () => {
 
     await removeUnreferencedImages();
 
-    expect(await services.imageStorage.listImageIds()).toEqual(expense.images.map(({ id }) => id));
+    expect(await services.imageStorage.listImageIds()).toEqual(
+      expense.images.map(({ id }) => id),
+    );
   });
 });

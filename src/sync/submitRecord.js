@@ -37,7 +37,11 @@ export async function submitRecord(request) {
     return { isSynced: false };
   }
   const resultPromise = registerOpenForm(item);
-  const timeout = setTimeout(openFormsById.get(item.id).resolve, FORM_TIMEOUT_MS, { isSynced: false });
+  const timeout = setTimeout(
+    openFormsById.get(item.id).resolve,
+    FORM_TIMEOUT_MS,
+    { isSynced: false },
+  );
   try {
     await saveQueueItem(item);
     return await resultPromise;

@@ -18,7 +18,9 @@ export function rejectQueueItem(item, { code, details }) {
 
 function recordRefusal(item, error) {
   const openForm = openFormsById.get(item.id);
-  return openForm ? openForm.handleRefusal(error) : rejectQueueItem(item, error);
+  return openForm
+    ? openForm.handleRefusal(error)
+    : rejectQueueItem(item, error);
 }
 
 async function recordUploadFailure(item, error) {
@@ -28,7 +30,10 @@ async function recordUploadFailure(item, error) {
   }
   // This throws when the whole connection is down, which leaves the item pending.
   await checkHealth();
-  await updateQueueItem(item, { syncStatus: 'draft', error: { code: 'upload_failed' } });
+  await updateQueueItem(item, {
+    syncStatus: 'draft',
+    error: { code: 'upload_failed' },
+  });
   openFormsById.get(item.id)?.resolve({ isSynced: false });
 }
 
@@ -67,7 +72,11 @@ async function sendRecord(item) {
     }
     return;
   }
-  await updateQueueItem(item, { syncStatus: 'synced', isUnacknowledged: false, syncedAtMs: Date.now() });
+  await updateQueueItem(item, {
+    syncStatus: 'synced',
+    isUnacknowledged: false,
+    syncedAtMs: Date.now(),
+  });
   openFormsById.get(item.id)?.resolve({ isSynced: true });
 }
 

@@ -7,7 +7,9 @@ import { renderField } from '../../../test/renderField';
 import { DateField } from './DateField';
 
 function Calendar({ value, onChange }) {
-  return <TextInput aria-label="Calendar" value={value} onChangeText={onChange} />;
+  return (
+    <TextInput aria-label="Calendar" value={value} onChangeText={onChange} />
+  );
 }
 
 async function openPicker(datePicker, fieldProps) {
@@ -33,7 +35,9 @@ test.each([
 
   await pressButton(buttonName);
 
-  expect(await screen.findByLabelText(`Date: ${expectedText}`)).toBeOnTheScreen();
+  expect(
+    await screen.findByLabelText(`Date: ${expectedText}`),
+  ).toBeOnTheScreen();
 });
 
 test('opens on minDate when the value is earlier', async () => {

@@ -1,27 +1,38 @@
-import { useFormikContext } from 'formik';
+import { useField, useFormikContext } from 'formik';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useServices } from '../../services/ServicesContext';
 import { createLocalImage } from '../../store/localImages';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { formatError } from '../../utils/formatError';
-import { Field, useFormField } from '../forms/fields';
+import { Field } from '../forms/fields';
 import { showActionMenu } from '../overlays/OptionSheet';
 import { openOverlay } from '../overlays/overlayStore';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { useAsyncAction } from '../useAsyncAction';
 import { CameraDeniedSheet } from './CameraDeniedSheet';
-import { ImageGallery, REMOVE_BUTTON_OVERHANG, THUMBNAIL_SIZE } from './ImageGallery';
+import {
+  ImageGallery,
+  REMOVE_BUTTON_OVERHANG,
+  THUMBNAIL_SIZE,
+} from './ImageGallery';
 
 /** A form field whose value is an array of at most `maxCount` `LocalImage`s. */
 export function ImageField({ name, label, hint, maxCount }) {
   const { t } = useTranslation();
   const { imagePicker, permissions } = useServices();
   const { isSubmitting } = useFormikContext();
-  const { value: images, setValue, errorText } = useFormField(name);
+  const isStoringRef = useRef(false);
+  const [{ value: images }, { touched, error }, { setValue }] = useField({
+    name,
+    // Submitting now would leave out the photos that are still being converted.
+    validate: () =>
+      isStoringRef.current ? t('images.stillAdding') : undefined,
+  });
   const remainingCount = maxCount - images.length;
 
   const pickFromLibrary = () => imagePicker.pickPhotos(remainingCount);
@@ -41,10 +52,15 @@ export function ImageField({ name, label, hint, maxCount }) {
   const addition = useAsyncAction(async pickUris => {
     // Android's older document picker ignores the selection limit.
     const uris = (await pickUris()).slice(0, remainingCount);
-    let nextImages = images;
-    // One at a time, because each decoded photo takes tens of megabytes.
-    for (const uri of uris) {
-      nextImages = [...nextImages, await createLocalImage(uri)];
+    const nextImages = [...images];
+    isStoringRef.current = true;
+    try {
+      // One at a time, because each decoded photo takes tens of megabytes.
+      for (const uri of uris) {
+        nextImages.push(await createLocalImage(uri));
+      }
+    } finally {
+      isStoringRef.current = false;
       setValue(nextImages);
     }
   });
@@ -74,7 +90,9 @@ export function ImageField({ name, label, hint, maxCount }) {
     <Field
       label={label}
       hint={hint ?? (maxCount > 1 && t('images.limit', { maxCount }))}
-      errorText={addition.error ? formatError(addition.error) : errorText}
+      errorText={
+        addition.error ? formatError(addition.error) : touched && error
+      }
     >
       <ImageGallery
         images={images}

@@ -75,6 +75,16 @@ test('keeps the earlier photo when the next cannot be stored', async () => {
   expect(screen.getAllByLabelText(/^View photo/)).toHaveLength(1);
 });
 
+test('does not submit while a photo is being converted', async () => {
+  services.imageStorage.storeImage = () => new Promise(() => {});
+  await selectSource('Take photo');
+
+  await pressButton('Save');
+
+  expect(await screen.findByText(/still being added/)).toBeOnTheScreen();
+  expect(submitValues).not.toHaveBeenCalled();
+});
+
 describe('with the camera denied', () => {
   beforeEach(async () => {
     services.permissions.requestCamera.mockResolvedValue('denied');

@@ -47,7 +47,7 @@ function UploadProgress({ imageId }) {
 export function ImageGallery({ images, onRemove, children }) {
   const { t } = useTranslation();
   return (
-    <Row canWrap style={onRemove && styles.editableRow}>
+    <Row canWrap gap={onRemove ? null : 'sm'}>
       {images.map((image, index) => (
         <View key={getImageKey(image)} style={onRemove && styles.editableCell}>
           <Touchable
@@ -56,7 +56,7 @@ export function ImageGallery({ images, onRemove, children }) {
             style={styles.thumbnail}
           >
             <Photo image={image} />
-<UploadProgress imageId={image.id} />
+            <UploadProgress imageId={image.id} />
           </Touchable>
           {onRemove && (
             <Touchable
@@ -77,8 +77,10 @@ export function ImageGallery({ images, onRemove, children }) {
 }
 
 const styles = StyleSheet.create({
-  editableRow: { gap: 0 },
-  editableCell: { paddingTop: REMOVE_BUTTON_OVERHANG, paddingRight: REMOVE_BUTTON_OVERHANG },
+  editableCell: {
+    paddingTop: REMOVE_BUTTON_OVERHANG,
+    paddingRight: REMOVE_BUTTON_OVERHANG,
+  },
   thumbnail: {
     width: THUMBNAIL_SIZE,
     height: THUMBNAIL_SIZE,

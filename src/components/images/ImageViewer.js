@@ -45,7 +45,9 @@ function ImageViewer({ images, initialIndex, onClose }) {
         </Text>
         <IconButton label={t('common.close')} icon={X} onPress={onClose} />
       </Row>
-      <ZoomView key={index} onSwipe={moveIndex}><Photo image={images[index]} isFullSize /></ZoomView>
+      <ZoomView key={index} onSwipe={moveIndex}>
+        <Photo image={images[index]} isFullSize />
+      </ZoomView>
       <Row gap="xl" style={styles.footer}>
         {images.length > 1 && (
           <>

@@ -41,7 +41,11 @@ export function ZoomView({ onSwipe, children }) {
       maxPointers: 1,
       onUpdate: updateTransform,
       onDeactivate({ translationX, canceled }) {
-        if (!canceled && !isZoomed() && Math.abs(translationX) > MIN_SWIPE_DISTANCE) {
+        if (
+          !canceled &&
+          !isZoomed() &&
+          Math.abs(translationX) > MIN_SWIPE_DISTANCE
+        ) {
           onSwipe(-Math.sign(translationX));
         }
       },
@@ -49,7 +53,10 @@ export function ZoomView({ onSwipe, children }) {
     useTapGesture({
       numberOfTaps: 2,
       maxDistance: MIN_SWIPE_DISTANCE,
-      onActivate: () => updateTransform({ scaleChange: isZoomed() ? 1 / MAX_SCALE : DOUBLE_TAP_SCALE }),
+      onActivate: () =>
+        updateTransform({
+          scaleChange: isZoomed() ? 1 / MAX_SCALE : DOUBLE_TAP_SCALE,
+        }),
     }),
   );
 
@@ -63,7 +70,16 @@ export function ZoomView({ onSwipe, children }) {
         style={styles.frame}
       >
         <Animated.View
-          style={[styles.frame, { transform: [{ translateX }, { translateY }, { scale: animatedScale }] }]}
+          style={[
+            styles.frame,
+            {
+              transform: [
+                { translateX },
+                { translateY },
+                { scale: animatedScale },
+              ],
+            },
+          ]}
         >
           {children}
         </Animated.View>

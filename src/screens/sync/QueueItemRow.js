@@ -1,5 +1,7 @@
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
 import { createPendingOrder } from '../../api/pending/orders';
+import { IconAvatar } from '../../components/Avatar';
 import { CardBody } from '../../components/Card';
 import { QueuedFinanceEntryRow } from '../../components/finance/FinanceEntryRow';
 import { ImageGallery } from '../../components/images/ImageGallery';
@@ -7,6 +9,7 @@ import { ListRow } from '../../components/lists/ListRow';
 import { QueuedLossRow } from '../../components/losses/LossRow';
 import { Notice } from '../../components/Notice';
 import { OrderRow } from '../../components/orders/OrderRow';
+import { ProductAvatar } from '../../components/products/ProductAvatar';
 import { QueueItemActions } from '../../components/QueueItemActions';
 import { SyncBadge } from '../../components/SyncBadge';
 import { useRejectedDependency } from '../../store/offlineQueue';
@@ -19,6 +22,13 @@ function NamedRecordRow({ queueItem }) {
   const { t } = useTranslation();
   return (
     <ListRow
+      leading={
+        queueItem.type === 'product' ? (
+          <ProductAvatar product={queueItem.body} />
+        ) : (
+          <IconAvatar icon={UserPlus} />
+        )
+      }
       title={queueItem.body.name}
       caption={t(`sync.types.${queueItem.type}`)}
     >
@@ -46,8 +56,15 @@ export function QueueItemRow({ queueItem }) {
       {(hasImages || rejectedDependency || queueItem.error) && (
         <CardBody>
           {hasImages && <ImageGallery images={queueItem.images} />}
-{rejectedDependency && <Notice tone="warning" message={t('sync.blockedBy', { name: rejectedDependency.body.name })} />}
-{queueItem.error && <QueueItemActions queueItem={queueItem} />}
+          {rejectedDependency && (
+            <Notice
+              tone="warning"
+              message={t('sync.blockedBy', {
+                name: rejectedDependency.body.name,
+              })}
+            />
+          )}
+          {queueItem.error && <QueueItemActions queueItem={queueItem} />}
         </CardBody>
       )}
     </>

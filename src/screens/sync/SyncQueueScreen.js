@@ -18,11 +18,21 @@ export function SyncQueueScreen() {
   const isOnline = useIsOnline();
   const items = useQueueItems(item => item.syncStatus !== 'synced');
   const sections = [
-    { title: t('sync.statuses.rejected'), items: items.filter(item => item.error) },
-    { title: t('sync.statuses.pending'), items: items.filter(item => !item.error) },
+    {
+      title: t('sync.statuses.rejected'),
+      items: items.filter(item => item.error),
+    },
+    {
+      title: t('sync.statuses.pending'),
+      items: items.filter(item => !item.error),
+    },
   ];
-  const canSync = items.some(item => ['pending', 'draft'].includes(item.syncStatus));
-  const sync = useAsyncAction(syncNow, { onError: error => showError(error, t('sync.syncFailed')) });
+  const canSync = items.some(item =>
+    ['pending', 'draft'].includes(item.syncStatus),
+  );
+  const sync = useAsyncAction(syncNow, {
+    onError: error => showError(error, t('sync.syncFailed')),
+  });
   return (
     <Screen>
       <StackHeader title={t('sync.title')} />
@@ -42,7 +52,16 @@ export function SyncQueueScreen() {
           />
         }
       />
-      {canSync && <Footer><Button label={t('sync.syncNow')} icon={RefreshCw} isBusy={sync.isRunning} onPress={sync.run} /></Footer>}
+      {canSync && (
+        <Footer>
+          <Button
+            label={t('sync.syncNow')}
+            icon={RefreshCw}
+            isBusy={sync.isRunning}
+            onPress={sync.run}
+          />
+        </Footer>
+      )}
     </Screen>
   );
 }

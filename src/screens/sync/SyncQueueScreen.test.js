@@ -1,16 +1,32 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createHttpBusiness } from '../../../server/test/support/http-businesses';
-import { createCounterparty, createStockedProduct } from '../../../server/test/support/trades';
+import {
+  createCounterparty,
+  createStockedProduct,
+} from '../../../server/test/support/trades';
 import { createFakeServices } from '../../../test/fakeServices';
-import { buildCounterpartyRequest, buildExpenseRequest, buildSaleRequest } from '../../../test/queuedRecords';
-import { pressButton, renderApp, restartApp, selectTab } from '../../../test/renderApp';
+import {
+  buildCounterpartyRequest,
+  buildExpenseRequest,
+  buildSaleRequest,
+} from '../../../test/queuedRecords';
+import {
+  pressButton,
+  renderApp,
+  restartApp,
+  selectTab,
+} from '../../../test/renderApp';
 import { submitRecord } from '../../sync/submitRecord';
 
 let product, services;
 
 async function waitForStoredCollections() {
   for (const path of ['/products', '/counterparties', '/accounts']) {
-    await waitFor(async () => expect(await services.storage.getAllKeys()).toContainEqual(expect.stringContaining(`"${path}"`)));
+    await waitFor(async () =>
+      expect(await services.storage.getAllKeys()).toContainEqual(
+        expect.stringContaining(`"${path}"`),
+      ),
+    );
   }
 }
 
@@ -31,7 +47,11 @@ async function openRejectedItem(requests) {
 }
 
 function buildSaleToUnknownCustomer() {
-  return buildSaleRequest({ product, counterparty: buildCounterpartyRequest().body, qty: '30' });
+  return buildSaleRequest({
+    product,
+    counterparty: buildCounterpartyRequest().body,
+    qty: '30',
+  });
 }
 
 test('a cold start offline has the catalogue, accounts and customers', async () => {
@@ -62,15 +82,22 @@ test('deletes the copy of a photo once its entry has synced', async () => {
 
   services.network.setConnected(true);
 
-  await waitFor(async () => expect(await services.imageStorage.listImageIds()).toEqual([]));
+  await waitFor(async () =>
+    expect(await services.imageStorage.listImageIds()).toEqual([]),
+  );
 });
 
 test('names the rejected customer that a sale waits for', async () => {
   const customer = buildCounterpartyRequest({ phone: '1' });
 
-  await openRejectedItem([customer, buildSaleRequest({ product, counterparty: customer.body })]);
+  await openRejectedItem([
+    customer,
+    buildSaleRequest({ product, counterparty: customer.body }),
+  ]);
 
-  expect(await screen.findByText(/^Waiting for “Golden Wok”/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/^Waiting for “Golden Wok”/),
+  ).toBeOnTheScreen();
 });
 
 test('shares a rejected sale with its lines and the reason', async () => {

@@ -12,7 +12,9 @@ const OPTIONS = { value: '2027-01-09', maxDate: '2027-01-09' };
 const LATE_EVENING = new Date(2027, 0, 5, 23, 30);
 
 test('the dialog resolves to the local date that was chosen', async () => {
-  DateTimePickerAndroid.open.mockImplementation(({ onValueChange }) => onValueChange({}, LATE_EVENING));
+  DateTimePickerAndroid.open.mockImplementation(({ onValueChange }) =>
+    onValueChange({}, LATE_EVENING),
+  );
 
   expect(await openDialog(OPTIONS)).toBe('2027-01-05');
 });
@@ -24,7 +26,9 @@ test('the dialog resolves to undefined when dismissed', async () => {
 });
 
 test('the dialog rejects when it cannot open', async () => {
-  DateTimePickerAndroid.open.mockImplementation(({ onError }) => onError(new Error('E_NO_ACTIVITY')));
+  DateTimePickerAndroid.open.mockImplementation(({ onError }) =>
+    onError(new Error('E_NO_ACTIVITY')),
+  );
 
   await expect(openDialog(OPTIONS)).rejects.toThrow('E_NO_ACTIVITY');
 });

@@ -1,7 +1,10 @@
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { imagePicker } from './imagePicker';
 
-jest.mock('react-native-image-picker', () => ({ launchCamera: jest.fn(), launchImageLibrary: jest.fn() }));
+jest.mock('react-native-image-picker', () => ({
+  launchCamera: jest.fn(),
+  launchImageLibrary: jest.fn(),
+}));
 
 describe.each([
   ['takePhoto', launchCamera],

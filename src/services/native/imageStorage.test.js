@@ -2,9 +2,16 @@ import { fs } from 'react-native-blob-util';
 import { Image as ImageCompressor } from 'react-native-compressor';
 import { imageStorage } from './imageStorage';
 
-jest.mock('react-native-compressor', () => ({ Image: { compress: jest.fn() } }));
+jest.mock('react-native-compressor', () => ({
+  Image: { compress: jest.fn() },
+}));
 jest.mock('react-native-blob-util', () => ({
-  fs: { dirs: { DocumentDir: '/documents' }, exists: jest.fn(), ls: jest.fn(), writeFile: jest.fn() },
+  fs: {
+    dirs: { DocumentDir: '/documents' },
+    exists: jest.fn(),
+    ls: jest.fn(),
+    writeFile: jest.fn(),
+  },
 }));
 
 afterEach(() => jest.clearAllMocks());
@@ -18,13 +25,19 @@ test('stores a 1600 px JPEG in the document directory', async () => {
     'file:///cache/photo.heic',
     expect.objectContaining({ maxWidth: 1600, maxHeight: 1600, output: 'jpg' }),
   );
-  expect(fs.writeFile).toHaveBeenCalledWith('/documents/image-a1.jpg', '/9j/', 'base64');
+  expect(fs.writeFile).toHaveBeenCalledWith(
+    '/documents/image-a1.jpg',
+    '/9j/',
+    'base64',
+  );
 });
 
 test('writes nothing when the source cannot be decoded', async () => {
   ImageCompressor.compress.mockRejectedValue(new Error('unsupported_value'));
 
-  await expect(imageStorage.storeImage('a1', 'file:///a.raw')).rejects.toThrow('unsupported_value');
+  await expect(imageStorage.storeImage('a1', 'file:///a.raw')).rejects.toThrow(
+    'unsupported_value',
+  );
 
   expect(fs.writeFile).not.toHaveBeenCalled();
 });

@@ -17,5 +17,7 @@ test('resolves when the user cancels', async () => {
 test('rejects when the share sheet cannot open', async () => {
   Share.open.mockRejectedValue(new Error('not_available'));
 
-  await expect(sharing.shareText({ message: 'Sale' })).rejects.toThrow('not_available');
+  await expect(sharing.shareText({ message: 'Sale' })).rejects.toThrow(
+    'not_available',
+  );
 });
