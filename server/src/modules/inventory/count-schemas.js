@@ -3,13 +3,8 @@ import { MAX_STOCK_COUNT_LINES } from '@dawnstall/domain/stock';
 import { z } from '@hono/zod-openapi';
 import { uniqBy } from 'es-toolkit';
 import { createPageQuerySchema } from '../../http/pagination.js';
-import {
-  dateSchema,
-  idSchema,
-  qtySchema,
-  unitSchema,
-} from '../../http/schemas.js';
-import { restrictedCentsSchema } from './schemas.js';
+import { dateSchema, idSchema, qtySchema } from '../../http/schemas.js';
+import { productLabelFields, restrictedCentsSchema } from './schemas.js';
 
 function createDecimalSchema(pattern, message) {
   return z
@@ -62,10 +57,7 @@ export const stockCountSchema = stockCountSummarySchema
   .extend({
     lines: z.array(
       z.object({
-        productId: idSchema,
-        productName: z.string(),
-        category: z.string().nullable(),
-        unit: unitSchema,
+        ...productLabelFields,
         expectedQty: qtySchema,
         countedQty: qtySchema,
         differenceCents: restrictedCentsSchema,

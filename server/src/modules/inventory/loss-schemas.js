@@ -16,10 +16,9 @@ import {
   instantInputSchema,
   qtyInputSchema,
   qtySchema,
-  unitSchema,
 } from '../../http/schemas.js';
 import { imageUrlSchema } from '../uploads/schemas.js';
-import { restrictedCentsSchema } from './schemas.js';
+import { productLabelFields, restrictedCentsSchema } from './schemas.js';
 
 const reasonSchema = z.enum(LOSS_REASONS).openapi('LossReason');
 const stageSchema = z.enum(STAGES);
@@ -41,10 +40,7 @@ export const lossInputSchema = z
 export const lossSchema = z
   .object({
     id: idSchema,
-    productId: idSchema,
-    productName: z.string(),
-    category: z.string().nullable(),
-    unit: unitSchema,
+    ...productLabelFields,
     qty: qtySchema,
     valueCents: restrictedCentsSchema,
     reason: reasonSchema,

@@ -16,6 +16,14 @@ export const restrictedCentsSchema = z
   .optional()
   .describe('Omitted for a clerk');
 
+/** What a stock record says of its product. */
+export const productLabelFields = {
+  productId: idSchema,
+  productName: z.string(),
+  category: z.string().nullable(),
+  unit: unitSchema,
+};
+
 export const lotInputSchema = z
   .object({
     id: idSchema,
@@ -30,10 +38,7 @@ export const lotInputSchema = z
 export const lotSchema = z
   .object({
     id: idSchema,
-    productId: idSchema,
-    productName: z.string(),
-    category: z.string().nullable(),
-    unit: unitSchema,
+    ...productLabelFields,
     qty: qtySchema,
     costCents: restrictedCentsSchema,
     remainingQty: qtySchema,

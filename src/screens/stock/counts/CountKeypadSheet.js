@@ -6,6 +6,7 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useProductsQuery } from '../../../api/products';
 import { FieldError } from '../../../components/forms/fields';
 import { tryParse } from '../../../components/forms/schemas';
 import { Keypad } from '../../../components/keypad/Keypad';
@@ -48,14 +49,23 @@ export function CountKeypadSheet({
 }) {
   const { t } = useTranslation();
   const [index, setIndex] = useState(initialIndex);
-  const product = products[index];
-  const nextProduct = products[index + 1];
-  const getInitialText = ({ id }) =>
-    trimDecimal(linesByProductId[id]?.countedQty ?? '');
+  const catalogue = useProductsQuery().data;
+  // Other members keep selling while the sheet is open.
+  const [product, nextProduct] = products
+    .slice(index, index + 2)
+    .map(listed => catalogue?.find(({ id }) => id === listed.id) ?? listed);
   const keypad = useKeypadFields({ qty: getInitialText(product) });
   const { value: line, errorText } = tryParse(() =>
     parseLine(keypad.texts.qty, product),
   );
+
+  /** A count from before the stock last moved must be typed again. */
+  function getInitialText({ id, onHand }) {
+    const savedLine = linesByProductId[id];
+    return savedLine?.expectedQty === onHand
+      ? trimDecimal(savedLine.countedQty)
+      : '';
+  }
 
   function saveAndClose() {
     if (!errorText) {

@@ -48,3 +48,13 @@ test('asks for a recount of a product that was sold during the count', async () 
 
   expect(await screen.findByText('Count again')).toBeOnTheScreen();
 });
+
+test('does not carry an outdated count into the recount', async () => {
+  const { business, product } = await fillStockCount();
+  await createSale(business, { product, qty: '30' });
+  await saveStockCount();
+
+  await pressButton(/Count again/);
+
+  expect(await screen.findByText('Leave empty to skip')).toBeOnTheScreen();
+});

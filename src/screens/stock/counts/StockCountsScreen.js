@@ -8,8 +8,8 @@ import { StackHeader } from '../../../components/layout/StackHeader';
 import { SyncBanner } from '../../../components/layout/SyncBanner';
 import { CardList } from '../../../components/lists/CardList';
 import { QueryView } from '../../../components/QueryView';
-import { useBusiness } from '../../../store/session';
-import { formatInstant } from '../../../utils/formatDates';
+import { useBusiness, useToday } from '../../../store/session';
+import { formatInstant, formatRelativeDate } from '../../../utils/formatDates';
 import { joinCaption } from '../../../utils/formatNames';
 import { RecordLink } from '../RecordLink';
 
@@ -21,7 +21,10 @@ function StockCountRow({ stockCount }) {
     <RecordLink
       recordType="stockCount"
       recordId={id}
-      title={formatInstant(occurredAt, useBusiness())}
+      title={joinCaption(
+        formatRelativeDate(stockCount.businessDate, useToday()),
+        formatInstant(occurredAt, useBusiness(), 'time'),
+      )}
       caption={joinCaption(
         t('stock.count.lineCount', { count: lineCount }),
         t('stock.count.differenceCount', { count: differenceCount }),
