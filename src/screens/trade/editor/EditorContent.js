@@ -11,7 +11,7 @@ import { LineEditor } from './LineEditor';
  */
 export function EditorContent({ editor, notice, children, ...lineProps }) {
   const { t } = useTranslation();
-  const productsQuery = useEditorProductsQuery();
+  const productsQuery = useEditorProductsQuery(editor.draft);
   const { lines } = editor.draft;
   return (
     <ScreenContent>

@@ -21,8 +21,12 @@ function useQueueFallback(query, applyItems) {
     : query;
 }
 
-export function useEditorProductsQuery() {
-  return useQueueFallback(useProductsQuery(), applyQueueToProducts);
+/** The stock leaves out `draft`, which is in the queue while a rejected sale is being edited. */
+export function useEditorProductsQuery(draft) {
+  return useQueueFallback(
+    useProductsQuery({ excludedRecordId: draft.id }),
+    applyQueueToProducts,
+  );
 }
 
 export function useEditorCounterpartiesQuery() {

@@ -96,6 +96,18 @@ test.each([
   },
 );
 
+test('opens the keypad of the product that it was opened from', async () => {
+  await renderApp((await createStall()).services);
+  await selectTab('Stock');
+  await pressButton(/^Tomato/);
+
+  await pressButton('Receive stock');
+
+  expect(
+    await screen.findByRole('radio', { name: 'Cost, ¥ per kg: 0' }),
+  ).toBeOnTheScreen();
+});
+
 test('backdates own stock', async () => {
   const stall = await createStall();
   stall.services.datePicker.openDialog.mockResolvedValue('2020-03-01');

@@ -26,7 +26,6 @@ const PAID_NOW_METHODS = ['cash', 'wechat', 'alipay'];
 /** With a `recordId` param, it edits that rejected sale from the offline queue. */
 export function NewSaleScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const products = useEditorProductsQuery().data ?? [];
   const counterparties = useEditorCounterpartiesQuery().data ?? [];
   const queueItem = findQueueItem(route.params?.recordId);
   const editor = useOrderDraft(
@@ -34,6 +33,7 @@ export function NewSaleScreen({ navigation, route }) {
     queueItem && createDraftFromQueueItem(queueItem),
   );
   const { draft } = editor;
+  const products = useEditorProductsQuery(draft).data ?? [];
   // A sale that is paid in full needs no named customer.
   const counterparty =
     draft.counterparty ??
