@@ -1,10 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
-import {
-  clearSession,
-  startSession,
-  updateProfile,
-  useSessionStore,
-} from '../store/session';
+import { clearSession, startSession, useSessionStore } from '../store/session';
+import { eraseUserData } from '../store/userData';
 import { apiClient, getAuthorizationHeader } from './client';
 
 export function sendAuthCode(phone) {
@@ -22,19 +17,10 @@ export async function signOut() {
   await Promise.allSettled([apiClient.delete('/auth/session', { headers })]);
 }
 
-async function fetchProfile() {
-  const profile = await apiClient.get('/profile');
-  await updateProfile(profile);
-  return profile;
-}
-
-/** Keeps the session store's user and businesses current. That store persists them itself. */
-export function useProfileQuery() {
-  const userId = useSessionStore(state => state.user?.id);
-  return useQuery({
-    queryKey: ['profile', userId],
-    queryFn: fetchProfile,
-    enabled: Boolean(userId),
-    meta: { isTransient: true },
-  });
+export async function deleteAccount() {
+  // Read first, because a concurrent request's 401 may clear the session before this one returns.
+  const session = useSessionStore.getState();
+  await apiClient.delete('/profile');
+  await clearSession();
+  await eraseUserData(session);
 }

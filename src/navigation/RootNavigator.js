@@ -1,11 +1,13 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useProfileQuery } from '../api/auth';
+import { useProfileQuery } from '../api/profile';
 import { CreateBusinessScreen } from '../screens/auth/CreateBusinessScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
+import { DeleteAccountScreen } from '../screens/profile/DeleteAccountScreen';
 import { useSessionStore } from '../store/session';
 import { colors } from '../theme';
 import { businessScreens } from './businessScreens';
+import { useAccessChangeDialog } from './useAccessChangeDialog';
 
 const Stack = createNativeStackNavigator();
 const NAVIGATION_THEME = {
@@ -17,15 +19,18 @@ function selectScreens({ isSignedIn, businessId }) {
   if (!isSignedIn) {
     return { SignIn: SignInScreen };
   }
-  return businessId
-    ? businessScreens
-    : { CreateBusiness: CreateBusinessScreen };
+  return {
+    ...(businessId && businessScreens),
+    CreateBusiness: CreateBusinessScreen,
+    DeleteAccount: DeleteAccountScreen,
+  };
 }
 
 export function RootNavigator() {
   const isSignedIn = useSessionStore(state => state.token !== null);
   const businessId = useSessionStore(state => state.businessId);
   useProfileQuery();
+  useAccessChangeDialog();
   // The key discards every screen's state when the business changes.
   return (
     <NavigationContainer key={businessId} theme={NAVIGATION_THEME}>

@@ -14,6 +14,9 @@ const SIGNED_OUT = {
   token: null,
   user: null,
   businesses: [],
+  invitations: [],
+  // Removals and permission changes that the user has not been shown yet.
+  accessChanges: [],
   businessId: null,
   isExpired: false,
 };
@@ -41,41 +44,40 @@ export async function restoreSession() {
   }
 }
 
-async function writeProfile({ user, businesses }, preferredBusinessId) {
-  const business =
-    businesses.find(({ id }) => id === preferredBusinessId) ?? businesses[0];
-  const profile = { user, businesses, businessId: business?.id ?? null };
-  await writeValue(PROFILE_KEY, profile);
-  return profile;
+/** Returns the stored part of the session. The first business replaces an unknown `businessId`. */
+function createProfile({ user, businesses, invitations, accessChanges, businessId }) {
+  const business = selectBusiness({ businesses, businessId }) ?? businesses[0];
+  return { user, businesses, invitations, accessChanges, businessId: business?.id ?? null };
 }
 
-export async function startSession({ token, user, businesses }) {
+export async function startSession({ token, ...serverProfile }) {
+  const profile = createProfile({ ...SIGNED_OUT, ...serverProfile });
   await getSecureStorage().setItem(TOKEN_KEY, token);
-  useSessionStore.setState({
-    ...SIGNED_OUT,
-    ...(await writeProfile({ user, businesses })),
-    token,
-  });
+  await writeValue(PROFILE_KEY, profile);
+  useSessionStore.setState({ ...SIGNED_OUT, ...profile, token });
 }
 
-/** Stores the server's profile, unless its user signed out while it was being fetched. */
-export async function updateProfile(
-  serverProfile,
-  businessId = useSessionStore.getState().businessId,
-) {
-  if (useSessionStore.getState().user?.id === serverProfile.user.id) {
-    useSessionStore.setState(await writeProfile(serverProfile, businessId));
+/** Merges `changes` into the profile, unless its user signed out while they were being fetched. */
+export async function updateProfile(changes) {
+  const session = useSessionStore.getState();
+  const profile = createProfile({ ...session, ...changes });
+  if (session.user && session.user.id === profile.user.id) {
+    useSessionStore.setState(profile);
+    await writeValue(PROFILE_KEY, profile);
   }
 }
 
-/** Adds or replaces `business`, and makes it the current one. */
-export function storeBusiness(business) {
-  const { user, businesses } = useSessionStore.getState();
-  const otherBusinesses = businesses.filter(({ id }) => id !== business.id);
-  return updateProfile(
-    { user, businesses: [...otherBusinesses, business] },
-    business.id,
-  );
+export function switchBusiness(businessId) {
+  return updateProfile({ businessId });
+}
+
+export function dismissAccessChange(accessChange) {
+  const { accessChanges } = useSessionStore.getState();
+  return updateProfile({ accessChanges: accessChanges.filter(change => change !== accessChange) });
+}
+
+export function selectOwnedBusiness(state) {
+  return state.businesses.find(business => business.permission === 'owner');
 }
 
 export function selectBusiness(state) {

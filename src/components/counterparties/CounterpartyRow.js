@@ -7,18 +7,21 @@ import { ListRow } from '../lists/ListRow';
 import { SyncBadge } from '../SyncBadge';
 import { Caption } from '../Text';
 
-export function CounterpartyRow({ counterparty, onPress }) {
+export function CounterpartyAvatar({ counterparty, size }) {
+  return counterparty.isWalkIn ? (
+    <IconAvatar icon={Footprints} tone="success" size={size} />
+  ) : (
+    <InitialsAvatar name={counterparty.name} size={size} />
+  );
+}
+
+/** `balanceCents` replaces the net balance in a list of one ledger side. */
+export function CounterpartyRow({ counterparty, balanceCents = counterparty.balanceCents, onPress }) {
   const { t } = useTranslation();
-  const { name, phone, isWalkIn, balanceCents, queueItem } = counterparty;
+  const { phone, isWalkIn, queueItem } = counterparty;
   return (
     <ListRow
-      leading={
-        isWalkIn ? (
-          <IconAvatar icon={Footprints} tone="success" />
-        ) : (
-          <InitialsAvatar name={name} />
-        )
-      }
+      leading={<CounterpartyAvatar counterparty={counterparty} />}
       title={formatCounterpartyName(counterparty)}
       caption={
         isWalkIn ? t('counterparties.walkInHint') : phone && formatPhone(phone)

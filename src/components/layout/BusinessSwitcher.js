@@ -1,22 +1,57 @@
-import { StyleSheet } from 'react-native';
-import { useBusiness } from '../../store/session';
-import { spacing } from '../../theme';
+import { useNavigation } from '@react-navigation/native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { refreshProfile } from '../../api/profile';
+import { switchBusiness, useBusiness, useSessionStore } from '../../store/session';
+import { colors, radii, sizes, spacing } from '../../theme';
+import { joinCaption } from '../../utils/formatNames';
+import { BusinessSwitcherSheet } from '../businesses/BusinessSwitcherSheet';
+import { showError } from '../overlays/Dialog';
+import { openOverlay } from '../overlays/overlayStore';
 import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 
 export function BusinessSwitcher() {
-  const business = useBusiness();
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { name } = useBusiness();
+  const hasInvitations = useSessionStore(state => state.invitations.length > 0);
+
+  async function pickBusiness() {
+    refreshProfile();
+    const businessId = await openOverlay(BusinessSwitcherSheet);
+    if (businessId === null) {
+      navigation.navigate('CreateBusiness');
+    } else if (businessId) {
+      await switchBusiness(businessId).catch(showError);
+    }
+  }
+
   return (
-    <Text
-      variant="name"
-      color="textInverse"
-      numberOfLines={1}
-      style={styles.name}
+    <Touchable
+      aria-label={joinCaption(t('business.switch'), name, hasInvitations && t('staff.invitedTitle'))}
+      onPress={pickBusiness}
+      style={styles.switcher}
     >
-      {business.name}
-    </Text>
+      <Text variant="name" color="textInverse" numberOfLines={1}>
+        {name}
+      </Text>
+      <ChevronDown size={sizes.iconSmall} color={colors.textInverse} style={styles.chevron} />
+      {hasInvitations && <View style={styles.dot} />}
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  name: { flex: 1, marginLeft: spacing.sm },
+  switcher: {
+    flex: 1,
+    minHeight: sizes.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginLeft: spacing.sm,
+  },
+  chevron: { flexShrink: 0 },
+  dot: { width: spacing.sm, height: spacing.sm, borderRadius: radii.pill, backgroundColor: colors.accent },
 });

@@ -1,9 +1,14 @@
+import { sumBy } from '@dawnstall/domain/decimal';
+import { orderBy } from 'es-toolkit';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCounterpartiesQuery } from '../../api/counterparties';
+import { Badge } from '../../components/Badge';
+import { Card } from '../../components/Card';
 import { CounterpartyRow } from '../../components/counterparties/CounterpartyRow';
 import { EmptyState } from '../../components/EmptyState';
+import { KeyFigure } from '../../components/KeyFigure';
 import { FloatingButton, Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { SyncBanner } from '../../components/layout/SyncBanner';
@@ -15,63 +20,99 @@ import {
 } from '../../components/lists/SearchField';
 import { useFuzzySearch } from '../../components/lists/useFuzzySearch';
 import { QueryView } from '../../components/QueryView';
+import { Tabs } from '../../components/Tabs';
+import { useCapability } from '../../store/session';
 
-export function CounterpartiesScreen({ navigation }) {
+const SIDES = {
+  receivable: { fieldName: 'receivableCents', sign: 1 },
+  payable: { fieldName: 'payableCents', sign: -1 },
+};
+
+/** A side includes the walk-in and archived counterparties, so that its total equals Home's. */
+function selectCounterparties(counterparties, side) {
+  if (!side) {
+    return counterparties.filter(({ isWalkIn }) => !isWalkIn);
+  }
+  const { fieldName } = SIDES[side];
+  return orderBy(counterparties.filter(counterparty => counterparty[fieldName] > 0), [fieldName], ['desc']);
+}
+
+function TotalCard({ side, counterparties }) {
   const { t } = useTranslation();
+  return (
+    <Card>
+      <KeyFigure
+        label={t(`counterparties.sides.${side}.total`)}
+        badge={<Badge label={t(`counterparties.sides.${side}.count`, { count: counterparties.length })} />}
+        cents={sumBy(counterparties, counterparty => counterparty[SIDES[side].fieldName])}
+      />
+    </Card>
+  );
+}
+
+function NoCounterpartiesState({ side }) {
+  const { t } = useTranslation();
+  const keyPrefix = side ? `counterparties.sides.${side}` : 'counterparties';
+  return (
+    <EmptyState
+      illustration={side ? 'receipt' : 'people'}
+      title={t(`${keyPrefix}.emptyTitle`)}
+      message={t(`${keyPrefix}.emptyMessage`)}
+    />
+  );
+}
+
+/** A `side` param of `receivable` or `payable` lists the debts on that side, largest first. */
+export function CounterpartiesScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const side = route.params?.side ?? null;
+  const canViewFinance = useCapability('viewFinance');
   const query = useCounterpartiesQuery();
   const [searchText, setSearchText] = useState('');
-  const counterparties = useMemo(
-    () => query.data?.filter(({ isWalkIn }) => !isWalkIn) ?? [],
-    [query.data],
-  );
+  const counterparties = useMemo(() => selectCounterparties(query.data ?? [], side), [query.data, side]);
   const matches = useFuzzySearch(counterparties, searchText);
+  const hasTotal = Boolean(side) && canViewFinance && matches.length > 0;
+
+  function renderCounterparty(counterparty) {
+    return (
+      <CounterpartyRow
+        counterparty={counterparty}
+        balanceCents={side ? SIDES[side].sign * counterparty[SIDES[side].fieldName] : undefined}
+        onPress={() => navigation.navigate('CounterpartyDetail', { counterpartyId: counterparty.id })}
+      />
+    );
+  }
+
   return (
     <Screen>
       <StackHeader title={t('counterparties.title')} />
+      <Tabs
+        options={[
+          { value: null, label: t('common.all') },
+          ...Object.keys(SIDES).map(value => ({ value, label: t(`counterparties.sides.${value}.title`) })),
+        ]}
+        value={side}
+        onChange={value => navigation.setParams({ side: value })}
+      />
       <SyncBanner />
       {counterparties.length > 0 && (
         <ListToolbar>
-          <SearchField
-            label={t('counterparties.search')}
-            value={searchText}
-            onChange={setSearchText}
-          />
+          <SearchField label={t('counterparties.search')} value={searchText} onChange={setSearchText} />
         </ListToolbar>
       )}
       <QueryView query={query}>
         {() => (
           <CardList
+            key={side}
+            header={hasTotal && <TotalCard side={side} counterparties={matches} />}
             sections={createArchiveSections(matches)}
-            renderItem={counterparty => (
-              <CounterpartyRow
-                counterparty={counterparty}
-                onPress={() =>
-                  navigation.navigate('CounterpartyForm', {
-                    recordId: counterparty.id,
-                  })
-                }
-              />
-            )}
-            emptyState={
-              counterparties.length > 0 ? (
-                <NoResultsState />
-              ) : (
-                <EmptyState
-                  illustration="people"
-                  title={t('counterparties.emptyTitle')}
-                  message={t('counterparties.emptyMessage')}
-                />
-              )
-            }
+            renderItem={renderCounterparty}
+            emptyState={counterparties.length > 0 ? <NoResultsState /> : <NoCounterpartiesState side={side} />}
             hasFloatingButton
           />
         )}
       </QueryView>
-      <FloatingButton
-        label={t('common.add')}
-        icon={Plus}
-        onPress={() => navigation.navigate('CounterpartyForm')}
-      />
+      <FloatingButton label={t('common.add')} icon={Plus} onPress={() => navigation.navigate('CounterpartyForm')} />
     </Screen>
   );
 }

@@ -17,7 +17,7 @@ function createFormValues({ name = '', phone, archived = false } = {}) {
   return { name, phone: phone ? formatPhone(phone) : '', archived };
 }
 
-export function CounterpartyFormScreen() {
+export function CounterpartyFormScreen({ navigation }) {
   const { t } = useTranslation();
   const { id, record, saveRecord } = useRecordForm({
     type: 'counterparty',
@@ -35,6 +35,8 @@ export function CounterpartyFormScreen() {
       title={record ? t('counterparties.edit') : t('counterparties.add')}
       record={record}
       removeRecord={removeCounterparty}
+      // The screen beneath is the deleted counterparty's detail.
+      onRemoved={() => navigation.pop(2)}
     >
       <CounterpartyFields shouldFocus={!record} />
     </RecordFormScreen>

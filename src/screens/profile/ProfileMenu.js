@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import Contact from 'lucide-react-native/icons/contact';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import Languages from 'lucide-react-native/icons/languages';
 import Store from 'lucide-react-native/icons/store';
+import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconAvatar } from '../../components/Avatar';
@@ -57,14 +59,12 @@ export function ProfileMenu() {
         tone="info"
         onPress={() => navigation.navigate('Counterparties')}
       />
-      {canManageBusiness && (
-        <MenuTile
-          label={t('business.profile')}
-          icon={Store}
-          tone="success"
-          onPress={() => navigation.navigate('BusinessProfile')}
-        />
+      {canManageBusiness ? (
+        <MenuTile label={t('staff.title')} icon={Users} tone="success" onPress={() => navigation.navigate('Staff')} />
+      ) : (
+        <MenuTile label={t('staff.ownPermission')} icon={KeyRound} tone="success" onPress={() => navigation.navigate('Membership')} />
       )}
+      <MenuTile label={t('business.profile')} icon={Store} tone="warning" onPress={() => navigation.navigate('BusinessProfile')} />
       <MenuTile
         label={t('profile.language')}
         icon={Languages}

@@ -1,56 +1,24 @@
 import { useTranslation } from 'react-i18next';
 import { signOut } from '../../api/auth';
-import { InitialsAvatar } from '../../components/Avatar';
-import { Button } from '../../components/Button';
-import { Card, Divider } from '../../components/Card';
+import { BusinessCard } from '../../components/businesses/BusinessCard';
+import { InvitationCards } from '../../components/businesses/InvitationCards';
+import { OrphanedItemsNotice } from '../../components/businesses/OrphanedItemsNotice';
+import { Button, TextButton } from '../../components/Button';
 import { Screen, ScreenContent } from '../../components/layout/Screen';
 import { SyncBanner } from '../../components/layout/SyncBanner';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { DetailRow } from '../../components/lists/ListRow';
 import { confirmAction } from '../../components/overlays/Dialog';
 import { Column, Row } from '../../components/Stack';
-import { Caption, Text } from '../../components/Text';
 import { isUnsynced, useOfflineQueueStore } from '../../store/offlineQueue';
 import { useBusiness, useSessionStore } from '../../store/session';
-import { sizes } from '../../theme';
 import { formatPhone, joinCaption } from '../../utils/formatNames';
 import { ProfileMenu } from './ProfileMenu';
 
-function BusinessCard() {
+export function ProfileScreen({ navigation }) {
   const { t } = useTranslation();
-  const business = useBusiness();
+  const { memberName } = useBusiness();
   const user = useSessionStore(state => state.user);
-  return (
-    <Card>
-      <Row gap="md">
-        <InitialsAvatar
-          name={business.name}
-          size={sizes.avatarLarge}
-          color="textInverse"
-          background="primary"
-        />
-        <Column gap="xxs" isFlexible>
-          <Text variant="title">{business.name}</Text>
-          <Caption>
-            {joinCaption(
-              t(`business.permissions.${business.permission}`),
-              t(`business.roles.${business.role}`),
-              business.market,
-            )}
-          </Caption>
-        </Column>
-      </Row>
-      <Divider />
-      <DetailRow
-        label={t('profile.signedInAs')}
-        value={formatPhone(user.phone)}
-      />
-    </Card>
-  );
-}
-
-export function ProfileScreen() {
-  const { t } = useTranslation();
 
   async function confirmAndSignOut() {
     const count = useOfflineQueueStore
@@ -76,7 +44,11 @@ export function ProfileScreen() {
       <TabHeader title={t('common.tabs.Profile')} />
       <SyncBanner />
       <ScreenContent>
-        <BusinessCard />
+        <BusinessCard>
+<DetailRow label={t('profile.signedInAs')} value={joinCaption(memberName, formatPhone(user.phone))} />
+</BusinessCard>
+<OrphanedItemsNotice />
+<InvitationCards />
         <ProfileMenu />
         <Column isFlexible />
         <Button
@@ -84,6 +56,7 @@ export function ProfileScreen() {
           variant="secondary"
           onPress={confirmAndSignOut}
         />
+<TextButton label={t('profile.deletion.title')} color="textSecondary" onPress={() => navigation.navigate('DeleteAccount')} />
       </ScreenContent>
     </Screen>
   );

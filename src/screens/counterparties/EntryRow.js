@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Truck from 'lucide-react-native/icons/truck';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useTranslation } from 'react-i18next';
+import { Amount } from '../../components/Amount';
+import { IconAvatar } from '../../components/Avatar';
+import { ListRow } from '../../components/lists/ListRow';
+import { PaymentMethodAvatar } from '../../components/PaymentMethodAvatar';
+import { SyncBadge } from '../../components/SyncBadge';
+import { Caption } from '../../components/Text';
+import { useBusiness } from '../../store/session';
+import { formatInstant } from '../../utils/formatDates';
+import { joinCaption } from '../../utils/formatNames';
+import { formatOrderNumber } from '../../utils/formatOrders';
+
+const ORDER_AVATARS = {
+  receivable: { icon: ReceiptText, tone: 'info' },
+  payable: { icon: Truck, tone: 'warning' },
+};
+
+function EntryAvatar({ entry: { kind, side, method } }) {
+  if (kind === 'payment') {
+    return <PaymentMethodAvatar method={method} />;
+  }
+  return kind === 'order' ? <IconAvatar {...ORDER_AVATARS[side]} /> : <IconAvatar icon={Undo2} />;
+}
+
+export function EntryRow({ entry }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const business = useBusiness();
+  const { kind, side, method, orderId, orderNumber, reference, queueItem } = entry;
+  return (
+    <ListRow
+      leading={<EntryAvatar entry={entry} />}
+      title={t([`counterparties.sides.${side}.entries.${kind}`, 'counterparties.adjustment'])}
+      caption={joinCaption(
+        method && t(`payments.methods.${method}`),
+        orderId && formatOrderNumber({ number: orderNumber, reference }),
+      )}
+      badge={queueItem && <SyncBadge queueItem={queueItem} />}
+      onPress={orderId && (() => navigation.navigate('OrderDetail', { orderId }))}
+    >
+      <Amount cents={entry.amountCents} color={kind === 'payment' ? 'success' : 'text'} hasPlusSign />
+      <Caption>{formatInstant(entry.occurredAt, business, 'time')}</Caption>
+    </ListRow>
+  );
+}
