@@ -1,6 +1,7 @@
 import { clearSession, startSession, useSessionStore } from '../store/session';
 import { eraseUserData } from '../store/userData';
 import { apiClient, getAuthorizationHeader } from './client';
+import { clearQueries } from './queryClient';
 
 export function sendAuthCode(phone) {
   return apiClient.post('/auth/code', { phone });
@@ -19,8 +20,8 @@ export async function signOut() {
 
 export async function deleteAccount() {
   // Read first, because a concurrent request's 401 may clear the session before this one returns.
-  const session = useSessionStore.getState();
+  const { user } = useSessionStore.getState();
   await apiClient.delete('/profile');
   await clearSession();
-  await eraseUserData(session);
+  await Promise.all([clearQueries(), eraseUserData(user.id)]);
 }

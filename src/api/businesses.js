@@ -7,8 +7,13 @@ import { refreshAfterWrite } from './queryClient';
 
 /** Adds or replaces `business`, and makes it the current one. */
 function storeBusiness(business) {
-  const otherBusinesses = useSessionStore.getState().businesses.filter(({ id }) => id !== business.id);
-  return storeProfile({ businesses: [...otherBusinesses, business], businessId: business.id });
+  const otherBusinesses = useSessionStore
+    .getState()
+    .businesses.filter(({ id }) => id !== business.id);
+  return storeProfile({
+    businesses: [...otherBusinesses, business],
+    businessId: business.id,
+  });
 }
 
 /** @param {Schemas['BusinessInput']} input */
@@ -18,7 +23,9 @@ export function createBusiness(input) {
 
 /** @param {Schemas['BusinessChanges']} changes */
 export function updateBusiness(changes) {
-  return refreshAfterWrite(apiClient.patch('/businesses/current', changes).then(storeBusiness));
+  return refreshAfterWrite(
+    apiClient.patch('/businesses/current', changes).then(storeBusiness),
+  );
 }
 
 export function leaveBusiness() {

@@ -4,7 +4,11 @@ import { apiClient } from './client';
 import { applyQueueToCounterparties } from './pending/counterparties';
 import { applyQueueToEntryPages } from './pending/counterpartyEntries';
 import { refreshAfterWrite } from './queryClient';
-import { useCollectionQuery, usePagedQuery, useQueryWithQueue } from './queryHooks';
+import {
+  useCollectionQuery,
+  usePagedQuery,
+  useQueryWithQueue,
+} from './queryHooks';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
@@ -21,12 +25,17 @@ export function useCounterpartiesQuery() {
 /** @returns {{ data?: Schemas['CounterpartyEntry'][] }} Newest first, queued sales included. */
 export function useCounterpartyEntriesQuery(id) {
   const query = usePagedQuery(`/counterparties/${id}/entries`);
-  const queueItems = useQueueItems(item => item.id === id || item.body.counterpartyId === id);
+  const queueItems = useQueueItems(
+    item => item.id === id || item.body.counterpartyId === id,
+  );
   // Queued records are listed even when the server's history cannot be fetched.
   const isQueueOnly = query.isError && !query.data && queueItems.length > 0;
   return useQueryWithQueue(
     isQueueOnly ? { ...query, data: NO_PAGES } : query,
-    useCallback(({ pages }, items) => applyQueueToEntryPages(pages, items, id), [id]),
+    useCallback(
+      ({ pages }, items) => applyQueueToEntryPages(pages, items, id),
+      [id],
+    ),
   );
 }
 

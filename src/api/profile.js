@@ -14,8 +14,11 @@ const INVITATION_POLL_INTERVAL_MS = 5_000;
 function listAccessChanges(businesses) {
   return useSessionStore.getState().businesses.flatMap(storedBusiness => {
     const { id: businessId, name } = storedBusiness;
-    const permission = businesses.find(({ id }) => id === businessId)?.permission ?? null;
-    return permission === storedBusiness.permission ? [] : [{ businessId, name, permission }];
+    const permission =
+      businesses.find(({ id }) => id === businessId)?.permission ?? null;
+    return permission === storedBusiness.permission
+      ? []
+      : [{ businessId, name, permission }];
   });
 }
 
@@ -23,7 +26,9 @@ async function removeStoredQueries({ businessId }) {
   await queryClient.cancelQueries({ queryKey: [businessId] });
   const entries = await readEntries('query-');
   await Promise.all(
-    entries.filter(([, query]) => query.queryKey[0] === businessId).map(([key]) => removeValue(key)),
+    entries
+      .filter(([, query]) => query.queryKey[0] === businessId)
+      .map(([key]) => removeValue(key)),
   );
 }
 
@@ -32,7 +37,9 @@ async function applyProfile(profile, changes) {
   // The stored reads go first: if the app ends in between, the next start detects the change again.
   await Promise.all(changes.map(removeStoredQueries));
   await updateProfile(profile);
-  changes.forEach(({ businessId }) => queryClient.resetQueries({ queryKey: [businessId] }));
+  changes.forEach(({ businessId }) =>
+    queryClient.resetQueries({ queryKey: [businessId] }),
+  );
 }
 
 /** Stores the profile that results from the user's own write, which needs no announcement. */
@@ -46,8 +53,14 @@ async function fetchProfile({ signal }) {
   const profile = await apiClient.get('/profile');
   if (!signal.aborted) {
     const changes = listAccessChanges(profile.businesses);
-    const accessChanges = [...useSessionStore.getState().accessChanges, ...changes];
-    await applyProfile(changes.length > 0 ? { ...profile, accessChanges } : profile, changes);
+    const accessChanges = [
+      ...useSessionStore.getState().accessChanges,
+      ...changes,
+    ];
+    await applyProfile(
+      changes.length > 0 ? { ...profile, accessChanges } : profile,
+      changes,
+    );
   }
   return profile;
 }
@@ -67,7 +80,10 @@ export function useProfileQuery() {
   const userId = useSessionStore(state => state.user?.id);
   const hasBusiness = useSessionStore(state => state.businessId !== null);
   useEffect(() => {
-    const interceptorId = apiClient.interceptors.response.use(null, detectAccessChange);
+    const interceptorId = apiClient.interceptors.response.use(
+      null,
+      detectAccessChange,
+    );
     return () => apiClient.interceptors.response.eject(interceptorId);
   }, []);
   return useQuery({

@@ -3,6 +3,7 @@ import { counterpartyScreens } from '../screens/counterparties';
 import { financeScreens } from '../screens/finance';
 import { notificationScreens } from '../screens/notifications';
 import { profileScreens } from '../screens/profile';
+import { staffScreens } from '../screens/staff';
 import { stockScreens } from '../screens/stock';
 import { syncScreens } from '../screens/sync';
 import { tradeScreens } from '../screens/trade';
@@ -16,6 +17,7 @@ export const businessScreens = {
   ...financeScreens,
   ...notificationScreens,
   ...profileScreens,
+  ...staffScreens,
   ...stockScreens,
   ...syncScreens,
   ...tradeScreens,

@@ -15,7 +15,9 @@ function describeAccessChange({ businessId, name, permission }) {
   }
   const count = useOfflineQueueStore
     .getState()
-    .items.filter(item => item.businessId === businessId && isUnsynced(item)).length;
+    .items.filter(
+      item => item.businessId === businessId && isUnsynced(item),
+    ).length;
   return {
     title: t('staff.accessEndedTitle'),
     message: t('staff.accessEndedMessage', { name }),

@@ -45,9 +45,21 @@ export async function restoreSession() {
 }
 
 /** Returns the stored part of the session. The first business replaces an unknown `businessId`. */
-function createProfile({ user, businesses, invitations, accessChanges, businessId }) {
+function createProfile({
+  user,
+  businesses,
+  invitations,
+  accessChanges,
+  businessId,
+}) {
   const business = selectBusiness({ businesses, businessId }) ?? businesses[0];
-  return { user, businesses, invitations, accessChanges, businessId: business?.id ?? null };
+  return {
+    user,
+    businesses,
+    invitations,
+    accessChanges,
+    businessId: business?.id ?? null,
+  };
 }
 
 export async function startSession({ token, ...serverProfile }) {
@@ -73,7 +85,9 @@ export function switchBusiness(businessId) {
 
 export function dismissAccessChange(accessChange) {
   const { accessChanges } = useSessionStore.getState();
-  return updateProfile({ accessChanges: accessChanges.filter(change => change !== accessChange) });
+  return updateProfile({
+    accessChanges: accessChanges.filter(change => change !== accessChange),
+  });
 }
 
 export function selectOwnedBusiness(state) {

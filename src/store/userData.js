@@ -1,16 +1,12 @@
 import { readEntries, removeValue } from './deviceStorage';
-import { removeQueueItem } from './offlineQueue';
+import { removeLocalImages } from './localImages';
 
-/** Removes the user's queue, and every other value whose key names the user or their businesses. */
-export async function eraseUserData({ user, businesses }) {
-  const ids = [user, ...businesses].map(({ id }) => id);
-  for (const [, item] of await readEntries(`queue/${user.id}/`)) {
-    await removeQueueItem(item);
-  }
-  for (const [key] of await readEntries('')) {
-    // The remaining queue items belong to other users of this phone.
-    if (!key.startsWith('queue/') && ids.some(id => key.includes(id))) {
-      await removeValue(key);
-    }
-  }
+/** Removes every value whose key contains `userId`, such as queue items and drafts, with its images. */
+export async function eraseUserData(userId) {
+  const entries = (await readEntries('')).filter(([key]) =>
+    key.includes(userId),
+  );
+  await Promise.all(entries.map(([key]) => removeValue(key)));
+  const images = entries.flatMap(([, value]) => value.images ?? []);
+  await removeLocalImages(images.map(image => image.id));
 }

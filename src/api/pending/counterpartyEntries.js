@@ -4,8 +4,16 @@ import { listMatchingPendingOrders } from './orders';
 
 /** Returns the entries that the server will post for a queued order, oldest first. */
 function listOrderEntries(order) {
-  const { id, direction, reference, occurredAt, businessDate, queueItem } = order;
-  const entry = { side: LEDGER_SIDES[direction], orderId: id, reference, occurredAt, businessDate, queueItem };
+  const { id, direction, reference, occurredAt, businessDate, queueItem } =
+    order;
+  const entry = {
+    side: LEDGER_SIDES[direction],
+    orderId: id,
+    reference,
+    occurredAt,
+    businessDate,
+    queueItem,
+  };
   return [
     { ...entry, id, kind: 'order', amountCents: order.totalCents },
     ...order.payments.map(({ amountCents, method }, index) => ({
@@ -25,5 +33,9 @@ export function applyQueueToEntryPages(pages, items, counterpartyId) {
     .filter(order => !storedIds.has(order.id))
     .flatMap(listOrderEntries)
     .reverse();
-  return orderBy([...pendingEntries, ...storedEntries], ['businessDate'], ['desc']);
+  return orderBy(
+    [...pendingEntries, ...storedEntries],
+    ['businessDate'],
+    ['desc'],
+  );
 }

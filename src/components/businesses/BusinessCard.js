@@ -14,14 +14,21 @@ export function BusinessCard({ children }) {
   return (
     <Card>
       <Row gap="md">
-        <InitialsAvatar name={name} size={sizes.avatarLarge} color="textInverse" background="primary" />
+        <InitialsAvatar
+          name={name}
+          size={sizes.avatarLarge}
+          color="textInverse"
+          background="primary"
+        />
         <Column gap="xxs" isFlexible>
           <Text variant="title">{name}</Text>
           <Caption>
             {joinCaption(
               t(`business.permissions.${permission}`),
               t(`business.roles.${role}`),
-              stallNumber ? t('business.location', { market, stallNumber }) : market,
+              stallNumber
+                ? t('business.location', { market, stallNumber })
+                : market,
             )}
           </Caption>
         </Column>

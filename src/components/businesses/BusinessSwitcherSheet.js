@@ -15,14 +15,24 @@ import { InvitationCards } from './InvitationCards';
 function BusinessRow({ business, ...props }) {
   const { t } = useTranslation();
   const count = useOfflineQueueStore(
-    state => state.items.filter(item => item.businessId === business.id && isUnsynced(item)).length,
+    state =>
+      state.items.filter(
+        item => item.businessId === business.id && isUnsynced(item),
+      ).length,
   );
   return (
     <RadioRow
       leading={<InitialsAvatar name={business.name} />}
       title={business.name}
-      caption={joinCaption(t(`business.permissions.${business.permission}`), business.market)}
-      badge={count > 0 && <Badge tone="warning" label={t('sync.pendingCount', { count })} />}
+      caption={joinCaption(
+        t(`business.permissions.${business.permission}`),
+        business.market,
+      )}
+      badge={
+        count > 0 && (
+          <Badge tone="warning" label={t('sync.pendingCount', { count })} />
+        )
+      }
       {...props}
     />
   );
@@ -36,16 +46,27 @@ export function BusinessSwitcherSheet({ onClose }) {
     <Sheet title={t('business.switch')} onDismiss={onClose}>
       <RowCard role="radiogroup">
         {session.businesses.map(business => (
-          <BusinessRow key={business.id} business={business} isChecked={business.id === session.businessId} onPress={() => onClose(business.id)} />
+          <BusinessRow
+            key={business.id}
+            business={business}
+            isChecked={business.id === session.businessId}
+            onPress={() => onClose(business.id)}
+          />
         ))}
       </RowCard>
       <InvitationCards />
       {!selectOwnedBusiness(session) && (
         <RowCard>
-          <ListRow leading={<IconAvatar icon={Plus} tone="info" />} title={t('business.createOwn')} onPress={() => onClose(null)} />
+          <ListRow
+            leading={<IconAvatar icon={Plus} tone="info" />}
+            title={t('business.createOwn')}
+            onPress={() => onClose(null)}
+          />
         </RowCard>
       )}
-      {session.invitations.length === 0 && <Caption>{t('business.switchHint')}</Caption>}
+      {session.invitations.length === 0 && (
+        <Caption>{t('business.switchHint')}</Caption>
+      )}
     </Sheet>
   );
 }

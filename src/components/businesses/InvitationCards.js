@@ -41,7 +41,9 @@ function InvitationCard({ invitation }) {
   }
 
   const acceptance = useAsyncAction(joinBusiness, { onError: showAnswerError });
-  const refusal = useAsyncAction(confirmAndDecline, { onError: showAnswerError });
+  const refusal = useAsyncAction(confirmAndDecline, {
+    onError: showAnswerError,
+  });
   return (
     <Card>
       <Row gap="md">
@@ -56,8 +58,19 @@ function InvitationCard({ invitation }) {
         <Caption>{t(`staff.permissionHints.${permission}`)}</Caption>
       </Column>
       <ButtonRow>
-        <Button label={t('staff.decline')} variant="secondary" isBusy={refusal.isRunning} isDisabled={acceptance.isRunning} onPress={refusal.run} />
-        <Button label={t('staff.accept')} isBusy={acceptance.isRunning} isDisabled={refusal.isRunning} onPress={acceptance.run} />
+        <Button
+          label={t('staff.decline')}
+          variant="secondary"
+          isBusy={refusal.isRunning}
+          isDisabled={acceptance.isRunning}
+          onPress={refusal.run}
+        />
+        <Button
+          label={t('staff.accept')}
+          isBusy={acceptance.isRunning}
+          isDisabled={refusal.isRunning}
+          onPress={acceptance.run}
+        />
       </ButtonRow>
     </Card>
   );

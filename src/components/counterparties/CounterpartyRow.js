@@ -16,7 +16,11 @@ export function CounterpartyAvatar({ counterparty, size }) {
 }
 
 /** `balanceCents` replaces the net balance in a list of one ledger side. */
-export function CounterpartyRow({ counterparty, balanceCents = counterparty.balanceCents, onPress }) {
+export function CounterpartyRow({
+  counterparty,
+  balanceCents = counterparty.balanceCents,
+  onPress,
+}) {
   const { t } = useTranslation();
   const { phone, isWalkIn, queueItem } = counterparty;
   return (

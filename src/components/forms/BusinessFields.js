@@ -30,8 +30,16 @@ export function BusinessFields() {
         placeholder={t('business.namePlaceholder')}
         autoCapitalize="words"
       />
-      <RadioCardField name="role" label={t('business.role')} options={BUSINESS_ROLES.map(role => ({
- value: role, label: t(`business.roles.${role}`), caption: t(`business.roleHints.${role}`), avatar: ROLE_AVATARS[role] }))} />
+      <RadioCardField
+        name="role"
+        label={t('business.role')}
+        options={BUSINESS_ROLES.map(role => ({
+          value: role,
+          label: t(`business.roles.${role}`),
+          caption: t(`business.roleHints.${role}`),
+          avatar: ROLE_AVATARS[role],
+        }))}
+      />
       <TextField
         name="market"
         label={t('business.market')}

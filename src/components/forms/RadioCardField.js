@@ -8,7 +8,13 @@ import { Field, useFormField } from './fields';
 
 export function RadioRow({ title, isChecked, ...props }) {
   return (
-    <ListRow role="radio" aria-checked={isChecked} aria-label={title} title={title} {...props}>
+    <ListRow
+      role="radio"
+      aria-checked={isChecked}
+      aria-label={title}
+      title={title}
+      {...props}
+    >
       {isChecked ? (
         <CircleCheck size={sizes.iconLarge} color={colors.info} />
       ) : (

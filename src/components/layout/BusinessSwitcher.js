@@ -1,16 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { refreshProfile } from '../../api/profile';
-import { switchBusiness, useBusiness, useSessionStore } from '../../store/session';
-import { colors, radii, sizes, spacing } from '../../theme';
+import {
+  switchBusiness,
+  useBusiness,
+  useSessionStore,
+} from '../../store/session';
+import { colors, sizes, spacing } from '../../theme';
 import { joinCaption } from '../../utils/formatNames';
 import { BusinessSwitcherSheet } from '../businesses/BusinessSwitcherSheet';
 import { showError } from '../overlays/Dialog';
 import { openOverlay } from '../overlays/overlayStore';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { UnreadDot } from '../UnreadDot';
 
 export function BusinessSwitcher() {
   const { t } = useTranslation();
@@ -30,15 +35,23 @@ export function BusinessSwitcher() {
 
   return (
     <Touchable
-      aria-label={joinCaption(t('business.switch'), name, hasInvitations && t('staff.invitedTitle'))}
+      aria-label={joinCaption(
+        t('business.switch'),
+        name,
+        hasInvitations && t('staff.invitedTitle'),
+      )}
       onPress={pickBusiness}
       style={styles.switcher}
     >
       <Text variant="name" color="textInverse" numberOfLines={1}>
         {name}
       </Text>
-      <ChevronDown size={sizes.iconSmall} color={colors.textInverse} style={styles.chevron} />
-      {hasInvitations && <View style={styles.dot} />}
+      <ChevronDown
+        size={sizes.iconSmall}
+        color={colors.textInverse}
+        style={styles.chevron}
+      />
+      {hasInvitations && <UnreadDot />}
     </Touchable>
   );
 }
@@ -53,5 +66,4 @@ const styles = StyleSheet.create({
     marginLeft: spacing.sm,
   },
   chevron: { flexShrink: 0 },
-  dot: { width: spacing.sm, height: spacing.sm, borderRadius: radii.pill, backgroundColor: colors.accent },
 });

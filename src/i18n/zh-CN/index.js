@@ -18,6 +18,7 @@ export { default as products } from './products.json';
 export { default as profile } from './profile.json';
 export { default as purchases } from './purchases.json';
 export { default as sale } from './sale.json';
+export { default as staff } from './staff.json';
 export { default as stock } from './stock.json';
 export { default as sync } from './sync.json';
 export { default as verification } from './verification.json';

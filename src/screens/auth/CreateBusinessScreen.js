@@ -6,7 +6,10 @@ import { InvitationCards } from '../../components/businesses/InvitationCards';
 import { OrphanedItemsNotice } from '../../components/businesses/OrphanedItemsNotice';
 import { Button, TextButton } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { BusinessFields, businessSchema } from '../../components/forms/BusinessFields';
+import {
+  BusinessFields,
+  businessSchema,
+} from '../../components/forms/BusinessFields';
 import { FormScreen } from '../../components/forms/FormLayouts';
 import { useForm, useRecordId } from '../../components/forms/useForm';
 import { Footer, Screen, ScreenContent } from '../../components/layout/Screen';
@@ -24,11 +27,21 @@ function InvitationsStep({ onBack, onSkip }) {
     <Screen>
       <StackHeader title={t('staff.join')} onBack={onBack} />
       <ScreenContent>
-        <EmptyState illustration="people" title={t('staff.invitedTitle')} message={t('staff.invitedMessage')} isCompact />
+        <EmptyState
+          illustration="people"
+          title={t('staff.invitedTitle')}
+          message={t('staff.invitedMessage')}
+          isCompact
+        />
         <InvitationCards />
+        <OrphanedItemsNotice />
       </ScreenContent>
       <Footer>
-        <Button label={t('business.createOwn')} variant="secondary" onPress={onSkip} />
+        <Button
+          label={t('business.createOwn')}
+          variant="secondary"
+          onPress={onSkip}
+        />
       </Footer>
     </Screen>
   );
@@ -45,7 +58,11 @@ export function CreateBusinessScreen({ navigation }) {
     schema: businessSchema,
     onSubmit: values => createBusiness({ id, ...values }),
   });
-  const formProps = { form, title: t('business.create'), submitLabel: t('business.create') };
+  const formProps = {
+    form,
+    title: t('business.create'),
+    submitLabel: t('business.create'),
+  };
   const isInvited = invitations.length > 0;
 
   async function confirmAndSignOut() {
@@ -68,10 +85,20 @@ export function CreateBusinessScreen({ navigation }) {
     );
   }
   if (isInvited && !hasSkippedInvitations) {
-    return <InvitationsStep onBack={confirmAndSignOut} onSkip={() => setHasSkippedInvitations(true)} />;
+    return (
+      <InvitationsStep
+        onBack={confirmAndSignOut}
+        onSkip={() => setHasSkippedInvitations(true)}
+      />
+    );
   }
   return (
-    <FormScreen {...formProps} onBack={isInvited ? () => setHasSkippedInvitations(false) : confirmAndSignOut}>
+    <FormScreen
+      {...formProps}
+      onBack={
+        isInvited ? () => setHasSkippedInvitations(false) : confirmAndSignOut
+      }
+    >
       <Column gap="xs">
         <Text variant="heading" color="primary">
           {t('business.welcomeTitle')}
@@ -80,8 +107,16 @@ export function CreateBusinessScreen({ navigation }) {
       </Column>
       <OrphanedItemsNotice />
       <BusinessFields />
-      {!isInvited && <Notice message={t('staff.joinHint', { phone: formatPhone(user.phone) })} />}
-      <TextButton label={t('profile.deletion.title')} color="textSecondary" onPress={() => navigation.navigate('DeleteAccount')} />
+      {!isInvited && (
+        <Notice
+          message={t('staff.joinHint', { phone: formatPhone(user.phone) })}
+        />
+      )}
+      <TextButton
+        label={t('profile.deletion.title')}
+        color="textSecondary"
+        onPress={() => navigation.navigate('DeleteAccount')}
+      />
     </FormScreen>
   );
 }

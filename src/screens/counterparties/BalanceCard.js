@@ -22,14 +22,20 @@ export function BalanceCard({ counterparty }) {
 
   // A negative side is a prepayment.
   function createFigure(side, cents) {
-    const label = cents < 0 ? t(`counterparties.sides.${side}.prepayment`) : t(`counterparties.${side}`);
+    const label =
+      cents < 0
+        ? t(`counterparties.sides.${side}.prepayment`)
+        : t(`counterparties.${side}`);
     return { label, cents: Math.abs(cents) };
   }
 
   return (
     <Card>
       <Row gap="md">
-        <CounterpartyAvatar counterparty={counterparty} size={sizes.avatarLarge} />
+        <CounterpartyAvatar
+          counterparty={counterparty}
+          size={sizes.avatarLarge}
+        />
         <Column gap="xxs" isFlexible>
           <Text variant="title">{formatCounterpartyName(counterparty)}</Text>
           {Boolean(phone) && <Caption selectable>{formatPhone(phone)}</Caption>}
@@ -38,11 +44,20 @@ export function BalanceCard({ counterparty }) {
       <Divider />
       <KeyFigure
         label={t(LABEL_KEYS_BY_SIGN[Math.sign(balanceCents)])}
-        badge={<SyncBadge queueItem={queueItem}>{archived && <Badge label={t('common.archived')} />}</SyncBadge>}
+        badge={
+          <SyncBadge queueItem={queueItem}>
+            {archived && <Badge label={t('common.archived')} />}
+          </SyncBadge>
+        }
         cents={Math.abs(balanceCents)}
         color={balanceCents > 0 ? 'warning' : 'primary'}
       />
-      <FigureStrip figures={[createFigure('receivable', counterparty.receivableCents), createFigure('payable', counterparty.payableCents)]} />
+      <FigureStrip
+        figures={[
+          createFigure('receivable', counterparty.receivableCents),
+          createFigure('payable', counterparty.payableCents),
+        ]}
+      />
     </Card>
   );
 }

@@ -34,7 +34,11 @@ function selectCounterparties(counterparties, side) {
     return counterparties.filter(({ isWalkIn }) => !isWalkIn);
   }
   const { fieldName } = SIDES[side];
-  return orderBy(counterparties.filter(counterparty => counterparty[fieldName] > 0), [fieldName], ['desc']);
+  return orderBy(
+    counterparties.filter(counterparty => counterparty[fieldName] > 0),
+    [fieldName],
+    ['desc'],
+  );
 }
 
 function TotalCard({ side, counterparties }) {
@@ -43,8 +47,17 @@ function TotalCard({ side, counterparties }) {
     <Card>
       <KeyFigure
         label={t(`counterparties.sides.${side}.total`)}
-        badge={<Badge label={t(`counterparties.sides.${side}.count`, { count: counterparties.length })} />}
-        cents={sumBy(counterparties, counterparty => counterparty[SIDES[side].fieldName])}
+        badge={
+          <Badge
+            label={t(`counterparties.sides.${side}.count`, {
+              count: counterparties.length,
+            })}
+          />
+        }
+        cents={sumBy(
+          counterparties,
+          counterparty => counterparty[SIDES[side].fieldName],
+        )}
       />
     </Card>
   );
@@ -69,7 +82,10 @@ export function CounterpartiesScreen({ navigation, route }) {
   const canViewFinance = useCapability('viewFinance');
   const query = useCounterpartiesQuery();
   const [searchText, setSearchText] = useState('');
-  const counterparties = useMemo(() => selectCounterparties(query.data ?? [], side), [query.data, side]);
+  const counterparties = useMemo(
+    () => selectCounterparties(query.data ?? [], side),
+    [query.data, side],
+  );
   const matches = useFuzzySearch(counterparties, searchText);
   const hasTotal = Boolean(side) && canViewFinance && matches.length > 0;
 
@@ -77,8 +93,16 @@ export function CounterpartiesScreen({ navigation, route }) {
     return (
       <CounterpartyRow
         counterparty={counterparty}
-        balanceCents={side ? SIDES[side].sign * counterparty[SIDES[side].fieldName] : undefined}
-        onPress={() => navigation.navigate('CounterpartyDetail', { counterpartyId: counterparty.id })}
+        balanceCents={
+          side
+            ? SIDES[side].sign * counterparty[SIDES[side].fieldName]
+            : undefined
+        }
+        onPress={() =>
+          navigation.navigate('CounterpartyDetail', {
+            counterpartyId: counterparty.id,
+          })
+        }
       />
     );
   }
@@ -89,7 +113,10 @@ export function CounterpartiesScreen({ navigation, route }) {
       <Tabs
         options={[
           { value: null, label: t('common.all') },
-          ...Object.keys(SIDES).map(value => ({ value, label: t(`counterparties.sides.${value}.title`) })),
+          ...Object.keys(SIDES).map(value => ({
+            value,
+            label: t(`counterparties.sides.${value}.title`),
+          })),
         ]}
         value={side}
         onChange={value => navigation.setParams({ side: value })}
@@ -97,22 +124,38 @@ export function CounterpartiesScreen({ navigation, route }) {
       <SyncBanner />
       {counterparties.length > 0 && (
         <ListToolbar>
-          <SearchField label={t('counterparties.search')} value={searchText} onChange={setSearchText} />
+          <SearchField
+            label={t('counterparties.search')}
+            value={searchText}
+            onChange={setSearchText}
+          />
         </ListToolbar>
       )}
       <QueryView query={query}>
         {() => (
           <CardList
             key={side}
-            header={hasTotal && <TotalCard side={side} counterparties={matches} />}
+            header={
+              hasTotal && <TotalCard side={side} counterparties={matches} />
+            }
             sections={createArchiveSections(matches)}
             renderItem={renderCounterparty}
-            emptyState={counterparties.length > 0 ? <NoResultsState /> : <NoCounterpartiesState side={side} />}
+            emptyState={
+              counterparties.length > 0 ? (
+                <NoResultsState />
+              ) : (
+                <NoCounterpartiesState side={side} />
+              )
+            }
             hasFloatingButton
           />
         )}
       </QueryView>
-      <FloatingButton label={t('common.add')} icon={Plus} onPress={() => navigation.navigate('CounterpartyForm')} />
+      <FloatingButton
+        label={t('common.add')}
+        icon={Plus}
+        onPress={() => navigation.navigate('CounterpartyForm')}
+      />
     </Screen>
   );
 }

@@ -5,7 +5,10 @@ import Phone from 'lucide-react-native/icons/phone';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { useCounterpartiesQuery, useCounterpartyEntriesQuery } from '../../api/counterparties';
+import {
+  useCounterpartiesQuery,
+  useCounterpartyEntriesQuery,
+} from '../../api/counterparties';
 import { Button, IconButton } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ButtonRow, Footer, Screen } from '../../components/layout/Screen';
@@ -30,12 +33,22 @@ function History({ counterparty }) {
   return (
     <CardList
       header={<BalanceCard counterparty={counterparty} />}
-      sections={Object.entries(entriesByDate).map(([date, items]) => ({ title: formatRelativeDate(date, today), items }))}
+      sections={Object.entries(entriesByDate).map(([date, items]) => ({
+        title: formatRelativeDate(date, today),
+        items,
+      }))}
       renderItem={renderEntry}
       pagedQuery={query}
       emptyState={
         <QueryView query={query} isInline>
-          {() => <EmptyState illustration="receipt" title={t('counterparties.noHistoryTitle')} message={t('counterparties.noHistoryMessage')} isCompact />}
+          {() => (
+            <EmptyState
+              illustration="receipt"
+              title={t('counterparties.noHistoryTitle')}
+              message={t('counterparties.noHistoryMessage')}
+              isCompact
+            />
+          )}
         </QueryView>
       }
     />
@@ -50,7 +63,9 @@ function Actions({ counterparty: { id, phone, archived } }) {
     Linking.openURL(`tel:${phone}`).catch(() =>
       showMessage({
         title: t('counterparties.callFailedTitle'),
-        message: t('counterparties.callFailedMessage', { phone: formatPhone(phone) }),
+        message: t('counterparties.callFailedMessage', {
+          phone: formatPhone(phone),
+        }),
       }),
     );
   }
@@ -58,8 +73,23 @@ function Actions({ counterparty: { id, phone, archived } }) {
   return archived && !phone ? null : (
     <Footer>
       <ButtonRow>
-        {Boolean(phone) && <Button label={t('counterparties.call')} icon={Phone} variant="secondary" onPress={callCounterparty} />}
-        {!archived && <Button label={t('sale.title')} icon={Plus} onPress={() => navigation.navigate('NewSale', { counterpartyId: id })} />}
+        {Boolean(phone) && (
+          <Button
+            label={t('counterparties.call')}
+            icon={Phone}
+            variant="secondary"
+            onPress={callCounterparty}
+          />
+        )}
+        {!archived && (
+          <Button
+            label={t('sale.title')}
+            icon={Plus}
+            onPress={() =>
+              navigation.navigate('NewSale', { counterpartyId: id })
+            }
+          />
+        )}
       </ButtonRow>
     </Footer>
   );
@@ -74,7 +104,15 @@ export function CounterpartyDetailScreen({ navigation, route }) {
     <Screen>
       <StackHeader title={t('counterparties.detailTitle')}>
         {counterparty && !counterparty.isWalkIn && (
-          <IconButton label={t('counterparties.edit')} icon={Pencil} onPress={() => navigation.navigate('CounterpartyForm', { recordId: counterpartyId })} />
+          <IconButton
+            label={t('counterparties.edit')}
+            icon={Pencil}
+            onPress={() =>
+              navigation.navigate('CounterpartyForm', {
+                recordId: counterpartyId,
+              })
+            }
+          />
         )}
       </StackHeader>
       <SyncBanner />
@@ -86,7 +124,11 @@ export function CounterpartyDetailScreen({ navigation, route }) {
               <Actions counterparty={counterparty} />
             </>
           ) : (
-            <EmptyState illustration="search" title={t('common.noResultsTitle')} message={t('errors.not_found')} />
+            <EmptyState
+              illustration="search"
+              title={t('common.noResultsTitle')}
+              message={t('errors.not_found')}
+            />
           )
         }
       </QueryView>

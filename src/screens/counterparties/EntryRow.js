@@ -23,26 +23,40 @@ function EntryAvatar({ entry: { kind, side, method } }) {
   if (kind === 'payment') {
     return <PaymentMethodAvatar method={method} />;
   }
-  return kind === 'order' ? <IconAvatar {...ORDER_AVATARS[side]} /> : <IconAvatar icon={Undo2} />;
+  return kind === 'order' ? (
+    <IconAvatar {...ORDER_AVATARS[side]} />
+  ) : (
+    <IconAvatar icon={Undo2} />
+  );
 }
 
 export function EntryRow({ entry }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const business = useBusiness();
-  const { kind, side, method, orderId, orderNumber, reference, queueItem } = entry;
+  const { kind, side, method, orderId, orderNumber, reference, queueItem } =
+    entry;
   return (
     <ListRow
       leading={<EntryAvatar entry={entry} />}
-      title={t([`counterparties.sides.${side}.entries.${kind}`, 'counterparties.adjustment'])}
+      title={t([
+        `counterparties.sides.${side}.entries.${kind}`,
+        'counterparties.adjustment',
+      ])}
       caption={joinCaption(
         method && t(`payments.methods.${method}`),
         orderId && formatOrderNumber({ number: orderNumber, reference }),
       )}
       badge={queueItem && <SyncBadge queueItem={queueItem} />}
-      onPress={orderId && (() => navigation.navigate('OrderDetail', { orderId }))}
+      onPress={
+        orderId && (() => navigation.navigate('OrderDetail', { orderId }))
+      }
     >
-      <Amount cents={entry.amountCents} color={kind === 'payment' ? 'success' : 'text'} hasPlusSign />
+      <Amount
+        cents={entry.amountCents}
+        color={kind === 'payment' ? 'success' : 'text'}
+        hasPlusSign
+      />
       <Caption>{formatInstant(entry.occurredAt, business, 'time')}</Caption>
     </ListRow>
   );

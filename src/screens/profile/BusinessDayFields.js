@@ -6,14 +6,34 @@ import { formatDate } from '../../utils/formatDates';
 
 const NOON_MINUTES = 12 * 60;
 const CUTOFF_MINUTES = range(0, 24 * 60, 60);
-const TIME_ZONES = ['Asia/Shanghai','Asia/Urumqi','Asia/Hong_Kong','Asia/Taipei','Asia/Singapore','Asia/Bangkok','Asia/Yangon','Asia/Tokyo','Asia/Almaty','Asia/Kolkata','Asia/Dubai','Europe/Moscow','Europe/Paris','Europe/London','America/New_York','America/Los_Angeles','Australia/Sydney'];
+const TIME_ZONES = [
+  'Asia/Shanghai',
+  'Asia/Urumqi',
+  'Asia/Hong_Kong',
+  'Asia/Taipei',
+  'Asia/Singapore',
+  'Asia/Bangkok',
+  'Asia/Yangon',
+  'Asia/Tokyo',
+  'Asia/Almaty',
+  'Asia/Kolkata',
+  'Asia/Dubai',
+  'Europe/Moscow',
+  'Europe/Paris',
+  'Europe/London',
+  'America/New_York',
+  'America/Los_Angeles',
+  'Australia/Sydney',
+];
 
 export function formatTimeZone(timeZone) {
   return t(`business.timeZones.${timeZone}`, { defaultValue: timeZone });
 }
 
 export function formatDayCutoff(minutes) {
-  return minutes === 0 ? t('business.midnight') : formatDate(minutes * 60_000, 'time');
+  return minutes === 0
+    ? t('business.midnight')
+    : formatDate(minutes * 60_000, 'time');
 }
 
 export function describeDayCutoff(minutes) {
@@ -21,10 +41,19 @@ export function describeDayCutoff(minutes) {
     return t('business.cutoffHints.midnight');
   }
   const period = minutes < NOON_MINUTES ? 'morning' : 'evening';
-  return t(`business.cutoffHints.${period}`, { time: formatDayCutoff(minutes) });
+  return t(`business.cutoffHints.${period}`, {
+    time: formatDayCutoff(minutes),
+  });
 }
 
-function OptionField({ name, label, hint, values, formatValue, describeValue }) {
+function OptionField({
+  name,
+  label,
+  hint,
+  values,
+  formatValue,
+  describeValue,
+}) {
   const { value } = useFormField(name);
 
   async function pickValue() {
@@ -36,14 +65,34 @@ function OptionField({ name, label, hint, values, formatValue, describeValue }) 
     return (await pickOption({ title: label, options, value }))?.value;
   }
 
-  return <PickerField name={name} label={label} hint={hint ?? describeValue(value)} valueLabel={formatValue(value)} pickValue={pickValue} />;
+  return (
+    <PickerField
+      name={name}
+      label={label}
+      hint={hint ?? describeValue(value)}
+      valueLabel={formatValue(value)}
+      pickValue={pickValue}
+    />
+  );
 }
 
 export function BusinessDayFields() {
   return (
     <>
-      <OptionField name="dayCutoffMinutes" label={t('business.dayCutoff')} values={CUTOFF_MINUTES} formatValue={formatDayCutoff} describeValue={describeDayCutoff} />
-      <OptionField name="timeZone" label={t('business.timeZone')} hint={t('business.timeZoneHint')} values={TIME_ZONES} formatValue={formatTimeZone} />
+      <OptionField
+        name="dayCutoffMinutes"
+        label={t('business.dayCutoff')}
+        values={CUTOFF_MINUTES}
+        formatValue={formatDayCutoff}
+        describeValue={describeDayCutoff}
+      />
+      <OptionField
+        name="timeZone"
+        label={t('business.timeZone')}
+        hint={t('business.timeZoneHint')}
+        values={TIME_ZONES}
+        formatValue={formatTimeZone}
+      />
     </>
   );
 }

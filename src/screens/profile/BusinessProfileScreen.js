@@ -6,7 +6,10 @@ import { z } from 'zod';
 import { updateBusiness } from '../../api/businesses';
 import { BusinessCard } from '../../components/businesses/BusinessCard';
 import { Card, Divider } from '../../components/Card';
-import { BusinessFields, businessSchema } from '../../components/forms/BusinessFields';
+import {
+  BusinessFields,
+  businessSchema,
+} from '../../components/forms/BusinessFields';
 import { TextField } from '../../components/forms/fields';
 import { FormScreen } from '../../components/forms/FormLayouts';
 import { createTextSchema } from '../../components/forms/schemas';
@@ -20,7 +23,12 @@ import { Column } from '../../components/Stack';
 import { Caption, Text } from '../../components/Text';
 import { useBusiness, useCapability } from '../../store/session';
 import { formatPhone } from '../../utils/formatNames';
-import { BusinessDayFields, describeDayCutoff, formatDayCutoff, formatTimeZone } from './BusinessDayFields';
+import {
+  BusinessDayFields,
+  describeDayCutoff,
+  formatDayCutoff,
+  formatTimeZone,
+} from './BusinessDayFields';
 
 const profileSchema = businessSchema.extend({
   stallNumber: createTextSchema({ emptyValue: null }),
@@ -33,10 +41,18 @@ const profileSchema = businessSchema.extend({
 
 function createFormValues(business) {
   return {
-    ...pick(business, ['name', 'role', 'market', 'timeZone', 'dayCutoffMinutes']),
+    ...pick(business, [
+      'name',
+      'role',
+      'market',
+      'timeZone',
+      'dayCutoffMinutes',
+    ]),
     stallNumber: business.stallNumber ?? '',
     address: business.address ?? '',
-    contactPhone: business.contactPhone ? formatPhone(business.contactPhone) : '',
+    contactPhone: business.contactPhone
+      ? formatPhone(business.contactPhone)
+      : '',
   };
 }
 
@@ -45,7 +61,9 @@ function FormSection({ title, caption }) {
     <>
       <Divider />
       <Column gap="xxs">
-        <Text role="heading" variant="title" color="primary">{title}</Text>
+        <Text role="heading" variant="title" color="primary">
+          {title}
+        </Text>
         <Caption>{caption}</Caption>
       </Column>
     </>
@@ -59,7 +77,9 @@ function ProfileForm({ onSaved }) {
     schema: profileSchema,
     async onSubmit(changes) {
       await updateBusiness(changes).catch(error => {
-        if (error.details?.issues?.some(({ path }) => path === 'contactPhone')) {
+        if (
+          error.details?.issues?.some(({ path }) => path === 'contactPhone')
+        ) {
           form.setFieldError('contactPhone', t('errors.contact_phone_invalid'));
           throw new InputError('contact_phone_invalid', error.message);
         }
@@ -70,13 +90,38 @@ function ProfileForm({ onSaved }) {
     },
   });
   return (
-    <FormScreen form={form} title={t('business.profile')} submitLabel={t('common.save')}>
+    <FormScreen
+      form={form}
+      title={t('business.profile')}
+      submitLabel={t('common.save')}
+    >
       <BusinessFields />
-      <FormSection title={t('business.contactTitle')} caption={t('business.contactHint')} />
-      <TextField name="stallNumber" label={t('business.stallNumber')} placeholder={t('business.stallNumberPlaceholder')} autoCapitalize="characters" />
-      <TextField name="address" label={t('business.address')} placeholder={t('common.optional')} autoComplete="street-address" />
-      <TextField name="contactPhone" label={t('business.contactPhone')} placeholder={t('business.contactPhonePlaceholder')} inputMode="tel" />
-      <FormSection title={t('business.dayTitle')} caption={t('business.dayHint')} />
+      <FormSection
+        title={t('business.contactTitle')}
+        caption={t('business.contactHint')}
+      />
+      <TextField
+        name="stallNumber"
+        label={t('business.stallNumber')}
+        placeholder={t('business.stallNumberPlaceholder')}
+        autoCapitalize="characters"
+      />
+      <TextField
+        name="address"
+        label={t('business.address')}
+        placeholder={t('common.optional')}
+        autoComplete="street-address"
+      />
+      <TextField
+        name="contactPhone"
+        label={t('business.contactPhone')}
+        placeholder={t('business.contactPhonePlaceholder')}
+        inputMode="tel"
+      />
+      <FormSection
+        title={t('business.dayTitle')}
+        caption={t('business.dayHint')}
+      />
       <BusinessDayFields />
     </FormScreen>
   );
@@ -91,12 +136,22 @@ function ReadOnlyProfile() {
       <ScreenContent>
         <BusinessCard>
           {['stallNumber', 'address', 'contactPhone'].map(name => (
-            <DetailRow key={name} label={t(`business.${name}`)} value={values[name] || t('business.notSet')} />
+            <DetailRow
+              key={name}
+              label={t(`business.${name}`)}
+              value={values[name] || t('business.notSet')}
+            />
           ))}
         </BusinessCard>
         <Card>
-          <DetailRow label={t('business.timeZone')} value={formatTimeZone(values.timeZone)} />
-          <DetailRow label={t('business.dayCutoff')} value={formatDayCutoff(values.dayCutoffMinutes)} />
+          <DetailRow
+            label={t('business.timeZone')}
+            value={formatTimeZone(values.timeZone)}
+          />
+          <DetailRow
+            label={t('business.dayCutoff')}
+            value={formatDayCutoff(values.dayCutoffMinutes)}
+          />
           <Caption>{describeDayCutoff(values.dayCutoffMinutes)}</Caption>
         </Card>
         <Notice message={t('business.readOnly')} />
@@ -106,5 +161,9 @@ function ReadOnlyProfile() {
 }
 
 export function BusinessProfileScreen({ navigation }) {
-  return useCapability('manageBusiness') ? <ProfileForm onSaved={navigation.goBack} /> : <ReadOnlyProfile />;
+  return useCapability('manageBusiness') ? (
+    <ProfileForm onSaved={navigation.goBack} />
+  ) : (
+    <ReadOnlyProfile />
+  );
 }

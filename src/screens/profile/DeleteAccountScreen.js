@@ -45,7 +45,10 @@ function ConfirmationSheet({ userPhone, onClose }) {
   const form = useForm({
     initialValues: { phone: '' },
     schema: z.object({
-      phone: createPhoneSchema().refine(phone => phone === userPhone, t('profile.deletion.phoneMismatch')),
+      phone: createPhoneSchema().refine(
+        phone => phone === userPhone,
+        t('profile.deletion.phoneMismatch'),
+      ),
     }),
     async onSubmit() {
       await deleteAccount();
@@ -62,33 +65,72 @@ function ConfirmationSheet({ userPhone, onClose }) {
       footer={
         <>
           <ErrorNotice error={error} />
-          <Button label={t('profile.deletion.confirm')} variant="destructive" isBusy={isRunning} onPress={run} />
+          <Button
+            label={t('profile.deletion.confirm')}
+            variant="destructive"
+            isBusy={isRunning}
+            onPress={run}
+          />
         </>
       }
       onClose={onClose}
     >
-      <TextField name="phone" label={t('profile.deletion.phone')} inputMode="tel" autoFocus />
+      <TextField
+        name="phone"
+        label={t('profile.deletion.phone')}
+        inputMode="tel"
+        autoFocus
+      />
     </FormSheet>
   );
 }
 
 export function DeleteAccountScreen() {
-  const { t } = useTranslation('translation', { keyPrefix: 'profile.deletion' });
+  const { t } = useTranslation('translation', {
+    keyPrefix: 'profile.deletion',
+  });
   const user = useSessionStore(state => state.user);
   const name = useSessionStore(selectOwnedBusiness)?.name;
-  const count = useOfflineQueueStore(state => state.items.filter(isUnsynced).length);
+  const count = useOfflineQueueStore(
+    state => state.items.filter(isUnsynced).length,
+  );
   return (
     <Screen>
       <StackHeader title={t('title')} />
       <ScreenContent>
-        <Notice tone="error" message={name ? t('ownerWarning', { name }) : t('warning')} />
-        {count > 0 && <Notice tone="warning" message={t('unsynced', { count })} />}
-        <ConsequenceCard title={t('erasedTitle')} icon={X} color="error" messages={[t('erasedIdentity'), name && t('erasedContacts', { name }), t('erasedDevice')]} />
-        <ConsequenceCard title={t('keptTitle')} icon={Archive} color="neutral" messages={[t('keptRecords'), name && t('keptReceipts')]} />
+        <Notice
+          tone="error"
+          message={name ? t('ownerWarning', { name }) : t('warning')}
+        />
+        {count > 0 && (
+          <Notice tone="warning" message={t('unsynced', { count })} />
+        )}
+        <ConsequenceCard
+          title={t('erasedTitle')}
+          icon={X}
+          color="error"
+          messages={[
+            t('erasedIdentity'),
+            name && t('erasedContacts', { name }),
+            t('erasedDevice'),
+          ]}
+        />
+        <ConsequenceCard
+          title={t('keptTitle')}
+          icon={Archive}
+          color="neutral"
+          messages={[t('keptRecords'), name && t('keptReceipts')]}
+        />
         <Caption>{t('signUpAgain')}</Caption>
       </ScreenContent>
       <Footer>
-        <Button label={t('start')} variant="destructive" onPress={() => openOverlay(ConfirmationSheet, { userPhone: user.phone })} />
+        <Button
+          label={t('start')}
+          variant="destructive"
+          onPress={() =>
+            openOverlay(ConfirmationSheet, { userPhone: user.phone })
+          }
+        />
       </Footer>
     </Screen>
   );

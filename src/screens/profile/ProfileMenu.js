@@ -60,11 +60,26 @@ export function ProfileMenu() {
         onPress={() => navigation.navigate('Counterparties')}
       />
       {canManageBusiness ? (
-        <MenuTile label={t('staff.title')} icon={Users} tone="success" onPress={() => navigation.navigate('Staff')} />
+        <MenuTile
+          label={t('staff.title')}
+          icon={Users}
+          tone="success"
+          onPress={() => navigation.navigate('Staff')}
+        />
       ) : (
-        <MenuTile label={t('staff.ownPermission')} icon={KeyRound} tone="success" onPress={() => navigation.navigate('Membership')} />
+        <MenuTile
+          label={t('staff.ownPermission')}
+          icon={KeyRound}
+          tone="success"
+          onPress={() => navigation.navigate('Membership')}
+        />
       )}
-      <MenuTile label={t('business.profile')} icon={Store} tone="warning" onPress={() => navigation.navigate('BusinessProfile')} />
+      <MenuTile
+        label={t('business.profile')}
+        icon={Store}
+        tone="warning"
+        onPress={() => navigation.navigate('BusinessProfile')}
+      />
       <MenuTile
         label={t('profile.language')}
         icon={Languages}

@@ -9,7 +9,7 @@ import { SyncBanner } from '../../components/layout/SyncBanner';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { DetailRow } from '../../components/lists/ListRow';
 import { confirmAction } from '../../components/overlays/Dialog';
-import { Column, Row } from '../../components/Stack';
+import { Column } from '../../components/Stack';
 import { isUnsynced, useOfflineQueueStore } from '../../store/offlineQueue';
 import { useBusiness, useSessionStore } from '../../store/session';
 import { formatPhone, joinCaption } from '../../utils/formatNames';
@@ -45,10 +45,13 @@ export function ProfileScreen({ navigation }) {
       <SyncBanner />
       <ScreenContent>
         <BusinessCard>
-<DetailRow label={t('profile.signedInAs')} value={joinCaption(memberName, formatPhone(user.phone))} />
-</BusinessCard>
-<OrphanedItemsNotice />
-<InvitationCards />
+          <DetailRow
+            label={t('profile.signedInAs')}
+            value={joinCaption(memberName, formatPhone(user.phone))}
+          />
+        </BusinessCard>
+        <OrphanedItemsNotice />
+        <InvitationCards />
         <ProfileMenu />
         <Column isFlexible />
         <Button
@@ -56,7 +59,11 @@ export function ProfileScreen({ navigation }) {
           variant="secondary"
           onPress={confirmAndSignOut}
         />
-<TextButton label={t('profile.deletion.title')} color="textSecondary" onPress={() => navigation.navigate('DeleteAccount')} />
+        <TextButton
+          label={t('profile.deletion.title')}
+          color="textSecondary"
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
       </ScreenContent>
     </Screen>
   );

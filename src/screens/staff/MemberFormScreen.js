@@ -5,13 +5,21 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { inviteMember, removeMember, updateMember, useMembersQuery } from '../../api/members';
+import {
+  inviteMember,
+  removeMember,
+  updateMember,
+  useMembersQuery,
+} from '../../api/members';
 import { TextButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { TextField } from '../../components/forms/fields';
 import { FormScreen } from '../../components/forms/FormLayouts';
 import { RadioCardField } from '../../components/forms/RadioCardField';
-import { createPhoneSchema, createTextSchema } from '../../components/forms/schemas';
+import {
+  createPhoneSchema,
+  createTextSchema,
+} from '../../components/forms/schemas';
 import { useForm, useRecordId } from '../../components/forms/useForm';
 import { DetailRow } from '../../components/lists/ListRow';
 import { confirmAction, showError } from '../../components/overlays/Dialog';
@@ -27,7 +35,9 @@ const PERMISSION_AVATARS = {
 };
 
 const ownerSchema = z.object({ name: createTextSchema({ emptyValue: null }) });
-const staffSchema = ownerSchema.extend({ permission: z.enum(STAFF_PERMISSIONS) });
+const staffSchema = ownerSchema.extend({
+  permission: z.enum(STAFF_PERMISSIONS),
+});
 const invitationSchema = staffSchema.extend({ phone: createPhoneSchema() });
 
 function formatMemberName({ name, phone }) {
@@ -44,8 +54,20 @@ function MemberFields({ isOwner }) {
   }));
   return (
     <>
-      <TextField name="name" label={t('staff.name')} placeholder={t('common.optional')} hint={t('staff.nameHint')} autoCapitalize="words" />
-      {!isOwner && <RadioCardField name="permission" label={t('staff.permission')} options={options} />}
+      <TextField
+        name="name"
+        label={t('staff.name')}
+        placeholder={t('common.optional')}
+        hint={t('staff.nameHint')}
+        autoCapitalize="words"
+      />
+      {!isOwner && (
+        <RadioCardField
+          name="permission"
+          label={t('staff.permission')}
+          options={options}
+        />
+      )}
     </>
   );
 }
@@ -63,8 +85,18 @@ function InvitationForm({ onDone }) {
     },
   });
   return (
-    <FormScreen form={form} title={t('staff.invite')} submitLabel={t('staff.submitInvitation')}>
-      <TextField name="phone" label={t('staff.phone')} hint={t('staff.phoneHint')} inputMode="tel" autoFocus />
+    <FormScreen
+      form={form}
+      title={t('staff.invite')}
+      submitLabel={t('staff.submitInvitation')}
+    >
+      <TextField
+        name="phone"
+        label={t('staff.phone')}
+        hint={t('staff.phoneHint')}
+        inputMode="tel"
+        autoFocus
+      />
       <MemberFields />
     </FormScreen>
   );
@@ -81,7 +113,11 @@ function MemberForm({ member, onDone }) {
     schema: isOwner ? ownerSchema : staffSchema,
     async onSubmit(changes) {
       await updateMember(member.id, changes);
-      showToast(t('common.savedRecord', { name: formatMemberName({ ...member, ...changes }) }));
+      showToast(
+        t('common.savedRecord', {
+          name: formatMemberName({ ...member, ...changes }),
+        }),
+      );
       onDone();
     },
   });
@@ -102,13 +138,33 @@ function MemberForm({ member, onDone }) {
 
   const removal = useAsyncAction(confirmAndRemove, { onError: showError });
   return (
-    <FormScreen form={form} title={name} submitLabel={t('common.save')} isLeaving={removal.isRunning}>
+    <FormScreen
+      form={form}
+      title={name}
+      submitLabel={t('common.save')}
+      isLeaving={removal.isRunning}
+    >
       <Card>
         <DetailRow label={t('staff.phone')} value={formatPhone(member.phone)} />
-        <DetailRow label={t(`staff.dates.${member.status}`)} value={formatInstant(member.joinedAt ?? member.createdAt, business, 'date')} />
+        <DetailRow
+          label={t(`staff.dates.${member.status}`)}
+          value={formatInstant(
+            member.joinedAt ?? member.createdAt,
+            business,
+            'date',
+          )}
+        />
       </Card>
       <MemberFields isOwner={isOwner} />
-      {!isOwner && <TextButton label={t(`${removalKey}.action`)} icon={UserMinus} color="error" isDisabled={removal.isRunning} onPress={removal.run} />}
+      {!isOwner && (
+        <TextButton
+          label={t(`${removalKey}.action`)}
+          icon={UserMinus}
+          color="error"
+          isDisabled={removal.isRunning}
+          onPress={removal.run}
+        />
+      )}
     </FormScreen>
   );
 }
@@ -117,6 +173,12 @@ function MemberForm({ member, onDone }) {
 export function MemberFormScreen({ navigation, route }) {
   const members = useMembersQuery().data;
   // A removed member leaves the list before this screen has closed.
-  const [member] = useState(() => members?.find(({ id }) => id === route.params?.memberId));
-  return member ? <MemberForm member={member} onDone={navigation.goBack} /> : <InvitationForm onDone={navigation.goBack} />;
+  const [member] = useState(() =>
+    members?.find(({ id }) => id === route.params?.memberId),
+  );
+  return member ? (
+    <MemberForm member={member} onDone={navigation.goBack} />
+  ) : (
+    <InvitationForm onDone={navigation.goBack} />
+  );
 }

@@ -23,7 +23,9 @@ export function MembershipScreen() {
     const isConfirmed = await confirmAction({
       title: t('staff.leaveTitle', { name }),
       message: t('staff.leaveMessage'),
-      content: count > 0 && <Notice tone="warning" message={t('staff.leaveUnsynced', { count })} />,
+      content: count > 0 && (
+        <Notice tone="warning" message={t('staff.leaveUnsynced', { count })} />
+      ),
       confirmLabel: t('staff.confirmLeave'),
       isDestructive: true,
     });
@@ -41,10 +43,18 @@ export function MembershipScreen() {
         <BusinessCard>
           <Caption>{t('staff.ownPermissionHint')}</Caption>
         </BusinessCard>
-        <PermissionTable title={t('staff.ownPermissionTitle')} permissions={[permission]} />
+        <PermissionTable
+          title={t('staff.ownPermissionTitle')}
+          permissions={[permission]}
+        />
       </ScreenContent>
       <Footer>
-        <Button label={t('staff.leave')} variant="secondary" isBusy={departure.isRunning} onPress={departure.run} />
+        <Button
+          label={t('staff.leave')}
+          variant="secondary"
+          isBusy={departure.isRunning}
+          onPress={departure.run}
+        />
       </Footer>
     </Screen>
   );

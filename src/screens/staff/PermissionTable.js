@@ -31,10 +31,16 @@ function TableRow({ label, children }) {
 function CapabilityCell({ permission, capability }) {
   const { t } = useTranslation();
   const isAllowed = hasCapability(permission, capability);
-  const label = t(isAllowed ? 'staff.allowed' : 'staff.notAllowed', { permission: t(`business.permissions.${permission}`) });
+  const label = t(isAllowed ? 'staff.allowed' : 'staff.notAllowed', {
+    permission: t(`business.permissions.${permission}`),
+  });
   return (
     <View accessible role="img" aria-label={label} style={styles.cell}>
-      {isAllowed ? <Check size={sizes.icon} color={colors.success} /> : <Minus size={sizes.icon} color={colors.fieldBorder} />}
+      {isAllowed ? (
+        <Check size={sizes.icon} color={colors.success} />
+      ) : (
+        <Minus size={sizes.icon} color={colors.fieldBorder} />
+      )}
     </View>
   );
 }
@@ -44,19 +50,41 @@ export function PermissionTable({ title, permissions }) {
   const { t } = useTranslation();
   return (
     <RowCard>
-      <TableRow label={<Text role="heading" weight="bold" color="primary">{title}</Text>}>
+      <TableRow
+        label={
+          <Text role="heading" weight="bold" color="primary">
+            {title}
+          </Text>
+        }
+      >
         {permissions.map(permission => (
           <View key={permission} style={styles.cell}>
-            <Text variant="chip" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>
+            <Text
+              variant="chip"
+              color="textSecondary"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {t(`business.permissions.${permission}`)}
             </Text>
           </View>
         ))}
       </TableRow>
       {Object.entries(CAPABILITIES_BY_TASK).map(([task, capability]) => (
-        <TableRow key={task} label={<Text variant="label" weight="regular">{t(`staff.tasks.${task}`)}</Text>}>
+        <TableRow
+          key={task}
+          label={
+            <Text variant="label" weight="regular">
+              {t(`staff.tasks.${task}`)}
+            </Text>
+          }
+        >
           {permissions.map(permission => (
-            <CapabilityCell key={permission} permission={permission} capability={capability} />
+            <CapabilityCell
+              key={permission}
+              permission={permission}
+              capability={capability}
+            />
           ))}
         </TableRow>
       ))}

@@ -17,7 +17,11 @@ import { QueryView } from '../../components/QueryView';
 import { formatPhone, joinCaption } from '../../utils/formatNames';
 import { PermissionTable } from './PermissionTable';
 
-const PERMISSION_TONES = { owner: 'warning', manager: 'info', clerk: 'success' };
+const PERMISSION_TONES = {
+  owner: 'warning',
+  manager: 'info',
+  clerk: 'success',
+};
 
 function MemberRow({ member }) {
   const { t } = useTranslation();
@@ -26,13 +30,18 @@ function MemberRow({ member }) {
   const phone = formatPhone(member.phone);
   return (
     <ListRow
-      leading={name ? <InitialsAvatar name={name} /> : <IconAvatar icon={UserRound} />}
+      leading={
+        name ? <InitialsAvatar name={name} /> : <IconAvatar icon={UserRound} />
+      }
       title={name ?? phone}
       caption={name ? phone : t('staff.addName')}
       hasChevron
       onPress={() => navigation.navigate('MemberForm', { memberId: id })}
     >
-      <Badge label={t(`business.permissions.${permission}`)} tone={PERMISSION_TONES[permission]} />
+      <Badge
+        label={t(`business.permissions.${permission}`)}
+        tone={PERMISSION_TONES[permission]}
+      />
     </ListRow>
   );
 }
@@ -43,7 +52,12 @@ function MemberSection({ members, status }) {
   return (
     sectionMembers.length > 0 && (
       <>
-        <SectionHeading title={joinCaption(t(`staff.statuses.${status}`), sectionMembers.length)} />
+        <SectionHeading
+          title={joinCaption(
+            t(`staff.statuses.${status}`),
+            sectionMembers.length,
+          )}
+        />
         <RowCard>
           {sectionMembers.map(member => (
             <MemberRow key={member.id} member={member} />
@@ -66,13 +80,27 @@ export function StaffScreen({ navigation }) {
           <ScreenContent canRefresh>
             <MemberSection members={members} status="active" />
             <MemberSection members={members} status="invited" />
-            {members.length === 1 && <EmptyState illustration="people" title={t('staff.emptyTitle')} message={t('staff.emptyMessage')} isCompact />}
-            <PermissionTable title={t('staff.permissionsTitle')} permissions={STAFF_PERMISSIONS} />
+            {members.length === 1 && (
+              <EmptyState
+                illustration="people"
+                title={t('staff.emptyTitle')}
+                message={t('staff.emptyMessage')}
+                isCompact
+              />
+            )}
+            <PermissionTable
+              title={t('staff.permissionsTitle')}
+              permissions={STAFF_PERMISSIONS}
+            />
           </ScreenContent>
         )}
       </QueryView>
       <Footer>
-        <Button label={t('staff.invite')} icon={UserPlus} onPress={() => navigation.navigate('MemberForm')} />
+        <Button
+          label={t('staff.invite')}
+          icon={UserPlus}
+          onPress={() => navigation.navigate('MemberForm')}
+        />
       </Footer>
     </Screen>
   );

@@ -1,0 +1,154 @@
+import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { createHttpBusiness } from '../../../server/test/support/http-businesses';
+import {
+  buildSaleInput,
+  createCounterparty,
+  createSale,
+} from '../../../server/test/support/trades';
+import { openProfileMenuItem } from '../../../test/openProfileMenuItem';
+import { fillField, pressButton, selectTab } from '../../../test/renderApp';
+import { submitRecord } from '../../sync/submitRecord';
+
+function openCounterparties(member) {
+  return openProfileMenuItem(member, 'Customers and suppliers');
+}
+
+/** Opens the detail of Golden Wok, after a sale to it when `saleOptions` is given. */
+async function openDetail(saleOptions) {
+  const business = await createHttpBusiness();
+  const counterparty = await createCounterparty(business, {
+    name: 'Golden Wok',
+    phone: '13900001000',
+  });
+  if (saleOptions) {
+    await createSale(business, { counterparty, ...saleOptions });
+  }
+  await openCounterparties(business);
+  await pressButton(/Golden Wok/);
+  return {
+    fetchCounterparty: () => business.get(`/counterparties/${counterparty.id}`),
+  };
+}
+
+async function deleteCounterparty() {
+  await pressButton('Edit details');
+  await pressButton('Delete');
+  await screen.findByText('Delete Golden Wok?');
+  await pressButton('Delete');
+}
+
+test('lists an added counterparty', async () => {
+  await openCounterparties(await createHttpBusiness());
+
+  await pressButton('Add');
+  await fillField('Name', 'Lotus Hotpot');
+  await pressButton('Save');
+
+  expect(
+    await screen.findByRole('button', { name: /Lotus Hotpot/ }),
+  ).toBeOnTheScreen();
+});
+
+test('shows an edited name in the detail', async () => {
+  await openDetail();
+
+  await pressButton('Edit details');
+  await fillField('Name', 'Silver Wok');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Silver Wok')).toBeOnTheScreen();
+});
+
+test('returns to the list after deleting an unused counterparty', async () => {
+  const { fetchCounterparty } = await openDetail();
+
+  await deleteCounterparty();
+
+  await screen.findByText('No one here yet');
+  expect((await fetchCounterparty()).status).toBe(404);
+});
+
+test('archives a counterparty with a sale instead of deleting it', async () => {
+  const { fetchCounterparty } = await openDetail({ qty: '1' });
+
+  await deleteCounterparty();
+
+  await screen.findByText('Golden Wok has records, so it was archived');
+  expect((await fetchCounterparty()).body.archived).toBe(true);
+});
+
+test('finds a misspelt name', async () => {
+  const business = await createHttpBusiness();
+  await createCounterparty(business, { name: 'Riverside Grocer' });
+  await createCounterparty(business, { name: 'Harbour Hotel' });
+  await openCounterparties(business);
+
+  await fillField('Search name or phone', 'rivreside');
+
+  expect(screen.getByText('Riverside Grocer')).toBeOnTheScreen();
+  expect(screen.queryByText('Harbour Hotel')).toBeNull();
+});
+
+test('lists debtors by amount under their total', async () => {
+  const business = await createHttpBusiness();
+  await createCounterparty(business, { name: 'Settled shop' });
+  for (const [name, qty] of [
+    ['Corner shop', '10'],
+    ['Market shop', '50'],
+  ]) {
+    await createSale(business, {
+      counterparty: await createCounterparty(business, { name }),
+      qty,
+    });
+  }
+  await openCounterparties(business);
+
+  await selectTab('Owe you');
+
+  await screen.findByText('¥120.00');
+  expect(
+    screen.getAllByText(/ shop$/).map(text => text.props.children),
+  ).toEqual(['Market shop', 'Corner shop']);
+});
+
+test("opens a payment's order from the history", async () => {
+  await openDetail({ payments: [{ amountCents: 100, method: 'cash' }] });
+
+  await pressButton(/Payment received/);
+
+  expect(await screen.findByText('Record verified')).toBeOnTheScreen();
+});
+
+test("dials the counterparty's phone", async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+  await openDetail();
+
+  await pressButton('Call');
+
+  expect(openUrl).toHaveBeenCalledWith('tel:+8613900001000');
+});
+
+test('lists an unsynced sale in the history', async () => {
+  const business = await createHttpBusiness();
+  const { id, name } = await createCounterparty(business);
+  const services = await openCounterparties(business);
+  await pressButton(/Golden Wok/);
+  await screen.findByText('No trade yet');
+  const body = await buildSaleInput(business, {
+    counterparty: { id },
+    payments: [],
+    occurredAt: new Date().toISOString(),
+  });
+  services.network.setConnected(false);
+
+  await submitRecord({
+    type: 'sale',
+    body,
+    labels: { counterparty: { name }, lines: [{ productName: 'Tomato' }] },
+  });
+
+  expect(
+    await screen.findByRole('button', { name: /Sale.*Pending sync.*\+¥2\.00/ }),
+  ).toBeOnTheScreen();
+});
