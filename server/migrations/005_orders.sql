@@ -36,6 +36,8 @@ CREATE TABLE trade_orders (
 );
 CREATE INDEX ON trade_orders (business_id, business_date, occurred_at, sequence_number);
 CREATE INDEX ON trade_orders (counterparty_id, business_date, occurred_at, sequence_number);
+CREATE INDEX ON trade_orders (counterparty_id, business_date, occurred_at, sequence_number)
+  WHERE status <> 'paid';
 CREATE INDEX ON trade_orders
   (status, direction, business_id, business_date, occurred_at, sequence_number);
 CREATE INDEX ON trade_orders (reference, business_id);

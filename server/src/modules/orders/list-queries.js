@@ -35,8 +35,8 @@ function selectSortKeys(businessId, filter, { rowCount, cursor }) {
     WHERE ${buildFilterCondition(businessId, rangeFilter)}
       ${cursor ? sql`AND (business_date, occurred_at, sequence_number) < (${join(cursor)})` : empty}
     ${newestRows}`;
-  const { direction, statuses, searchSources } = filter;
-  if (searchSources || !(direction || statuses)) {
+  const { direction, statuses, counterpartyId, searchSources } = filter;
+  if (searchSources || counterpartyId || !(direction || statuses)) {
     return selectRange(filter);
   }
   // The status index is sorted by date only within one direction and status, so merge those ranges.
@@ -59,13 +59,13 @@ export async function findLastCandidateDate(
   { searchSources, ...filter },
 ) {
   const newestMatch = sql`
-    WHERE business_date BETWEEN ${filter.startDate} AND newest.business_date
-    ORDER BY business_date DESC LIMIT 1`;
+    WHERE business_date <= newest.business_date ORDER BY business_date DESC LIMIT 1`;
   const { businessDate } = await db.queryRow(
     sql`
       SELECT max(match.business_date) AS business_date
       FROM (${selectSortKeys(businessId, filter, { rowCount: 1 })}) newest,
-        LATERAL (${selectMatches(searchSources, newestMatch)}) match`,
+        LATERAL (${selectMatches(searchSources, newestMatch)}) match
+      WHERE match.business_date >= ${filter.startDate}`,
     UNPREPARED,
   );
   return businessDate;

@@ -67,6 +67,7 @@ export function listOrderLines({ db, businessId }, orderId) {
     ORDER BY line_index`);
 }
 
+/** Reads each order by key: a generic plan for `id = ANY` may scan all the business's orders. */
 export function listOrderSummaries({ db, businessId }, ids) {
   const fromLines = sql`
     FROM trade_lines WHERE business_id = trade_order.business_id AND order_id = trade_order.id`;
@@ -76,6 +77,8 @@ export function listOrderSummaries({ db, businessId }, ids) {
         SELECT json_build_object('productName', product_name, 'qty', qty::text, 'unit', unit)
         ${fromLines} ORDER BY line_index LIMIT ${LEADING_LINE_COUNT}
       )) AS leading_lines
-    FROM trade_orders trade_order WHERE business_id = ${businessId} AND id = ANY(${ids})
-    ORDER BY array_position(${ids}::uuid[], id)`);
+    FROM unnest(${ids}::uuid[]) WITH ORDINALITY AS page (listed_id, list_index), LATERAL (
+      SELECT * FROM trade_orders WHERE business_id = ${businessId} AND id = listed_id LIMIT 1
+    ) trade_order
+    ORDER BY list_index`);
 }

@@ -34,8 +34,11 @@ export async function listSearchSources(context, search) {
   // OFFSET 0 keeps a subquery from being merged into a join that may scan its table.
   const selectNumberedOrders = (dayCondition, orderCondition) => sql`
     SELECT id, counter.business_date
-    FROM order_counters counter, LATERAL (${selectOrders(orderCondition)} OFFSET 0) numbered
-    WHERE business_id = ${businessId} AND direction = key AND ${dayCondition}`;
+    FROM (
+      SELECT business_date FROM order_counters counter
+      WHERE business_id = ${businessId} AND direction = key AND ${dayCondition}
+      ORDER BY business_date DESC
+    ) counter, LATERAL (${selectOrders(orderCondition)} OFFSET 0) numbered`;
   return [
     {
       keys: sql`(VALUES (${text})) AS source (key)`,
