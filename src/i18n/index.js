@@ -9,14 +9,21 @@ import * as simplifiedChinese from './zh-CN';
 
 export const LANGUAGE_NAMES = { 'zh-CN': '简体中文', en: 'English' };
 
-/** Each feature's file may have its own `errors`, which join those of errors.json. */
+/** A feature's file may have its own `errors` and `notificationTypes`, which are merged by name. */
 function mergeFeatures(features) {
-  const errors = Object.assign(
-    {},
-    features.errors,
-    ...Object.values(features).map(feature => feature.errors),
-  );
-  return { translation: { ...features, errors } };
+  const mergeSections = sectionName =>
+    Object.assign(
+      {},
+      features[sectionName],
+      ...Object.values(features).map(feature => feature[sectionName]),
+    );
+  return {
+    translation: {
+      ...features,
+      errors: mergeSections('errors'),
+      notificationTypes: mergeSections('notificationTypes'),
+    },
+  };
 }
 
 i18next.use(initReactI18next).init({

@@ -1,0 +1,6 @@
+import { stockNotificationTypes } from './stock';
+
+/** Each type also has a `title` and a `message` under `notificationTypes` in its feature's translations. */
+export const NOTIFICATION_TYPES = {
+  ...stockNotificationTypes,
+};
