@@ -42,6 +42,10 @@ export function buildSaleRequest({ product, counterparty, qty }) {
 }
 
 export async function buildExpenseRequest({ imageCount }) {
+  const images = [];
+  while (images.length < imageCount) {
+    images.push(await createLocalImage(PHOTO_PATH));
+  }
   return {
     type: 'financeEntry',
     body: {
@@ -52,9 +56,7 @@ export async function buildExpenseRequest({ imageCount }) {
       date: '2026-01-05',
     },
     labels: {},
-    images: await Promise.all(
-      Array.from({ length: imageCount }, () => createLocalImage(PHOTO_PATH)),
-    ),
+    images,
   };
 }
 

@@ -31,9 +31,8 @@ function NamedRecordRow({ queueItem }) {
       }
       title={queueItem.body.name}
       caption={t(`sync.types.${queueItem.type}`)}
-    >
-      <SyncBadge queueItem={queueItem} />
-    </ListRow>
+      badge={<SyncBadge queueItem={queueItem} />}
+    />
   );
 }
 
