@@ -108,7 +108,6 @@ export function LossFormScreen({ navigation, route }) {
           value,
           label: t(`losses.stages.${value}`),
         }))}
-        isStretched
       />
       <ImageField name="images" label={t('losses.photo')} maxCount={1} />
       {selectedProduct && <LossLotField product={selectedProduct} />}
