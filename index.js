@@ -12,6 +12,7 @@ import { imagePicker } from './src/services/native/imagePicker';
 import { imageStorage } from './src/services/native/imageStorage';
 import { locale } from './src/services/native/locale';
 import { network } from './src/services/native/network';
+import { pdf } from './src/services/native/pdf';
 import { permissions } from './src/services/native/permissions';
 import { secureStorage } from './src/services/native/secureStorage';
 import { sharing } from './src/services/native/sharing';
@@ -25,6 +26,7 @@ const services = {
   locale,
   network,
   permissions,
+  pdf,
   secureStorage,
   sharing,
   storage,

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { createFakePdf } from './fakePdf';
 
 export const PHOTO_PATH = join(__dirname, 'receipt.jpg');
 
@@ -65,6 +66,7 @@ export function createFakeServices(business) {
       openSettings: jest.fn(async () => {}),
     },
     sharing: { shareText: jest.fn(async () => {}) },
+    pdf: createFakePdf(),
     secureStorage: createFakeStorage(
       business && { sessionToken: business.token },
     ),

@@ -1,6 +1,7 @@
 import { datePicker } from './datePicker';
 import { imagePicker, imageStorage } from './images';
 import { network } from './network';
+import { pdf } from './pdf';
 import { createBrowserStorage } from './storage';
 import { permissions, sharing } from './system';
 
@@ -16,6 +17,7 @@ export const services = {
   locale: { getLanguageTag: () => navigator.language },
   network,
   permissions,
+  pdf,
   secureStorage: createBrowserStorage('secure:'),
   sharing,
   storage: createBrowserStorage('storage:'),

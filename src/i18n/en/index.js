@@ -17,6 +17,7 @@ export { default as periods } from './periods.json';
 export { default as products } from './products.json';
 export { default as profile } from './profile.json';
 export { default as purchases } from './purchases.json';
+export { default as receipts } from './receipts.json';
 export { default as sale } from './sale.json';
 export { default as staff } from './staff.json';
 export { default as stock } from './stock.json';

@@ -1,0 +1,6 @@
+export function createFakePdf() {
+  return {
+    printDocument: jest.fn(async () => {}),
+    shareDocument: jest.fn(async () => {}),
+  };
+}
