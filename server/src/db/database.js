@@ -67,24 +67,49 @@ function createQueryMethods(sendQuery) {
   return { queryRows, queryRow };
 }
 
+/** Sends `query` in one socket write with the others that are issued before the next tick. */
+function sendBatchedQuery(client, query) {
+  const { stream } = client.connection;
+  if (!stream.writableCorked) {
+    stream.cork();
+    process.nextTick(() => stream.uncork());
+  }
+  return client.query(query);
+}
+
 async function runOnConnection(pool, beginStatement, callback) {
   const client = await pool.connect();
   let isOpen = true;
+  let lastEnqueuedWrite;
+  let enqueuedWriteError;
   const transaction = {
     // A branch of a rejected Promise.all may still be running; it must not write after ROLLBACK.
     ...createQueryMethods(query =>
-      isOpen
-        ? client.query(query)
+      isOpen && !enqueuedWriteError
+        ? sendBatchedQuery(client, query)
         : Promise.reject(new Error('transaction has ended')),
     ),
+    /**
+     * Runs a statement whose result is not needed, without waiting for it. Later statements see its
+     * effect, and its failure fails the transaction.
+     */
+    enqueueWrite(statement) {
+      lastEnqueuedWrite = transaction.queryRows(statement).catch(error => {
+        enqueuedWriteError ??= error;
+      });
+    },
     runTransaction: nestedCallback => nestedCallback(transaction),
     readSnapshot: nestedCallback => nestedCallback(transaction),
   };
   let rollbackError;
   try {
-    await client.query(beginStatement);
+    transaction.enqueueWrite({ text: beginStatement });
     const result = await callback(transaction);
     isOpen = false;
+    await lastEnqueuedWrite;
+    if (enqueuedWriteError) {
+      throw enqueuedWriteError;
+    }
     const { command } = await client.query('COMMIT');
     // After a failed statement, PostgreSQL answers COMMIT with ROLLBACK instead of an error.
     if (command !== 'COMMIT') {
@@ -93,10 +118,12 @@ async function runOnConnection(pool, beginStatement, callback) {
     return result;
   } catch (error) {
     isOpen = false;
+    // A statement after a failed write reports only that the transaction is aborted.
+    const firstError = enqueuedWriteError ?? error;
     await client.query('ROLLBACK').catch(cause => {
       rollbackError = cause;
     });
-    throw error;
+    throw firstError;
   } finally {
     client.release(rollbackError);
   }

@@ -43,6 +43,34 @@ test('rejects a transaction whose callback ignored a failed statement', async ()
   await expect(result).rejects.toThrow('rolled back');
 });
 
+test('reads an enqueued write later in the same transaction', async () => {
+  const row = await connectDatabase().runTransaction(transaction => {
+    transaction.enqueueWrite(
+      sql`CREATE TEMPORARY TABLE sample ON COMMIT DROP AS SELECT 7 AS value`,
+    );
+    return transaction.queryRow(sql`SELECT value FROM sample`);
+  });
+
+  expect(row).toEqual({ value: 7 });
+});
+
+test('rejects a transaction whose last enqueued write fails', async () => {
+  const result = connectDatabase().runTransaction(transaction =>
+    transaction.enqueueWrite(FAILING_STATEMENT),
+  );
+
+  await expect(result).rejects.toThrow('division by zero');
+});
+
+test('reports a failed enqueued write instead of the statement behind it', async () => {
+  const result = connectDatabase().runTransaction(transaction => {
+    transaction.enqueueWrite(FAILING_STATEMENT);
+    return transaction.queryRow(sql`SELECT 1`);
+  });
+
+  await expect(result).rejects.toThrow('division by zero');
+});
+
 test('refuses a statement after its transaction has ended', async () => {
   const endedTransaction = await connectDatabase().runTransaction(
     transaction => transaction,
