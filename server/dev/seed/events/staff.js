@@ -1,10 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { inviteMember } from '../../../src/modules/members/service.js';
+import { getProduct } from '../../../src/modules/products/service.js';
 import { issueOrder } from '../../../src/modules/trades/issue-order.js';
 import { orderInputSchema } from '../../../src/modules/trades/schemas.js';
 
-function issueCashSale(context, walkIn, { id, unit, saleQty, priceCents }) {
-  const qty = Math.ceil(saleQty / 5);
+function issueCashSale(
+  context,
+  walkIn,
+  { id, unit, saleQty, priceCents },
+  qty = Math.ceil(saleQty / 5),
+) {
   const input = {
     id: randomUUID(),
     direction: 'sale',
@@ -16,6 +21,16 @@ function issueCashSale(context, walkIn, { id, unit, saleQty, priceCents }) {
     allowNegativeStock: true,
   };
   return issueOrder(context, orderInputSchema.parse(input));
+}
+
+async function oversellProduct(context, walkIn, product) {
+  const { onHand } = await getProduct(context, product.id);
+  await issueCashSale(
+    context,
+    walkIn,
+    product,
+    Math.max(0, Math.ceil(Number(onHand))) + 5,
+  );
 }
 
 function inviteClerk(context) {
@@ -33,6 +48,12 @@ export function listEvents({ random, businesses, ageDays }) {
     hour: 3 + random.getFraction() * 4,
     run: () => issueCashSale(staffContext, walkIn, random.pickItem(products)),
   }));
+  if (ageDays === 0) {
+    saleEvents.push({
+      hour: 11,
+      run: () => oversellProduct(staffContexts.clerk, walkIn, products[1]),
+    });
+  }
   return ageDays === 1
     ? [...saleEvents, { hour: 9, run: () => inviteClerk(context) }]
     : saleEvents;

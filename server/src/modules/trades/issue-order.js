@@ -9,6 +9,7 @@ import { omit } from 'es-toolkit';
 import { createRecordMetadata } from '../../business-time.js';
 import { createIdempotently } from '../../db/transactions.js';
 import { getCounterparty } from '../counterparties/service.js';
+import { notifyStockOversold } from '../notifications/stock-oversold.js';
 import { allocateOrderNumber, insertOrder } from '../orders/service.js';
 import { allocatePayment } from '../payments/service.js';
 import { getProductsById } from '../products/service.js';
@@ -17,7 +18,11 @@ import { loadPositions, savePositions } from '../stock/service.js';
 import { appendOrderRevision, getVerifiedOrder } from './order-revisions.js';
 import { postOrderEntry, postPayment } from './postings.js';
 import { receivePurchaseLines } from './purchase-stock.js';
-import { assertNoShortage, drawSaleLines } from './sale-stock.js';
+import {
+  assertNoShortage,
+  drawSaleLines,
+  listSaleShortages,
+} from './sale-stock.js';
 
 function buildOrder(input, { metadata, number, counterparty, productsById }) {
   const lines = input.lines.map(line => {
@@ -115,8 +120,9 @@ async function postSale(transaction, input) {
       input.lines.map(line => line.productId),
     ),
   ]);
+  const shortages = listSaleShortages(input.lines, { productsById, positions });
   if (!input.allowNegativeStock) {
-    assertNoShortage(input.lines, { productsById, positions });
+    assertNoShortage(shortages);
   }
   const lines = drawSaleLines(unpaidOrder, { productsById, positions });
   const order = await storeOrder(
@@ -125,6 +131,7 @@ async function postSale(transaction, input) {
     input.payments,
   );
   await savePositions(transaction, positions);
+  await notifyStockOversold(transaction, order, shortages);
   return order;
 }
 

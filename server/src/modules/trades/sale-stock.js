@@ -5,7 +5,7 @@ import { convertQty } from '@dawnstall/domain/units';
 import { compact, uniq } from 'es-toolkit';
 import { calculateOnHandMilli, drawStock } from '../stock/position.js';
 
-export function assertNoShortage(lines, { productsById, positions }) {
+export function listSaleShortages(lines, { productsById, positions }) {
   const stockedProducts = [...productsById].map(([id, product]) => [
     id,
     {
@@ -13,7 +13,10 @@ export function assertNoShortage(lines, { productsById, positions }) {
       onHand: serializeQty(calculateOnHandMilli(positions.get(id))),
     },
   ]);
-  const shortages = listShortages(lines, new Map(stockedProducts));
+  return listShortages(lines, new Map(stockedProducts));
+}
+
+export function assertNoShortage(shortages) {
   if (shortages.length > 0) {
     const descriptions = shortages.map(
       ({ name, requestedQty, onHand }) =>
