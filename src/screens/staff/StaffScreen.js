@@ -35,7 +35,6 @@ function MemberRow({ member }) {
       }
       title={name ?? phone}
       caption={name ? phone : t('staff.addName')}
-      hasChevron
       onPress={() => navigation.navigate('MemberForm', { memberId: id })}
     >
       <Badge
