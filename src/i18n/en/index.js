@@ -10,6 +10,7 @@ export { default as home } from './home.json';
 export { default as images } from './images.json';
 export { default as losses } from './losses.json';
 export { default as notifications } from './notifications.json';
+export { default as onboarding } from './onboarding.json';
 export { default as orderDetail } from './orderDetail.json';
 export { default as orders } from './orders.json';
 export { default as payments } from './payments.json';
