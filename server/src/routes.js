@@ -12,6 +12,7 @@ import { ledgerRoutes } from './modules/ledger/routes.js';
 import { memberRoutes } from './modules/members/routes.js';
 import { notificationRoutes } from './modules/notifications/routes.js';
 import { orderRoutes } from './modules/orders/routes.js';
+import { planRoutes } from './modules/plans/routes.js';
 import { productRoutes } from './modules/products/routes.js';
 import { reportRoutes } from './modules/reports/routes.js';
 import { tradeRoutes } from './modules/trades/routes.js';
@@ -32,6 +33,7 @@ export const routes = [
   ...memberRoutes,
   ...notificationRoutes,
   ...orderRoutes,
+  ...planRoutes,
   ...productRoutes,
   ...reportRoutes,
   ...tradeRoutes,
