@@ -1,6 +1,7 @@
 export { default as auth } from './auth.json';
 export { default as business } from './business.json';
 export { default as catalogue } from './catalogue.json';
+export { default as collections } from './collections.json';
 export { default as common } from './common.json';
 export { default as counterparties } from './counterparties.json';
 export { default as errors } from './errors.json';
