@@ -1,6 +1,8 @@
 import { calculateBusinessDate } from '@dawnstall/domain/dates';
 import { hasCapability } from '@dawnstall/domain/permissions';
+import { useSyncExternalStore } from 'react';
 import { create } from 'zustand';
+import { subscribeToClock } from './clock';
 import {
   getSecureStorage,
   readValue,
@@ -106,7 +108,10 @@ export function useCapability(capability) {
   return hasCapability(useBusiness().permission, capability);
 }
 
-/** Returns the current business date. */
+/** Returns the current business date, and renders again when it changes. */
 export function useToday() {
-  return calculateBusinessDate(new Date().toISOString(), useBusiness());
+  const business = useBusiness();
+  return useSyncExternalStore(subscribeToClock, () =>
+    calculateBusinessDate(new Date().toISOString(), business),
+  );
 }
