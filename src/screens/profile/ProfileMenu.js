@@ -1,7 +1,9 @@
+import { hasCapability } from '@dawnstall/domain/permissions';
 import { useNavigation } from '@react-navigation/native';
 import Contact from 'lucide-react-native/icons/contact';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Languages from 'lucide-react-native/icons/languages';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Store from 'lucide-react-native/icons/store';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
@@ -12,9 +14,57 @@ import { pickOption } from '../../components/overlays/OptionSheet';
 import { Text } from '../../components/Text';
 import { Tile, TileGrid } from '../../components/TileGrid';
 import { LANGUAGE_NAMES } from '../../i18n';
-import { useCapability } from '../../store/session';
+import { useBusiness } from '../../store/session';
 import { updateSettings, useSettingsStore } from '../../store/settings';
 import { spacing } from '../../theme';
+
+/** `capability` is the one that the screen's server routes need. */
+const MENU_ITEMS = [
+  {
+    routeName: 'Counterparties',
+    labelKey: 'counterparties.title',
+    icon: Contact,
+    tone: 'info',
+    capability: 'trade',
+  },
+  {
+    routeName: 'Staff',
+    labelKey: 'staff.title',
+    icon: Users,
+    tone: 'success',
+    capability: 'manageBusiness',
+  },
+  {
+    routeName: 'Membership',
+    labelKey: 'staff.ownPermission',
+    icon: KeyRound,
+    tone: 'success',
+    capability: 'trade',
+    isStaffOnly: true,
+  },
+  {
+    routeName: 'BusinessProfile',
+    labelKey: 'business.profile',
+    icon: Store,
+    tone: 'warning',
+    capability: 'trade',
+  },
+  {
+    routeName: 'VerifyRecords',
+    labelKey: 'verification.verifyAll',
+    icon: ShieldCheck,
+    tone: 'success',
+    capability: 'viewFinance',
+  },
+];
+
+function listMenuItems(permission) {
+  return MENU_ITEMS.filter(
+    ({ capability, isStaffOnly }) =>
+      hasCapability(permission, capability) &&
+      !(isStaffOnly && permission === 'owner'),
+  );
+}
 
 function MenuTile({ label, icon, tone, onPress }) {
   return (
@@ -30,7 +80,7 @@ function MenuTile({ label, icon, tone, onPress }) {
 export function ProfileMenu() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const canManageBusiness = useCapability('manageBusiness');
+  const { permission } = useBusiness();
   const language = useSettingsStore(state => state.language);
 
   async function changeLanguage() {
@@ -53,33 +103,15 @@ export function ProfileMenu() {
 
   return (
     <TileGrid>
-      <MenuTile
-        label={t('counterparties.title')}
-        icon={Contact}
-        tone="info"
-        onPress={() => navigation.navigate('Counterparties')}
-      />
-      {canManageBusiness ? (
+      {listMenuItems(permission).map(({ routeName, labelKey, icon, tone }) => (
         <MenuTile
-          label={t('staff.title')}
-          icon={Users}
-          tone="success"
-          onPress={() => navigation.navigate('Staff')}
+          key={routeName}
+          label={t(labelKey)}
+          icon={icon}
+          tone={tone}
+          onPress={() => navigation.navigate(routeName)}
         />
-      ) : (
-        <MenuTile
-          label={t('staff.ownPermission')}
-          icon={KeyRound}
-          tone="success"
-          onPress={() => navigation.navigate('Membership')}
-        />
-      )}
-      <MenuTile
-        label={t('business.profile')}
-        icon={Store}
-        tone="warning"
-        onPress={() => navigation.navigate('BusinessProfile')}
-      />
+      ))}
       <MenuTile
         label={t('profile.language')}
         icon={Languages}
