@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { mapValues } from 'es-toolkit';
 import { parseConfig } from '../src/config.js';
 
 const ED25519_PKCS8_PREFIX = '302e020100300506032b657004220420';
@@ -17,13 +18,30 @@ const DEVELOPMENT_ENVIRONMENT = {
   ).toString('base64'),
 };
 
+// The fakes run inside the server, so their gateways have no URL.
+const FAKE_GATEWAYS = mapValues(
+  {
+    market: 'East Market Office',
+    onboarding: 'Harvest Pay',
+    bankCollection: 'Riverside Rural Bank',
+    acquirerCollection: 'Harvest Pay',
+  },
+  (displayName, providerName) => ({
+    displayName,
+    secret: `development-only-${providerName}-gateway-secret`,
+  }),
+);
+
 /** Every process that uses a test database gets that database's temporary upload directory. */
 export function createDevConfig(overrides = {}) {
-  const config = parseConfig({
-    ...DEVELOPMENT_ENVIRONMENT,
-    ...process.env,
-    ...overrides,
-  });
+  const config = {
+    ...parseConfig({
+      ...DEVELOPMENT_ENVIRONMENT,
+      ...process.env,
+      ...overrides,
+    }),
+    gateways: FAKE_GATEWAYS,
+  };
   const testDatabaseName = config.DATABASE_URL.match(/dawnstall_test_\d+/)?.[0];
   return testDatabaseName
     ? { ...config, UPLOAD_DIRECTORY: join(tmpdir(), testDatabaseName) }

@@ -1,11 +1,11 @@
 import { systemClock } from '../src/clock.js';
 import { createPool } from '../src/db/database.js';
 import { migrateDatabase } from '../src/db/migrate.js';
+import { jobs } from '../src/jobs/index.js';
 import { startServer } from '../src/lifecycle.js';
 import { createLogger } from '../src/logger.js';
 import { createDevApp } from './app.js';
 import { createDatabaseIfMissing } from './databases.js';
-import { createFakeSmsGateway } from './fake-sms-gateway.js';
 import { seedDatabase } from './seed/index.js';
 
 /** Creates, migrates and seeds the database, then serves the app with fake providers. */
@@ -16,16 +16,12 @@ export async function startDevServer(
   const logger = createLogger(config.LOG_LEVEL);
   await createDatabaseIfMissing(config.DATABASE_URL);
   await migrateDatabase(config.DATABASE_URL, logger);
-  const providers = { smsGateway: createFakeSmsGateway(onSmsCode) };
-  const dependencies = {
-    pool: createPool(config, logger),
-    config,
-    providers,
-    clock: systemClock,
-    logger,
-  };
+  const { app, dependencies } = createDevApp(
+    { pool: createPool(config, logger), config, clock: systemClock, logger },
+    { onSmsCode },
+  );
   if (shouldSeed) {
     await seedDatabase(dependencies);
   }
-  return startServer(createDevApp(dependencies), dependencies);
+  return startServer(app, dependencies, jobs);
 }

@@ -1,6 +1,7 @@
 import { OpenAPIHono } from '@hono/zod-openapi';
 import { createDatabase } from './db/database.js';
 import { registerRoute } from './http/register-route.js';
+import { registerWebhookRoute } from './http/register-webhook-route.js';
 import { idSchema } from './http/schemas.js';
 import {
   createErrorHandler,
@@ -15,7 +16,11 @@ import { routes } from './routes.js';
 
 function createRouter() {
   const router = new OpenAPIHono({ defaultHook: rejectInvalidInput });
-  routes.forEach(route => registerRoute(router, route));
+  routes.forEach(route =>
+    route.signedBy
+      ? registerWebhookRoute(router, route)
+      : registerRoute(router, route),
+  );
   return router;
 }
 

@@ -1,5 +1,6 @@
 import { createPrivateKey, createPublicKey } from 'node:crypto';
 import { fileURLToPath } from 'node:url';
+import { mapValues, pickBy } from 'es-toolkit';
 import { z } from 'zod';
 import { StartupError } from './errors.js';
 
@@ -49,10 +50,64 @@ const environmentSchema = z.object({
     .default([]),
 });
 
-const providerEnvironmentSchema = z.object({
-  SMS_GATEWAY_URL: z.url({ protocol: /^https?$/ }),
-  SMS_GATEWAY_SECRET: secretSchema,
-});
+/** The prefix of each optional gateway's `_URL`, `_SECRET` and `_NAME` settings, by provider name. */
+export const GATEWAY_PREFIXES = {
+  market: 'MARKET_GATEWAY',
+  onboarding: 'ONBOARDING_GATEWAY',
+  bankCollection: 'BANK_GATEWAY',
+  acquirerCollection: 'ACQUIRER_GATEWAY',
+};
+
+const gatewayUrlSchema = z.url({ protocol: /^https?$/ });
+
+function createGatewayShape(prefix) {
+  return {
+    [`${prefix}_URL`]: gatewayUrlSchema.optional(),
+    [`${prefix}_SECRET`]: secretSchema.optional(),
+    [`${prefix}_NAME`]: z.string().trim().min(1).max(40).optional(),
+  };
+}
+
+function validateGateways(settings, refinement) {
+  const addIssue = (name, message) =>
+    refinement.addIssue({ code: 'custom', path: [name], message });
+  const secrets = new Set([settings.SMS_GATEWAY_SECRET]);
+  for (const prefix of Object.values(GATEWAY_PREFIXES)) {
+    const names = Object.keys(createGatewayShape(prefix));
+    const missingNames = names.filter(name => !settings[name]);
+    if (missingNames.length < names.length) {
+      missingNames.forEach(name =>
+        addIssue(name, `required with the other ${prefix} settings`),
+      );
+    }
+    // The secret identifies the sender of a webhook.
+    const secret = settings[`${prefix}_SECRET`];
+    if (secret && secrets.has(secret)) {
+      addIssue(`${prefix}_SECRET`, 'expected a secret of this gateway alone');
+    }
+    secrets.add(secret);
+  }
+}
+
+function addGateways(settings) {
+  const gateways = mapValues(GATEWAY_PREFIXES, prefix => ({
+    url: settings[`${prefix}_URL`],
+    secret: settings[`${prefix}_SECRET`],
+    displayName: settings[`${prefix}_NAME`],
+  }));
+  return { ...settings, gateways: pickBy(gateways, gateway => gateway.url) };
+}
+
+const productionEnvironmentSchema = environmentSchema
+  .extend({
+    SMS_GATEWAY_URL: gatewayUrlSchema,
+    SMS_GATEWAY_SECRET: secretSchema,
+  })
+  .extend(
+    Object.assign(...Object.values(GATEWAY_PREFIXES).map(createGatewayShape)),
+  )
+  .superRefine(validateGateways)
+  .transform(addGateways);
 
 function parseEnvironment(schema, environment) {
   const result = schema.safeParse(environment);
@@ -72,8 +127,5 @@ export function parseConfig(environment) {
 
 /** Validates those settings together with the gateways that the real providers call. */
 export function parseProductionConfig(environment) {
-  return parseEnvironment(
-    environmentSchema.extend(providerEnvironmentSchema.shape),
-    environment,
-  );
+  return parseEnvironment(productionEnvironmentSchema, environment);
 }

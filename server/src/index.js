@@ -3,21 +3,17 @@ import { systemClock } from './clock.js';
 import { parseProductionConfig } from './config.js';
 import { createPool } from './db/database.js';
 import { migrateDatabase } from './db/migrate.js';
+import { jobs } from './jobs/index.js';
 import { runUntilSignal, startServer } from './lifecycle.js';
 import { createLogger } from './logger.js';
-import { createSmsGateway } from './providers/sms-gateway.js';
+import { createProviders } from './providers/index.js';
 
 await runUntilSignal(async () => {
   const config = parseProductionConfig(process.env);
   const logger = createLogger(config.LOG_LEVEL);
   await migrateDatabase(config.DATABASE_URL, logger);
-  const providers = {
-    smsGateway: createSmsGateway({
-      url: config.SMS_GATEWAY_URL,
-      secret: config.SMS_GATEWAY_SECRET,
-    }),
-  };
+  const providers = createProviders(config);
   const pool = createPool(config, logger);
   const dependencies = { pool, config, providers, clock: systemClock, logger };
-  return startServer(createApp(dependencies), dependencies);
+  return startServer(createApp(dependencies), dependencies, jobs);
 });

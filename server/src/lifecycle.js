@@ -1,17 +1,19 @@
 import { once } from 'node:events';
 import { promisify } from 'node:util';
 import { serve } from '@hono/node-server';
+import { createContext } from './app.js';
 import { StartupError } from './errors.js';
+import { startJobs } from './jobs/scheduler.js';
 import { getEventPublisher } from './realtime/publisher.js';
 import { isSocketRequest, startRealtimeServer } from './realtime/server.js';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 
 /**
- * Serves `app` and the realtime socket. The returned `stopServer` closes the sockets, lets requests
- * in progress finish and publish their events, then closes `pool`.
+ * Serves `app` and the realtime socket, and schedules `jobs`. The returned `stopServer` closes the
+ * sockets, lets requests and jobs in progress finish and publish their events, then closes `pool`.
  */
-export async function startServer(app, dependencies) {
+export async function startServer(app, dependencies, jobs = []) {
   const { config, pool, logger } = dependencies;
   const server = serve({
     fetch: app.fetch,
@@ -28,6 +30,7 @@ export async function startServer(app, dependencies) {
     );
   }
   const stopRealtimeServer = await startRealtimeServer(server, dependencies);
+  const stopJobs = startJobs(createContext(dependencies), jobs);
   const { port } = server.address();
   logger.info({ host: config.HOST, port }, 'server started');
 
@@ -39,6 +42,7 @@ export async function startServer(app, dependencies) {
     await Promise.all([
       promisify(server.close).call(server),
       stopRealtimeServer(),
+      stopJobs(),
     ]);
     clearTimeout(timeout);
     await getEventPublisher(dependencies).waitUntilDrained();

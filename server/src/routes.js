@@ -9,6 +9,7 @@ import { lossRoutes } from './modules/inventory/loss-routes.js';
 import { receiptRoutes } from './modules/inventory/receipt-routes.js';
 import { inventoryRoutes } from './modules/inventory/routes.js';
 import { ledgerRoutes } from './modules/ledger/routes.js';
+import { marketRoutes } from './modules/market/routes.js';
 import { memberRoutes } from './modules/members/routes.js';
 import { notificationRoutes } from './modules/notifications/routes.js';
 import { orderRoutes } from './modules/orders/routes.js';
@@ -30,6 +31,7 @@ export const routes = [
   ...receiptRoutes,
   ...inventoryRoutes,
   ...ledgerRoutes,
+  ...marketRoutes,
   ...memberRoutes,
   ...notificationRoutes,
   ...orderRoutes,

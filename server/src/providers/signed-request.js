@@ -1,23 +1,16 @@
-import { createHmac } from 'node:crypto';
+import { createSignedHeaders } from './signature.js';
 
 const DEFAULT_TIMEOUT_MS = 8_000;
 
-/** Posts `payload` as JSON, signed with HMAC-SHA256 over `<timestamp>.<body>`. */
+/** Posts `payload` to `url` as signed JSON, and resolves to the response's text. */
 export async function postSignedRequest(
   { url, secret, timeoutMs = DEFAULT_TIMEOUT_MS },
   payload,
 ) {
   const body = JSON.stringify(payload);
-  const timestamp = String(Math.floor(Date.now() / 1000));
   const response = await fetch(url, {
     method: 'POST',
-    headers: {
-      'Content-Type': 'application/json',
-      'X-Dawnstall-Timestamp': timestamp,
-      'X-Dawnstall-Signature': createHmac('sha256', secret)
-        .update(`${timestamp}.${body}`)
-        .digest('hex'),
-    },
+    headers: createSignedHeaders(secret, body),
     body,
     redirect: 'error',
     signal: AbortSignal.timeout(timeoutMs),
@@ -29,4 +22,12 @@ export async function postSignedRequest(
     );
   }
   return responseText;
+}
+
+/** Posts `payload` to `path` under `gateway.url`, and parses the JSON reply with `replySchema`. */
+export async function callGateway(gateway, { path, payload, replySchema }) {
+  const url = new URL(gateway.url);
+  url.pathname = url.pathname.replace(/\/$/, '') + path;
+  const responseText = await postSignedRequest({ ...gateway, url }, payload);
+  return replySchema.parse(JSON.parse(responseText));
 }

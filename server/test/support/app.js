@@ -1,7 +1,6 @@
 import { afterAll, expect, inject } from 'vitest';
+import { createDevApp } from '../../dev/app.js';
 import { createDevConfig } from '../../dev/config.js';
-import { createFakeSmsGateway } from '../../dev/fake-sms-gateway.js';
-import { createApp } from '../../src/app.js';
 import { createPool } from '../../src/db/database.js';
 import { errorSchema } from '../../src/http/schemas.js';
 import { createLogger } from '../../src/logger.js';
@@ -35,7 +34,10 @@ function assertMatchesSchema(method, url, { status, body }) {
   expect(body).toEqual(schema ? schema.parse(body) : {});
 }
 
-/** Creates the HTTP app on the test database, with a fake SMS gateway and a settable clock. */
+/**
+ * Creates the HTTP app on the test database, with the fakes, their `/dev` routes and a settable
+ * clock. Each entry of `providers` replaces a fake; `undefined` leaves that provider unconfigured.
+ */
 export function createTestApp({
   environment,
   providers,
@@ -48,12 +50,11 @@ export function createTestApp({
       currentInstant = new Date(instant).toISOString();
     },
   };
-  const smsGateway = createFakeSmsGateway();
   const config = createTestConfig(environment);
-  const app = createApp({
+  const { app, context, sendWebhook } = createDevApp({
     pool,
     config,
-    providers: { smsGateway, ...providers },
+    providers,
     clock,
     logger,
   });
@@ -77,7 +78,9 @@ export function createTestApp({
         headers: response.headers,
         body: await response.json(),
       };
-      assertMatchesSchema(method, url, result);
+      if (!url.startsWith('/dev/')) {
+        assertMatchesSchema(method, url, result);
+      }
       return result;
     };
     return {
@@ -89,5 +92,14 @@ export function createTestApp({
     };
   }
 
-  return { clock, smsGateway, fetchResponse, createClient, ...createClient() };
+  return {
+    clock,
+    context,
+    providers: context.providers,
+    smsGateway: context.providers.smsGateway,
+    sendWebhook,
+    fetchResponse,
+    createClient,
+    ...createClient(),
+  };
 }

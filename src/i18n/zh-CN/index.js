@@ -10,6 +10,7 @@ export { default as formats } from './formats.json';
 export { default as home } from './home.json';
 export { default as images } from './images.json';
 export { default as losses } from './losses.json';
+export { default as market } from './market.json';
 export { default as notifications } from './notifications.json';
 export { default as onboarding } from './onboarding.json';
 export { default as orderDetail } from './orderDetail.json';

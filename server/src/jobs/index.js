@@ -1,0 +1,3 @@
+import { appointmentDeliveryJob } from '../modules/market/delivery.js';
+
+export const jobs = [appointmentDeliveryJob];

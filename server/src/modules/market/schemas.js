@@ -1,0 +1,85 @@
+import {
+  APPOINTMENT_STATUSES,
+  MAX_PLATE_LENGTH,
+  MAX_PRODUCE_LENGTH,
+  normalizePlate,
+  REVIEW_STATUSES,
+  SLOTS,
+} from '@dawnstall/domain/appointments';
+import { z } from '@hono/zod-openapi';
+import {
+  createPageQuerySchema,
+  createPageSchema,
+} from '../../http/pagination.js';
+import {
+  createTextSchema,
+  dateSchema,
+  idSchema,
+  instantInputSchema,
+  qtyInputSchema,
+  qtySchema,
+} from '../../http/schemas.js';
+import { imageUrlSchema } from '../uploads/schemas.js';
+
+export const appointmentInputSchema = z
+  .object({
+    id: idSchema,
+    date: dateSchema,
+    slot: z.enum(SLOTS),
+    plate: createTextSchema(MAX_PLATE_LENGTH)
+      .transform(normalizePlate)
+      .pipe(z.string().min(1).max(MAX_PLATE_LENGTH)),
+    produce: createTextSchema(MAX_PRODUCE_LENGTH),
+    weightKg: qtyInputSchema,
+    certUrl: imageUrlSchema,
+    originUrl: imageUrlSchema,
+  })
+  .openapi('AppointmentInput');
+
+export const appointmentSchema = z
+  .object({
+    id: idSchema,
+    reference: idSchema,
+    date: z.iso.date(),
+    slot: z.string(),
+    startsAt: z.iso.datetime(),
+    endsAt: z.iso.datetime(),
+    plate: z.string(),
+    produce: z.string(),
+    weightKg: qtySchema,
+    certUrl: imageUrlSchema,
+    originUrl: imageUrlSchema,
+    status: z.enum(APPOINTMENT_STATUSES),
+    providerRef: z.string().nullable(),
+    reviewNote: z.string().nullable(),
+    passCode: z.string().nullable(),
+    isDeliveryPending: z.boolean(),
+    createdBy: idSchema,
+    createdAt: z.iso.datetime(),
+    statusChangedAt: z.iso.datetime(),
+  })
+  .openapi('Appointment');
+
+export const appointmentQuerySchema = createPageQuerySchema([
+  instantInputSchema,
+  idSchema,
+]);
+export const appointmentPageSchema = createPageSchema(appointmentSchema);
+
+export const marketSchema = z
+  .object({ isAvailable: z.boolean(), displayName: z.string().nullable() })
+  .openapi('Market');
+
+export const marketEventSchema = z
+  .object({
+    reference: idSchema,
+    sequence: z.int().min(1),
+    status: z.enum(REVIEW_STATUSES),
+    reviewNote: createTextSchema(200).nullish(),
+    passCode: createTextSchema(128).nullish(),
+  })
+  .refine(event => event.status !== 'approved' || event.passCode, {
+    path: ['passCode'],
+    error: 'required when status is approved',
+  })
+  .openapi('MarketEvent');
