@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useAccountsQuery } from '../api/accounts';
 import { useCounterpartiesQuery } from '../api/counterparties';
+import { useFinanceCategories } from '../api/financeEntries';
 import { useProductsQuery } from '../api/products';
 import { FinanceScreen } from '../screens/finance/FinanceScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
@@ -18,6 +19,7 @@ function OfflineDataLoader() {
   useProductsQuery();
   useCounterpartiesQuery();
   useAccountsQuery();
+  useFinanceCategories('expense');
   return null;
 }
 

@@ -1,31 +1,64 @@
 import { addDays } from '@dawnstall/domain/dates';
 import { sumBy } from '@dawnstall/domain/decimal';
+import { groupBy, mapValues, omit } from 'es-toolkit';
+import { listPendingLosses } from './losses';
 import { listPendingOrders } from './orders';
 
-/** Also moves the dates forward to `today`, for a summary that was cached on an earlier day. */
+/** Returns what each queued record adds to the totals of its `businessDate`. */
+function listPendingTotals(items) {
+  return [
+    ...listPendingOrders(items).map(order => ({
+      businessDate: order.businessDate,
+      saleCount: 1,
+      saleCents: order.totalCents,
+      salePaidCents: order.paidCents,
+    })),
+    ...listPendingLosses(items).map(loss => ({
+      businessDate: loss.businessDate,
+      lossCents: loss.valueCents,
+    })),
+    ...items
+      .filter(
+        ({ type, body }) => type === 'financeEntry' && body.kind === 'expense',
+      )
+      .map(({ body }) => ({
+        businessDate: body.date,
+        expenseCents: body.amountCents,
+      })),
+  ];
+}
+
+/**
+ * Also moves the dates forward to `today`, for a summary that was cached on an earlier day.
+ * A field that the server omitted stays omitted.
+ */
 export function applyQueueToSummary(summary, items, today) {
   const orders = listPendingOrders(items);
-  const sales = [
-    ...summary.dailySales,
-    ...orders.map(order => ({ ...order, orderCount: 1 })),
-  ];
+  const totalsByDate = groupBy(
+    [...summary.days, ...listPendingTotals(items)],
+    totals => totals.businessDate,
+  );
   const endDate = today > summary.businessDate ? today : summary.businessDate;
-  const dailySales = summary.dailySales.map((_, index, days) => {
-    const businessDate = addDays(endDate, index + 1 - days.length);
-    const daySales = sales.filter(sale => sale.businessDate === businessDate);
+  const days = summary.days.map((day, index) => {
+    const businessDate = addDays(endDate, index + 1 - summary.days.length);
     return {
       businessDate,
-      orderCount: sumBy(daySales, sale => sale.orderCount),
-      totalCents: sumBy(daySales, sale => sale.totalCents),
-      paidCents: sumBy(daySales, sale => sale.paidCents),
+      ...mapValues(omit(day, ['businessDate']), (_, fieldName) =>
+        sumBy(
+          totalsByDate[businessDate] ?? [],
+          totals => totals[fieldName] ?? 0,
+        ),
+      ),
     };
   });
   return {
     ...summary,
     businessDate: endDate,
     hasOrders: summary.hasOrders || orders.length > 0,
-    receivableCents:
-      summary.receivableCents + sumBy(orders, order => order.dueCents),
-    dailySales,
+    ...('receivableCents' in summary && {
+      receivableCents:
+        summary.receivableCents + sumBy(orders, order => order.dueCents),
+    }),
+    days,
   };
 }

@@ -1,5 +1,6 @@
 import { scaleLinear } from 'd3-scale';
 import { StyleSheet, View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
 import { colors, sizes, spacing, typography } from '../../theme';
 import { formatAmount, formatCompactAmount } from '../../utils/formatNumbers';
 import { Text } from '../Text';
@@ -7,6 +8,8 @@ import { Touchable } from '../Touchable';
 
 const MIN_AXIS_CENTS = 10_000;
 const TICK_COUNT = 3;
+/** A bar's share of its column's width. */
+const BAR_WIDTH_RATIO = 0.6;
 
 function AxisLabel({ isSelected, ...props }) {
   return (
@@ -17,6 +20,30 @@ function AxisLabel({ isSelected, ...props }) {
       allowFontScaling={false}
       {...props}
     />
+  );
+}
+
+function BarShapes({ bars, selectedKey, scale }) {
+  const columnPercent = 100 / bars.length;
+  return (
+    <Svg width="100%" height={sizes.chartHeight}>
+      {bars.map(({ key, cents }, index) => {
+        const height = Math.max(scale(cents), spacing.xxs);
+        return (
+          cents > 0 && (
+            <Rect
+              key={key}
+              x={`${(index + (1 - BAR_WIDTH_RATIO) / 2) * columnPercent}%`}
+              y={sizes.chartHeight - height}
+              width={`${BAR_WIDTH_RATIO * columnPercent}%`}
+              height={height}
+              rx={spacing.xs}
+              fill={key === selectedKey ? colors.primary : colors.chartMuted}
+            />
+          )
+        );
+      })}
+    </Svg>
   );
 }
 
@@ -39,6 +66,9 @@ export function BarChart({ bars, selectedKey, onSelect }) {
           </AxisLabel>
         </View>
       ))}
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        <BarShapes bars={bars} selectedKey={selectedKey} scale={scale} />
+      </View>
       {bars.map(({ key, label, axisLabel, cents }) => (
         <Touchable
           key={key}
@@ -46,15 +76,6 @@ export function BarChart({ bars, selectedKey, onSelect }) {
           onPress={() => onSelect(key)}
           style={styles.column}
         >
-          {cents > 0 && (
-            <View
-              style={[
-                styles.bar,
-                key === selectedKey && styles.selectedBar,
-                { height: scale(cents) },
-              ]}
-            />
-          )}
           {Boolean(axisLabel) && (
             <AxisLabel
               isSelected={key === selectedKey}
@@ -92,13 +113,6 @@ const styles = StyleSheet.create({
     height: typography.chip.lineHeight,
   },
   column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
-  bar: {
-    width: '60%',
-    minHeight: spacing.xxs,
-    backgroundColor: colors.chartMuted,
-    borderRadius: spacing.xs,
-  },
-  selectedBar: { backgroundColor: colors.primary },
   barLabel: {
     position: 'absolute',
     bottom: -spacing.xl,

@@ -1,44 +1,43 @@
 import { useNavigation } from '@react-navigation/native';
-import PackagePlus from 'lucide-react-native/icons/package-plus';
-import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useTranslation } from 'react-i18next';
-import { IconAvatar } from '../../components/Avatar';
-import { Card, RowCard } from '../../components/Card';
+import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { ListRow } from '../../components/lists/ListRow';
+import { CardHeading } from '../../components/Tabs';
+import { useBusiness } from '../../store/session';
+import { ActionItemList } from './ActionItemList';
+import { LinkCard } from './LinkCard';
+import { useRoleLayout } from './roleLayouts';
 
-export function GettingStarted() {
+export function GettingStarted({ actionItems }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { role } = useBusiness();
+  const { shortcuts, setupLinks } = useRoleLayout();
+  const [mainAction] = shortcuts;
   return (
     <>
+      {actionItems.length > 0 && (
+        <Card isPadded={false}>
+          <CardHeading
+            title={t('home.actionItems.titleWithCount', {
+              itemCount: actionItems.length,
+            })}
+          />
+          <ActionItemList items={actionItems} />
+        </Card>
+      )}
       <Card isPadded={false}>
         <EmptyState
           illustration="stall"
           title={t('home.emptyTitle')}
-          message={t('home.emptyMessage')}
+          message={t(`home.emptyMessages.${role}`)}
           action={{
-            label: t('sale.title'),
-            onPress: () => navigation.navigate('NewSale'),
+            label: t(mainAction.labelKey),
+            onPress: () => navigation.navigate(mainAction.routeName),
           }}
         />
       </Card>
-      <RowCard>
-        <ListRow
-          leading={<IconAvatar icon={PackagePlus} tone="info" />}
-          title={t('home.addProducts')}
-          caption={t('home.addProductsHint')}
-          onPress={() => navigation.navigate('StarterCatalogue')}
-          hasChevron
-        />
-        <ListRow
-          leading={<IconAvatar icon={UserRoundPlus} tone="success" />}
-          title={t('home.addCustomers')}
-          caption={t('home.addCustomersHint')}
-          onPress={() => navigation.navigate('Counterparties')}
-          hasChevron
-        />
-      </RowCard>
+      <LinkCard links={setupLinks} />
     </>
   );
 }

@@ -1,23 +1,65 @@
+import { useState } from 'react';
 import { useSummaryQuery } from '../../api/summary';
 import { Screen, ScreenContent } from '../../components/layout/Screen';
 import { SyncBanner } from '../../components/layout/SyncBanner';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { QueryView } from '../../components/QueryView';
+import { useCapability } from '../../store/session';
+import { ActivityCard } from './ActivityCard';
+import { ChartCard } from './ChartCard';
 import { GettingStarted } from './GettingStarted';
-import { RecentOrdersCard } from './RecentOrdersCard';
-import { SalesChartCard } from './SalesChartCard';
+import { LinkCard } from './LinkCard';
+import { CLERK_LINKS } from './roleLayouts';
+import { WEEK_DAY_COUNT } from './series';
 import { Shortcuts } from './Shortcuts';
-import { SummaryCard } from './SummaryCard';
+import { ClerkFigures, FinanceFigures, SummaryCard } from './SummaryCard';
+import { useActionItems } from './useActionItems';
 
-function renderSummary(summary) {
-  return summary.hasOrders ? (
+function hasRecords({ hasOrders, days }) {
+  return (
+    hasOrders || days.some(day => day.expenseCents > 0 || day.lossCents > 0)
+  );
+}
+
+function FinanceOverview({ summary }) {
+  const [dayCount, setDayCount] = useState(WEEK_DAY_COUNT);
+  return (
     <>
-      <SummaryCard summary={summary} />
-      <SalesChartCard summary={summary} />
-      <RecentOrdersCard />
+      <SummaryCard summary={summary}>
+        <FinanceFigures summary={summary} dayCount={dayCount} />
+      </SummaryCard>
+      <ChartCard
+        summary={summary}
+        dayCount={dayCount}
+        onDayCountChange={setDayCount}
+      />
+    </>
+  );
+}
+
+function ClerkOverview({ summary }) {
+  return (
+    <>
+      <SummaryCard summary={summary}>
+        <ClerkFigures summary={summary} />
+      </SummaryCard>
+      <LinkCard links={CLERK_LINKS} />
+    </>
+  );
+}
+
+function HomeContent({ summary }) {
+  const actionItems = useActionItems(summary);
+  // After a promotion, the cached summary lacks the finance fields until it is refetched.
+  const hasFinance = useCapability('viewFinance') && 'payableCents' in summary;
+  const Overview = hasFinance ? FinanceOverview : ClerkOverview;
+  return hasRecords(summary) ? (
+    <>
+      <Overview summary={summary} />
+      <ActivityCard actionItems={actionItems} />
     </>
   ) : (
-    <GettingStarted />
+    <GettingStarted actionItems={actionItems} />
   );
 }
 
@@ -29,7 +71,7 @@ export function HomeScreen() {
         <Shortcuts />
         <SyncBanner isRounded />
         <QueryView query={useSummaryQuery()} isInline>
-          {renderSummary}
+          {summary => <HomeContent summary={summary} />}
         </QueryView>
       </ScreenContent>
     </Screen>

@@ -1,7 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import HandCoins from 'lucide-react-native/icons/hand-coins';
-import Plus from 'lucide-react-native/icons/plus';
-import Truck from 'lucide-react-native/icons/truck';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -9,6 +6,9 @@ import { Avatar } from '../../components/Avatar';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { colors, radii, shadows, sizes, spacing } from '../../theme';
+import { useRoleLayout } from './roleLayouts';
+
+const SHORTCUT_COLORS = [colors.success, colors.info, colors.orange];
 
 function Shortcut({ label, icon: Icon, color, onPress }) {
   return (
@@ -37,29 +37,19 @@ function Shortcut({ label, icon: Icon, color, onPress }) {
 export function Shortcuts() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { shortcuts } = useRoleLayout();
   return (
     <View style={styles.row}>
       <View style={styles.backdrop} />
-      <Shortcut
-        label={t('sale.title')}
-        icon={Plus}
-        color={colors.success}
-        onPress={() => navigation.navigate('NewSale')}
-      />
-      <Shortcut
-        label={t('stock.receive')}
-        icon={Truck}
-        color={colors.info}
-        onPress={() => navigation.navigate('ReceiveStock')}
-      />
-      <Shortcut
-        label={t('home.takePayment')}
-        icon={HandCoins}
-        color={colors.orange}
-        onPress={() =>
-          navigation.navigate('Trade', { direction: 'sale', status: 'unpaid' })
-        }
-      />
+      {shortcuts.map(({ labelKey, icon, routeName, params }, index) => (
+        <Shortcut
+          key={labelKey}
+          label={t(labelKey)}
+          icon={icon}
+          color={SHORTCUT_COLORS[index]}
+          onPress={() => navigation.navigate(routeName, params)}
+        />
+      ))}
     </View>
   );
 }

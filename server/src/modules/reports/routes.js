@@ -6,7 +6,7 @@ export const reportRoutes = [
     method: 'get',
     path: '/reports/summary',
     operationId: 'getSummary',
-    summary: 'Get daily sales, the total receivable and the total payable',
+    summary: 'Get daily totals, the total balances and the overdue customers',
     access: 'trade',
     response: summarySchema,
     handle: getSummary,

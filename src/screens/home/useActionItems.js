@@ -1,0 +1,144 @@
+// An action item is `{ id, icon, tone, title, caption, cents, onPress }`; `cents` is optional.
+import { countDaysBetween } from '@dawnstall/domain/dates';
+import { parseQty, serializeQty } from '@dawnstall/domain/quantity';
+import { deriveStockFlag } from '@dawnstall/domain/stock';
+import { useNavigation } from '@react-navigation/native';
+import { groupBy, sortBy } from 'es-toolkit';
+import Clock from 'lucide-react-native/icons/clock';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import MailOpen from 'lucide-react-native/icons/mail-open';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+import { useCounterpartiesQuery } from '../../api/counterparties';
+import { createPendingOrder } from '../../api/pending/orders';
+import { useProductsQuery } from '../../api/products';
+import { formatQueueError } from '../../components/formatQueueItem';
+import { useQueueItems } from '../../store/offlineQueue';
+import { useSessionStore } from '../../store/session';
+import { formatCounterpartyName } from '../../utils/formatNames';
+import { formatQty } from '../../utils/formatNumbers';
+
+const MAX_ITEMS_PER_KIND = 3;
+
+/** Keeps one kind from hiding the others: its last row stands for the remainder and calls `openList`. */
+function useLimitedItems(kind, items, openList) {
+  const { t } = useTranslation();
+  if (items.length <= MAX_ITEMS_PER_KIND) {
+    return items;
+  }
+  const leadingItems = items.slice(0, MAX_ITEMS_PER_KIND - 1);
+  const [{ icon, tone }] = items;
+  const title = t(`home.actionItems.remainders.${kind}`, {
+    itemCount: items.length - leadingItems.length,
+  });
+  return [...leadingItems, { id: kind, icon, tone, title, onPress: openList }];
+}
+
+function useQueueActionItems() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openQueue = () => navigation.navigate('SyncQueue');
+  const items = useQueueItems(item => item.error).map(item => ({
+    id: `rejected/${item.id}`,
+    icon: CloudAlert,
+    tone: 'error',
+    title: t(`home.actionItems.rejected.${item.type}`),
+    caption: formatQueueError(item),
+    cents:
+      item.type === 'sale'
+        ? createPendingOrder(item).totalCents
+        : item.body.amountCents,
+    onPress: openQueue,
+  }));
+  return useLimitedItems('rejected', items, openQueue);
+}
+
+function useInvitationActionItems() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return useSessionStore(state => state.invitations).map(invitation => ({
+    id: `invitation/${invitation.id}`,
+    icon: MailOpen,
+    tone: 'info',
+    title: invitation.businessName,
+    caption: t(`staff.invitedAs.${invitation.permission}`),
+    onPress: () => navigation.navigate('Profile'),
+  }));
+}
+
+function useStockActionItems(today) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { oversold = [], ageing = [] } = groupBy(
+    (useProductsQuery().data ?? []).filter(product => !product.archived),
+    product => deriveStockFlag(product, today),
+  );
+  const openStock = () => navigation.navigate('Stock');
+  const createItem = ({ id, name }) => ({
+    id: `product/${id}`,
+    title: name,
+    onPress: () => navigation.navigate('ProductDetail', { productId: id }),
+  });
+  const oversoldItems = oversold.map(product => ({
+    ...createItem(product),
+    icon: TriangleAlert,
+    tone: 'error',
+    caption: t('home.actionItems.oversold', {
+      qty: formatQty(serializeQty(-parseQty(product.onHand)), product.unit),
+    }),
+  }));
+  const ageingItems = sortBy(ageing, ['oldestLotDate']).map(product => ({
+    ...createItem(product),
+    icon: Hourglass,
+    tone: 'warning',
+    caption: t('stock.sellFirst', {
+      count: countDaysBetween(product.oldestLotDate, today),
+    }),
+  }));
+  return [
+    ...useLimitedItems('oversold', oversoldItems, openStock),
+    ...useLimitedItems('ageing', ageingItems, openStock),
+  ];
+}
+
+function useOverdueActionItems({ overdueCustomers, businessDate }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const counterpartiesById = new Map(
+    useCounterpartiesQuery().data?.map(counterparty => [
+      counterparty.id,
+      counterparty,
+    ]),
+  );
+  const items = overdueCustomers
+    .filter(({ counterpartyId }) => counterpartiesById.has(counterpartyId))
+    .map(({ counterpartyId, oldestUnpaidDate }) => {
+      const counterparty = counterpartiesById.get(counterpartyId);
+      return {
+        id: `overdue/${counterpartyId}`,
+        icon: Clock,
+        tone: 'warning',
+        title: formatCounterpartyName(counterparty),
+        caption: t('home.actionItems.overdue', {
+          dayCount: countDaysBetween(oldestUnpaidDate, businessDate),
+        }),
+        cents: counterparty.receivableCents,
+        onPress: () =>
+          navigation.navigate('CounterpartyDetail', { counterpartyId }),
+      };
+    });
+  return useLimitedItems('overdue', items, () =>
+    navigation.navigate('Counterparties', { side: 'receivable' }),
+  );
+}
+
+/** Returns every action item, the most urgent kind first. */
+export function useActionItems(summary) {
+  return [
+    ...useQueueActionItems(),
+    ...useInvitationActionItems(),
+    ...useOverdueActionItems(summary),
+    ...useStockActionItems(summary.businessDate),
+  ];
+}
