@@ -1,8 +1,11 @@
 import { hasCapability } from '@dawnstall/domain/permissions';
 import { useNavigation } from '@react-navigation/native';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Contact from 'lucide-react-native/icons/contact';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import Landmark from 'lucide-react-native/icons/landmark';
 import Languages from 'lucide-react-native/icons/languages';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Store from 'lucide-react-native/icons/store';
 import Users from 'lucide-react-native/icons/users';
@@ -48,6 +51,27 @@ const MENU_ITEMS = [
     icon: Store,
     tone: 'warning',
     capability: 'trade',
+  },
+  {
+    routeName: 'Appointments',
+    labelKey: 'market.title',
+    icon: CalendarCheck,
+    tone: 'success',
+    capability: 'trade',
+  },
+  {
+    routeName: 'Onboarding',
+    labelKey: 'onboarding.title',
+    icon: Landmark,
+    tone: 'info',
+    capability: 'manageBusiness',
+  },
+  {
+    routeName: 'Collections',
+    labelKey: 'collections.title',
+    icon: QrCode,
+    tone: 'info',
+    capability: 'viewFinance',
   },
   {
     routeName: 'VerifyRecords',
