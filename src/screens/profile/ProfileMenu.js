@@ -78,7 +78,7 @@ const MENU_ITEMS = [
     labelKey: 'verification.verifyAll',
     icon: ShieldCheck,
     tone: 'success',
-    capability: 'viewFinance',
+    capability: 'trade',
   },
 ];
 
