@@ -47,6 +47,28 @@ export function calculateDueCents({ totalCents, paidCents, cancelledAt }) {
   return cancelledAt ? 0 : totalCents - paidCents;
 }
 
+/** Returns the part of the amount due that no pending payment has reserved. */
+export function calculatePayableCents(order) {
+  return Math.max(0, calculateDueCents(order) - (order.reservedCents ?? 0));
+}
+
+/** True for another business's sale that is not in the recipient's ledger. */
+export function isIncomingOrder({ direction, link }) {
+  return (
+    direction === 'purchase' && Boolean(link) && link.status !== 'confirmed'
+  );
+}
+
+/** True for an order that is in both businesses' ledgers, and whose changes are mirrored. */
+export function isSharedOrder({ link }) {
+  return link?.status === 'confirmed';
+}
+
+/** True for a purchase that its seller issued, and that only the seller may change. */
+export function isReceivedOrder({ direction, link }) {
+  return direction === 'purchase' && Boolean(link);
+}
+
 export function deriveOrderStatus(order) {
   if (order.cancelledAt) {
     return 'cancelled';
@@ -64,7 +86,7 @@ export function assertOrderAcceptsPayment(order, amountCents) {
   if (order.cancelledAt) {
     throw new RuleError('order_cancelled', `order (${order.id}) is cancelled`);
   }
-  const dueCents = calculateDueCents(order);
+  const dueCents = calculatePayableCents(order);
   if (amountCents > dueCents) {
     throw new RuleError(
       'payment_exceeds_due',
@@ -74,7 +96,14 @@ export function assertOrderAcceptsPayment(order, amountCents) {
   }
 }
 
-export function assertOrderCancellable({ id, paidCents }) {
+export function assertOrderCancellable({ id, paidCents, reservedCents }) {
+  if (reservedCents > 0) {
+    throw new RuleError(
+      'order_has_pending_payment',
+      `order (${id}) has reservedCents (${reservedCents})`,
+      { reservedCents },
+    );
+  }
   if (paidCents > 0) {
     throw new RuleError(
       'order_has_payments',

@@ -16,6 +16,8 @@ import { orderRoutes } from './modules/orders/routes.js';
 import { planRoutes } from './modules/plans/routes.js';
 import { productRoutes } from './modules/products/routes.js';
 import { reportRoutes } from './modules/reports/routes.js';
+import { linkedTradeRoutes } from './modules/trades/link-routes.js';
+import { paymentRoutes } from './modules/trades/payment-routes.js';
 import { tradeRoutes } from './modules/trades/routes.js';
 import { uploadRoutes } from './modules/uploads/routes.js';
 
@@ -38,6 +40,8 @@ export const routes = [
   ...planRoutes,
   ...productRoutes,
   ...reportRoutes,
+  ...linkedTradeRoutes,
+  ...paymentRoutes,
   ...tradeRoutes,
   ...uploadRoutes,
 ];

@@ -6,6 +6,7 @@ import {
   positiveCentsSchema,
 } from '../../http/schemas.js';
 
+export const sideSchema = z.enum(Object.values(LEDGER_SIDES));
 const methodSchema = z.enum(PAYMENT_METHODS).openapi('PaymentMethod');
 
 export const tenderSchema = z.object({
@@ -18,15 +19,28 @@ export const paymentSchema = z
   .object({
     id: idSchema,
     counterpartyId: idSchema,
-    side: z.enum(Object.values(LEDGER_SIDES)),
-    accountId: idSchema,
-    accountName: z.string(),
+    side: sideSchema,
+    accountId: idSchema
+      .nullable()
+      .describe('Null on a mirrored or pending payment until one is named'),
+    accountName: z.string().nullable(),
     amountCents: z.int(),
     allocatedCents: z
       .int()
       .describe('The part of amountCents applied to this order'),
     method: methodSchema,
-    status: z.enum(['pending', 'succeeded', 'failed']),
+    status: z.enum(['pending', 'succeeded', 'failed', 'reversed']),
+    statusReason: z.string().nullable(),
+    statusChangedAt: z.iso.datetime().nullable(),
+    source: z
+      .enum(['manual', 'report', 'provider'])
+      .describe(
+        'A report comes from a linked buyer, and the seller accepts it',
+      ),
+    providerRef: z.string().nullable(),
+    linkId: idSchema
+      .nullable()
+      .describe('The link under which the payment was mirrored'),
     occurredAt: z.iso.datetime(),
     businessDate: dateSchema,
     createdBy: idSchema,

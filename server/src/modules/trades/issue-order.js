@@ -5,24 +5,28 @@ import {
   calculateOrderTotals,
   deriveOrderReference,
 } from '@dawnstall/domain/orders';
+import { LEDGER_SIDES } from '@dawnstall/domain/payments';
 import { omit } from 'es-toolkit';
 import { createRecordMetadata } from '../../business-time.js';
 import { createIdempotently } from '../../db/transactions.js';
+import { publishEvent } from '../../realtime/events.js';
 import { getCounterparty } from '../counterparties/service.js';
+import { resolvePaymentAccount } from '../ledger/accounts.js';
 import { notifyStockOversold } from '../notifications/stock-oversold.js';
 import { allocateOrderNumber, insertOrder } from '../orders/service.js';
-import { allocatePayment } from '../payments/service.js';
+import { insertAllocation } from '../payments/service.js';
 import { getProductsById } from '../products/service.js';
 import { startTrackingProducts } from '../products/tracking.js';
 import { loadPositions, savePositions } from '../stock/service.js';
 import { appendOrderRevision, getVerifiedOrder } from './order-revisions.js';
-import { postOrderEntry, postPayment } from './postings.js';
+import { postOrderEntry, storePayment } from './postings.js';
 import { receivePurchaseLines } from './purchase-stock.js';
 import {
   assertNoShortage,
   drawSaleLines,
   listSaleShortages,
 } from './sale-stock.js';
+import { sendSale } from './send-sale.js';
 
 function buildOrder(input, { metadata, number, counterparty, productsById }) {
   const lines = input.lines.map(line => {
@@ -44,6 +48,10 @@ function buildOrder(input, { metadata, number, counterparty, productsById }) {
     counterparty: { name: counterparty.name, isWalkIn: counterparty.isWalkIn },
     ...calculateOrderTotals({ lines, discountCents: input.discountCents }),
     paidCents: 0,
+    reservedCents: 0,
+    paymentAttempts: [],
+    link: null,
+    needsStockRemoval: false,
     confirmedAt: null,
     cancelledAt: null,
     ...metadata,
@@ -56,8 +64,17 @@ async function postInitialPayments(transaction, order, tenders) {
   assertOrderAcceptsPayment(order, paidCents);
   const payments = [];
   for (const tender of tenders) {
-    const input = { ...tender, id: randomUUID(), occurredAt: order.occurredAt };
-    const payment = await postPayment(transaction, order, input);
+    const payment = await storePayment(
+      transaction,
+      {
+        ...tender,
+        id: randomUUID(),
+        counterpartyId: order.counterpartyId,
+        side: LEDGER_SIDES[order.direction],
+        occurredAt: order.occurredAt,
+      },
+      await resolvePaymentAccount(transaction, tender),
+    );
     payments.push({ ...payment, allocatedCents: payment.amountCents });
   }
   return { payments, paidCents };
@@ -83,7 +100,7 @@ async function prepareOrder(transaction, input) {
     counterparty,
     productsById,
   });
-  return { unpaidOrder, productsById };
+  return { unpaidOrder, counterparty, productsById };
 }
 
 /** Stores the order with its first revision, its ledger entry and the payments made at issue. */
@@ -106,20 +123,25 @@ async function storeOrder(transaction, unpaidOrder, tenders) {
       businessDate: order.businessDate,
     }),
     ...order.payments.map(payment =>
-      allocatePayment(transaction, payment, order.id),
+      insertAllocation(transaction, {
+        paymentId: payment.id,
+        orderId: order.id,
+        amountCents: payment.amountCents,
+      }),
     ),
   ]);
   return order;
 }
 
 async function postSale(transaction, input) {
-  const [{ unpaidOrder, productsById }, positions] = await Promise.all([
-    prepareOrder(transaction, input),
-    loadPositions(
-      transaction,
-      input.lines.map(line => line.productId),
-    ),
-  ]);
+  const [{ unpaidOrder, counterparty, productsById }, positions] =
+    await Promise.all([
+      prepareOrder(transaction, input),
+      loadPositions(
+        transaction,
+        input.lines.map(line => line.productId),
+      ),
+    ]);
   const shortages = listSaleShortages(input.lines, { productsById, positions });
   if (!input.allowNegativeStock) {
     assertNoShortage(shortages);
@@ -132,7 +154,8 @@ async function postSale(transaction, input) {
   );
   await savePositions(transaction, positions);
   await notifyStockOversold(transaction, order, shortages);
-  return order;
+  publishEvent(transaction, 'order_issued', { orderId: order.id });
+  return counterparty.isWalkIn ? order : sendSale(transaction, order);
 }
 
 async function postPurchase(transaction, input) {

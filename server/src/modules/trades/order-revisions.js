@@ -1,10 +1,15 @@
+import { sumBy } from '@dawnstall/domain/decimal';
 import { RuleError } from '@dawnstall/domain/errors';
 import { calculateDueCents, deriveOrderStatus } from '@dawnstall/domain/orders';
 import { readSnapshot } from '../../db/transactions.js';
 import { appendRevision } from '../hash-chain/revisions.js';
 import { verifyRecord } from '../hash-chain/verification.js';
+import { findOrderLinkState } from '../links/order-queries.js';
 import { getOrderWithLines, updateOrderState } from '../orders/service.js';
-import { listOrderPayments } from '../payments/service.js';
+import {
+  listOrderPaymentAttempts,
+  listOrderPayments,
+} from '../payments/service.js';
 import { createOrderRecord } from './order-record.js';
 
 const RECORD_TYPE = 'order';
@@ -23,11 +28,22 @@ function attachVerification(order, verification) {
 export function getVerifiedOrder(context, id) {
   // Without one snapshot, a payment committed between two reads would look like an alteration.
   return readSnapshot(context, async snapshot => {
-    const [orderWithLines, payments] = await Promise.all([
-      getOrderWithLines(snapshot, id),
-      listOrderPayments(snapshot, id),
-    ]);
-    const order = { ...orderWithLines, payments };
+    const [orderWithLines, payments, paymentAttempts, linkState] =
+      await Promise.all([
+        getOrderWithLines(snapshot, id),
+        listOrderPayments(snapshot, id),
+        listOrderPaymentAttempts(snapshot, id),
+        findOrderLinkState(snapshot, id),
+      ]);
+    const order = {
+      ...orderWithLines,
+      ...linkState,
+      payments,
+      paymentAttempts,
+      reservedCents: sumBy(paymentAttempts, ({ status, reservedCents }) =>
+        status === 'pending' ? reservedCents : 0,
+      ),
+    };
     const verification = await verifyRecord(snapshot, {
       recordType: RECORD_TYPE,
       record: createOrderRecord(order),

@@ -1,35 +1,26 @@
-import { assertOrderAcceptsPayment } from '@dawnstall/domain/orders';
+import { LEDGER_SIDES } from '@dawnstall/domain/payments';
 import { createIdempotently } from '../../db/transactions.js';
-import { allocatePayment, getPayment } from '../payments/service.js';
-import { getVerifiedOrder, reviseOrder } from './order-revisions.js';
-import { postPayment } from './postings.js';
+import { getPayment } from '../payments/service.js';
+import { runOrderTransaction } from './linked-transactions.js';
+import { postPayment } from './post-payment.js';
 
-async function postOrderPayment(transaction, orderId, input) {
-  const order = await getVerifiedOrder(transaction, orderId);
-  if (order.isAltered) {
-    // A new revision would sign the altered values, so the money stays a prepayment.
-    return postPayment(transaction, order, input);
-  }
-  assertOrderAcceptsPayment(order, input.amountCents);
-  const payment = {
-    ...(await postPayment(transaction, order, input)),
-    allocatedCents: input.amountCents,
-  };
-  await allocatePayment(transaction, payment, order.id);
-  const paidCents = order.paidCents + payment.allocatedCents;
-  await reviseOrder(
-    transaction,
-    { ...order, paidCents, payments: [...order.payments, payment] },
-    'pay',
-  );
-  return payment;
-}
-
+/** On a purchase that is shared with its seller, the payment is a report that stays pending. */
 export function payOrder(context, orderId, input) {
-  return createIdempotently(context, {
-    operation: 'payOrder',
-    content: { ...input, orderId },
-    create: transaction => postOrderPayment(transaction, orderId, input),
-    load: getPayment,
-  });
+  return runOrderTransaction(
+    context,
+    orderId,
+    (lockedContext, { counterpartyId, direction }) =>
+      createIdempotently(lockedContext, {
+        operation: 'payOrder',
+        content: { ...input, orderId },
+        create: transaction =>
+          postPayment(transaction, {
+            ...input,
+            counterpartyId,
+            side: LEDGER_SIDES[direction],
+            allocations: [{ orderId, amountCents: input.amountCents }],
+          }),
+        load: getPayment,
+      }),
+  );
 }

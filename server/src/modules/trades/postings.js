@@ -1,7 +1,6 @@
-// The ledger entries that orders and payments produce.
+// The ledger entries that orders and payments produce, in one business.
 import { LEDGER_SIDES } from '@dawnstall/domain/payments';
 import { createRecordMetadata } from '../../business-time.js';
-import { resolvePaymentAccount } from '../ledger/accounts.js';
 import { postAccountEntry, postCounterpartyEntry } from '../ledger/entries.js';
 import { insertPayment } from '../payments/service.js';
 
@@ -15,34 +14,52 @@ export function postOrderEntry(transaction, order, entry) {
   });
 }
 
-/** Stores an unallocated payment with the order's counterparty, and moves both balances. */
-export async function postPayment(
-  transaction,
-  { counterpartyId, direction },
-  input,
-) {
-  const account = await resolvePaymentAccount(transaction, input);
-  const { id, amountCents, method } = input;
+export function postPaymentAccountEntry(transaction, payment) {
+  const { id, side, amountCents } = payment;
+  return postAccountEntry(transaction, {
+    ...payment,
+    kind: 'payment',
+    sourceId: id,
+    amountCents: side === 'receivable' ? amountCents : -amountCents,
+  });
+}
+
+/** Moves the counterparty's balance and, if the payment has one, its account. */
+export function postPaymentEntries(transaction, payment, kind = 'payment') {
+  return Promise.all([
+    postCounterpartyEntry(transaction, {
+      ...payment,
+      kind,
+      sourceId: payment.id,
+      amountCents: -payment.amountCents,
+    }),
+    payment.accountId && postPaymentAccountEntry(transaction, payment),
+  ]);
+}
+
+/** Stores an unallocated payment, with its entries if it has succeeded. `account` may be null. */
+export async function storePayment(transaction, input, account) {
+  const { status = 'succeeded', source = 'manual', providerRef = null } = input;
   const payment = {
-    id,
-    counterpartyId,
-    side: LEDGER_SIDES[direction],
-    accountId: account.id,
-    accountName: account.name,
-    amountCents,
+    id: input.id,
+    counterpartyId: input.counterpartyId,
+    side: input.side,
+    accountId: account?.id ?? null,
+    accountName: account?.name ?? null,
+    amountCents: input.amountCents,
     allocatedCents: 0,
-    method,
-    status: 'succeeded',
+    method: input.method,
+    status,
+    statusReason: null,
+    statusChangedAt: null,
+    source,
+    providerRef,
+    linkId: null,
     ...createRecordMetadata(transaction, input.occurredAt),
   };
-  const entry = { ...payment, kind: 'payment', sourceId: id };
   await Promise.all([
     insertPayment(transaction, payment),
-    postCounterpartyEntry(transaction, { ...entry, amountCents: -amountCents }),
-    postAccountEntry(transaction, {
-      ...entry,
-      amountCents: direction === 'sale' ? amountCents : -amountCents,
-    }),
+    status === 'succeeded' && postPaymentEntries(transaction, payment),
   ]);
   return payment;
 }

@@ -1,8 +1,8 @@
 import { idParamsSchema } from '../../http/schemas.js';
 import { paymentSchema } from '../payments/schemas.js';
 import { cancelOrder } from './cancel-order.js';
+import { getVisibleOrder } from './incoming-orders.js';
 import { issueOrder } from './issue-order.js';
-import { getVerifiedOrder } from './order-revisions.js';
 import { payOrder } from './pay-order.js';
 import {
   orderInputSchema,
@@ -30,13 +30,13 @@ export const tradeRoutes = [
     access: 'trade',
     params: idParamsSchema,
     response: orderSchema,
-    handle: (context, { params }) => getVerifiedOrder(context, params.id),
+    handle: (context, { params }) => getVisibleOrder(context, params.id),
   },
   {
     method: 'post',
     path: '/orders/{id}/payments',
     operationId: 'payOrder',
-    summary: 'Record a payment on an order',
+    summary: 'Record a payment on an order, or report one to its linked seller',
     access: 'trade',
     params: idParamsSchema,
     body: paymentInputSchema,

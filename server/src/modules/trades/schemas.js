@@ -6,14 +6,21 @@ import {
   idSchema,
   instantInputSchema,
   nameSchema,
+  positiveCentsSchema,
   qtyInputSchema,
   unitSchema,
 } from '../../http/schemas.js';
 import { verificationSchema } from '../hash-chain/schemas.js';
+import { orderLinkSchema } from '../links/schemas.js';
 import { orderHeaderSchema, orderLineSchema } from '../orders/schemas.js';
-import { paymentSchema, tenderSchema } from '../payments/schemas.js';
+import {
+  paymentSchema,
+  sideSchema,
+  tenderSchema,
+} from '../payments/schemas.js';
 
 const MAX_INITIAL_PAYMENTS = 10;
+const MAX_ALLOCATIONS = 500;
 
 const lineInputSchema = z.object({
   productId: idSchema,
@@ -46,10 +53,56 @@ export const paymentInputSchema = tenderSchema
   .extend({ id: idSchema, occurredAt: instantInputSchema.optional() })
   .openapi('PaymentInput');
 
-export const orderSchema = orderHeaderSchema
+const allocationRequestsSchema = z
+  .array(
+    z.object({
+      orderId: idSchema,
+      amountCents: positiveCentsSchema
+        .optional()
+        .describe('Defaults to as much as the order takes'),
+    }),
+  )
+  .max(MAX_ALLOCATIONS)
+  .optional()
+  .describe('Defaults to the oldest open orders. The rest is a prepayment');
+
+export const counterpartyPaymentInputSchema = paymentInputSchema
   .extend({
+    counterpartyId: idSchema,
+    side: sideSchema,
+    allocations: allocationRequestsSchema,
+  })
+  .openapi('CounterpartyPaymentInput');
+
+export const allocationsInputSchema = z.object({
+  id: idSchema,
+  allocations: allocationRequestsSchema,
+});
+
+export const paymentAccountInputSchema = tenderSchema.pick({ accountId: true });
+
+export const paymentListSchema = z.object({ items: z.array(paymentSchema) });
+
+export const orderSchema = z
+  .object({
+    ...orderHeaderSchema.shape,
+    counterpartyId: idSchema
+      .nullable()
+      .describe('Null on an incoming order from a business that is not linked'),
     lines: z.array(orderLineSchema),
     payments: z.array(paymentSchema),
+    paymentAttempts: z
+      .array(paymentSchema.extend({ reservedCents: z.int() }))
+      .describe('Pending and failed payments'),
+    reservedCents: z
+      .int()
+      .describe('The part of dueCents that pending payments hold'),
+    link: orderLinkSchema.nullable(),
+    needsStockRemoval: z
+      .boolean()
+      .describe(
+        "True after the seller's cancellation, until the lots are removed",
+      ),
     isAltered: z.boolean(),
     verification: verificationSchema,
   })

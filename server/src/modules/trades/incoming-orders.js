@@ -1,0 +1,127 @@
+// Another business's sale, as its recipient sees it before confirming.
+import { RuleError } from '@dawnstall/domain/errors';
+import { readSnapshot, runLinkedTransaction } from '../../db/transactions.js';
+import { ApiError, requireRecord } from '../../errors.js';
+import {
+  findReceivedOrderLink,
+  updateOrderLink,
+} from '../links/order-queries.js';
+import { getVerifiedOrder } from './order-revisions.js';
+import { findOrderParty } from './queries.js';
+import { notifyAboutOrder } from './trade-notifications.js';
+
+function redactPayment(payment) {
+  return {
+    ...payment,
+    side: 'payable',
+    accountId: null,
+    accountName: null,
+    providerRef: null,
+  };
+}
+
+/** Returns the fields that turn the seller's order into the recipient's view of it. */
+export function createRecipientFields({
+  recipientCounterpartyId,
+  sellerName,
+  businessDate,
+}) {
+  return {
+    direction: 'purchase',
+    counterpartyId: recipientCounterpartyId,
+    counterparty: { name: sellerName, isWalkIn: false },
+    businessDate,
+  };
+}
+
+export async function getIncomingOrder(context, id, orderLink) {
+  const sale = await getVerifiedOrder(
+    { ...context, businessId: orderLink.sellerBusinessId },
+    id,
+  );
+  return {
+    ...sale,
+    ...createRecipientFields(orderLink),
+    lines: sale.lines.map(line => ({ ...line, offInventory: false })),
+    payments: sale.payments.map(redactPayment),
+    paymentAttempts: sale.paymentAttempts.map(redactPayment),
+    verification: { ...sale.verification, sequenceNumber: null },
+  };
+}
+
+/** Returns the business's own order `id`, or else the incoming one. */
+export function getVisibleOrder(context, id) {
+  return readSnapshot(context, async snapshot => {
+    if (await findOrderParty(snapshot, id)) {
+      return getVerifiedOrder(snapshot, id);
+    }
+    return getIncomingOrder(
+      snapshot,
+      id,
+      await getReceivedOrderLink(snapshot, id),
+    );
+  });
+}
+
+export async function getReceivedOrderLink(context, id) {
+  const orderLink = await findReceivedOrderLink(context, id);
+  if (!orderLink && (await findOrderParty(context, id))) {
+    throw new ApiError(
+      403,
+      'not_permitted',
+      `order (${id}) was not sent to this business`,
+    );
+  }
+  return requireRecord(orderLink, 'order', id);
+}
+
+/** Runs `callback(transaction, sellerTransaction, orderLink)` under both businesses' locks. */
+export async function runReceivedOrderTransaction(context, id, callback) {
+  const { sellerBusinessId } = await getReceivedOrderLink(context, id);
+  return runLinkedTransaction(
+    context,
+    sellerBusinessId,
+    async (transaction, sellerTransaction) =>
+      callback(
+        transaction,
+        sellerTransaction,
+        await getReceivedOrderLink(transaction, id),
+      ),
+  );
+}
+
+export function assertOrderAwaitsConfirmation(id, { status }) {
+  if (status === 'withdrawn') {
+    throw new RuleError('order_cancelled', `order (${id}) is cancelled`);
+  }
+  if (status === 'confirmed') {
+    throw new RuleError(
+      'order_already_confirmed',
+      `order (${id}) is confirmed`,
+    );
+  }
+}
+
+export function disputeOrder(context, id, disputeReason) {
+  return runReceivedOrderTransaction(
+    context,
+    id,
+    async (transaction, sellerTransaction, orderLink) => {
+      assertOrderAwaitsConfirmation(id, orderLink);
+      const sale = await getVerifiedOrder(sellerTransaction, id);
+      if (sale.link.disputeReason !== disputeReason) {
+        await updateOrderLink(sellerTransaction, id, {
+          status: 'disputed',
+          disputeReason,
+        });
+        await notifyAboutOrder(
+          sellerTransaction,
+          'order_disputed',
+          sale,
+          disputeReason,
+        );
+      }
+      return getIncomingOrder(transaction, id, orderLink);
+    },
+  );
+}

@@ -1,0 +1,40 @@
+import sql from 'sql-template-tag';
+
+const DUPLICATE_WINDOW_DAYS = 2;
+const MAX_DUPLICATE_CANDIDATES = 20;
+
+export function findOrderParty({ db, businessId }, id) {
+  return db.queryRow(sql`
+    SELECT counterparty_id, direction FROM trade_orders
+    WHERE business_id = ${businessId} AND id = ${id}`);
+}
+
+/** Lists the counterparty's orders that have an amount due, oldest first. */
+export function listOpenOrders({ db, businessId }, counterpartyId, direction) {
+  return db.queryRows(sql`
+    SELECT id AS order_id FROM trade_orders
+    WHERE counterparty_id = ${counterpartyId} AND business_id = ${businessId}
+      AND direction = ${direction} AND status <> 'paid' AND status <> 'cancelled'
+    ORDER BY business_date, occurred_at, sequence_number`);
+}
+
+/**
+ * Lists the purchases typed in around `businessDate` that an incoming order could replace. One is
+ * likely to be the same delivery when it has the same counterparty or total.
+ */
+export function listReplaceablePurchases(
+  { db, businessId },
+  { businessDate, counterpartyId, totalCents },
+) {
+  return db.queryRows(sql`
+    SELECT id, number, occurred_at, business_date, total_cents, paid_cents,
+      (SELECT json_build_object('name', name, 'isWalkIn', is_walk_in) FROM counterparties
+       WHERE business_id = ${businessId} AND id = purchase.counterparty_id) AS counterparty,
+      (counterparty_id = ${counterpartyId} OR total_cents = ${totalCents}) IS TRUE AS is_likely
+    FROM trade_orders purchase
+    WHERE business_id = ${businessId} AND direction = 'purchase'
+      AND status IN ('issued', 'partially_paid', 'paid') AND confirmed_at IS NULL
+      AND business_date BETWEEN ${businessDate}::date - ${DUPLICATE_WINDOW_DAYS}::integer
+        AND ${businessDate}::date + ${DUPLICATE_WINDOW_DAYS}::integer
+    ORDER BY is_likely DESC, occurred_at DESC LIMIT ${MAX_DUPLICATE_CANDIDATES}`);
+}

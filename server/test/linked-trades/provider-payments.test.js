@@ -1,0 +1,70 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { runCounterpartyTransaction } from '../../src/modules/trades/linked-transactions.js';
+import {
+  failPayment,
+  settlePayment,
+} from '../../src/modules/trades/payment-status.js';
+import { postPayment } from '../../src/modules/trades/post-payment.js';
+import { createOwnerContext } from '../support/contexts.js';
+import {
+  confirmOrder,
+  createLinkedPair,
+  createTradingPair,
+  getPairBalances,
+  postLumpPayment,
+  sendSale,
+} from '../support/linked-trades.js';
+import { getOrder } from '../support/trades.js';
+
+function runAsSeller({ seller, counterparty }, callback) {
+  return runCounterpartyTransaction(
+    createOwnerContext(seller),
+    counterparty.id,
+    callback,
+  );
+}
+
+function createPendingPayment(pair, orderId) {
+  return runAsSeller(pair, transaction =>
+    postPayment(transaction, {
+      id: randomUUID(),
+      counterpartyId: pair.counterparty.id,
+      side: 'receivable',
+      amountCents: 10000,
+      method: 'bank',
+      providerRef: randomUUID(),
+      allocations: [{ orderId }],
+    }),
+  );
+}
+
+test('keeps the excess of a late success as a prepayment in both ledgers', async () => {
+  const pair = await createLinkedPair();
+  const { id } = await createPendingPayment(pair, pair.order.id);
+  await runAsSeller(pair, transaction => failPayment(transaction, id));
+  await postLumpPayment(pair.seller, pair.counterparty.id, {
+    amountCents: 7000,
+  });
+
+  const payment = await runAsSeller(pair, transaction =>
+    settlePayment(transaction, id),
+  );
+
+  expect(payment).toMatchObject({ status: 'succeeded', allocatedCents: 3000 });
+  expect(await getPairBalances(pair)).toEqual([-7000, 7000]);
+});
+
+test('mirrors a payment that was pending when its order was confirmed', async () => {
+  const pair = await createTradingPair();
+  const sale = await sendSale(pair);
+  const { id } = await createPendingPayment(pair, sale.id);
+  await confirmOrder(pair.recipient, sale);
+
+  await runAsSeller(pair, transaction => settlePayment(transaction, id));
+
+  expect(await getOrder(pair.recipient, sale.id)).toMatchObject({
+    status: 'paid',
+    payments: [{ providerRef: null }],
+  });
+});
