@@ -12,6 +12,7 @@ import { ledgerRoutes } from './modules/ledger/routes.js';
 import { marketRoutes } from './modules/market/routes.js';
 import { memberRoutes } from './modules/members/routes.js';
 import { notificationRoutes } from './modules/notifications/routes.js';
+import { onboardingRoutes } from './modules/onboarding/routes.js';
 import { orderRoutes } from './modules/orders/routes.js';
 import { planRoutes } from './modules/plans/routes.js';
 import { productRoutes } from './modules/products/routes.js';
@@ -36,6 +37,7 @@ export const routes = [
   ...marketRoutes,
   ...memberRoutes,
   ...notificationRoutes,
+  ...onboardingRoutes,
   ...orderRoutes,
   ...planRoutes,
   ...productRoutes,

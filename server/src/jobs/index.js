@@ -1,3 +1,11 @@
+import { authPurgeJob } from '../modules/auth/purge.js';
 import { appointmentDeliveryJob } from '../modules/market/delivery.js';
+import { onboardingDeliveryJob } from '../modules/onboarding/submissions.js';
+import { uploadPurgeJob } from '../modules/uploads/purge.js';
 
-export const jobs = [appointmentDeliveryJob];
+export const jobs = [
+  authPurgeJob,
+  onboardingDeliveryJob,
+  uploadPurgeJob,
+  appointmentDeliveryJob,
+];

@@ -1,4 +1,4 @@
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { InputError } from '@dawnstall/domain/errors';
 import {
@@ -55,4 +55,8 @@ export async function writeImageFile(context, uploadKey, bytes) {
 
 export function readImageFile(context, uploadKey) {
   return readFile(getImagePath(context, uploadKey));
+}
+
+export function removeImageFile(context, uploadKey) {
+  return rm(getImagePath(context, uploadKey), { force: true });
 }

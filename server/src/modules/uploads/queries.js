@@ -1,9 +1,23 @@
 import sql from 'sql-template-tag';
 
-export function insertUpload({ db, businessId, userId, now }, id) {
+const IS_UNATTACHED = sql`NOT EXISTS (
+  SELECT FROM upload_attachments WHERE business_id = uploads.business_id AND upload_id = uploads.id
+)`;
+
+export function insertUpload(
+  { db, businessId, userId, now },
+  { id, expiresAt },
+) {
   return db.queryRows(sql`
-    INSERT INTO uploads (business_id, id, created_by, created_at)
-    VALUES (${businessId}, ${id}, ${userId}, ${now})`);
+    INSERT INTO uploads (business_id, id, created_by, created_at, expires_at)
+    VALUES (${businessId}, ${id}, ${userId}, ${now}, ${expiresAt})`);
+}
+
+export async function countUploadsSince({ db, businessId }, startInstant) {
+  const { uploadCount } = await db.queryRow(sql`
+    SELECT count(*) AS upload_count FROM uploads
+    WHERE business_id = ${businessId} AND created_at > ${startInstant}`);
+  return uploadCount;
 }
 
 /** Finds the upload only while `userId` is an active member of its business. */
@@ -13,7 +27,11 @@ export function findUploadAccess({ db, userId }, { businessId, id }) {
       ARRAY(
         SELECT capability FROM upload_attachments
         WHERE business_id = uploads.business_id AND upload_id = uploads.id
-      ) AS capabilities
+      ) AS capabilities,
+      (
+        SELECT bool_and(NOT is_sensitive) IS TRUE FROM upload_attachments
+        WHERE business_id = uploads.business_id AND upload_id = uploads.id
+      ) AS is_cacheable
     FROM uploads
     JOIN members ON members.business_id = uploads.business_id
       AND members.user_id = ${userId} AND members.status = 'active'
@@ -23,10 +41,58 @@ export function findUploadAccess({ db, userId }, { businessId, id }) {
 export function insertAttachment(
   { db, businessId },
   uploadId,
-  { recordType, recordId, capability },
+  { recordType, recordId, capability, isSensitive = false },
 ) {
   return db.queryRows(sql`
-    INSERT INTO upload_attachments (business_id, upload_id, record_type, record_id, capability)
-    VALUES (${businessId}, ${uploadId}, ${recordType}, ${recordId}, ${capability})
+    WITH retained AS (
+      UPDATE uploads SET expires_at = NULL WHERE business_id = ${businessId} AND id = ${uploadId}
+    )
+    INSERT INTO upload_attachments
+      (business_id, upload_id, record_type, record_id, capability, is_sensitive)
+    VALUES (${businessId}, ${uploadId}, ${recordType}, ${recordId}, ${capability}, ${isSensitive})
     ON CONFLICT DO NOTHING`);
+}
+
+export function deleteAttachments(
+  { db, businessId },
+  uploadIds,
+  { recordType, recordId },
+) {
+  return db.queryRows(sql`
+    DELETE FROM upload_attachments
+    WHERE business_id = ${businessId} AND upload_id = ANY (${uploadIds})
+      AND record_type = ${recordType} AND record_id = ${recordId}`);
+}
+
+/** Expires those of `uploadIds` that have no attachment. */
+export function expireUnattachedUploads({ db, businessId, now }, uploadIds) {
+  return db.queryRows(sql`
+    UPDATE uploads SET expires_at = ${now}
+    WHERE business_id = ${businessId} AND id = ANY (${uploadIds}) AND ${IS_UNATTACHED}`);
+}
+
+/** Includes every unattached upload, which may be a document that was never saved. */
+export async function expireSensitiveUploads({ db, businessId, now }) {
+  await db.queryRows(sql`
+    DELETE FROM upload_attachments WHERE business_id = ${businessId} AND is_sensitive`);
+  await db.queryRows(sql`
+    UPDATE uploads SET expires_at = ${now} WHERE business_id = ${businessId} AND ${IS_UNATTACHED}`);
+}
+
+export function listExpiredUploads({ db, clock }, limit) {
+  return db.queryRows(sql`
+    SELECT business_id, id FROM uploads WHERE expires_at <= ${clock.getInstant()}
+    ORDER BY expires_at LIMIT ${limit}`);
+}
+
+/** Also releases the id, so that the image can be uploaded again. Returns the row if it was expired. */
+export function deleteExpiredUpload({ db, businessId, now }, id) {
+  return db.queryRow(sql`
+    WITH deleted AS (
+      DELETE FROM uploads WHERE business_id = ${businessId} AND id = ${id} AND expires_at <= ${now}
+      RETURNING business_id, id
+    ), released AS (
+      DELETE FROM idempotency_keys WHERE (business_id, id) IN (TABLE deleted)
+    )
+    SELECT id FROM deleted`);
 }

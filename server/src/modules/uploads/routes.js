@@ -26,10 +26,12 @@ export const uploadRoutes = [
     params: uploadKeySchema,
     responseMediaType: IMAGE_MEDIA_TYPE,
     async handle(context, { params, honoContext }) {
-      const bytes = await readUpload(context, params);
+      const { bytes, isCacheable } = await readUpload(context, params);
       honoContext.header(
         'Cache-Control',
-        `private, max-age=${CACHE_SECONDS}, immutable`,
+        isCacheable
+          ? `private, max-age=${CACHE_SECONDS}, immutable`
+          : 'private, no-store',
       );
       honoContext.header('Vary', 'Authorization');
       return bytes;

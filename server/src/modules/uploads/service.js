@@ -1,10 +1,30 @@
 import { hash } from 'node:crypto';
+import { addMilliseconds, DAY_MS } from '@dawnstall/domain/dates';
 import { hasCapability } from '@dawnstall/domain/permissions';
 import { createIdempotently } from '../../db/transactions.js';
-import { NotFoundError } from '../../errors.js';
+import { ApiError, NotFoundError } from '../../errors.js';
 import { readImageFile, sanitizeJpeg, writeImageFile } from './image-files.js';
 import * as queries from './queries.js';
 import { formatImageUrl, parseImageUrl } from './schemas.js';
+
+const MAX_DAILY_UPLOAD_COUNT = 300;
+// As long as a session lasts, because a queued record attaches its uploads only when it syncs.
+const UNATTACHED_LIFETIME_MS = 90 * DAY_MS;
+
+async function assertUploadQuota(transaction) {
+  const uploadCount = await queries.countUploadsSince(
+    transaction,
+    addMilliseconds(transaction.now, -DAY_MS),
+  );
+  if (uploadCount >= MAX_DAILY_UPLOAD_COUNT) {
+    throw new ApiError(
+      429,
+      'upload_quota_exceeded',
+      `uploadCount (${uploadCount}) has reached the quota for 24 hours`,
+      { maxCount: MAX_DAILY_UPLOAD_COUNT },
+    );
+  }
+}
 
 export async function createUpload(context, { id, file }) {
   const bytes = Buffer.from(await file.arrayBuffer());
@@ -15,7 +35,11 @@ export async function createUpload(context, { id, file }) {
     operation: 'createUpload',
     content: { id, fileHash: hash('sha256', bytes) },
     async create(transaction) {
-      await queries.insertUpload(transaction, id);
+      await assertUploadQuota(transaction);
+      await queries.insertUpload(transaction, {
+        id,
+        expiresAt: addMilliseconds(transaction.now, UNATTACHED_LIFETIME_MS),
+      });
       // The file is flushed before the row commits, so a committed upload is always readable.
       await writeImageFile(transaction, uploadKey, sanitizedBytes);
       return upload;
@@ -24,8 +48,7 @@ export async function createUpload(context, { id, file }) {
   });
 }
 
-async function canReadUpload(context, uploadKey) {
-  const access = await queries.findUploadAccess(context, uploadKey);
+function canReadUpload(context, access) {
   return (
     Boolean(access) &&
     (access.createdBy === context.userId ||
@@ -36,25 +59,39 @@ async function canReadUpload(context, uploadKey) {
 }
 
 export async function readUpload(context, uploadKey) {
-  if (!(await canReadUpload(context, uploadKey))) {
+  const access = await queries.findUploadAccess(context, uploadKey);
+  if (!canReadUpload(context, access)) {
     throw new NotFoundError('upload', uploadKey.id);
   }
-  return readImageFile(context, uploadKey);
+  return {
+    bytes: await readImageFile(context, uploadKey),
+    isCacheable: access.isCacheable,
+  };
 }
 
 /**
  * Links `imageUrls` to a record. `attachment` is `{ recordType, recordId, capability }`; members
  * with `capability` can then read the images. The caller must already be able to read each one, so
- * attaching cannot disclose another member's image.
+ * attaching cannot disclose another member's image. `isSensitive: true` forbids caching them.
  */
 export async function attachUploads(transaction, imageUrls, attachment) {
   for (const uploadKey of imageUrls.map(parseImageUrl)) {
     if (
       uploadKey.businessId !== transaction.businessId ||
-      !(await canReadUpload(transaction, uploadKey))
+      !canReadUpload(
+        transaction,
+        await queries.findUploadAccess(transaction, uploadKey),
+      )
     ) {
       throw new NotFoundError('upload', uploadKey.id);
     }
     await queries.insertAttachment(transaction, uploadKey.id, attachment);
   }
+}
+
+/** Unlinks `imageUrls` from a record. An image that no other record has is then purged. */
+export async function detachUploads(transaction, imageUrls, attachment) {
+  const uploadIds = imageUrls.map(imageUrl => parseImageUrl(imageUrl).id);
+  await queries.deleteAttachments(transaction, uploadIds, attachment);
+  await queries.expireUnattachedUploads(transaction, uploadIds);
 }

@@ -1,6 +1,8 @@
+import { onboardingNotificationTypes } from './onboarding';
 import { stockNotificationTypes } from './stock';
 
 /** Each type also has a `title` and a `message` under `notificationTypes` in its feature's translations. */
 export const NOTIFICATION_TYPES = {
+  ...onboardingNotificationTypes,
   ...stockNotificationTypes,
 };
