@@ -1,0 +1,116 @@
+import { FREE_MEMBER_LIMIT } from '@dawnstall/domain/plans';
+import { useTranslation } from 'react-i18next';
+import { Linking, StyleSheet } from 'react-native';
+import { usePlanQuery } from '../../api/plan';
+import { TextButton } from '../../components/Button';
+import { Screen, ScreenContent } from '../../components/layout/Screen';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { Notice } from '../../components/Notice';
+import { showError } from '../../components/overlays/Dialog';
+import { QueryView } from '../../components/QueryView';
+import { Column, Row } from '../../components/Stack';
+import { Caption } from '../../components/Text';
+import { useServices } from '../../services/ServicesContext';
+import { useBusiness, useCapability } from '../../store/session';
+import { formatInstant } from '../../utils/formatDates';
+import { formatError } from '../../utils/formatError';
+import { CurrentPlanCard } from './CurrentPlanCard';
+import { ManagementFooter, NoticeFooter, PurchaseFooter } from './PlanFooters';
+import { ProOfferCard } from './ProOfferCard';
+import { usePlanPurchase } from './usePlanPurchase';
+
+function useWarning(plan, refusal) {
+  const { t } = useTranslation();
+  const business = useBusiness();
+  if (plan.planTier === 'pro') {
+    const date = formatInstant(plan.planExpiresAt, business, 'monthDay');
+    return (
+      plan.subscription.status === 'grace' && t('plan.graceMessage', { date })
+    );
+  }
+  if (business.isReadOnly) {
+    return t('plan.readOnly.message');
+  }
+  return refusal
+    ? formatError(refusal)
+    : plan.memberCount > FREE_MEMBER_LIMIT && t('plan.expiredMessage');
+}
+
+/** Both stores require the renewal terms and these links beside the offer. */
+function SubscriptionTerms() {
+  const { t } = useTranslation();
+  const { billing, config } = useServices();
+  const links = [
+    { label: t('plan.terms'), url: config.termsUrl },
+    { label: t('plan.privacy'), url: config.privacyUrl },
+  ].filter(link => link.url);
+  return (
+    <Column>
+      <Caption align="center">
+        {t('plan.renewalTerms', { store: t(`plan.stores.${billing.store}`) })}
+      </Caption>
+      <Row canWrap gap="xl" style={styles.links}>
+        {links.map(({ label, url }) => (
+          <TextButton
+            key={label}
+            role="link"
+            label={label}
+            onPress={() => Linking.openURL(url).catch(showError)}
+          />
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+function PlanContent({ plan, refusal, onUpgrade }) {
+  const { t } = useTranslation();
+  const canBuy = useCapability('manageBusiness');
+  const checkout = usePlanPurchase(plan, { onUpgrade });
+  const warning = useWarning(plan, refusal);
+  const isFree = plan.planTier === 'free';
+  const OwnerFooter = isFree ? PurchaseFooter : ManagementFooter;
+  return (
+    <>
+      <ScreenContent canRefresh>
+        {warning && <Notice tone="warning" message={warning} />}
+        <CurrentPlanCard plan={plan} />
+        <ProOfferCard />
+        {canBuy && isFree && <SubscriptionTerms />}
+      </ScreenContent>
+      {canBuy ? (
+        <OwnerFooter plan={plan} checkout={checkout} />
+      ) : (
+        <NoticeFooter message={t('plan.ownerOnly')} />
+      )}
+    </>
+  );
+}
+
+/** With a `refusal` param (`{ code, details }`), it gives that reason and closes after an upgrade. */
+export function PlanScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const query = usePlanQuery({ staleTime: 0 });
+  const refusal = route.params?.refusal;
+
+  function returnToForm() {
+    if (refusal && navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <Screen>
+      <StackHeader title={t('plan.title')} />
+      <QueryView query={query}>
+        {plan => (
+          <PlanContent plan={plan} refusal={refusal} onUpgrade={returnToForm} />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: { justifyContent: 'center', rowGap: 0 },
+});

@@ -1,0 +1,3 @@
+import { PlanScreen } from './PlanScreen';
+
+export const planScreens = { Plan: PlanScreen };
