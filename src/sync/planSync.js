@@ -6,6 +6,7 @@ import { verifySubscription } from '../api/plan';
 import { selectIsOnline, useConnectionStore } from '../store/connection';
 import { useOfflineQueueStore } from '../store/offlineQueue';
 import { useSessionStore } from '../store/session';
+import { createRetryTimer } from './retryTimer';
 import { resendQueueItem } from './submitRecord';
 
 /** Resolves to the plan. The store keeps offering the receipt until the server has accepted it. */
@@ -23,16 +24,19 @@ export async function deliverReceipt(billing, receipt, businessId) {
  * reports one, on reconnection and on return to the foreground. Returns the function that stops it.
  */
 export function startReceiptDelivery(billing, businessId) {
-  const refusedProofs = new Set();
+  const retryTimer = createRetryTimer(deliverUnfinishedReceipts);
+  let isStopped = false;
 
   async function deliverUnfinishedReceipts() {
-    // A phone without a store has none, and every other failure is retried on the next trigger.
+    // A phone without a store has no receipts.
     const receipts = await billing.listUnfinishedReceipts().catch(() => []);
     for (const receipt of receipts) {
-      if (!refusedProofs.has(receipt.proof)) {
-        await deliverReceipt(billing, receipt, businessId).catch(
-          error => isRefusal(error) && refusedProofs.add(receipt.proof),
-        );
+      try {
+        await deliverReceipt(billing, receipt, businessId);
+      } catch (error) {
+        if (!isRefusal(error) && !isStopped) {
+          retryTimer.scheduleRetry();
+        }
       }
     }
   }
@@ -42,6 +46,7 @@ export function startReceiptDelivery(billing, businessId) {
     state => state === 'active' && deliverUnfinishedReceipts(),
   );
   const stopFunctions = [
+    retryTimer.cancelRetry,
     () => appStateSubscription.remove(),
     billing.subscribe(deliverUnfinishedReceipts),
     useConnectionStore.subscribe((connection, previousConnection) => {
@@ -51,7 +56,10 @@ export function startReceiptDelivery(billing, businessId) {
     }),
   ];
   deliverUnfinishedReceipts();
-  return () => stopFunctions.forEach(stopListener => stopListener());
+  return () => {
+    isStopped = true;
+    stopFunctions.forEach(stopListener => stopListener());
+  };
 }
 
 function hasProPlan({ businesses }, businessId) {
