@@ -7,6 +7,7 @@ import {
 import { name as appName } from './app.json';
 import { App } from './src/App';
 import { config } from './src/config';
+import { billing } from './src/services/native/billing';
 import { datePicker } from './src/services/native/datePicker';
 import { imagePicker } from './src/services/native/imagePicker';
 import { imageStorage } from './src/services/native/imageStorage';
@@ -27,6 +28,7 @@ const services = {
   network,
   permissions,
   pdf,
+  billing,
   secureStorage,
   sharing,
   storage,

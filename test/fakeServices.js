@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { createFakeBilling } from './fakeBilling';
 import { createFakePdf } from './fakePdf';
 
 export const PHOTO_PATH = join(__dirname, 'receipt.jpg');
@@ -67,6 +68,7 @@ export function createFakeServices(business) {
     },
     sharing: { shareText: jest.fn(async () => {}) },
     pdf: createFakePdf(),
+    billing: createFakeBilling(),
     secureStorage: createFakeStorage(
       business && { sessionToken: business.token },
     ),

@@ -1,3 +1,4 @@
+import { billing } from './billing';
 import { datePicker } from './datePicker';
 import { imagePicker, imageStorage } from './images';
 import { network } from './network';
@@ -18,6 +19,7 @@ export const services = {
   network,
   permissions,
   pdf,
+  billing,
   secureStorage: createBrowserStorage('secure:'),
   sharing,
   storage: createBrowserStorage('storage:'),

@@ -2,6 +2,7 @@ import { catalogueScreens } from '../screens/catalogue';
 import { counterpartyScreens } from '../screens/counterparties';
 import { financeScreens } from '../screens/finance';
 import { notificationScreens } from '../screens/notifications';
+import { planScreens } from '../screens/plan';
 import { profileScreens } from '../screens/profile';
 import { staffScreens } from '../screens/staff';
 import { stockScreens } from '../screens/stock';
@@ -16,6 +17,7 @@ export const businessScreens = {
   ...counterpartyScreens,
   ...financeScreens,
   ...notificationScreens,
+  ...planScreens,
   ...profileScreens,
   ...staffScreens,
   ...stockScreens,

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import NativeStoreBilling from './NativeStoreBilling';
 
 /**
+ * A product's `period` is an ISO 8601 duration. A receipt's `proof` is what the server verifies.
  * A failure's `code` is `purchase_cancelled`, `purchase_pending`, `purchase_failed`,
  * `already_subscribed` or `store_unavailable`.
  */
