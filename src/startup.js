@@ -7,10 +7,12 @@ import {
 import { configureClientId } from './api/tradeChannel';
 import { closeAllOverlays } from './components/overlays/overlayStore';
 import { applyLanguage } from './i18n';
+import { showCheckpointWarning } from './screens/verification/checkpointDialogs';
 import { configureDeviceStorage } from './store/deviceStorage';
 import { restoreOfflineQueue } from './store/offlineQueue';
 import { restoreSession, useSessionStore } from './store/session';
 import { restoreSettings, useSettingsStore } from './store/settings';
+import { startChainMonitor } from './sync/chainMonitor';
 import { startConnectionMonitor } from './sync/connectionMonitor';
 import { startQueueSync } from './sync/queueSync';
 import { startRealtimeSync } from './sync/realtimeSync';
@@ -54,6 +56,7 @@ export function startBackgroundTasks(services) {
     startConnectionMonitor(services.network),
     startQueueSync(),
     startRealtimeSync(),
+    startChainMonitor(showCheckpointWarning),
     closeAllOverlays,
     () => queryClient.clear(),
   ];

@@ -128,6 +128,7 @@ export function createReceipt(
     total: formatCents(order.totalCents),
     totalInCapitals: formatCapitals(serializeAmount(order.totalCents), {
       outSymbol: false,
+      forceZheng: true,
     }),
     paymentRows: isPublic ? [] : createPaymentRows(order, labels),
     issuerRows: createRows(

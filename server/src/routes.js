@@ -1,3 +1,4 @@
+import { auditRoutes } from './modules/audit/routes.js';
 import { authRoutes } from './modules/auth/routes.js';
 import { businessRoutes } from './modules/businesses/routes.js';
 import { counterpartyRoutes } from './modules/counterparties/routes.js';
@@ -23,6 +24,7 @@ import { tradeRoutes } from './modules/trades/routes.js';
 import { uploadRoutes } from './modules/uploads/routes.js';
 
 export const routes = [
+  ...auditRoutes,
   ...authRoutes,
   ...businessRoutes,
   ...counterpartyRoutes,

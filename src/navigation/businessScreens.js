@@ -8,6 +8,7 @@ import { staffScreens } from '../screens/staff';
 import { stockScreens } from '../screens/stock';
 import { syncScreens } from '../screens/sync';
 import { tradeScreens } from '../screens/trade';
+import { verificationScreens } from '../screens/verification';
 import { TabNavigator } from './TabNavigator';
 
 /** The root stack of a signed-in member, by route name. Each feature lists its own screens. */
@@ -23,4 +24,5 @@ export const businessScreens = {
   ...stockScreens,
   ...syncScreens,
   ...tradeScreens,
+  ...verificationScreens,
 };

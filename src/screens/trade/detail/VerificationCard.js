@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import Clock from 'lucide-react-native/icons/clock';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +10,7 @@ import { DetailRow, ListRow } from '../../../components/lists/ListRow';
 import { Notice } from '../../../components/Notice';
 import { openOverlay } from '../../../components/overlays/overlayStore';
 import { Sheet } from '../../../components/overlays/Sheet';
+import { ShortHash } from '../../../components/receipts/ShortHash';
 import { Column } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { colors } from '../../../theme';
@@ -60,17 +63,13 @@ function VerificationSheet({ order, onClose }) {
 
 export function VerificationCard({ order }) {
   const { t } = useTranslation();
-  const { failure, differences } = order.verification;
-  const shortHash = (
-    <Text variant="code" color="textSecondary">
-      {`${order.hash.slice(0, 8)}…${order.hash.slice(-8)}`}
-    </Text>
-  );
+  const navigation = useNavigation();
+  const { failure, differences, sequenceNumber } = order.verification;
   return (
     <RowCard style={order.isAltered && styles.altered}>
       <ListRow
         {...useVerificationHeader(order)}
-        badge={shortHash}
+        badge={<ShortHash hash={order.hash} />}
         onPress={() => openOverlay(VerificationSheet, { order })}
         hasChevron
       />
@@ -86,6 +85,17 @@ export function VerificationCard({ order }) {
           />
           <DifferenceTable differences={differences} />
         </CardBody>
+      )}
+      {sequenceNumber !== null && (
+        <ListRow
+          leading={<IconAvatar icon={Clock} />}
+          title={t('verification.history.title')}
+          caption={t('verification.history.caption')}
+          onPress={() =>
+            navigation.navigate('OrderHistory', { orderId: order.id })
+          }
+          hasChevron
+        />
       )}
     </RowCard>
   );

@@ -1,0 +1,73 @@
+import { isEqual, keyBy, pick } from 'es-toolkit';
+import { readSnapshot } from '../../db/transactions.js';
+import { createPage } from '../../http/pagination.js';
+import { listRecordRevisions } from '../hash-chain/list-queries.js';
+import { readSignedPayload } from '../hash-chain/signed-payload.js';
+import { getOrderWithLines } from '../orders/service.js';
+import { listMembersByUserIds } from './queries.js';
+
+/** Lists the payments that differ between two states, which tells what any action did to them. */
+function listChangedPayments(record, previousRecord) {
+  const previousPayments = keyBy(
+    previousRecord?.payments ?? [],
+    payment => payment.id,
+  );
+  return record.payments
+    .filter(payment => !isEqual(payment, previousPayments[payment.id]))
+    .map(({ id, method, amountCents, allocatedCents }) => ({
+      id,
+      method,
+      amountCents:
+        Math.abs(
+          allocatedCents - (previousPayments[id]?.allocatedCents ?? 0),
+        ) || amountCents,
+    }));
+}
+
+function createChange(payload, { previousPayload, membersByUserId }) {
+  const member = membersByUserId[payload.userId];
+  return {
+    action: payload.action,
+    recordedAt: payload.recordedAt,
+    userId: payload.userId ?? null,
+    member: member ? pick(member, ['name', 'permission']) : null,
+    totalCents: payload.record.totalCents,
+    // An unsigned predecessor (null) gives nothing to compare with.
+    payments:
+      previousPayload === null
+        ? []
+        : listChangedPayments(payload.record, previousPayload?.record),
+  };
+}
+
+/** Lists an order's revisions, newest first. Only signed payloads are reported. */
+export function listOrderHistory(context, orderId, { limit, cursor }) {
+  return readSnapshot(context, async snapshot => {
+    await getOrderWithLines(snapshot, orderId);
+    const revisions = await listRecordRevisions(snapshot, {
+      recordType: 'order',
+      recordId: orderId,
+      endSequenceNumber: cursor?.[0],
+      limit: limit + 1,
+    });
+    const payloads = revisions.map(revision =>
+      readSignedPayload(snapshot, revision),
+    );
+    const members = await listMembersByUserIds(
+      snapshot,
+      payloads.map(payload => payload?.userId),
+    );
+    const membersByUserId = keyBy(members, member => member.userId);
+    const entries = revisions.map(({ sequenceNumber, hash }, index) => ({
+      sequenceNumber,
+      hash,
+      change:
+        payloads[index] &&
+        createChange(payloads[index], {
+          previousPayload: payloads[index + 1],
+          membersByUserId,
+        }),
+    }));
+    return createPage(entries, limit, entry => [entry.sequenceNumber]);
+  });
+}

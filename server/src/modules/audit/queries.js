@@ -1,0 +1,21 @@
+import sql from 'sql-template-tag';
+
+/** Lists orders from `startId` in id order. A run never reads a sequence number below 1. */
+export function listOrderKeys({ db, businessId }, { startId, limit }) {
+  return db.queryRows(sql`
+    SELECT id, number, (
+      SELECT true FROM chain_revisions
+      WHERE record_id = trade_order.id AND business_id = trade_order.business_id
+        AND record_type = 'order' AND sequence_number > 0 LIMIT 1
+    ) IS NOT NULL AS has_revision
+    FROM trade_orders trade_order
+    WHERE business_id = ${businessId} AND id >= ${startId} ORDER BY id LIMIT ${limit}`);
+}
+
+/** Returns each user's newest membership, which may be a removed one. */
+export function listMembersByUserIds({ db, businessId }, userIds) {
+  return db.queryRows(sql`
+    SELECT DISTINCT ON (user_id) user_id, name, permission FROM members
+    WHERE business_id = ${businessId} AND user_id = ANY (${userIds}::uuid[])
+    ORDER BY user_id, created_at DESC`);
+}

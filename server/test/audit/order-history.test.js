@@ -1,0 +1,83 @@
+import { beforeEach, expect, inject, test } from 'vitest';
+import { createTestBusiness, createTestMember } from '../support/businesses.js';
+import { readSuccessBody } from '../support/requests.js';
+import { tamperWithDatabase } from '../support/tampering.js';
+import { createSale, postPayment } from '../support/trades.js';
+
+let business;
+let clerk;
+let order;
+
+beforeEach(async () => {
+  business = await createTestBusiness();
+  clerk = await createTestMember(business, 'clerk');
+  await business.patch(`/members/${clerk.memberId}`, { name: 'Xiao Li' });
+  order = await createSale(business, {
+    payments: [{ amountCents: 30, method: 'cash' }],
+  });
+  business.app.clock.setInstant('2027-01-08T21:00:00Z');
+  await postPayment(clerk, order, { amountCents: 50, method: 'wechat' });
+});
+
+function getHistory(query = '') {
+  return readSuccessBody(business.get(`/orders/${order.id}/history?${query}`));
+}
+
+async function listChanges(query) {
+  return (await getHistory(query)).items.map(revision => revision.change);
+}
+
+test('lists who did what and when, newest first', async () => {
+  expect(await listChanges()).toMatchObject([
+    {
+      action: 'pay',
+      recordedAt: '2027-01-08T21:00:00.000Z',
+      member: { name: 'Xiao Li', permission: 'clerk' },
+      payments: [{ method: 'wechat', amountCents: 50 }],
+    },
+    {
+      action: 'issue',
+      recordedAt: '2027-01-08T20:00:00.000Z',
+      member: { permission: 'owner' },
+      totalCents: 200,
+      payments: [{ method: 'cash', amountCents: 30 }],
+    },
+  ]);
+});
+
+test("keeps a removed member's name", async () => {
+  await readSuccessBody(business.delete(`/members/${clerk.memberId}`));
+
+  expect((await listChanges())[0].member.name).toBe('Xiao Li');
+});
+
+test("compares a page's last revision with the next page's first", async () => {
+  expect((await listChanges('limit=1'))[0].payments).toHaveLength(1);
+});
+
+test('continues from nextCursor', async () => {
+  const { nextCursor } = await getHistory('limit=1');
+
+  expect(await listChanges(`cursor=${nextCursor}`)).toMatchObject([
+    { action: 'issue' },
+  ]);
+});
+
+test('withholds the content of an edited revision', async () => {
+  await tamperWithDatabase(inject('databaseUrl'), [
+    'UPDATE chain_revisions SET payload = replace(payload, $2, $3) WHERE record_id = $1',
+    order.id,
+    clerk.user.id,
+    business.user.id,
+  ]);
+
+  expect(await listChanges()).toMatchObject([null, { action: 'issue' }]);
+});
+
+test("hides another business's order", async () => {
+  const otherBusiness = await createTestBusiness();
+
+  expect((await otherBusiness.get(`/orders/${order.id}/history`)).status).toBe(
+    404,
+  );
+});
