@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Amount } from '../../components/Amount';
 import { Card, CardBody } from '../../components/Card';
 import { BarChart } from '../../components/charts/BarChart';
@@ -20,6 +20,10 @@ import {
   useOpenRecords,
   WEEK_DAY_COUNT,
 } from './series';
+
+const AXIS_LABEL_INTERVAL_DAYS = 9;
+/** The window width, at the default font scale, at which three tabs fit beside the period control. */
+const MIN_INLINE_CONTROL_WIDTH = 375;
 
 function TotalLink({ label, series, days }) {
   const openRecords = useOpenRecords();
@@ -40,6 +44,7 @@ export function ChartCard({ summary, dayCount, onDayCountChange }) {
   const { t } = useTranslation();
   const { direction } = useRoleLayout();
   const openRecords = useOpenRecords();
+  const { width, fontScale } = useWindowDimensions();
   const [selectedSeries, setSelectedSeries] = useState(null);
   const [selectedDate, setSelectedDate] = useState(null);
 
@@ -64,7 +69,7 @@ export function ChartCard({ summary, dayCount, onDayCountChange }) {
     if (dayCount === WEEK_DAY_COUNT) {
       return formatDay(date, 'weekday');
     }
-    return ageDays % WEEK_DAY_COUNT === 0 ? formatDay(date, 'monthDay') : null;
+    return ageDays % AXIS_LABEL_INTERVAL_DAYS === 0 ? formatDay(date, 'monthDay') : null;
   }
 
   function selectOrOpenDay(date) {
@@ -74,6 +79,19 @@ export function ChartCard({ summary, dayCount, onDayCountChange }) {
       setSelectedDate(date);
     }
   }
+
+  const isControlInline = seriesNames.length <= 3 && width / fontScale >= MIN_INLINE_CONTROL_WIDTH;
+  const periodControl = (
+          <SegmentedControl
+            label={t('home.chartPeriod')}
+            options={DAY_COUNTS.map(value => ({
+              value,
+              label: t('home.dayCount', { dayCount: value }),
+            }))}
+            value={dayCount}
+            onChange={onDayCountChange}
+          />
+);
 
   return (
     <Card isPadded={false}>
@@ -85,16 +103,7 @@ export function ChartCard({ summary, dayCount, onDayCountChange }) {
         value={series}
         onChange={setSelectedSeries}
         accessory={
-          <SegmentedControl
-            label={t('home.chartPeriod')}
-            options={DAY_COUNTS.map(value => ({
-              value,
-              label: t('home.dayCount', { dayCount: value }),
-            }))}
-            value={dayCount}
-            onChange={onDayCountChange}
-          />
-        }
+isControlInline && periodControl        }
         isInCard
       />
       <CardBody>
@@ -120,6 +129,7 @@ export function ChartCard({ summary, dayCount, onDayCountChange }) {
           selectedKey={selectedDay.businessDate}
           onSelect={selectOrOpenDay}
         />
+{!isControlInline && <View style={styles.footer}>{periodControl}</View>}
       </CardBody>
     </Card>
   );
@@ -134,5 +144,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
   },
+  footer: { alignItems: 'center' },
   chevron: { marginHorizontal: -spacing.xs },
 });
