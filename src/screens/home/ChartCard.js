@@ -69,7 +69,9 @@ export function ChartCard({ summary, dayCount, onDayCountChange }) {
     if (dayCount === WEEK_DAY_COUNT) {
       return formatDay(date, 'weekday');
     }
-    return ageDays % AXIS_LABEL_INTERVAL_DAYS === 0 ? formatDay(date, 'monthDay') : null;
+    return ageDays % AXIS_LABEL_INTERVAL_DAYS === 0
+      ? formatDay(date, 'monthDay')
+      : null;
   }
 
   function selectOrOpenDay(date) {
@@ -80,18 +82,19 @@ export function ChartCard({ summary, dayCount, onDayCountChange }) {
     }
   }
 
-  const isControlInline = seriesNames.length <= 3 && width / fontScale >= MIN_INLINE_CONTROL_WIDTH;
+  const isControlInline =
+    seriesNames.length <= 3 && width / fontScale >= MIN_INLINE_CONTROL_WIDTH;
   const periodControl = (
-          <SegmentedControl
-            label={t('home.chartPeriod')}
-            options={DAY_COUNTS.map(value => ({
-              value,
-              label: t('home.dayCount', { dayCount: value }),
-            }))}
-            value={dayCount}
-            onChange={onDayCountChange}
-          />
-);
+    <SegmentedControl
+      label={t('home.chartPeriod')}
+      options={DAY_COUNTS.map(value => ({
+        value,
+        label: t('home.dayCount', { dayCount: value }),
+      }))}
+      value={dayCount}
+      onChange={onDayCountChange}
+    />
+  );
 
   return (
     <Card isPadded={false}>
@@ -102,8 +105,7 @@ export function ChartCard({ summary, dayCount, onDayCountChange }) {
         }))}
         value={series}
         onChange={setSelectedSeries}
-        accessory={
-isControlInline && periodControl        }
+        accessory={isControlInline && periodControl}
         isInCard
       />
       <CardBody>
@@ -129,7 +131,7 @@ isControlInline && periodControl        }
           selectedKey={selectedDay.businessDate}
           onSelect={selectOrOpenDay}
         />
-{!isControlInline && <View style={styles.footer}>{periodControl}</View>}
+        {!isControlInline && <View style={styles.footer}>{periodControl}</View>}
       </CardBody>
     </Card>
   );

@@ -14,6 +14,7 @@ import { useCounterpartiesQuery } from '../../api/counterparties';
 import { createPendingOrder } from '../../api/pending/orders';
 import { useProductsQuery } from '../../api/products';
 import { formatQueueError } from '../../components/formatQueueItem';
+import { usePlanActionItems } from '../../components/plan/usePlanActionItems';
 import { useQueueItems } from '../../store/offlineQueue';
 import { useSessionStore } from '../../store/session';
 import { formatCounterpartyName } from '../../utils/formatNames';
@@ -137,6 +138,7 @@ function useOverdueActionItems({ overdueCustomers, businessDate }) {
 export function useActionItems(summary) {
   return [
     ...useQueueActionItems(),
+    ...usePlanActionItems(),
     ...useInvitationActionItems(),
     ...useOverdueActionItems(summary),
     ...useStockActionItems(summary.businessDate),

@@ -2,6 +2,7 @@ import { hasCapability } from '@dawnstall/domain/permissions';
 import { useNavigation } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Contact from 'lucide-react-native/icons/contact';
+import Crown from 'lucide-react-native/icons/crown';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Languages from 'lucide-react-native/icons/languages';
@@ -64,6 +65,13 @@ const MENU_ITEMS = [
     labelKey: 'onboarding.title',
     icon: Landmark,
     tone: 'info',
+    capability: 'manageBusiness',
+  },
+  {
+    routeName: 'Plan',
+    labelKey: 'plan.title',
+    icon: Crown,
+    tone: 'warning',
     capability: 'manageBusiness',
   },
   {

@@ -9,6 +9,7 @@ import { SyncBanner } from '../../components/layout/SyncBanner';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { DetailRow } from '../../components/lists/ListRow';
 import { confirmAction } from '../../components/overlays/Dialog';
+import { PlanPanel } from '../../components/plan/PlanPanel';
 import { Column } from '../../components/Stack';
 import { isUnsynced, useOfflineQueueStore } from '../../store/offlineQueue';
 import { useBusiness, useSessionStore } from '../../store/session';
@@ -49,6 +50,7 @@ export function ProfileScreen({ navigation }) {
             label={t('profile.signedInAs')}
             value={joinCaption(memberName, formatPhone(user.phone))}
           />
+          <PlanPanel />
         </BusinessCard>
         <OrphanedItemsNotice />
         <InvitationCards />
