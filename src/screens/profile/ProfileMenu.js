@@ -79,7 +79,7 @@ const MENU_ITEMS = [
     labelKey: 'collections.title',
     icon: QrCode,
     tone: 'info',
-    capability: 'viewFinance',
+    capability: 'trade',
   },
   {
     routeName: 'VerifyRecords',
