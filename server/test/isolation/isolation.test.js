@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { beforeAll, expect, test } from 'vitest';
-import { routes } from '../../src/routes.js';
 import { pool } from '../support/app.js';
 import { createTestBusiness } from '../support/businesses.js';
 import { describeRefusal, listAllItems } from '../support/requests.js';
@@ -17,9 +16,6 @@ import {
   postPayment,
   postSale,
 } from '../support/trades.js';
-
-const privateRoutes = routes.filter(route => route.access !== 'public');
-const businessRoutes = privateRoutes.filter(route => route.access !== 'user');
 
 let business;
 let otherBusiness;
@@ -39,40 +35,7 @@ beforeAll(async () => {
   });
 });
 
-async function requestRoute({ method, path }, headers) {
-  const response = await business.app.fetchResponse(
-    path.replaceAll(/{\w+}/g, order.id),
-    {
-      method: method.toUpperCase(),
-      headers: { ...headers, 'X-Business-Id': business.id },
-    },
-  );
-  return describeRefusal({
-    status: response.status,
-    body: await response.json(),
-  });
-}
-
-test.each(privateRoutes)('requires a token for $method $path', async route => {
-  expect(await requestRoute(route)).toBe('401 unauthenticated');
-});
-
-test.each(businessRoutes)(
-  'requires membership for $method $path',
-  async route => {
-    expect(await requestRoute(route, otherBusiness.headers)).toBe(
-      '403 not_a_member',
-    );
-  },
-);
-
 test.each([
-  ['read a product', client => client.get(`/products/${product.id}`)],
-  [
-    'change a product',
-    client => client.patch(`/products/${product.id}`, { name: 'Other' }),
-  ],
-  ['delete a product', client => client.delete(`/products/${product.id}`)],
   [
     'sell a product',
     client => postSale(client, { product, allowNegativeStock: true }),
@@ -87,23 +50,7 @@ test.each([
         costCents: 1,
       }),
   ],
-  [
-    'read a counterparty',
-    client => client.get(`/counterparties/${counterparty.id}`),
-  ],
-  [
-    'change a counterparty',
-    client =>
-      client.patch(`/counterparties/${counterparty.id}`, { name: 'Other' }),
-  ],
-  [
-    'delete a counterparty',
-    client => client.delete(`/counterparties/${counterparty.id}`),
-  ],
   ['sell to a counterparty', client => postSale(client, { counterparty })],
-  ['read an order', client => client.get(`/orders/${order.id}`)],
-  ['pay an order', client => postPayment(client, order, { amountCents: 1 })],
-  ['cancel an order', client => cancelOrder(client, order)],
   [
     'sell into an account',
     client =>

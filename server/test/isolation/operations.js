@@ -1,0 +1,109 @@
+// Builds a valid request for any operation of the OpenAPI file.
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { getToday } from '../support/finance.js';
+import { generatePhone } from '../support/requests.js';
+import {
+  createCounterparty,
+  createSale,
+  createStockedProduct,
+} from '../support/trades.js';
+import { createUpload } from '../support/uploads.js';
+
+const openApi = JSON.parse(
+  readFileSync(new URL('../../openapi.json', import.meta.url)),
+);
+
+export const operations = Object.entries(openApi.paths).flatMap(
+  ([path, operationsByMethod]) =>
+    Object.entries(operationsByMethod).map(([method, operation]) => ({
+      name: `${method.toUpperCase()} ${path}`,
+      method: method.toUpperCase(),
+      path,
+      bodySchema: operation.requestBody?.content['application/json']?.schema,
+      queryParameters: (operation.parameters ?? []).filter(
+        parameter => parameter.in === 'query' && parameter.required,
+      ),
+    })),
+);
+
+/** Values that a schema alone cannot supply, by field name. */
+const FIELD_FACTORIES = [
+  [/^productId$/, async member => (await createStockedProduct(member)).id],
+  [/^counterpartyId$/, async member => (await createCounterparty(member)).id],
+  [/^orderId$/, async member => (await createSale(member)).id],
+  [/^slot$/, () => '22:00-24:00'],
+  [/Url$/, async member => (await createUpload(member)).url],
+  [/phone$/i, generatePhone],
+  [/date$/i, getToday],
+];
+
+/** Builds the smallest value that satisfies `schema`. Records that it refers to belong to `member`. */
+async function buildValue(member, schema, fieldName = '') {
+  const [, createValue] =
+    FIELD_FACTORIES.find(([pattern]) => pattern.test(fieldName)) ?? [];
+  if (createValue) {
+    return createValue(member);
+  }
+  if (schema.$ref) {
+    return buildValue(
+      member,
+      openApi.components.schemas[schema.$ref.split('/').at(-1)],
+    );
+  }
+  if (schema.allOf) {
+    return Object.assign(
+      ...(await Promise.all(
+        schema.allOf.map(part => buildValue(member, part)),
+      )),
+    );
+  }
+  switch (schema.type) {
+    case 'object': {
+      const fields = {};
+      for (const name of schema.required ?? []) {
+        fields[name] = await buildValue(member, schema.properties[name], name);
+      }
+      return fields;
+    }
+    case 'array':
+      return [await buildValue(member, schema.items)];
+    case 'integer':
+      return 1;
+    case 'boolean':
+      return true;
+    default:
+      return schema.format === 'uuid'
+        ? randomUUID()
+        : (schema.enum?.[0] ?? '1');
+  }
+}
+
+/** Resolves to `{ status, body }`. `body` is empty for a response that is not JSON. */
+export async function sendRequest({ app, headers }, { method, url, body }) {
+  const response = await app.fetchResponse(url, {
+    method,
+    headers: { 'Content-Type': 'application/json', ...headers },
+    body: JSON.stringify(body),
+  });
+  const isJson = response.headers.get('Content-Type').includes('json');
+  return { status: response.status, body: isJson ? await response.json() : {} };
+}
+
+/** Builds a request that needs no records, for the checks that precede validation. */
+export function buildBareRequest({ method, path }) {
+  return { method, url: path.replaceAll(/{\w+}/g, randomUUID()) };
+}
+
+export async function buildValidRequest(member, operation, pathParams) {
+  const { method, path, bodySchema, queryParameters } = operation;
+  const query = new URLSearchParams();
+  for (const { name, schema } of queryParameters) {
+    query.set(name, await buildValue(member, schema, name));
+  }
+  return {
+    method,
+    url: `${path.replaceAll(/{(\w+)}/g, (_, name) => pathParams[name])}?${query}`,
+    body: bodySchema && (await buildValue(member, bodySchema)),
+  };
+}
