@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { createTextSchema, isPrintableText } from '../http/schemas.js';
+import { callGateway } from './signed-request.js';
+
+const MAX_MESSAGE_LENGTH = 200;
+const MAX_PAYMENT_URL_LENGTH = 512;
+
+export const collectionResultSchema = z.object({
+  status: z.enum(['pending', 'succeeded', 'failed']),
+  message: createTextSchema(MAX_MESSAGE_LENGTH).nullish(),
+});
+
+const replySchema = collectionResultSchema.extend({
+  paymentUrl: z.url({ protocol: /^https$/ }).max(MAX_PAYMENT_URL_LENGTH).refine(isPrintableText).nullish(),
+});
+
+/** Creates the `CollectionProvider` that calls a bank's or an acquirer's gateway. */
+export function createCollectionProvider(gateway) {
+  return {
+    createCollection(tradeId, amountCents, { providerRef, orderNumber, expiresAt, payee }) {
+      return callGateway(gateway, {
+        path: '/collections',
+        payload: { providerRef, tradeId, orderNumber, amountCents, currency: 'CNY', expiresAt, payee },
+        replySchema,
+      });
+    },
+    async closeCollection(providerRef) {
+      await callGateway(gateway, {
+        path: '/collections/close',
+        payload: { providerRef },
+        replySchema: z.object({}),
+      });
+    },
+  };
+}
