@@ -15,6 +15,7 @@ import { memberRoutes } from './modules/members/routes.js';
 import { notificationRoutes } from './modules/notifications/routes.js';
 import { onboardingRoutes } from './modules/onboarding/routes.js';
 import { orderRoutes } from './modules/orders/routes.js';
+import { collectionRoutes } from './modules/payment-collections/routes.js';
 import { planRoutes } from './modules/plans/routes.js';
 import { productRoutes } from './modules/products/routes.js';
 import { reportRoutes } from './modules/reports/routes.js';
@@ -41,6 +42,7 @@ export const routes = [
   ...notificationRoutes,
   ...onboardingRoutes,
   ...orderRoutes,
+  ...collectionRoutes,
   ...planRoutes,
   ...productRoutes,
   ...reportRoutes,

@@ -1,4 +1,5 @@
 import { catalogueScreens } from '../screens/catalogue';
+import { collectionScreens } from '../screens/collections';
 import { counterpartyScreens } from '../screens/counterparties';
 import { financeScreens } from '../screens/finance';
 import { notificationScreens } from '../screens/notifications';
@@ -15,6 +16,7 @@ import { TabNavigator } from './TabNavigator';
 export const businessScreens = {
   Tabs: TabNavigator,
   ...catalogueScreens,
+  ...collectionScreens,
   ...counterpartyScreens,
   ...financeScreens,
   ...notificationScreens,

@@ -2,8 +2,14 @@ import { Hono } from 'hono';
 import sql from 'sql-template-tag';
 import { z } from 'zod';
 import { idSchema } from '../../src/http/schemas.js';
-import { CHANNELS, PROVIDER_NAMES } from '../../src/modules/payment-collections/channels.js';
-import { assertWebhookAccepted, createControlHandler } from '../control-routes.js';
+import {
+  CHANNELS,
+  PROVIDER_NAMES,
+} from '../../src/modules/payment-collections/channels.js';
+import {
+  assertWebhookAccepted,
+  createControlHandler,
+} from '../control-routes.js';
 
 const RESULT_PATH = '/dev/collections/result';
 const OUTCOME_PATH = '/dev/collections/outcome';
@@ -15,8 +21,15 @@ const OUTCOME_LABELS = {
   unavailable: 'Fail the call',
 };
 
-const resultInputSchema = z.object({ channel: z.enum(CHANNELS), providerRef: z.string(), status: z.string() });
-const outcomeInputSchema = z.object({ businessId: idSchema, outcome: z.enum(Object.keys(OUTCOME_LABELS)) });
+const resultInputSchema = z.object({
+  channel: z.enum(CHANNELS),
+  providerRef: z.string(),
+  status: z.string(),
+});
+const outcomeInputSchema = z.object({
+  businessId: idSchema,
+  outcome: z.enum(Object.keys(OUTCOME_LABELS)),
+});
 
 async function getCollectionSection({ db }) {
   const payments = await db.queryRows(sql`
@@ -27,7 +40,8 @@ async function getCollectionSection({ db }) {
     ORDER BY payment.created_at DESC LIMIT 8`);
   return {
     title: 'Collections',
-    description: 'Report a result as the bank or acquirer would. On a closed request, Succeed is a late payment.',
+    description:
+      'Report a result as the bank or acquirer would. On a closed request, Succeed is a late payment.',
     columns: ['Business', 'Channel', 'Amount', 'Reference', 'Status'],
     rows: payments.map(({ name, channel, amount, providerRef, state }) => ({
       cells: [name, channel, `¥${amount}`, providerRef, state],
@@ -48,7 +62,8 @@ async function getOutcomeSection({ db }, getOutcome) {
     ORDER BY created_at DESC, name LIMIT 6`);
   return {
     title: 'Bank and acquirer gateways',
-    description: 'What both do with the next collections of a business that has a channel set up.',
+    description:
+      'What both do with the next collections of a business that has a channel set up.',
     columns: ['Business'],
     rows: payees.map(({ businessId, name }) => ({
       cells: [name],
@@ -64,12 +79,17 @@ async function getOutcomeSection({ db }, getOutcome) {
 
 export function createFake({ context, sendWebhook }) {
   const outcomesByBusinessId = new Map();
-  const getOutcome = businessId => outcomesByBusinessId.get(businessId) ?? 'pending';
+  const getOutcome = businessId =>
+    outcomesByBusinessId.get(businessId) ?? 'pending';
 
   async function sendResult({ channel, providerRef, status }) {
     const message = status === 'failed' ? 'Insufficient funds' : undefined;
     assertWebhookAccepted(
-      await sendWebhook(PROVIDER_NAMES[channel], '/hooks/collection', { providerRef, status, message }),
+      await sendWebhook(PROVIDER_NAMES[channel], '/hooks/collection', {
+        providerRef,
+        status,
+        message,
+      }),
     );
   }
 
@@ -77,7 +97,9 @@ export function createFake({ context, sendWebhook }) {
     async createCollection(tradeId, amountCents, { providerRef, payee }) {
       const outcome = getOutcome(payee.businessId);
       if (outcome === 'unavailable') {
-        throw new Error(`outcome of business (${payee.businessId}) is unavailable`);
+        throw new Error(
+          `outcome of business (${payee.businessId}) is unavailable`,
+        );
       }
       if (outcome === 'refused') {
         return { status: 'failed', message: 'The receiving account is frozen' };
@@ -86,19 +108,33 @@ export function createFake({ context, sendWebhook }) {
         await sendResult({ channel, providerRef, status: outcome });
       }
       // The console stands in for the provider's payment page.
-      return { status: 'pending', paymentUrl: `http://localhost:${context.config.PORT}/dev#${providerRef}` };
+      return {
+        status: 'pending',
+        paymentUrl: `http://localhost:${context.config.PORT}/dev#${providerRef}`,
+      };
     },
     async closeCollection() {},
   });
 
   return {
-    providers: Object.fromEntries(CHANNELS.map(channel => [PROVIDER_NAMES[channel], createProvider(channel)])),
-    routes: new Hono().post(RESULT_PATH, createControlHandler(resultInputSchema, sendResult)).post(
-      OUTCOME_PATH,
-      createControlHandler(outcomeInputSchema, ({ businessId, outcome }) => {
-        outcomesByBusinessId.set(businessId, outcome);
-      }),
+    providers: Object.fromEntries(
+      CHANNELS.map(channel => [
+        PROVIDER_NAMES[channel],
+        createProvider(channel),
+      ]),
     ),
-    getConsoleSection: () => Promise.all([getCollectionSection(context), getOutcomeSection(context, getOutcome)]),
+    routes: new Hono()
+      .post(RESULT_PATH, createControlHandler(resultInputSchema, sendResult))
+      .post(
+        OUTCOME_PATH,
+        createControlHandler(outcomeInputSchema, ({ businessId, outcome }) => {
+          outcomesByBusinessId.set(businessId, outcome);
+        }),
+      ),
+    getConsoleSection: () =>
+      Promise.all([
+        getCollectionSection(context),
+        getOutcomeSection(context, getOutcome),
+      ]),
   };
 }

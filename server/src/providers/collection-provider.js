@@ -11,16 +11,32 @@ export const collectionResultSchema = z.object({
 });
 
 const replySchema = collectionResultSchema.extend({
-  paymentUrl: z.url({ protocol: /^https$/ }).max(MAX_PAYMENT_URL_LENGTH).refine(isPrintableText).nullish(),
+  paymentUrl: z
+    .url({ protocol: /^https$/ })
+    .max(MAX_PAYMENT_URL_LENGTH)
+    .refine(isPrintableText)
+    .nullish(),
 });
 
 /** Creates the `CollectionProvider` that calls a bank's or an acquirer's gateway. */
 export function createCollectionProvider(gateway) {
   return {
-    createCollection(tradeId, amountCents, { providerRef, orderNumber, expiresAt, payee }) {
+    createCollection(
+      tradeId,
+      amountCents,
+      { providerRef, orderNumber, expiresAt, payee },
+    ) {
       return callGateway(gateway, {
         path: '/collections',
-        payload: { providerRef, tradeId, orderNumber, amountCents, currency: 'CNY', expiresAt, payee },
+        payload: {
+          providerRef,
+          tradeId,
+          orderNumber,
+          amountCents,
+          currency: 'CNY',
+          expiresAt,
+          payee,
+        },
         replySchema,
       });
     },

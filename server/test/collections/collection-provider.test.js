@@ -13,13 +13,20 @@ const DETAILS = {
 
 /** The gateway never answers when `reply` is null. */
 async function startProvider(reply, { status = 200, timeoutMs } = {}) {
-  const sendReply = vi.fn(response => reply && response.writeHead(status).end(JSON.stringify(reply)));
+  const sendReply = vi.fn(
+    response => reply && response.writeHead(status).end(JSON.stringify(reply)),
+  );
   const { port, requests, stopGateway } = await startLocalGateway(sendReply);
   onTestFinished(stopGateway);
-  const provider = createCollectionProvider({ url: `http://127.0.0.1:${port}/bank`, secret: SECRET, timeoutMs });
+  const provider = createCollectionProvider({
+    url: `http://127.0.0.1:${port}/bank`,
+    secret: SECRET,
+    timeoutMs,
+  });
   return {
     provider,
-    requestCollection: () => provider.createCollection('trade-1', 43500, DETAILS),
+    requestCollection: () =>
+      provider.createCollection('trade-1', 43500, DETAILS),
     getRequest() {
       const { url, headers } = sendReply.mock.lastCall[0].req;
       return { url, headers, body: requests[0].body };
@@ -28,22 +35,35 @@ async function startProvider(reply, { status = 200, timeoutMs } = {}) {
 }
 
 test('posts the documented request', async () => {
-  const { requestCollection, getRequest } = await startProvider({ status: 'pending' });
+  const { requestCollection, getRequest } = await startProvider({
+    status: 'pending',
+  });
 
   await requestCollection();
 
   expect(getRequest().url).toBe('/bank/collections');
-  expect(JSON.parse(getRequest().body)).toEqual({ ...DETAILS, tradeId: 'trade-1', amountCents: 43500, currency: 'CNY' });
+  expect(JSON.parse(getRequest().body)).toEqual({
+    ...DETAILS,
+    tradeId: 'trade-1',
+    amountCents: 43500,
+    currency: 'CNY',
+  });
 });
 
 test('signs the request', async () => {
-  const { requestCollection, getRequest } = await startProvider({ status: 'pending' });
+  const { requestCollection, getRequest } = await startProvider({
+    status: 'pending',
+  });
 
   await requestCollection();
 
   const { headers, body } = getRequest();
   expect(
-    isSignatureValid(SECRET, { timestamp: headers['x-dawnstall-timestamp'], signature: headers['x-dawnstall-signature'], body }),
+    isSignatureValid(SECRET, {
+      timestamp: headers['x-dawnstall-timestamp'],
+      signature: headers['x-dawnstall-signature'],
+      body,
+    }),
   ).toBe(true);
 });
 
@@ -58,7 +78,12 @@ test.each([
 
 test.each([
   ['an unknown status', { status: 'paid' }, {}, /status/],
-  ['a paymentUrl without HTTPS', { status: 'pending', paymentUrl: 'tel:95588' }, {}, /paymentUrl/],
+  [
+    'a paymentUrl without HTTPS',
+    { status: 'pending', paymentUrl: 'tel:95588' },
+    {},
+    /paymentUrl/,
+  ],
   ['an HTTP error', {}, { status: 502 }, /502/],
   ['a timeout', null, { timeoutMs: 100 }, /timeout/],
 ])('rejects on %s', async (description, reply, options, expectedMessage) => {
@@ -72,5 +97,8 @@ test('closes a collection by providerRef', async () => {
 
   await provider.closeCollection('REF1');
 
-  expect(getRequest()).toMatchObject({ url: '/bank/collections/close', body: '{"providerRef":"REF1"}' });
+  expect(getRequest()).toMatchObject({
+    url: '/bank/collections/close',
+    body: '{"providerRef":"REF1"}',
+  });
 });

@@ -1,6 +1,19 @@
 import { expect, test } from 'vitest';
-import { createCollection, getCollection, linkBankAccount, postCollection, sendCollectionResult, withdrawCollection } from '../support/collections.js';
-import { confirmOrder, createLinkedPair, createTradingPair, getPairBalances, sendSale } from '../support/linked-trades.js';
+import {
+  createCollection,
+  getCollection,
+  linkBankAccount,
+  postCollection,
+  sendCollectionResult,
+  withdrawCollection,
+} from '../support/collections.js';
+import {
+  confirmOrder,
+  createLinkedPair,
+  createTradingPair,
+  getPairBalances,
+  sendSale,
+} from '../support/linked-trades.js';
 import { describeRefusal } from '../support/requests.js';
 import { createSale, getOrder } from '../support/trades.js';
 
@@ -36,7 +49,9 @@ test("shows the seller's request to the buyer under its own purchase", async () 
 test("offers the buyer only the seller's ready channels", async () => {
   const { recipient, order } = await createPairWithBankLink();
 
-  const { body } = await recipient.get(`/orders/${order.id}/collection-options`);
+  const { body } = await recipient.get(
+    `/orders/${order.id}/collection-options`,
+  );
 
   expect(body.channels).toMatchObject([{ channel: 'bank', state: 'ready' }]);
 });
@@ -45,7 +60,9 @@ test("never pays into the buyer's own bank account", async () => {
   const { recipient, order } = await createLinkedPair();
   await linkBankAccount(recipient);
 
-  expect(describeRefusal(await postCollection(recipient, order))).toBe('409 collection_channel_not_ready');
+  expect(describeRefusal(await postCollection(recipient, order))).toBe(
+    '409 collection_channel_not_ready',
+  );
 });
 
 test('releases both reservations when the buyer withdraws', async () => {
@@ -60,14 +77,18 @@ test('releases both reservations when the buyer withdraws', async () => {
 test('refuses a buyer that has not confirmed the order', async () => {
   const pair = await createPairWithBankLink(createTradingPair);
 
-  expect(describeRefusal(await postCollection(pair.recipient, await sendSale(pair)))).toBe('404 not_found');
+  expect(
+    describeRefusal(await postCollection(pair.recipient, await sendSale(pair))),
+  ).toBe('404 not_found');
 });
 
 test('refuses a purchase that the buyer entered itself', async () => {
   const { recipient } = await createTradingPair();
   const purchase = await createSale(recipient, { direction: 'purchase' });
 
-  expect(describeRefusal(await postCollection(recipient, purchase))).toBe('409 order_not_collectable');
+  expect(describeRefusal(await postCollection(recipient, purchase))).toBe(
+    '409 order_not_collectable',
+  );
 });
 
 test('pays a purchase that was confirmed while the collection was pending', async () => {
@@ -78,5 +99,8 @@ test('pays a purchase that was confirmed while the collection was pending', asyn
 
   await sendCollectionResult(pair.seller, collection, 'succeeded');
 
-  expect(await getCollection(pair.recipient, collection)).toMatchObject({ status: 'succeeded', prepaymentCents: 0 });
+  expect(await getCollection(pair.recipient, collection)).toMatchObject({
+    status: 'succeeded',
+    prepaymentCents: 0,
+  });
 });

@@ -1,11 +1,26 @@
 import { describe, expect, test, vi } from 'vitest';
 import { runJob } from '../../src/jobs/scheduler.js';
 import { collectionExpiryJob } from '../../src/modules/payment-collections/results.js';
-import { createCollection, getCollection, sendCollectionResult, setCollectionOutcome, withdrawCollection } from '../support/collections.js';
+import {
+  createCollection,
+  getCollection,
+  sendCollectionResult,
+  setCollectionOutcome,
+  withdrawCollection,
+} from '../support/collections.js';
 import { assertLedgerInvariants } from '../support/invariants.js';
 import { listNotificationTypes } from '../support/linked-trades.js';
-import { describeRefusal, listAllItems, listStatuses } from '../support/requests.js';
-import { cancelOrder, getBalanceCents, getOrder, postPayment } from '../support/trades.js';
+import {
+  describeRefusal,
+  listAllItems,
+  listStatuses,
+} from '../support/requests.js';
+import {
+  cancelOrder,
+  getBalanceCents,
+  getOrder,
+  postPayment,
+} from '../support/trades.js';
 import { createPendingCollection, createSeller } from './fixtures.js';
 
 async function getBankBalanceCents(business) {
@@ -19,19 +34,30 @@ describe('webhook', () => {
 
     await sendCollectionResult(business, collection, 'succeeded');
 
-    expect(await getOrder(business, order.id)).toMatchObject({ status: 'paid', paidCents: 20000, isAltered: false });
+    expect(await getOrder(business, order.id)).toMatchObject({
+      status: 'paid',
+      paidCents: 20000,
+      isAltered: false,
+    });
     await assertLedgerInvariants(business);
   });
 
   test('credits once for three successes and then a failure', async () => {
     const { business, collection } = await createPendingCollection();
-    const sendResult = status => sendCollectionResult(business, collection, status);
+    const sendResult = status =>
+      sendCollectionResult(business, collection, status);
 
-    const successStatuses = await listStatuses(Array(3).fill('succeeded').map(sendResult));
+    const successStatuses = await listStatuses(
+      Array(3).fill('succeeded').map(sendResult),
+    );
     const failureResponse = await sendResult('failed');
 
-    expect([...successStatuses, failureResponse.status]).toEqual([200, 200, 200, 200]);
-    expect((await getCollection(business, collection)).status).toBe('succeeded');
+    expect([...successStatuses, failureResponse.status]).toEqual([
+      200, 200, 200, 200,
+    ]);
+    expect((await getCollection(business, collection)).status).toBe(
+      'succeeded',
+    );
     expect(await getBankBalanceCents(business)).toBe(20000);
   });
 
@@ -39,7 +65,10 @@ describe('webhook', () => {
     const { business, order } = await createSeller();
     await setCollectionOutcome(business, 'succeeded');
 
-    expect(await createCollection(business, order)).toMatchObject({ status: 'succeeded', paymentUrl: null });
+    expect(await createCollection(business, order)).toMatchObject({
+      status: 'succeeded',
+      paymentUrl: null,
+    });
   });
 
   test('releases the amount for a retry on failure', async () => {
@@ -47,7 +76,10 @@ describe('webhook', () => {
 
     await sendCollectionResult(business, collection, 'failed');
 
-    expect(await createCollection(business, order)).toMatchObject({ status: 'pending', amountCents: 20000 });
+    expect(await createCollection(business, order)).toMatchObject({
+      status: 'pending',
+      amountCents: 20000,
+    });
   });
 
   test('ignores pending after a failure', async () => {
@@ -56,7 +88,10 @@ describe('webhook', () => {
 
     await sendCollectionResult(business, collection, 'pending');
 
-    expect(await getCollection(business, collection)).toMatchObject({ status: 'failed', providerMessage: 'Insufficient funds' });
+    expect(await getCollection(business, collection)).toMatchObject({
+      status: 'failed',
+      providerMessage: 'Insufficient funds',
+    });
   });
 
   test.each([
@@ -74,7 +109,10 @@ describe('webhook', () => {
   test('requires a signature', async () => {
     const { business, collection } = await createPendingCollection();
 
-    const response = await business.post('/hooks/collection', { providerRef: collection.providerRef, status: 'succeeded' });
+    const response = await business.post('/hooks/collection', {
+      providerRef: collection.providerRef,
+      status: 'succeeded',
+    });
 
     expect(describeRefusal(response)).toBe('401 unauthenticated');
   });
@@ -82,7 +120,11 @@ describe('webhook', () => {
   test("refuses the acquirer's result for a bank collection", async () => {
     const { business, collection } = await createPendingCollection();
 
-    const response = await sendCollectionResult(business, { ...collection, channel: 'acquirer' }, 'succeeded');
+    const response = await sendCollectionResult(
+      business,
+      { ...collection, channel: 'acquirer' },
+      'succeeded',
+    );
 
     expect(describeRefusal(response)).toBe('404 not_found');
   });
@@ -94,27 +136,41 @@ describe('withdrawal', () => {
 
     await withdrawCollection(business, collection);
 
-    expect((await postPayment(business, order, { amountCents: 20000 })).status).toBe(201);
+    expect(
+      (await postPayment(business, order, { amountCents: 20000 })).status,
+    ).toBe(201);
   });
 
   test('succeeds when the provider fails to close the request', async () => {
     const bankCollection = {
       createCollection: async () => ({ status: 'pending' }),
-      closeCollection: vi.fn().mockRejectedValue(new Error('request timed out')),
+      closeCollection: vi
+        .fn()
+        .mockRejectedValue(new Error('request timed out')),
     };
     const { business, order } = await createSeller({ bankCollection });
 
-    const { body } = await withdrawCollection(business, await createCollection(business, order));
+    const { body } = await withdrawCollection(
+      business,
+      await createCollection(business, order),
+    );
 
-    expect(bankCollection.closeCollection).toHaveBeenCalledWith(body.providerRef);
-    expect(body).toMatchObject({ status: 'failed', failureReason: 'withdrawn' });
+    expect(bankCollection.closeCollection).toHaveBeenCalledWith(
+      body.providerRef,
+    );
+    expect(body).toMatchObject({
+      status: 'failed',
+      failureReason: 'withdrawn',
+    });
   });
 
   test('is refused after success', async () => {
     const { business, collection } = await createPendingCollection();
     await sendCollectionResult(business, collection, 'succeeded');
 
-    expect(describeRefusal(await withdrawCollection(business, collection))).toBe('409 payment_status_conflict');
+    expect(
+      describeRefusal(await withdrawCollection(business, collection)),
+    ).toBe('409 payment_status_conflict');
   });
 });
 
@@ -122,16 +178,21 @@ describe('withdrawal', () => {
 test.each([
   ['2027-01-08T10:29:59Z', { status: 'pending', expiresInMs: 1000 }],
   ['2027-01-08T10:30:00Z', { status: 'failed', failureReason: 'expired' }],
-])('the expiry job at %s leaves a collection from 10:00 as %o', async (instant, expectedState) => {
-  const { business, order } = await createSeller();
-  business.app.clock.setInstant('2027-01-08T10:00:00Z');
-  const collection = await createCollection(business, order);
-  business.app.clock.setInstant(instant);
+])(
+  'the expiry job at %s leaves a collection from 10:00 as %o',
+  async (instant, expectedState) => {
+    const { business, order } = await createSeller();
+    business.app.clock.setInstant('2027-01-08T10:00:00Z');
+    const collection = await createCollection(business, order);
+    business.app.clock.setInstant(instant);
 
-  await runJob(business.app.context, collectionExpiryJob);
+    await runJob(business.app.context, collectionExpiryJob);
 
-  expect(await getCollection(business, collection)).toMatchObject(expectedState);
-});
+    expect(await getCollection(business, collection)).toMatchObject(
+      expectedState,
+    );
+  },
+);
 
 describe('late success', () => {
   test('pays what is still due and keeps the rest as a prepayment', async () => {
@@ -141,7 +202,11 @@ describe('late success', () => {
 
     await sendCollectionResult(business, collection, 'succeeded');
 
-    expect(await getCollection(business, collection)).toMatchObject({ status: 'succeeded', failureReason: null, prepaymentCents: 5000 });
+    expect(await getCollection(business, collection)).toMatchObject({
+      status: 'succeeded',
+      failureReason: null,
+      prepaymentCents: 5000,
+    });
     expect(await getBalanceCents(business, order.counterpartyId)).toBe(-5000);
     await assertLedgerInvariants(business);
   });
@@ -154,7 +219,9 @@ describe('late success', () => {
     await sendCollectionResult(business, collection, 'succeeded');
 
     expect(await getBankBalanceCents(business)).toBe(20000);
-    expect(await listNotificationTypes(business)).toEqual(['collection_overpaid']);
+    expect(await listNotificationTypes(business)).toEqual([
+      'collection_overpaid',
+    ]);
   });
 
   test('pays the order once when its retry succeeds too', async () => {

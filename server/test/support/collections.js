@@ -3,10 +3,16 @@ import { randomUUID } from 'node:crypto';
 import { readSuccessBody } from './requests.js';
 import { createSale } from './trades.js';
 
-export const BANK_ACCOUNT = { accountType: 'personal', holderName: 'Chen Wei', accountNumber: '6200000000000005' };
+export const BANK_ACCOUNT = {
+  accountType: 'personal',
+  holderName: 'Chen Wei',
+  accountNumber: '6200000000000005',
+};
 
 export function linkBankAccount(business, overrides) {
-  return readSuccessBody(business.post('/bank-link', { ...BANK_ACCOUNT, ...overrides }));
+  return readSuccessBody(
+    business.post('/bank-link', { ...BANK_ACCOUNT, ...overrides }),
+  );
 }
 
 /** Links a bank account and issues an unpaid sale of 200.00. */
@@ -16,7 +22,12 @@ export async function createCollectableSale(business, options) {
 }
 
 export function postCollection(business, order, overrides) {
-  return business.post('/collections', { id: randomUUID(), orderId: order.id, channel: 'bank', ...overrides });
+  return business.post('/collections', {
+    id: randomUUID(),
+    orderId: order.id,
+    channel: 'bank',
+    ...overrides,
+  });
 }
 
 export function createCollection(business, order, overrides) {
@@ -32,8 +43,16 @@ export function withdrawCollection(business, { id }) {
 }
 
 /** Makes the fake provider send its signed webhook. */
-export function sendCollectionResult(business, { channel, providerRef }, status) {
-  return business.post('/dev/collections/result', { channel, providerRef, status });
+export function sendCollectionResult(
+  business,
+  { channel, providerRef },
+  status,
+) {
+  return business.post('/dev/collections/result', {
+    channel,
+    providerRef,
+    status,
+  });
 }
 
 export async function completeLatestCollection(business, status) {
@@ -42,5 +61,10 @@ export async function completeLatestCollection(business, status) {
 }
 
 export function setCollectionOutcome(business, outcome) {
-  return readSuccessBody(business.post('/dev/collections/outcome', { businessId: business.id, outcome }));
+  return readSuccessBody(
+    business.post('/dev/collections/outcome', {
+      businessId: business.id,
+      outcome,
+    }),
+  );
 }

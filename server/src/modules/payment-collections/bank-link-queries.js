@@ -5,7 +5,10 @@ export function findBankAccount({ db, businessId }) {
     SELECT account_type, holder_name, account_number FROM bank_links WHERE business_id = ${businessId}`);
 }
 
-export async function upsertBankLink({ db, businessId, now }, { accountType, holderName, accountNumber }) {
+export async function upsertBankLink(
+  { db, businessId, now },
+  { accountType, holderName, accountNumber },
+) {
   await db.queryRows(sql`
     INSERT INTO bank_links (business_id, account_type, holder_name, account_number, linked_at)
     VALUES (${businessId}, ${accountType}, ${holderName}, ${accountNumber}, ${now})
@@ -15,5 +18,7 @@ export async function upsertBankLink({ db, businessId, now }, { accountType, hol
 }
 
 export async function deleteBankLink({ db, businessId }) {
-  await db.queryRows(sql`DELETE FROM bank_links WHERE business_id = ${businessId}`);
+  await db.queryRows(
+    sql`DELETE FROM bank_links WHERE business_id = ${businessId}`,
+  );
 }

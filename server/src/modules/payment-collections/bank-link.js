@@ -1,8 +1,15 @@
 import { createNumberParsers } from '@dawnstall/domain/onboarding';
 import { luhnChecksumValidate as validateLuhn } from 'stdnum/lib/cjs/util/checksum.js';
 import { runBusinessTransaction } from '../../db/transactions.js';
-import { findProviderDisplayName, requireProvider } from '../../providers/availability.js';
-import { deleteBankLink, findBankAccount, upsertBankLink } from './bank-link-queries.js';
+import {
+  findProviderDisplayName,
+  requireProvider,
+} from '../../providers/availability.js';
+import {
+  deleteBankLink,
+  findBankAccount,
+  upsertBankLink,
+} from './bank-link-queries.js';
 import { PROVIDER_NAMES } from './channels.js';
 
 const { parseAccountNumber } = createNumberParsers({ validateLuhn });
@@ -21,7 +28,10 @@ export async function getBankLink(context) {
 
 export function linkBankAccount(context, input) {
   requireProvider(context, PROVIDER_NAMES.bank);
-  const accountNumber = parseAccountNumber(input.accountNumber, input.accountType);
+  const accountNumber = parseAccountNumber(
+    input.accountNumber,
+    input.accountType,
+  );
   return runBusinessTransaction(context, async transaction => {
     await upsertBankLink(transaction, { ...input, accountNumber });
     return getBankLink(transaction);

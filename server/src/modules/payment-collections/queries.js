@@ -23,7 +23,9 @@ const COLLECTION_SELECT = sql`
     ON counterparty.business_id = own.business_id AND counterparty.id = own.counterparty_id`;
 
 export function findCollectionById({ db, businessId }, id) {
-  return db.queryRow(sql`${COLLECTION_SELECT} WHERE own.business_id = ${businessId} AND own.id = ${id}`);
+  return db.queryRow(
+    sql`${COLLECTION_SELECT} WHERE own.business_id = ${businessId} AND own.id = ${id}`,
+  );
 }
 
 export function listCollections({ db, businessId }, { cursor, limit }) {
@@ -47,7 +49,10 @@ export function listOverdueCollections({ db }, instant, limit) {
     WHERE status = 'pending' AND expires_at <= ${instant} ORDER BY expires_at LIMIT ${limit}`);
 }
 
-export async function insertCollection({ db, businessId }, { id, orderId, expiresAt }) {
+export async function insertCollection(
+  { db, businessId },
+  { id, orderId, expiresAt },
+) {
   await db.queryRows(sql`
     INSERT INTO payment_collections (id, business_id, order_id, expires_at)
     VALUES (${id}, ${businessId}, ${orderId}, ${expiresAt})`);
@@ -59,7 +64,11 @@ export async function markSubmitted({ db, businessId }, id, paymentUrl = null) {
     WHERE id = ${id} AND business_id = ${businessId}`);
 }
 
-export async function updateProviderMessage({ db, businessId }, id, message = null) {
+export async function updateProviderMessage(
+  { db, businessId },
+  id,
+  message = null,
+) {
   await db.queryRows(sql`
     UPDATE payment_collections SET provider_message = ${message}
     WHERE id = ${id} AND business_id = ${businessId}`);

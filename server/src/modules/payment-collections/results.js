@@ -6,14 +6,25 @@ import { createNotification } from '../notifications/service.js';
 import { runPaymentTransaction } from '../trades/payment-requests.js';
 import { failPayment, settlePayment } from '../trades/payment-status.js';
 import { PROVIDER_NAMES } from './channels.js';
-import { findPaymentByProviderRef, listOverdueCollections, updateProviderMessage } from './queries.js';
+import {
+  findPaymentByProviderRef,
+  listOverdueCollections,
+  updateProviderMessage,
+} from './queries.js';
 import { getCollection, getCollectionRow } from './service.js';
 
 const CHANNELS_BY_PROVIDER_NAME = invert(PROVIDER_NAMES);
-const FAILURE_NOTIFICATION_TYPES = { declined: 'collection_failed', expired: 'collection_expired' };
+const FAILURE_NOTIFICATION_TYPES = {
+  declined: 'collection_failed',
+  expired: 'collection_expired',
+};
 const EXPIRY_BATCH_SIZE = 500;
 
-function notifySeller(transaction, type, { id, orderNumber, amountCents, prepaymentCents }) {
+function notifySeller(
+  transaction,
+  type,
+  { id, orderNumber, amountCents, prepaymentCents },
+) {
   return createNotification(transaction, {
     type,
     recordType: 'collection',
@@ -27,39 +38,65 @@ function notifySeller(transaction, type, { id, orderNumber, amountCents, prepaym
  * Applies a result in the seller's payment transaction. Success overrides a failure and is final,
  * so a repeated or out-of-order result changes nothing.
  */
-export async function applyResult(transaction, id, { status, message, failureReason = 'declined' }) {
+export async function applyResult(
+  transaction,
+  id,
+  { status, message, failureReason = 'declined' },
+) {
   const collection = await getCollectionRow(transaction, id);
   if (status === 'succeeded' && collection.status !== 'succeeded') {
     const payment = await settlePayment(transaction, id);
     const prepaymentCents = payment.amountCents - payment.allocatedCents;
-    const type = prepaymentCents > 0 ? 'collection_overpaid' : 'collection_succeeded';
+    const type =
+      prepaymentCents > 0 ? 'collection_overpaid' : 'collection_succeeded';
     await notifySeller(transaction, type, { ...collection, prepaymentCents });
   } else if (status === 'failed' && collection.status === 'pending') {
     await failPayment(transaction, id, failureReason);
     await updateProviderMessage(transaction, id, message);
     if (failureReason in FAILURE_NOTIFICATION_TYPES) {
-      await notifySeller(transaction, FAILURE_NOTIFICATION_TYPES[failureReason], collection);
+      await notifySeller(
+        transaction,
+        FAILURE_NOTIFICATION_TYPES[failureReason],
+        collection,
+      );
     }
   }
 }
 
 function storeResult(context, { businessId, id }, result) {
-  return runPaymentTransaction({ ...context, businessId }, id, transaction => applyResult(transaction, id, result));
+  return runPaymentTransaction({ ...context, businessId }, id, transaction =>
+    applyResult(transaction, id, result),
+  );
 }
 
 /** `context.providerName` may report only on the collections of its own channel. */
 export async function handleWebhook(context, { providerRef, status, message }) {
-  const payment = await findPaymentByProviderRef(context, providerRef, CHANNELS_BY_PROVIDER_NAME[context.providerName]);
-  await storeResult(context, requireRecord(payment, 'collection', providerRef), { status, message });
+  const payment = await findPaymentByProviderRef(
+    context,
+    providerRef,
+    CHANNELS_BY_PROVIDER_NAME[context.providerName],
+  );
+  await storeResult(
+    context,
+    requireRecord(payment, 'collection', providerRef),
+    { status, message },
+  );
 }
 
 export async function withdrawCollection(context, id) {
-  const { sellerBusinessId, channel, providerRef } = await getCollectionRow(context, id);
-  await runPaymentTransaction({ ...context, businessId: sellerBusinessId }, id, transaction =>
-    failPayment(transaction, id, 'withdrawn'),
+  const { sellerBusinessId, channel, providerRef } = await getCollectionRow(
+    context,
+    id,
+  );
+  await runPaymentTransaction(
+    { ...context, businessId: sellerBusinessId },
+    id,
+    transaction => failPayment(transaction, id, 'withdrawn'),
   );
   // A provider that misses this call closes the request at its `expiresAt`. The failure is logged.
-  await callProvider(context, PROVIDER_NAMES[channel], provider => provider.closeCollection(providerRef)).catch(noop);
+  await callProvider(context, PROVIDER_NAMES[channel], provider =>
+    provider.closeCollection(providerRef),
+  ).catch(noop);
   return getCollection(context, id);
 }
 
@@ -67,12 +104,19 @@ export const collectionExpiryJob = {
   name: 'collectionExpiry',
   intervalMs: 10_000,
   async run(context, signal) {
-    const collections = await listOverdueCollections(context, context.clock.getInstant(), EXPIRY_BATCH_SIZE);
+    const collections = await listOverdueCollections(
+      context,
+      context.clock.getInstant(),
+      EXPIRY_BATCH_SIZE,
+    );
     for (const collection of collections) {
       if (signal.aborted) {
         return;
       }
-      await storeResult(context, collection, { status: 'failed', failureReason: 'expired' });
+      await storeResult(context, collection, {
+        status: 'failed',
+        failureReason: 'expired',
+      });
     }
   },
 };

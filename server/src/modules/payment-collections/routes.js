@@ -1,14 +1,28 @@
 import { createPageSchema } from '../../http/pagination.js';
 import { idParamsSchema } from '../../http/schemas.js';
-import { getBankLink, linkBankAccount, unlinkBankAccount } from './bank-link.js';
+import {
+  getBankLink,
+  linkBankAccount,
+  unlinkBankAccount,
+} from './bank-link.js';
 import { listChannels, PROVIDER_NAMES } from './channels.js';
 import { createCollection } from './create-collection.js';
 import { handleWebhook, withdrawCollection } from './results.js';
 import {
-  bankAccountInputSchema, bankLinkSchema, channelListSchema, collectionInputSchema, collectionOptionsSchema,
-  collectionPageQuerySchema, collectionSchema, collectionWebhookSchema,
+  bankAccountInputSchema,
+  bankLinkSchema,
+  channelListSchema,
+  collectionInputSchema,
+  collectionOptionsSchema,
+  collectionPageQuerySchema,
+  collectionSchema,
+  collectionWebhookSchema,
 } from './schemas.js';
-import { getCollection, getCollectionOptions, listCollections } from './service.js';
+import {
+  getCollection,
+  getCollectionOptions,
+  listCollections,
+} from './service.js';
 
 export const collectionRoutes = [
   {

@@ -1,7 +1,15 @@
-import { MAX_ANSWER_LENGTH, SETTLEMENT_ACCOUNT_TYPES } from '@dawnstall/domain/onboarding';
+import {
+  MAX_ANSWER_LENGTH,
+  SETTLEMENT_ACCOUNT_TYPES,
+} from '@dawnstall/domain/onboarding';
 import { z } from '@hono/zod-openapi';
 import { createPageQuerySchema } from '../../http/pagination.js';
-import { createTextSchema, idSchema, instantInputSchema, positiveCentsSchema } from '../../http/schemas.js';
+import {
+  createTextSchema,
+  idSchema,
+  instantInputSchema,
+  positiveCentsSchema,
+} from '../../http/schemas.js';
 import { collectionResultSchema } from '../../providers/collection-provider.js';
 import { orderHeaderSchema } from '../orders/schemas.js';
 import { CHANNELS } from './channels.js';
@@ -12,7 +20,13 @@ const channelSchema = z
   .object({
     channel: z.enum(CHANNELS),
     providerName: z.string().nullable(),
-    state: z.enum(['ready', 'setup_required', 'under_review', 'rejected', 'unavailable']),
+    state: z.enum([
+      'ready',
+      'setup_required',
+      'under_review',
+      'rejected',
+      'unavailable',
+    ]),
   })
   .openapi('CollectionChannel');
 
@@ -29,9 +43,13 @@ export const collectionOptionsSchema = z
   .object({
     ...orderFields,
     dueCents: z.int(),
-    payableCents: z.int().describe('The part of dueCents that no pending payment holds'),
+    payableCents: z
+      .int()
+      .describe('The part of dueCents that no pending payment holds'),
     pendingCollectionId: idSchema.nullable(),
-    channels: z.array(channelSchema).describe("A buyer gets only the seller's ready channels"),
+    channels: z
+      .array(channelSchema)
+      .describe("A buyer gets only the seller's ready channels"),
   })
   .openapi('CollectionOptions');
 
@@ -40,7 +58,9 @@ export const collectionInputSchema = z
     id: idSchema,
     orderId: idSchema,
     channel: z.enum(CHANNELS),
-    amountCents: positiveCentsSchema.optional().describe('Defaults to all that is payable'),
+    amountCents: positiveCentsSchema
+      .optional()
+      .describe('Defaults to all that is payable'),
   })
   .openapi('CollectionInput');
 
@@ -53,9 +73,13 @@ export const collectionSchema = z
     providerName: z.string().nullable(),
     providerRef: z.string(),
     amountCents: z.int(),
-    prepaymentCents: z.int().describe('The part of a succeeded payment that the order did not take'),
+    prepaymentCents: z
+      .int()
+      .describe('The part of a succeeded payment that the order did not take'),
     status: collectionResultSchema.shape.status,
-    failureReason: z.enum(['declined', 'unreachable', 'expired', 'withdrawn']).nullable(),
+    failureReason: z
+      .enum(['declined', 'unreachable', 'expired', 'withdrawn'])
+      .nullable(),
     providerMessage: z.string().nullable(),
     paymentUrl: z.string().nullable(),
     createdAt: z.iso.datetime(),
@@ -65,10 +89,16 @@ export const collectionSchema = z
   })
   .openapi('Collection');
 
-export const collectionPageQuerySchema = createPageQuerySchema([instantInputSchema, idSchema]);
+export const collectionPageQuerySchema = createPageQuerySchema([
+  instantInputSchema,
+  idSchema,
+]);
 
 export const collectionWebhookSchema = z
-  .object({ providerRef: createTextSchema(MAX_PROVIDER_REF_LENGTH), ...collectionResultSchema.shape })
+  .object({
+    providerRef: createTextSchema(MAX_PROVIDER_REF_LENGTH),
+    ...collectionResultSchema.shape,
+  })
   .openapi('CollectionWebhook');
 
 export const bankAccountInputSchema = z

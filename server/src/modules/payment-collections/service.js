@@ -14,12 +14,19 @@ function serializeCollection(context, row) {
   return {
     ...omit(row, ['sellerBusinessId', 'isSubmitted']),
     providerName: findProviderDisplayName(context, PROVIDER_NAMES[row.channel]),
-    expiresInMs: Math.max(0, Date.parse(row.expiresAt) - Date.parse(context.clock.getInstant())),
+    expiresInMs: Math.max(
+      0,
+      Date.parse(row.expiresAt) - Date.parse(context.clock.getInstant()),
+    ),
   };
 }
 
 export async function getCollectionRow(context, id) {
-  return requireRecord(await queries.findCollectionById(context, id), 'collection', id);
+  return requireRecord(
+    await queries.findCollectionById(context, id),
+    'collection',
+    id,
+  );
 }
 
 export async function getCollection(context, id) {
@@ -42,21 +49,36 @@ export async function listCollections(context, { cursor, limit }) {
 export async function resolveSeller(context, orderId) {
   const order = await getOrderWithLines(context, orderId);
   if (order.direction === 'sale') {
-    return { order, sellerContext: context, counterpartyId: order.counterpartyId };
+    return {
+      order,
+      sellerContext: context,
+      counterpartyId: order.counterpartyId,
+    };
   }
   const link = await findReceivedOrderLink(context, orderId);
   if (link?.status !== 'confirmed') {
-    throw new RuleError('order_not_collectable', `order (${orderId}) is a purchase without a confirmed link`);
+    throw new RuleError(
+      'order_not_collectable',
+      `order (${orderId}) is a purchase without a confirmed link`,
+    );
   }
   return {
     order,
-    sellerContext: { ...context, businessId: link.sellerBusinessId, permission: null },
+    sellerContext: {
+      ...context,
+      businessId: link.sellerBusinessId,
+      permission: null,
+    },
     counterpartyId: link.sellerCounterpartyId,
   };
 }
 
 export function findPendingCollectionId({ paymentAttempts }) {
-  return paymentAttempts.find(({ source, status }) => source === 'provider' && status === 'pending')?.id ?? null;
+  return (
+    paymentAttempts.find(
+      ({ source, status }) => source === 'provider' && status === 'pending',
+    )?.id ?? null
+  );
 }
 
 export async function getCollectionOptions(context, orderId) {
@@ -72,6 +94,8 @@ export async function getCollectionOptions(context, orderId) {
     dueCents: sale.dueCents,
     payableCents: calculatePayableCents(sale),
     pendingCollectionId: findPendingCollectionId(sale),
-    channels: channels.filter(({ state }) => order.direction === 'sale' || state === 'ready'),
+    channels: channels.filter(
+      ({ state }) => order.direction === 'sale' || state === 'ready',
+    ),
   };
 }

@@ -1,8 +1,10 @@
+import { collectionNotificationTypes } from './collections';
 import { onboardingNotificationTypes } from './onboarding';
 import { stockNotificationTypes } from './stock';
 
 /** Each type also has a `title` and a `message` under `notificationTypes` in its feature's translations. */
 export const NOTIFICATION_TYPES = {
+  ...collectionNotificationTypes,
   ...onboardingNotificationTypes,
   ...stockNotificationTypes,
 };

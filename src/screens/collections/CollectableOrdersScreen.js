@@ -1,0 +1,94 @@
+import { ORDER_DIRECTIONS } from '@dawnstall/domain/orders';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDebounce } from 'use-debounce';
+import { useOrdersQuery } from '../../api/orders';
+import { Amount } from '../../components/Amount';
+import { canCollectOrder } from '../../components/collections/CollectButton';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/layout/Screen';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { SyncBanner } from '../../components/layout/SyncBanner';
+import { CardList, ListToolbar } from '../../components/lists/CardList';
+import { ListRow } from '../../components/lists/ListRow';
+import {
+  NoResultsState,
+  SearchField,
+} from '../../components/lists/SearchField';
+import { QueryView } from '../../components/QueryView';
+import { Tabs } from '../../components/Tabs';
+import { Caption } from '../../components/Text';
+import { formatCounterpartyName } from '../../utils/formatNames';
+import { formatLineSummary } from '../../utils/formatOrders';
+
+const SEARCH_DEBOUNCE_MS = 250;
+
+export function CollectableOrdersScreen({ navigation }) {
+  const { t } = useTranslation();
+  const [direction, setDirection] = useState('sale');
+  const [searchText, setSearchText] = useState('');
+  const [search] = useDebounce(
+    searchText.trim() || undefined,
+    SEARCH_DEBOUNCE_MS,
+  );
+  const query = useOrdersQuery(
+    useMemo(
+      () => ({ direction, status: 'unpaid', search }),
+      [direction, search],
+    ),
+  );
+
+  const renderOrder = order => (
+    <ListRow
+      title={formatCounterpartyName(order.counterparty)}
+      caption={formatLineSummary(order)}
+      hasChevron
+      onPress={() => navigation.replace('NewCollection', { orderId: order.id })}
+    >
+      <Amount cents={order.dueCents} variant="title" />
+      <Caption>{order.number}</Caption>
+    </ListRow>
+  );
+  const emptyState = search ? (
+    <NoResultsState />
+  ) : (
+    <EmptyState
+      illustration="synced"
+      title={t('collections.noOrdersTitle', { context: direction })}
+      message={t('collections.noOrdersMessage', { context: direction })}
+    />
+  );
+
+  return (
+    <Screen>
+      <StackHeader title={t('collections.pickOrder')} />
+      <SyncBanner />
+      <Tabs
+        options={ORDER_DIRECTIONS.map(value => ({
+          value,
+          label: t(`collections.directions.${value}`),
+        }))}
+        value={direction}
+        onChange={setDirection}
+      />
+      <ListToolbar>
+        <SearchField
+          label={t('collections.searchOrders')}
+          value={searchText}
+          onChange={setSearchText}
+        />
+      </ListToolbar>
+      <QueryView query={query}>
+        {({ orders }) => (
+          <CardList
+            key={direction}
+            sections={[{ items: orders.filter(canCollectOrder) }]}
+            renderItem={renderOrder}
+            emptyState={emptyState}
+            pagedQuery={query}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

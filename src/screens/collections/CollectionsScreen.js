@@ -1,0 +1,119 @@
+import { groupBy } from 'es-toolkit';
+import QrCodeIcon from 'lucide-react-native/icons/qr-code';
+import { useTranslation } from 'react-i18next';
+import {
+  useCollectionChannelsQuery,
+  useCollectionRequestsQuery,
+} from '../../api/collections';
+import { Amount } from '../../components/Amount';
+import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { RowCard } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { Footer, Screen } from '../../components/layout/Screen';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { SyncBanner } from '../../components/layout/SyncBanner';
+import { CardList } from '../../components/lists/CardList';
+import { ListRow } from '../../components/lists/ListRow';
+import { PaymentMethodAvatar } from '../../components/PaymentMethodAvatar';
+import { QueryView } from '../../components/QueryView';
+import { useBusiness, useToday } from '../../store/session';
+import { formatInstant, formatRelativeDate } from '../../utils/formatDates';
+import { formatCounterpartyName, joinCaption } from '../../utils/formatNames';
+import { ChannelRow } from './ChannelRow';
+import { getOutcome } from './outcomes';
+
+function CollectionRow({ collection, onPress }) {
+  const { t } = useTranslation();
+  const business = useBusiness();
+  const { amountCents, direction, status } = collection;
+  const outcome = getOutcome(collection);
+  return (
+    <ListRow
+      leading={<PaymentMethodAvatar method={collection.channel} />}
+      title={formatCounterpartyName(collection.counterparty)}
+      caption={joinCaption(
+        collection.orderNumber,
+        formatInstant(collection.createdAt, business, 'time'),
+      )}
+      onPress={onPress}
+    >
+      <Amount
+        cents={direction === 'sale' ? amountCents : -amountCents}
+        color={status === 'failed' ? 'textSecondary' : 'text'}
+      />
+      <Badge
+        label={t(`collections.outcomes.${outcome.name}`, {
+          context: direction,
+        })}
+        tone={outcome.tone}
+      />
+    </ListRow>
+  );
+}
+
+export function CollectionsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const channels = useCollectionChannelsQuery().data?.items;
+  const query = useCollectionRequestsQuery();
+
+  function createSections(pages) {
+    const collections = pages.flatMap(page => page.items);
+    return Object.entries(
+      groupBy(collections, collection => collection.businessDate),
+    ).map(([date, items]) => ({
+      title: formatRelativeDate(date, today),
+      items,
+    }));
+  }
+
+  return (
+    <Screen>
+      <StackHeader title={t('collections.title')} />
+      <SyncBanner />
+      <QueryView query={query}>
+        {({ pages }) => (
+          <CardList
+            header={
+              channels && (
+                <RowCard>
+                  {channels.map(option => (
+                    <ChannelRow key={option.channel} option={option} />
+                  ))}
+                </RowCard>
+              )
+            }
+            sections={createSections(pages)}
+            renderItem={collection => (
+              <CollectionRow
+                collection={collection}
+                onPress={() =>
+                  navigation.navigate('CollectionDetail', {
+                    collectionId: collection.id,
+                  })
+                }
+              />
+            )}
+            emptyState={
+              <EmptyState
+                isCompact
+                illustration="receipt"
+                title={t('collections.emptyTitle')}
+                message={t('collections.emptyMessage')}
+              />
+            }
+            pagedQuery={query}
+          />
+        )}
+      </QueryView>
+      <Footer>
+        <Button
+          label={t('collections.pickOrder')}
+          icon={QrCodeIcon}
+          onPress={() => navigation.navigate('CollectableOrders')}
+        />
+      </Footer>
+    </Screen>
+  );
+}
