@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 import { isUnsynced, useQueueItems } from '../store/offlineQueue';
 import { apiClient } from './client';
+import { postPayment } from './payments';
 import {
   applyQueueToOrderPages,
   createPendingOrder,
@@ -47,9 +48,11 @@ export function useOrderQuery(id) {
     // Each opening verifies the order against the chain again.
     staleTime: 0,
   });
+  // An incoming order ceases to exist for its recipient when it is blocked or readdressed.
+  const storedOrder = query.error?.status === 404 ? undefined : query.data;
   return {
     ...query,
-    data: query.data ?? (queueItem && createPendingOrder(queueItem)),
+    data: storedOrder ?? (queueItem && createPendingOrder(queueItem)),
   };
 }
 
@@ -68,9 +71,7 @@ export function issuePurchase(input) {
  * @returns {Promise<Schemas['Payment']>}
  */
 export function payOrder(orderId, input) {
-  return refreshAfterWrite(
-    apiClient.post(`/orders/${orderId}/payments`, input),
-  );
+  return refreshAfterWrite(postPayment(`/orders/${orderId}/payments`, input));
 }
 
 export function cancelOrder(orderId) {

@@ -1,3 +1,4 @@
+import { isIncomingOrder } from '@dawnstall/domain/orders';
 import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
@@ -10,16 +11,25 @@ const BADGES = {
   partially_paid: { tone: 'warning' },
   paid: { tone: 'success', icon: Check },
   cancelled: { tone: 'neutral', icon: Ban },
+  to_confirm: { tone: 'warning' },
+  disputed: { tone: 'error' },
 };
+
+function getDisplayStatus(order) {
+  if (order.link?.status === 'disputed') {
+    return 'disputed';
+  }
+  return isIncomingOrder(order) && !order.cancelledAt
+    ? 'to_confirm'
+    : order.status;
+}
 
 export function OrderStatusBadge({ order }) {
   const { t } = useTranslation();
+  const status = getDisplayStatus(order);
   return (
     <SyncBadge queueItem={order.queueItem}>
-      <Badge
-        label={t(`orders.statuses.${order.status}`)}
-        {...BADGES[order.status]}
-      />
+      <Badge label={t(`orders.statuses.${status}`)} {...BADGES[status]} />
     </SyncBadge>
   );
 }

@@ -1,4 +1,5 @@
 import { OrderDetailScreen } from './detail/OrderDetailScreen';
+import { TradeActionItemsScreen } from './linked/TradeActionItemsScreen';
 import { ReceiveStockScreen } from './receipt/ReceiveStockScreen';
 import { NewSaleScreen } from './sale/NewSaleScreen';
 
@@ -6,4 +7,5 @@ export const tradeScreens = {
   NewSale: NewSaleScreen,
   OrderDetail: OrderDetailScreen,
   ReceiveStock: ReceiveStockScreen,
+  TradeActionItems: TradeActionItemsScreen,
 };

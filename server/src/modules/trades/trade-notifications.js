@@ -1,9 +1,5 @@
 import { getCounterparty } from '../counterparties/service.js';
 import { createNotification } from '../notifications/service.js';
-import {
-  listPaymentAllocations,
-  listPaymentReservations,
-} from '../payments/service.js';
 
 /** Notifies `transaction`'s business. `order.counterparty` is the other business as it knows it. */
 export function notifyAboutOrder(transaction, type, order, reason) {
@@ -21,28 +17,21 @@ export function notifyAboutOrder(transaction, type, order, reason) {
   });
 }
 
-/** The notification opens the payment's order, or its counterparty unless it has exactly one. */
+/** The notification opens the counterparty, because a payment can cover any number of orders. */
 export async function notifyAboutPayment(
   { transaction, payment },
   type,
   reason,
 ) {
-  const [counterparty, allocations, reservations] = await Promise.all([
-    getCounterparty(transaction, payment.counterpartyId),
-    listPaymentAllocations(transaction, payment.id),
-    listPaymentReservations(transaction, payment.id),
-  ]);
-  const targets = allocations.length > 0 ? allocations : reservations;
+  const { id, name } = await getCounterparty(
+    transaction,
+    payment.counterpartyId,
+  );
   await createNotification(transaction, {
     type,
-    ...(targets.length === 1
-      ? { recordType: 'order', recordId: targets[0].orderId }
-      : { recordType: 'counterparty', recordId: counterparty.id }),
+    recordType: 'counterparty',
+    recordId: id,
     capability: 'trade',
-    params: {
-      name: counterparty.name,
-      amountCents: payment.amountCents,
-      reason,
-    },
+    params: { name, amountCents: payment.amountCents, reason },
   });
 }

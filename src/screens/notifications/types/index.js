@@ -1,10 +1,12 @@
 import { collectionNotificationTypes } from './collections';
 import { onboardingNotificationTypes } from './onboarding';
 import { stockNotificationTypes } from './stock';
+import { tradeNotificationTypes } from './trade';
 
 /** Each type also has a `title` and a `message` under `notificationTypes` in its feature's translations. */
 export const NOTIFICATION_TYPES = {
   ...collectionNotificationTypes,
   ...onboardingNotificationTypes,
   ...stockNotificationTypes,
+  ...tradeNotificationTypes,
 };

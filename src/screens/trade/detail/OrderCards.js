@@ -1,21 +1,17 @@
+import { isIncomingOrder, isReceivedOrder } from '@dawnstall/domain/orders';
+import { sortBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { useProductsQuery } from '../../../api/products';
-import { Amount } from '../../../components/Amount';
 import { Card, CardBody, RowCard } from '../../../components/Card';
 import { KeyFigure } from '../../../components/KeyFigure';
-import {
-  DetailRow,
-  ListRow,
-  SectionHeading,
-} from '../../../components/lists/ListRow';
+import { DetailRow, SectionHeading } from '../../../components/lists/ListRow';
 import { Notice } from '../../../components/Notice';
 import { OrderLineRow } from '../../../components/orders/OrderLineRow';
 import { OrderStatusBadge } from '../../../components/orders/OrderStatusBadge';
-import { PaymentMethodAvatar } from '../../../components/PaymentMethodAvatar';
+import { PaymentRow } from '../../../components/orders/PaymentRow';
 import { ProgressPanel } from '../../../components/ProgressPanel';
 import { useBusiness } from '../../../store/session';
 import { formatInstant } from '../../../utils/formatDates';
-import { formatAccountName, joinCaption } from '../../../utils/formatNames';
 import { formatAmount } from '../../../utils/formatNumbers';
 
 export function TotalCard({ order }) {
@@ -34,7 +30,10 @@ export function TotalCard({ order }) {
         <Notice
           tone="neutral"
           message={t('orderDetail.cancelledAt', {
-            context: order.direction,
+            context:
+              isReceivedOrder(order) || order.needsStockRemoval
+                ? 'received'
+                : order.direction,
             time: formatInstant(order.cancelledAt, business),
           })}
         />
@@ -51,6 +50,12 @@ export function TotalCard({ order }) {
           }
           fraction={isPaid ? 1 : order.paidCents / order.totalCents}
           tone={isPaid ? 'success' : 'warning'}
+        />
+      )}
+      {order.link && order.link.sellerNumber !== order.number && (
+        <DetailRow
+          label={t('linkedTrades.sellerNumber')}
+          value={order.link.sellerNumber}
         />
       )}
     </Card>
@@ -85,29 +90,25 @@ export function LinesCard({ order }) {
   );
 }
 
-export function PaymentsCard({ order: { direction, payments } }) {
+export function PaymentsCard({ order }) {
   const { t } = useTranslation();
-  const business = useBusiness();
+  const { direction, payments, paymentAttempts = [] } = order;
+  const allPayments = sortBy([...payments, ...paymentAttempts], ['occurredAt']);
   return (
-    <>
-      <SectionHeading title={t('payments.title', { context: direction })} />
-      <RowCard>
-        {payments.map(
-          ({ id, method, occurredAt, accountName, allocatedCents }) => (
-            <ListRow
-              key={id}
-              leading={<PaymentMethodAvatar method={method} />}
-              title={t(`payments.methods.${method}`)}
-              caption={joinCaption(
-                formatInstant(occurredAt, business, 'monthDayTime'),
-                formatAccountName(accountName),
-              )}
-            >
-              <Amount cents={allocatedCents} />
-            </ListRow>
-          ),
-        )}
-      </RowCard>
-    </>
+    allPayments.length > 0 && (
+      <>
+        <SectionHeading title={t('payments.title', { context: direction })} />
+        <RowCard>
+          {allPayments.map(payment => (
+            <PaymentRow
+              key={payment.id}
+              payment={payment}
+              cents={payment.reservedCents ?? payment.allocatedCents}
+              isReadOnly={isIncomingOrder(order)}
+            />
+          ))}
+        </RowCard>
+      </>
+    )
   );
 }

@@ -1,83 +1,93 @@
-import { canCancelOrder } from '@dawnstall/domain/permissions';
-import { useNavigation } from '@react-navigation/native';
+import { calculateBusinessDate } from '@dawnstall/domain/dates';
+import { isIncomingOrder } from '@dawnstall/domain/orders';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useOrderQuery } from '../../../api/orders';
-import { Button } from '../../../components/Button';
 import { CounterpartyBar } from '../../../components/counterparties/CounterpartyBar';
-import {
-  ButtonRow,
-  Footer,
-  Screen,
-  ScreenContent,
-} from '../../../components/layout/Screen';
+import { Screen, ScreenContent } from '../../../components/layout/Screen';
 import { StackHeader } from '../../../components/layout/StackHeader';
 import { SyncBanner } from '../../../components/layout/SyncBanner';
 import { Notice } from '../../../components/Notice';
 import { QueryView } from '../../../components/QueryView';
 import { QueueItemActions } from '../../../components/QueueItemActions';
-import { useAsyncAction } from '../../../components/useAsyncAction';
-import { useBusiness, useSessionStore } from '../../../store/session';
+import { ReceiptActions } from '../../../components/receipts/ReceiptActions';
+import { useBusiness } from '../../../store/session';
+import { formatInstant } from '../../../utils/formatDates';
 import { formatCounterpartyName } from '../../../utils/formatNames';
-import { getOrderForm } from '../orderForms';
-import { confirmAndCancelOrder, recordPayment } from './orderActions';
+import { LinkNotice } from '../linked/LinkNotice';
 import { LinesCard, PaymentsCard, TotalCard } from './OrderCards';
+import { OrderFooter } from './OrderFooter';
+import { OrderMenu } from './OrderMenu';
 import { VerificationCard } from './VerificationCard';
 
-function OrderFooter({ order }) {
+// Below this width, the header's three actions leave room for the number alone.
+const MIN_FULL_TITLE_WIDTH = 390;
+
+function OrderHeader({ order }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const orderForm = getOrderForm(order.direction);
-  const member = {
-    permission: useBusiness().permission,
-    userId: useSessionStore(state => state.user?.id),
-  };
-  const cancellation = useAsyncAction(() => confirmAndCancelOrder(order));
-  const isOpen = !order.queueItem && !order.cancelledAt;
+  const { width, fontScale } = useWindowDimensions();
+  const title =
+    order.number && width / fontScale < MIN_FULL_TITLE_WIDTH
+      ? order.number
+      : t(`orderDetail.titles.${order.direction}`, {
+          number: order.number ?? order.reference,
+        });
   return (
-    <Footer>
-      <ButtonRow>
-        {isOpen && canCancelOrder(member, order) && (
-          <Button
-            label={t('orderDetail.cancel')}
-            variant="secondary"
-            isDisabled={cancellation.isRunning}
-            onPress={cancellation.run}
-          />
-        )}
-        {isOpen && order.dueCents > 0 ? (
-          <Button
-            label={t('payments.record', { context: order.direction })}
-            onPress={() => recordPayment(order)}
-          />
-        ) : (
-          <Button
-            label={orderForm.label}
-            onPress={() => navigation.replace(orderForm.routeName)}
-          />
-        )}
-      </ButtonRow>
-    </Footer>
+    <StackHeader title={title}>
+      {!isIncomingOrder(order) && <ReceiptActions order={order} />}
+      <OrderMenu order={order} />
+    </StackHeader>
+  );
+}
+
+function useConfirmationNote({
+  confirmedAt,
+  cancelledAt,
+  businessDate,
+  link,
+  reference,
+}) {
+  const { t } = useTranslation();
+  const business = useBusiness();
+  if (confirmedAt) {
+    const isSameDate =
+      calculateBusinessDate(confirmedAt, business) === businessDate;
+    return t('orderDetail.confirmedAt', {
+      time: formatInstant(
+        confirmedAt,
+        business,
+        isSameDate ? 'time' : 'monthDay',
+      ),
+    });
+  }
+  return link && !cancelledAt
+    ? t(`linkedTrades.linkStatuses.${link.status}`)
+    : t('orders.reference', { reference });
+}
+
+function OrderCounterpartyBar({ order }) {
+  return (
+    <CounterpartyBar
+      name={formatCounterpartyName(order.counterparty)}
+      note={useConfirmationNote(order)}
+    />
   );
 }
 
 export function OrderDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
   const query = useOrderQuery(route.params.orderId);
-  const title = query.data
-    ? t(`orderDetail.titles.${query.data.direction}`, {
-        number: query.data.number ?? query.data.reference,
-      })
-    : t('orderDetail.title');
   return (
     <Screen>
-      <StackHeader title={title} />
+      {query.data ? (
+        <OrderHeader order={query.data} />
+      ) : (
+        <StackHeader title={t('orderDetail.title')} />
+      )}
       <QueryView query={query}>
         {order => (
           <>
-            <CounterpartyBar
-              name={formatCounterpartyName(order.counterparty)}
-              note={t('orders.reference', { reference: order.reference })}
-            />
+            <OrderCounterpartyBar order={order} />
             <SyncBanner />
             <ScreenContent canRefresh>
               {order.isAltered && <VerificationCard order={order} />}
@@ -87,10 +97,13 @@ export function OrderDetailScreen({ navigation, route }) {
                   onDiscard={navigation.goBack}
                 />
               )}
+              <LinkNotice order={order} />
               <TotalCard order={order} />
               <LinesCard order={order} />
-              {order.payments.length > 0 && <PaymentsCard order={order} />}
-              {order.isAltered === false && <VerificationCard order={order} />}
+              <PaymentsCard order={order} />
+              {order.isAltered === false && !isIncomingOrder(order) && (
+                <VerificationCard order={order} />
+              )}
               {order.queueItem?.syncStatus === 'pending' && (
                 <Notice tone="neutral" message={t('orderDetail.pendingSync')} />
               )}

@@ -1,35 +1,27 @@
-import { assertOrderCancellable } from '@dawnstall/domain/orders';
+import {
+  assertOrderCancellable,
+  isReceivedOrder,
+  isSharedOrder,
+} from '@dawnstall/domain/orders';
 import { t } from 'i18next';
-import { v4 as createUuid } from 'uuid';
 import { cancelOrder, payOrder } from '../../../api/orders';
+import { promptForPayment } from '../../../components/orders/paymentActions';
 import { confirmAction, showError } from '../../../components/overlays/Dialog';
-import { openOverlay } from '../../../components/overlays/overlayStore';
 import { showToast } from '../../../components/overlays/Toast';
 import { formatAmount } from '../../../utils/formatNumbers';
-import { PaymentSheet } from '../PaymentSheet';
 
-const MANUAL_PAYMENT_METHODS = ['cash', 'wechat', 'alipay', 'bank', 'other'];
+export function formatPaymentAction(order) {
+  return isReceivedOrder(order)
+    ? t('linkedTrades.report')
+    : t('payments.record', { context: order.direction });
+}
 
-export async function recordPayment(order) {
-  const id = createUuid();
-  const payment = await openOverlay(PaymentSheet, {
-    title: t('payments.record', { context: order.direction }),
+export function recordPayment(order) {
+  return promptForPayment({
+    title: formatPaymentAction(order),
     order,
-    methods: MANUAL_PAYMENT_METHODS,
-    initialTender: { method: 'cash', amountCents: order.dueCents },
-    saveTender: tender => payOrder(order.id, { id, ...tender }),
+    savePayment: input => payOrder(order.id, input),
   });
-  if (payment) {
-    const amount = formatAmount(payment.amountCents);
-    showToast(
-      payment.allocatedCents > 0
-        ? t('payments.recorded', { amount })
-        : t('payments.recordedAsPrepayment', {
-            amount,
-            context: order.direction,
-          }),
-    );
-  }
 }
 
 export async function confirmAndCancelOrder(order) {
@@ -38,7 +30,7 @@ export async function confirmAndCancelOrder(order) {
     const isConfirmed = await confirmAction({
       title: t('orderDetail.cancelTitle'),
       message: t('orderDetail.cancelMessage', {
-        context: order.direction,
+        context: isSharedOrder(order) ? 'shared' : order.direction,
         amount: formatAmount(order.totalCents),
       }),
       confirmLabel: t('orderDetail.cancel'),

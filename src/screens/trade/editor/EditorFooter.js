@@ -6,12 +6,12 @@ import { ChoiceChips } from '../../../components/Chips';
 import { Footer } from '../../../components/layout/Screen';
 import { useKeyboardVisible } from '../../../components/layout/useKeyboardVisible';
 import { ErrorNotice } from '../../../components/Notice';
+import { PaymentSheet } from '../../../components/orders/PaymentSheet';
 import { openOverlay } from '../../../components/overlays/overlayStore';
 import { Column, Row } from '../../../components/Stack';
 import { Caption } from '../../../components/Text';
 import { joinCaption } from '../../../utils/formatNames';
 import { formatAmount } from '../../../utils/formatNumbers';
-import { PaymentSheet } from '../PaymentSheet';
 import { calculateDraftFigures, getPaymentMode } from './orderDraft';
 
 // A narrower window has room for three method chips; the others stay in the part-payment sheet.

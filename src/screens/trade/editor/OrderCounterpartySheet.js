@@ -1,4 +1,4 @@
-import { orderBy, partition, pick } from 'es-toolkit';
+import { orderBy, partition } from 'es-toolkit';
 import Sprout from 'lucide-react-native/icons/sprout';
 import { useTranslation } from 'react-i18next';
 import { IconAvatar } from '../../../components/Avatar';
@@ -14,7 +14,7 @@ import { openOverlay } from '../../../components/overlays/overlayStore';
 import { PickerSheet } from '../../../components/overlays/PickerSheet';
 import { submitRecord } from '../../../sync/submitRecord';
 import { useEditorCounterpartiesQuery } from './editorQueries';
-import { NO_SUPPLIER } from './orderDraft';
+import { NO_SUPPLIER, pickCounterpartyFields } from './orderDraft';
 
 function listChoices(counterparties, firstChoices) {
   const [walkIns, others] = partition(
@@ -97,6 +97,6 @@ function OrderCounterpartySheet({ direction, onClose }) {
 export async function pickCounterparty({ direction, updateDraft }) {
   const selection = await openOverlay(OrderCounterpartySheet, { direction });
   if (selection) {
-    updateDraft({ counterparty: pick(selection, ['id', 'name', 'isWalkIn']) });
+    updateDraft({ counterparty: pickCounterpartyFields(selection) });
   }
 }

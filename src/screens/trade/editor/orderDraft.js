@@ -13,6 +13,11 @@ import { tryParse } from '../../../components/forms/schemas';
 /** The `counterparty` of a receipt of own harvest or opening stock. */
 export const NO_SUPPLIER = { id: 'none' };
 
+/** Returns the fields of a counterparty that a draft stores. */
+export function pickCounterpartyFields(counterparty) {
+  return pick(counterparty, ['id', 'name', 'isWalkIn']);
+}
+
 /**
  * `paymentMode` is `credit`, `part` (see `partTender`) or the method that pays in full. A backdated
  * draft also has `occurredAt`, and a purchase may have `startTracking`.

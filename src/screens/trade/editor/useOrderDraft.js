@@ -3,17 +3,29 @@ import { useEffect, useRef, useState } from 'react';
 import { confirmDiscard } from '../../../components/forms/useDiscardGuard';
 import { useQueueItems } from '../../../store/offlineQueue';
 import { createDraftStorage } from '../../../store/orderDrafts';
-import { createEmptyDraft } from './orderDraft';
+import { createEmptyDraft, pickCounterpartyFields } from './orderDraft';
 
 /**
  * The state of an order form, restored from the device and stored on every change. `queuedDraft`
- * is a sale from the offline queue; editing it leaves the stored draft as it is.
+ * is a sale from the offline queue; editing it leaves the stored draft as it is. A restored draft
+ * keeps its own counterparty instead of `initialCounterparty`.
  */
-export function useOrderDraft(direction, queuedDraft) {
+export function useOrderDraft(
+  direction,
+  queuedDraft,
+  initialCounterparty = null,
+) {
   const [storage] = useState(() =>
     queuedDraft ? null : createDraftStorage(direction),
   );
-  const [draft, setDraft] = useState(() => queuedDraft ?? createEmptyDraft());
+  const [draft, setDraft] = useState(
+    () =>
+      queuedDraft ?? {
+        ...createEmptyDraft(),
+        counterparty:
+          initialCounterparty && pickCounterpartyFields(initialCounterparty),
+      },
+  );
   const [status, setStatus] = useState(storage ? 'loading' : 'new');
   const [storageError, setStorageError] = useState(null);
   const isClosedRef = useRef(false);

@@ -5,8 +5,13 @@ import { ChipScroller, FilterChip } from '../../../components/Chips';
 import { CounterpartyFilterSheet } from '../../../components/counterparties/CounterpartyPickerSheet';
 import { pickOption } from '../../../components/overlays/OptionSheet';
 import { openOverlay } from '../../../components/overlays/overlayStore';
+import {
+  formatPeriod,
+  listPeriodPresets,
+} from '../../../components/periods/periods';
+import { PeriodSheet } from '../../../components/periods/PeriodSheet';
+import { useToday } from '../../../store/session';
 import { formatCounterpartyName } from '../../../utils/formatNames';
-import { PERIODS } from './periods';
 
 function OptionFilter({ label, values, formatValue, value, onChange }) {
   const { t } = useTranslation();
@@ -57,6 +62,48 @@ function CounterpartyFilter({ label, value, onChange }) {
   );
 }
 
+function PeriodFilter({ period, onChange }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const valueLabel = period && formatPeriod(period, today);
+
+  async function changePeriod() {
+    const options = [
+      {
+        label: t('common.all'),
+        period: { startDate: undefined, endDate: undefined },
+      },
+      ...listPeriodPresets(today).map(preset => ({
+        ...preset,
+        value: preset.label,
+      })),
+      { label: t('orders.otherPeriod'), value: 'other' },
+    ];
+    const option = await pickOption({
+      title: t('common.date'),
+      options,
+      value: valueLabel,
+    });
+    const selection =
+      option &&
+      (option.period ??
+        (await openOverlay(PeriodSheet, {
+          period: period ?? { startDate: today, endDate: today },
+        })));
+    if (selection) {
+      onChange(selection);
+    }
+  }
+
+  return (
+    <FilterChip
+      label={t('common.date')}
+      valueLabel={valueLabel}
+      onPress={changePeriod}
+    />
+  );
+}
+
 export function OrderFilters({
   direction,
   status,
@@ -79,13 +126,7 @@ export function OrderFilters({
         value={counterpartyId}
         onChange={value => onChange({ counterpartyId: value })}
       />
-      <OptionFilter
-        label={t('common.date')}
-        values={PERIODS}
-        formatValue={value => t(`common.${value}`)}
-        value={period}
-        onChange={value => onChange({ period: value })}
-      />
+      <PeriodFilter period={period} onChange={onChange} />
     </ChipScroller>
   );
 }

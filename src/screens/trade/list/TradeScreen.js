@@ -3,34 +3,55 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
+import { Amount } from '../../../components/Amount';
+import { IconAvatar } from '../../../components/Avatar';
+import { RowCard } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { FloatingButton, Screen } from '../../../components/layout/Screen';
 import { SyncBanner } from '../../../components/layout/SyncBanner';
 import { TabHeader } from '../../../components/layout/TabHeader';
 import { ListToolbar } from '../../../components/lists/CardList';
+import { ListRow } from '../../../components/lists/ListRow';
 import {
   NoResultsState,
   SearchField,
   SearchToggle,
 } from '../../../components/lists/SearchField';
 import { OrderList } from '../../../components/orders/OrderList';
+import { useTradeActionItems } from '../../../components/orders/useTradeActionItems';
 import { Tabs } from '../../../components/Tabs';
-import { useToday } from '../../../store/session';
 import { getOrderForm } from '../orderForms';
 import { OrderFilters } from './OrderFilters';
-import { calculateDateRange } from './periods';
 
 const SEARCH_DEBOUNCE_MS = 250;
+
+function IncomingOrdersCard({
+  item: { icon, tone, title, caption, cents, onPress },
+}) {
+  return (
+    <RowCard>
+      <ListRow
+        leading={<IconAvatar icon={icon} tone={tone} />}
+        title={title}
+        caption={caption}
+        onPress={onPress}
+        hasChevron
+      >
+        <Amount cents={cents} />
+      </ListRow>
+    </RowCard>
+  );
+}
 
 /** The filters are route params, so that other screens can open a filtered list. */
 export function TradeScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const today = useToday();
   const {
     direction = 'sale',
     status,
     counterpartyId,
-    period,
+    startDate,
+    endDate,
   } = route.params ?? {};
   const [searchText, setSearchText] = useState(null);
   const [search] = useDebounce(
@@ -43,12 +64,16 @@ export function TradeScreen({ navigation, route }) {
       status,
       counterpartyId,
       search,
-      ...(period && calculateDateRange(period, today)),
+      startDate,
+      endDate,
     }),
-    [direction, status, counterpartyId, search, period, today],
+    [direction, status, counterpartyId, search, startDate, endDate],
   );
 
   const orderForm = getOrderForm(direction);
+  const incomingItem = useTradeActionItems().find(
+    ({ id }) => id === 'order_to_confirm' && direction === 'purchase',
+  );
 
   function clearFilters() {
     setSearchText(null);
@@ -56,7 +81,7 @@ export function TradeScreen({ navigation, route }) {
   }
 
   const emptyState =
-    status || counterpartyId || period || search ? (
+    status || counterpartyId || startDate || search ? (
       <NoResultsState
         action={{
           label: t('common.clearFilters'),
@@ -101,11 +126,16 @@ export function TradeScreen({ navigation, route }) {
           direction={direction}
           status={status}
           counterpartyId={counterpartyId}
-          period={period}
+          period={startDate && { startDate, endDate }}
           onChange={navigation.setParams}
         />
       </ListToolbar>
-      <OrderList filter={filter} emptyState={emptyState} hasFloatingButton />
+      <OrderList
+        header={incomingItem && <IncomingOrdersCard item={incomingItem} />}
+        filter={filter}
+        emptyState={emptyState}
+        hasFloatingButton
+      />
       <FloatingButton
         label={orderForm.label}
         icon={Plus}

@@ -23,7 +23,10 @@ import { submitSale } from './submitSale';
 /** The methods whose payments travel with a queued sale. */
 const PAID_NOW_METHODS = ['cash', 'wechat', 'alipay'];
 
-/** With a `recordId` param, it edits that rejected sale from the offline queue. */
+/**
+ * A `counterpartyId` param preselects the customer. With a `recordId` param, it edits that rejected
+ * sale from the offline queue.
+ */
 export function NewSaleScreen({ navigation, route }) {
   const { t } = useTranslation();
   const counterparties = useEditorCounterpartiesQuery().data ?? [];
@@ -31,6 +34,7 @@ export function NewSaleScreen({ navigation, route }) {
   const editor = useOrderDraft(
     'sale',
     queueItem && createDraftFromQueueItem(queueItem),
+    counterparties.find(({ id }) => id === route.params?.counterpartyId),
   );
   const { draft } = editor;
   const products = useEditorProductsQuery(draft).data ?? [];

@@ -4,21 +4,21 @@ import {
 } from '@dawnstall/domain/money';
 import {
   assertOrderAcceptsPayment,
-  calculateDueCents,
+  calculatePayableCents,
 } from '@dawnstall/domain/orders';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AmountPanel } from '../../components/AmountPanel';
-import { ChoiceChips } from '../../components/Chips';
-import { requirePositive } from '../../components/forms/schemas';
-import { Keypad } from '../../components/keypad/Keypad';
-import { KeypadField } from '../../components/keypad/KeypadField';
-import { useKeypadFields } from '../../components/keypad/useKeypadFields';
-import { ErrorNotice } from '../../components/Notice';
-import { Sheet } from '../../components/overlays/Sheet';
-import { Row } from '../../components/Stack';
-import { useAsyncAction } from '../../components/useAsyncAction';
 import { formatAmount, formatAmountInput } from '../../utils/formatNumbers';
+import { AmountPanel } from '../AmountPanel';
+import { ChoiceChips } from '../Chips';
+import { requirePositive } from '../forms/schemas';
+import { Keypad } from '../keypad/Keypad';
+import { KeypadField } from '../keypad/KeypadField';
+import { useKeypadFields } from '../keypad/useKeypadFields';
+import { ErrorNotice } from '../Notice';
+import { Sheet } from '../overlays/Sheet';
+import { Row } from '../Stack';
+import { useAsyncAction } from '../useAsyncAction';
 
 /**
  * Asks for a tender (`{ amountCents, method }`) of at most what is due on `order`. Closes with the
@@ -33,7 +33,7 @@ export function PaymentSheet({
   onClose,
 }) {
   const { t } = useTranslation();
-  const dueCents = calculateDueCents(order);
+  const dueCents = calculatePayableCents(order);
   const [method, setMethod] = useState(initialTender.method);
   const keypad = useKeypadFields({
     amount: formatAmountInput(initialTender.amountCents),

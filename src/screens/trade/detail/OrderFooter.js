@@ -1,0 +1,86 @@
+import {
+  calculatePayableCents,
+  isIncomingOrder,
+} from '@dawnstall/domain/orders';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { ButtonRow, Footer } from '../../../components/layout/Screen';
+import { showError } from '../../../components/overlays/Dialog';
+import { useAsyncAction } from '../../../components/useAsyncAction';
+import {
+  promptToConfirmOrder,
+  promptToDisputeOrder,
+  removeStock,
+} from '../linked/linkedOrderActions';
+import { getOrderForm } from '../orderForms';
+import {
+  confirmAndCancelOrder,
+  formatPaymentAction,
+  recordPayment,
+} from './orderActions';
+import { useCanCancelOrder } from './useCanCancelOrder';
+
+function AsyncButton({ onPress, ...props }) {
+  const action = useAsyncAction(onPress, { onError: showError });
+  return (
+    <Button isDisabled={action.isRunning} onPress={action.run} {...props} />
+  );
+}
+
+function useFooterActions(order) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canCancel = useCanCancelOrder(order);
+  if (order.needsStockRemoval) {
+    return [
+      {
+        label: t('linkedTrades.removeStock'),
+        onPress: () => removeStock(order.id),
+      },
+    ];
+  }
+  if (isIncomingOrder(order) && !order.cancelledAt) {
+    return [
+      {
+        label: t('linkedTrades.dispute'),
+        variant: 'secondary',
+        onPress: () => promptToDisputeOrder(order),
+      },
+      {
+        label: t('linkedTrades.confirm'),
+        onPress: () => promptToConfirmOrder(order),
+      },
+    ];
+  }
+  const orderForm = getOrderForm(order.direction);
+  return [
+    canCancel && {
+      label: t('orderDetail.cancel'),
+      variant: 'secondary',
+      onPress: () => confirmAndCancelOrder(order),
+    },
+    !order.queueItem && calculatePayableCents(order) > 0
+      ? {
+          label: formatPaymentAction(order),
+          onPress: () => recordPayment(order),
+        }
+      : {
+          label: orderForm.label,
+          onPress: () => navigation.replace(orderForm.routeName),
+        },
+  ].filter(Boolean);
+}
+
+export function OrderFooter({ order }) {
+  const actions = useFooterActions(order);
+  return (
+    <Footer>
+      <ButtonRow>
+        {actions.map(action => (
+          <AsyncButton key={action.label} {...action} />
+        ))}
+      </ButtonRow>
+    </Footer>
+  );
+}
