@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import QrCodeIcon from 'lucide-react-native/icons/qr-code';
+import { useTranslation } from 'react-i18next';
+import { useAppointmentQuery, useMarketQuery } from '../../api/appointments';
+import { Button } from '../../components/Button';
+import { Card, Divider } from '../../components/Card';
+import { ImageGallery } from '../../components/images/ImageGallery';
+import { ButtonRow, Footer, Screen, ScreenContent } from '../../components/layout/Screen';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { SyncBanner } from '../../components/layout/SyncBanner';
+import { DetailRow } from '../../components/lists/ListRow';
+import { QueryView } from '../../components/QueryView';
+import { Column, Row } from '../../components/Stack';
+import { Caption, Text } from '../../components/Text';
+import { useBusiness } from '../../store/session';
+import { formatDate, formatInstant } from '../../utils/formatDates';
+import { formatQty } from '../../utils/formatNumbers';
+import { AppointmentStatusPanel } from './AppointmentStatus';
+import { CancellationControls } from './CancellationControls';
+import { DocumentColumns } from './DocumentColumns';
+import { formatSlot } from './formatAppointments';
+import { VehiclePlate } from './VehiclePlate';
+
+function CargoCard({ appointment }) {
+  const { t } = useTranslation();
+  const { produce, weightKg, providerRef, createdAt } = appointment;
+  return (
+    <Card>
+      <DetailRow label={t('market.produce')} value={produce} />
+      <DetailRow label={t('market.weight')} value={formatQty(weightKg, 'kg')} />
+      {Boolean(providerRef) && <DetailRow label={t('market.providerRef')} value={providerRef} />}
+      <DetailRow label={t('market.createdAt')} value={formatInstant(createdAt, useBusiness())} />
+      <Divider />
+      <DocumentColumns
+        renderDocument={(type, label) => (
+          <Column gap="sm">
+            <Caption>{label}</Caption>
+            <ImageGallery images={[appointment[`${type}Url`]]} />
+          </Column>
+        )}
+      />
+    </Card>
+  );
+}
+
+function AppointmentDetail({ appointment }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const market = useMarketQuery().data;
+  const hasPass = appointment.status === 'approved';
+  return (
+    <>
+      <ScreenContent canRefresh>
+        <Card>
+          <Column gap="xs">
+            <Row isSpread canWrap>
+              <Text variant="name" color="textSecondary">{formatDate(appointment.date, 'weekdayDate')}</Text>
+              <VehiclePlate plate={appointment.plate} variant="title" />
+            </Row>
+            <Text variant="figure" color="primary">{formatSlot(appointment.slot)}</Text>
+          </Column>
+          <AppointmentStatusPanel appointment={appointment} />
+        </Card>
+        <CargoCard appointment={appointment} />
+        <CancellationControls appointment={appointment} />
+      </ScreenContent>
+      <Footer>
+        <ButtonRow>
+          <Button
+            label={t('market.bookAgain')}
+            variant={appointment.status === 'rejected' ? 'primary' : 'secondary'}
+            isDisabled={market?.isAvailable === false}
+            onPress={() => navigation.navigate('AppointmentForm', { template: appointment })}
+          />
+          {hasPass && (
+            <Button
+              label={t('market.pass')}
+              icon={QrCodeIcon}
+              onPress={() => navigation.navigate('EntryPass', { appointmentId: appointment.id })}
+            />
+          )}
+        </ButtonRow>
+      </Footer>
+    </>
+  );
+}
+
+export function AppointmentDetailScreen({ route }) {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <StackHeader title={t('market.appointment')} />
+      <SyncBanner />
+      <QueryView query={useAppointmentQuery(route.params.appointmentId)}>
+        {appointment => <AppointmentDetail key={appointment.id} appointment={appointment} />}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,127 @@
+import { isAppointmentOpen } from '@dawnstall/domain/appointments';
+import { useNavigation } from '@react-navigation/native';
+import { partition } from 'es-toolkit';
+import Plus from 'lucide-react-native/icons/plus';
+import QrCodeIcon from 'lucide-react-native/icons/qr-code';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useAppointmentsQuery, useMarketQuery } from '../../api/appointments';
+import { TextButton } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { SecondaryBar } from '../../components/layout/HeaderBars';
+import { FloatingButton, Screen } from '../../components/layout/Screen';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { SyncBanner } from '../../components/layout/SyncBanner';
+import { CardList } from '../../components/lists/CardList';
+import { Notice } from '../../components/Notice';
+import { ProductAvatar } from '../../components/products/ProductAvatar';
+import { QueryView } from '../../components/QueryView';
+import { Column, Row } from '../../components/Stack';
+import { Caption, Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { colors, radii, spacing } from '../../theme';
+import { AppointmentStatusBadge, useDisplayStatus } from './AppointmentStatus';
+import { formatCargo, formatEntryDate, formatPlate, formatSlot } from './formatAppointments';
+import { useBookingCalendar } from './useBookingCalendar';
+
+function AppointmentRow({ appointment, today }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { status } = useDisplayStatus(appointment);
+  const { id: appointmentId, date, slot, plate, produce } = appointment;
+  return (
+    <>
+      <Touchable onPress={() => navigation.navigate('AppointmentDetail', { appointmentId })}>
+        <Row gap="md" style={styles.row}>
+          <ProductAvatar product={{ name: produce }} />
+          <Column gap="xxs" isFlexible>
+            <Row isSpread canWrap gap="xs">
+              <Text variant="title" color="primary">{formatPlate(plate)}</Text>
+              <AppointmentStatusBadge appointment={appointment} />
+            </Row>
+            <Text weight="medium">{`${formatEntryDate(date, today)} ${formatSlot(slot)}`}</Text>
+            <Caption numberOfLines={2}>{formatCargo(appointment)}</Caption>
+          </Column>
+        </Row>
+      </Touchable>
+      {status === 'approved' && (
+        <Column style={styles.passButton}>
+          <TextButton
+            label={t('market.pass')}
+            icon={QrCodeIcon}
+            color="primary"
+            onPress={() => navigation.navigate('EntryPass', { appointmentId })}
+          />
+        </Column>
+      )}
+    </>
+  );
+}
+
+function AppointmentList({ query, isAvailable }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { now, today } = useBookingCalendar();
+  const [upcomingAppointments, pastAppointments] = partition(
+    query.data,
+    appointment => isAppointmentOpen(appointment) && appointment.endsAt > now,
+  );
+  const hasAppointments = query.data.length > 0;
+  const createAction = {
+    label: t('market.newAppointment'),
+    icon: Plus,
+    onPress: () => navigation.navigate('AppointmentForm'),
+  };
+  return (
+    <>
+      <CardList
+        header={hasAppointments && !isAvailable && <Notice tone="warning" message={t('market.unavailableMessage')} />}
+        sections={[
+          { title: t('market.upcoming'), items: upcomingAppointments.reverse() },
+          { title: t('market.history'), items: pastAppointments },
+        ]}
+        renderItem={appointment => <AppointmentRow appointment={appointment} today={today} />}
+        emptyState={
+          isAvailable ? (
+            <EmptyState illustration="stall" title={t('market.emptyTitle')} message={t('market.emptyMessage')} action={createAction} />
+          ) : (
+            <EmptyState illustration="locked" title={t('market.unavailableTitle')} message={t('market.unavailableMessage')} />
+          )
+        }
+        pagedQuery={query}
+        hasFloatingButton
+      />
+      {hasAppointments && isAvailable && <FloatingButton {...createAction} />}
+    </>
+  );
+}
+
+export function AppointmentsScreen() {
+  const { t } = useTranslation();
+  const query = useAppointmentsQuery();
+  const { isAvailable = true, displayName } = useMarketQuery().data ?? {};
+  return (
+    <Screen>
+      <StackHeader title={t('market.title')} />
+      <SecondaryBar>
+        <Text variant="name" color="textInverse">{t('market.appointments')}</Text>
+        <Text color="textInverse" align="right" numberOfLines={1} style={styles.marketName}>{displayName}</Text>
+      </SecondaryBar>
+      <SyncBanner />
+      <QueryView query={query}>
+        {() => <AppointmentList query={query} isAvailable={isAvailable} />}
+      </QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  passButton: {
+    marginHorizontal: spacing.lg,
+    marginBottom: spacing.md,
+    backgroundColor: colors.tint,
+    borderRadius: radii.control,
+  },
+  marketName: { flex: 1 },
+});
