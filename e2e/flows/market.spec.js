@@ -1,20 +1,35 @@
 import { reviewAppointment } from '../../server/test/support/http-appointments.js';
 import { listAllItems } from '../../server/test/support/requests.js';
-import { disconnectServer, getControl, getText, openApp, pressButton } from '../support/app.js';
+import {
+  disconnectServer,
+  getControl,
+  getText,
+  openApp,
+  pressButton,
+} from '../support/app.js';
 import { expect, test } from '../support/fixtures.js';
 import { addPhoto } from '../support/images.js';
-import { bookAppointment, fillAppointmentForm, openAppointments } from '../support/market.js';
+import {
+  bookAppointment,
+  fillAppointmentForm,
+  openAppointments,
+} from '../support/market.js';
 import { createTranslator } from '../support/screenshots.js';
 
 const t = await createTranslator('en');
 
-test('submits an appointment only once the origin proof is added', async ({ page, business }) => {
+test('submits an appointment only once the origin proof is added', async ({
+  page,
+  business,
+}) => {
   await openApp(page, business);
   await openAppointments(page, t);
   await pressButton(page, 'New appointment');
   await fillAppointmentForm(page, t, { plate: '鲁v 12345', produce: 'Tomato' });
   await addPhoto(page);
-  await expect(getControl(page, 'group', 'Origin proof')).toContainText('Add photo');
+  await expect(getControl(page, 'group', 'Origin proof')).toContainText(
+    'Add photo',
+  );
   await expect(getControl(page, 'button', 'Submit for review')).toBeDisabled();
 
   await addPhoto(page);
@@ -22,11 +37,19 @@ test('submits an appointment only once the origin proof is added', async ({ page
 
   await expect(getText(page, 'Submitted')).toBeVisible();
   expect(await listAllItems(business, '/appointments')).toMatchObject([
-    { status: 'submitted', slot: '04:00-06:00', plate: '鲁V12345', weightKg: '3500.000' },
+    {
+      status: 'submitted',
+      slot: '04:00-06:00',
+      plate: '鲁V12345',
+      weightKg: '3500.000',
+    },
   ]);
 });
 
-test('opens a pass that arrived live after an offline restart', async ({ page, business }) => {
+test('opens a pass that arrived live after an offline restart', async ({
+  page,
+  business,
+}) => {
   const appointment = await bookAppointment(business);
   await openApp(page, business);
   await openAppointments(page, t);
@@ -42,7 +65,10 @@ test('opens a pass that arrived live after an offline restart', async ({ page, b
   await expect(getControl(page, 'img', 'QR code for the gate')).toBeVisible();
 });
 
-test('rejects an appointment from the development console', async ({ page, business }) => {
+test('rejects an appointment from the development console', async ({
+  page,
+  business,
+}) => {
   await bookAppointment(business, { plate: '冀J1234挂' });
   await page.goto(`${process.env.TEST_SERVER_URL}/dev`);
   const row = page.getByRole('row', { name: '冀J1234挂' });

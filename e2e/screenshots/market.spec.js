@@ -1,12 +1,36 @@
 import { reviewAppointment } from '../../server/test/support/http-appointments.js';
-import { disconnectServer, getText, openApp, pressButton } from '../support/app.js';
+import {
+  disconnectServer,
+  getText,
+  openApp,
+  pressButton,
+} from '../support/app.js';
 import { addPhoto } from '../support/images.js';
-import { bookAppointment, fillAppointmentForm, openAppointments } from '../support/market.js';
+import {
+  bookAppointment,
+  fillAppointmentForm,
+  openAppointments,
+} from '../support/market.js';
 import { defineTour } from '../support/screenshots.js';
 
 const SAMPLES = [
-  { plate: '鲁V12345', daysAhead: 1, names: ['Tomato', '西红柿'], status: 'approved', notes: ['Gate 2, unloading bay B', '2 号门进，B 区卸货'] },
-  { plate: '粤BD12345', weightKg: '9999999.999', names: ['Cucumber, aubergine, green pepper and Shouguang cherry tomatoes', '黄瓜、茄子、青椒、寿光大棚一级精品串收樱桃小番茄'], status: 'rejected', notes: ['The quality certificate has expired', '合格证已过期'] },
+  {
+    plate: '鲁V12345',
+    daysAhead: 1,
+    names: ['Tomato', '西红柿'],
+    status: 'approved',
+    notes: ['Gate 2, unloading bay B', '2 号门进，B 区卸货'],
+  },
+  {
+    plate: '粤BD12345',
+    weightKg: '9999999.999',
+    names: [
+      'Cucumber, aubergine, green pepper and Shouguang cherry tomatoes',
+      '黄瓜、茄子、青椒、寿光大棚一级精品串收樱桃小番茄',
+    ],
+    status: 'rejected',
+    notes: ['The quality certificate has expired', '合格证已过期'],
+  },
 ];
 
 defineTour('market', async ({ page, business, t, language, captureScreen }) => {
@@ -23,15 +47,24 @@ defineTour('market', async ({ page, business, t, language, captureScreen }) => {
 
   const appointments = [];
   for (const { names, status, notes, ...fields } of SAMPLES) {
-    const appointment = await bookAppointment(business, { ...fields, produce: names[languageIndex] });
-    await reviewAppointment(business, appointment, { status, reviewNote: notes[languageIndex] });
+    const appointment = await bookAppointment(business, {
+      ...fields,
+      produce: names[languageIndex],
+    });
+    await reviewAppointment(business, appointment, {
+      status,
+      reviewNote: notes[languageIndex],
+    });
     appointments.push(appointment);
   }
   await getText(page, t('market.statuses.rejected')).waitFor();
   await pressButton(page, t('market.newAppointment'));
-  await captureAfterText('02-form', 'market.slot');
+  await captureAfterText('02-form', 'market.date');
 
-  await fillAppointmentForm(page, t, { plate: '鲁V1234', produce: ['Potato', '土豆'][languageIndex] });
+  await fillAppointmentForm(page, t, {
+    plate: '鲁V1234',
+    produce: ['Potato', '土豆'][languageIndex],
+  });
   await addPhoto(page, t);
   await getText(page, t('market.documentsHint')).scrollIntoViewIfNeeded();
   await captureScreen('03-form-documents');

@@ -2,7 +2,9 @@ import { readFileSync } from 'node:fs';
 import { createHttpAppointment } from '../../server/test/support/http-appointments.js';
 import { fillField, pressButton, selectOption, selectTab } from './app.js';
 
-const IMAGE_BYTES = readFileSync(new URL('../../test/receipt.jpg', import.meta.url));
+const IMAGE_BYTES = readFileSync(
+  new URL('../../test/receipt.jpg', import.meta.url),
+);
 
 export function bookAppointment(business, overrides) {
   return createHttpAppointment(business, IMAGE_BYTES, overrides);

@@ -51,7 +51,7 @@ const environmentSchema = z.object({
 });
 
 /** The prefix of each optional gateway's `_URL`, `_SECRET` and `_NAME` settings, by provider name. */
-export const GATEWAY_PREFIXES = {
+const GATEWAY_PREFIXES = {
   market: 'MARKET_GATEWAY',
   onboarding: 'ONBOARDING_GATEWAY',
   bankCollection: 'BANK_GATEWAY',

@@ -2,6 +2,7 @@ import { catalogueScreens } from '../screens/catalogue';
 import { collectionScreens } from '../screens/collections';
 import { counterpartyScreens } from '../screens/counterparties';
 import { financeScreens } from '../screens/finance';
+import { marketScreens } from '../screens/market';
 import { notificationScreens } from '../screens/notifications';
 import { planScreens } from '../screens/plan';
 import { profileScreens } from '../screens/profile';
@@ -19,6 +20,7 @@ export const businessScreens = {
   ...collectionScreens,
   ...counterpartyScreens,
   ...financeScreens,
+  ...marketScreens,
   ...notificationScreens,
   ...planScreens,
   ...profileScreens,

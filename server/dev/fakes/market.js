@@ -37,6 +37,21 @@ const reviewInputSchema = z.object({
   reviewNote: z.string().optional(),
 });
 
+export function formatProviderRef(reference) {
+  return `EM-${reference.slice(0, 6).toUpperCase()}`;
+}
+
+export function buildMarketEvent({
+  reference,
+  sequence,
+  status,
+  reviewNote = REVIEW_NOTES[status],
+}) {
+  const passCode =
+    status === 'approved' ? reference.slice(-8).toUpperCase() : undefined;
+  return { reference, sequence, status, reviewNote, passCode };
+}
+
 function listReviewActions({ businessId, id, status }) {
   const createAction = (label, nextStatus, input) => ({
     label,
@@ -107,21 +122,14 @@ export function createFake({ context, sendWebhook }) {
   const getOutcome = businessId =>
     outcomesByBusinessId.get(businessId) ?? 'pending';
 
-  async function sendReview(
-    reference,
-    { status, reviewNote = REVIEW_NOTES[status] },
-  ) {
+  async function sendReview(reference, review) {
     const { reviewSequence } = await findDelivery(context, reference);
-    assertWebhookAccepted(
-      await sendWebhook('market', '/hooks/market', {
-        reference,
-        sequence: reviewSequence + 1,
-        status,
-        reviewNote,
-        passCode:
-          status === 'approved' ? reference.slice(-8).toUpperCase() : undefined,
-      }),
-    );
+    const event = buildMarketEvent({
+      ...review,
+      reference,
+      sequence: reviewSequence + 1,
+    });
+    assertWebhookAccepted(await sendWebhook('market', '/hooks/market', event));
   }
 
   function assertAvailable(businessId) {
@@ -137,7 +145,7 @@ export function createFake({ context, sendWebhook }) {
       if (status !== 'pending') {
         await sendReview(reference, { status });
       }
-      return { providerRef: `EM-${reference.slice(0, 6).toUpperCase()}` };
+      return { providerRef: formatProviderRef(reference) };
     },
     cancelAppointment: async ({ business }) => assertAvailable(business.id),
   };

@@ -1,10 +1,8 @@
 import { expect, test } from 'vitest';
-import {
-  createAppointment,
-  getAppointment,
-  setMarketOutcome,
-} from '../support/appointments.js';
+import { renderConsole } from '../../dev/console/page.js';
+import { createAppointment, getAppointment } from '../support/appointments.js';
 import { createTestBusiness } from '../support/businesses.js';
+import { setMarketOutcome } from '../support/http-appointments.js';
 import { describeRefusal } from '../support/requests.js';
 
 async function readConsole({ app }) {
@@ -19,12 +17,18 @@ test('shows a recent sign-in code', async () => {
   );
 });
 
-test('escapes the text of records', async () => {
-  const business = await createTestBusiness({ name: '<b>Chen & Li</b>' });
-  await createAppointment(business);
+test('escapes cells and action bodies', () => {
+  const name = '"><b>Chen & Li';
+  const row = {
+    cells: [name],
+    actions: [{ label: 'Approve', path: '/dev/review', body: { name } }],
+  };
 
-  const page = await readConsole(business);
+  const page = String(
+    renderConsole([{ title: 'Reviews', columns: ['Name'], rows: [row] }]),
+  );
 
+  expect(page).toContain('&quot;&gt;&lt;b&gt;Chen &amp; Li');
   expect(page).not.toContain('<b>');
 });
 

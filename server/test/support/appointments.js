@@ -36,12 +36,6 @@ export function cancelAppointment(business, { id }) {
   return business.post(`/appointments/${id}/cancel`);
 }
 
-export function setMarketOutcome(business, outcome) {
-  return readSuccessBody(
-    business.post('/dev/market/outcome', { businessId: business.id, outcome }),
-  );
-}
-
 export function sendMarketEvent(business, { reference }, overrides) {
   return business.app.sendWebhook('market', '/hooks/market', {
     reference,

@@ -7,11 +7,19 @@ async function uploadImage({ headers }, imageBytes) {
   const form = new FormData();
   form.append('id', randomUUID());
   form.append('file', new Blob([imageBytes], { type: 'image/jpeg' }));
-  const response = await fetch(`${process.env.TEST_SERVER_URL}/uploads`, { method: 'POST', headers, body: form });
+  const response = await fetch(`${process.env.TEST_SERVER_URL}/uploads`, {
+    method: 'POST',
+    headers,
+    body: form,
+  });
   return (await response.json()).url;
 }
 
-export async function createHttpAppointment(business, imageBytes, { daysAhead = 2, ...overrides } = {}) {
+export async function createHttpAppointment(
+  business,
+  imageBytes,
+  { daysAhead = 2, ...overrides } = {},
+) {
   const imageUrl = await uploadImage(business, imageBytes);
   return readSuccessBody(
     business.post('/appointments', {
@@ -29,5 +37,17 @@ export async function createHttpAppointment(business, imageBytes, { daysAhead = 
 }
 
 export function reviewAppointment(business, { id }, review) {
-  return readSuccessBody(business.post('/dev/market/review', { businessId: business.id, appointmentId: id, ...review }));
+  return readSuccessBody(
+    business.post('/dev/market/review', {
+      businessId: business.id,
+      appointmentId: id,
+      ...review,
+    }),
+  );
+}
+
+export function setMarketOutcome(business, outcome) {
+  return readSuccessBody(
+    business.post('/dev/market/outcome', { businessId: business.id, outcome }),
+  );
 }

@@ -5,7 +5,12 @@ import { useAppointmentQuery, useMarketQuery } from '../../api/appointments';
 import { Button } from '../../components/Button';
 import { Card, Divider } from '../../components/Card';
 import { ImageGallery } from '../../components/images/ImageGallery';
-import { ButtonRow, Footer, Screen, ScreenContent } from '../../components/layout/Screen';
+import {
+  ButtonRow,
+  Footer,
+  Screen,
+  ScreenContent,
+} from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { SyncBanner } from '../../components/layout/SyncBanner';
 import { DetailRow } from '../../components/lists/ListRow';
@@ -28,8 +33,13 @@ function CargoCard({ appointment }) {
     <Card>
       <DetailRow label={t('market.produce')} value={produce} />
       <DetailRow label={t('market.weight')} value={formatQty(weightKg, 'kg')} />
-      {Boolean(providerRef) && <DetailRow label={t('market.providerRef')} value={providerRef} />}
-      <DetailRow label={t('market.createdAt')} value={formatInstant(createdAt, useBusiness())} />
+      {Boolean(providerRef) && (
+        <DetailRow label={t('market.providerRef')} value={providerRef} />
+      )}
+      <DetailRow
+        label={t('market.createdAt')}
+        value={formatInstant(createdAt, useBusiness())}
+      />
       <Divider />
       <DocumentColumns
         renderDocument={(type, label) => (
@@ -54,10 +64,14 @@ function AppointmentDetail({ appointment }) {
         <Card>
           <Column gap="xs">
             <Row isSpread canWrap>
-              <Text variant="name" color="textSecondary">{formatDate(appointment.date, 'weekdayDate')}</Text>
+              <Text variant="name" color="textSecondary">
+                {formatDate(appointment.date, 'weekdayDate')}
+              </Text>
               <VehiclePlate plate={appointment.plate} variant="title" />
             </Row>
-            <Text variant="figure" color="primary">{formatSlot(appointment.slot)}</Text>
+            <Text variant="figure" color="primary">
+              {formatSlot(appointment.slot)}
+            </Text>
           </Column>
           <AppointmentStatusPanel appointment={appointment} />
         </Card>
@@ -68,15 +82,23 @@ function AppointmentDetail({ appointment }) {
         <ButtonRow>
           <Button
             label={t('market.bookAgain')}
-            variant={appointment.status === 'rejected' ? 'primary' : 'secondary'}
+            variant={
+              appointment.status === 'rejected' ? 'primary' : 'secondary'
+            }
             isDisabled={market?.isAvailable === false}
-            onPress={() => navigation.navigate('AppointmentForm', { template: appointment })}
+            onPress={() =>
+              navigation.navigate('AppointmentForm', { template: appointment })
+            }
           />
           {hasPass && (
             <Button
               label={t('market.pass')}
               icon={QrCodeIcon}
-              onPress={() => navigation.navigate('EntryPass', { appointmentId: appointment.id })}
+              onPress={() =>
+                navigation.navigate('EntryPass', {
+                  appointmentId: appointment.id,
+                })
+              }
             />
           )}
         </ButtonRow>
@@ -92,7 +114,9 @@ export function AppointmentDetailScreen({ route }) {
       <StackHeader title={t('market.appointment')} />
       <SyncBanner />
       <QueryView query={useAppointmentQuery(route.params.appointmentId)}>
-        {appointment => <AppointmentDetail key={appointment.id} appointment={appointment} />}
+        {appointment => (
+          <AppointmentDetail key={appointment.id} appointment={appointment} />
+        )}
       </QueryView>
     </Screen>
   );

@@ -1,10 +1,18 @@
-import { MAX_PLATE_LENGTH, MAX_PRODUCE_LENGTH, normalizePlate } from '@dawnstall/domain/appointments';
+import {
+  MAX_PLATE_LENGTH,
+  MAX_PRODUCE_LENGTH,
+  normalizePlate,
+} from '@dawnstall/domain/appointments';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { createAppointment } from '../../api/appointments';
 import { NumberField, TextField } from '../../components/forms/fields';
 import { FormScreen } from '../../components/forms/FormLayouts';
-import { createQtySchema, createTextSchema, selectionSchema } from '../../components/forms/schemas';
+import {
+  createQtySchema,
+  createTextSchema,
+  selectionSchema,
+} from '../../components/forms/schemas';
 import { useForm, useRecordId } from '../../components/forms/useForm';
 import { ImageField } from '../../components/images/ImageField';
 import { Notice } from '../../components/Notice';
@@ -23,19 +31,24 @@ import { useBookingCalendar } from './useBookingCalendar';
 const appointmentSchema = z.object({
   date: z.string(),
   slot: selectionSchema,
-  plate: z.string().transform(normalizePlate).pipe(createTextSchema({ maxLength: MAX_PLATE_LENGTH })),
+  plate: z
+    .string()
+    .transform(normalizePlate)
+    .pipe(createTextSchema({ maxLength: MAX_PLATE_LENGTH })),
   produce: createTextSchema({ maxLength: MAX_PRODUCE_LENGTH }),
   weightKg: createQtySchema('kg'),
   certImages: z.array(z.unknown()),
   originImages: z.array(z.unknown()),
 });
 
-function createInitialValues(date, template = {}) {
+function createInitialValues({ dates, listSlots }, template = {}) {
+  const [, tomorrow] = dates;
   const { slot = null, plate = '', produce = '', weightKg = '' } = template;
   // Documents certify one shipment, so they are copied only when that shipment was not admitted.
   const isSameShipment = ['rejected', 'cancelled'].includes(template.status);
+  const isSameDate = isSameShipment && listSlots(template.date).includes(slot);
   return {
-    date,
+    date: isSameDate ? template.date : tomorrow,
     slot,
     plate,
     produce,
@@ -55,17 +68,19 @@ export function AppointmentFormScreen({ navigation, route }) {
   const { t } = useTranslation();
   const business = useBusiness();
   const isOnline = useIsOnline();
-  const [, tomorrow] = useBookingCalendar().dates;
+  const calendar = useBookingCalendar();
   const id = useRecordId();
   const form = useForm({
-    initialValues: createInitialValues(tomorrow, route.params?.template),
+    initialValues: createInitialValues(calendar, route.params?.template),
     schema: appointmentSchema,
     onSubmit: submitAppointment,
   });
 
   async function submitAppointment({ certImages, originImages, ...fields }) {
     const images = [...certImages, ...originImages];
-    const [certUrl, originUrl] = await Promise.all(images.map(image => resolveImageUrl(image, business.id)));
+    const [certUrl, originUrl] = await Promise.all(
+      images.map(image => resolveImageUrl(image, business.id)),
+    );
     await createAppointment({ id, ...fields, certUrl, originUrl });
     showToast(t('market.submitted'));
     // Replaces this form, and the template's detail if that is beneath it.
@@ -73,7 +88,8 @@ export function AppointmentFormScreen({ navigation, route }) {
     removeLocalImages(images.flatMap(image => image.id ?? []));
   }
 
-  const hasDocuments = form.values.certImages.length > 0 && form.values.originImages.length > 0;
+  const hasDocuments =
+    form.values.certImages.length > 0 && form.values.originImages.length > 0;
   return (
     <FormScreen
       form={form}
@@ -81,12 +97,27 @@ export function AppointmentFormScreen({ navigation, route }) {
       submitLabel={t('market.submit')}
       isSubmitDisabled={!hasDocuments}
     >
-      {!isOnline && <Notice tone="warning" message={t('market.needsConnection')} />}
+      {!isOnline && (
+        <Notice tone="warning" message={t('market.needsConnection')} />
+      )}
       <SlotFields />
       <PlateField />
-      <TextField name="produce" label={t('market.produce')} placeholder={t('market.producePlaceholder')} />
-      <NumberField name="weightKg" label={t('market.weight')} placeholder="0" suffix={formatUnit('kg')} />
-      <DocumentColumns renderDocument={(type, label) => <ImageField name={`${type}Images`} label={label} maxCount={1} />} />
+      <TextField
+        name="produce"
+        label={t('market.produce')}
+        placeholder={t('market.producePlaceholder')}
+      />
+      <NumberField
+        name="weightKg"
+        label={t('market.weight')}
+        placeholder="0"
+        suffix={formatUnit('kg')}
+      />
+      <DocumentColumns
+        renderDocument={(type, label) => (
+          <ImageField name={`${type}Images`} label={label} maxCount={1} />
+        )}
+      />
       {form.submitCount > 0 && !form.isValid ? (
         <Notice tone="error" message={t('market.formIncomplete')} />
       ) : (

@@ -28,8 +28,15 @@ const STATUS_STYLES = {
 export function useDisplayStatus(appointment) {
   const { t } = useTranslation();
   const { now } = useBookingCalendar();
-  const status = isAppointmentOpen(appointment) && appointment.endsAt <= now ? 'expired' : appointment.status;
-  return { status, label: t(`market.statuses.${status}`), ...STATUS_STYLES[status] };
+  const status =
+    isAppointmentOpen(appointment) && appointment.endsAt <= now
+      ? 'expired'
+      : appointment.status;
+  return {
+    status,
+    label: t(`market.statuses.${status}`),
+    ...STATUS_STYLES[status],
+  };
 }
 
 export function AppointmentStatusBadge({ appointment }) {
@@ -45,17 +52,29 @@ export function AppointmentStatusPanel({ appointment }) {
   const { reviewNote, statusChangedAt, isDeliveryPending } = appointment;
   const isExpired = status === 'expired';
   return (
-    <Column gap="xs" aria-live="polite" style={[styles.panel, { backgroundColor: tones[tone].background }]}>
+    <Column
+      gap="xs"
+      aria-live="polite"
+      style={[styles.panel, { backgroundColor: tones[tone].background }]}
+    >
       <Row isSpread canWrap>
         <Row>
           <Icon size={sizes.icon} color={tones[tone].foreground} />
-          <Text variant="name" weight="bold" color={tone}>{label}</Text>
+          <Text variant="name" weight="bold" color={tone}>
+            {label}
+          </Text>
         </Row>
-        {!isExpired && <Caption>{formatInstant(statusChangedAt, business, 'monthDayTime')}</Caption>}
+        {!isExpired && (
+          <Caption>
+            {formatInstant(statusChangedAt, business, 'monthDayTime')}
+          </Caption>
+        )}
       </Row>
       {Boolean(reviewNote) && <Text variant="name">{reviewNote}</Text>}
       <Text variant="label" weight="regular" color="textSecondary">
-        {isDeliveryPending && !isExpired ? t('market.deliveryPending') : t(`market.statusHints.${status}`)}
+        {isDeliveryPending && !isExpired
+          ? t('market.deliveryPending')
+          : t(`market.statusHints.${status}`)}
       </Text>
     </Column>
   );

@@ -21,7 +21,12 @@ import { Caption, Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { colors, radii, spacing } from '../../theme';
 import { AppointmentStatusBadge, useDisplayStatus } from './AppointmentStatus';
-import { formatCargo, formatEntryDate, formatPlate, formatSlot } from './formatAppointments';
+import {
+  formatCargo,
+  formatEntryDate,
+  formatPlate,
+  formatSlot,
+} from './formatAppointments';
 import { useBookingCalendar } from './useBookingCalendar';
 
 function AppointmentRow({ appointment, today }) {
@@ -31,12 +36,18 @@ function AppointmentRow({ appointment, today }) {
   const { id: appointmentId, date, slot, plate, produce } = appointment;
   return (
     <>
-      <Touchable onPress={() => navigation.navigate('AppointmentDetail', { appointmentId })}>
+      <Touchable
+        onPress={() =>
+          navigation.navigate('AppointmentDetail', { appointmentId })
+        }
+      >
         <Row gap="md" style={styles.row}>
           <ProductAvatar product={{ name: produce }} />
           <Column gap="xxs" isFlexible>
             <Row isSpread canWrap gap="xs">
-              <Text variant="title" color="primary">{formatPlate(plate)}</Text>
+              <Text variant="title" color="primary">
+                {formatPlate(plate)}
+              </Text>
               <AppointmentStatusBadge appointment={appointment} />
             </Row>
             <Text weight="medium">{`${formatEntryDate(date, today)} ${formatSlot(slot)}`}</Text>
@@ -75,17 +86,36 @@ function AppointmentList({ query, isAvailable }) {
   return (
     <>
       <CardList
-        header={hasAppointments && !isAvailable && <Notice tone="warning" message={t('market.unavailableMessage')} />}
+        header={
+          hasAppointments &&
+          !isAvailable && (
+            <Notice tone="warning" message={t('market.unavailableMessage')} />
+          )
+        }
         sections={[
-          { title: t('market.upcoming'), items: upcomingAppointments.reverse() },
+          {
+            title: t('market.upcoming'),
+            items: upcomingAppointments.reverse(),
+          },
           { title: t('market.history'), items: pastAppointments },
         ]}
-        renderItem={appointment => <AppointmentRow appointment={appointment} today={today} />}
+        renderItem={appointment => (
+          <AppointmentRow appointment={appointment} today={today} />
+        )}
         emptyState={
           isAvailable ? (
-            <EmptyState illustration="stall" title={t('market.emptyTitle')} message={t('market.emptyMessage')} action={createAction} />
+            <EmptyState
+              illustration="stall"
+              title={t('market.emptyTitle')}
+              message={t('market.emptyMessage')}
+              action={createAction}
+            />
           ) : (
-            <EmptyState illustration="locked" title={t('market.unavailableTitle')} message={t('market.unavailableMessage')} />
+            <EmptyState
+              illustration="locked"
+              title={t('market.unavailableTitle')}
+              message={t('market.unavailableMessage')}
+            />
           )
         }
         pagedQuery={query}
@@ -104,8 +134,17 @@ export function AppointmentsScreen() {
     <Screen>
       <StackHeader title={t('market.title')} />
       <SecondaryBar>
-        <Text variant="name" color="textInverse">{t('market.appointments')}</Text>
-        <Text color="textInverse" align="right" numberOfLines={1} style={styles.marketName}>{displayName}</Text>
+        <Text variant="name" color="textInverse">
+          {t('market.appointments')}
+        </Text>
+        <Text
+          color="textInverse"
+          align="right"
+          numberOfLines={1}
+          style={styles.marketName}
+        >
+          {displayName}
+        </Text>
       </SecondaryBar>
       <SyncBanner />
       <QueryView query={query}>

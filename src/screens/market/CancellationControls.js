@@ -1,4 +1,7 @@
-import { calculateCancellationDeadline, isAppointmentOpen } from '@dawnstall/domain/appointments';
+import {
+  calculateCancellationDeadline,
+  isAppointmentOpen,
+} from '@dawnstall/domain/appointments';
 import { useTranslation } from 'react-i18next';
 import { cancelAppointment } from '../../api/appointments';
 import { TextButton } from '../../components/Button';
@@ -7,7 +10,11 @@ import { showToast } from '../../components/overlays/Toast';
 import { Column } from '../../components/Stack';
 import { Caption } from '../../components/Text';
 import { useAsyncAction } from '../../components/useAsyncAction';
-import { useBusiness, useCapability, useSessionStore } from '../../store/session';
+import {
+  useBusiness,
+  useCapability,
+  useSessionStore,
+} from '../../store/session';
 import { formatInstant } from '../../utils/formatDates';
 import { formatPlate } from './formatAppointments';
 import { useBookingCalendar } from './useBookingCalendar';
@@ -16,14 +23,18 @@ export function CancellationControls({ appointment }) {
   const { t } = useTranslation();
   const business = useBusiness();
   const { now } = useBookingCalendar();
-  const isCreator = useSessionStore(state => state.user?.id === appointment.createdBy);
+  const isCreator = useSessionStore(
+    state => state.user?.id === appointment.createdBy,
+  );
   const isPermitted = useCapability('manageRecords') || isCreator;
   const deadline = calculateCancellationDeadline(appointment);
 
   async function confirmAndCancel() {
     const isConfirmed = await confirmAction({
       title: t('market.cancelTitle'),
-      message: t('market.cancelMessage', { plate: formatPlate(appointment.plate) }),
+      message: t('market.cancelMessage', {
+        plate: formatPlate(appointment.plate),
+      }),
       confirmLabel: t('market.confirmCancel'),
       cancelLabel: t('market.keep'),
       isDestructive: true,
@@ -35,7 +46,11 @@ export function CancellationControls({ appointment }) {
   }
 
   const cancellation = useAsyncAction(confirmAndCancel, { onError: showError });
-  if (!isPermitted || !isAppointmentOpen(appointment) || appointment.endsAt <= now) {
+  if (
+    !isPermitted ||
+    !isAppointmentOpen(appointment) ||
+    appointment.endsAt <= now
+  ) {
     return null;
   }
   return (
@@ -48,7 +63,9 @@ export function CancellationControls({ appointment }) {
       />
       <Caption align="center">
         {now < deadline
-          ? t('market.cancelDeadline', { time: formatInstant(deadline, business, 'monthDayTime') })
+          ? t('market.cancelDeadline', {
+              time: formatInstant(deadline, business, 'monthDayTime'),
+            })
           : t('errors.cancellation_too_late')}
       </Caption>
     </Column>

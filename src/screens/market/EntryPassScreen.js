@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useAppointmentQuery } from '../../api/appointments';
-import { Card, Divider } from '../../components/Card';
+import { IconAvatar } from '../../components/Avatar';
+import { Divider } from '../../components/Card';
 import { Screen, ScreenContent } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { QrCode } from '../../components/QrCode';
@@ -11,49 +12,97 @@ import { Caption, Text } from '../../components/Text';
 import { useBusiness } from '../../store/session';
 import { colors, radii, sizes, spacing, tones } from '../../theme';
 import { formatDate } from '../../utils/formatDates';
-import { AppointmentStatusPanel, useDisplayStatus } from './AppointmentStatus';
+import { useDisplayStatus } from './AppointmentStatus';
 import { formatCargo, formatSlot } from './formatAppointments';
 import { VehiclePlate } from './VehiclePlate';
 
 // Leaves room on the first screenful for the plate and the slot.
 const MAX_CODE_HEIGHT_RATIO = 0.4;
 
+/** A check-in or a revocation clears `passCode`, and its result then replaces the code. */
 function EntryPass({ appointment }) {
   const { t } = useTranslation();
   const business = useBusiness();
   const { width, height } = useWindowDimensions();
-  const { label, tone, Icon } = useDisplayStatus(appointment);
+  const codeSize = Math.min(
+    width - 4 * spacing.lg,
+    height * MAX_CODE_HEIGHT_RATIO,
+  );
+  const { status, label, tone, Icon } = useDisplayStatus(appointment);
   const { date, slot, plate, passCode, reviewNote } = appointment;
   return (
     <>
       <Column style={styles.pass}>
-        <Row isSpread canWrap style={[styles.statusBar, { backgroundColor: tones[tone].foreground }]}>
+        <Row
+          isSpread
+          canWrap
+          style={[
+            styles.statusBar,
+            { backgroundColor: tones[tone].foreground },
+          ]}
+        >
           <Row>
             <Icon size={sizes.iconLarge} color={colors.textInverse} />
-            <Text variant="title" color="textInverse">{label}</Text>
+            <Text variant="title" color="textInverse">
+              {label}
+            </Text>
           </Row>
-          <Text variant="title" color="textInverse">{formatDate(date, 'weekdayDate')}</Text>
+          <Text variant="title" color="textInverse">
+            {formatDate(date, 'weekdayDate')}
+          </Text>
         </Row>
         <Column gap="md" style={styles.body}>
           <VehiclePlate plate={plate} variant="figure" />
           <Column>
-            <Text variant="total" align="center">{formatSlot(slot)}</Text>
-            <QrCode
-              value={passCode}
-              size={Math.min(width - 4 * spacing.lg, height * MAX_CODE_HEIGHT_RATIO)}
-              accessibilityLabel={t('market.passCode')}
-            />
-            <Text variant="title" align="center" selectable style={styles.passCode}>{passCode}</Text>
+            <Text variant="total" align="center">
+              {formatSlot(slot)}
+            </Text>
+            {passCode ? (
+              <>
+                <QrCode
+                  value={passCode}
+                  size={codeSize}
+                  accessibilityLabel={t('market.passCode')}
+                />
+                <Text
+                  variant="title"
+                  align="center"
+                  selectable
+                  style={styles.passCode}
+                >
+                  {passCode}
+                </Text>
+              </>
+            ) : (
+              <Column gap="lg" style={styles.result}>
+                <IconAvatar
+                  icon={Icon}
+                  tone={tone}
+                  size={sizes.illustrationSmall}
+                />
+                <Text variant="name" align="center">
+                  {t(`market.statusHints.${status}`)}
+                </Text>
+              </Column>
+            )}
           </Column>
           <Divider />
           <Column gap="xxs">
-            {Boolean(reviewNote) && <Text variant="title" color="primary" align="center">{reviewNote}</Text>}
+            {Boolean(reviewNote) && (
+              <Text variant="title" color="primary" align="center">
+                {reviewNote}
+              </Text>
+            )}
             <Text align="center">{formatCargo(appointment)}</Text>
             <Caption align="center">{business.name}</Caption>
           </Column>
         </Column>
       </Column>
-      <Caption color="textInverse" align="center">{t('market.passHint')}</Caption>
+      {Boolean(passCode) && (
+        <Caption color="textInverse" align="center">
+          {t('market.passHint')}
+        </Caption>
+      )}
     </>
   );
 }
@@ -67,14 +116,7 @@ export function EntryPassScreen({ route }) {
       <QueryView query={query}>
         {appointment => (
           <ScreenContent>
-            {appointment.status === 'approved' ? (
-              <EntryPass appointment={appointment} />
-            ) : (
-              <Card>
-                <VehiclePlate plate={appointment.plate} variant="figure" />
-                <AppointmentStatusPanel appointment={appointment} />
-              </Card>
-            )}
+            <EntryPass appointment={appointment} />
           </ScreenContent>
         )}
       </QueryView>
@@ -84,7 +126,11 @@ export function EntryPassScreen({ route }) {
 
 const styles = StyleSheet.create({
   screen: { backgroundColor: colors.primary },
-  pass: { backgroundColor: colors.card, borderRadius: radii.sheet, overflow: 'hidden' },
+  pass: {
+    backgroundColor: colors.card,
+    borderRadius: radii.sheet,
+    overflow: 'hidden',
+  },
   statusBar: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   body: { padding: spacing.lg },
   passCode: { letterSpacing: 2 },

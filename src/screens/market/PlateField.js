@@ -1,4 +1,8 @@
-import { isStandardPlate, MAX_PLATE_LENGTH, normalizePlate } from '@dawnstall/domain/appointments';
+import {
+  isStandardPlate,
+  MAX_PLATE_LENGTH,
+  normalizePlate,
+} from '@dawnstall/domain/appointments';
 import { uniq } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { useAppointmentsQuery } from '../../api/appointments';
@@ -15,7 +19,9 @@ export function PlateField() {
   const { t } = useTranslation();
   const { value, setValue } = useFormField('plate');
   const appointments = useAppointmentsQuery().data ?? [];
-  const recentPlates = uniq(appointments.map(appointment => appointment.plate)).slice(0, MAX_RECENT_PLATE_COUNT);
+  const recentPlates = uniq(
+    appointments.map(appointment => appointment.plate),
+  ).slice(0, MAX_RECENT_PLATE_COUNT);
   const typedPlate = normalizePlate(value);
   return (
     <Column gap="sm">
@@ -27,11 +33,18 @@ export function PlateField() {
         autoCorrect={false}
         maxLength={MAX_PLATE_LENGTH}
       />
-      {typedPlate !== '' && !isStandardPlate(typedPlate) && <Caption color="warning">{t('market.plateWarning')}</Caption>}
+      {typedPlate !== '' && !isStandardPlate(typedPlate) && (
+        <Caption color="warning">{t('market.plateWarning')}</Caption>
+      )}
       {recentPlates.length > 0 && (
         <ChipScroller>
           {recentPlates.map(plate => (
-            <Chip key={plate} label={formatPlate(plate)} isSelected={plate === typedPlate} onPress={() => setValue(plate)} />
+            <Chip
+              key={plate}
+              label={formatPlate(plate)}
+              isSelected={plate === typedPlate}
+              onPress={() => setValue(plate)}
+            />
           ))}
         </ChipScroller>
       )}

@@ -7,6 +7,7 @@ import { Text } from '../../components/Text';
 import { Tile, TileGrid } from '../../components/TileGrid';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { formatDate } from '../../utils/formatDates';
+import { joinCaption } from '../../utils/formatNames';
 import { formatEntryDate, formatSlot } from './formatAppointments';
 import { useBookingCalendar } from './useBookingCalendar';
 
@@ -18,12 +19,27 @@ function OptionTile({ heading, label, isSelected, onPress }) {
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.option, heading && styles.wide, isSelected && styles.selected]}
+      style={[
+        styles.option,
+        heading && styles.wide,
+        isSelected && styles.selected,
+      ]}
     >
       {Boolean(heading) && (
-        <Text variant="caption" color={isSelected ? 'textInverse' : 'textSecondary'}>{heading}</Text>
+        <Text
+          variant="caption"
+          color={isSelected ? 'textInverse' : 'textSecondary'}
+        >
+          {heading}
+        </Text>
       )}
-      <Text variant="label" align="center" color={isSelected ? 'textInverse' : 'primary'}>{label}</Text>
+      <Text
+        variant="label"
+        align="center"
+        color={isSelected ? 'textInverse' : 'primary'}
+      >
+        {label}
+      </Text>
     </Tile>
   );
 }
@@ -47,7 +63,11 @@ export function SlotFields() {
           {dates.map((date, index) => (
             <OptionTile
               key={date}
-              heading={index < RELATIVE_DATE_COUNT ? formatEntryDate(date, today) : formatDate(date, 'weekday')}
+              heading={
+                index < RELATIVE_DATE_COUNT
+                  ? formatEntryDate(date, today)
+                  : formatDate(date, 'weekday')
+              }
               label={formatDate(date, 'monthDay')}
               isSelected={date === values.date}
               onPress={() => selectDate(date)}
@@ -55,10 +75,22 @@ export function SlotFields() {
           ))}
         </ChipScroller>
       </Field>
-      <Field label={t('market.slot')} hint={t('errors.cancellation_too_late')} errorText={slotField.errorText}>
+      <Field
+        label={joinCaption(
+          t('market.slot'),
+          formatDate(values.date, 'weekdayDate'),
+        )}
+        hint={t('errors.cancellation_too_late')}
+        errorText={slotField.errorText}
+      >
         <TileGrid>
           {listSlots(values.date).map(slot => (
-            <OptionTile key={slot} label={formatSlot(slot)} isSelected={slot === values.slot} onPress={() => slotField.setValue(slot)} />
+            <OptionTile
+              key={slot}
+              label={formatSlot(slot)}
+              isSelected={slot === values.slot}
+              onPress={() => slotField.setValue(slot)}
+            />
           ))}
         </TileGrid>
       </Field>
@@ -75,5 +107,8 @@ const styles = StyleSheet.create({
     borderColor: colors.controlBorder,
   },
   wide: { paddingHorizontal: spacing.md },
-  selected: { backgroundColor: colors.secondary, borderColor: colors.secondary },
+  selected: {
+    backgroundColor: colors.secondary,
+    borderColor: colors.secondary,
+  },
 });

@@ -17,7 +17,12 @@ export function VehiclePlate({ plate, variant }) {
 }
 
 const styles = StyleSheet.create({
-  plate: { flexShrink: 1, padding: spacing.xxs, backgroundColor: colors.accent, borderRadius: radii.control },
+  plate: {
+    flexShrink: 1,
+    padding: spacing.xxs,
+    backgroundColor: colors.accent,
+    borderRadius: radii.control,
+  },
   outline: {
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xxs,

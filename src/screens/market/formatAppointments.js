@@ -6,7 +6,9 @@ import { joinCaption } from '../../utils/formatNames';
 import { formatQty } from '../../utils/formatNumbers';
 
 export function formatPlate(plate) {
-  return isStandardPlate(plate) ? `${plate.slice(0, 2)}·${plate.slice(2)}` : plate;
+  return isStandardPlate(plate)
+    ? `${plate.slice(0, 2)}·${plate.slice(2)}`
+    : plate;
 }
 
 export function formatSlot(slot) {
@@ -14,7 +16,9 @@ export function formatSlot(slot) {
 }
 
 export function formatEntryDate(date, today) {
-  return date === addDays(today, 1) ? t('market.tomorrow') : formatRelativeDate(date, today);
+  return date === addDays(today, 1)
+    ? t('market.tomorrow')
+    : formatRelativeDate(date, today);
 }
 
 export function formatCargo({ produce, weightKg }) {

@@ -1,4 +1,7 @@
-import { listBookableDates, listBookableSlots } from '@dawnstall/domain/appointments';
+import {
+  listBookableDates,
+  listBookableSlots,
+} from '@dawnstall/domain/appointments';
 import { useSyncExternalStore } from 'react';
 import { subscribeToClock } from '../../store/clock';
 import { useBusiness } from '../../store/session';

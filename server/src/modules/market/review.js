@@ -36,8 +36,6 @@ export async function applyMarketEvent(context, event) {
           params: {
             plate: appointment.plate,
             produce: appointment.produce,
-            date: appointment.date,
-            slot: appointment.slot,
           },
         });
       }

@@ -70,12 +70,18 @@ export const marketSchema = z
   .object({ isAvailable: z.boolean(), displayName: z.string().nullable() })
   .openapi('Market');
 
+// A reviewer's note may be blank or have line breaks, and neither must cause the review to be refused.
+const reviewNoteSchema = z
+  .string()
+  .transform(text => text.replace(/\s+/g, ' ').trim() || null)
+  .pipe(createTextSchema(500).nullable());
+
 export const marketEventSchema = z
   .object({
     reference: idSchema,
     sequence: z.int().min(1),
     status: z.enum(REVIEW_STATUSES),
-    reviewNote: createTextSchema(200).nullish(),
+    reviewNote: reviewNoteSchema.nullish(),
     passCode: createTextSchema(128).nullish(),
   })
   .refine(event => event.status !== 'approved' || event.passCode, {

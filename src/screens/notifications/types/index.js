@@ -1,4 +1,5 @@
 import { collectionNotificationTypes } from './collections';
+import { marketNotificationTypes } from './market';
 import { onboardingNotificationTypes } from './onboarding';
 import { stockNotificationTypes } from './stock';
 import { tradeNotificationTypes } from './trade';
@@ -6,6 +7,7 @@ import { tradeNotificationTypes } from './trade';
 /** Each type also has a `title` and a `message` under `notificationTypes` in its feature's translations. */
 export const NOTIFICATION_TYPES = {
   ...collectionNotificationTypes,
+  ...marketNotificationTypes,
   ...onboardingNotificationTypes,
   ...stockNotificationTypes,
   ...tradeNotificationTypes,

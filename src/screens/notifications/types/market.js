@@ -2,7 +2,10 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Truck from 'lucide-react-native/icons/truck';
 
-const getDestination = appointmentId => ['AppointmentDetail', { appointmentId }];
+const getDestination = appointmentId => [
+  'AppointmentDetail',
+  { appointmentId },
+];
 
 export const marketNotificationTypes = {
   appointment_approved: { icon: QrCode, tone: 'success', getDestination },
