@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
 import { useOrdersQuery } from '../../api/orders';
 import { Amount } from '../../components/Amount';
-import { canCollectOrder } from '../../components/collections/CollectButton';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
@@ -22,6 +21,11 @@ import { formatCounterpartyName } from '../../utils/formatNames';
 import { formatLineSummary } from '../../utils/formatOrders';
 
 const SEARCH_DEBOUNCE_MS = 250;
+
+/** Only a purchase that came from a linked seller has `confirmedAt`. */
+function isCollectable({ direction, confirmedAt, queueItem }) {
+  return !queueItem && (direction === 'sale' || Boolean(confirmedAt));
+}
 
 export function CollectableOrdersScreen({ navigation }) {
   const { t } = useTranslation();
@@ -82,7 +86,7 @@ export function CollectableOrdersScreen({ navigation }) {
         {({ orders }) => (
           <CardList
             key={direction}
-            sections={[{ items: orders.filter(canCollectOrder) }]}
+            sections={[{ items: orders.filter(isCollectable) }]}
             renderItem={renderOrder}
             emptyState={emptyState}
             pagedQuery={query}

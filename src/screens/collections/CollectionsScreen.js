@@ -1,3 +1,4 @@
+import { calculateBusinessDate } from '@dawnstall/domain/dates';
 import { groupBy } from 'es-toolkit';
 import QrCodeIcon from 'lucide-react-native/icons/qr-code';
 import { useTranslation } from 'react-i18next';
@@ -54,6 +55,7 @@ function CollectionRow({ collection, onPress }) {
 
 export function CollectionsScreen({ navigation }) {
   const { t } = useTranslation();
+  const business = useBusiness();
   const today = useToday();
   const channels = useCollectionChannelsQuery().data?.items;
   const query = useCollectionRequestsQuery();
@@ -61,7 +63,9 @@ export function CollectionsScreen({ navigation }) {
   function createSections(pages) {
     const collections = pages.flatMap(page => page.items);
     return Object.entries(
-      groupBy(collections, collection => collection.businessDate),
+      groupBy(collections, ({ createdAt }) =>
+        calculateBusinessDate(createdAt, business),
+      ),
     ).map(([date, items]) => ({
       title: formatRelativeDate(date, today),
       items,

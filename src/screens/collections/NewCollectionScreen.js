@@ -2,6 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   createCollection,
   useCollectionOptionsQuery,
@@ -25,6 +26,7 @@ import { Caption } from '../../components/Text';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { useIsOnline } from '../../store/connection';
 import { useCapability } from '../../store/session';
+import { spacing } from '../../theme';
 import { formatCounterpartyName } from '../../utils/formatNames';
 import { formatAmount } from '../../utils/formatNumbers';
 import { AmountSheet } from './AmountSheet';
@@ -118,7 +120,7 @@ function CollectionForm({ options, submission }) {
   return (
     <>
       <ScreenContent>
-        <Card>
+        <Card style={styles.amountCard}>
           <KeyFigure
             label={t('collections.amountLabel', { context: direction })}
             cents={amountCents}
@@ -223,3 +225,7 @@ export function NewCollectionScreen({ navigation, route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  amountCard: { gap: 0, paddingBottom: spacing.xs },
+});

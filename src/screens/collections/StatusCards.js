@@ -21,7 +21,7 @@ import { formatAmount } from '../../utils/formatNumbers';
 import { formatChannelName } from './ChannelRow';
 import { getOutcome } from './outcomes';
 
-const QR_CODE_HEIGHT_FRACTION = 0.26;
+const QR_CODE_HEIGHT_FRACTION = 0.3;
 
 function useRemainingSeconds(endTimeMs) {
   const [nowMs, setNowMs] = useState(Date.now);

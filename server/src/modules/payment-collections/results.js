@@ -116,7 +116,12 @@ export const collectionExpiryJob = {
       await storeResult(context, collection, {
         status: 'failed',
         failureReason: 'expired',
-      });
+      }).catch(error =>
+        context.logger.error(
+          { err: error, collectionId: collection.id },
+          'collection expiry failed',
+        ),
+      );
     }
   },
 };
