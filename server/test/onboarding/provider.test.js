@@ -1,31 +1,24 @@
 import { createHmac } from 'node:crypto';
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import { text } from 'node:stream/consumers';
 import { expect, onTestFinished, test } from 'vitest';
 import { createOnboardingProvider } from '../../src/providers/onboarding-provider.js';
+import { startLocalGateway } from '../support/production-server.js';
 
 const SECRET = 'onboarding-secret';
 
 /** Submits to a local gateway that answers with `sendReply(response)`. Resolves to its request. */
 async function submitToGateway(sendReply, timeoutMs) {
-  let receivedRequest;
-  const server = createServer(async (request, response) => {
-    receivedRequest = {
-      path: request.url,
-      headers: request.headers,
-      body: await text(request),
-    };
+  let path;
+  const { port, requests, stopGateway } = await startLocalGateway(response => {
+    path = response.req.url;
     sendReply(response);
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => server.close().closeAllConnections());
-  const url = `http://127.0.0.1:${server.address().port}/v1`;
+  onTestFinished(stopGateway);
+  const url = `http://127.0.0.1:${port}/v1`;
   await createOnboardingProvider({ url, secret: SECRET, timeoutMs }).submit(
     [{ type: 'id_front', image: Buffer.from('jpeg') }],
     { submissionId: 's1' },
   );
-  return receivedRequest;
+  return { ...requests[0], path };
 }
 
 const sendAcknowledgement = response => response.end('{"submissionId":"s1"}');

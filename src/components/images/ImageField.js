@@ -1,30 +1,26 @@
 import { useField, useFormikContext } from 'formik';
 import Camera from 'lucide-react-native/icons/camera';
-import Images from 'lucide-react-native/icons/images';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { useServices } from '../../services/ServicesContext';
 import { createLocalImage } from '../../store/localImages';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { formatError } from '../../utils/formatError';
 import { Field } from '../forms/fields';
-import { showActionMenu } from '../overlays/OptionSheet';
-import { openOverlay } from '../overlays/overlayStore';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { useAsyncAction } from '../useAsyncAction';
-import { CameraDeniedSheet } from './CameraDeniedSheet';
 import {
   ImageGallery,
   REMOVE_BUTTON_OVERHANG,
   THUMBNAIL_SIZE,
 } from './ImageGallery';
+import { useImageSourceMenu } from './useImageSourceMenu';
 
 /** A form field whose value is an array of at most `maxCount` `LocalImage`s. */
 export function ImageField({ name, label, hint, maxCount }) {
   const { t } = useTranslation();
-  const { imagePicker, permissions } = useServices();
+  const showSourceMenu = useImageSourceMenu();
   const { isSubmitting } = useFormikContext();
   const isStoringRef = useRef(false);
   const [{ value: images }, { touched, error }, { setValue }] = useField({
@@ -35,23 +31,8 @@ export function ImageField({ name, label, hint, maxCount }) {
   });
   const remainingCount = maxCount - images.length;
 
-  const pickFromLibrary = () => imagePicker.pickPhotos(remainingCount);
-
-  async function pickFromCamera() {
-    const status = await permissions.requestCamera();
-    if (status === 'granted') {
-      return imagePicker.takePhoto();
-    }
-    const choice = await openOverlay(CameraDeniedSheet, { status });
-    if (choice === 'settings') {
-      await permissions.openSettings();
-    }
-    return choice === 'library' ? pickFromLibrary() : [];
-  }
-
   const addition = useAsyncAction(async pickUris => {
-    // Android's older document picker ignores the selection limit.
-    const uris = (await pickUris()).slice(0, remainingCount);
+    const uris = await pickUris();
     const nextImages = [...images];
     isStoringRef.current = true;
     try {
@@ -64,24 +45,6 @@ export function ImageField({ name, label, hint, maxCount }) {
       setValue(nextImages);
     }
   });
-
-  function showSourceMenu() {
-    showActionMenu({
-      title: t('images.add'),
-      actions: [
-        {
-          label: t('images.takePhoto'),
-          icon: Camera,
-          onPress: () => addition.run(pickFromCamera),
-        },
-        {
-          label: t('images.chooseFromLibrary'),
-          icon: Images,
-          onPress: () => addition.run(pickFromLibrary),
-        },
-      ],
-    });
-  }
 
   const removeImage = ({ id }) =>
     setValue(images.filter(image => image.id !== id));
@@ -103,7 +66,7 @@ export function ImageField({ name, label, hint, maxCount }) {
             aria-label={t('images.add')}
             aria-busy={addition.isRunning}
             isDisabled={isLocked}
-            onPress={showSourceMenu}
+            onPress={() => showSourceMenu({ title: t('images.add'), maxCount: remainingCount, onSelect: addition.run })}
             style={styles.addButton}
           >
             {addition.isRunning ? (

@@ -13,7 +13,7 @@ export const THUMBNAIL_SIZE = 84;
 // The remove button overhangs the corner, so that a tap near the centre never removes a photo.
 export const REMOVE_BUTTON_OVERHANG = spacing.md;
 
-function UploadProgress({ imageId }) {
+export function UploadProgress({ imageId }) {
   const { t } = useTranslation();
   const progress = useUploadProgress(imageId);
   if (progress === undefined) {

@@ -9,9 +9,9 @@ import { colors, sizes, spacing } from '../../theme';
 import { TextButton } from '../Button';
 import { Text } from '../Text';
 
-/** An image is the URL of an upload, or a `LocalImage`. */
+/** An image is the URL of an upload, a `LocalImage`, or `{ url, isSensitive }`, which is never cached. */
 export function getImageKey(image) {
-  return image.id ?? image;
+  return image.id ?? image.url ?? image;
 }
 
 function PhotoContent({ image, isFullSize, onError }) {
@@ -20,12 +20,13 @@ function PhotoContent({ image, isFullSize, onError }) {
   const [isLoaded, setIsLoaded] = useState(false);
   const imageKey = getImageKey(image);
   const isLocal = Boolean(image.id);
+  const { isSensitive } = image;
   useEffect(() => {
     const sourcePromise = isLocal
       ? imageStorage.loadLocalSource(imageKey)
-      : imageStorage.loadRemoteSource(createImageRequest(imageKey));
+      : imageStorage.loadRemoteSource(createImageRequest(imageKey), { isSensitive });
     sourcePromise.then(setSource, onError);
-  }, [imageStorage, imageKey, isLocal, onError]);
+  }, [imageStorage, imageKey, isLocal, isSensitive, onError]);
   return (
     <>
       {!isLoaded && <ActivityIndicator color={colors.chartMuted} aria-hidden />}

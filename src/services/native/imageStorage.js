@@ -13,8 +13,18 @@ const FILE_NAME = /^image-(.+)\.jpg$/;
 const getPath = id => `${fs.dirs.DocumentDir}/image-${id}.jpg`;
 const getUri = id => `file://${getPath(id)}`;
 
+// Android's image pipeline stores every network image on disk, whatever its Cache-Control.
+async function fetchDataUri({ uri, headers }) {
+  const response = await BlobUtil.fetch('GET', uri, headers);
+  const { status } = response.info();
+  if (status !== 200) {
+    throw new Error(`image request failed with status (${status})`);
+  }
+  return `data:${IMAGE_MEDIA_TYPE};base64,${response.base64()}`;
+}
+
 export const imageStorage = {
-  /** Stores the picture at `sourceUri` as a JPEG within the upload limits. */
+  /** Moves a picker's temporary file at `sourceUri` here, as a JPEG within the upload limits. */
   async storeImage(id, sourceUri) {
     // Asked for a file, the compressor returns the PNG or HEIC source whenever that is smaller.
     const base64 = await ImageCompressor.compress(sourceUri, {
@@ -26,6 +36,7 @@ export const imageStorage = {
       returnableOutputType: 'base64',
     });
     await fs.writeFile(getPath(id), base64, 'base64');
+    await fs.unlink(decodeURI(sourceUri.replace('file://', '')));
   },
   async listImageIds() {
     const fileNames = await fs.ls(fs.dirs.DocumentDir);
@@ -40,5 +51,5 @@ export const imageStorage = {
   },
   /** These two resolve to the `source` of an `Image`. */
   loadLocalSource: async id => ({ uri: getUri(id) }),
-  loadRemoteSource: async ({ uri, headers }) => ({ uri, headers }),
+  loadRemoteSource: async (request, { isSensitive }) => isSensitive ? { uri: await fetchDataUri(request) } : request,
 };

@@ -1,4 +1,4 @@
-import { fs } from 'react-native-blob-util';
+import BlobUtil, { fs } from 'react-native-blob-util';
 import { Image as ImageCompressor } from 'react-native-compressor';
 import { imageStorage } from './imageStorage';
 
@@ -6,10 +6,12 @@ jest.mock('react-native-compressor', () => ({
   Image: { compress: jest.fn() },
 }));
 jest.mock('react-native-blob-util', () => ({
+  fetch: jest.fn(),
   fs: {
     dirs: { DocumentDir: '/documents' },
     exists: jest.fn(),
     ls: jest.fn(),
+    unlink: jest.fn(),
     writeFile: jest.fn(),
   },
 }));
@@ -52,4 +54,27 @@ test('finds no file for a missing image', async () => {
   fs.exists.mockResolvedValue(false);
 
   expect(await imageStorage.findImageFile('a1')).toBeUndefined();
+});
+
+test("deletes the picker's temporary file", async () => {
+  ImageCompressor.compress.mockResolvedValue('/9j/');
+
+  await imageStorage.storeImage('a1', 'file:///cache/id%20card.png');
+
+  expect(fs.unlink).toHaveBeenCalledWith('/cache/id card.png');
+});
+
+describe('a sensitive image', () => {
+  function loadSource(status) {
+    BlobUtil.fetch.mockResolvedValue({ info: () => ({ status }), base64: () => '/9j/' });
+    return imageStorage.loadRemoteSource({ uri: '/uploads/a/b' }, { isSensitive: true });
+  }
+
+  test('loads as a data URI', async () => {
+    expect(await loadSource(200)).toEqual({ uri: 'data:image/jpeg;base64,/9j/' });
+  });
+
+  test('rejects when the server refuses it', async () => {
+    await expect(loadSource(404)).rejects.toThrow('status (404)');
+  });
 });

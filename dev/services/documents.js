@@ -1,0 +1,3 @@
+import { imagePicker } from './images';
+
+export const documents = { pickImages: imagePicker.pickPhotos };

@@ -1,0 +1,27 @@
+import { keepLocalCopy, pick } from '@react-native-documents/picker';
+import { documents } from './documents';
+
+jest.mock('@react-native-documents/picker', () => ({
+  errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
+  types: { images: 'image/*' },
+  keepLocalCopy: jest.fn(),
+  pick: jest.fn(async () => [{ uri: 'content://drive/1' }]),
+}));
+
+test('returns the URI of a local copy', async () => {
+  keepLocalCopy.mockResolvedValue([{ status: 'success', localUri: 'file:///cache/document-0' }]);
+
+  expect(await documents.pickImages(1)).toEqual(['file:///cache/document-0']);
+});
+
+test('returns no URI when the user cancels', async () => {
+  pick.mockRejectedValueOnce({ code: 'OPERATION_CANCELED' });
+
+  expect(await documents.pickImages(1)).toEqual([]);
+});
+
+test('rejects a file that cannot be copied', async () => {
+  keepLocalCopy.mockResolvedValue([{ status: 'error', copyError: 'ENOSPC' }]);
+
+  await expect(documents.pickImages(1)).rejects.toMatchObject({ code: 'image_unreadable' });
+});

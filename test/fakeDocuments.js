@@ -1,0 +1,5 @@
+import { join } from 'node:path';
+
+export function createFakeDocuments() {
+  return { pickImages: jest.fn(async () => [join(__dirname, 'receipt.jpg')]) };
+}
