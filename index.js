@@ -9,6 +9,7 @@ import { App } from './src/App';
 import { config } from './src/config';
 import { billing } from './src/services/native/billing';
 import { datePicker } from './src/services/native/datePicker';
+import { documents } from './src/services/native/documents';
 import { imagePicker } from './src/services/native/imagePicker';
 import { imageStorage } from './src/services/native/imageStorage';
 import { locale } from './src/services/native/locale';
@@ -29,6 +30,7 @@ const services = {
   permissions,
   pdf,
   billing,
+  documents,
   secureStorage,
   sharing,
   storage,

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { createFakeBilling } from './fakeBilling';
+import { createFakeDocuments } from './fakeDocuments';
 import { createFakePdf } from './fakePdf';
 
 export const PHOTO_PATH = join(__dirname, 'receipt.jpg');
@@ -69,6 +70,7 @@ export function createFakeServices(business) {
     sharing: { shareText: jest.fn(async () => {}) },
     pdf: createFakePdf(),
     billing: createFakeBilling(),
+    documents: createFakeDocuments(),
     secureStorage: createFakeStorage(
       business && { sessionToken: business.token },
     ),

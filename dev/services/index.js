@@ -1,5 +1,6 @@
 import { billing } from './billing';
 import { datePicker } from './datePicker';
+import { documents } from './documents';
 import { imagePicker, imageStorage } from './images';
 import { network } from './network';
 import { pdf } from './pdf';
@@ -20,6 +21,7 @@ export const services = {
   permissions,
   pdf,
   billing,
+  documents,
   secureStorage: createBrowserStorage('secure:'),
   sharing,
   storage: createBrowserStorage('storage:'),

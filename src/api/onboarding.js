@@ -1,9 +1,10 @@
 import { apiClient } from './client';
-import { refreshAfterWrite } from './queryClient';
+import { queryClient, refreshAfterWrite, refreshQueries } from './queryClient';
 import { createBusinessConfig, useResourceQuery } from './queryHooks';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
+const APPLICATION_PATH = '/onboarding/application';
 // Identity and bank details are never stored on the device, and leave memory with their screen.
 const SENSITIVE_QUERY_OPTIONS = { meta: { isTransient: true }, gcTime: 0 };
 
@@ -14,12 +15,23 @@ export function useOnboardingQuery() {
 
 /** @returns {{ data?: Schemas['OnboardingApplication'] }} */
 export function useApplicationQuery() {
-  return useResourceQuery('/onboarding/application', SENSITIVE_QUERY_OPTIONS);
+  return useResourceQuery(APPLICATION_PATH, SENSITIVE_QUERY_OPTIONS);
 }
 
 /** @param {Schemas['OnboardingApplicationChanges']} changes */
-export function updateApplication(businessId, changes) {
-  return refreshAfterWrite(apiClient.patch('/onboarding/application', changes, createBusinessConfig(businessId)));
+export async function updateApplication(businessId, changes) {
+  const application = await apiClient.patch(
+    APPLICATION_PATH,
+    changes,
+    createBusinessConfig(businessId),
+  );
+  // The next step needs this result even when the refetch fails.
+  queryClient.setQueriesData(
+    { queryKey: [businessId, APPLICATION_PATH] },
+    application,
+  );
+  await refreshQueries();
+  return application;
 }
 
 export function submitOnboarding(id) {

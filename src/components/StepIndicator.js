@@ -6,20 +6,39 @@ import { Column, Row } from './Stack';
 import { Text } from './Text';
 
 function Connector({ isVisible, isReached }) {
-  return <View style={[styles.connector, isVisible && (isReached ? styles.reached : styles.upcoming)]} />;
+  return (
+    <View
+      style={[
+        styles.connector,
+        isVisible && (isReached ? styles.reached : styles.upcoming),
+      ]}
+    />
+  );
 }
 
 function StepMarker({ number, isCurrent, isComplete }) {
   if (isComplete && !isCurrent) {
     return (
       <Avatar size={sizes.iconLarge} backgroundColor={colors.success}>
-        <Check size={sizes.iconSmall} strokeWidth={3} color={colors.textInverse} />
+        <Check
+          size={sizes.iconSmall}
+          strokeWidth={3}
+          color={colors.textInverse}
+        />
       </Avatar>
     );
   }
   return (
-    <Avatar size={sizes.iconLarge} backgroundColor={isCurrent ? colors.primary : colors.tint}>
-      <Text variant="chip" weight="bold" color={isCurrent ? 'textInverse' : 'neutral'} allowFontScaling={false}>
+    <Avatar
+      size={sizes.iconLarge}
+      backgroundColor={isCurrent ? colors.primary : colors.tint}
+    >
+      <Text
+        variant="chip"
+        weight="bold"
+        color={isCurrent ? 'textInverse' : 'neutral'}
+        allowFontScaling={false}
+      >
         {number}
       </Text>
     </Avatar>
@@ -39,9 +58,19 @@ export function StepIndicator({ steps, currentIndex }) {
       {steps.map(({ label, isComplete }, index) => (
         <Column key={label} gap="xs" isFlexible>
           <Row gap="xs">
-            <Connector isVisible={index > 0} isReached={index <= currentIndex} />
-            <StepMarker number={index + 1} isCurrent={index === currentIndex} isComplete={isComplete} />
-            <Connector isVisible={index < steps.length - 1} isReached={index < currentIndex} />
+            <Connector
+              isVisible={index > 0}
+              isReached={index <= currentIndex}
+            />
+            <StepMarker
+              number={index + 1}
+              isCurrent={index === currentIndex}
+              isComplete={isComplete}
+            />
+            <Connector
+              isVisible={index < steps.length - 1}
+              isReached={index < currentIndex}
+            />
           </Row>
           <Text
             variant="chip"

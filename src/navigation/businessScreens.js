@@ -4,6 +4,7 @@ import { counterpartyScreens } from '../screens/counterparties';
 import { financeScreens } from '../screens/finance';
 import { marketScreens } from '../screens/market';
 import { notificationScreens } from '../screens/notifications';
+import { onboardingScreens } from '../screens/onboarding';
 import { planScreens } from '../screens/plan';
 import { profileScreens } from '../screens/profile';
 import { staffScreens } from '../screens/staff';
@@ -22,6 +23,7 @@ export const businessScreens = {
   ...financeScreens,
   ...marketScreens,
   ...notificationScreens,
+  ...onboardingScreens,
   ...planScreens,
   ...profileScreens,
   ...staffScreens,

@@ -66,7 +66,13 @@ export function ImageField({ name, label, hint, maxCount }) {
             aria-label={t('images.add')}
             aria-busy={addition.isRunning}
             isDisabled={isLocked}
-            onPress={() => showSourceMenu({ title: t('images.add'), maxCount: remainingCount, onSelect: addition.run })}
+            onPress={() =>
+              showSourceMenu({
+                title: t('images.add'),
+                maxCount: remainingCount,
+                onSelect: addition.run,
+              })
+            }
             style={styles.addButton}
           >
             {addition.isRunning ? (

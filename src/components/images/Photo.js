@@ -14,7 +14,7 @@ export function getImageKey(image) {
   return image.id ?? image.url ?? image;
 }
 
-function PhotoContent({ image, isFullSize, onError }) {
+function PhotoContent({ image, isFullSize, isUncropped, onError }) {
   const { imageStorage } = useServices();
   const [source, setSource] = useState(null);
   const [isLoaded, setIsLoaded] = useState(false);
@@ -24,7 +24,9 @@ function PhotoContent({ image, isFullSize, onError }) {
   useEffect(() => {
     const sourcePromise = isLocal
       ? imageStorage.loadLocalSource(imageKey)
-      : imageStorage.loadRemoteSource(createImageRequest(imageKey), { isSensitive });
+      : imageStorage.loadRemoteSource(createImageRequest(imageKey), {
+          isSensitive,
+        });
     sourcePromise.then(setSource, onError);
   }, [imageStorage, imageKey, isLocal, isSensitive, onError]);
   return (
@@ -33,7 +35,7 @@ function PhotoContent({ image, isFullSize, onError }) {
       {source && (
         <Image
           source={source}
-          resizeMode={isFullSize ? 'contain' : 'cover'}
+          resizeMode={isUncropped ? 'contain' : 'cover'}
           resizeMethod={isFullSize ? 'scale' : 'resize'}
           accessibilityIgnoresInvertColors
           onLoad={() => setIsLoaded(true)}
@@ -46,7 +48,7 @@ function PhotoContent({ image, isFullSize, onError }) {
 }
 
 /** Fills its parent with `image`. One that failed to load is requested again on reconnection. */
-export function Photo({ image, isFullSize }) {
+export function Photo({ image, isFullSize, isUncropped = isFullSize }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const [loadError, setLoadError] = useState(null);
@@ -66,6 +68,7 @@ export function Photo({ image, isFullSize }) {
         <PhotoContent
           image={image}
           isFullSize={isFullSize}
+          isUncropped={isUncropped}
           onError={setLoadError}
         />
       )}

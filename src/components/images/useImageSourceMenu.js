@@ -27,18 +27,28 @@ export function useImageSourceMenu() {
     return choice === 'library' ? imagePicker.pickPhotos(maxCount) : [];
   }
 
-  return function showSourceMenu({ title, maxCount, onSelect, extraActions = [] }) {
+  return function showSourceMenu({
+    title,
+    maxCount,
+    onSelect,
+    extraActions = [],
+  }) {
     const createAction = (label, icon, pickUris) => ({
       label,
       icon,
       // Document pickers take no selection limit.
-      onPress: () => onSelect(async () => (await pickUris(maxCount)).slice(0, maxCount)),
+      onPress: () =>
+        onSelect(async () => (await pickUris(maxCount)).slice(0, maxCount)),
     });
     return showActionMenu({
       title,
       actions: [
         createAction(t('images.takePhoto'), Camera, pickFromCamera),
-        createAction(t('images.chooseFromLibrary'), Images, imagePicker.pickPhotos),
+        createAction(
+          t('images.chooseFromLibrary'),
+          Images,
+          imagePicker.pickPhotos,
+        ),
         createAction(t('images.chooseFile'), FolderOpen, documents.pickImages),
         ...extraActions,
       ],

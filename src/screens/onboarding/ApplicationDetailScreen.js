@@ -7,7 +7,10 @@ import { QueryScreen } from './QueryScreen';
 export function ApplicationDetailScreen() {
   const { t } = useTranslation();
   return (
-    <QueryScreen title={t('onboarding.submittedDetails')} query={useApplicationQuery()}>
+    <QueryScreen
+      title={t('onboarding.submittedDetails')}
+      query={useApplicationQuery()}
+    >
       {application => (
         <ScreenContent>
           <ApplicationSummary application={application} />

@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useApplicationQuery, useOnboardingQuery } from '../../api/onboarding';
 import { Button } from '../../components/Button';
 import { FieldError } from '../../components/forms/fields';
-import { ButtonRow, Footer, ScreenContent } from '../../components/layout/Screen';
+import {
+  ButtonRow,
+  Footer,
+  ScreenContent,
+} from '../../components/layout/Screen';
 import { useKeyboardVisible } from '../../components/layout/useKeyboardVisible';
 import { ErrorNotice, Notice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
@@ -19,11 +23,17 @@ function ApplicationForm({ application, onboarding }) {
   const { t } = useTranslation();
   const isKeyboardVisible = useKeyboardVisible();
   const { providerName, rejectReason, rejectedSteps } = onboarding;
-  const { form, step, openStep, incompleteSteps } = useApplicationForm(application, rejectedSteps);
+  const { form, step, openStep, incompleteSteps } = useApplicationForm(
+    application,
+    rejectedSteps,
+  );
   const { submission } = form;
   const stepIndex = FORM_STEPS.indexOf(step);
   const StepFields = FIELDS_BY_STEP[step];
-  const isRejectedStep = rejectedSteps.length > 0 ? rejectedSteps.includes(step) : Boolean(rejectReason);
+  const isRejectedStep =
+    rejectedSteps.length > 0
+      ? rejectedSteps.includes(step)
+      : Boolean(rejectReason);
   return (
     <FormikProvider value={form}>
       {!isKeyboardVisible && (
@@ -40,19 +50,29 @@ function ApplicationForm({ application, onboarding }) {
           <Text role="heading" variant="heading" color="primary">
             {t(`onboarding.steps.${step}.title`)}
           </Text>
-          <Text color="textSecondary">{t(`onboarding.steps.${step}.hint`)}</Text>
+          <Text color="textSecondary">
+            {t(`onboarding.steps.${step}.hint`)}
+          </Text>
         </Column>
         {isRejectedStep && <Notice tone="warning" message={rejectReason} />}
         {StepFields ? (
           <StepFields />
         ) : (
-          <ApplicationSummary application={application} onEdit={openStep} isDisabled={submission.isRunning} />
+          <ApplicationSummary
+            application={application}
+            onEdit={openStep}
+            isDisabled={submission.isRunning}
+          />
         )}
       </ScreenContent>
       <Footer>
         <ErrorNotice error={submission.error} />
-        {form.touched.documents && !form.isValid && <FieldError message={t('onboarding.checkFields')} />}
-        {step === 'review' && <Caption>{t('onboarding.consent', { providerName })}</Caption>}
+        {form.touched.documents && !form.isValid && (
+          <FieldError message={t('onboarding.checkFields')} />
+        )}
+        {step === 'review' && (
+          <Caption>{t('onboarding.consent', { providerName })}</Caption>
+        )}
         <ButtonRow>
           {stepIndex > 0 && (
             <Button
@@ -63,7 +83,9 @@ function ApplicationForm({ application, onboarding }) {
             />
           )}
           <Button
-            label={step === 'review' ? t('onboarding.submit') : t('onboarding.next')}
+            label={
+              step === 'review' ? t('onboarding.submit') : t('onboarding.next')
+            }
             isBusy={submission.isRunning}
             onPress={submission.run}
           />
@@ -80,7 +102,12 @@ export function ApplicationFormScreen() {
     <QueryScreen title={t('onboarding.title')} query={useOnboardingQuery()}>
       {onboarding => (
         <QueryView query={applicationQuery}>
-          {application => <ApplicationForm application={application} onboarding={onboarding} />}
+          {application => (
+            <ApplicationForm
+              application={application}
+              onboarding={onboarding}
+            />
+          )}
         </QueryView>
       )}
     </QueryScreen>

@@ -1,4 +1,8 @@
-import { DOCUMENT_TYPES_BY_STEP, getAccountHolderName, ONBOARDING_STEPS } from '@dawnstall/domain/onboarding';
+import {
+  DOCUMENT_TYPES_BY_STEP,
+  getAccountHolderName,
+  ONBOARDING_STEPS,
+} from '@dawnstall/domain/onboarding';
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { TextButton } from '../../components/Button';
@@ -18,7 +22,11 @@ function formatAnswers(answers, isMasked) {
   const { residentId } = representative;
   const { accountType, accountNumber, bankName, branchName } = settlement;
   return {
-    license: { licenseName: license.name, creditCode: license.creditCode, address: license.address },
+    license: {
+      licenseName: license.name,
+      creditCode: license.creditCode,
+      address: license.address,
+    },
     representative: {
       representativeName: representative.name,
       residentId: isMasked ? maskNumber(residentId) : residentId,
@@ -26,7 +34,9 @@ function formatAnswers(answers, isMasked) {
     },
     settlement: {
       holderName: getAccountHolderName(answers),
-      [`${accountType}Number`]: (isMasked ? maskNumber : groupDigits)(accountNumber),
+      [`${accountType}Number`]: (isMasked ? maskNumber : groupDigits)(
+        accountNumber,
+      ),
       bankName,
       branchName,
     },
@@ -39,14 +49,20 @@ export function ApplicationSummary({ application, onEdit, isDisabled }) {
   const { t } = useTranslation();
   const textsByStep = formatAnswers(application.answers, !onEdit);
   return ONBOARDING_STEPS.map(step => {
-    const images = compact(DOCUMENT_TYPES_BY_STEP[step].map(type => findDocumentImage(application, type)));
+    const images = compact(
+      DOCUMENT_TYPES_BY_STEP[step].map(type =>
+        findDocumentImage(application, type),
+      ),
+    );
     return (
       <RowCard key={step}>
         <StepRow step={step}>
           {onEdit && (
             <TextButton
               label={t('onboarding.edit')}
-              aria-label={t('onboarding.editStep', { title: t(`onboarding.steps.${step}.title`) })}
+              aria-label={t('onboarding.editStep', {
+                title: t(`onboarding.steps.${step}.title`),
+              })}
               isDisabled={isDisabled}
               onPress={() => onEdit(step)}
             />

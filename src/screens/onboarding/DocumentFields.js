@@ -1,4 +1,7 @@
-import { DOCUMENT_TYPES_BY_STEP, isDocumentRequired } from '@dawnstall/domain/onboarding';
+import {
+  DOCUMENT_TYPES_BY_STEP,
+  isDocumentRequired,
+} from '@dawnstall/domain/onboarding';
 import { compact } from 'es-toolkit';
 import Camera from 'lucide-react-native/icons/camera';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -23,20 +26,30 @@ import { isLocalImage } from './applicationValues';
 import { DocumentGuide } from './DocumentGuide';
 import { useDocumentField } from './useDocumentField';
 
-const PREVIEW_HEIGHT = 148;
+const PREVIEW_HEIGHT = 164;
 const COMPACT_PREVIEW_HEIGHT = 108;
 
 function DocumentField({ type, isCompact }) {
   const { t } = useTranslation();
   const showSourceMenu = useImageSourceMenu();
-  const { image, isBusy, errorText, pickImage, retryUpload, removeImage } = useDocumentField(type);
+  const { image, isBusy, errorText, pickImage, retryUpload, removeImage } =
+    useDocumentField(type);
   const title = t(`onboarding.documents.${type}`);
   const isSaved = Boolean(image) && !isLocalImage(image);
 
   function showMenu() {
     const extraActions = compact([
-      image && { label: t('onboarding.viewPhoto'), icon: Expand, onPress: () => openImageViewer([image], 0) },
-      image && !isDocumentRequired(type) && { label: t('onboarding.removePhoto'), icon: X, onPress: removeImage },
+      image && {
+        label: t('onboarding.viewPhoto'),
+        icon: Expand,
+        onPress: () => openImageViewer([image], 0),
+      },
+      image &&
+        !isDocumentRequired(type) && {
+          label: t('onboarding.removePhoto'),
+          icon: X,
+          onPress: removeImage,
+        },
     ]);
     showSourceMenu({ title, maxCount: 1, onSelect: pickImage, extraActions });
   }
@@ -44,7 +57,11 @@ function DocumentField({ type, isCompact }) {
   return (
     <Column gap="sm" isFlexible={isCompact}>
       <Touchable
-        aria-label={isSaved ? t('onboarding.replaceDocument', { title }) : t('onboarding.addDocument', { title })}
+        aria-label={
+          isSaved
+            ? t('onboarding.replaceDocument', { title })
+            : t('onboarding.addDocument', { title })
+        }
         aria-busy={isBusy}
         isDisabled={isBusy}
         onPress={showMenu}
@@ -52,7 +69,11 @@ function DocumentField({ type, isCompact }) {
       >
         <View style={[styles.preview, isCompact && styles.compactPreview]}>
           <View style={StyleSheet.absoluteFill}>
-            {image ? <Photo key={getImageKey(image)} image={image} /> : <DocumentGuide type={type} />}
+            {image ? (
+              <Photo key={getImageKey(image)} image={image} isUncropped />
+            ) : (
+              <DocumentGuide type={type} />
+            )}
             <UploadProgress imageId={image?.id} />
           </View>
           {image && !isBusy ? (
@@ -61,17 +82,31 @@ function DocumentField({ type, isCompact }) {
             </View>
           ) : (
             <Avatar backgroundColor={colors.primary}>
-              {isBusy ? <ActivityIndicator color={colors.textInverse} /> : <Camera size={sizes.icon} color={colors.textInverse} />}
+              {isBusy ? (
+                <ActivityIndicator color={colors.textInverse} />
+              ) : (
+                <Camera size={sizes.icon} color={colors.textInverse} />
+              )}
             </Avatar>
           )}
         </View>
         <Row gap="xs" style={styles.caption}>
-          {isSaved && <CircleCheck size={sizes.iconSmall} color={colors.success} />}
-          <Text variant="label" color="primary" align="center">{title}</Text>
+          {isSaved && (
+            <CircleCheck size={sizes.iconSmall} color={colors.success} />
+          )}
+          <Text variant="label" color="primary" align="center">
+            {title}
+          </Text>
         </Row>
       </Touchable>
       <FieldError message={errorText} />
-      {isLocalImage(image) && !isBusy && <TextButton label={t('common.retry')} icon={RefreshCw} onPress={retryUpload} />}
+      {isLocalImage(image) && !isBusy && (
+        <TextButton
+          label={t('common.retry')}
+          icon={RefreshCw}
+          onPress={retryUpload}
+        />
+      )}
     </Column>
   );
 }
@@ -98,7 +133,12 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   invalid: { borderColor: colors.error },
-  preview: { height: PREVIEW_HEIGHT, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.tint },
+  preview: {
+    height: PREVIEW_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.tint,
+  },
   compactPreview: { height: COMPACT_PREVIEW_HEIGHT },
   replaceBadge: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
   caption: { justifyContent: 'center', padding: spacing.sm },

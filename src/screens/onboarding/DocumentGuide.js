@@ -2,8 +2,15 @@ import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { palette } from '../../assets/palette';
 import { colors } from '../../theme';
 
-const LINE = { fill: 'none', stroke: colors.controlBorder, strokeWidth: 3.5, strokeLinecap: 'round' };
-const CARD = <Rect x={24} y={16} width={112} height={68} rx={5} fill={colors.card} />;
+const LINE = {
+  fill: 'none',
+  stroke: colors.controlBorder,
+  strokeWidth: 3.5,
+  strokeLinecap: 'round',
+};
+const CARD = (
+  <Rect x={24} y={16} width={112} height={68} rx={5} fill={colors.card} />
+);
 
 function Crates({ y }) {
   return [palette.red, palette.green, colors.accent].map((fill, index) => (
@@ -19,10 +26,25 @@ function Crates({ y }) {
 const DRAWINGS = {
   business_license: (
     <G>
-      <Rect x={29} y={21} width={102} height={58} rx={2} fill="none" stroke={palette.skyHorizon} />
+      <Rect
+        x={29}
+        y={21}
+        width={102}
+        height={58}
+        rx={2}
+        fill="none"
+        stroke={palette.skyHorizon}
+      />
       <Circle cx={80} cy={29} r={4.5} fill={palette.red} />
       <Path d="M38 45h22M38 54h18M38 63h22M38 72h48M100 45h22" {...LINE} />
-      <Circle cx={114} cy={65} r={8} fill="none" stroke={palette.red} strokeWidth={1.5} />
+      <Circle
+        cx={114}
+        cy={65}
+        r={8}
+        fill="none"
+        stroke={palette.red}
+        strokeWidth={1.5}
+      />
       <Circle cx={114} cy={65} r={2.5} fill={palette.red} />
     </G>
   ),
@@ -51,7 +73,10 @@ const DRAWINGS = {
       <Rect x={48} y={20} width={64} height={11} rx={2} fill={colors.accent} />
       <Path d="M58 25.5h44" {...LINE} stroke={colors.card} />
       <Path d="M32 44v36m96-36v36" {...LINE} strokeWidth={2} />
-      <Path d="M30 34h100v7a10 7 0 0 1-20 0 10 7 0 0 1-20 0 10 7 0 0 1-20 0 10 7 0 0 1-20 0 10 7 0 0 1-20 0z" fill={palette.green} />
+      <Path
+        d="M30 34h100v7a10 7 0 0 1-20 0 10 7 0 0 1-20 0 10 7 0 0 1-20 0 10 7 0 0 1-20 0 10 7 0 0 1-20 0z"
+        fill={palette.green}
+      />
       <Crates y={70} />
     </G>
   ),
@@ -68,7 +93,13 @@ const DRAWINGS = {
 export function DocumentGuide({ type }) {
   return (
     <Svg width="100%" height="100%" viewBox="0 0 160 100" aria-hidden>
-      <Path d="M17 21V9h12m102 0h12v12m0 58v12h-12M29 91H17V79" {...LINE} stroke={colors.fieldBorder} strokeWidth={1.5} strokeLinejoin="round" />
+      <Path
+        d="M17 21V9h12m102 0h12v12m0 58v12h-12M29 91H17V79"
+        {...LINE}
+        stroke={colors.fieldBorder}
+        strokeWidth={1.5}
+        strokeLinejoin="round"
+      />
       {CARD}
       {DRAWINGS[type]}
     </Svg>

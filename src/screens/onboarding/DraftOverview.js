@@ -11,7 +11,9 @@ import { Caption, Text } from '../../components/Text';
 import { colors, sizes } from '../../theme';
 import { StepRow } from './StepRow';
 
-export function DraftOverview({ onboarding: { providerName, incompleteSteps } }) {
+export function DraftOverview({
+  onboarding: { providerName, incompleteSteps },
+}) {
   const { t } = useTranslation();
   const totalCount = ONBOARDING_STEPS.length;
   return (
@@ -19,19 +21,38 @@ export function DraftOverview({ onboarding: { providerName, incompleteSteps } })
       <Card>
         <Row gap="md">
           <Column isFlexible>
-            <Text role="heading" variant="heading" color="primary">{t('onboarding.introTitle')}</Text>
+            <Text role="heading" variant="heading" color="primary">
+              {t('onboarding.introTitle')}
+            </Text>
           </Column>
           <Illustration name="stall" size={sizes.illustrationSmall} />
         </Row>
-        <Text color="textSecondary">{t('onboarding.introMessage', { providerName })}</Text>
+        <Text color="textSecondary">
+          {t('onboarding.introMessage', { providerName })}
+        </Text>
       </Card>
       <SectionHeading title={t('onboarding.checklist')}>
-        <Caption>{t('onboarding.progress', { completeCount: totalCount - incompleteSteps.length, totalCount })}</Caption>
+        <Caption>
+          {t('onboarding.progress', {
+            completeCount: totalCount - incompleteSteps.length,
+            totalCount,
+          })}
+        </Caption>
       </SectionHeading>
       <RowCard>
         {ONBOARDING_STEPS.map(step => (
-          <StepRow key={step} step={step} caption={t(`onboarding.steps.${step}.summary`)}>
-            {!incompleteSteps.includes(step) && <Badge label={t('onboarding.stepComplete')} icon={Check} tone="success" />}
+          <StepRow
+            key={step}
+            step={step}
+            caption={t(`onboarding.steps.${step}.summary`)}
+          >
+            {!incompleteSteps.includes(step) && (
+              <Badge
+                label={t('onboarding.stepComplete')}
+                icon={Check}
+                tone="success"
+              />
+            )}
           </StepRow>
         ))}
       </RowCard>

@@ -53,10 +53,13 @@ function FormFooter({ onboarding: { status, documents } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const draftLabel = documents.length > 0 ? t('onboarding.resume') : t('onboarding.start');
+  const draftLabel =
+    documents.length > 0 ? t('onboarding.resume') : t('onboarding.start');
   return (
     <Footer>
-      {!isOnline && <Notice tone="warning" message={t('errors.connection_failed')} />}
+      {!isOnline && (
+        <Notice tone="warning" message={t('errors.connection_failed')} />
+      )}
       <Button
         label={status === 'rejected' ? t('onboarding.resubmit') : draftLabel}
         isDisabled={!isOnline}
@@ -69,11 +72,16 @@ function FormFooter({ onboarding: { status, documents } }) {
 function OnboardingContent({ onboarding }) {
   const { t } = useTranslation();
   const isEditable = isOnboardingEditable(onboarding.status);
-  const Overview = onboarding.status === 'draft' ? DraftOverview : ReviewOverview;
+  const Overview =
+    onboarding.status === 'draft' ? DraftOverview : ReviewOverview;
   if (isEditable && !onboarding.providerName) {
     return (
       <ScreenContent canRefresh>
-        <EmptyState illustration="locked" title={t('onboarding.unavailableTitle')} message={t('onboarding.unavailableMessage')} />
+        <EmptyState
+          illustration="locked"
+          title={t('onboarding.unavailableTitle')}
+          message={t('onboarding.unavailableMessage')}
+        />
       </ScreenContent>
     );
   }

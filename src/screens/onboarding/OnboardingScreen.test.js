@@ -5,7 +5,10 @@ import { openProfileMenuItem } from '../../../test/openProfileMenuItem';
 import { fillField, pressButton } from '../../../test/renderApp';
 
 async function openEmptyForm() {
-  const services = await openProfileMenuItem(await createHttpBusiness(), 'Merchant onboarding');
+  const services = await openProfileMenuItem(
+    await createHttpBusiness(),
+    'Merchant onboarding',
+  );
   await pressButton('Start application');
   await screen.findByLabelText('Registered name');
   return services;
@@ -40,7 +43,9 @@ test('resumes at the first incomplete step', async () => {
 
   await pressButton('Continue application');
 
-  expect(await screen.findByRole('progressbar', { name: 'ID' })).toHaveAccessibilityValue({ text: '2/5' });
+  expect(
+    await screen.findByRole('progressbar', { name: 'ID' }),
+  ).toHaveAccessibilityValue({ text: '2/5' });
 });
 
 test('requires the photo of a step', async () => {
@@ -57,7 +62,9 @@ test('deletes the local copy of an uploaded photo', async () => {
   await chooseLicensePhoto();
   await findSavedPhoto();
 
-  await waitFor(async () => expect(await imageStorage.listImageIds()).toEqual([]));
+  await waitFor(async () =>
+    expect(await imageStorage.listImageIds()).toEqual([]),
+  );
 });
 
 describe('a photo whose upload failed', () => {
@@ -84,7 +91,9 @@ describe('a photo whose upload failed', () => {
     await pressButton('Back');
     await pressButton('Discard');
 
-    await waitFor(async () => expect(await imageStorage.listImageIds()).toEqual([]));
+    await waitFor(async () =>
+      expect(await imageStorage.listImageIds()).toEqual([]),
+    );
   });
 });
 
@@ -95,13 +104,19 @@ test('refuses a card number with a wrong check digit', async () => {
   await fillField('Card number', '6228480000000001231');
   await pressButton('Next');
 
-  expect(await screen.findByText(/^Check the number against the card/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/^Check the number against the card/),
+  ).toBeOnTheScreen();
 });
 
 test('stores no part of the application on the device', async () => {
   const { storage } = await openReviewStep();
 
-  const storedText = JSON.stringify(await storage.getMany(await storage.getAllKeys()));
+  const storedText = JSON.stringify(
+    await storage.getMany(await storage.getAllKeys()),
+  );
 
-  expect(storedText).not.toMatch(/370783198001010016|6228480000000001230|id_front/);
+  expect(storedText).not.toMatch(
+    /370783198001010016|6228480000000001230|id_front/,
+  );
 });

@@ -20,8 +20,13 @@ const AVATARS_BY_STATUS = {
 
 function ResultPanel({ label, tone, ...textProps }) {
   return (
-    <Column gap="xs" style={[styles.panel, { backgroundColor: tones[tone].background }]}>
-      <Text variant="label" color={tone}>{label}</Text>
+    <Column
+      gap="xs"
+      style={[styles.panel, { backgroundColor: tones[tone].background }]}
+    >
+      <Text variant="label" color={tone}>
+        {label}
+      </Text>
       <Text selectable {...textProps} />
     </Column>
   );
@@ -30,20 +35,40 @@ function ResultPanel({ label, tone, ...textProps }) {
 export function StatusCard({ onboarding }) {
   const { t } = useTranslation();
   const { status, merchantNo, rejectReason, isDeliveryPending } = onboarding;
-  const providerName = onboarding.providerName ?? t('onboarding.unnamedProvider');
+  const providerName =
+    onboarding.providerName ?? t('onboarding.unnamedProvider');
   return (
     <Card>
       <Column gap="sm" aria-live="polite" style={styles.summary}>
         <IconAvatar size={sizes.avatarLarge} {...AVATARS_BY_STATUS[status]} />
-        <Text role="heading" variant="heading" color="primary" align="center">{t(`onboarding.statuses.${status}.title`)}</Text>
-        <Text color="textSecondary" align="center">{t(`onboarding.statuses.${status}.message`, { providerName })}</Text>
+        <Text role="heading" variant="heading" color="primary" align="center">
+          {t(`onboarding.statuses.${status}.title`)}
+        </Text>
+        <Text color="textSecondary" align="center">
+          {t(`onboarding.statuses.${status}.message`, { providerName })}
+        </Text>
       </Column>
-      {isDeliveryPending && <Notice message={t('onboarding.deliveryPending', { providerName })} />}
+      {isDeliveryPending && (
+        <Notice message={t('onboarding.deliveryPending', { providerName })} />
+      )}
       {status === 'approved' && (
-        <ResultPanel label={t('onboarding.merchantNo')} tone="success" variant="heading" color="primary">{merchantNo}</ResultPanel>
+        <ResultPanel
+          label={t('onboarding.merchantNo')}
+          tone="success"
+          variant="heading"
+          color="primary"
+        >
+          {merchantNo}
+        </ResultPanel>
       )}
       {status === 'rejected' && (
-        <ResultPanel label={t('onboarding.rejectReason')} tone="error" variant="name">{rejectReason}</ResultPanel>
+        <ResultPanel
+          label={t('onboarding.rejectReason')}
+          tone="error"
+          variant="name"
+        >
+          {rejectReason}
+        </ResultPanel>
       )}
     </Card>
   );

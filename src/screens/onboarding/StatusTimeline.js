@@ -11,7 +11,10 @@ import { useBusiness } from '../../store/session';
 import { colors, sizes, spacing } from '../../theme';
 import { formatInstant } from '../../utils/formatDates';
 
-const UPCOMING_STAGES = { submitted: ['review', 'result'], under_review: ['result'] };
+const UPCOMING_STAGES = {
+  submitted: ['review', 'result'],
+  under_review: ['result'],
+};
 const MARKERS = {
   complete: { icon: Check, color: colors.success },
   active: { icon: Ellipsis, color: colors.info },
@@ -32,13 +35,24 @@ function TimelineRow({ state, label, time, detail, isLast }) {
     <Row gap="md" style={styles.row}>
       <View style={styles.track}>
         <Avatar size={sizes.iconLarge} backgroundColor={color}>
-          {Icon && <Icon size={sizes.iconSmall} strokeWidth={3} color={colors.textInverse} />}
+          {Icon && (
+            <Icon
+              size={sizes.iconSmall}
+              strokeWidth={3}
+              color={colors.textInverse}
+            />
+          )}
         </Avatar>
         {!isLast && <View style={styles.connector} />}
       </View>
       <Column gap="xxs" isFlexible style={!isLast && styles.spacedContent}>
         <Row isSpread canWrap>
-          <Text variant="name" color={state === 'upcoming' ? 'placeholder' : 'text'}>{label}</Text>
+          <Text
+            variant="name"
+            color={state === 'upcoming' ? 'placeholder' : 'text'}
+          >
+            {label}
+          </Text>
           {time && <Caption>{time}</Caption>}
         </Row>
         {detail && <Caption>{detail}</Caption>}
@@ -55,13 +69,19 @@ export function StatusTimeline({ onboarding: { status, events } }) {
       const isLatest = index === events.length - 1;
       return {
         state: getEventState(event.status, isLatest),
-        label: event.status === 'submitted' && index > 0 ? t('onboarding.resubmitted') : t(`onboarding.statuses.${event.status}.label`),
+        label:
+          event.status === 'submitted' && index > 0
+            ? t('onboarding.resubmitted')
+            : t(`onboarding.statuses.${event.status}.label`),
         time: formatInstant(event.createdAt, business),
         // The status card shows the latest reason.
         detail: isLatest ? null : event.rejectReason,
       };
     }),
-    ...(UPCOMING_STAGES[status] ?? []).map(stage => ({ state: 'upcoming', label: t(`onboarding.stages.${stage}`) })),
+    ...(UPCOMING_STAGES[status] ?? []).map(stage => ({
+      state: 'upcoming',
+      label: t(`onboarding.stages.${stage}`),
+    })),
   ];
   return (
     <Card style={styles.card}>
@@ -76,6 +96,10 @@ const styles = StyleSheet.create({
   card: { gap: spacing.xs },
   row: { alignItems: 'stretch' },
   track: { alignItems: 'center', gap: spacing.xs },
-  connector: { flex: 1, width: spacing.xxs, backgroundColor: colors.controlBorder },
+  connector: {
+    flex: 1,
+    width: spacing.xxs,
+    backgroundColor: colors.controlBorder,
+  },
   spacedContent: { paddingBottom: spacing.xl },
 });

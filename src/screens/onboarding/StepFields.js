@@ -1,4 +1,7 @@
-import { getAccountHolderName, SETTLEMENT_ACCOUNT_TYPES } from '@dawnstall/domain/onboarding';
+import {
+  getAccountHolderName,
+  SETTLEMENT_ACCOUNT_TYPES,
+} from '@dawnstall/domain/onboarding';
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField, TextField } from '../../components/forms/fields';
@@ -19,9 +22,22 @@ function LicenseFields() {
   return (
     <>
       <DocumentFields step="license" />
-      <TextField name="license.name" label={t('onboarding.fields.licenseName')} placeholder={t('onboarding.placeholders.licenseName')} />
-      <TextField name="license.creditCode" label={t('onboarding.fields.creditCode')} placeholder={t('onboarding.placeholders.creditCode')} {...SENSITIVE_INPUT_PROPS} />
-      <TextField name="license.address" label={t('onboarding.fields.address')} placeholder={t('onboarding.placeholders.address')} />
+      <TextField
+        name="license.name"
+        label={t('onboarding.fields.licenseName')}
+        placeholder={t('onboarding.placeholders.licenseName')}
+      />
+      <TextField
+        name="license.creditCode"
+        label={t('onboarding.fields.creditCode')}
+        placeholder={t('onboarding.placeholders.creditCode')}
+        {...SENSITIVE_INPUT_PROPS}
+      />
+      <TextField
+        name="license.address"
+        label={t('onboarding.fields.address')}
+        placeholder={t('onboarding.placeholders.address')}
+      />
     </>
   );
 }
@@ -31,9 +47,24 @@ function RepresentativeFields() {
   return (
     <>
       <DocumentFields step="representative" />
-      <TextField name="representative.name" label={t('onboarding.fields.representativeName')} placeholder={t('onboarding.placeholders.representativeName')} autoCapitalize="words" />
-      <TextField name="representative.residentId" label={t('onboarding.fields.residentId')} placeholder={t('onboarding.placeholders.residentId')} {...SENSITIVE_INPUT_PROPS} />
-      <TextField name="representative.phone" label={t('onboarding.fields.phone')} hint={t('onboarding.phoneHint')} inputMode="tel" />
+      <TextField
+        name="representative.name"
+        label={t('onboarding.fields.representativeName')}
+        placeholder={t('onboarding.placeholders.representativeName')}
+        autoCapitalize="words"
+      />
+      <TextField
+        name="representative.residentId"
+        label={t('onboarding.fields.residentId')}
+        placeholder={t('onboarding.placeholders.residentId')}
+        {...SENSITIVE_INPUT_PROPS}
+      />
+      <TextField
+        name="representative.phone"
+        label={t('onboarding.fields.phone')}
+        hint={t('onboarding.phoneHint')}
+        inputMode="tel"
+      />
     </>
   );
 }
@@ -46,18 +77,33 @@ function SettlementFields() {
       <ChoiceField
         name="settlement.accountType"
         label={t('onboarding.fields.accountType')}
-        hint={t('onboarding.holderHint', { name: getAccountHolderName(values) })}
-        options={SETTLEMENT_ACCOUNT_TYPES.map(value => ({ value, label: t(`onboarding.accountTypes.${value}`) }))}
+        hint={t('onboarding.holderHint', {
+          name: getAccountHolderName(values),
+        })}
+        options={SETTLEMENT_ACCOUNT_TYPES.map(value => ({
+          value,
+          label: t(`onboarding.accountTypes.${value}`),
+        }))}
       />
       <TextField
         name="settlement.accountNumber"
         label={t(`onboarding.fields.${values.settlement.accountType}Number`)}
         inputMode="numeric"
-        onChangeText={text => setFieldValue('settlement.accountNumber', groupDigits(text))}
+        onChangeText={text =>
+          setFieldValue('settlement.accountNumber', groupDigits(text))
+        }
         {...SENSITIVE_INPUT_PROPS}
       />
-      <TextField name="settlement.bankName" label={t('onboarding.fields.bankName')} placeholder={t('onboarding.placeholders.bankName')} />
-      <TextField name="settlement.branchName" label={t('onboarding.fields.branchName')} placeholder={t('onboarding.placeholders.branchName')} />
+      <TextField
+        name="settlement.bankName"
+        label={t('onboarding.fields.bankName')}
+        placeholder={t('onboarding.placeholders.bankName')}
+      />
+      <TextField
+        name="settlement.branchName"
+        label={t('onboarding.fields.branchName')}
+        placeholder={t('onboarding.placeholders.branchName')}
+      />
       <DocumentFields step="settlement" />
     </>
   );

@@ -6,9 +6,20 @@ import { useTranslation } from 'react-i18next';
 import { IconAvatar } from '../../components/Avatar';
 import { ListRow } from '../../components/lists/ListRow';
 
-const ICONS_BY_STEP = { license: FileBadge, representative: IdCard, settlement: Landmark, store: Store };
+const ICONS_BY_STEP = {
+  license: FileBadge,
+  representative: IdCard,
+  settlement: Landmark,
+  store: Store,
+};
 
 export function StepRow({ step, ...props }) {
   const { t } = useTranslation();
-  return <ListRow leading={<IconAvatar icon={ICONS_BY_STEP[step]} tone="info" />} title={t(`onboarding.steps.${step}.title`)} {...props} />;
+  return (
+    <ListRow
+      leading={<IconAvatar icon={ICONS_BY_STEP[step]} tone="info" />}
+      title={t(`onboarding.steps.${step}.title`)}
+      {...props}
+    />
+  );
 }

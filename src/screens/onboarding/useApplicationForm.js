@@ -1,4 +1,8 @@
-import { DOCUMENT_TYPES_BY_STEP, listIncompleteSteps, ONBOARDING_STEPS } from '@dawnstall/domain/onboarding';
+import {
+  DOCUMENT_TYPES_BY_STEP,
+  listIncompleteSteps,
+  ONBOARDING_STEPS,
+} from '@dawnstall/domain/onboarding';
 import { useNavigation } from '@react-navigation/native';
 import { isEqual } from 'es-toolkit';
 import { useEffect, useEffectEvent, useState } from 'react';
@@ -7,7 +11,11 @@ import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import { useForm, useRecordId } from '../../components/forms/useForm';
 import { removeLocalImages } from '../../store/localImages';
 import { useBusiness, useSessionStore } from '../../store/session';
-import { createInitialValues, createStepSchema, isLocalImage } from './applicationValues';
+import {
+  createInitialValues,
+  createStepSchema,
+  isLocalImage,
+} from './applicationValues';
 
 export const FORM_STEPS = [...ONBOARDING_STEPS, 'review'];
 
@@ -18,9 +26,14 @@ export function useApplicationForm(application, rejectedSteps) {
   const user = useSessionStore(state => state.user);
   const requestId = useRecordId();
   const incompleteSteps = listIncompleteSteps(application);
-  const needsVisit = name => name === 'review' || incompleteSteps.includes(name) || rejectedSteps.includes(name);
+  const needsVisit = name =>
+    name === 'review' ||
+    incompleteSteps.includes(name) ||
+    rejectedSteps.includes(name);
   const [step, setStep] = useState(() => FORM_STEPS.find(needsVisit));
-  const [savedValues, setSavedValues] = useState(() => createInitialValues(application, { business, user }));
+  const [savedValues, setSavedValues] = useState(() =>
+    createInitialValues(application, { business, user }),
+  );
   const form = useForm({
     initialValues: savedValues,
     schema: values => createStepSchema(step, values),
@@ -30,7 +43,9 @@ export function useApplicationForm(application, rejectedSteps) {
   function hasUnsavedChanges(name) {
     return (
       !isEqual(form.values[name], savedValues[name]) ||
-      DOCUMENT_TYPES_BY_STEP[name].some(type => isLocalImage(form.values.documents[type]))
+      DOCUMENT_TYPES_BY_STEP[name].some(type =>
+        isLocalImage(form.values.documents[type]),
+      )
     );
   }
 
@@ -41,13 +56,18 @@ export function useApplicationForm(application, rejectedSteps) {
 
   async function saveStep(parsedValues) {
     if (parsedValues[step]) {
-      await updateApplication(business.id, { answers: { [step]: parsedValues[step] } });
+      await updateApplication(business.id, {
+        answers: { [step]: parsedValues[step] },
+      });
       setSavedValues({ ...savedValues, [step]: form.values[step] });
     }
     // A correction to a complete application skips the steps that need no change.
     openStep(
       FORM_STEPS.slice(FORM_STEPS.indexOf(step) + 1).find(
-        name => incompleteSteps.length > 0 || needsVisit(name) || hasUnsavedChanges(name),
+        name =>
+          incompleteSteps.length > 0 ||
+          needsVisit(name) ||
+          hasUnsavedChanges(name),
       ),
     );
   }
@@ -60,7 +80,11 @@ export function useApplicationForm(application, rejectedSteps) {
   }
 
   const removeUnsavedImages = useEffectEvent(() => {
-    removeLocalImages(Object.values(form.values.documents).filter(isLocalImage).map(image => image.id));
+    removeLocalImages(
+      Object.values(form.values.documents)
+        .filter(isLocalImage)
+        .map(image => image.id),
+    );
   });
   useEffect(() => () => removeUnsavedImages(), []);
   useDiscardGuard(ONBOARDING_STEPS.some(hasUnsavedChanges));

@@ -10,11 +10,17 @@ import { findDocumentImage, isLocalImage } from './applicationValues';
 /** Saves a photo as soon as it is picked. Its local copy stays only while the upload may be retried. */
 export function useDocumentField(type) {
   const businessId = useBusiness().id;
-  const { value: image, setValue, errorText } = useFormField(`documents.${type}`);
+  const {
+    value: image,
+    setValue,
+    errorText,
+  } = useFormField(`documents.${type}`);
   const action = useAsyncAction(runChange => runChange());
 
   async function saveUrl(url) {
-    const application = await updateApplication(businessId, { documents: [{ type, url }] });
+    const application = await updateApplication(businessId, {
+      documents: [{ type, url }],
+    });
     return findDocumentImage(application, type);
   }
 
@@ -45,6 +51,7 @@ export function useDocumentField(type) {
     errorText: action.error ? formatError(action.error) : errorText,
     pickImage: pickUris => action.run(() => pickImage(pickUris)),
     retryUpload: () => action.run(() => saveImage(image)),
-    removeImage: () => action.run(async () => replaceImage(image, await saveUrl(null))),
+    removeImage: () =>
+      action.run(async () => replaceImage(image, await saveUrl(null))),
   };
 }

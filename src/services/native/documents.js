@@ -1,10 +1,20 @@
-import { errorCodes, keepLocalCopy, pick, types } from '@react-native-documents/picker';
+import {
+  errorCodes,
+  keepLocalCopy,
+  pick,
+  types,
+} from '@react-native-documents/picker';
 
 async function copyPickedImages(maxCount) {
-  const files = await pick({ type: types.images, allowMultiSelection: maxCount > 1 });
+  const files = await pick({
+    type: types.images,
+    allowMultiSelection: maxCount > 1,
+  });
   // Android returns content URIs, which may point to a cloud drive.
   const copies = await keepLocalCopy({
-    files: files.slice(0, maxCount).map(({ uri }, index) => ({ uri, fileName: `document-${index}` })),
+    files: files
+      .slice(0, maxCount)
+      .map(({ uri }, index) => ({ uri, fileName: `document-${index}` })),
     destination: 'cachesDirectory',
   });
   return copies.map(({ status, localUri, copyError }) => {
@@ -24,7 +34,9 @@ export const documents = {
       if (cause.code === errorCodes.OPERATION_CANCELED) {
         return [];
       }
-      throw Object.assign(new Error('document picker failed', { cause }), { code: 'image_unreadable' });
+      throw Object.assign(new Error('document picker failed', { cause }), {
+        code: 'image_unreadable',
+      });
     }
   },
 };

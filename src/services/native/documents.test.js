@@ -9,7 +9,9 @@ jest.mock('@react-native-documents/picker', () => ({
 }));
 
 test('returns the URI of a local copy', async () => {
-  keepLocalCopy.mockResolvedValue([{ status: 'success', localUri: 'file:///cache/document-0' }]);
+  keepLocalCopy.mockResolvedValue([
+    { status: 'success', localUri: 'file:///cache/document-0' },
+  ]);
 
   expect(await documents.pickImages(1)).toEqual(['file:///cache/document-0']);
 });
@@ -23,5 +25,7 @@ test('returns no URI when the user cancels', async () => {
 test('rejects a file that cannot be copied', async () => {
   keepLocalCopy.mockResolvedValue([{ status: 'error', copyError: 'ENOSPC' }]);
 
-  await expect(documents.pickImages(1)).rejects.toMatchObject({ code: 'image_unreadable' });
+  await expect(documents.pickImages(1)).rejects.toMatchObject({
+    code: 'image_unreadable',
+  });
 });

@@ -13,6 +13,14 @@ const FILE_NAME = /^image-(.+)\.jpg$/;
 const getPath = id => `${fs.dirs.DocumentDir}/image-${id}.jpg`;
 const getUri = id => `file://${getPath(id)}`;
 
+/** A path outside the app's own container is the user's original, which must stay. */
+async function removeTemporaryFile(uri) {
+  const containerPath = fs.dirs.DocumentDir.replace(/[^/]+$/, '');
+  if (uri.includes(containerPath)) {
+    await fs.unlink(decodeURI(uri.replace('file://', '')));
+  }
+}
+
 // Android's image pipeline stores every network image on disk, whatever its Cache-Control.
 async function fetchDataUri({ uri, headers }) {
   const response = await BlobUtil.fetch('GET', uri, headers);
@@ -36,7 +44,7 @@ export const imageStorage = {
       returnableOutputType: 'base64',
     });
     await fs.writeFile(getPath(id), base64, 'base64');
-    await fs.unlink(decodeURI(sourceUri.replace('file://', '')));
+    await removeTemporaryFile(sourceUri);
   },
   async listImageIds() {
     const fileNames = await fs.ls(fs.dirs.DocumentDir);
@@ -51,5 +59,6 @@ export const imageStorage = {
   },
   /** These two resolve to the `source` of an `Image`. */
   loadLocalSource: async id => ({ uri: getUri(id) }),
-  loadRemoteSource: async (request, { isSensitive }) => isSensitive ? { uri: await fetchDataUri(request) } : request,
+  loadRemoteSource: async (request, { isSensitive }) =>
+    isSensitive ? { uri: await fetchDataUri(request) } : request,
 };

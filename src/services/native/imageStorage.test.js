@@ -8,7 +8,7 @@ jest.mock('react-native-compressor', () => ({
 jest.mock('react-native-blob-util', () => ({
   fetch: jest.fn(),
   fs: {
-    dirs: { DocumentDir: '/documents' },
+    dirs: { DocumentDir: '/app/documents' },
     exists: jest.fn(),
     ls: jest.fn(),
     unlink: jest.fn(),
@@ -28,7 +28,7 @@ test('stores a 1600 px JPEG in the document directory', async () => {
     expect.objectContaining({ maxWidth: 1600, maxHeight: 1600, output: 'jpg' }),
   );
   expect(fs.writeFile).toHaveBeenCalledWith(
-    '/documents/image-a1.jpg',
+    '/app/documents/image-a1.jpg',
     '/9j/',
     'base64',
   );
@@ -59,19 +59,35 @@ test('finds no file for a missing image', async () => {
 test("deletes the picker's temporary file", async () => {
   ImageCompressor.compress.mockResolvedValue('/9j/');
 
-  await imageStorage.storeImage('a1', 'file:///cache/id%20card.png');
+  await imageStorage.storeImage('a1', 'file:///app/cache/id%20card.png');
 
-  expect(fs.unlink).toHaveBeenCalledWith('/cache/id card.png');
+  expect(fs.unlink).toHaveBeenCalledWith('/app/cache/id card.png');
+});
+
+test("keeps a source outside the app's container", async () => {
+  ImageCompressor.compress.mockResolvedValue('/9j/');
+
+  await imageStorage.storeImage('a1', 'file:///sdcard/DCIM/photo.jpg');
+
+  expect(fs.unlink).not.toHaveBeenCalled();
 });
 
 describe('a sensitive image', () => {
   function loadSource(status) {
-    BlobUtil.fetch.mockResolvedValue({ info: () => ({ status }), base64: () => '/9j/' });
-    return imageStorage.loadRemoteSource({ uri: '/uploads/a/b' }, { isSensitive: true });
+    BlobUtil.fetch.mockResolvedValue({
+      info: () => ({ status }),
+      base64: () => '/9j/',
+    });
+    return imageStorage.loadRemoteSource(
+      { uri: '/uploads/a/b' },
+      { isSensitive: true },
+    );
   }
 
   test('loads as a data URI', async () => {
-    expect(await loadSource(200)).toEqual({ uri: 'data:image/jpeg;base64,/9j/' });
+    expect(await loadSource(200)).toEqual({
+      uri: 'data:image/jpeg;base64,/9j/',
+    });
   });
 
   test('rejects when the server refuses it', async () => {
