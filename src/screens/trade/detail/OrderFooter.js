@@ -5,6 +5,7 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
+import { CollectButton } from '../../../components/collections/CollectButton';
 import { ButtonRow, Footer } from '../../../components/layout/Screen';
 import { showError } from '../../../components/overlays/Dialog';
 import { useAsyncAction } from '../../../components/useAsyncAction';
@@ -76,6 +77,7 @@ export function OrderFooter({ order }) {
   const actions = useFooterActions(order);
   return (
     <Footer>
+      <CollectButton order={order} />
       <ButtonRow>
         {actions.map(action => (
           <AsyncButton key={action.label} {...action} />
