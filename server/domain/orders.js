@@ -11,6 +11,13 @@ export const ORDER_STATUSES = [
   'paid',
   'cancelled',
 ];
+export const ORDER_LINK_STATUSES = [
+  'pending',
+  'disputed',
+  'declined',
+  'withdrawn',
+  'confirmed',
+];
 
 // Crockford's base 32 omits the letters that are misread as digits.
 const REFERENCE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';

@@ -50,6 +50,28 @@ const VIOLATION_QUERIES = {
       SELECT sum(amount_cents) FROM payment_allocations
       WHERE business_id = $1 AND payment_id = payment.id) NOT BETWEEN 0 AND amount_cents`,
 
+  'only a succeeded payment is allocated': `
+    SELECT id, status FROM payments payment
+    WHERE business_id = $1 AND status <> 'succeeded' AND (
+      SELECT sum(amount_cents) FROM payment_allocations
+      WHERE business_id = $1 AND payment_id = payment.id) <> 0`,
+
+  'a shared order has the same total and cancellation in both ledgers': `
+    SELECT order_id FROM active_order_links link
+    JOIN trade_orders sale ON (sale.business_id, sale.id) = (seller_business_id, order_id)
+    LEFT JOIN trade_orders purchase
+      ON (purchase.business_id, purchase.id) = (recipient_business_id, order_id)
+    WHERE $1 IN (seller_business_id, recipient_business_id) AND link.status = 'confirmed'
+      AND (sale.total_cents, sale.cancelled_at IS NULL)
+        IS DISTINCT FROM (purchase.total_cents, purchase.cancelled_at IS NULL)`,
+
+  'a mirrored payment has the same amount and status in both ledgers': `
+    SELECT payment.id FROM payments payment
+    JOIN active_counterparty_links link ON link.business_id = $1 AND link.id = payment.link_id
+    LEFT JOIN payments mirror ON (mirror.business_id, mirror.id) = (linked_business_id, payment.id)
+    WHERE payment.business_id = $1
+      AND (payment.amount_cents, payment.status) IS DISTINCT FROM (mirror.amount_cents, mirror.status)`,
+
   'an order total equals the sum of its discounted lines': `
     SELECT id, total_cents FROM trade_orders trade_order
     WHERE business_id = $1 AND total_cents IS DISTINCT FROM (

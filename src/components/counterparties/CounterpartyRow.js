@@ -1,6 +1,10 @@
 import Footprints from 'lucide-react-native/icons/footprints';
 import { useTranslation } from 'react-i18next';
-import { formatCounterpartyName, formatPhone } from '../../utils/formatNames';
+import {
+  formatCounterpartyName,
+  formatPhone,
+  joinCaption,
+} from '../../utils/formatNames';
 import { Amount } from '../Amount';
 import { IconAvatar, InitialsAvatar } from '../Avatar';
 import { ListRow } from '../lists/ListRow';
@@ -28,7 +32,12 @@ export function CounterpartyRow({
       leading={<CounterpartyAvatar counterparty={counterparty} />}
       title={formatCounterpartyName(counterparty)}
       caption={
-        isWalkIn ? t('counterparties.walkInHint') : phone && formatPhone(phone)
+        isWalkIn
+          ? t('counterparties.walkInHint')
+          : joinCaption(
+              phone && formatPhone(phone),
+              counterparty.linkedBusinessId && t('linkedTrades.linked'),
+            )
       }
       badge={queueItem && <SyncBadge queueItem={queueItem} />}
       onPress={onPress}

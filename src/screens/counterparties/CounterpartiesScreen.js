@@ -1,10 +1,12 @@
 import { sumBy } from '@dawnstall/domain/decimal';
 import { orderBy } from 'es-toolkit';
 import Plus from 'lucide-react-native/icons/plus';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCounterpartiesQuery } from '../../api/counterparties';
 import { Badge } from '../../components/Badge';
+import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CounterpartyRow } from '../../components/counterparties/CounterpartyRow';
 import { EmptyState } from '../../components/EmptyState';
@@ -80,6 +82,7 @@ export function CounterpartiesScreen({ navigation, route }) {
   const { t } = useTranslation();
   const side = route.params?.side ?? null;
   const canViewFinance = useCapability('viewFinance');
+  const canManageRecords = useCapability('manageRecords');
   const query = useCounterpartiesQuery();
   const [searchText, setSearchText] = useState('');
   const counterparties = useMemo(
@@ -109,7 +112,15 @@ export function CounterpartiesScreen({ navigation, route }) {
 
   return (
     <Screen>
-      <StackHeader title={t('counterparties.title')} />
+      <StackHeader title={t('counterparties.title')}>
+        {canManageRecords && (
+          <IconButton
+            label={t('linkedTrades.blockedTitle')}
+            icon={UserRoundX}
+            onPress={() => navigation.navigate('BlockedBusinesses')}
+          />
+        )}
+      </StackHeader>
       <Tabs
         options={[
           { value: null, label: t('common.all') },

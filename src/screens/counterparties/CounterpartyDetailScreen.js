@@ -17,11 +17,13 @@ import { SyncBanner } from '../../components/layout/SyncBanner';
 import { CardList } from '../../components/lists/CardList';
 import { showMessage } from '../../components/overlays/Dialog';
 import { QueryView } from '../../components/QueryView';
+import { Column } from '../../components/Stack';
 import { useToday } from '../../store/session';
 import { formatRelativeDate } from '../../utils/formatDates';
 import { formatPhone } from '../../utils/formatNames';
 import { BalanceCard } from './BalanceCard';
 import { EntryRow } from './EntryRow';
+import { LinkCard } from './LinkCard';
 
 const renderEntry = entry => <EntryRow entry={entry} />;
 
@@ -32,7 +34,14 @@ function History({ counterparty }) {
   const entriesByDate = groupBy(query.data ?? [], entry => entry.businessDate);
   return (
     <CardList
-      header={<BalanceCard counterparty={counterparty} />}
+      header={
+        <Column gap="md">
+          <BalanceCard counterparty={counterparty} />
+          {Boolean(counterparty.linkedBusinessId) && (
+            <LinkCard counterparty={counterparty} />
+          )}
+        </Column>
+      }
       sections={Object.entries(entriesByDate).map(([date, items]) => ({
         title: formatRelativeDate(date, today),
         items,

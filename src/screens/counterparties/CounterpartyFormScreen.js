@@ -38,7 +38,10 @@ export function CounterpartyFormScreen({ navigation }) {
       // The screen beneath is the deleted counterparty's detail.
       onRemoved={() => navigation.pop(2)}
     >
-      <CounterpartyFields shouldFocus={!record} />
+      <CounterpartyFields
+        shouldFocus={!record}
+        isLinked={Boolean(record?.linkedBusinessId)}
+      />
     </RecordFormScreen>
   );
 }

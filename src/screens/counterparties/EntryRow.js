@@ -41,6 +41,7 @@ export function EntryRow({ entry }) {
       leading={<EntryAvatar entry={entry} />}
       title={t([
         `counterparties.sides.${side}.entries.${kind}`,
+        `payments.entries.${kind}`,
         'counterparties.adjustment',
       ])}
       caption={joinCaption(

@@ -11,7 +11,7 @@ import { OVERSOLD_PRODUCT_NAME } from '../sample-data.js';
 
 const METHODS = ['cash', 'cash', 'wechat', 'wechat', 'wechat', 'alipay'];
 
-function buildLine(random, { id, unit, saleQty, priceCents }) {
+export function buildLine(random, { id, unit, saleQty, priceCents }) {
   const qty = Math.max(1, saleQty * (0.4 + random.getFraction() * 1.2));
   return {
     productId: id,
@@ -22,7 +22,7 @@ function buildLine(random, { id, unit, saleQty, priceCents }) {
   };
 }
 
-async function selectLinesInStock(context, lines) {
+export async function selectLinesInStock(context, lines) {
   const products = await Promise.all(
     lines.map(line => getProduct(context, line.productId)),
   );

@@ -7,7 +7,10 @@ function selectCounterparties(businessId) {
     SELECT id, name, search_key, phone, is_walk_in, archived,
       coalesce(receivable_cents, 0) AS receivable_cents,
       coalesce(payable_cents, 0) AS payable_cents,
-      coalesce(receivable_cents - payable_cents, 0) AS balance_cents
+      coalesce(receivable_cents - payable_cents, 0) AS balance_cents,
+      (SELECT linked_business_id FROM active_counterparty_links
+       WHERE business_id = counterparty.business_id AND counterparty_id = counterparty.id)
+        AS linked_business_id
     FROM counterparties counterparty
     LEFT JOIN counterparty_balances balance
       ON balance.business_id = counterparty.business_id AND counterparty_id = id

@@ -24,6 +24,7 @@ export const counterpartySchema = z
     name: z.string(),
     searchKey: z.string(),
     phone: z.string().nullable(),
+    linkedBusinessId: idSchema.nullable(),
     isWalkIn: z.boolean(),
     archived: z.boolean(),
     receivableCents: z.int().describe('Negative for a prepayment'),

@@ -1,8 +1,5 @@
 import sql from 'sql-template-tag';
 
-export const LINK_OBJECT = sql`json_build_object(
-  'status', link.status, 'disputeReason', dispute_reason, 'sellerNumber', seller_number)`;
-
 /** Returns nothing when the recipient already has an order with that id. */
 export function insertOrderLink(
   { db, businessId },
@@ -56,7 +53,9 @@ export function deletePendingStockRemoval({ db, businessId }, orderId) {
 export function findOrderLinkState({ db, businessId }, orderId) {
   return db.queryRow(sql`
     SELECT (
-      SELECT ${LINK_OBJECT} FROM active_order_links link
+      SELECT json_build_object(
+        'status', status, 'disputeReason', dispute_reason, 'sellerNumber', seller_number)
+      FROM active_order_links
       WHERE order_id = ${orderId} AND (seller_business_id = ${businessId}
         OR recipient_business_id = ${businessId} AND status = 'confirmed')
     ) AS link, EXISTS (

@@ -1,8 +1,9 @@
+import { ORDER_LINK_STATUSES } from '@dawnstall/domain/orders';
 import { z } from '@hono/zod-openapi';
 import { idSchema, phoneInputSchema } from '../../http/schemas.js';
 
 export const orderLinkSchema = z.object({
-  status: z.enum(['pending', 'disputed', 'declined', 'withdrawn', 'confirmed']),
+  status: z.enum(ORDER_LINK_STATUSES),
   disputeReason: z.string().nullable(),
   sellerNumber: z.string(),
 });

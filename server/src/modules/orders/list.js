@@ -1,6 +1,8 @@
 import { addDays } from '@dawnstall/domain/dates';
 import { calculateDueCents } from '@dawnstall/domain/orders';
+import { keyBy, omit, orderBy, unionBy } from 'es-toolkit';
 import { createPage } from '../../http/pagination.js';
+import { listIncomingOrders } from './incoming-queries.js';
 import {
   findLastCandidateDate,
   listDayTotals,
@@ -11,6 +13,7 @@ import { listSearchSources } from './search-queries.js';
 
 const UNPAID_STATUSES = ['issued', 'confirmed', 'partially_paid'];
 const UNBOUNDED_PERIOD = { startDate: '1970-01-01', endDate: '9999-12-31' };
+const SORT_FIELDS = ['businessDate', 'occurredAt', 'sequenceNumber'];
 const MAX_WINDOW_DAYS = 3650;
 
 /**
@@ -54,22 +57,38 @@ async function resolveFilter(context, { status, search, ...filter }) {
     startDate: filter.startDate ?? UNBOUNDED_PERIOD.startDate,
     endDate: filter.endDate ?? UNBOUNDED_PERIOD.endDate,
     statuses: status && (status === 'unpaid' ? UNPAID_STATUSES : [status]),
+    search,
     searchSources: search && (await listSearchSources(context, search)),
   };
+}
+
+/** An incoming order is not in the ledger, so it is not `unpaid` and is outside the day totals. */
+function includesIncomingOrders({ direction, status }) {
+  return direction !== 'sale' && status !== 'unpaid';
 }
 
 export async function listOrders(context, { limit, cursor, ...query }) {
   const filter = await resolveFilter(context, query);
   const findSortKeys = filter.searchSources ? searchSortKeys : listSortKeys;
+  const page = { rowCount: limit + 1, cursor };
+  // Incoming orders are read first, so that one confirmed between the reads is not missed by both.
+  const incomingOrders = includesIncomingOrders(query)
+    ? await listIncomingOrders(context, filter, page)
+    : [];
+  const ownSortKeys = await findSortKeys(context, filter, page);
   const { items: sortKeys, nextCursor } = createPage(
-    await findSortKeys(context, filter, { rowCount: limit + 1, cursor }),
+    orderBy(
+      unionBy(ownSortKeys, incomingOrders, order => order.id),
+      SORT_FIELDS,
+      ['desc'],
+    ),
     limit,
-    order => [order.businessDate, order.occurredAt, order.sequenceNumber],
+    order => SORT_FIELDS.map(fieldName => order[fieldName]),
   );
   if (sortKeys.length === 0) {
     return { items: [], nextCursor, dayTotals: [] };
   }
-  const [orders, dayTotals] = await Promise.all([
+  const [ownOrders, dayTotals] = await Promise.all([
     listOrderSummaries(
       context,
       sortKeys.map(order => order.id),
@@ -80,10 +99,14 @@ export async function listOrders(context, { limit, cursor, ...query }) {
       endDate: sortKeys[0].businessDate,
     }),
   ]);
+  const ordersById = keyBy(
+    [...incomingOrders, ...ownOrders],
+    order => order.id,
+  );
   return {
-    items: orders.map(order => ({
-      ...order,
-      dueCents: calculateDueCents(order),
+    items: sortKeys.map(({ id }) => ({
+      ...omit(ordersById[id], ['sequenceNumber']),
+      dueCents: calculateDueCents(ordersById[id]),
     })),
     nextCursor,
     dayTotals,

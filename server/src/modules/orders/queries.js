@@ -9,6 +9,16 @@ const HEADER_COLUMNS = sql`
   (SELECT json_build_object('name', name, 'isWalkIn', is_walk_in) FROM counterparties
    WHERE business_id = trade_order.business_id AND id = counterparty_id) AS counterparty`;
 
+const FROM_LINES = sql`
+  FROM trade_lines WHERE business_id = trade_order.business_id AND order_id = trade_order.id`;
+
+export const LINE_SUMMARY_COLUMNS = sql`
+  (SELECT count(*) ${FROM_LINES}) AS line_count,
+  to_json(ARRAY(
+    SELECT json_build_object('productName', product_name, 'qty', qty::text, 'unit', unit)
+    ${FROM_LINES} ORDER BY line_index LIMIT ${LEADING_LINE_COUNT}
+  )) AS leading_lines`;
+
 export async function incrementOrderCount(
   { db, businessId },
   { direction, businessDate },
@@ -69,14 +79,11 @@ export function listOrderLines({ db, businessId }, orderId) {
 
 /** Reads each order by key: a generic plan for `id = ANY` may scan all the business's orders. */
 export function listOrderSummaries({ db, businessId }, ids) {
-  const fromLines = sql`
-    FROM trade_lines WHERE business_id = trade_order.business_id AND order_id = trade_order.id`;
   return db.queryRows(sql`
-    SELECT ${HEADER_COLUMNS}, (SELECT count(*) ${fromLines}) AS line_count,
-      to_json(ARRAY(
-        SELECT json_build_object('productName', product_name, 'qty', qty::text, 'unit', unit)
-        ${fromLines} ORDER BY line_index LIMIT ${LEADING_LINE_COUNT}
-      )) AS leading_lines
+    SELECT ${HEADER_COLUMNS}, ${LINE_SUMMARY_COLUMNS},
+      (SELECT json_build_object('status', status) FROM active_order_links
+       WHERE order_id = trade_order.id AND (seller_business_id = ${businessId}
+         OR recipient_business_id = ${businessId} AND status = 'confirmed')) AS link
     FROM unnest(${ids}::uuid[]) WITH ORDINALITY AS page (listed_id, list_index), LATERAL (
       SELECT * FROM trade_orders WHERE business_id = ${businessId} AND id = listed_id LIMIT 1
     ) trade_order

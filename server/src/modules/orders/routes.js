@@ -6,7 +6,7 @@ export const orderRoutes = [
     method: 'get',
     path: '/orders',
     operationId: 'listOrders',
-    summary: 'List orders, newest first',
+    summary: 'List orders, incoming ones included, newest first',
     access: 'trade',
     query: orderQuerySchema,
     response: orderPageSchema,

@@ -1,4 +1,8 @@
-import { ORDER_DIRECTIONS, ORDER_STATUSES } from '@dawnstall/domain/orders';
+import {
+  ORDER_DIRECTIONS,
+  ORDER_LINK_STATUSES,
+  ORDER_STATUSES,
+} from '@dawnstall/domain/orders';
 import { z } from '@hono/zod-openapi';
 import {
   createPageQuerySchema,
@@ -35,7 +39,9 @@ export const orderHeaderSchema = z
     reference: z.string(),
     direction: z.enum(ORDER_DIRECTIONS),
     status: z.enum(ORDER_STATUSES),
-    counterpartyId: idSchema,
+    counterpartyId: idSchema
+      .nullable()
+      .describe('Null on an incoming order from a business that is not linked'),
     counterparty: z.object({ name: z.string(), isWalkIn: z.boolean() }),
     subtotalCents: z.int(),
     discountCents: z.int(),
@@ -55,6 +61,7 @@ export const orderHeaderSchema = z
 
 const orderSummarySchema = orderHeaderSchema
   .extend({
+    link: z.object({ status: z.enum(ORDER_LINK_STATUSES) }).nullable(),
     lineCount: z.int(),
     leadingLines: z.array(
       orderLineSchema.pick({ productName: true, qty: true, unit: true }),
@@ -91,7 +98,7 @@ export const orderPageSchema = createPageSchema(orderSummarySchema)
         }),
       )
       .describe(
-        "All matching orders on the page's dates, without cancelled ones",
+        "All matching orders on the page's dates, without cancelled or incoming ones",
       ),
   })
   .openapi('OrderPage');

@@ -155,7 +155,9 @@ async function postSale(transaction, input) {
   await savePositions(transaction, positions);
   await notifyStockOversold(transaction, order, shortages);
   publishEvent(transaction, 'order_issued', { orderId: order.id });
-  return counterparty.isWalkIn ? order : sendSale(transaction, order);
+  return counterparty.phone || counterparty.linkedBusinessId
+    ? sendSale(transaction, order)
+    : order;
 }
 
 async function postPurchase(transaction, input) {

@@ -83,12 +83,8 @@ export const paymentAccountInputSchema = tenderSchema.pick({ accountId: true });
 
 export const paymentListSchema = z.object({ items: z.array(paymentSchema) });
 
-export const orderSchema = z
-  .object({
-    ...orderHeaderSchema.shape,
-    counterpartyId: idSchema
-      .nullable()
-      .describe('Null on an incoming order from a business that is not linked'),
+export const orderSchema = orderHeaderSchema
+  .extend({
     lines: z.array(orderLineSchema),
     payments: z.array(paymentSchema),
     paymentAttempts: z

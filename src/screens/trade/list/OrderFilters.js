@@ -2,7 +2,7 @@ import { ORDER_STATUSES } from '@dawnstall/domain/orders';
 import { useTranslation } from 'react-i18next';
 import { useCounterpartiesQuery } from '../../../api/counterparties';
 import { ChipScroller, FilterChip } from '../../../components/Chips';
-import { CounterpartyFilterSheet } from '../../../components/counterparties/CounterpartyPickerSheet';
+import { CounterpartyFilterSheet } from '../../../components/counterparties/CounterpartyFilterSheet';
 import { pickOption } from '../../../components/overlays/OptionSheet';
 import { openOverlay } from '../../../components/overlays/overlayStore';
 import {
