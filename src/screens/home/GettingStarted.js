@@ -3,15 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { CardHeading } from '../../components/Tabs';
-import { useBusiness } from '../../store/session';
+import { useBusiness, useCapability } from '../../store/session';
 import { ActionItemList } from './ActionItemList';
 import { LinkCard } from './LinkCard';
-import { useRoleLayout } from './roleLayouts';
+import { CLERK_LINKS, useRoleLayout } from './roleLayouts';
 
 export function GettingStarted({ actionItems }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { role } = useBusiness();
+  const canViewFinance = useCapability('viewFinance');
   const { shortcuts, setupLinks } = useRoleLayout();
   const [mainAction] = shortcuts;
   return (
@@ -38,6 +39,7 @@ export function GettingStarted({ actionItems }) {
         />
       </Card>
       <LinkCard links={setupLinks} />
+      {!canViewFinance && <LinkCard links={CLERK_LINKS} />}
     </>
   );
 }
