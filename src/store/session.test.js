@@ -7,7 +7,9 @@ test('useToday changes at the day cutoff without another render', async () => {
   jest.useFakeTimers({ now: new Date('2027-01-08T17:59:58+08:00') });
   useSessionStore.setState({
     businessId: 'stall',
-    businesses: [{ id: 'stall', utcOffsetMinutes: 480, dayCutoffMinutes: 18 * 60 }],
+    businesses: [
+      { id: 'stall', utcOffsetMinutes: 480, dayCutoffMinutes: 18 * 60 },
+    ],
   });
   const { result, unmount } = await renderHook(useToday);
   expect(result.current).toBe('2027-01-08');

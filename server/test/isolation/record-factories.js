@@ -2,6 +2,10 @@
 import { randomUUID } from 'node:crypto';
 import { createAppointment } from '../support/appointments.js';
 import { createTestBusiness } from '../support/businesses.js';
+import {
+  createCollectableSale,
+  createCollection,
+} from '../support/collections.js';
 import { createAccount, createFinanceEntry } from '../support/finance.js';
 import { confirmOrder, sendSale } from '../support/linked-trades.js';
 import { createInvitation } from '../support/members.js';
@@ -79,6 +83,11 @@ const RECORD_FACTORIES = [
   ],
   [/^\/appointments\//, ({ clerk }) => createAppointment(clerk)],
   [/^\/blocked-businesses\//, createBlockedBusiness],
+  [
+    /^\/collections\//,
+    async ({ owner, clerk }) =>
+      createCollection(clerk, await createCollectableSale(owner)),
+  ],
   [/^\/counterparties\/{id}\/link$/, createLinkedCounterparty],
   [/^\/counterparties\//, createDebtor],
   [/^\/finance-entries\//, ({ owner }) => createFinanceEntry(owner)],

@@ -27,6 +27,8 @@ import {
 const FINANCE_FIELD =
   /(cost|value|margin|profit|loss|expense|difference|openingBalance)\w*Cents$|overdrawsCash$/i;
 const BALANCE_FIELD = /(balance|receivable|payable)Cents$/i;
+/** A clerk may see what is owed by one counterparty or on one order, but no account and no total. */
+const BALANCE_PATH = /^\/counterparties|\/collection-options$/;
 
 let members;
 let otherBusiness;
@@ -66,12 +68,11 @@ async function sendValidRequest(member, operation, pathParams) {
   );
 }
 
-/** A clerk may see one counterparty's balance, but no account's and no total. */
 function listFinanceFields({ path }, body) {
   return Object.keys(flattenObject(body)).filter(
     fieldPath =>
       FINANCE_FIELD.test(fieldPath) ||
-      (BALANCE_FIELD.test(fieldPath) && !path.startsWith('/counterparties')),
+      (BALANCE_FIELD.test(fieldPath) && !BALANCE_PATH.test(path)),
   );
 }
 

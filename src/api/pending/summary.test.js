@@ -6,7 +6,12 @@ const SUMMARY = {
   hasOrders: false,
   receivableCents: 1000,
   days: [
-    { businessDate: '2027-01-08', saleCents: 0, expenseCents: 50, lossCents: 0 },
+    {
+      businessDate: '2027-01-08',
+      saleCents: 0,
+      expenseCents: 50,
+      lossCents: 0,
+    },
     { businessDate: TODAY, saleCents: 700, expenseCents: 0, lossCents: 20 },
   ],
 };
@@ -22,11 +27,19 @@ const QUEUED_SALE = {
 };
 
 function buildQueuedEntry(kind) {
-  return { type: 'financeEntry', body: { kind, date: '2027-01-08', amountCents: 1200 } };
+  return {
+    type: 'financeEntry',
+    body: { kind, date: '2027-01-08', amountCents: 1200 },
+  };
 }
 
 function buildQueuedLoss(syncStatus) {
-  return { type: 'loss', syncStatus, businessDate: TODAY, labels: { valueCents: 300 } };
+  return {
+    type: 'loss',
+    syncStatus,
+    businessDate: TODAY,
+    labels: { valueCents: 300 },
+  };
 }
 
 test("adds a queued sale to today's sales and its unpaid part to the receivable", () => {
@@ -48,7 +61,9 @@ test('adds a queued expense, but no income, to its own date', () => {
 test('adds a queued loss unless it was rejected', () => {
   const items = ['pending', 'rejected'].map(buildQueuedLoss);
 
-  expect(applyQueueToSummary(SUMMARY, items, TODAY).days[1].lossCents).toBe(320);
+  expect(applyQueueToSummary(SUMMARY, items, TODAY).days[1].lossCents).toBe(
+    320,
+  );
 });
 
 test('moves a summary cached yesterday forward to today', () => {
@@ -59,9 +74,18 @@ test('moves a summary cached yesterday forward to today', () => {
 });
 
 test('adds no field that the server omitted', () => {
-  const summary = { businessDate: TODAY, days: [{ businessDate: TODAY, saleCents: 0 }] };
+  const summary = {
+    businessDate: TODAY,
+    days: [{ businessDate: TODAY, saleCents: 0 }],
+  };
 
-  expect(applyQueueToSummary(summary, [QUEUED_SALE, buildQueuedLoss('pending')], TODAY)).toEqual({
+  expect(
+    applyQueueToSummary(
+      summary,
+      [QUEUED_SALE, buildQueuedLoss('pending')],
+      TODAY,
+    ),
+  ).toEqual({
     businessDate: TODAY,
     hasOrders: true,
     days: [{ businessDate: TODAY, saleCents: 400 }],

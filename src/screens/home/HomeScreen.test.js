@@ -1,13 +1,26 @@
 import { DAY_MS } from '@dawnstall/domain/dates';
 import { screen } from '@testing-library/react-native';
 import { createFinanceEntry } from '../../../server/test/support/finance';
-import { createHttpBusiness, createHttpMember } from '../../../server/test/support/http-businesses';
+import {
+  createHttpBusiness,
+  createHttpMember,
+} from '../../../server/test/support/http-businesses';
 import { createInvitation } from '../../../server/test/support/members';
 import { createPurchase } from '../../../server/test/support/purchases';
 import { createLoss } from '../../../server/test/support/stock';
-import { createLot, createProduct, createSale, createStockedProduct } from '../../../server/test/support/trades';
+import {
+  createLot,
+  createProduct,
+  createSale,
+  createStockedProduct,
+} from '../../../server/test/support/trades';
 import { createFakeServices } from '../../../test/fakeServices';
-import { pressButton, renderApp, selectOption, selectTab } from '../../../test/renderApp';
+import {
+  pressButton,
+  renderApp,
+  selectOption,
+  selectTab,
+} from '../../../test/renderApp';
 
 function getPastInstant(ageDays) {
   return new Date(Date.now() - ageDays * DAY_MS).toISOString();
@@ -19,7 +32,10 @@ function findButton(name) {
 
 test("a second press on a bar lists only that day's sales", async () => {
   const business = await createHttpBusiness();
-  const pastSale = await createSale(business, { unitPriceCents: 4321, occurredAt: getPastInstant(3) });
+  const pastSale = await createSale(business, {
+    unitPriceCents: 4321,
+    occurredAt: getPastInstant(3),
+  });
   const todaySale = await createSale(business);
   await renderApp(createFakeServices(business));
 
@@ -27,7 +43,9 @@ test("a second press on a bar lists only that day's sales", async () => {
   await pressButton(/: ¥43\.21$/);
 
   await findButton(/^Status/);
-  expect(await screen.findByText(new RegExp(pastSale.number))).toBeOnTheScreen();
+  expect(
+    await screen.findByText(new RegExp(pastSale.number)),
+  ).toBeOnTheScreen();
   expect(screen.queryByText(new RegExp(todaySale.number))).toBeNull();
 });
 
@@ -44,7 +62,9 @@ test("the expense chart's total opens its entries", async () => {
 
 test("the loss figure opens the losses of the chart's period", async () => {
   const business = await createHttpBusiness();
-  await createLoss(business, await createStockedProduct(business), { occurredAt: getPastInstant(10) });
+  await createLoss(business, await createStockedProduct(business), {
+    occurredAt: getPastInstant(10),
+  });
   await renderApp(createFakeServices(business));
 
   await selectOption('30 d');
@@ -76,7 +96,9 @@ test('offers a clerk the expense form instead of totals and charts', async () =>
   const business = await createHttpBusiness();
   await createSale(business);
 
-  await renderApp(createFakeServices(await createHttpMember(business, 'clerk')));
+  await renderApp(
+    createFakeServices(await createHttpMember(business, 'clerk')),
+  );
 
   expect(await findButton(/^Record expense/)).toBeOnTheScreen();
   expect(screen.queryByText(/^(Receivable|Payable|Expenses)$/)).toBeNull();
@@ -88,23 +110,33 @@ test('lists a long-unpaid customer with the balance', async () => {
 
   await renderApp(createFakeServices(business));
 
-  expect(await findButton(/Unpaid for 32 days/)).toHaveTextContent(/^Golden Wok.*¥2\.00$/);
+  expect(await findButton(/Unpaid for 32 days/)).toHaveTextContent(
+    /^Golden Wok.*¥2\.00$/,
+  );
 });
 
 test('an oversold item opens its product', async () => {
   const business = await createHttpBusiness();
-  await createSale(business, { product: await createProduct(business), qty: '12', allowNegativeStock: true });
+  await createSale(business, {
+    product: await createProduct(business),
+    qty: '12',
+    allowNegativeStock: true,
+  });
   await renderApp(createFakeServices(business));
 
   await pressButton(/Oversold by 12\skg/);
 
-  expect(await screen.findByText(/More was sold than received/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/More was sold than received/),
+  ).toBeOnTheScreen();
 });
 
 test('combines the ageing products beyond the first two in one row', async () => {
   const business = await createHttpBusiness();
   for (const name of ['Leek', 'Celery', 'Spinach', 'Lettuce', 'Chives']) {
-    await createLot(business, await createProduct(business, { name }), { occurredAt: getPastInstant(5) });
+    await createLot(business, await createProduct(business, { name }), {
+      occurredAt: getPastInstant(5),
+    });
   }
 
   await renderApp(createFakeServices(business));
@@ -114,7 +146,9 @@ test('combines the ageing products beyond the first two in one row', async () =>
 
 test('an invitation opens where it can be accepted', async () => {
   const business = await createHttpBusiness();
-  await createInvitation(await createHttpBusiness({ name: 'Hillside Farm' }), { phone: business.user.phone });
+  await createInvitation(await createHttpBusiness({ name: 'Hillside Farm' }), {
+    phone: business.user.phone,
+  });
   await renderApp(createFakeServices(business));
 
   await pressButton(/^Hillside Farm/);

@@ -14,6 +14,7 @@ import { useCounterpartiesQuery } from '../../api/counterparties';
 import { createPendingOrder } from '../../api/pending/orders';
 import { useProductsQuery } from '../../api/products';
 import { formatQueueError } from '../../components/formatQueueItem';
+import { useTradeActionItems } from '../../components/orders/useTradeActionItems';
 import { usePlanActionItems } from '../../components/plan/usePlanActionItems';
 import { useQueueItems } from '../../store/offlineQueue';
 import { useSessionStore } from '../../store/session';
@@ -139,6 +140,7 @@ export function useActionItems(summary) {
   return [
     ...useQueueActionItems(),
     ...usePlanActionItems(),
+    ...useTradeActionItems(),
     ...useInvitationActionItems(),
     ...useOverdueActionItems(summary),
     ...useStockActionItems(summary.businessDate),

@@ -1,4 +1,8 @@
+import { ORDER_STATUSES } from '@dawnstall/domain/orders';
+import { without } from 'es-toolkit';
 import sql from 'sql-template-tag';
+
+const UNPAID_STATUSES = without(ORDER_STATUSES, 'paid', 'cancelled');
 
 /** Returns one row for each date from `startDate` to `endDate`, with zeros where it has no record. */
 export function listDayTotals({ db, businessId }, { startDate, endDate }) {
@@ -38,18 +42,31 @@ export function sumBalances({ db, businessId }) {
     FROM counterparty_balances WHERE business_id = ${businessId}`);
 }
 
-/** Lists the debtors whose oldest unpaid sale is dated `maxDate` or earlier, oldest first. */
-export function listOverdueCustomers({ db, businessId }, maxDate) {
+/**
+ * Lists up to `limit` debtors with an unpaid sale dated `maxDate` or earlier, oldest first. Each step
+ * reads the status index up to the next debtor, so the cost does not follow the number of debtors.
+ */
+export function listOverdueCustomers({ db, businessId }, { maxDate, limit }) {
+  const selectNextSale = sql`
+    SELECT counterparty_id, business_date FROM trade_orders trade_order
+    WHERE status = unpaid_status AND direction = 'sale' AND business_id = ${businessId}
+      AND business_date BETWEEN oldest_unpaid_date AND ${maxDate}
+      AND counterparty_id <> ALL (listed_ids)
+      AND (SELECT receivable_cents > 0 FROM counterparty_balances
+        WHERE business_id = ${businessId} AND counterparty_id = trade_order.counterparty_id)
+    ORDER BY business_date LIMIT 1`;
   return db.queryRows(sql`
-    SELECT counterparty_id, oldest_sale.business_date AS oldest_unpaid_date
-    FROM counterparty_balances balance
-    CROSS JOIN LATERAL (
-      SELECT business_date FROM trade_orders
-      WHERE business_id = balance.business_id AND counterparty_id = balance.counterparty_id
-        AND direction = 'sale' AND status <> 'paid' AND status <> 'cancelled'
-      ORDER BY business_date LIMIT 1
-    ) oldest_sale
-    WHERE business_id = ${businessId} AND receivable_cents > 0
-      AND oldest_sale.business_date <= ${maxDate}
-    ORDER BY oldest_unpaid_date, receivable_cents DESC, counterparty_id`);
+    WITH RECURSIVE overdue (counterparty_id, oldest_unpaid_date, listed_ids) AS (
+      SELECT NULL::uuid, '-infinity'::date, '{}'::uuid[]
+      UNION ALL
+      SELECT next_sale.*, listed_ids || next_sale.counterparty_id
+      FROM overdue, LATERAL (
+        SELECT sale.* FROM unnest(${UNPAID_STATUSES}::text[]) AS unpaid_status,
+          LATERAL (${selectNextSale}) sale
+        ORDER BY business_date LIMIT 1
+      ) next_sale
+      WHERE cardinality(listed_ids) < ${limit}
+    )
+    SELECT counterparty_id, oldest_unpaid_date FROM overdue
+    WHERE counterparty_id IS NOT NULL ORDER BY cardinality(listed_ids)`);
 }

@@ -30,7 +30,7 @@ export const summarySchema = z
         z.object({ counterpartyId: idSchema, oldestUnpaidDate: dateSchema }),
       )
       .describe(
-        'Customers with a sale unpaid for 30 days or more, oldest first',
+        'Up to 4 customers with a sale unpaid for 30 days or more, oldest first',
       ),
   })
   .openapi('Summary');

@@ -8,6 +8,7 @@ import { listDayTotals, listOverdueCustomers, sumBalances } from './queries.js';
 
 const SUMMARY_DAY_COUNT = 30;
 const OVERDUE_AGE_DAYS = 30;
+const MAX_OVERDUE_CUSTOMERS = 4;
 
 export function getSummary(context) {
   const dayCount = hasCapability(context.permission, 'viewFinance')
@@ -22,7 +23,10 @@ export function getSummary(context) {
     const [days, balances, overdueCustomers] = await Promise.all([
       listDayTotals(snapshot, { startDate, endDate }),
       sumBalances(snapshot),
-      listOverdueCustomers(snapshot, addDays(endDate, -OVERDUE_AGE_DAYS)),
+      listOverdueCustomers(snapshot, {
+        maxDate: addDays(endDate, -OVERDUE_AGE_DAYS),
+        limit: MAX_OVERDUE_CUSTOMERS,
+      }),
     ]);
     return {
       businessDate: endDate,
