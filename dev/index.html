@@ -20,6 +20,10 @@
       <label
         ><input id="camera-denied" type="checkbox" /> Deny camera access</label
       >
+      <p>
+        <a id="console-link" target="_blank">Open the console</a> to act as the
+        bank, the acquirer, the market or the store.
+      </p>
     </aside>
     <dialog id="system-dialog">
       <h2></h2>

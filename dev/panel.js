@@ -22,9 +22,10 @@ export async function showTestLogins({ serverUrl }) {
   }
 }
 
-/** Shows each requested sign-in code where the phone would show its SMS. */
+/** Shows each requested sign-in code where the phone would show its SMS, and links the console that lists them. */
 export function showSignInCodes({ serverUrl }) {
   const banner = document.getElementById('sms');
+  document.getElementById('console-link').href = `${serverUrl}/dev`;
 
   async function showCode({ phone }) {
     const { code } = await fetchJson(

@@ -9,7 +9,9 @@ await runUntilSignal(async () => {
     onSmsCode: ({ phone, code }) =>
       console.log(`Sign-in code for ${phone}: ${code}`),
   });
-  console.log(`Server: http://${config.HOST}:${server.port}`);
+  const serverUrl = `http://${config.HOST}:${server.port}`;
+  console.log(`Server: ${serverUrl}`);
+  console.log(`Console (bank, acquirer, market and stores): ${serverUrl}/dev`);
   console.log(
     'Test logins (each code is printed here and shown in the preview):',
   );

@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { mapValues, pickBy } from 'es-toolkit';
 import { z } from 'zod';
 import { StartupError } from './errors.js';
+import { storeEnvironmentSchema } from './providers/stores/index.js';
 
 const DEFAULT_UPLOAD_DIRECTORY = fileURLToPath(
   new URL('../data/uploads', import.meta.url),
@@ -106,6 +107,7 @@ const productionEnvironmentSchema = environmentSchema
   .extend(
     Object.assign(...Object.values(GATEWAY_PREFIXES).map(createGatewayShape)),
   )
+  .extend(storeEnvironmentSchema.shape)
   .superRefine(validateGateways)
   .transform(addGateways);
 

@@ -1,6 +1,7 @@
 import { authPurgeJob } from '../modules/auth/purge.js';
 import { appointmentDeliveryJob } from '../modules/market/delivery.js';
 import { onboardingDeliveryJob } from '../modules/onboarding/submissions.js';
+import { collectionExpiryJob } from '../modules/payment-collections/results.js';
 import { uploadPurgeJob } from '../modules/uploads/purge.js';
 
 export const jobs = [
@@ -8,4 +9,5 @@ export const jobs = [
   onboardingDeliveryJob,
   uploadPurgeJob,
   appointmentDeliveryJob,
+  collectionExpiryJob,
 ];

@@ -1,7 +1,8 @@
 // A job is `{ name, intervalMs, run(context, signal) }`. `signal` aborts at shutdown.
 import { setTimeout } from 'node:timers/promises';
 import { noop } from 'es-toolkit';
-import { tryLockJob, unlockJob } from './queries.js';
+import { runWithClient } from '../db/migrate.js';
+import { tryLockJob } from './queries.js';
 
 /** Runs `job` once, unless any server process is already running it. */
 export async function runJob(
@@ -9,21 +10,18 @@ export async function runJob(
   job,
   signal = new AbortController().signal,
 ) {
-  const client = await context.pool.connect();
-  try {
+  // The lock has its own connection: on pooled ones, concurrent jobs could exhaust a small pool.
+  await runWithClient(context.config.DATABASE_URL, async client => {
+    client.on('error', error =>
+      context.logger.warn(
+        { err: error, jobName: job.name },
+        'job lock connection failed',
+      ),
+    );
     if (await tryLockJob(client, job.name)) {
-      try {
-        await job.run(context, signal);
-      } finally {
-        await unlockJob(client, job.name);
-      }
+      await job.run(context, signal);
     }
-    client.release();
-  } catch (error) {
-    // Closes the connection, which may still hold the lock.
-    client.release(error);
-    throw error;
-  }
+  });
 }
 
 async function repeatJob(context, job, signal) {

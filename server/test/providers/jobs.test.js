@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { expect, test, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { createPool } from '../../src/db/database.js';
 import { runJob, startJobs } from '../../src/jobs/scheduler.js';
 import { createLogger } from '../../src/logger.js';
-import { pool } from '../support/app.js';
+import { createTestApp } from '../support/app.js';
 
-const context = { pool, logger: createLogger('silent') };
+const { context } = createTestApp({ logger: createLogger('silent') });
 const createJob = run => ({
   name: randomUUID(),
   intervalMs: 1,
@@ -51,12 +52,25 @@ test('aborts and awaits a run in progress when stopped', async () => {
   const job = createJob(async (_context, signal) => {
     start.resolve();
     await once(signal, 'abort');
-    await pool.query('SELECT 1');
+    await context.pool.query('SELECT 1');
   });
   const stopJobs = startJobs(context, [job]);
   await start.promise;
 
   await stopJobs();
+
+  expect(job.run).toHaveResolvedTimes(1);
+});
+
+test('leaves every pooled connection to the job', async () => {
+  const pool = createPool(
+    { ...context.config, DATABASE_POOL_SIZE: 1 },
+    context.logger,
+  );
+  onTestFinished(() => pool.end());
+  const job = createJob(() => pool.query('SELECT 1'));
+
+  await runJob({ ...context, pool }, job);
 
   expect(job.run).toHaveResolvedTimes(1);
 });

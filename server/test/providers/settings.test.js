@@ -1,3 +1,5 @@
+import { X509Certificate } from 'node:crypto';
+import { rootCertificates } from 'node:tls';
 import { expect, test } from 'vitest';
 import { parseProductionConfig } from '../../src/config.js';
 import { findProviderDisplayName } from '../../src/providers/availability.js';
@@ -25,7 +27,12 @@ function readDisplayName(settings, providerName) {
   );
 }
 
-test.each([['market', 'MARKET_GATEWAY']])(
+test.each([
+  ['market', 'MARKET_GATEWAY'],
+  ['onboarding', 'ONBOARDING_GATEWAY'],
+  ['bankCollection', 'BANK_GATEWAY'],
+  ['acquirerCollection', 'ACQUIRER_GATEWAY'],
+])(
   'creates the %s provider only with the %s settings',
   (providerName, prefix) => {
     expect(readDisplayName({}, providerName)).toBeNull();
@@ -59,4 +66,17 @@ test('refuses a secret that two gateways share', () => {
   expect(() => parseProductionConfig(environment)).toThrow(
     'ACQUIRER_GATEWAY_SECRET',
   );
+});
+
+test('creates a verifier only for a configured store', () => {
+  const config = parseProductionConfig({
+    ...ENVIRONMENT,
+    APP_STORE_ROOT_CERTIFICATE: new X509Certificate(
+      rootCertificates[0],
+    ).raw.toString('base64'),
+  });
+
+  expect(Object.keys(createProviders(config).storeVerifiers)).toEqual([
+    'app_store',
+  ]);
 });
