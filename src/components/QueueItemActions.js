@@ -30,11 +30,15 @@ export function QueueItemActions({ queueItem, onDiscard }) {
   const navigation = useNavigation();
   const { sharing } = useServices();
   const business = useBusiness();
+  // The server may have a stalled record, so it cannot be edited.
+  const isStalled = queueItem.syncStatus === 'stalled';
 
   async function confirmAndDiscard() {
     const isConfirmed = await confirmAction({
       title: t('sync.discardTitle'),
-      message: t('sync.discardMessage'),
+      message: isStalled
+        ? t('sync.discardStalledMessage')
+        : t('sync.discardMessage'),
       confirmLabel: t('common.discard'),
       isDestructive: true,
     });
@@ -64,23 +68,23 @@ export function QueueItemActions({ queueItem, onDiscard }) {
         message={formatQueueError(queueItem)}
       />
       <Row isSpread canWrap>
+        {isUnsynced(queueItem) && !isStalled && (
+          <TextButton
+            label={isDraft ? t('sync.edit') : t('sync.fix')}
+            icon={Pencil}
+            onPress={() =>
+              navigation.navigate(FORM_SCREENS[queueItem.type], {
+                recordId: queueItem.id,
+              })
+            }
+          />
+        )}
         {isUnsynced(queueItem) && (
-          <>
-            <TextButton
-              label={isDraft ? t('sync.edit') : t('sync.fix')}
-              icon={Pencil}
-              onPress={() =>
-                navigation.navigate(FORM_SCREENS[queueItem.type], {
-                  recordId: queueItem.id,
-                })
-              }
-            />
-            <TextButton
-              label={isDraft ? t('common.retry') : t('sync.resend')}
-              icon={RefreshCw}
-              onPress={resend.run}
-            />
-          </>
+          <TextButton
+            label={isDraft ? t('common.retry') : t('sync.resend')}
+            icon={RefreshCw}
+            onPress={resend.run}
+          />
         )}
         <TextButton
           label={t('common.discard')}

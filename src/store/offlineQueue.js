@@ -27,9 +27,11 @@ const FORMAT_VERSION = 1;
  * @property {import('./localImages').LocalImage[]} images Uploaded before the record is sent.
  * @property {string} createdAt
  * @property {string} businessDate
- * @property {'pending' | 'draft' | 'rejected' | 'conflict' | 'synced'} syncStatus A draft has an
- *   image whose upload failed. A conflict is a changed version of a record that the server already
- *   has. A synced item stays until the cached reads include it.
+ * @property {'pending' | 'draft' | 'stalled' | 'rejected' | 'conflict' | 'synced'} syncStatus A
+ *   draft has an image whose upload failed. A stalled item keeps failing on a healthy server. A
+ *   conflict is a changed version of a record that the server already has. A synced item stays
+ *   until the cached reads include it.
+ * @property {number} [failureCount] Requests that got a 5xx or no response from a healthy server.
  * @property {boolean} [isUnacknowledged] The record was sent without a response so far, so the
  *   server may or may not have it.
  * @property {{ code: string, details?: object }} [error] Why it needs the user's attention.
@@ -190,13 +192,18 @@ export function isUnsynced({ syncStatus }) {
   return syncStatus !== 'synced' && syncStatus !== 'conflict';
 }
 
-/** Returns a rejected item that keeps `queueItem` from being sent, if there is one. */
-export function useRejectedDependency(queueItem) {
+/** Tells whether the item is retried on a timer, after all pending items. */
+export function isDeferred({ syncStatus }) {
+  return syncStatus === 'draft' || syncStatus === 'stalled';
+}
+
+/** Returns a rejected or stalled item that keeps `queueItem` from being sent, if there is one. */
+export function useFailedDependency(queueItem) {
   return useOfflineQueueStore(({ items }) =>
     queueItem?.syncStatus === 'pending'
       ? items.find(
           item =>
-            item.syncStatus === 'rejected' &&
+            ['rejected', 'stalled'].includes(item.syncStatus) &&
             queueItem.dependencyIds.includes(item.id),
         )
       : undefined,

@@ -15,7 +15,7 @@ import {
   buildProductRequest,
   buildSaleRequest,
 } from '../../test/queuedRecords';
-import { useOfflineQueueStore } from '../store/offlineQueue';
+import { isDeferred, useOfflineQueueStore } from '../store/offlineQueue';
 import { syncNow } from './queueSync';
 import { submitRecord } from './submitRecord';
 
@@ -69,7 +69,7 @@ async function cloneStorage(storage) {
 function hasSendableItems() {
   return useOfflineQueueStore
     .getState()
-    .items.some(item => ['pending', 'draft'].includes(item.syncStatus));
+    .items.some(item => item.syncStatus === 'pending' || isDeferred(item));
 }
 
 let proxy;

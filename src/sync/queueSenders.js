@@ -1,3 +1,4 @@
+import { apiClient } from '../api/client';
 import { createCounterparty } from '../api/counterparties';
 import { createFinanceEntry } from '../api/financeEntries';
 import { createLoss } from '../api/losses';
@@ -22,6 +23,25 @@ const SENDERS_BY_TYPE = {
       config,
     ),
 };
+
+const PATHS_BY_TYPE = {
+  product: '/products',
+  counterparty: '/counterparties',
+  loss: '/losses',
+  financeEntry: '/finance-entries',
+  sale: '/orders',
+};
+
+/**
+ * Resolves to true when the current business is known to have the item's record. The request names
+ * no business, because it would then wait for the queue that is making it.
+ */
+export async function isRecordOnServer({ type, id }) {
+  const [{ status }] = await Promise.allSettled([
+    apiClient.get(`${PATHS_BY_TYPE[type]}/${id}`),
+  ]);
+  return status === 'fulfilled';
+}
 
 export function sendQueueItem(item, { isFormOpen }) {
   return SENDERS_BY_TYPE[item.type](

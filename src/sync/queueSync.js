@@ -4,6 +4,7 @@ import { queryClient, refreshQueries } from '../api/queryClient';
 import { unblockReads } from '../api/readBarrier';
 import { selectIsOnline, useConnectionStore } from '../store/connection';
 import {
+  isDeferred,
   isUnsynced,
   removeQueueItem,
   removeUnreferencedImages,
@@ -14,7 +15,7 @@ import { createRetryTimer } from './retryTimer';
 import { openFormsById, syncItem } from './syncItem';
 
 const retryTimer = createRetryTimer(retryQueue);
-const retryableDraftIds = new Set();
+const retryableItemIds = new Set();
 let isStarted = false;
 let activeSync = null;
 
@@ -24,7 +25,11 @@ function listItems(syncStatus) {
     .items.filter(item => item.syncStatus === syncStatus);
 }
 
-/** A rejected item blocks only the items that depend on it, and a draft yields to all others. */
+function listDeferredItems() {
+  return useOfflineQueueStore.getState().items.filter(isDeferred);
+}
+
+/** A rejected or deferred item blocks only the items that depend on it. */
 function findSendableItem() {
   if (!isStarted || !useConnectionStore.getState().isNetworkConnected) {
     return undefined;
@@ -37,7 +42,7 @@ function findSendableItem() {
     unsyncedItems.find(item => item.isUnacknowledged) ??
     [
       ...listItems('pending'),
-      ...listItems('draft').filter(item => retryableDraftIds.has(item.id)),
+      ...listDeferredItems().filter(item => retryableItemIds.has(item.id)),
     ].find(item => !item.dependencyIds.some(id => unsyncedIds.has(id)))
   );
 }
@@ -70,8 +75,8 @@ async function sendItems(firstItem) {
   try {
     for (let item = firstItem; item; item = findSendableItem()) {
       await syncItem(item);
-      retryableDraftIds.delete(item.id);
-      if (listItems('draft').length > 0) {
+      retryableItemIds.delete(item.id);
+      if (listDeferredItems().length > 0) {
         retryTimer.scheduleRetry();
       } else {
         retryTimer.cancelRetry();
@@ -101,7 +106,7 @@ async function syncQueue() {
 
 function retryQueue() {
   if (!activeSync) {
-    listItems('draft').forEach(item => retryableDraftIds.add(item.id));
+    listDeferredItems().forEach(item => retryableItemIds.add(item.id));
   }
   return syncQueue();
 }

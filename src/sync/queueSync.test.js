@@ -171,6 +171,18 @@ describe('duplicates', () => {
     });
   });
 
+  test('still refuses a read when the retry of a lost response gets a 500', async () => {
+    proxy.setFaults({ 'POST /orders': 'dropResponse' });
+    await submitRecord(buildSale());
+    proxy.setFaults({ 'POST /orders': 'serverError' });
+
+    await Promise.allSettled([syncNow()]);
+
+    await expect(readProduct()).rejects.toMatchObject({
+      code: 'connection_failed',
+    });
+  });
+
   test('repeats a read that overlapped a sale', async () => {
     const readArrival = new Promise(resolve =>
       proxy.selectFault.mockImplementationOnce(() => new Promise(resolve)),
@@ -195,6 +207,61 @@ describe('duplicates', () => {
     const item = findQueueItem(sale.body.id);
     expect(item.error.code).toBe('id_conflict');
     expect(isUnsynced(item)).toBe(false);
+  });
+});
+
+describe('a sale that keeps failing', () => {
+  async function submitAndRetry(request) {
+    await submitRecord(request);
+    for (let retryCount = 0; retryCount < 4; retryCount++) {
+      await Promise.allSettled([syncNow()]);
+    }
+  }
+
+  test('stops blocking reads', async () => {
+    proxy.setFaults({ 'POST /orders': 'dropRequest' });
+
+    await submitAndRetry(buildSale());
+
+    expect((await readProduct()).onHand).toBe('100.000');
+  });
+
+  test('stops blocking later records', async () => {
+    proxy.setFaults({ 'POST /orders': 'serverError' });
+    await submitAndRetry(buildSale());
+
+    const result = await submitRecord(buildCounterpartyRequest({ name: 'Li' }));
+
+    expect(result).toEqual({ isSynced: true });
+  });
+
+  test('is marked synced when only its responses were lost', async () => {
+    const sale = buildSale();
+    proxy.setFaults({ 'POST /orders': 'dropResponse' });
+
+    await submitAndRetry(sale);
+
+    expect(findQueueItem(sale.body.id).syncStatus).toBe('synced');
+  });
+
+  test('is sent again after a restart', async () => {
+    const sale = buildSale();
+    proxy.setFaults({ 'POST /orders': 'serverError' });
+    await submitAndRetry(sale);
+    proxy.setFaults({});
+
+    await restartApp();
+
+    await waitForSyncStatus(sale, 'synced');
+  });
+
+  test('counts no failure while the whole server is down', async () => {
+    const sale = buildSale();
+    proxy.selectFault.mockReturnValue('serverError');
+
+    await submitRecord(sale);
+
+    expect(findQueueItem(sale.body.id).failureCount).toBeUndefined();
   });
 });
 

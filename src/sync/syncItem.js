@@ -3,7 +3,9 @@ import { checkHealth } from '../api/health';
 import { blockReads, unblockReads } from '../api/readBarrier';
 import { updateQueueItem } from '../store/offlineQueue';
 import { uploadImage } from './imageUploads';
-import { sendQueueItem } from './queueSenders';
+import { isRecordOnServer, sendQueueItem } from './queueSenders';
+
+const MAX_FAILURE_COUNT = 5;
 
 /** For each item whose form is waiting: `{ resolve({ isSynced }), handleRefusal(error) }`. */
 export const openFormsById = new Map();
@@ -56,7 +58,44 @@ async function uploadImages(item) {
   return true;
 }
 
-async function sendRecord(item) {
+async function recordSuccess(item) {
+  await updateQueueItem(item, {
+    syncStatus: 'synced',
+    isUnacknowledged: false,
+    syncedAtMs: Date.now(),
+  });
+  openFormsById.get(item.id)?.resolve({ isSynced: true });
+}
+
+/**
+ * Rejects, so that the queue waits and keeps its order, until `item` has failed MAX_FAILURE_COUNT
+ * times. A lookup then marks it synced or stalled, so that it stops blocking reads and later items.
+ */
+async function recordSendFailure(item, error) {
+  if (error.status === 401 || error.status === 429) {
+    throw error;
+  }
+  // This throws when the connection or the server is down, which does not count against the item.
+  await checkHealth();
+  const failureCount = (item.failureCount ?? 0) + 1;
+  if (failureCount < MAX_FAILURE_COUNT) {
+    await updateQueueItem(item, { failureCount });
+    throw error;
+  }
+  if (await isRecordOnServer(item)) {
+    await recordSuccess(item);
+    return;
+  }
+  await updateQueueItem(item, {
+    failureCount,
+    syncStatus: 'stalled',
+    isUnacknowledged: false,
+    error: { code: 'sync_stalled' },
+  });
+}
+
+/** `wasUnacknowledged` tells whether an earlier request for `item` got no response. */
+async function sendRecord(item, { wasUnacknowledged }) {
   const isFormOpen = openFormsById.has(item.id);
   try {
     await sendQueueItem(item, { isFormOpen });
@@ -65,19 +104,14 @@ async function sendRecord(item) {
     if (isRefusal(error) && isFormOpen === openFormsById.has(item.id)) {
       await recordRefusal(item, error);
     } else if (error.status !== 0) {
-      await updateQueueItem(item, { isUnacknowledged: false });
+      await updateQueueItem(item, { isUnacknowledged: wasUnacknowledged });
     }
     if (!isRefusal(error)) {
-      throw error;
+      await recordSendFailure(item, error);
     }
     return;
   }
-  await updateQueueItem(item, {
-    syncStatus: 'synced',
-    isUnacknowledged: false,
-    syncedAtMs: Date.now(),
-  });
-  openFormsById.get(item.id)?.resolve({ isSynced: true });
+  await recordSuccess(item);
 }
 
 /** Uploads the item's images and sends its record. Rejects when the queue must wait and retry. */
@@ -90,7 +124,9 @@ export async function syncItem(item) {
       error: undefined,
     });
     if (currentItem) {
-      await sendRecord(currentItem);
+      await sendRecord(currentItem, {
+        wasUnacknowledged: item.isUnacknowledged,
+      });
     }
   }
 }

@@ -20,8 +20,8 @@ export function useRecordForm({ type, records, updateRecord }) {
 
   async function writeRecord(values) {
     const syncStatus = findQueueItem(id)?.syncStatus;
-    // The server may already have a pending record, so its content must not change.
-    if (syncStatus === 'pending') {
+    // The server may already have such a record, so its content must not change.
+    if (syncStatus === 'pending' || syncStatus === 'stalled') {
       throw new RuleError('record_pending', `${type} (${id}) has not synced`);
     }
     if (!record || syncStatus === 'rejected') {

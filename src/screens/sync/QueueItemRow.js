@@ -12,7 +12,7 @@ import { OrderRow } from '../../components/orders/OrderRow';
 import { ProductAvatar } from '../../components/products/ProductAvatar';
 import { QueueItemActions } from '../../components/QueueItemActions';
 import { SyncBadge } from '../../components/SyncBadge';
-import { useRejectedDependency } from '../../store/offlineQueue';
+import { useFailedDependency } from '../../store/offlineQueue';
 
 function SaleRow({ queueItem }) {
   return <OrderRow order={createPendingOrder(queueItem)} />;
@@ -46,20 +46,20 @@ const ROWS_BY_TYPE = {
 
 export function QueueItemRow({ queueItem }) {
   const { t } = useTranslation();
-  const rejectedDependency = useRejectedDependency(queueItem);
+  const failedDependency = useFailedDependency(queueItem);
   const hasImages = queueItem.images.length > 0;
   const RecordRow = ROWS_BY_TYPE[queueItem.type];
   return (
     <>
       <RecordRow queueItem={queueItem} />
-      {(hasImages || rejectedDependency || queueItem.error) && (
+      {(hasImages || failedDependency || queueItem.error) && (
         <CardBody>
           {hasImages && <ImageGallery images={queueItem.images} />}
-          {rejectedDependency && (
+          {failedDependency && (
             <Notice
               tone="warning"
               message={t('sync.blockedBy', {
-                name: rejectedDependency.body.name,
+                name: failedDependency.body.name,
               })}
             />
           )}

@@ -9,7 +9,7 @@ import { Notice } from '../../components/Notice';
 import { showError } from '../../components/overlays/Dialog';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { useIsOnline } from '../../store/connection';
-import { useQueueItems } from '../../store/offlineQueue';
+import { isDeferred, useQueueItems } from '../../store/offlineQueue';
 import { syncNow } from '../../sync/queueSync';
 import { QueueItemRow } from './QueueItemRow';
 
@@ -27,8 +27,8 @@ export function SyncQueueScreen() {
       items: items.filter(item => !item.error),
     },
   ];
-  const canSync = items.some(item =>
-    ['pending', 'draft'].includes(item.syncStatus),
+  const canSync = items.some(
+    item => item.syncStatus === 'pending' || isDeferred(item),
   );
   const sync = useAsyncAction(syncNow, {
     onError: error => showError(error, t('sync.syncFailed')),
