@@ -15,7 +15,7 @@ export function NotPermittedState() {
   );
 }
 
-function ErrorState({ error, onRetry }) {
+function ErrorState({ error, isCompact, onRetry }) {
   const { t } = useTranslation();
   if (error.code === 'not_permitted') {
     return <NotPermittedState />;
@@ -31,6 +31,7 @@ function ErrorState({ error, onRetry }) {
       title={t('common.offlineTitle')}
       message={t('common.offlineMessage')}
       action={action}
+      isCompact={isCompact}
     />
   ) : (
     <EmptyState
@@ -38,6 +39,7 @@ function ErrorState({ error, onRetry }) {
       title={t('common.loadFailed')}
       message={formatError(error)}
       action={action}
+      isCompact={isCompact}
     />
   );
 }
@@ -51,7 +53,11 @@ export function QueryView({ query, isInline, children }) {
     return children(query.data);
   }
   const state = query.isError ? (
-    <ErrorState error={query.error} onRetry={query.refetch} />
+    <ErrorState
+      error={query.error}
+      isCompact={isInline}
+      onRetry={query.refetch}
+    />
   ) : (
     <Skeleton />
   );

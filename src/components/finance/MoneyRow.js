@@ -6,6 +6,7 @@ import { formatAmount } from '../../utils/formatNumbers';
 import { Amount } from '../Amount';
 import { IconAvatar } from '../Avatar';
 import { Badge } from '../Badge';
+import { SplitRow } from '../lists/ListRow';
 import { Column, Row } from '../Stack';
 import { SyncBadge } from '../SyncBadge';
 import { Caption, Text } from '../Text';
@@ -46,7 +47,16 @@ export function MoneyRow({
       <Row gap="md" style={styles.row}>
         <IconAvatar {...avatar} />
         <Column gap="xxs" isFlexible>
-          <Row isSpread>
+          <SplitRow
+            trailing={
+              <Amount
+                cents={amountCents}
+                hasPlusSign={isSigned}
+                color={isVoided ? 'textSecondary' : amountColor}
+                style={isVoided && styles.voided}
+              />
+            }
+          >
             <Text
               variant="name"
               color={isVoided ? 'textSecondary' : 'text'}
@@ -54,13 +64,7 @@ export function MoneyRow({
             >
               {title}
             </Text>
-            <Amount
-              cents={amountCents}
-              hasPlusSign={isSigned}
-              color={isVoided ? 'textSecondary' : amountColor}
-              style={[styles.amount, isVoided && styles.voided]}
-            />
-          </Row>
+          </SplitRow>
           <Row isSpread>
             <Row gap="xs" isFlexible>
               {Boolean(caption) && (
@@ -93,7 +97,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  amount: { flexShrink: 0 },
   voided: { textDecorationLine: 'line-through' },
   status: { alignItems: 'flex-end' },
 });

@@ -1,9 +1,27 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../../theme';
 import { Column, Row } from '../Stack';
 import { Caption, Text } from '../Text';
 import { Touchable } from '../Touchable';
+
+const MIN_TEXT_WIDTH = 88;
+
+/** Shows `trailing` beside `children`, or beneath them when that would leave them too narrow. */
+export function SplitRow({ trailing, children }) {
+  return (
+    <View style={styles.split}>
+      <Column gap="xxs" style={styles.text}>
+        {children}
+      </Column>
+      {trailing && (
+        <Column gap="xxs" style={styles.trailing}>
+          {trailing}
+        </Column>
+      )}
+    </View>
+  );
+}
 
 /** A row: `leading` avatar, `title` over `caption` or `badge`, and `children` on the right. */
 export function ListRow({
@@ -19,18 +37,15 @@ export function ListRow({
   return (
     <Touchable style={[styles.row, style]} {...props}>
       {leading}
-      <Column gap="xxs" isFlexible>
-        <Text variant="name" numberOfLines={2}>
-          {title}
-        </Text>
-        {Boolean(caption) && <Caption>{caption}</Caption>}
-        {badge && <Row>{badge}</Row>}
+      <Column isFlexible>
+        <SplitRow trailing={children}>
+          <Text variant="name" numberOfLines={2}>
+            {title}
+          </Text>
+          {Boolean(caption) && <Caption>{caption}</Caption>}
+          {badge && <Row>{badge}</Row>}
+        </SplitRow>
       </Column>
-      {children && (
-        <Column gap="xxs" style={styles.trailing}>
-          {children}
-        </Column>
-      )}
       {hasChevron && (
         <ChevronRight size={sizes.icon} color={colors.textSecondary} />
       )}
@@ -74,6 +89,15 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm + spacing.xxs,
   },
+  split: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+    rowGap: spacing.xxs,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH },
   trailing: { alignItems: 'flex-end' },
   label: { flexShrink: 0, maxWidth: '55%' },
   heading: { paddingHorizontal: spacing.xxs },

@@ -8,6 +8,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useProductsQuery } from '../../api/products';
 import { IconButton, TextButton } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -22,6 +23,7 @@ import {
 } from '../../components/lists/SearchField';
 import { showActionMenu } from '../../components/overlays/OptionSheet';
 import { QueryView } from '../../components/QueryView';
+import { sizes } from '../../theme';
 import { ProductSearchBar, useProductFilter } from './ProductFilter';
 import { StockFigures } from './StockFigures';
 import { StockFooter } from './StockFooter';
@@ -49,6 +51,7 @@ const MENU_ITEMS = [
 function EmptyCatalogue() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isShortWindow = useWindowDimensions().height < sizes.tallWindow;
   return (
     <ScreenContent canRefresh gap={null}>
       <EmptyState
@@ -59,6 +62,7 @@ function EmptyCatalogue() {
           label: t('stock.pickCommonProduce'),
           onPress: () => navigation.navigate('StarterCatalogue'),
         }}
+        isCompact={isShortWindow}
       />
       <TextButton
         label={t('stock.addOwnProduct')}

@@ -61,7 +61,12 @@ function LegendRow({ slice }) {
           >
             {slice.label}
           </Text>
-          <Amount cents={slice.value} variant="label" />
+          <Amount
+            cents={slice.value}
+            variant="label"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          />
         </Layout>
       </Row>
     </Touchable>
@@ -140,7 +145,7 @@ const styles = StyleSheet.create({
   content: { padding: spacing.sm },
   legendRow: {
     minHeight: sizes.target,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.control,
   },
   selected: { backgroundColor: colors.tint },
