@@ -67,7 +67,7 @@ defineTour('stock', async tour => {
   await pressButton(page, new RegExp(`^${tomato.name}`));
   await pressButton(page, t('losses.void'));
   await captureScreen('6-void');
-  await pressButton(page, t('stock.void'));
+  await pressButton(page, t('common.void'));
   await getText(page, t('stock.voided')).waitFor();
   await captureScreen('7-voided');
 });

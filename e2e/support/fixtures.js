@@ -1,7 +1,7 @@
 import { test as baseTest, expect } from '@playwright/test';
-import { runWithClient } from '../../server/src/db/migrate.js';
 import { createHttpBusiness } from '../../server/test/support/http-businesses.js';
 
+export { queryDatabase } from '../../server/test/support/query-database.js';
 export { expect };
 
 export const test = baseTest.extend({
@@ -17,9 +17,3 @@ export const test = baseTest.extend({
     expect(errors).toEqual([]);
   },
 });
-
-export function queryDatabase(text, values) {
-  return runWithClient(process.env.TEST_DATABASE_URL, client =>
-    client.query(text, values),
-  );
-}

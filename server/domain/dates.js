@@ -32,3 +32,12 @@ export function countDaysBetween(startDate, endDate) {
 export function addMilliseconds(instant, durationMs) {
   return new Date(Date.parse(instant) + durationMs).toISOString();
 }
+
+/** Moves `instant` by whole days to the business date `date`. */
+export function moveInstantToDate(instant, date, business) {
+  const dayCount = countDaysBetween(
+    calculateBusinessDate(instant, business),
+    date,
+  );
+  return addMilliseconds(instant, dayCount * DAY_MS);
+}

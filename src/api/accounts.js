@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { useCapability } from '../store/session';
 import { apiClient } from './client';
 import { applyQueueToAccounts } from './pending/accounts';
@@ -8,24 +7,14 @@ import { useCollectionQuery, useQueryWithQueue } from './queryHooks';
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 /**
- * The balances omit the queue item `excludedItemId`, for the form that is editing it.
+ * The balances omit the queue item `excludedRecordId`, for the form that is editing it.
  * @returns {{ data?: Schemas['Account'][] }} A clerk gets no data.
  */
-export function useAccountsQuery({ excludedItemId } = {}) {
+export function useAccountsQuery({ excludedRecordId } = {}) {
   const query = useCollectionQuery('/accounts', {
     enabled: useCapability('viewFinance'),
   });
-  return useQueryWithQueue(
-    query,
-    useCallback(
-      (accounts, items) =>
-        applyQueueToAccounts(
-          accounts,
-          items.filter(item => item.id !== excludedItemId),
-        ),
-      [excludedItemId],
-    ),
-  );
+  return useQueryWithQueue(query, applyQueueToAccounts, { excludedRecordId });
 }
 
 /** @param {Schemas['AccountInput']} input */

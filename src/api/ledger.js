@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { isUnsynced, useQueueItems } from '../store/offlineQueue';
+
 import {
   applyQueueToCategoryTotals,
   applyQueueToLedgerPages,
@@ -9,12 +9,11 @@ import {
 import {
   usePagedQuery,
   useQueryWithQueue,
+  useQueueFallback,
   useResourceQuery,
 } from './queryHooks';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
-
-const QUEUE_ONLY_DATA = { pages: [] };
 
 /**
  * `filter` must keep its identity between renders. `isPartial` means that the server's list has
@@ -22,14 +21,10 @@ const QUEUE_ONLY_DATA = { pages: [] };
  * @returns {{ isPartial: boolean, data?: { entries: Schemas['AccountEntry'][], totalCentsByDate: object } }}
  */
 export function useLedgerQuery(filter) {
-  const query = usePagedQuery('/ledger', filter);
-  const pendingEntries = listMatchingPendingEntries(
-    useQueueItems(isUnsynced),
-    filter,
-  );
-  const isPartial = !query.data && query.isError && pendingEntries.length > 0;
   return useQueryWithQueue(
-    { ...query, isPartial, data: isPartial ? QUEUE_ONLY_DATA : query.data },
+    useQueueFallback(usePagedQuery('/ledger', filter), items =>
+      listMatchingPendingEntries(items, filter),
+    ),
     useCallback(
       ({ pages }, items) => applyQueueToLedgerPages(pages, items, filter),
       [filter],

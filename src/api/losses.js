@@ -10,26 +10,21 @@ import { refreshAfterWrite } from './queryClient';
 import {
   usePagedQuery,
   useQueryWithQueue,
+  useQueueFallback,
   useResourceQuery,
 } from './queryHooks';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
-
-const NO_PAGES = { pages: [] };
 
 /**
  * `filter` is `{ startDate, endDate, reason }`, and must keep its identity between renders.
  * @returns {{ data?: { losses: Schemas['Loss'][], valueCents: number, valueCentsByDate: object } }}
  */
 export function useLossesQuery(filter) {
-  const query = usePagedQuery('/losses', filter);
-  const queuedLosses = listMatchingQueuedLosses(
-    useQueueItems(isUnsynced),
-    filter,
-  );
-  const isQueueOnly = !query.data && query.isError && queuedLosses.length > 0;
   return useQueryWithQueue(
-    isQueueOnly ? { ...query, data: NO_PAGES } : query,
+    useQueueFallback(usePagedQuery('/losses', filter), items =>
+      listMatchingQueuedLosses(items, filter),
+    ),
     useCallback(
       ({ pages }, items) => applyQueueToLossPages(pages, items, filter),
       [filter],

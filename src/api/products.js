@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { apiClient } from './client';
 import { applyQueueToProducts } from './pending/products';
 import { refreshAfterWrite } from './queryClient';
@@ -13,14 +12,8 @@ import { useCollectionQuery, useQueryWithQueue } from './queryHooks';
 export function useProductsQuery({ excludedRecordId } = {}) {
   return useQueryWithQueue(
     useCollectionQuery('/products'),
-    useCallback(
-      (products, items) =>
-        applyQueueToProducts(
-          products,
-          items.filter(item => item.id !== excludedRecordId),
-        ),
-      [excludedRecordId],
-    ),
+    applyQueueToProducts,
+    { excludedRecordId },
   );
 }
 

@@ -5,6 +5,8 @@ import { isUnsynced, useQueueItems } from '../store/offlineQueue';
 import { useSessionStore } from '../store/session';
 import { apiClient } from './client';
 
+const NO_PAGES = { pages: [] };
+
 /** Returns the axios config that addresses `businessId`, whichever business is current by then. */
 export function createBusinessConfig(businessId, params) {
   return { headers: { 'X-Business-Id': businessId }, params };
@@ -64,14 +66,32 @@ export function usePagedQuery(path, params) {
 /**
  * Returns `query` with `applyItems(data, items)` as its data, where `items` are the queued writes
  * that the data does not include yet. `applyItems` must keep its identity between renders.
+ * A form passes its record's id as `excludedRecordId`, to validate against the data without it.
  */
-export function useQueryWithQueue(query, applyItems) {
+export function useQueryWithQueue(
+  query,
+  applyItems,
+  { excludedRecordId } = {},
+) {
   const items = useQueueItems(
-    item => isUnsynced(item) || item.syncedAtMs > query.dataUpdatedAt,
+    item =>
+      item.id !== excludedRecordId &&
+      (isUnsynced(item) || item.syncedAtMs > query.dataUpdatedAt),
   );
   const data = useMemo(
     () => query.data && applyItems(query.data, items),
     [query.data, items, applyItems],
   );
   return { ...query, data };
+}
+
+/**
+ * Gives empty data to a paged `query` that has never loaded, if `listRecords(items)` finds queued
+ * records to show. `isPartial` is then true.
+ */
+export function useQueueFallback(query, listRecords) {
+  const items = useQueueItems(isUnsynced);
+  const isPartial =
+    !query.data && query.isError && listRecords(items).length > 0;
+  return { ...query, isPartial, data: isPartial ? NO_PAGES : query.data };
 }

@@ -16,8 +16,13 @@ export function TileGrid({ children }) {
   );
 }
 
-export function Tile({ style, ...props }) {
-  return <Touchable style={[styles.tile, style]} {...props} />;
+export function Tile({ isSelected, style, ...props }) {
+  return (
+    <Touchable
+      style={[styles.tile, isSelected && styles.selected, style]}
+      {...props}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
@@ -32,5 +37,9 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.cardBorder,
+  },
+  selected: {
+    borderColor: colors.primary,
+    boxShadow: `inset 0 0 0 1px ${colors.primary}`,
   },
 });

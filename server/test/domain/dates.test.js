@@ -2,6 +2,7 @@ import {
   addDays,
   calculateBusinessDate,
   countDaysBetween,
+  moveInstantToDate,
 } from '@dawnstall/domain/dates';
 import { expect, test } from 'vitest';
 import { getBusinessDate } from '../../src/business-time.js';
@@ -48,4 +49,12 @@ test('adds days across a leap day', () => {
 
 test('counts days across a year', () => {
   expect(countDaysBetween('2026-12-30', '2027-01-02')).toBe(3);
+});
+
+test('moves an instant after an evening cutoff to the evening before the date', () => {
+  const business = { utcOffsetMinutes: 480, dayCutoffMinutes: 18 * 60 };
+
+  expect(
+    moveInstantToDate('2027-01-08T23:40+08:00', '2027-01-05', business),
+  ).toBe('2027-01-04T15:40:00.000Z');
 });

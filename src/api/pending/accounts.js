@@ -1,5 +1,5 @@
 import { DEFAULT_ACCOUNTS } from '@dawnstall/domain/payments';
-import { isPostedToAccount, listPendingAccountEntries } from './ledger';
+import { isPostedToAccount, listPendingBalanceEntries } from './ledger';
 
 /** Represents the account that the server creates when `method` is first used. */
 export function createPendingAccount(method) {
@@ -14,7 +14,7 @@ export function createPendingAccount(method) {
 
 export function applyQueueToAccounts(storedAccounts, items) {
   const accounts = storedAccounts.map(account => ({ ...account }));
-  for (const entry of listPendingAccountEntries(items)) {
+  for (const entry of listPendingBalanceEntries(items)) {
     const account = accounts.find(candidate =>
       isPostedToAccount(entry, candidate),
     );

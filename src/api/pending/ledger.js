@@ -49,6 +49,15 @@ export function listPendingAccountEntries(items) {
     .reverse();
 }
 
+/** A rejected sale or expense was still paid, but a rejected transfer would overdraw its account. */
+export function listPendingBalanceEntries(items) {
+  return listPendingAccountEntries(
+    items.filter(
+      item => item.syncStatus !== 'rejected' || item.body.kind !== 'transfer',
+    ),
+  );
+}
+
 export function isPostedToAccount({ accountId, method }, account) {
   return accountId
     ? accountId === account.id
@@ -110,7 +119,7 @@ export function applyQueueToLedgerPages(pages, items, filter) {
 export function applyQueueToStatementPages(pages, items, account) {
   const { entries, addedEntries } = mergeEntries(
     pages,
-    listPendingAccountEntries(items).filter(entry =>
+    listPendingBalanceEntries(items).filter(entry =>
       isPostedToAccount(entry, account),
     ),
   );

@@ -79,3 +79,18 @@ test('lowers the later running balances for a backdated queued expense', () => {
 
   expect(entries.map(entry => entry.balanceCents)).toEqual([850, 950]);
 });
+
+test('leaves a rejected transfer out of the balances', () => {
+  const transfer = createQueuedExpense({
+    kind: 'transfer',
+    fromAccountId: 'drawer',
+    toAccountId: 'bank',
+  });
+
+  const accounts = applyQueueToAccounts(
+    [CASH_ACCOUNT],
+    [{ ...transfer, syncStatus: 'rejected' }],
+  );
+
+  expect(accounts).toMatchObject([{ balanceCents: 900 }]);
+});

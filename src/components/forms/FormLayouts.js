@@ -1,10 +1,12 @@
 import { FormikProvider } from 'formik';
+import { useTranslation } from 'react-i18next';
 import { Button } from '../Button';
 import { Footer, Screen, ScreenContent } from '../layout/Screen';
 import { StackHeader } from '../layout/StackHeader';
 import { ErrorNotice } from '../Notice';
 import { Sheet } from '../overlays/Sheet';
 import { Column } from '../Stack';
+import { Caption } from '../Text';
 import { confirmDiscard, useDiscardGuard } from './useDiscardGuard';
 
 function SubmitControls({ submission, label, isDisabled }) {
@@ -19,6 +21,17 @@ function SubmitControls({ submission, label, isDisabled }) {
       />
     </>
   );
+}
+
+/** Explains a failed submit beside its button, because the invalid field may be out of view. */
+function ValidationSummary({ form: { errors, submitCount } }) {
+  const { t } = useTranslation();
+  const errorCount = Object.keys(errors).length;
+  return submitCount > 0 && errorCount > 0 ? (
+    <Caption color="error" align="center">
+      {t('common.invalidFields', { count: errorCount })}
+    </Caption>
+  ) : null;
 }
 
 /** A screen for a `useForm` form. `isLeaving` lets an action other than submit close it unasked. */
@@ -41,6 +54,7 @@ export function FormScreen({
         </StackHeader>
         <ScreenContent gap="lg">{children}</ScreenContent>
         <Footer>
+          <ValidationSummary form={form} />
           <SubmitControls
             submission={form.submission}
             label={submitLabel}

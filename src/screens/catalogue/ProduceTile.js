@@ -15,7 +15,8 @@ export function ProduceTile({ product, isSelected, onPress }) {
       aria-checked={isSelected}
       aria-label={product.name}
       onPress={onPress}
-      style={[styles.tile, isSelected && styles.selectedTile]}
+      isSelected={isSelected}
+      style={styles.tile}
     >
       <ProductAvatar product={product} size={sizes.avatarLarge} />
       <Text
@@ -43,10 +44,6 @@ export function ProduceTile({ product, isSelected, onPress }) {
 
 const styles = StyleSheet.create({
   tile: { paddingHorizontal: spacing.xxs },
-  selectedTile: {
-    borderColor: colors.primary,
-    boxShadow: `inset 0 0 0 1px ${colors.primary}`,
-  },
   name: { marginTop: spacing.xs },
   checkMark: {
     position: 'absolute',

@@ -49,7 +49,7 @@ function OverdraftWarning({ account, typedAmount }) {
 export function BookkeepingForm({ draft, saveEntry }) {
   const { t } = useTranslation();
   const canViewFinance = useCapability('viewFinance');
-  const storedAccounts = useAccountsQuery({ excludedItemId: draft.id }).data;
+  const storedAccounts = useAccountsQuery({ excludedRecordId: draft.id }).data;
   const accounts = uniqBy(
     [...(storedAccounts ?? []), ...METHOD_ACCOUNTS],
     getAccountKey,

@@ -5,7 +5,6 @@ import {
 } from '../../../api/financeEntries';
 import { IconAvatar } from '../../../components/Avatar';
 import { Badge } from '../../../components/Badge';
-import { Button } from '../../../components/Button';
 import { Card, Divider } from '../../../components/Card';
 import {
   formatEntryTitle,
@@ -14,23 +13,17 @@ import {
 import { listEntryImages } from '../../../components/finance/FinanceEntryRow';
 import { ImageGallery } from '../../../components/images/ImageGallery';
 import { KeyFigure } from '../../../components/KeyFigure';
-import {
-  Footer,
-  Screen,
-  ScreenContent,
-} from '../../../components/layout/Screen';
+import { Screen, ScreenContent } from '../../../components/layout/Screen';
 import { StackHeader } from '../../../components/layout/StackHeader';
 import { SyncBanner } from '../../../components/layout/SyncBanner';
 import { DetailRow, SectionHeading } from '../../../components/lists/ListRow';
 import { Notice } from '../../../components/Notice';
-import { confirmAction, showError } from '../../../components/overlays/Dialog';
-import { showToast } from '../../../components/overlays/Toast';
 import { QueryView } from '../../../components/QueryView';
 import { QueueItemActions } from '../../../components/QueueItemActions';
 import { Column, Row } from '../../../components/Stack';
 import { SyncBadge } from '../../../components/SyncBadge';
 import { Text } from '../../../components/Text';
-import { useAsyncAction } from '../../../components/useAsyncAction';
+import { VoidFooter } from '../../../components/VoidFooter';
 import { useBusiness } from '../../../store/session';
 import { formatDate, formatInstant } from '../../../utils/formatDates';
 import { formatAccountName } from '../../../utils/formatNames';
@@ -94,35 +87,6 @@ function EntryCard({ entry }) {
   );
 }
 
-function VoidButton({ entry }) {
-  const { t } = useTranslation();
-
-  async function confirmAndVoid() {
-    const isConfirmed = await confirmAction({
-      title: t('finance.voidTitle'),
-      message: t(`finance.voidMessages.${entry.kind}`, {
-        amount: formatAmount(entry.amountCents),
-      }),
-      confirmLabel: t('finance.confirmVoid'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await voidFinanceEntry(entry.id);
-      showToast(t('finance.entryVoided'));
-    }
-  }
-
-  const voiding = useAsyncAction(confirmAndVoid, { onError: showError });
-  return (
-    <Button
-      label={t('finance.void')}
-      variant="secondary"
-      isDisabled={voiding.isRunning}
-      onPress={voiding.run}
-    />
-  );
-}
-
 export function FinanceEntryDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
   const query = useFinanceEntryQuery(route.params.entryId);
@@ -155,9 +119,15 @@ export function FinanceEntryDetailScreen({ navigation, route }) {
               )}
             </ScreenContent>
             {!entry.queueItem && !entry.voidedAt && (
-              <Footer>
-                <VoidButton entry={entry} />
-              </Footer>
+              <VoidFooter
+                label={t('finance.void')}
+                title={t('finance.voidTitle')}
+                message={t(`finance.voidMessages.${entry.kind}`, {
+                  amount: formatAmount(entry.amountCents),
+                })}
+                successMessage={t('finance.entryVoided')}
+                voidRecord={() => voidFinanceEntry(entry.id)}
+              />
             )}
           </>
         )}

@@ -66,7 +66,7 @@ export function TransferForm({ draft, saveEntry }) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const accounts = (
-    useAccountsQuery({ excludedItemId: draft.id }).data ?? []
+    useAccountsQuery({ excludedRecordId: draft.id }).data ?? []
   ).filter(
     ({ id, archived, isPending }) =>
       !isPending && (!archived || id === draft.fromAccountId),

@@ -46,7 +46,7 @@ export function LedgerList({
       key={`${startDate}/${endDate}/${kind}`}
       header={
         query.isPartial ? (
-          <Notice tone="neutral" message={t('finance.partialList')} />
+          <Notice tone="neutral" message={t('sync.partialList')} />
         ) : (
           header
         )

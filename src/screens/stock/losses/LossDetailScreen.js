@@ -10,12 +10,12 @@ import { DetailRow } from '../../../components/lists/ListRow';
 import { LossStatusBadge } from '../../../components/losses/LossRow';
 import { QueryView } from '../../../components/QueryView';
 import { QueueItemActions } from '../../../components/QueueItemActions';
+import { VoidedNotice, VoidFooter } from '../../../components/VoidFooter';
 import { useBusiness } from '../../../store/session';
 import { formatInstant } from '../../../utils/formatDates';
 import { formatAmount, formatQty } from '../../../utils/formatNumbers';
 import { QuantityFigure } from '../QuantityFigure';
 import { RecordLink } from '../RecordLink';
-import { VoidedNotice, VoidFooter } from '../VoidFooter';
 
 function LossCard({ loss }) {
   const { t } = useTranslation();

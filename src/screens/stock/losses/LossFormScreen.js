@@ -1,3 +1,4 @@
+import { moveInstantToDate } from '@dawnstall/domain/dates';
 import { LOSS_REASONS, STAGES } from '@dawnstall/domain/losses';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,7 +25,6 @@ import {
   createEmptyLossValues,
   createLossSchema,
   createQueuedLossValues,
-  moveInstantToDate,
   parseLossQty,
 } from './lossDraft';
 import { LossLotField, LossProductField } from './LossSourceFields';

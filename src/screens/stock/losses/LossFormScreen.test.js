@@ -51,6 +51,30 @@ test('shows a field error for a loss above the stock', async () => {
   ).toBeOnTheScreen();
 });
 
+test('says beside the button that a field is invalid', async () => {
+  await fillLossForm('');
+
+  await pressButton('Save loss');
+
+  expect(
+    await screen.findByText('1 field above needs correcting'),
+  ).toBeOnTheScreen();
+});
+
+test('marks a loss history that has only queued losses as incomplete', async () => {
+  const { services } = await fillLossForm('5');
+  await act(() => services.network.setConnected(false));
+  await pressButton('Save loss');
+  await screen.findByText('History');
+  await pressButton('Back');
+
+  await pressButton(/^Loss rate/);
+
+  expect(
+    await screen.findByText(/^Only records waiting to sync/),
+  ).toBeOnTheScreen();
+});
+
 test('saves the chosen reason, stage, lot and date', async () => {
   const { business, services, lots } = await fillLossForm('5');
   services.datePicker.openDialog.mockResolvedValue('2025-03-01');

@@ -14,6 +14,7 @@ import { StackHeader } from '../../../components/layout/StackHeader';
 import { SyncBanner } from '../../../components/layout/SyncBanner';
 import { CardList, ListToolbar } from '../../../components/lists/CardList';
 import { LossRow } from '../../../components/losses/LossRow';
+import { Notice } from '../../../components/Notice';
 import { PeriodPicker } from '../../../components/periods/PeriodPicker';
 import { QueryView } from '../../../components/QueryView';
 import { useCapability, useToday } from '../../../store/session';
@@ -26,15 +27,20 @@ function LossList({ query }) {
   const { t } = useTranslation();
   const today = useToday();
   const { losses, valueCents, valueCentsByDate } = query.data;
-  const hasTotals = useCapability('viewFinance') && losses.length > 0;
+  const hasTotals =
+    useCapability('viewFinance') && losses.length > 0 && !query.isPartial;
   const lossesByDate = groupBy(losses, loss => loss.businessDate);
   return (
     <CardList
       header={
-        hasTotals && (
-          <Card>
-            <KeyFigure label={t('losses.value')} cents={valueCents} />
-          </Card>
+        query.isPartial ? (
+          <Notice tone="neutral" message={t('sync.partialList')} />
+        ) : (
+          hasTotals && (
+            <Card>
+              <KeyFigure label={t('losses.value')} cents={valueCents} />
+            </Card>
+          )
         )
       }
       sections={Object.entries(lossesByDate).map(([date, items]) => ({

@@ -1,9 +1,3 @@
-import {
-  addMilliseconds,
-  calculateBusinessDate,
-  countDaysBetween,
-  DAY_MS,
-} from '@dawnstall/domain/dates';
 import { MAX_NOTE_LENGTH } from '@dawnstall/domain/limits';
 import {
   assertLossWithinLot,
@@ -76,15 +70,6 @@ export function createLossSchema(product, lot) {
       emptyValue: undefined,
     }),
   });
-}
-
-/** Moves `instant` by whole days to the business date `date`. */
-export function moveInstantToDate(instant, date, business) {
-  const dayCount = countDaysBetween(
-    calculateBusinessDate(instant, business),
-    date,
-  );
-  return addMilliseconds(instant, dayCount * DAY_MS);
 }
 
 /** Builds the argument of `submitRecord` from the parsed form values. */

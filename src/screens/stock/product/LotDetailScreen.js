@@ -10,13 +10,13 @@ import { SyncBanner } from '../../../components/layout/SyncBanner';
 import { DetailRow } from '../../../components/lists/ListRow';
 import { ProgressPanel } from '../../../components/ProgressPanel';
 import { QueryView } from '../../../components/QueryView';
+import { VoidedNotice, VoidFooter } from '../../../components/VoidFooter';
 import { useBusiness, useToday } from '../../../store/session';
 import { formatInstant } from '../../../utils/formatDates';
 import { formatAmount, formatQty } from '../../../utils/formatNumbers';
 import { formatUnitCost } from '../formatStock';
 import { QuantityFigure } from '../QuantityFigure';
 import { RecordLink } from '../RecordLink';
-import { VoidedNotice, VoidFooter } from '../VoidFooter';
 
 function RemainingCard({ lot }) {
   const { t } = useTranslation();

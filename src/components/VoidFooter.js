@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { Footer } from '../../components/layout/Screen';
-import { Notice } from '../../components/Notice';
-import { confirmAction, showError } from '../../components/overlays/Dialog';
-import { showToast } from '../../components/overlays/Toast';
-import { useAsyncAction } from '../../components/useAsyncAction';
-import { useBusiness, useCapability } from '../../store/session';
-import { formatInstant } from '../../utils/formatDates';
+import { useBusiness, useCapability } from '../store/session';
+import { formatInstant } from '../utils/formatDates';
+import { Button } from './Button';
+import { Footer } from './layout/Screen';
+import { Notice } from './Notice';
+import { confirmAction, showError } from './overlays/Dialog';
+import { showToast } from './overlays/Toast';
+import { useAsyncAction } from './useAsyncAction';
 
 /** Offers `voidRecord` to an owner or manager, who first confirms `title` and `message`. */
 export function VoidFooter({
@@ -23,7 +23,7 @@ export function VoidFooter({
       await confirmAction({
         title,
         message,
-        confirmLabel: t('stock.void'),
+        confirmLabel: t('common.void'),
         isDestructive: true,
       })
     ) {
