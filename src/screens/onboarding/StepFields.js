@@ -17,26 +17,23 @@ const SENSITIVE_INPUT_PROPS = {
   maxLength: 40,
 };
 
+/** `textKey` names both the label and the placeholder in the translations. */
+function AnswerField({ textKey, ...props }) {
+  const { t } = useTranslation();
+  return <TextField label={t(`onboarding.fields.${textKey}`)} placeholder={t(`onboarding.placeholders.${textKey}`)} {...props} />;
+}
+
 function LicenseFields() {
   const { t } = useTranslation();
   return (
     <>
       <DocumentFields step="license" />
-      <TextField
-        name="license.name"
-        label={t('onboarding.fields.licenseName')}
-        placeholder={t('onboarding.placeholders.licenseName')}
+      <AnswerField name="license.name" textKey="licenseName"
       />
-      <TextField
-        name="license.creditCode"
-        label={t('onboarding.fields.creditCode')}
-        placeholder={t('onboarding.placeholders.creditCode')}
+      <AnswerField name="license.creditCode" textKey="creditCode"
         {...SENSITIVE_INPUT_PROPS}
       />
-      <TextField
-        name="license.address"
-        label={t('onboarding.fields.address')}
-        placeholder={t('onboarding.placeholders.address')}
+      <AnswerField name="license.address" textKey="address"
       />
     </>
   );
@@ -47,16 +44,10 @@ function RepresentativeFields() {
   return (
     <>
       <DocumentFields step="representative" />
-      <TextField
-        name="representative.name"
-        label={t('onboarding.fields.representativeName')}
-        placeholder={t('onboarding.placeholders.representativeName')}
+      <AnswerField name="representative.name" textKey="representativeName"
         autoCapitalize="words"
       />
-      <TextField
-        name="representative.residentId"
-        label={t('onboarding.fields.residentId')}
-        placeholder={t('onboarding.placeholders.residentId')}
+      <AnswerField name="representative.residentId" textKey="residentId"
         {...SENSITIVE_INPUT_PROPS}
       />
       <TextField
@@ -94,15 +85,9 @@ function SettlementFields() {
         }
         {...SENSITIVE_INPUT_PROPS}
       />
-      <TextField
-        name="settlement.bankName"
-        label={t('onboarding.fields.bankName')}
-        placeholder={t('onboarding.placeholders.bankName')}
+      <AnswerField name="settlement.bankName" textKey="bankName"
       />
-      <TextField
-        name="settlement.branchName"
-        label={t('onboarding.fields.branchName')}
-        placeholder={t('onboarding.placeholders.branchName')}
+      <AnswerField name="settlement.branchName" textKey="branchName"
       />
       <DocumentFields step="settlement" />
     </>
