@@ -20,21 +20,26 @@ const SENSITIVE_INPUT_PROPS = {
 /** `textKey` names both the label and the placeholder in the translations. */
 function AnswerField({ textKey, ...props }) {
   const { t } = useTranslation();
-  return <TextField label={t(`onboarding.fields.${textKey}`)} placeholder={t(`onboarding.placeholders.${textKey}`)} {...props} />;
+  return (
+    <TextField
+      label={t(`onboarding.fields.${textKey}`)}
+      placeholder={t(`onboarding.placeholders.${textKey}`)}
+      {...props}
+    />
+  );
 }
 
 function LicenseFields() {
-  const { t } = useTranslation();
   return (
     <>
       <DocumentFields step="license" />
-      <AnswerField name="license.name" textKey="licenseName"
-      />
-      <AnswerField name="license.creditCode" textKey="creditCode"
+      <AnswerField name="license.name" textKey="licenseName" />
+      <AnswerField
+        name="license.creditCode"
+        textKey="creditCode"
         {...SENSITIVE_INPUT_PROPS}
       />
-      <AnswerField name="license.address" textKey="address"
-      />
+      <AnswerField name="license.address" textKey="address" />
     </>
   );
 }
@@ -44,10 +49,14 @@ function RepresentativeFields() {
   return (
     <>
       <DocumentFields step="representative" />
-      <AnswerField name="representative.name" textKey="representativeName"
+      <AnswerField
+        name="representative.name"
+        textKey="representativeName"
         autoCapitalize="words"
       />
-      <AnswerField name="representative.residentId" textKey="residentId"
+      <AnswerField
+        name="representative.residentId"
+        textKey="residentId"
         {...SENSITIVE_INPUT_PROPS}
       />
       <TextField
@@ -85,10 +94,8 @@ function SettlementFields() {
         }
         {...SENSITIVE_INPUT_PROPS}
       />
-      <AnswerField name="settlement.bankName" textKey="bankName"
-      />
-      <AnswerField name="settlement.branchName" textKey="branchName"
-      />
+      <AnswerField name="settlement.bankName" textKey="bankName" />
+      <AnswerField name="settlement.branchName" textKey="branchName" />
       <DocumentFields step="settlement" />
     </>
   );
