@@ -53,6 +53,9 @@ defineTour('collections', async ({ page, business, t, captureScreen }) => {
   await getControl(page, 'img', t('collections.qrCode')).waitFor();
   await completeLatestCollection(business, 'succeeded');
   await captureWhenVisible('succeeded', t('collections.headings.succeeded'));
+  await pressButton(page, t('collections.viewOrder'));
+  await captureWhenVisible('order', t('collections.collect'));
+  await pressButton(page, t('common.back'));
 
   await pressButton(page, t('common.done'));
   await captureWhenVisible('list', t('collections.outcomes.succeeded'));

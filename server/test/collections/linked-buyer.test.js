@@ -104,3 +104,24 @@ test('pays a purchase that was confirmed while the collection was pending', asyn
     prepaymentCents: 0,
   });
 });
+
+test('refuses a withdrawal by a buyer whose link has ended', async () => {
+  const { seller, recipient, counterparty, order } =
+    await createPairWithBankLink();
+  const collection = await createCollection(seller, order);
+  await seller.delete(`/counterparties/${counterparty.id}/link`);
+
+  expect(describeRefusal(await withdrawCollection(recipient, collection))).toBe(
+    '409 order_not_collectable',
+  );
+});
+
+test('pays the seller when the link ends while the collection is pending', async () => {
+  const { seller, recipient, order } = await createPairWithBankLink();
+  const collection = await createCollection(recipient, order);
+  await recipient.delete(`/counterparties/${order.counterpartyId}/link`);
+
+  await sendCollectionResult(seller, collection, 'succeeded');
+
+  expect((await getOrder(seller, order.id)).status).toBe('paid');
+});

@@ -2,7 +2,7 @@ import sql, { empty } from 'sql-template-tag';
 
 // `own` is the payment in the caller's ledger: the seller's original, or a linked buyer's copy.
 const COLLECTION_SELECT = sql`
-  SELECT own.id, collection.business_id AS seller_business_id, collection.order_id,
+  SELECT own.id, collection.order_id,
     trade.number AS order_number, trade.direction,
     json_build_object('name', counterparty.name, 'isWalkIn', counterparty.is_walk_in) AS counterparty,
     original.method AS channel, original.provider_ref, original.amount_cents, original.status,
@@ -10,7 +10,7 @@ const COLLECTION_SELECT = sql`
     own.created_at, collection.expires_at, collection.is_submitted,
     CASE WHEN original.status = 'pending' THEN collection.payment_url END AS payment_url,
     CASE WHEN original.status = 'failed' THEN collection.provider_message END AS provider_message,
-    CASE WHEN original.status = 'succeeded' THEN own.amount_cents - (
+    CASE WHEN own.status = 'succeeded' THEN own.amount_cents - (
       SELECT coalesce(sum(amount_cents), 0)::bigint FROM payment_allocations
       WHERE order_id = collection.order_id AND business_id = own.business_id AND payment_id = own.id
     ) ELSE 0 END AS prepayment_cents

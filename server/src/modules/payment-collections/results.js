@@ -11,7 +11,7 @@ import {
   listOverdueCollections,
   updateProviderMessage,
 } from './queries.js';
-import { getCollection, getCollectionRow } from './service.js';
+import { getCollection, getCollectionRow, resolveSeller } from './service.js';
 
 const CHANNELS_BY_PROVIDER_NAME = invert(PROVIDER_NAMES);
 const FAILURE_NOTIFICATION_TYPES = {
@@ -84,14 +84,10 @@ export async function handleWebhook(context, { providerRef, status, message }) {
 }
 
 export async function withdrawCollection(context, id) {
-  const { sellerBusinessId, channel, providerRef } = await getCollectionRow(
-    context,
-    id,
-  );
-  await runPaymentTransaction(
-    { ...context, businessId: sellerBusinessId },
-    id,
-    transaction => failPayment(transaction, id, 'withdrawn'),
+  const { orderId, channel, providerRef } = await getCollectionRow(context, id);
+  const { sellerContext } = await resolveSeller(context, orderId);
+  await runPaymentTransaction(sellerContext, id, transaction =>
+    failPayment(transaction, id, 'withdrawn'),
   );
   // A provider that misses this call closes the request at its `expiresAt`. The failure is logged.
   await callProvider(context, PROVIDER_NAMES[channel], provider =>

@@ -12,7 +12,7 @@ import * as queries from './queries.js';
 
 function serializeCollection(context, row) {
   return {
-    ...omit(row, ['sellerBusinessId', 'isSubmitted']),
+    ...omit(row, ['isSubmitted']),
     providerName: findProviderDisplayName(context, PROVIDER_NAMES[row.channel]),
     expiresInMs: Math.max(
       0,
