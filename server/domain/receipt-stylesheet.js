@@ -55,7 +55,7 @@ footer { display: flex; align-items: flex-start; padding-top: 0.9rem; border-top
 .issuer { flex: 1; min-width: 0; }
 .hash { margin-top: 0.6rem; }
 figure { flex: none; width: 13rem; margin-left: 1.2rem; text-align: center; }
-figure svg { width: 9rem; height: 9rem; margin: 0.3rem auto 0.7rem; }
+figure svg { width: 9rem; height: 9rem; margin: 0.3rem auto 1rem; }
 figure b { color: #233E55; }
 
 @media screen {
@@ -90,6 +90,7 @@ figure b { color: #233E55; }
   tbody tr { display: grid; grid-template-columns: 1fr auto; padding: 0.45rem 0; }
   td { padding-top: 0.15rem; padding-bottom: 0.15rem; }
   td:nth-child(2) { padding-left: 0; text-align: left; white-space: normal; }
+  td:nth-child(2) small { display: inline-block; margin-left: 0.5rem; }
   td:last-child { grid-area: 1 / 2; }
   footer { display: block; }
   figure { margin: 1.2rem auto 0; }

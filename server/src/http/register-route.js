@@ -33,7 +33,8 @@ function describeRequestBody({ body, multipart }) {
  * - `params`, `query`, `body` and `response` are zod schemas.
  * - `multipart` (`{ schema, maxFileBytes }`) replaces the JSON `body` with a form.
  * - `responseMediaType` replaces the JSON `response` with bytes or text of that type.
- * - `handle(context, { params, query, body, honoContext })` returns the response body.
+ * - `handle(context, { params, query, body, honoContext })` returns the response body. It may set
+ *   headers or another status on `honoContext`.
  */
 export function registerRoute(app, route) {
   const {
@@ -73,6 +74,7 @@ export function registerRoute(app, route) {
       },
     },
     async honoContext => {
+      honoContext.status(status);
       const result = await handle(honoContext.get('context'), {
         params: honoContext.req.valid('param'),
         query: honoContext.req.valid('query'),
@@ -80,12 +82,9 @@ export function registerRoute(app, route) {
         honoContext,
       });
       if (responseMediaType) {
-        return honoContext.body(result, status, {
-          'Content-Type': responseMediaType,
-          'X-Content-Type-Options': 'nosniff',
-        });
+        return honoContext.body(result, { headers: { 'Content-Type': responseMediaType, 'X-Content-Type-Options': 'nosniff' } });
       }
-      return honoContext.json(result ?? {}, status);
+      return honoContext.json(result ?? {});
     },
   );
 }

@@ -1,4 +1,9 @@
-/** Logs one line for each request. Headers, query strings and bodies are never logged. */
+import { routePath } from 'hono/route';
+
+/**
+ * Logs one line for each request. Headers, query strings and bodies are never logged. Neither are
+ * path parameters, because an order id leads to the order's public receipt.
+ */
 export function createRequestLogMiddleware(logger) {
   return async (honoContext, next) => {
     const startTimeMs = performance.now();
@@ -7,7 +12,7 @@ export function createRequestLogMiddleware(logger) {
     logger.info(
       {
         method: honoContext.req.method,
-        path: honoContext.req.path,
+        path: routePath(honoContext, -1),
         status: honoContext.res.status,
         durationMs: Math.round(performance.now() - startTimeMs),
         userId,

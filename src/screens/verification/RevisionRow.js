@@ -6,7 +6,6 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
-import { Amount } from '../../components/Amount';
 import { IconAvatar } from '../../components/Avatar';
 import { ListRow } from '../../components/lists/ListRow';
 import { ShortHash } from '../../components/receipts/ShortHash';
@@ -49,10 +48,10 @@ export function RevisionRow({ revision: { change, hash }, counterpartyName }) {
   return (
     <ListRow
       leading={<IconAvatar icon={FilePen} {...ACTION_AVATARS[action]} />}
-      title={t([
+      title={joinCaption(t([
         `verification.history.actions.${action}`,
         'verification.history.actions.other',
-      ])}
+      ]), action === 'issue' && formatAmount(change.totalCents))}
       caption={joinCaption(
         formatInstant(change.recordedAt, business, 'time'),
         actorName,
@@ -67,8 +66,6 @@ export function RevisionRow({ revision: { change, hash }, counterpartyName }) {
           <ShortHash hash={hash} />
         </Column>
       }
-    >
-      {action === 'issue' && <Amount cents={change.totalCents} />}
-    </ListRow>
+    />
   );
 }

@@ -1,7 +1,7 @@
 import { isEqual, keyBy, pick } from 'es-toolkit';
 import { readSnapshot } from '../../db/transactions.js';
 import { createPage } from '../../http/pagination.js';
-import { listRecordRevisions } from '../hash-chain/list-queries.js';
+import { listRecordRevisions } from '../hash-chain/queries.js';
 import { readSignedPayload } from '../hash-chain/signed-payload.js';
 import { getOrderWithLines } from '../orders/service.js';
 import { listMembersByUserIds } from './queries.js';

@@ -1,10 +1,10 @@
 import { setImmediate } from 'node:timers/promises';
 import { chunk } from 'es-toolkit';
-import { listChainRevisions } from './list-queries.js';
+import { listChainRevisions } from './queries.js';
 import { readSignedPayload } from './signed-payload.js';
 
 // Signature checks are synchronous. Other requests run between two chunks.
-const CHUNK_SIZE = 25;
+const CHUNK_SIZE = 10;
 
 /** A missing or unsigned predecessor is a finding of its own, and no failure of `revision`. */
 async function findLinkFailure(

@@ -1,5 +1,8 @@
 import sql from 'sql-template-tag';
 
+const REVISION_COLUMNS = sql`
+  sequence_number, record_type, record_id, payload, prev_hash, hash, key_id, signature`;
+
 export function findChainHead({ db, businessId }) {
   return db.queryRow(sql`
     SELECT sequence_number, hash FROM chain_revisions
@@ -18,7 +21,7 @@ export async function insertRevision({ db, businessId }, revision) {
 /** Returns the record's newest revision with the hashes by which its neighbours link to it. */
 export function findNewestRevision({ db, businessId }, recordType, recordId) {
   return db.queryRow(sql`
-    SELECT sequence_number, payload, prev_hash, hash, key_id, signature,
+    SELECT ${REVISION_COLUMNS},
       (SELECT hash FROM chain_revisions
        WHERE business_id = revision.business_id AND sequence_number = revision.sequence_number - 1
       ) AS predecessor_hash,
@@ -29,4 +32,36 @@ export function findNewestRevision({ db, businessId }, recordType, recordId) {
     FROM chain_revisions revision
     WHERE business_id = ${businessId} AND record_type = ${recordType} AND record_id = ${recordId}
     ORDER BY sequence_number DESC LIMIT 1`);
+}
+
+/** Lists the chain from `startSequenceNumber`. `isNewest` marks each record's newest revision. */
+export function listChainRevisions(
+  { db, businessId },
+  { startSequenceNumber, limit },
+) {
+  return db.queryRows(sql`
+    SELECT ${REVISION_COLUMNS},
+      (SELECT hash FROM chain_revisions
+       WHERE business_id = revision.business_id AND sequence_number = revision.sequence_number - 1
+      ) AS predecessor_hash,
+      NOT EXISTS (
+        SELECT FROM chain_revisions
+        WHERE record_id = revision.record_id AND sequence_number > revision.sequence_number
+          AND business_id = revision.business_id AND record_type = revision.record_type
+      ) AS is_newest
+    FROM chain_revisions revision
+    WHERE business_id = ${businessId} AND sequence_number >= ${startSequenceNumber}
+    ORDER BY sequence_number LIMIT ${limit}`);
+}
+
+/** Lists one record's revisions before `endSequenceNumber`, newest first. */
+export function listRecordRevisions(
+  { db, businessId },
+  { recordType, recordId, endSequenceNumber = Number.MAX_SAFE_INTEGER, limit },
+) {
+  return db.queryRows(sql`
+    SELECT ${REVISION_COLUMNS} FROM chain_revisions
+    WHERE business_id = ${businessId} AND record_type = ${recordType} AND record_id = ${recordId}
+      AND sequence_number < ${endSequenceNumber}
+    ORDER BY sequence_number DESC LIMIT ${limit}`);
 }

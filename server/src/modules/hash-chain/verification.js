@@ -1,21 +1,8 @@
 import canonicalize from 'canonicalize';
 import diff from 'microdiff';
 import { findNewestRevision } from './queries.js';
-import { calculateRevisionHash, GENESIS_HASH } from './revisions.js';
-
-function isAuthentic({ chainSigner, businessId }, revision) {
-  if (
-    calculateRevisionHash(revision) !== revision.hash ||
-    !chainSigner.hasValidSignature(revision)
-  ) {
-    return false;
-  }
-  const payload = JSON.parse(revision.payload);
-  return (
-    payload.businessId === businessId &&
-    payload.sequenceNumber === revision.sequenceNumber
-  );
-}
+import { GENESIS_HASH } from './revisions.js';
+import { readSignedPayload } from './signed-payload.js';
 
 function isLinked(revision, storedHashes) {
   const expectedPrevHash =
@@ -29,9 +16,9 @@ function isLinked(revision, storedHashes) {
   );
 }
 
-function listDifferences(revision, record) {
+function listDifferences(signedRecord, record) {
   const changes = diff(
-    JSON.parse(revision.payload).record,
+    signedRecord,
     JSON.parse(canonicalize(record)),
   );
   return changes.map(({ path, oldValue = null, value = null }) => ({
@@ -58,10 +45,11 @@ export async function verifyRecord(
     };
   }
   const { sequenceNumber } = revision;
-  if (!isAuthentic(context, revision)) {
+  const payload = readSignedPayload(context, revision);
+  if (!payload) {
     return { sequenceNumber, failure: 'signature_invalid', differences: [] };
   }
-  const differences = listDifferences(revision, record);
+  const differences = listDifferences(payload.record, record);
   if (differences.length > 0) {
     return { sequenceNumber, failure: 'content_changed', differences };
   }

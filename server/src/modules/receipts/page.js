@@ -1,0 +1,83 @@
+import { hash } from 'node:crypto';
+import { html } from '@dawnstall/domain/html';
+import { createReceipt } from '@dawnstall/domain/receipt';
+import { renderDocument, renderReceipt } from '@dawnstall/domain/receipt-html';
+import { RECEIPT_LABELS, RECEIPT_LANGUAGES } from '@dawnstall/domain/receipt-labels';
+import { RECEIPT_STYLESHEET } from '@dawnstall/domain/receipt-stylesheet';
+import { parseReceiptToken } from '@dawnstall/domain/receipt-token';
+import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
+import chineseNumerals from 'nzh/cn';
+import { findPublicSale } from './service.js';
+import { PAGE_LABELS, STATUSES } from './statuses.js';
+
+const PAGE_HEADERS = {
+  'Content-Security-Policy': [
+    "default-src 'none'",
+    `style-src 'sha256-${hash('sha256', RECEIPT_STYLESHEET, 'base64')}'`,
+    "base-uri 'none'",
+    "form-action 'none'",
+    "frame-ancestors 'none'",
+  ].join('; '),
+  'Cache-Control': 'no-store',
+  'Referrer-Policy': 'no-referrer',
+  'X-Robots-Tag': 'noindex, nofollow, noarchive',
+};
+
+const SHIELD_PATH = 'M12 2l8 3v7c0 5-3.5 8.5-8 10-4.5-1.5-8-5-8-10V5z';
+const ICON_PATHS = {
+  success: `${SHIELD_PATH}M8.5 12l2.5 2.5 4.5-5`,
+  error: `${SHIELD_PATH}M12 7.5v5M12 16v.01`,
+  warning: 'M12 2a10 10 0 1 0 .01 0zM12 7.5v5M12 16v.01',
+};
+
+function renderStatus(status, language) {
+  const { tone, canRetry, [language]: [title, message] } = STATUSES[status];
+  return html`<section class="status ${tone}">
+    <svg viewBox="0 0 24 24" fill="none" stroke="currentColor" stroke-width="2" stroke-linecap="round" stroke-linejoin="round" aria-hidden="true">
+      <path d="${ICON_PATHS[tone]}" />
+    </svg>
+    <div>
+      <h2>${title}</h2>
+      <p>${message}</p>
+      ${canRetry && html`<a href="?language=${language}">${PAGE_LABELS[language].retry}</a>`}
+    </div>
+  </section>`;
+}
+
+function renderSale({ order, business, earlierHashes }, language) {
+  const receipt = createReceipt(
+    { order, business, language, isPublic: true },
+    { formatCapitals: chineseNumerals.toMoney, parsePhone: parsePhoneNumberFromString },
+  );
+  return renderReceipt(receipt, { earlierHashes });
+}
+
+function createPageResponse(sale, language) {
+  const { brand, titles } = RECEIPT_LABELS[language];
+  const otherLanguage = RECEIPT_LANGUAGES.find(candidate => candidate !== language);
+  const body = html`<nav>
+      <b>${brand}</b>
+      <a href="?language=${otherLanguage}" lang="${otherLanguage}">${PAGE_LABELS[otherLanguage].languageName}</a>
+    </nav>
+    <main>${renderStatus(sale.status, language)} ${sale.order && renderSale(sale, language)}</main>`;
+  return {
+    status: STATUSES[sale.status].httpStatus ?? 200,
+    headers: PAGE_HEADERS,
+    body: renderDocument({ language, title: `${titles.sale} · ${brand}`, body }),
+  };
+}
+
+/** Returns the `status`, `headers` and `body` of a public page. Every failure is a page too. */
+export async function getReceiptPage(context, { token, language }) {
+  const ids = parseReceiptToken(token);
+  if (!ids) {
+    return createPageResponse({ status: 'malformed' }, language);
+  }
+  try {
+    const sale = await findPublicSale(context, ids);
+    return createPageResponse(sale ?? { status: 'not_found' }, language);
+  } catch (error) {
+    context.logger.error({ err: error }, 'receipt page failed');
+    return createPageResponse({ status: 'unavailable' }, language);
+  }
+}

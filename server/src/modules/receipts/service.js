@@ -1,0 +1,57 @@
+import { getUtcOffsetMinutes } from '../../business-time.js';
+import { readSnapshot } from '../../db/transactions.js';
+import { NotFoundError } from '../../errors.js';
+import { listRecordRevisions } from '../hash-chain/queries.js';
+import { readSignedPayload } from '../hash-chain/signed-payload.js';
+import { getVerifiedOrder } from '../trades/order-revisions.js';
+import { findIssuer } from './queries.js';
+
+const MAX_LISTED_REVISIONS = 50;
+
+function findVerifiedOrder(snapshot, orderId) {
+  return getVerifiedOrder(snapshot, orderId).catch(error => {
+    if (!(error instanceof NotFoundError)) {
+      throw error;
+    }
+  });
+}
+
+/** Selects the values to show: an altered or deleted order gives way to its signed record. */
+function selectOrderState(liveOrder, signedRecord) {
+  if (liveOrder && !liveOrder.isAltered) {
+    return { order: liveOrder, status: liveOrder.cancelledAt ? 'cancelled' : 'verified' };
+  }
+  if (!signedRecord) {
+    return { order: liveOrder, status: 'unsigned' };
+  }
+  const hasSignedCounterparty = liveOrder?.counterpartyId === signedRecord.counterpartyId;
+  return {
+    order: { ...signedRecord, counterparty: hasSignedCounterparty ? liveOrder.counterparty : null },
+    status: 'altered',
+  };
+}
+
+/** Returns `{ status, order, business, earlierHashes }`, or null when there is no such sale. */
+export function findPublicSale(context, { businessId, orderId }) {
+  return readSnapshot({ ...context, businessId }, async snapshot => {
+    const [business, liveOrder, [revision, ...earlierRevisions]] = await Promise.all([
+      findIssuer(snapshot),
+      findVerifiedOrder(snapshot, orderId),
+      listRecordRevisions(snapshot, { recordType: 'order', recordId: orderId, limit: MAX_LISTED_REVISIONS }),
+    ]);
+    const payload = revision && readSignedPayload(snapshot, revision);
+    const { order, status } = selectOrderState(liveOrder, payload && { ...payload.record, hash: revision.hash });
+    // The prices of a purchase are the business's costs.
+    if (order?.direction !== 'sale') {
+      return null;
+    }
+    return {
+      status,
+      order,
+      business: { ...business, utcOffsetMinutes: getUtcOffsetMinutes(business.timeZone, order.occurredAt) },
+      earlierHashes: earlierRevisions
+        .filter(earlierRevision => readSignedPayload(snapshot, earlierRevision))
+        .map(({ hash }) => hash),
+    };
+  });
+}
