@@ -18,6 +18,7 @@ import { orderRoutes } from './modules/orders/routes.js';
 import { collectionRoutes } from './modules/payment-collections/routes.js';
 import { planRoutes } from './modules/plans/routes.js';
 import { productRoutes } from './modules/products/routes.js';
+import { publicReceiptRoutes } from './modules/receipts/routes.js';
 import { reportRoutes } from './modules/reports/routes.js';
 import { linkedTradeRoutes } from './modules/trades/link-routes.js';
 import { paymentRoutes } from './modules/trades/payment-routes.js';
@@ -45,6 +46,7 @@ export const routes = [
   ...collectionRoutes,
   ...planRoutes,
   ...productRoutes,
+  ...publicReceiptRoutes,
   ...reportRoutes,
   ...linkedTradeRoutes,
   ...paymentRoutes,

@@ -82,7 +82,12 @@ export function registerRoute(app, route) {
         honoContext,
       });
       if (responseMediaType) {
-        return honoContext.body(result, { headers: { 'Content-Type': responseMediaType, 'X-Content-Type-Options': 'nosniff' } });
+        return honoContext.body(result, {
+          headers: {
+            'Content-Type': responseMediaType,
+            'X-Content-Type-Options': 'nosniff',
+          },
+        });
       }
       return honoContext.json(result ?? {});
     },

@@ -1,5 +1,6 @@
 import { beforeEach, expect, inject, test } from 'vitest';
 import { createTestBusiness, createTestMember } from '../support/businesses.js';
+import { createLinkedPair } from '../support/linked-trades.js';
 import { readSuccessBody } from '../support/requests.js';
 import { tamperWithDatabase } from '../support/tampering.js';
 import { createSale, postPayment } from '../support/trades.js';
@@ -43,6 +44,28 @@ test('lists who did what and when, newest first', async () => {
       payments: [{ method: 'cash', amountCents: 30 }],
     },
   ]);
+});
+
+test('gives the amount of a reversed payment', async () => {
+  await readSuccessBody(
+    business.post(`/payments/${order.payments[0].id}/reverse`, {
+      reason: 'Typo',
+    }),
+  );
+
+  expect((await listChanges())[0]).toMatchObject({
+    action: 'reverse_payment',
+    payments: [{ method: 'cash', amountCents: 30 }],
+  });
+});
+
+test("does not name the recipient's member who confirmed", async () => {
+  ({ seller: business, order } = await createLinkedPair());
+
+  expect((await listChanges())[0]).toMatchObject({
+    action: 'confirm',
+    member: null,
+  });
 });
 
 test("keeps a removed member's name", async () => {

@@ -3,6 +3,7 @@ import { beforeEach, expect, inject, test } from 'vitest';
 import { createDevConfig } from '../../dev/config.js';
 import { createTestApp, pool } from '../support/app.js';
 import { createTestBusiness } from '../support/businesses.js';
+import { createLinkedPair } from '../support/linked-trades.js';
 import { createProductionEnvironment } from '../support/production-server.js';
 import { readSuccessBody } from '../support/requests.js';
 import {
@@ -82,6 +83,21 @@ test('finds nothing in honest records', async () => {
 
   expect(await listFindings()).toEqual([]);
 });
+
+test.each(['seller', 'recipient'])(
+  "finds nothing in the %s's records of a linked trade",
+  async side => {
+    const pair = await createLinkedPair();
+    const payment = await readSuccessBody(
+      postPayment(pair.seller, pair.order, { amountCents: 50 }),
+    );
+    await readSuccessBody(
+      pair.seller.post(`/payments/${payment.id}/reverse`, { reason: 'Typo' }),
+    );
+
+    expect(await listFindings({ client: pair[side] })).toEqual([]);
+  },
+);
 
 test('finds nothing in a business without records', async () => {
   expect(await listFindings({ client: await createTestBusiness() })).toEqual(

@@ -4,8 +4,18 @@ import { beforeEach, expect, inject, test } from 'vitest';
 import { createLogger } from '../../src/logger.js';
 import { createTestApp } from '../support/app.js';
 import { createTestBusiness } from '../support/businesses.js';
-import { listOrderDeletions, tamperWithDatabase } from '../support/tampering.js';
-import { cancelOrder, createLot, createProduct, createSale, getOrder, postPayment } from '../support/trades.js';
+import {
+  listOrderDeletions,
+  tamperWithDatabase,
+} from '../support/tampering.js';
+import {
+  cancelOrder,
+  createLot,
+  createProduct,
+  createSale,
+  getOrder,
+  postPayment,
+} from '../support/trades.js';
 
 let logLines;
 let business;
@@ -16,15 +26,31 @@ beforeEach(async () => {
   const logger = createLogger('info', { write: line => logLines.push(line) });
   business = await createTestBusiness({ app: createTestApp({ logger }) });
   const product = await createProduct(business);
-  await createLot(business, product, { qty: '10', costCents: 1234, origin: 'Shouguang' });
+  await createLot(business, product, {
+    qty: '10',
+    costCents: 1234,
+    origin: 'Shouguang',
+  });
   order = await createSale(business, { product, qty: '10' });
 });
 
-async function fetchPage({ orderId = order.id, businessId = business.id, languages = 'en-GB', query = '' } = {}) {
-  const response = await business.app.fetchResponse(`/r/${createReceiptToken({ businessId, orderId })}${query}`, {
-    headers: { 'Accept-Language': languages },
-  });
-  return { status: response.status, headers: Object.fromEntries(response.headers), text: await response.text() };
+async function fetchPage({
+  orderId = order.id,
+  businessId = business.id,
+  languages = 'en-GB',
+  query = '',
+} = {}) {
+  const response = await business.app.fetchResponse(
+    `/r/${createReceiptToken({ businessId, orderId })}${query}`,
+    {
+      headers: { 'Accept-Language': languages },
+    },
+  );
+  return {
+    status: response.status,
+    headers: Object.fromEntries(response.headers),
+    text: await response.text(),
+  };
 }
 
 async function listAmounts() {
@@ -32,12 +58,31 @@ async function listAmounts() {
 }
 
 test('shows the voucher fields without sign-in', async () => {
-  await business.patch('/businesses/current', { stallNumber: 'B-17', address: '8 Market Road', contactPhone: '13900001234' });
+  await business.patch('/businesses/current', {
+    stallNumber: 'B-17',
+    address: '8 Market Road',
+    contactPhone: '13900001234',
+  });
 
   const { text } = await fetchPage();
 
-  const expectedTexts = ['Receipt verified', 'Test stall', 'East Market', 'B-17', '8 Market Road', '139 0000 1234', 'Tomato', 'Shouguang', '10 kg', '2027-01-09 04:00', '贰拾元整', order.hash];
-  expect(expectedTexts.filter(expected => !text.includes(expected))).toEqual([]);
+  const expectedTexts = [
+    'Receipt verified',
+    'Test stall',
+    'East Market',
+    'B-17',
+    '8 Market Road',
+    '139 0000 1234',
+    'Tomato',
+    'Shouguang',
+    '10 kg',
+    '2027-01-09 04:00',
+    '贰拾元整',
+    order.hash,
+  ];
+  expect(expectedTexts.filter(expected => !text.includes(expected))).toEqual(
+    [],
+  );
 });
 
 test('shows no payment, debt or cost', async () => {
@@ -64,7 +109,9 @@ test.each([
   [{ languages: '' }, 'zh-CN'],
   [{ languages: 'zh-CN', query: '?language=en' }, 'en'],
 ])('answers %j in %s', async (options, expected) => {
-  expect((await fetchPage(options)).text).toContain(`<html lang="${expected}">`);
+  expect((await fetchPage(options)).text).toContain(
+    `<html lang="${expected}">`,
+  );
 });
 
 test('says that the sale was cancelled', async () => {
@@ -74,7 +121,10 @@ test('says that the sale was cancelled', async () => {
 });
 
 test('shows the signed amounts of an altered order', async () => {
-  await tamperWithDatabase(inject('databaseUrl'), ['UPDATE trade_orders SET total_cents = 1 WHERE id = $1', order.id]);
+  await tamperWithDatabase(inject('databaseUrl'), [
+    'UPDATE trade_orders SET total_cents = 1 WHERE id = $1',
+    order.id,
+  ]);
 
   expect((await fetchPage()).text).toContain('Record altered');
   expect(await listAmounts()).toEqual(['¥2.00', '¥20.00']);
@@ -87,13 +137,19 @@ test('reports a deleted order as altered', async () => {
 });
 
 test('reports an order without a revision as unsigned', async () => {
-  await tamperWithDatabase(inject('databaseUrl'), ['DELETE FROM chain_revisions WHERE record_id = $1', order.id]);
+  await tamperWithDatabase(inject('databaseUrl'), [
+    'DELETE FROM chain_revisions WHERE record_id = $1',
+    order.id,
+  ]);
 
   expect((await fetchPage()).text).toContain('no valid signature');
 });
 
 test('explains that an unknown order may not have synced', async () => {
-  expect(await fetchPage({ orderId: randomUUID() })).toMatchObject({ status: 404, text: expect.stringContaining('back online') });
+  expect(await fetchPage({ orderId: randomUUID() })).toMatchObject({
+    status: 404,
+    text: expect.stringContaining('back online'),
+  });
 });
 
 test('has no page for a purchase', async () => {
@@ -103,17 +159,25 @@ test('has no page for a purchase', async () => {
 });
 
 test("has no page under another business's id", async () => {
-  expect((await fetchPage({ businessId: (await createTestBusiness()).id })).status).toBe(404);
+  expect(
+    (await fetchPage({ businessId: (await createTestBusiness()).id })).status,
+  ).toBe(404);
 });
 
 test('explains a truncated address', async () => {
-  expect((await fetchPage({ orderId: 'abc' })).text).toContain('This link is incomplete');
+  expect((await fetchPage({ orderId: 'abc' })).text).toContain(
+    'This link is incomplete',
+  );
 });
 
 test('allows only its own stylesheet', async () => {
   const { headers, text } = await fetchPage();
 
-  const styleHash = hash('sha256', text.match(/<style>(.*)<\/style>/s)[1], 'base64');
+  const styleHash = hash(
+    'sha256',
+    text.match(/<style>(.*)<\/style>/s)[1],
+    'base64',
+  );
   expect(headers['content-security-policy']).toBe(
     `default-src 'none'; style-src 'sha256-${styleHash}'; base-uri 'none'; form-action 'none'; frame-ancestors 'none'`,
   );

@@ -2,7 +2,11 @@ import { createReceiptToken } from '@dawnstall/domain/receipt-token';
 import { screen, waitFor } from '@testing-library/react-native';
 import QRCode from 'qrcode';
 import { createSale } from '../../../server/test/support/trades';
-import { addSaleLine, createStall, openNewSale } from '../../../test/orderForms';
+import {
+  addSaleLine,
+  createStall,
+  openNewSale,
+} from '../../../test/orderForms';
 import { pressButton, renderApp, selectTab } from '../../../test/renderApp';
 import { useOfflineQueueStore } from '../../store/offlineQueue';
 
@@ -18,7 +22,9 @@ async function openSyncedSale() {
 function waitForDocument(outputDocument, expectedMarkup) {
   return waitFor(() =>
     expect(outputDocument).toHaveBeenCalledWith(
-      expect.objectContaining({ html: expect.stringContaining(expectedMarkup) }),
+      expect.objectContaining({
+        html: expect.stringContaining(expectedMarkup),
+      }),
     ),
   );
 }
@@ -33,6 +39,8 @@ test("shares a receipt with the order's hash", async () => {
 
 test("prints a queued sale offline, with its public page's QR code", async () => {
   const { business, services } = await openNewSale();
+  await pressButton('Choose customer');
+  await pressButton(/Golden Wok/);
   await addSaleLine('10');
   services.network.setConnected(false);
   await pressButton('Save sale');
@@ -43,7 +51,10 @@ test("prints a queued sale offline, with its public page's QR code", async () =>
   const token = createReceiptToken({ businessId: business.id, orderId: id });
   await waitForDocument(
     services.pdf.printDocument,
-    await QRCode.toString(`${services.config.serverUrl}/r/${token}`, { type: 'svg', margin: 0 }),
+    await QRCode.toString(`${services.config.serverUrl}/r/${token}`, {
+      type: 'svg',
+      margin: 0,
+    }),
   );
 });
 
@@ -53,5 +64,7 @@ test('explains a failed conversion', async () => {
 
   await pressButton('Print receipt');
 
-  expect(await screen.findByText("Couldn't make the receipt")).toBeOnTheScreen();
+  expect(
+    await screen.findByText("Couldn't make the receipt"),
+  ).toBeOnTheScreen();
 });

@@ -30,7 +30,13 @@ export function FindingRow({ finding }) {
       }
       caption={t(`verification.findings.${failure}`)}
       badge={
-        recordedAt && <Caption>{t('verification.run.signedAt', { time: formatInstant(recordedAt, business) })}</Caption>
+        recordedAt && (
+          <Caption>
+            {t('verification.run.signedAt', {
+              time: formatInstant(recordedAt, business),
+            })}
+          </Caption>
+        )
       }
       onPress={
         createRoute && (() => navigation.navigate(...createRoute(recordId)))

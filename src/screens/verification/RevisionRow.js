@@ -48,10 +48,13 @@ export function RevisionRow({ revision: { change, hash }, counterpartyName }) {
   return (
     <ListRow
       leading={<IconAvatar icon={FilePen} {...ACTION_AVATARS[action]} />}
-      title={joinCaption(t([
-        `verification.history.actions.${action}`,
-        'verification.history.actions.other',
-      ]), action === 'issue' && formatAmount(change.totalCents))}
+      title={joinCaption(
+        t([
+          `verification.history.actions.${action}`,
+          'verification.history.actions.other',
+        ]),
+        action === 'issue' && formatAmount(change.totalCents),
+      )}
       caption={joinCaption(
         formatInstant(change.recordedAt, business, 'time'),
         actorName,

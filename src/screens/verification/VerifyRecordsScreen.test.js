@@ -31,7 +31,9 @@ function interruptSecondBatch() {
 }
 
 test("leads from the first bad record to that order's history", async () => {
-  await queryDatabase('UPDATE trade_lines SET qty = 9 WHERE order_id = $1', [order.id]);
+  await queryDatabase('UPDATE trade_lines SET qty = 9 WHERE order_id = $1', [
+    order.id,
+  ]);
   await openProfileMenuItem(business, 'Verify all records');
   await screen.findByText('1 problem found');
 

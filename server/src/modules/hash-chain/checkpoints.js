@@ -1,6 +1,10 @@
 // A chain that lost its tail is still consistent. Only a checkpoint kept on a device reveals it.
 import { readSnapshot, runBusinessTransaction } from '../../db/transactions.js';
-import { findChainHead, listChainRevisions, listRecordRevisions } from './queries.js';
+import {
+  findChainHead,
+  listChainRevisions,
+  listRecordRevisions,
+} from './queries.js';
 import { appendRevision, GENESIS_HASH } from './revisions.js';
 import { readSignedPayload } from './signed-payload.js';
 

@@ -17,10 +17,7 @@ function isLinked(revision, storedHashes) {
 }
 
 function listDifferences(signedRecord, record) {
-  const changes = diff(
-    signedRecord,
-    JSON.parse(canonicalize(record)),
-  );
+  const changes = diff(signedRecord, JSON.parse(canonicalize(record)));
   return changes.map(({ path, oldValue = null, value = null }) => ({
     path,
     recordedValue: oldValue,

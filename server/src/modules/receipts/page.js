@@ -2,7 +2,10 @@ import { hash } from 'node:crypto';
 import { html } from '@dawnstall/domain/html';
 import { createReceipt } from '@dawnstall/domain/receipt';
 import { renderDocument, renderReceipt } from '@dawnstall/domain/receipt-html';
-import { RECEIPT_LABELS, RECEIPT_LANGUAGES } from '@dawnstall/domain/receipt-labels';
+import {
+  RECEIPT_LABELS,
+  RECEIPT_LANGUAGES,
+} from '@dawnstall/domain/receipt-labels';
 import { RECEIPT_STYLESHEET } from '@dawnstall/domain/receipt-stylesheet';
 import { parseReceiptToken } from '@dawnstall/domain/receipt-token';
 import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
@@ -31,9 +34,21 @@ const ICON_PATHS = {
 };
 
 function renderStatus(status, language) {
-  const { tone, canRetry, [language]: [title, message] } = STATUSES[status];
+  const {
+    tone,
+    canRetry,
+    [language]: [title, message],
+  } = STATUSES[status];
   return html`<section class="status ${tone}">
-    <svg viewBox="0 0 24 24" fill="none" stroke="currentColor" stroke-width="2" stroke-linecap="round" stroke-linejoin="round" aria-hidden="true">
+    <svg
+      viewBox="0 0 24 24"
+      fill="none"
+      stroke="currentColor"
+      stroke-width="2"
+      stroke-linecap="round"
+      stroke-linejoin="round"
+      aria-hidden="true"
+    >
       <path d="${ICON_PATHS[tone]}" />
     </svg>
     <div>
@@ -47,23 +62,37 @@ function renderStatus(status, language) {
 function renderSale({ order, business, earlierHashes }, language) {
   const receipt = createReceipt(
     { order, business, language, isPublic: true },
-    { formatCapitals: chineseNumerals.toMoney, parsePhone: parsePhoneNumberFromString },
+    {
+      formatCapitals: chineseNumerals.toMoney,
+      parsePhone: parsePhoneNumberFromString,
+    },
   );
   return renderReceipt(receipt, { earlierHashes });
 }
 
 function createPageResponse(sale, language) {
   const { brand, titles } = RECEIPT_LABELS[language];
-  const otherLanguage = RECEIPT_LANGUAGES.find(candidate => candidate !== language);
+  const otherLanguage = RECEIPT_LANGUAGES.find(
+    candidate => candidate !== language,
+  );
   const body = html`<nav>
       <b>${brand}</b>
-      <a href="?language=${otherLanguage}" lang="${otherLanguage}">${PAGE_LABELS[otherLanguage].languageName}</a>
+      <a href="?language=${otherLanguage}" lang="${otherLanguage}"
+        >${PAGE_LABELS[otherLanguage].languageName}</a
+      >
     </nav>
-    <main>${renderStatus(sale.status, language)} ${sale.order && renderSale(sale, language)}</main>`;
+    <main>
+      ${renderStatus(sale.status, language)}
+      ${sale.order && renderSale(sale, language)}
+    </main>`;
   return {
     status: STATUSES[sale.status].httpStatus ?? 200,
     headers: PAGE_HEADERS,
-    body: renderDocument({ language, title: `${titles.sale} · ${brand}`, body }),
+    body: renderDocument({
+      language,
+      title: `${titles.sale} · ${brand}`,
+      body,
+    }),
   };
 }
 

@@ -21,10 +21,13 @@ export const publicReceiptRoutes = [
     method: 'get',
     path: '/r/{token}',
     operationId: 'getReceiptPage',
-    summary: "Get a sale's public receipt page, verified against the hash chain",
+    summary:
+      "Get a sale's public receipt page, verified against the hash chain",
     access: 'public',
     params: z.object({
-      token: z.string().describe('The business id and the order id, without hyphens'),
+      token: z
+        .string()
+        .describe('The business id and the order id, without hyphens'),
     }),
     query: z.object({ language: z.enum(RECEIPT_LANGUAGES).optional() }),
     responseMediaType: 'text/html; charset=utf-8',
@@ -34,7 +37,9 @@ export const publicReceiptRoutes = [
         language: query.language ?? negotiateLanguage(honoContext),
       });
       honoContext.status(status);
-      Object.entries(headers).forEach(([name, value]) => honoContext.header(name, value));
+      Object.entries(headers).forEach(([name, value]) =>
+        honoContext.header(name, value),
+      );
       return body;
     },
   },

@@ -19,14 +19,21 @@ function findVerifiedOrder(snapshot, orderId) {
 /** Selects the values to show: an altered or deleted order gives way to its signed record. */
 function selectOrderState(liveOrder, signedRecord) {
   if (liveOrder && !liveOrder.isAltered) {
-    return { order: liveOrder, status: liveOrder.cancelledAt ? 'cancelled' : 'verified' };
+    return {
+      order: liveOrder,
+      status: liveOrder.cancelledAt ? 'cancelled' : 'verified',
+    };
   }
   if (!signedRecord) {
     return { order: liveOrder, status: 'unsigned' };
   }
-  const hasSignedCounterparty = liveOrder?.counterpartyId === signedRecord.counterpartyId;
+  const hasSignedCounterparty =
+    liveOrder?.counterpartyId === signedRecord.counterpartyId;
   return {
-    order: { ...signedRecord, counterparty: hasSignedCounterparty ? liveOrder.counterparty : null },
+    order: {
+      ...signedRecord,
+      counterparty: hasSignedCounterparty ? liveOrder.counterparty : null,
+    },
     status: 'altered',
   };
 }
@@ -34,13 +41,21 @@ function selectOrderState(liveOrder, signedRecord) {
 /** Returns `{ status, order, business, earlierHashes }`, or null when there is no such sale. */
 export function findPublicSale(context, { businessId, orderId }) {
   return readSnapshot({ ...context, businessId }, async snapshot => {
-    const [business, liveOrder, [revision, ...earlierRevisions]] = await Promise.all([
-      findIssuer(snapshot),
-      findVerifiedOrder(snapshot, orderId),
-      listRecordRevisions(snapshot, { recordType: 'order', recordId: orderId, limit: MAX_LISTED_REVISIONS }),
-    ]);
+    const [business, liveOrder, [revision, ...earlierRevisions]] =
+      await Promise.all([
+        findIssuer(snapshot),
+        findVerifiedOrder(snapshot, orderId),
+        listRecordRevisions(snapshot, {
+          recordType: 'order',
+          recordId: orderId,
+          limit: MAX_LISTED_REVISIONS,
+        }),
+      ]);
     const payload = revision && readSignedPayload(snapshot, revision);
-    const { order, status } = selectOrderState(liveOrder, payload && { ...payload.record, hash: revision.hash });
+    const { order, status } = selectOrderState(
+      liveOrder,
+      payload && { ...payload.record, hash: revision.hash },
+    );
     // The prices of a purchase are the business's costs.
     if (order?.direction !== 'sale') {
       return null;
@@ -48,7 +63,13 @@ export function findPublicSale(context, { businessId, orderId }) {
     return {
       status,
       order,
-      business: { ...business, utcOffsetMinutes: getUtcOffsetMinutes(business.timeZone, order.occurredAt) },
+      business: {
+        ...business,
+        utcOffsetMinutes: getUtcOffsetMinutes(
+          business.timeZone,
+          order.occurredAt,
+        ),
+      },
       earlierHashes: earlierRevisions
         .filter(earlierRevision => readSignedPayload(snapshot, earlierRevision))
         .map(({ hash }) => hash),
