@@ -15,13 +15,14 @@ import { Touchable } from '../Touchable';
 import {
   formatPlanCaption,
   getOrderUsageTone,
+  getPlanStatus,
   SUBSCRIPTION_TONES,
 } from './formatPlan';
 
 function FreePanel({ plan }) {
   const { t } = useTranslation();
   const canBuy = useCapability('manageBusiness');
-  const buyLabel = plan.subscription ? t('plan.renew') : t('plan.upgrade');
+  const buyLabel = plan.planExpiresAt ? t('plan.renew') : t('plan.upgrade');
   return (
     <ProgressPanel
       label={joinCaption(
@@ -41,7 +42,7 @@ function FreePanel({ plan }) {
 function ProPanel({ plan }) {
   const { t } = useTranslation();
   const business = useBusiness();
-  const { status } = plan.subscription;
+  const status = getPlanStatus(plan);
   const tone = SUBSCRIPTION_TONES[status];
   return (
     <Row style={[styles.panel, { backgroundColor: tones[tone].background }]}>

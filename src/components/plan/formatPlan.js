@@ -19,20 +19,28 @@ export function getOrderUsageTone({ orderCount }) {
   return orderCount >= ORDER_WARNING_THRESHOLD ? 'warning' : 'info';
 }
 
-/** Describes when the subscription renews or ends, or the free limits when there is none. */
-export function formatPlanCaption({ subscription }, business) {
-  if (!subscription) {
+/** Returns `active`, `grace` or `expired`, or null for a business that has never paid. */
+export function getPlanStatus({ planTier, planExpiresAt, subscription }) {
+  if (planTier === 'pro') {
+    return subscription?.status === 'grace' ? 'grace' : 'active';
+  }
+  return planExpiresAt && 'expired';
+}
+
+/** Describes when the paid plan renews or ends, or else the free limits. */
+export function formatPlanCaption(plan, business) {
+  const status = getPlanStatus(plan);
+  if (!status) {
     return t('plan.freeCaption', {
       memberLimit: FREE_MEMBER_LIMIT,
       orderLimit: FREE_MONTHLY_ORDER_LIMIT,
     });
   }
-  const { status, willRenew, expiresAt } = subscription;
-  const date = formatInstant(expiresAt, business, 'date');
+  const date = formatInstant(plan.planExpiresAt, business, 'date');
   if (status === 'expired') {
     return t('plan.endedOn', { date });
   }
-  return status === 'active' && willRenew
+  return status === 'active' && plan.subscription?.willRenew
     ? t('plan.renewsOn', { date })
     : t('plan.validUntil', { date });
 }

@@ -14,7 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { usePlanQuery } from '../../api/plan';
 import { useBusiness } from '../../store/session';
 import { formatInstant } from '../../utils/formatDates';
-import { getOrderUsageTone } from './formatPlan';
+import { getOrderUsageTone, getPlanStatus } from './formatPlan';
 
 /** How long Home mentions an expiry that has made no member read-only. */
 const EXPIRY_REMINDER_MS = 7 * DAY_MS;
@@ -33,12 +33,13 @@ function createReadOnlyItem({ t, business }) {
 
 function createSubscriptionItem({ t, business, plan }) {
   if (
-    !plan?.subscription ||
+    !plan ||
     !hasCapability(business.permission, 'manageBusiness')
   ) {
     return null;
   }
-  const { status, expiresAt } = plan.subscription;
+  const status = getPlanStatus(plan);
+  const expiresAt = plan.planExpiresAt;
   if (status === 'grace') {
     return {
       id: 'planGrace',

@@ -11,6 +11,7 @@ import { Card } from '../../components/Card';
 import {
   formatPlanCaption,
   getOrderUsageTone,
+  getPlanStatus,
   SUBSCRIPTION_TONES,
 } from '../../components/plan/formatPlan';
 import { ProgressPanel } from '../../components/ProgressPanel';
@@ -59,7 +60,7 @@ export function CurrentPlanCard({ plan }) {
   const { t } = useTranslation();
   const business = useBusiness();
   const isFree = plan.planTier === 'free';
-  const status = plan.subscription?.status;
+  const status = getPlanStatus(plan);
   return (
     <Card>
       <Row gap="md">

@@ -60,7 +60,7 @@ export function PurchaseFooter({ plan, checkout }) {
           />
         </Row>
         <Button
-          label={plan.subscription ? t('plan.buyAgain') : t('plan.buy')}
+          label={plan.planExpiresAt ? t('plan.buyAgain') : t('plan.buy')}
           icon={Crown}
           isBusy={!product || purchase.isRunning || restoration.isRunning}
           onPress={purchase.run}
@@ -72,6 +72,9 @@ export function PurchaseFooter({ plan, checkout }) {
 
 export function ManagementFooter({ plan: { subscription } }) {
   const { t } = useTranslation();
+  if (!subscription) {
+    return null;
+  }
   const isInGrace = subscription.status === 'grace';
   return (
     <Footer>

@@ -25,7 +25,7 @@ function useWarning(plan, refusal) {
   if (plan.planTier === 'pro') {
     const date = formatInstant(plan.planExpiresAt, business, 'monthDay');
     return (
-      plan.subscription.status === 'grace' && t('plan.graceMessage', { date })
+      plan.subscription?.status === 'grace' && t('plan.graceMessage', { date })
     );
   }
   if (business.isReadOnly) {

@@ -111,14 +111,15 @@ export async function applyAppStoreNotification(context, { signedPayload }) {
   const report = await getVerifier(context, store)
     .verifyNotification(signedPayload)
     .catch(error => {
-      throw new ApiError(401, 'invalid_signature', error.message);
+      throw new ApiError(401, 'unauthenticated', error.message);
     });
   if (report) {
     await applyStoreReport(context, { ...report, store });
   }
 }
 
-async function checkSubscription(context, subscription) {
+/** Reads a Play subscription again, or announces the expiry of any other to the members. */
+export async function checkSubscription(context, subscription) {
   const { store, storeKey, expiresAt } = subscription;
   try {
     await (context.providers.storeVerifiers?.[store]?.isPolled
@@ -137,12 +138,20 @@ async function checkSubscription(context, subscription) {
   }
 }
 
-/** Reads each due Play subscription again, and announces the expiry of any other to its members. */
-export async function checkDueSubscriptions(context) {
+async function checkDueSubscriptions(context, signal) {
   const now = context.clock.getInstant();
   const claim = { now, retryAt: addMilliseconds(now, CHECK_RETRY_DELAY_MS) };
-  let subscription;
-  while ((subscription = await claimDueSubscription(context, claim))) {
+  while (!signal.aborted) {
+    const subscription = await claimDueSubscription(context, claim);
+    if (!subscription) {
+      return;
+    }
     await checkSubscription(context, subscription);
   }
 }
+
+export const subscriptionCheckJob = {
+  name: 'subscription-check',
+  intervalMs: 60_000,
+  run: checkDueSubscriptions,
+};

@@ -59,12 +59,16 @@ export async function countMembers({ db, businessId }) {
   return count;
 }
 
-/** Stops counting at the free limit. */
+/** Stops counting at the free limit. A purchase that another business issued does not count. */
 export async function countIssuedOrders({ db, businessId }, startInstant) {
   const { count } = await db.queryRow(sql`
     SELECT count(*) FROM (
       SELECT FROM trade_orders trade_order
       WHERE business_id = ${businessId} AND created_at >= ${startInstant} AND cancelled_at IS NULL
+        AND (direction = 'sale' OR (
+          SELECT status FROM order_links
+          WHERE order_id = trade_order.id AND recipient_business_id = trade_order.business_id
+        ) IS NULL)
       ORDER BY created_at LIMIT ${FREE_MONTHLY_ORDER_LIMIT}
     ) counted_orders`);
   return count;
