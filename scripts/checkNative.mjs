@@ -3,6 +3,7 @@ import {
   checkAndroidPermissions,
   checkAndroidResources,
 } from './native/android.mjs';
+import { checkBillingModule } from './native/appModules.mjs';
 import {
   checkInfoPlistTranslations,
   checkXcodeProject,
@@ -18,6 +19,7 @@ const CHECKS = {
   'Info.plist translations': checkInfoPlistTranslations,
   autolinking: checkAutolinking,
   codegen: checkCodegen,
+  'billing module': checkBillingModule,
 };
 
 for (const [name, runCheck] of Object.entries(CHECKS)) {
