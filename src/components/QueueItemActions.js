@@ -1,3 +1,4 @@
+import { PLAN_ERROR_CODES } from '@dawnstall/domain/plans';
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -60,12 +61,17 @@ export function QueueItemActions({ queueItem, onDiscard }) {
       }),
     { onError: showError },
   );
+  const planAction = PLAN_ERROR_CODES.includes(queueItem.error?.code) && {
+    label: t('plan.view'),
+    onPress: () => navigation.navigate('Plan', { refusal: queueItem.error }),
+  };
   const isDraft = queueItem.syncStatus === 'draft';
   return (
     <Column gap="xs">
       <Notice
         tone={isDraft ? 'warning' : 'error'}
         message={formatQueueError(queueItem)}
+        action={planAction}
       />
       <Row isSpread canWrap>
         {isUnsynced(queueItem) && !isStalled && (

@@ -1,19 +1,31 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useProfileQuery } from '../api/profile';
 import { CreateBusinessScreen } from '../screens/auth/CreateBusinessScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
+import { ReadOnlyGuard } from '../screens/plan/ReadOnlyGuard';
 import { DeleteAccountScreen } from '../screens/profile/DeleteAccountScreen';
 import { useSessionStore } from '../store/session';
 import { colors } from '../theme';
 import { businessScreens } from './businessScreens';
 import { useAccessChangeDialog } from './useAccessChangeDialog';
+import { usePlanEffects } from './usePlanEffects';
 
 const Stack = createNativeStackNavigator();
 const NAVIGATION_THEME = {
   ...DefaultTheme,
   colors: { ...DefaultTheme.colors, background: colors.page },
 };
+/** The routes that add or change a record, other than a payment. */
+const FORM_ROUTE_NAME = /Form$|^(NewSale|ReceiveStock|StarterCatalogue)$/;
+
+function renderScreenLayout({ route, children }) {
+  return FORM_ROUTE_NAME.test(route.name) ? (
+    <ReadOnlyGuard>{children}</ReadOnlyGuard>
+  ) : (
+    children
+  );
+}
 
 function selectScreens({ isSignedIn, businessId }) {
   if (!isSignedIn) {
@@ -29,12 +41,14 @@ function selectScreens({ isSignedIn, businessId }) {
 export function RootNavigator() {
   const isSignedIn = useSessionStore(state => state.token !== null);
   const businessId = useSessionStore(state => state.businessId);
+  const navigationRef = useNavigationContainerRef();
   useProfileQuery();
   useAccessChangeDialog();
+  usePlanEffects(navigationRef);
   // The key discards every screen's state when the business changes.
   return (
-    <NavigationContainer key={businessId} theme={NAVIGATION_THEME}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <NavigationContainer key={businessId} ref={navigationRef} theme={NAVIGATION_THEME}>
+      <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }}>
         {Object.entries(selectScreens({ isSignedIn, businessId })).map(
           ([name, component]) => (
             <Stack.Screen key={name} name={name} component={component} />

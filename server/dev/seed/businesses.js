@@ -6,6 +6,7 @@ import {
 import { createBusiness } from '../../src/modules/members/create-business.js';
 import { productInputSchema } from '../../src/modules/products/schemas.js';
 import { createProduct } from '../../src/modules/products/service.js';
+import { setSubscriptionStatus } from '../fakes/stores.js';
 import { SAMPLE_BUSINESSES } from './sample-data.js';
 
 /** Creates the login's business. Returns its sample data with ids, and its owner's `context`. */
@@ -22,6 +23,7 @@ export async function createSampleBusiness(userContext, { role, name }) {
     businessId: business.id,
     permission: 'owner',
   };
+  await setSubscriptionStatus(context, 'active');
   const [walkIn] = (await listCounterparties(context, { limit: 1 })).items;
   const products = sample.products.map(product => ({
     id: randomUUID(),

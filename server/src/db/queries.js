@@ -1,11 +1,28 @@
+import { FREE_MEMBER_LIMIT } from '@dawnstall/domain/plans';
 import sql from 'sql-template-tag';
 
 const FOREIGN_KEY_VIOLATION = '23503';
 
 export function lockBusiness({ db, businessId }) {
   return db.queryRow(sql`
-    SELECT id, time_zone, day_cutoff_minutes FROM businesses
+    SELECT id, time_zone, day_cutoff_minutes, plan_expires_at FROM businesses
     WHERE id = ${businessId} FOR NO KEY UPDATE`);
+}
+
+/** Lists the active members other than the owner and the longest-standing one. */
+export function listMembersBeyondFreeLimit({ db }, businessId) {
+  return db.queryRows(sql`
+    SELECT user_id FROM members WHERE business_id = ${businessId} AND status = 'active'
+    ORDER BY permission <> 'owner', joined_at, created_at, id OFFSET ${FREE_MEMBER_LIMIT}`);
+}
+
+/** Tells whether the open transaction has run a write statement on one of `tableNames`. */
+export async function hasWrittenTable({ db }, tableNames) {
+  const { exists } = await db.queryRow(sql`
+    SELECT EXISTS (
+      SELECT FROM pg_locks WHERE pid = pg_backend_pid() AND mode = 'RowExclusiveLock'
+        AND relation = ANY (${tableNames}::regclass[]))`);
+  return exists;
 }
 
 /** Stores the key, and returns the row that it already had, if any. Needs the business lock. */

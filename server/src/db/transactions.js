@@ -3,6 +3,7 @@ import { RuleError } from '@dawnstall/domain/errors';
 import canonicalize from 'canonicalize';
 import { markBusinessChanged } from '../realtime/events.js';
 import { claimIdempotencyKey, lockBusiness } from './queries.js';
+import { assertOperationAllowed, assertWritesAllowed } from './read-only.js';
 
 /** Runs `callback` with a context whose reads all see the same committed state. */
 export function readSnapshot(context, callback) {
@@ -28,9 +29,11 @@ function runWithBusinessLock(context, callback) {
  * devices refetch, so a read uses `readSnapshot` instead.
  */
 export function runBusinessTransaction(context, callback) {
-  return runWithBusinessLock(context, transaction => {
+  return runWithBusinessLock(context, async transaction => {
     markBusinessChanged(transaction);
-    return callback(transaction);
+    const result = await callback(transaction);
+    await assertWritesAllowed(transaction);
+    return result;
   });
 }
 
@@ -56,7 +59,9 @@ export function runLinkedTransaction(context, otherBusinessId, callback) {
       now,
     }));
     transactions.forEach(markBusinessChanged);
-    return callback(...transactions);
+    const result = await callback(...transactions);
+    await assertWritesAllowed(transactions[0]);
+    return result;
   });
 }
 
@@ -96,6 +101,7 @@ export function createIdempotently(
     if (await isRepeatedRequest(transaction, operation, content)) {
       return load(transaction, content.id);
     }
+    await assertOperationAllowed(transaction, operation);
     markBusinessChanged(transaction);
     return create(transaction);
   });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createTestApp } from './app.js';
 import { addMember } from './members.js';
+import { upgradeAtMemberLimit } from './plans.js';
 import { generatePhone, readSuccessBody } from './requests.js';
 
 /** Signs a new user in. Returns the user with a client that carries their token. */
@@ -43,6 +44,7 @@ export async function createTestBusiness({ app, ...overrides } = {}) {
 /** Adds a member to `business`. Returns its `memberId` with a client that acts as that member. */
 export async function createTestMember(business, permission) {
   const user = await createTestUser(business.app);
+  await upgradeAtMemberLimit(business);
   const member = await addMember(business, user, {
     phone: user.phone,
     permission,

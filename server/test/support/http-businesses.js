@@ -1,6 +1,7 @@
 // Creates users and businesses on a running development server, for the app's tests.
 import { randomUUID } from 'node:crypto';
 import { addMember } from './members.js';
+import { upgradeAtMemberLimit } from './plans.js';
 import { generatePhone, readSuccessBody } from './requests.js';
 
 function createHttpClient(headers = {}) {
@@ -78,6 +79,7 @@ export async function createHttpBusiness(overrides) {
 /** Adds a member to `business`. Returns its `memberId` with a client that acts as that member. */
 export async function createHttpMember(business, permission, overrides) {
   const session = await createHttpSession();
+  await upgradeAtMemberLimit(business);
   const member = await addMember(business, createUserClient(session), {
     phone: session.user.phone,
     permission,

@@ -1,4 +1,5 @@
 // Needs only an HTTP client, so the app's tests use it too.
+import { FREE_MEMBER_LIMIT } from '@dawnstall/domain/plans';
 import { readSuccessBody } from './requests.js';
 import { createCounterparty, createProduct, createSale } from './trades.js';
 
@@ -15,6 +16,13 @@ export function upgradeBusiness(business) {
 
 export function getPlan(business) {
   return readSuccessBody(business.get('/plan'));
+}
+
+export async function upgradeAtMemberLimit(business) {
+  const { planTier, memberCount } = await getPlan(business);
+  if (planTier === 'free' && memberCount >= FREE_MEMBER_LIMIT) {
+    await upgradeBusiness(business);
+  }
 }
 
 /**

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Lock from 'lucide-react-native/icons/lock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../store/connection';
 import { useQueueItems } from '../../store/offlineQueue';
+import { useBusiness } from '../../store/session';
 import { radii, sizes, spacing, tones } from '../../theme';
 import { joinCaption } from '../../utils/formatNames';
 import { Text } from '../Text';
@@ -14,6 +16,7 @@ import { Touchable } from '../Touchable';
 function useBannerContent() {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const isReadOnly = useBusiness()?.isReadOnly;
   const pendingCount = useQueueItems(
     item => item.syncStatus === 'pending',
   ).length;
@@ -37,12 +40,20 @@ function useBannerContent() {
       ),
     };
   }
+  if (isReadOnly) {
+    return {
+      tone: 'warning',
+      Icon: Lock,
+      message: t('plan.readOnly.banner'),
+      routeName: 'Plan',
+    };
+  }
   return pendingText
     ? { tone: 'info', Icon: CloudUpload, message: pendingText }
     : null;
 }
 
-/** Shows that the phone is offline or has unsynced records, and opens the queue. */
+/** Shows that the phone is offline, has unsynced records or is read-only, and opens the details. */
 export function SyncBanner({ isRounded }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -50,10 +61,10 @@ export function SyncBanner({ isRounded }) {
   if (!content) {
     return null;
   }
-  const { tone, Icon, message } = content;
+  const { tone, Icon, message, routeName = 'SyncQueue' } = content;
   return (
     <Touchable
-      onPress={() => navigation.navigate('SyncQueue')}
+      onPress={() => navigation.navigate(routeName)}
       style={[
         styles.banner,
         isRounded && styles.rounded,

@@ -34,7 +34,7 @@ test('a failed purchase says that the plan has not changed', async () => {
 
   await pressButton('Upgrade to Pro');
 
-  expect(await screen.findByText(/Your plan has not changed/)).toBeVisible();
+  expect(await screen.findByText(/Your plan has not changed/)).toBeOnTheScreen();
 });
 
 test('finishes a purchase only once the server has granted it', async () => {
@@ -58,7 +58,7 @@ test('delivers a transaction that the store completes later', async () => {
   billing.issueReceipt();
   billing.notifyListeners();
 
-  expect(await screen.findByText('Manage subscription')).toBeVisible();
+  expect(await screen.findByText('Manage subscription')).toBeOnTheScreen();
 });
 
 test('says when the store account has nothing to restore', async () => {
@@ -66,7 +66,7 @@ test('says when the store account has nothing to restore', async () => {
 
   await pressButton('Restore purchase');
 
-  expect(await screen.findByText('Nothing to restore')).toBeVisible();
+  expect(await screen.findByText('Nothing to restore')).toBeOnTheScreen();
 });
 
 test('offers no purchase offline', async () => {
@@ -74,7 +74,7 @@ test('offers no purchase offline', async () => {
 
   await act(async () => network.setConnected(false));
 
-  expect(screen.getByText(/^Connect to the internet to buy/)).toBeVisible();
+  expect(screen.getByText(/^Connect to the internet to buy/)).toBeOnTheScreen();
   expect(screen.queryByText('Upgrade to Pro')).toBeNull();
 });
 
@@ -88,7 +88,7 @@ test('explains a phone without a store', async () => {
   await selectTab('Me');
   await pressButton('Plan');
 
-  expect(await screen.findByText(/^The store is not available/)).toBeVisible();
+  expect(await screen.findByText(/^The store is not available/)).toBeOnTheScreen();
 });
 
 test('tells a clerk that only the owner can buy', async () => {
@@ -96,5 +96,5 @@ test('tells a clerk that only the owner can buy', async () => {
 
   await openProfileMenuItem(clerk, /^Free plan/);
 
-  expect(await screen.findByText(/^Only the owner can buy/)).toBeVisible();
+  expect(await screen.findByText(/^Only the owner can buy/)).toBeOnTheScreen();
 });

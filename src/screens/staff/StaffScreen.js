@@ -1,9 +1,11 @@
 import { STAFF_PERMISSIONS } from '@dawnstall/domain/permissions';
 import { useNavigation } from '@react-navigation/native';
+import Lock from 'lucide-react-native/icons/lock';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { useMembersQuery } from '../../api/members';
+import { usePlanQuery } from '../../api/plan';
 import { IconAvatar, InitialsAvatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
@@ -23,7 +25,7 @@ const PERMISSION_TONES = {
   clerk: 'success',
 };
 
-function MemberRow({ member }) {
+function MemberRow({ member, isReadOnly }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, name, permission } = member;
@@ -35,6 +37,7 @@ function MemberRow({ member }) {
       }
       title={name ?? phone}
       caption={name ? phone : t('staff.addName')}
+      badge={isReadOnly && <Badge label={t('plan.readOnly.label')} icon={Lock} tone="warning" />}
       onPress={() => navigation.navigate('MemberForm', { memberId: id })}
     >
       <Badge
@@ -47,6 +50,7 @@ function MemberRow({ member }) {
 
 function MemberSection({ members, status }) {
   const { t } = useTranslation();
+  const readOnlyUserIds = usePlanQuery().data?.readOnlyUserIds ?? [];
   const sectionMembers = members.filter(member => member.status === status);
   return (
     sectionMembers.length > 0 && (
@@ -59,7 +63,7 @@ function MemberSection({ members, status }) {
         />
         <RowCard>
           {sectionMembers.map(member => (
-            <MemberRow key={member.id} member={member} />
+            <MemberRow key={member.id} member={member} isReadOnly={readOnlyUserIds.includes(member.userId)} />
           ))}
         </RowCard>
       </>

@@ -19,7 +19,7 @@ export function listUserBusinesses({ db, userId }) {
   return db.queryRows(sql`
     SELECT business.id, business.name, role, market, stall_number, address, contact_phone,
       owner_id, time_zone, day_cutoff_minutes, business.created_at, member.permission,
-      member.name AS member_name
+      member.name AS member_name, plan_expires_at
     FROM members member
     JOIN businesses business ON business.id = member.business_id
     WHERE member.user_id = ${userId} AND member.status = 'active'

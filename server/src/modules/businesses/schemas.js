@@ -1,5 +1,6 @@
 import { MAX_NOTE_LENGTH } from '@dawnstall/domain/limits';
 import { BUSINESS_ROLES, PERMISSIONS } from '@dawnstall/domain/permissions';
+import { PLAN_TIERS } from '@dawnstall/domain/plans';
 import { z } from '@hono/zod-openapi';
 import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import { createTextSchema, idSchema, nameSchema } from '../../http/schemas.js';
@@ -58,6 +59,11 @@ export const businessSchema = profileSchema
     timeZone: z.string(),
     utcOffsetMinutes: z.int(),
     dayCutoffMinutes: z.int(),
+    planTier: z.enum(PLAN_TIERS),
+    planExpiresAt: z.iso.datetime().nullable(),
+    isReadOnly: z
+      .boolean()
+      .describe('True when the expiry of the plan has made the caller read-only'),
     permission: z
       .enum(PERMISSIONS)
       .describe("The caller's permission in this business"),

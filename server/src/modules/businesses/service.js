@@ -1,5 +1,7 @@
 import { RuleError } from '@dawnstall/domain/errors';
+import { getPlanTier } from '@dawnstall/domain/plans';
 import { getUtcOffsetMinutes } from '../../business-time.js';
+import { isReadOnlyMember } from '../../db/read-only.js';
 import { runBusinessTransaction } from '../../db/transactions.js';
 import { publishEvent } from '../../realtime/events.js';
 import * as queries from './queries.js';
@@ -8,13 +10,15 @@ export { closeBusiness } from './queries.js';
 
 export async function listUserBusinesses(context) {
   const businesses = await queries.listUserBusinesses(context);
-  return businesses.map(business => ({
-    ...business,
-    utcOffsetMinutes: getUtcOffsetMinutes(
-      business.timeZone,
-      context.clock.getInstant(),
-    ),
-  }));
+  const now = context.clock.getInstant();
+  return Promise.all(
+    businesses.map(async business => ({
+      ...business,
+      utcOffsetMinutes: getUtcOffsetMinutes(business.timeZone, now),
+      planTier: getPlanTier(business, now),
+      isReadOnly: await isReadOnlyMember({ ...context, business, now }),
+    })),
+  );
 }
 
 export async function getCurrentBusiness(context) {

@@ -6,6 +6,7 @@ import {
 import { requireRecord } from '../../errors.js';
 import { createPage } from '../../http/pagination.js';
 import { publishEvent } from '../../realtime/events.js';
+import { assertBelowMemberLimit } from '../subscriptions/limits.js';
 import { readProfile } from './profile.js';
 import * as queries from './queries.js';
 
@@ -40,6 +41,7 @@ async function insertInvitation(transaction, input) {
       `phone belongs to member (${existingMember.id}) with status (${existingMember.status})`,
     );
   }
+  await assertBelowMemberLimit(transaction);
   return queries.insertMember(transaction, { ...input, status: 'invited' });
 }
 

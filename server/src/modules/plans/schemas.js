@@ -1,5 +1,6 @@
 import { PLAN_TIERS, STORES } from '@dawnstall/domain/plans';
 import { z } from '@hono/zod-openapi';
+import { idSchema } from '../../http/schemas.js';
 import { subscriptionSchema } from '../subscriptions/schemas.js';
 
 const MAX_PROOF_LENGTH = 16_384;
@@ -32,6 +33,7 @@ export const planSchema = z
       .int()
       .describe("This month's uncancelled orders, up to the free limit"),
     orderResetDate: z.iso.date(),
+    readOnlyUserIds: z.array(idSchema),
     stores: z
       .array(z.enum(STORES))
       .describe('The stores whose receipts this server can verify'),

@@ -1,4 +1,5 @@
 import { getPlanTier } from '@dawnstall/domain/plans';
+import { listReadOnlyUserIds } from '../../db/read-only.js';
 import { readSnapshot } from '../../db/transactions.js';
 import { findOpenBusiness } from '../businesses/plan-queries.js';
 import { getUsage } from '../subscriptions/limits.js';
@@ -8,15 +9,17 @@ export function getPlan(context) {
   return readSnapshot(context, async snapshot => {
     const business = await findOpenBusiness(snapshot, context.businessId);
     const now = context.clock.getInstant();
-    const [subscription, usage] = await Promise.all([
+    const [subscription, usage, readOnlyUserIds] = await Promise.all([
       findSubscription({ ...snapshot, now }),
       getUsage({ ...snapshot, business, now }),
+      listReadOnlyUserIds({ ...snapshot, business, now }),
     ]);
     return {
       planTier: getPlanTier(business, now),
       planExpiresAt: business.planExpiresAt,
       subscription,
       ...usage,
+      readOnlyUserIds,
       stores: Object.keys(context.providers.storeVerifiers ?? {}),
     };
   });

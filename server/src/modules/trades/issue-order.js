@@ -18,6 +18,7 @@ import { insertAllocation } from '../payments/service.js';
 import { getProductsById } from '../products/service.js';
 import { startTrackingProducts } from '../products/tracking.js';
 import { loadPositions, savePositions } from '../stock/service.js';
+import { assertBelowOrderLimit } from '../subscriptions/limits.js';
 import { appendOrderRevision, getVerifiedOrder } from './order-revisions.js';
 import { postOrderEntry, storePayment } from './postings.js';
 import { receivePurchaseLines } from './purchase-stock.js';
@@ -181,7 +182,10 @@ export function issueOrder(context, input) {
   return createIdempotently(context, {
     operation: 'issueOrder',
     content: omit(input, ['allowNegativeStock']),
-    create: transaction => postOrder(transaction, input),
+    async create(transaction) {
+      await assertBelowOrderLimit(transaction);
+      return postOrder(transaction, input);
+    },
     load: getVerifiedOrder,
   });
 }
