@@ -3,6 +3,7 @@ import {
   createHttpMember,
 } from '../../server/test/support/http-businesses.js';
 import { createInvitation } from '../../server/test/support/members.js';
+import { upgradeBusiness } from '../../server/test/support/plans.js';
 import {
   disconnectServer,
   fillField,
@@ -40,6 +41,7 @@ defineTour('profile', async ({ page, business, t, captureScreen }) => {
 
 defineTour('staff', async ({ page, business, t, captureScreen }) => {
   await createHttpMember(business, 'manager', { name: 'Li Na' });
+  await upgradeBusiness(business);
   await createInvitation(business, { name: '小周' });
   await openApp(page, business);
   await selectTab(page, t('common.tabs.Profile'));

@@ -13,13 +13,25 @@ function assertContains(path, text) {
 
 /** Checks that both projects register the billing module and define each method of its spec. */
 export function checkBillingModule() {
-  assertContains(`${KOTLIN_DIRECTORY}/MainApplication.kt`, 'StoreBillingPackage()');
+  assertContains(
+    `${KOTLIN_DIRECTORY}/MainApplication.kt`,
+    'StoreBillingPackage()',
+  );
   for (const fileName of ['StoreBilling.swift', 'NativeStoreBilling.mm']) {
-    assertContains('ios/Dawnstall.xcodeproj/project.pbxproj', `${fileName} in Sources */,`);
+    assertContains(
+      'ios/Dawnstall.xcodeproj/project.pbxproj',
+      `${fileName} in Sources */,`,
+    );
   }
-  const spec = readFileSync('src/services/native/NativeStoreBilling.ts', 'utf8');
+  const spec = readFileSync(
+    'src/services/native/NativeStoreBilling.ts',
+    'utf8',
+  );
   for (const [, name] of spec.matchAll(SPEC_METHOD)) {
-    assertContains(`${KOTLIN_DIRECTORY}/StoreBillingModule.kt`, `override fun ${name}(`);
+    assertContains(
+      `${KOTLIN_DIRECTORY}/StoreBillingModule.kt`,
+      `override fun ${name}(`,
+    );
     assertContains('ios/Dawnstall/NativeStoreBilling.mm', `[_billing ${name}:`);
     assertContains('ios/Dawnstall/StoreBilling.swift', `@objc(${name}:`);
   }

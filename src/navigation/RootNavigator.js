@@ -1,4 +1,8 @@
-import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useProfileQuery } from '../api/profile';
 import { CreateBusinessScreen } from '../screens/auth/CreateBusinessScreen';
@@ -47,8 +51,15 @@ export function RootNavigator() {
   usePlanEffects(navigationRef);
   // The key discards every screen's state when the business changes.
   return (
-    <NavigationContainer key={businessId} ref={navigationRef} theme={NAVIGATION_THEME}>
-      <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }}>
+    <NavigationContainer
+      key={businessId}
+      ref={navigationRef}
+      theme={NAVIGATION_THEME}
+    >
+      <Stack.Navigator
+        screenLayout={renderScreenLayout}
+        screenOptions={{ headerShown: false }}
+      >
         {Object.entries(selectScreens({ isSignedIn, businessId })).map(
           ([name, component]) => (
             <Stack.Screen key={name} name={name} component={component} />

@@ -4,9 +4,9 @@ import {
   buildTransaction,
   createAppStoreSigner,
 } from '../support/app-store.js';
+import { pool } from '../support/app.js';
 import { createTestBusiness } from '../support/businesses.js';
 import { getPlan } from '../support/plans.js';
-import { pool } from '../support/app.js';
 import { describeRefusal, listStatuses } from '../support/requests.js';
 import { createVerifiedBusiness, postReceipt } from './fixtures.js';
 
@@ -23,7 +23,11 @@ function createBusiness({ rootCertificate } = signer) {
   });
 }
 
-async function postTransaction(business, transaction, { signPayload } = signer) {
+async function postTransaction(
+  business,
+  transaction,
+  { signPayload } = signer,
+) {
   return postReceipt(business, 'app_store', await signPayload(transaction));
 }
 
@@ -166,10 +170,9 @@ describe('a signed transaction', () => {
 
   test('of a closed business can be restored to a new one', async () => {
     const { business, transaction } = await createSubscriber();
-    await pool.query(
-      'UPDATE businesses SET closed_at = now() WHERE id = $1',
-      [business.id],
-    );
+    await pool.query('UPDATE businesses SET closed_at = now() WHERE id = $1', [
+      business.id,
+    ]);
 
     const { body } = await postTransaction(await createBusiness(), transaction);
 

@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { pool } from '../support/app.js';
 import { createTestBusiness, createTestMember } from '../support/businesses.js';
 import { createLinkedPair } from '../support/linked-trades.js';
 import { createInvitation, postInvitation } from '../support/members.js';
@@ -8,7 +9,6 @@ import {
   setPlanStatus,
   upgradeBusiness,
 } from '../support/plans.js';
-import { pool } from '../support/app.js';
 import { describeRefusal, listStatuses } from '../support/requests.js';
 import {
   buildSaleInput,
@@ -117,12 +117,15 @@ describe('the order limit', () => {
     ['active', 201],
     ['grace', 201],
     ['expired', 402],
-  ])('with a subscription that is %s answers %i', async (planStatus, status) => {
-    const business = await createBusinessWithOrders(300);
-    await setPlanStatus(business, planStatus);
+  ])(
+    'with a subscription that is %s answers %i',
+    async (planStatus, status) => {
+      const business = await createBusinessWithOrders(300);
+      await setPlanStatus(business, planStatus);
 
-    expect((await postSale(business)).status).toBe(status);
-  });
+      expect((await postSale(business)).status).toBe(status);
+    },
+  );
 
   test('counts a confirmed sale for its seller only', async () => {
     const { seller, recipient } = await createLinkedPair();

@@ -31,7 +31,10 @@ export async function upgradeAtMemberLimit(business) {
  */
 export async function addOrderUsage(business, orderCount, queryDatabase) {
   const sale = await createSale(business, {
-    product: await createProduct(business, { name: 'Leek', offInventory: true }),
+    product: await createProduct(business, {
+      name: 'Leek',
+      offInventory: true,
+    }),
     counterparty: await createCounterparty(business, { name: 'Noodle House' }),
   });
   await queryDatabase(

@@ -32,10 +32,7 @@ function createReadOnlyItem({ t, business }) {
 }
 
 function createSubscriptionItem({ t, business, plan }) {
-  if (
-    !plan ||
-    !hasCapability(business.permission, 'manageBusiness')
-  ) {
+  if (!plan || !hasCapability(business.permission, 'manageBusiness')) {
     return null;
   }
   const status = getPlanStatus(plan);

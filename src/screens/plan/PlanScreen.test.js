@@ -34,7 +34,9 @@ test('a failed purchase says that the plan has not changed', async () => {
 
   await pressButton('Upgrade to Pro');
 
-  expect(await screen.findByText(/Your plan has not changed/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/Your plan has not changed/),
+  ).toBeOnTheScreen();
 });
 
 test('finishes a purchase only once the server has granted it', async () => {
@@ -88,7 +90,9 @@ test('explains a phone without a store', async () => {
   await selectTab('Me');
   await pressButton('Plan');
 
-  expect(await screen.findByText(/^The store is not available/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/^The store is not available/),
+  ).toBeOnTheScreen();
 });
 
 test('tells a clerk that only the owner can buy', async () => {

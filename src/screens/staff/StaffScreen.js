@@ -37,7 +37,11 @@ function MemberRow({ member, isReadOnly }) {
       }
       title={name ?? phone}
       caption={name ? phone : t('staff.addName')}
-      badge={isReadOnly && <Badge label={t('plan.readOnly.label')} icon={Lock} tone="warning" />}
+      badge={
+        isReadOnly && (
+          <Badge label={t('plan.readOnly.label')} icon={Lock} tone="warning" />
+        )
+      }
       onPress={() => navigation.navigate('MemberForm', { memberId: id })}
     >
       <Badge
@@ -63,7 +67,11 @@ function MemberSection({ members, status }) {
         />
         <RowCard>
           {sectionMembers.map(member => (
-            <MemberRow key={member.id} member={member} isReadOnly={readOnlyUserIds.includes(member.userId)} />
+            <MemberRow
+              key={member.id}
+              member={member}
+              isReadOnly={readOnlyUserIds.includes(member.userId)}
+            />
           ))}
         </RowCard>
       </>

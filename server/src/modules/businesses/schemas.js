@@ -63,7 +63,9 @@ export const businessSchema = profileSchema
     planExpiresAt: z.iso.datetime().nullable(),
     isReadOnly: z
       .boolean()
-      .describe('True when the expiry of the plan has made the caller read-only'),
+      .describe(
+        'True when the expiry of the plan has made the caller read-only',
+      ),
     permission: z
       .enum(PERMISSIONS)
       .describe("The caller's permission in this business"),
