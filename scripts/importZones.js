@@ -20,12 +20,20 @@ const UPPER_SERVER_LAYERS = [
     'trades',
     'inventory',
     'finance',
-    'members',
     'onboarding',
     'market',
     'plans',
+    'day-closes',
   ],
-  ['payment-collections', 'receipts', 'audit'],
+  [
+    'payment-collections',
+    'repayments',
+    'corrections',
+    'statements',
+    'receipts',
+    'audit',
+  ],
+  ['members'],
   ['reports'],
 ];
 
