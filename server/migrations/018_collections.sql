@@ -26,7 +26,7 @@ CREATE TABLE payment_collections (
   expires_at instant NOT NULL,
   is_submitted boolean NOT NULL DEFAULT false,
   payment_url text,
-  provider_message text,
+  failure_reason text CHECK (failure_reason IN ('declined', 'unreachable', 'expired', 'withdrawn')),
   PRIMARY KEY (id, business_id),
   FOREIGN KEY (business_id, id) REFERENCES payments,
   FOREIGN KEY (business_id, order_id) REFERENCES trade_orders

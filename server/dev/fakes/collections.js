@@ -33,10 +33,11 @@ const outcomeInputSchema = z.object({
 
 async function getCollectionSection({ db }) {
   const payments = await db.queryRows(sql`
-    SELECT business.name, method AS channel, provider_ref, coalesce(status_reason, status) AS state,
+    SELECT business.name, method AS channel, provider_ref, coalesce(failure_reason, status) AS state,
       round(amount_cents / 100.0, 2) AS amount
-    FROM payments payment JOIN businesses business ON business.id = business_id
-    WHERE provider_ref IS NOT NULL AND status <> 'succeeded'
+    FROM payments payment JOIN payment_collections USING (business_id, id)
+    JOIN businesses business ON business.id = business_id
+    WHERE status <> 'succeeded'
     ORDER BY payment.created_at DESC LIMIT 8`);
   return {
     title: 'Collections',

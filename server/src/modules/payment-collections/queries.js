@@ -6,10 +6,10 @@ const COLLECTION_SELECT = sql`
     trade.number AS order_number, trade.direction,
     json_build_object('name', counterparty.name, 'isWalkIn', counterparty.is_walk_in) AS counterparty,
     original.method AS channel, original.provider_ref, original.amount_cents, original.status,
-    original.status_reason AS failure_reason, original.status_changed_at AS completed_at,
+    original.status_reason AS provider_message, original.status_changed_at AS completed_at,
     own.created_at, collection.expires_at, collection.is_submitted,
     CASE WHEN original.status = 'pending' THEN collection.payment_url END AS payment_url,
-    CASE WHEN original.status = 'failed' THEN collection.provider_message END AS provider_message,
+    CASE WHEN original.status = 'failed' THEN collection.failure_reason END AS failure_reason,
     CASE WHEN own.status = 'succeeded' THEN own.amount_cents - (
       SELECT coalesce(sum(amount_cents), 0)::bigint FROM payment_allocations
       WHERE order_id = collection.order_id AND business_id = own.business_id AND payment_id = own.id
@@ -64,13 +64,13 @@ export async function markSubmitted({ db, businessId }, id, paymentUrl = null) {
     WHERE id = ${id} AND business_id = ${businessId}`);
 }
 
-export async function updateProviderMessage(
+export async function updateFailureReason(
   { db, businessId },
   id,
-  message = null,
+  failureReason,
 ) {
   await db.queryRows(sql`
-    UPDATE payment_collections SET provider_message = ${message}
+    UPDATE payment_collections SET failure_reason = ${failureReason}
     WHERE id = ${id} AND business_id = ${businessId}`);
 }
 

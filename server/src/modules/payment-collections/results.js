@@ -4,12 +4,16 @@ import { requireRecord } from '../../errors.js';
 import { callProvider } from '../../providers/availability.js';
 import { createNotification } from '../notifications/service.js';
 import { runPaymentTransaction } from '../trades/payment-requests.js';
-import { failPayment, settlePayment } from '../trades/payment-status.js';
+import {
+  assertPaymentStatus,
+  failPayment,
+  settlePayment,
+} from '../trades/payment-status.js';
 import { PROVIDER_NAMES } from './channels.js';
 import {
   findPaymentByProviderRef,
   listOverdueCollections,
-  updateProviderMessage,
+  updateFailureReason,
 } from './queries.js';
 import { getCollection, getCollectionRow, resolveSeller } from './service.js';
 
@@ -51,8 +55,8 @@ export async function applyResult(
       prepaymentCents > 0 ? 'collection_overpaid' : 'collection_succeeded';
     await notifySeller(transaction, type, { ...collection, prepaymentCents });
   } else if (status === 'failed' && collection.status === 'pending') {
-    await failPayment(transaction, id, failureReason);
-    await updateProviderMessage(transaction, id, message);
+    await failPayment(transaction, id, message);
+    await updateFailureReason(transaction, id, failureReason);
     if (failureReason in FAILURE_NOTIFICATION_TYPES) {
       await notifySeller(
         transaction,
@@ -86,9 +90,14 @@ export async function handleWebhook(context, { providerRef, status, message }) {
 export async function withdrawCollection(context, id) {
   const { orderId, channel, providerRef } = await getCollectionRow(context, id);
   const { sellerContext } = await resolveSeller(context, orderId);
-  await runPaymentTransaction(sellerContext, id, transaction =>
-    failPayment(transaction, id, 'withdrawn'),
-  );
+  await runPaymentTransaction(sellerContext, id, async transaction => {
+    const { status } = await getCollectionRow(transaction, id);
+    assertPaymentStatus({ id, status }, ['pending', 'failed']);
+    await applyResult(transaction, id, {
+      status: 'failed',
+      failureReason: 'withdrawn',
+    });
+  });
   // A provider that misses this call closes the request at its `expiresAt`. The failure is logged.
   await callProvider(context, PROVIDER_NAMES[channel], provider =>
     provider.closeCollection(providerRef),
