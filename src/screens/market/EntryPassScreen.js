@@ -134,4 +134,5 @@ const styles = StyleSheet.create({
   statusBar: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   body: { padding: spacing.lg },
   passCode: { letterSpacing: 2 },
+  result: { alignItems: 'center', paddingVertical: spacing.xl },
 });
