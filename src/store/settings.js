@@ -3,8 +3,13 @@ import { readValue, writeValue } from './deviceStorage';
 
 const STORAGE_KEY = 'settings';
 
-/** A null `language` follows the phone. */
-const DEFAULT_SETTINGS = { language: null };
+/** A null `language` follows the phone. `printer` is the remembered one's `{ id, name }`. */
+const DEFAULT_SETTINGS = {
+  language: null,
+  printer: null,
+  paperWidthMm: 58,
+  shouldPrintOnSave: true,
+};
 
 export const useSettingsStore = create(() => DEFAULT_SETTINGS);
 
