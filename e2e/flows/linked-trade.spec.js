@@ -1,7 +1,13 @@
 import { createHttpBusiness } from '../../server/test/support/http-businesses.js';
 import { createRecipientCounterparty } from '../../server/test/support/http-linked-trades.js';
 import { createStockedProduct } from '../../server/test/support/trades.js';
-import { getText, openApp, pressButton, pressKeys, selectTab } from '../support/app.js';
+import {
+  getText,
+  openApp,
+  pressButton,
+  pressKeys,
+  selectTab,
+} from '../support/app.js';
 import { expect, test } from '../support/fixtures.js';
 
 async function sellTomatoes(page, customerName, qty) {
@@ -43,19 +49,33 @@ async function expectBalance(page, label, amount) {
 }
 
 function expectAgreedDebt(sellerPage, buyerPage, amount) {
-  return Promise.all([expectBalance(sellerPage, 'Owes you', amount), expectBalance(buyerPage, 'You owe', amount)]);
+  return Promise.all([
+    expectBalance(sellerPage, 'Owes you', amount),
+    expectBalance(buyerPage, 'You owe', amount),
+  ]);
 }
 
-test('takes produce from supplier to stall to buyer, with both ledgers agreeing', async ({ browser, page: stallPage, business: stall }) => {
+test('takes produce from supplier to stall to buyer, with both ledgers agreeing', async ({
+  browser,
+  page: stallPage,
+  business: stall,
+}) => {
   test.slow();
-  const farm = await createHttpBusiness({ name: 'Hillside Farm', role: 'supplier' });
+  const farm = await createHttpBusiness({
+    name: 'Hillside Farm',
+    role: 'supplier',
+  });
   const buyer = await createHttpBusiness({ name: 'Golden Wok', role: 'buyer' });
   await createStockedProduct(farm, { qty: '500' });
   await createRecipientCounterparty(farm, stall);
   await createRecipientCounterparty(stall, buyer);
   const farmPage = await browser.newPage();
   const buyerPage = await browser.newPage();
-  await Promise.all([openApp(farmPage, farm), openApp(stallPage, stall), openApp(buyerPage, buyer)]);
+  await Promise.all([
+    openApp(farmPage, farm),
+    openApp(stallPage, stall),
+    openApp(buyerPage, buyer),
+  ]);
   await Promise.all([stallPage, buyerPage].map(openPurchases));
 
   await test.step("the stall confirms the farm's sale", async () => {

@@ -5,7 +5,10 @@ import { createCounterparty, createSale } from './trades.js';
 
 /** Adds `recipient` to the seller's counterparties, under its own name and its owner's phone. */
 export function createRecipientCounterparty(seller, { profile, user }) {
-  return createCounterparty(seller, { name: profile.businesses[0].name, phone: user.phone });
+  return createCounterparty(seller, {
+    name: profile.businesses[0].name,
+    phone: user.phone,
+  });
 }
 
 /** Has Hillside Farm send Chen Fresh Produce a `sale` of 10 kg of Tomato for 100.00. */
@@ -15,12 +18,18 @@ export async function createIncomingSale() {
     createHttpBusiness(),
   ]);
   const counterparty = await createRecipientCounterparty(seller, recipient);
-  const sale = await createSale(seller, { counterparty, qty: '10', unitPriceCents: 1000 });
+  const sale = await createSale(seller, {
+    counterparty,
+    qty: '10',
+    unitPriceCents: 1000,
+  });
   return { seller, recipient, counterparty, sale };
 }
 
 export async function createConfirmedSale() {
   const trade = await createIncomingSale();
-  await readSuccessBody(trade.recipient.post(`/orders/${trade.sale.id}/confirm`));
+  await readSuccessBody(
+    trade.recipient.post(`/orders/${trade.sale.id}/confirm`),
+  );
   return trade;
 }

@@ -1,3 +1,4 @@
+import { isIncomingOrder } from '@dawnstall/domain/orders';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -33,7 +34,7 @@ export function OrderRow({ order }) {
         <Text variant="label" weight="regular" color={color} numberOfLines={1}>
           {formatLineSummary(order)}
         </Text>
-        {order.dueCents > 0 && (
+        {order.dueCents > 0 && !isIncomingOrder(order) && (
           <Text variant="label" color="warning" style={styles.due}>
             {t('orders.amountDue', { amount: formatAmount(order.dueCents) })}
           </Text>

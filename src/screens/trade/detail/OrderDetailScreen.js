@@ -3,6 +3,7 @@ import { isIncomingOrder } from '@dawnstall/domain/orders';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useOrderQuery } from '../../../api/orders';
+import { TextButton } from '../../../components/Button';
 import { CounterpartyBar } from '../../../components/counterparties/CounterpartyBar';
 import { Screen, ScreenContent } from '../../../components/layout/Screen';
 import { StackHeader } from '../../../components/layout/StackHeader';
@@ -11,23 +12,26 @@ import { Notice } from '../../../components/Notice';
 import { QueryView } from '../../../components/QueryView';
 import { QueueItemActions } from '../../../components/QueueItemActions';
 import { ReceiptActions } from '../../../components/receipts/ReceiptActions';
+import { useAsyncAction } from '../../../components/useAsyncAction';
 import { useBusiness } from '../../../store/session';
 import { formatInstant } from '../../../utils/formatDates';
 import { formatCounterpartyName } from '../../../utils/formatNames';
 import { LinkNotice } from '../linked/LinkNotice';
+import { confirmAndCancelOrder } from './orderActions';
 import { LinesCard, PaymentsCard, TotalCard } from './OrderCards';
 import { OrderFooter } from './OrderFooter';
 import { OrderMenu } from './OrderMenu';
+import { useCanCancelOrder } from './useCanCancelOrder';
 import { VerificationCard } from './VerificationCard';
 
-// Below this width, the header's three actions leave room for the number alone.
-const MIN_FULL_TITLE_WIDTH = 390;
+// Below these widths, the header's three actions leave room for the number alone.
+const MIN_FULL_TITLE_WIDTHS = { sale: 390, purchase: 430 };
 
 function OrderHeader({ order }) {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const title =
-    order.number && width / fontScale < MIN_FULL_TITLE_WIDTH
+    order.number && width / fontScale < MIN_FULL_TITLE_WIDTHS[order.direction]
       ? order.number
       : t(`orderDetail.titles.${order.direction}`, {
           number: order.number ?? order.reference,
@@ -74,6 +78,21 @@ function OrderCounterpartyBar({ order }) {
   );
 }
 
+function CancelButton({ order }) {
+  const { t } = useTranslation();
+  const cancellation = useAsyncAction(() => confirmAndCancelOrder(order));
+  return (
+    useCanCancelOrder(order) && (
+      <TextButton
+        label={t('orderDetail.cancel')}
+        color="error"
+        isDisabled={cancellation.isRunning}
+        onPress={cancellation.run}
+      />
+    )
+  );
+}
+
 export function OrderDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
   const query = useOrderQuery(route.params.orderId);
@@ -107,6 +126,7 @@ export function OrderDetailScreen({ navigation, route }) {
               {order.queueItem?.syncStatus === 'pending' && (
                 <Notice tone="neutral" message={t('orderDetail.pendingSync')} />
               )}
+              <CancelButton order={order} />
             </ScreenContent>
             <OrderFooter order={order} />
           </>

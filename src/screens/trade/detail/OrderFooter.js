@@ -5,7 +5,10 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
-import { CollectButton } from '../../../components/collections/CollectButton';
+import {
+  canCollectOrder,
+  CollectButton,
+} from '../../../components/collections/CollectButton';
 import { ButtonRow, Footer } from '../../../components/layout/Screen';
 import { showError } from '../../../components/overlays/Dialog';
 import { useAsyncAction } from '../../../components/useAsyncAction';
@@ -15,12 +18,7 @@ import {
   removeStock,
 } from '../linked/linkedOrderActions';
 import { getOrderForm } from '../orderForms';
-import {
-  confirmAndCancelOrder,
-  formatPaymentAction,
-  recordPayment,
-} from './orderActions';
-import { useCanCancelOrder } from './useCanCancelOrder';
+import { formatPaymentAction, recordPayment } from './orderActions';
 
 function AsyncButton({ onPress, ...props }) {
   const action = useAsyncAction(onPress, { onError: showError });
@@ -32,7 +30,6 @@ function AsyncButton({ onPress, ...props }) {
 function useFooterActions(order) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const canCancel = useCanCancelOrder(order);
   if (order.needsStockRemoval) {
     return [
       {
@@ -56,11 +53,6 @@ function useFooterActions(order) {
   }
   const orderForm = getOrderForm(order.direction);
   return [
-    canCancel && {
-      label: t('orderDetail.cancel'),
-      variant: 'secondary',
-      onPress: () => confirmAndCancelOrder(order),
-    },
     !order.queueItem && calculatePayableCents(order) > 0
       ? {
           label: formatPaymentAction(order),
@@ -70,15 +62,15 @@ function useFooterActions(order) {
           label: orderForm.label,
           onPress: () => navigation.replace(orderForm.routeName),
         },
-  ].filter(Boolean);
+  ];
 }
 
 export function OrderFooter({ order }) {
   const actions = useFooterActions(order);
   return (
     <Footer>
-      <CollectButton order={order} />
       <ButtonRow>
+        {canCollectOrder(order) && <CollectButton order={order} />}
         {actions.map(action => (
           <AsyncButton key={action.label} {...action} />
         ))}

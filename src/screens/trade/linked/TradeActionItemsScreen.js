@@ -20,6 +20,7 @@ import { TRADE_ACTION_AVATARS } from '../../../components/orders/useTradeActionI
 import { showError } from '../../../components/overlays/Dialog';
 import { PaymentMethodAvatar } from '../../../components/PaymentMethodAvatar';
 import { QueryView } from '../../../components/QueryView';
+import { Caption } from '../../../components/Text';
 import { useAsyncAction } from '../../../components/useAsyncAction';
 import { useBusiness } from '../../../store/session';
 import { formatInstant } from '../../../utils/formatDates';
@@ -44,8 +45,7 @@ function ActionItemRow({ kind, item }) {
         title={item.counterpartyName}
         caption={joinCaption(
           orderNumber ?? t(`payments.methods.${method}`),
-          item.reason ??
-            formatInstant(item.occurredAt, business, 'monthDayTime'),
+          item.reason,
         )}
         onPress={
           orderNumber
@@ -54,6 +54,9 @@ function ActionItemRow({ kind, item }) {
         }
       >
         <Amount cents={item.amountCents} />
+        <Caption>
+          {formatInstant(item.occurredAt, business, 'monthDayTime')}
+        </Caption>
       </ListRow>
       {kind === 'payment_to_accept' && <ReportActions payment={item} />}
       {kind === 'payment_without_account' && <AccountActions payment={item} />}

@@ -1,9 +1,22 @@
 import { screen } from '@testing-library/react-native';
-import { createConfirmedSale, createIncomingSale } from '../../../../server/test/support/http-linked-trades';
+import {
+  createConfirmedSale,
+  createIncomingSale,
+} from '../../../../server/test/support/http-linked-trades';
 import { createPurchase } from '../../../../server/test/support/purchases';
-import { createSale, getOrder, postPayment } from '../../../../server/test/support/trades';
+import {
+  createSale,
+  getOrder,
+  postPayment,
+} from '../../../../server/test/support/trades';
 import { createFakeServices } from '../../../../test/fakeServices';
-import { fillField, pressButton, renderApp, selectOption, selectTab } from '../../../../test/renderApp';
+import {
+  fillField,
+  pressButton,
+  renderApp,
+  selectOption,
+  selectTab,
+} from '../../../../test/renderApp';
 
 async function openTradeList(business, tabName) {
   await renderApp(createFakeServices(business));
@@ -30,7 +43,9 @@ test('disputes an incoming order with a reason', async () => {
   await fillField('What is wrong?', 'Two kg short');
   await pressButton('Send to seller');
 
-  expect(await screen.findByText(/You disputed this order: “Two kg short”/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/You disputed this order: “Two kg short”/),
+  ).toBeOnTheScreen();
 });
 
 test('replaces the typed purchase that the user picks', async () => {
@@ -119,5 +134,7 @@ test('preselects the customer in a sale started from its balance', async () => {
 
   await pressButton('New sale');
 
-  expect(await screen.findByRole('button', { name: 'Chen Fresh Produce' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Chen Fresh Produce' }),
+  ).toBeOnTheScreen();
 });

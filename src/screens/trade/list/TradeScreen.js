@@ -35,7 +35,6 @@ function IncomingOrdersCard({
         title={title}
         caption={caption}
         onPress={onPress}
-        hasChevron
       >
         <Amount cents={cents} />
       </ListRow>
