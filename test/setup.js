@@ -1,4 +1,3 @@
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import '@shopify/flash-list/jestSetup';
 import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
@@ -16,11 +15,4 @@ timeoutManager.setTimeoutProvider({
 // The app runs against a real server, so updates arrive outside `act`, as they do on a phone.
 beforeAll(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-});
-
-// Loading a test file can block the worker beyond the server's keep-alive timeout. A full turn of
-// the event loop lets `fetch` drop the closed sockets instead of reusing one.
-beforeAll(async () => {
-  await yieldToEventLoop();
-  await yieldToEventLoop();
 });

@@ -11,7 +11,7 @@ import { seedDatabase } from './seed/index.js';
 /** Creates, migrates and seeds the database, then serves the app with fake providers. */
 export async function startDevServer(
   config,
-  { shouldSeed = true, onSmsCode } = {},
+  { shouldSeed = true, shouldRunJobs = true, onSmsCode } = {},
 ) {
   const logger = createLogger(config.LOG_LEVEL);
   await createDatabaseIfMissing(config.DATABASE_URL);
@@ -23,5 +23,5 @@ export async function startDevServer(
   if (shouldSeed) {
     await seedDatabase(dependencies);
   }
-  return startServer(app, dependencies, jobs);
+  return startServer(app, dependencies, shouldRunJobs ? jobs : []);
 }

@@ -4,7 +4,7 @@ import { dropDatabase, replaceDatabaseName } from './databases.js';
 import { startDevServer } from './server.js';
 
 /** Starts the development server on a free port and a new database, which `stopServer` drops. */
-export async function startTemporaryServer({ shouldSeed = false } = {}) {
+export async function startTemporaryServer(options) {
   const databaseUrl = replaceDatabaseName(
     createDevConfig().DATABASE_URL,
     `dawnstall_test_${process.pid}`,
@@ -15,7 +15,10 @@ export async function startTemporaryServer({ shouldSeed = false } = {}) {
     HOST: '127.0.0.1',
     PORT: '0',
   });
-  const server = await startDevServer(config, { shouldSeed });
+  const server = await startDevServer(config, {
+    shouldSeed: false,
+    ...options,
+  });
   return {
     serverUrl: `http://127.0.0.1:${server.port}`,
     databaseUrl,

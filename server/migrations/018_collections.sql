@@ -7,16 +7,6 @@ CREATE TABLE bank_links (
   linked_at instant NOT NULL
 );
 
-CREATE FUNCTION delete_bank_link() RETURNS trigger LANGUAGE plpgsql AS $$
-BEGIN
-  DELETE FROM bank_links WHERE business_id = NEW.id;
-  RETURN NULL;
-END $$;
-
--- A business is closed, never deleted, so ON DELETE CASCADE would not erase its bank details.
-CREATE TRIGGER delete_bank_link AFTER UPDATE OF closed_at ON businesses
-  FOR EACH ROW WHEN (NEW.closed_at IS NOT NULL) EXECUTE FUNCTION delete_bank_link();
-
 -- The provider request of the seller's payment with the same id, which holds the amount, the status
 -- and provider_ref. is_submitted is set once the provider call has ended.
 CREATE TABLE payment_collections (

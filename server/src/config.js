@@ -111,8 +111,9 @@ const productionEnvironmentSchema = environmentSchema
   .superRefine(validateGateways)
   .transform(addGateways);
 
+/** An empty variable counts as unset. */
 function parseEnvironment(schema, environment) {
-  const result = schema.safeParse(environment);
+  const result = schema.safeParse(pickBy(environment, value => value !== ''));
   if (!result.success) {
     const descriptions = result.error.issues.map(
       issue => `${issue.path[0]} (${issue.message})`,

@@ -8,6 +8,9 @@ import { getEventPublisher } from './realtime/publisher.js';
 import { isSocketRequest, startRealtimeServer } from './realtime/server.js';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
+const IDLE_CHECK_INTERVAL_MS = 100;
+// Longer than a proxy's usual 60 s, so that it never reuses a connection that the server has closed.
+const KEEP_ALIVE_TIMEOUT_MS = 120_000;
 
 /**
  * Serves `app` and the realtime socket, and schedules `jobs`. The returned `stopServer` closes the
@@ -19,7 +22,10 @@ export async function startServer(app, dependencies, jobs = []) {
     fetch: app.fetch,
     hostname: config.HOST,
     port: config.PORT,
-    serverOptions: { shouldUpgradeCallback: isSocketRequest },
+    serverOptions: {
+      shouldUpgradeCallback: isSocketRequest,
+      keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
+    },
   });
   try {
     await once(server, 'listening');
@@ -39,12 +45,17 @@ export async function startServer(app, dependencies, jobs = []) {
       () => server.closeAllConnections(),
       SHUTDOWN_TIMEOUT_MS,
     );
+    const idleCheck = setInterval(
+      () => server.closeIdleConnections(),
+      IDLE_CHECK_INTERVAL_MS,
+    );
     await Promise.all([
       promisify(server.close).call(server),
       stopRealtimeServer(),
       stopJobs(),
     ]);
     clearTimeout(timeout);
+    clearInterval(idleCheck);
     await getEventPublisher(dependencies).waitUntilDrained();
     await pool.end();
     logger.info('server stopped');

@@ -1,5 +1,6 @@
 import { InputError, RuleError } from '@dawnstall/domain/errors';
 import { HTTPException } from 'hono/http-exception';
+import { routePath } from 'hono/route';
 import { ApiError } from '../errors.js';
 
 const MAX_REPORTED_ISSUES = 10;
@@ -27,7 +28,7 @@ export function createErrorHandler(logger) {
     const { status, code, message, details } = convertToApiError(error);
     if (status === 500) {
       logger.error(
-        { err: error, path: honoContext.req.path },
+        { err: error, path: routePath(honoContext, -1) },
         'request failed',
       );
     }

@@ -25,7 +25,7 @@ test('lets a request in progress use the database during shutdown', async () => 
     events.dispatchEvent(new Event('request'));
     await once(events, 'shutdown');
     const { rows } = await dependencies.pool.query('SELECT 1 AS value');
-    return honoContext.json(rows, 200, { Connection: 'close' });
+    return honoContext.json(rows);
   });
   const { port, stopServer } = await startServer(app, dependencies);
   const responsePromise = fetch(`http://127.0.0.1:${port}/`);

@@ -1,4 +1,5 @@
-import { expect, inject, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
+import { createPrivateDatabase } from '../support/private-database.js';
 import {
   createProductionEnvironment,
   startLocalGateway,
@@ -10,7 +11,7 @@ async function startDeployment() {
   const gateway = await startLocalGateway();
   onTestFinished(gateway.stopGateway);
   const environment = createProductionEnvironment({
-    databaseUrl: inject('databaseUrl'),
+    databaseUrl: await createPrivateDatabase(),
     gatewayUrl: gateway.url,
   });
   const server = await startProductionServer({

@@ -3,6 +3,8 @@ import { runBusinessTransaction } from '../../db/transactions.js';
 import { eraseUser, lockCurrentUser } from '../auth/users.js';
 import { closeBusiness } from '../businesses/service.js';
 import { eraseCounterpartyPhones } from '../counterparties/erasure-queries.js';
+import { eraseOnboarding } from '../onboarding/service.js';
+import { deleteBankLink } from '../payment-collections/bank-link-queries.js';
 import { eraseMembers, listActiveMembers, listMemberships } from './queries.js';
 import { saveMember } from './service.js';
 
@@ -12,6 +14,8 @@ async function closeOwnedBusiness(transaction) {
   }
   await eraseMembers(transaction);
   await eraseCounterpartyPhones(transaction);
+  await eraseOnboarding(transaction);
+  await deleteBankLink(transaction);
   await closeBusiness(transaction);
 }
 
