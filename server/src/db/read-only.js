@@ -9,6 +9,7 @@ const PAYMENT_OPERATIONS = [
   'createAllocations',
   'createCollection',
 ];
+const EXEMPT_TABLES = ['payments', 'payment_collections', 'idempotency_keys'];
 
 /** Runs no query unless the business has had a paid plan that has ended. */
 export async function listReadOnlyUserIds({ db, business, now }) {
@@ -48,7 +49,7 @@ export async function assertOperationAllowed(transaction, operation) {
 export async function assertWritesAllowed(transaction) {
   if (
     (await isReadOnlyMember(transaction)) &&
-    !(await hasWrittenTable(transaction, ['payments', 'idempotency_keys']))
+    !(await hasWrittenTable(transaction, EXEMPT_TABLES))
   ) {
     throw createReadOnlyError(transaction);
   }

@@ -1,4 +1,6 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
+import { assertOperationAllowed } from '../../src/db/read-only.js';
+import { assertBelowOrderLimit } from '../../src/modules/subscriptions/limits.js';
 import { pool } from '../support/app.js';
 import { createTestBusiness, createTestMember } from '../support/businesses.js';
 import { createLinkedPair } from '../support/linked-trades.js';
@@ -142,4 +144,18 @@ describe('the order limit', () => {
 
     expect(response.status).toBe(201);
   });
+});
+
+test("the checks of a paid business's sale run no query", async () => {
+  const runQuery = vi.fn();
+  const transaction = {
+    db: { queryRow: runQuery, queryRows: runQuery },
+    business: { planExpiresAt: '2027-02-01T00:00:00.000Z' },
+    now: '2027-01-01T00:00:00.000Z',
+  };
+
+  await assertOperationAllowed(transaction, 'issueOrder');
+  await assertBelowOrderLimit(transaction);
+
+  expect(runQuery).not.toHaveBeenCalled();
 });

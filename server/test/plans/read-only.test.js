@@ -1,5 +1,9 @@
 import { expect, test } from 'vitest';
 import { createTestBusiness, createTestMember } from '../support/businesses.js';
+import {
+  createCollectableSale,
+  postCollection,
+} from '../support/collections.js';
 import { setPlanStatus, upgradeBusiness } from '../support/plans.js';
 import { describeRefusal } from '../support/requests.js';
 import {
@@ -77,6 +81,15 @@ test('a read-only manager reverses a payment', async () => {
   });
 
   expect((await getOrder(owner, order.id)).paidCents).toBe(0);
+});
+
+test('a read-only member requests a bank collection', async () => {
+  const { owner, laterMember } = await createExpiredBusiness();
+  const order = await createCollectableSale(owner);
+
+  const { body } = await postCollection(laterMember, order);
+
+  expect(body.status).toBe('pending');
 });
 
 test('a read-only member can leave', async () => {
