@@ -87,3 +87,15 @@ defineTour('photos', async ({ page, business, t, captureScreen }) => {
   await getText(page, t('common.retry')).waitFor();
   await captureScreen('draft');
 });
+
+defineTour('stalled', async ({ page, business, t, captureScreen }) => {
+  await openApp(page, business);
+  await page.route(`${process.env.TEST_SERVER_URL}/finance-entries`, route =>
+    route.fulfill({ status: 500, json: { code: 'internal_error' } }),
+  );
+  await fillExpenseForm(page, t);
+  await pressButton(page, t('common.save'));
+  await pressButton(page, new RegExp(t('sync.rejectedCount', { count: 1 })));
+  await getText(page, t('sync.errors.sync_stalled')).waitFor();
+  await captureScreen('queue');
+});

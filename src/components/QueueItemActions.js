@@ -69,7 +69,7 @@ export function QueueItemActions({ queueItem, onDiscard }) {
   return (
     <Column gap="xs">
       <Notice
-        tone={isDraft ? 'warning' : 'error'}
+        tone={isDraft || isStalled ? 'warning' : 'error'}
         message={formatQueueError(queueItem)}
         action={planAction}
       />
