@@ -16,6 +16,7 @@ import { locale } from './src/services/native/locale';
 import { network } from './src/services/native/network';
 import { pdf } from './src/services/native/pdf';
 import { permissions } from './src/services/native/permissions';
+import { printer } from './src/services/native/printer';
 import { secureStorage } from './src/services/native/secureStorage';
 import { sharing } from './src/services/native/sharing';
 import { storage } from './src/services/native/storage';
@@ -31,6 +32,7 @@ const services = {
   pdf,
   billing,
   documents,
+  printer,
   secureStorage,
   sharing,
   storage,

@@ -20,11 +20,23 @@
       <label
         ><input id="camera-denied" type="checkbox" /> Deny camera access</label
       >
+      <label
+        >Printer
+        <select id="printer-fault">
+          <option value="">Works</option>
+          <option value="bluetooth_off">Bluetooth is off</option>
+          <option value="bluetooth_denied">Permission is denied</option>
+          <option value="bluetooth_unsupported">Phone has no Bluetooth</option>
+          <option value="printer_unreachable">Is switched off</option>
+          <option value="printer_lost">Disconnects halfway</option>
+        </select></label
+      >
       <p>
         <a id="console-link" target="_blank">Open the console</a> to act as the
         bank, the acquirer, the market or the store.
       </p>
     </aside>
+    <aside id="printer-output" aria-label="Printer output" hidden></aside>
     <dialog id="system-dialog">
       <h2></h2>
       <p></p>

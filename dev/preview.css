@@ -46,6 +46,52 @@ body {
 #panel label {
   display: block;
 }
+#printer-output {
+  display: none;
+  position: fixed;
+  inset: 0 calc(50% + 220px) 0 0;
+  padding: 12px;
+  overflow: auto;
+}
+/* One column of the paper is 8px wide and 16px tall, for a printer's 12 by 24 dots. */
+.paper {
+  width: calc(var(--column-count) * 8px);
+  margin: 0 0 16px auto;
+  padding: 28px 20px 0;
+  background: #fff;
+  color: #111;
+  font:
+    16px/16px 'Noto Sans Mono CJK SC',
+    NSimSun,
+    monospace;
+  mask: conic-gradient(from -45deg at bottom, #000 90deg, #0000 0) 0 0 / 12px
+    100%;
+}
+.paper div {
+  min-height: 16px;
+  padding: 2px 0;
+  font-size: 0;
+}
+.paper span {
+  display: inline-block;
+  width: calc(var(--columns) * 8px);
+  height: 16px;
+  margin: 0 calc((var(--scale-x) - 1) * var(--columns) * 8px)
+    calc((var(--scale-y) - 1) * 16px) 0;
+  font-size: 16px;
+  text-align: center;
+  vertical-align: top;
+  white-space: pre;
+  transform: scale(var(--scale-x), var(--scale-y));
+  transform-origin: 0 0;
+}
+.paper .inverted span {
+  background: #111;
+  color: #fff;
+}
+.paper canvas {
+  image-rendering: pixelated;
+}
 #system-dialog {
   width: 260px;
   border: 0;
@@ -98,7 +144,8 @@ body {
   }
 }
 @media (min-width: 960px) {
-  #panel {
+  #panel,
+  #printer-output:not([hidden]) {
     display: block;
   }
 }

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { createFakeBilling } from './fakeBilling';
 import { createFakeDocuments } from './fakeDocuments';
 import { createFakePdf } from './fakePdf';
+import { createFakePrinter } from './fakePrinter';
 
 export const PHOTO_PATH = join(__dirname, 'receipt.jpg');
 
@@ -71,6 +72,7 @@ export function createFakeServices(business) {
     pdf: createFakePdf(),
     billing: createFakeBilling(),
     documents: createFakeDocuments(),
+    printer: createFakePrinter(),
     secureStorage: createFakeStorage(
       business && { sessionToken: business.token },
     ),

@@ -4,6 +4,7 @@ import { documents } from './documents';
 import { imagePicker, imageStorage } from './images';
 import { network } from './network';
 import { pdf } from './pdf';
+import { printer } from './printer';
 import { createBrowserStorage } from './storage';
 import { permissions, sharing } from './system';
 
@@ -22,6 +23,7 @@ export const services = {
   pdf,
   billing,
   documents,
+  printer,
   secureStorage: createBrowserStorage('secure:'),
   sharing,
   storage: createBrowserStorage('storage:'),

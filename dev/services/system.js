@@ -12,7 +12,7 @@ export const permissions = {
   openSettings: async () =>
     showSystemDialog(
       'Settings',
-      'A phone opens its settings for Dawnstall. In the preview, clear "Deny camera access".',
+      'A phone opens its settings for Dawnstall. In the preview, use the panel beside the phone.',
     ),
 };
 

@@ -1,13 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { createReceiptToken } from '@dawnstall/domain/receipt-token';
-import {
-  buildLine,
-  createSale,
-  postPayment,
-} from '../../server/test/support/trades.js';
 import { openApp, pressButton, selectTab } from '../support/app.js';
 import { queryDatabase } from '../support/fixtures.js';
-import { createSampleStall } from '../support/sample-stall.js';
+import { createSampleReceiptOrder } from '../support/receipts.js';
 import { defineTour } from '../support/screenshots.js';
 
 // A5 inside its margins, in CSS pixels.
@@ -22,31 +17,7 @@ defineTour(
       );
     }
 
-    const { products, counterparties } = await createSampleStall(
-      business,
-      language,
-    );
-    await business.patch('/businesses/current', {
-      stallNumber: 'B-17',
-      contactPhone: '13900001234',
-      address: '8 Market Road, Fengtai, Beijing',
-      ...(language === 'zh-CN' && {
-        name: '陈记鲜蔬',
-        market: '城东农产品批发市场',
-        address: '北京市丰台区市场路8号',
-      }),
-    });
-    const order = await createSale(business, {
-      counterparty: counterparties[0],
-      lines: [
-        buildLine(products[0], { qty: '251.5' }),
-        buildLine(products[1], { qty: '10' }),
-        buildLine(products[4], { qty: '3' }),
-      ],
-      discountCents: 3,
-    });
-    await postPayment(business, order, { amountCents: 20000 });
-
+    const order = await createSampleReceiptOrder(business, language);
     await openApp(page, business);
     await selectTab(page, t('common.tabs.Trade'));
     await pressButton(page, new RegExp(order.number));

@@ -71,6 +71,7 @@ function renderTotals({ labels, ...receipt }) {
       { label: labels.totalInCapitals, value: receipt.totalInCapitals },
     ])}
     ${renderRows('amounts', receipt.paymentRows)}
+    ${renderRows('amounts balance', receipt.balanceRows)}
   </section>`;
 }
 
@@ -125,6 +126,7 @@ export function renderReceipt(receipt, { qrCodeSvg, earlierHashes = [] }) {
         <div class="issuer">
           ${renderRows('fields', receipt.issuerRows)}
           ${renderHashes(receipt, earlierHashes)}
+          ${receipt.printNote && html`<small>${receipt.printNote}</small>`}
         </div>
         ${qrCodeSvg && renderQrCode(receipt, qrCodeSvg)}
       </footer>

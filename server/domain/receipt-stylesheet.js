@@ -45,6 +45,8 @@ td b { font-size: 1.07rem; font-weight: 600; }
 .totals { padding: 0.5rem 0 1rem; }
 .amounts div, .total div { display: flex; flex-wrap: wrap; justify-content: space-between; align-items: baseline; }
 .amounts div { padding-top: 0.2rem; }
+.balance div:first-child { margin-top: 0.5rem; padding-top: 0.5rem; border-top: 1px solid #D9E4EE; }
+.balance dt, .balance dd { color: #233E55; font-weight: 700; }
 .total { margin: 0.55rem 0 0.35rem; padding: 0.6rem 0.9rem 0.7rem; background: #ECF1F7; border-radius: 0.55rem; }
 .total dt { margin-right: 0.8rem; }
 .total dd { margin-left: auto; color: #233E55; font-weight: 500; text-align: right; }
@@ -53,7 +55,7 @@ td b { font-size: 1.07rem; font-weight: 600; }
 
 footer { display: flex; align-items: flex-start; padding-top: 0.9rem; border-top: 1px dashed #7392AA; }
 .issuer { flex: 1; min-width: 0; }
-.hash { margin-top: 0.6rem; }
+.hash { margin: 0.6rem 0; }
 figure { flex: none; width: 13rem; margin-left: 1.2rem; text-align: center; }
 figure svg { width: 9rem; height: 9rem; margin: 0.3rem auto 1rem; }
 figure b { color: #233E55; }

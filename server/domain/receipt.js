@@ -83,6 +83,21 @@ function createPaymentRows(order, labels) {
   ];
 }
 
+/** Walk-in customers share one balance, which is no single buyer's debt. */
+function createBalanceRows(customer, labels) {
+  if (!customer || customer.isWalkIn) {
+    return [];
+  }
+  const { receivableCents } = customer;
+  return createRows(
+    {
+      receivable: receivableCents > 0 && formatCents(receivableCents),
+      prepayment: receivableCents < 0 && formatCents(-receivableCents),
+    },
+    labels,
+  );
+}
+
 function createStamp(order, { isPublic, labels }) {
   const kind = order.isAltered ? 'altered' : order.status;
   const isHidden = isPublic && kind !== 'cancelled';
@@ -93,13 +108,22 @@ function createStamp(order, { isPublic, labels }) {
 
 /**
  * Creates the receipt of `business`'s `order`, which has no `number` or `hash` while it is queued.
- * `url` is its public page. With `isPublic`, nothing tells what is paid or due.
+ * `url` is its public page. With `isPublic`, nothing tells what is paid or due. `customer` is the
+ * buyer's counterparty record, with its balance at the instant `printedAt`.
  *
  * The caller supplies what needs a library: `formatCapitals` is nzh's `toMoney`, and `parsePhone`
  * is libphonenumber's `parsePhoneNumberFromString`.
  */
 export function createReceipt(
-  { order, business, language, url = null, isPublic = false },
+  {
+    order,
+    business,
+    language,
+    customer,
+    printedAt,
+    url = null,
+    isPublic = false,
+  },
   { formatCapitals, parsePhone },
 ) {
   const labels = RECEIPT_LABELS[language];
@@ -131,6 +155,7 @@ export function createReceipt(
       forceZheng: true,
     }),
     paymentRows: isPublic ? [] : createPaymentRows(order, labels),
+    balanceRows: createBalanceRows(customer, labels),
     issuerRows: createRows(
       {
         [issuerRole]: business.name,
@@ -145,5 +170,8 @@ export function createReceipt(
     ),
     hash: order.hash ?? null,
     url,
+    printNote: printedAt
+      ? `${labels.printedAt} ${formatLocalTime(printedAt, business)}`
+      : null,
   };
 }

@@ -6,6 +6,7 @@ import { marketScreens } from '../screens/market';
 import { notificationScreens } from '../screens/notifications';
 import { onboardingScreens } from '../screens/onboarding';
 import { planScreens } from '../screens/plan';
+import { printerScreens } from '../screens/printer';
 import { profileScreens } from '../screens/profile';
 import { staffScreens } from '../screens/staff';
 import { stockScreens } from '../screens/stock';
@@ -25,6 +26,7 @@ export const businessScreens = {
   ...notificationScreens,
   ...onboardingScreens,
   ...planScreens,
+  ...printerScreens,
   ...profileScreens,
   ...staffScreens,
   ...stockScreens,

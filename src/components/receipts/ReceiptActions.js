@@ -1,49 +1,47 @@
 import Printer from 'lucide-react-native/icons/printer';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../../services/ServicesContext';
-import { useBusiness } from '../../store/session';
+import { ActivityIndicator } from 'react-native';
+import { usePrintJobStore } from '../../store/printJobs';
 import { IconButton } from '../Button';
-import { showMessage } from '../overlays/Dialog';
+import { showToast } from '../overlays/Toast';
 import { useAsyncAction } from '../useAsyncAction';
-import { createReceiptDocument } from './createReceiptDocument';
+import { useReceiptOutput } from './useReceiptOutput';
+
+function SpinnerIcon({ color }) {
+  return <ActivityIndicator color={color} aria-hidden />;
+}
 
 /** The print and share buttons of an order's header. `order` may still be queued. */
 export function ReceiptActions({ order }) {
   const { t } = useTranslation();
-  const { pdf } = useServices();
-  const business = useBusiness();
-  // One action serves both buttons, because a phone converts one document at a time.
-  const output = useAsyncAction(
-    async (outputDocument, title) =>
-      outputDocument({
-        ...(await createReceiptDocument(order, business)),
-        title,
-      }),
-    {
-      onError: () =>
-        showMessage({
-          tone: 'error',
-          title: t('receipts.failedTitle'),
-          message: t('receipts.failedMessage'),
-        }),
-    },
+  const { printReceipt, shareReceipt } = useReceiptOutput();
+  const isPrinting = usePrintJobStore(({ orderIds }) =>
+    orderIds.includes(order.id),
   );
+  // One action serves both buttons, because a phone converts one document at a time.
+  const output = useAsyncAction(outputReceipt => outputReceipt(order));
+
+  async function printAndConfirm() {
+    if (await printReceipt(order)) {
+      showToast(t('printer.receiptSent'));
+    }
+  }
+
   return (
     <>
       <IconButton
         label={t('receipts.print')}
-        icon={Printer}
-        isDisabled={output.isRunning}
-        onPress={() =>
-          output.run(pdf.printDocument, t('receipts.choosePrinter'))
-        }
+        icon={isPrinting ? SpinnerIcon : Printer}
+        aria-busy={isPrinting}
+        isDisabled={output.isRunning || isPrinting}
+        onPress={() => output.run(printAndConfirm)}
       />
       <IconButton
         label={t('receipts.share')}
         icon={Share2}
         isDisabled={output.isRunning}
-        onPress={() => output.run(pdf.shareDocument, t('receipts.share'))}
+        onPress={() => output.run(shareReceipt)}
       />
     </>
   );

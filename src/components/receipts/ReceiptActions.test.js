@@ -46,6 +46,7 @@ test("prints a queued sale offline, with its public page's QR code", async () =>
   await pressButton('Save sale');
 
   await pressButton('Print receipt');
+  await pressButton('Use PDF');
 
   const [{ id }] = useOfflineQueueStore.getState().items;
   const token = createReceiptToken({ businessId: business.id, orderId: id });
@@ -63,6 +64,7 @@ test('explains a failed conversion', async () => {
   pdf.printDocument.mockRejectedValue(new Error('PDF_WRITE_FAILED'));
 
   await pressButton('Print receipt');
+  await pressButton('Use PDF');
 
   expect(
     await screen.findByText("Couldn't make the receipt"),
