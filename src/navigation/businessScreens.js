@@ -1,6 +1,7 @@
 import { catalogueScreens } from '../screens/catalogue';
 import { collectionScreens } from '../screens/collections';
 import { counterpartyScreens } from '../screens/counterparties';
+import { dayCloseScreens } from '../screens/dayClose';
 import { financeScreens } from '../screens/finance';
 import { marketScreens } from '../screens/market';
 import { notificationScreens } from '../screens/notifications';
@@ -21,6 +22,7 @@ export const businessScreens = {
   ...catalogueScreens,
   ...collectionScreens,
   ...counterpartyScreens,
+  ...dayCloseScreens,
   ...financeScreens,
   ...marketScreens,
   ...notificationScreens,
