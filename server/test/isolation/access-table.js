@@ -34,7 +34,10 @@ const ACCESS_RULES = [
   // Blocking a sender, which hides its orders as archiving would.
   [/\/(block-sender|blocked-businesses)$/, OWNER_AND_MANAGER],
   // Finance, reports and export.
-  [/ \/(accounts|ledger|finance|reports|exports?)\b/, OWNER_AND_MANAGER],
+  [
+    / \/(accounts|ledger|finance|day-closes|reports|exports?)\b/,
+    OWNER_AND_MANAGER,
+  ],
   // Sales, payments, stock, losses, products, counterparties and appointments.
   [/./, EVERY_MEMBER],
 ];

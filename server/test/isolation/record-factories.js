@@ -6,6 +6,7 @@ import {
   createCollectableSale,
   createCollection,
 } from '../support/collections.js';
+import { createDayClose } from '../support/day-closes.js';
 import { createAccount, createFinanceEntry } from '../support/finance.js';
 import { confirmOrder, sendSale } from '../support/linked-trades.js';
 import { createInvitation } from '../support/members.js';
@@ -90,6 +91,7 @@ const RECORD_FACTORIES = [
   ],
   [/^\/counterparties\/{id}\/link$/, createLinkedCounterparty],
   [/^\/counterparties\//, createDebtor],
+  [/^\/day-closes\//, ({ owner }) => createDayClose(owner)],
   [/^\/finance-entries\//, ({ owner }) => createFinanceEntry(owner)],
   [/^\/invitations\//, ({ owner }) => createInvitation(owner)],
   [

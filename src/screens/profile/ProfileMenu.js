@@ -1,5 +1,6 @@
 import { hasCapability } from '@dawnstall/domain/permissions';
 import { useNavigation } from '@react-navigation/native';
+import Calculator from 'lucide-react-native/icons/calculator';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Contact from 'lucide-react-native/icons/contact';
 import Crown from 'lucide-react-native/icons/crown';
@@ -29,6 +30,13 @@ const MENU_ITEMS = [
     labelKey: 'counterparties.title',
     icon: Contact,
     tone: 'info',
+    capability: 'trade',
+  },
+  {
+    routeName: 'DayClose',
+    labelKey: 'dayClose.title',
+    icon: Calculator,
+    tone: 'warning',
     capability: 'trade',
   },
   {
