@@ -4,7 +4,7 @@ import { createSearchKey } from '../../search-key.js';
 
 function selectCounterparties(businessId) {
   return sql`
-    SELECT id, name, search_key, phone, is_walk_in, archived,
+    SELECT id, name, search_key, phone, is_walk_in, archived, credit_limit_cents, payment_term_days,
       coalesce(receivable_cents, 0) AS receivable_cents,
       coalesce(payable_cents, 0) AS payable_cents,
       coalesce(receivable_cents - payable_cents, 0) AS balance_cents,
@@ -30,20 +30,23 @@ export function listCounterparties({ db, businessId }, { limit, cursor }) {
 
 export async function insertCounterparty(
   { db, businessId, now },
-  { id, name, phone, isWalkIn = false },
+  { id, name, phone, creditLimitCents, paymentTermDays, isWalkIn = false },
 ) {
   await db.queryRows(sql`
-    INSERT INTO counterparties (business_id, id, name, search_key, phone, is_walk_in, created_at)
-    VALUES (${businessId}, ${id}, ${name}, ${createSearchKey(name)}, ${phone}, ${isWalkIn}, ${now})`);
+    INSERT INTO counterparties (business_id, id, name, search_key, phone, is_walk_in,
+      credit_limit_cents, payment_term_days, created_at)
+    VALUES (${businessId}, ${id}, ${name}, ${createSearchKey(name)}, ${phone}, ${isWalkIn},
+      ${creditLimitCents}, ${paymentTermDays}, ${now})`);
 }
 
 export async function updateCounterparty(
   { db, businessId },
-  { id, name, phone, archived },
+  { id, name, phone, archived, creditLimitCents, paymentTermDays },
 ) {
   await db.queryRows(sql`
     UPDATE counterparties
-    SET name = ${name}, search_key = ${createSearchKey(name)}, phone = ${phone}, archived = ${archived}
+    SET name = ${name}, search_key = ${createSearchKey(name)}, phone = ${phone}, archived = ${archived},
+      credit_limit_cents = ${creditLimitCents}, payment_term_days = ${paymentTermDays}
     WHERE business_id = ${businessId} AND id = ${id}`);
 }
 

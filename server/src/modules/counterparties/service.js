@@ -9,6 +9,17 @@ import { requireRecord } from '../../errors.js';
 import { createPage } from '../../http/pagination.js';
 import * as queries from './queries.js';
 
+const RESTRICTED_FIELDS = ['archived', 'creditLimitCents', 'paymentTermDays'];
+
+function assertChangesPermitted(context, changes, counterparty = {}) {
+  const isRestricted = RESTRICTED_FIELDS.some(
+    name => name in changes && changes[name] !== (counterparty[name] ?? null),
+  );
+  if (isRestricted) {
+    assertCapability(context, 'manageRecords');
+  }
+}
+
 export async function getCounterparty(context, id) {
   return requireRecord(
     await queries.findCounterpartyById(context, id),
@@ -26,6 +37,7 @@ export async function listCounterparties(context, query) {
 }
 
 export function createCounterparty(context, input) {
+  assertChangesPermitted(context, input);
   return createIdempotently(context, {
     operation: 'createCounterparty',
     content: input,
@@ -60,11 +72,11 @@ async function getEditableCounterparty(transaction, id) {
 export function updateCounterparty(context, id, changes) {
   return runBusinessTransaction(context, async transaction => {
     const counterparty = await getEditableCounterparty(transaction, id);
-    const updatedCounterparty = { ...counterparty, ...changes };
-    if (updatedCounterparty.archived !== counterparty.archived) {
-      assertCapability(transaction, 'manageRecords');
-    }
-    await queries.updateCounterparty(transaction, updatedCounterparty);
+    assertChangesPermitted(transaction, changes, counterparty);
+    await queries.updateCounterparty(transaction, {
+      ...counterparty,
+      ...changes,
+    });
     return getCounterparty(transaction, id);
   });
 }
