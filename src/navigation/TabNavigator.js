@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useAccountsQuery } from '../api/accounts';
+import { useAppointmentsQuery } from '../api/appointments';
 import { useCounterpartiesQuery } from '../api/counterparties';
+import { useCrateTypesQuery } from '../api/crates';
 import { useFinanceCategories } from '../api/financeEntries';
 import { useProductsQuery } from '../api/products';
 import { FinanceScreen } from '../screens/finance/FinanceScreen';
@@ -18,7 +20,9 @@ const renderTabBar = props => <TabBar {...props} />;
 function OfflineDataLoader() {
   useProductsQuery();
   useCounterpartiesQuery();
+  useCrateTypesQuery();
   useAccountsQuery();
+  useAppointmentsQuery();
   useFinanceCategories('expense');
   return null;
 }

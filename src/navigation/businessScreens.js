@@ -1,6 +1,7 @@
 import { catalogueScreens } from '../screens/catalogue';
 import { collectionScreens } from '../screens/collections';
 import { counterpartyScreens } from '../screens/counterparties';
+import { crateScreens } from '../screens/crates';
 import { dayCloseScreens } from '../screens/dayClose';
 import { financeScreens } from '../screens/finance';
 import { marketScreens } from '../screens/market';
@@ -22,6 +23,7 @@ export const businessScreens = {
   ...catalogueScreens,
   ...collectionScreens,
   ...counterpartyScreens,
+  ...crateScreens,
   ...dayCloseScreens,
   ...financeScreens,
   ...marketScreens,

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { joinCaption } from '../../utils/formatNames';
-import { formatAmount, formatQty } from '../../utils/formatNumbers';
 import { Amount } from '../Amount';
 import { ListRow } from '../lists/ListRow';
 import { ProductAvatar } from '../products/ProductAvatar';
+import { formatLineCalculation } from './formatLineCalculation';
 
 export function OrderLineRow({ line, category, onPress }) {
   const { t } = useTranslation();
@@ -12,7 +12,7 @@ export function OrderLineRow({ line, category, onPress }) {
       leading={<ProductAvatar product={{ name: line.productName, category }} />}
       title={line.productName}
       caption={joinCaption(
-        `${formatQty(line.qty, line.unit)} × ${formatAmount(line.unitPriceCents)}`,
+        formatLineCalculation(line),
         line.origin,
         line.offInventory && t('orders.offInventoryLine'),
       )}

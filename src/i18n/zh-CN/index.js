@@ -4,6 +4,7 @@ export { default as catalogue } from './catalogue.json';
 export { default as collections } from './collections.json';
 export { default as common } from './common.json';
 export { default as counterparties } from './counterparties.json';
+export { default as crates } from './crates.json';
 export { default as dayClose } from './dayClose.json';
 export { default as errors } from './errors.json';
 export { default as finance } from './finance.json';

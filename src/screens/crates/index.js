@@ -1,0 +1,7 @@
+import { CratesScreen } from './CratesScreen';
+import { CrateTypeFormScreen } from './CrateTypeFormScreen';
+
+export const crateScreens = {
+  Crates: CratesScreen,
+  CrateTypeForm: CrateTypeFormScreen,
+};
