@@ -26,8 +26,15 @@ export function calculateLineCents({ qty, unit, unitPriceCents }) {
   return prorateCents(unitPriceCents, parseTypedQty(qty, unit), MILLI_PER_UNIT);
 }
 
-/** Returns the order's totals, and its lines with `lineCents` and their share of the discount. */
-export function calculateOrderTotals({ lines, discountCents = 0 }) {
+/**
+ * Returns the order's totals, its `lines` with `lineCents` and their share of the discount, and its
+ * `deposits` with `lineCents`. Deposits are in the total, but outside the subtotal and the discount.
+ */
+export function calculateOrderTotals({
+  lines,
+  deposits = [],
+  discountCents = 0,
+}) {
   const lineAmounts = lines.map(calculateLineCents);
   const subtotalCents = sumBy(lineAmounts, lineCents => lineCents);
   assertAmountInRange('subtotalCents', subtotalCents);
@@ -38,20 +45,45 @@ export function calculateOrderTotals({ lines, discountCents = 0 }) {
     );
   }
   const lineDiscounts = distributeCents(discountCents, lineAmounts);
+  const pricedDeposits = deposits.map(deposit => ({
+    ...deposit,
+    lineCents: deposit.count * deposit.unitPriceCents,
+  }));
+  const depositCents = sumBy(pricedDeposits, deposit => deposit.lineCents);
+  const totalCents = subtotalCents - discountCents + depositCents;
+  assertAmountInRange('totalCents', totalCents);
   return {
     lines: lines.map((line, index) => ({
       ...line,
       lineCents: lineAmounts[index],
       discountCents: lineDiscounts[index],
     })),
+    deposits: pricedDeposits,
     subtotalCents,
     discountCents,
-    totalCents: subtotalCents - discountCents,
+    depositCents,
+    totalCents,
   };
 }
 
-export function calculateDueCents({ totalCents, paidCents, cancelledAt }) {
-  return cancelledAt ? 0 : totalCents - paidCents;
+export function calculateDueCents({
+  totalCents,
+  paidCents,
+  creditedCents = 0,
+  cancelledAt,
+}) {
+  return cancelledAt ? 0 : totalCents - paidCents - creditedCents;
+}
+
+/** True when a sale that leaves `addedCents` unpaid takes the counterparty beyond its limit. */
+export function exceedsCreditLimit(
+  { creditLimitCents, receivableCents },
+  addedCents,
+) {
+  return (
+    addedCents > 0 &&
+    receivableCents + addedCents > (creditLimitCents ?? Infinity)
+  );
 }
 
 /** Returns the part of the amount due that no pending payment has reserved. */
@@ -89,10 +121,14 @@ export function deriveOrderStatus(order) {
   return order.confirmedAt ? 'confirmed' : 'issued';
 }
 
-export function assertOrderAcceptsPayment(order, amountCents) {
-  if (order.cancelledAt) {
-    throw new RuleError('order_cancelled', `order (${order.id}) is cancelled`);
+export function assertOrderNotCancelled({ id, cancelledAt }) {
+  if (cancelledAt) {
+    throw new RuleError('order_cancelled', `order (${id}) is cancelled`);
   }
+}
+
+export function assertOrderAcceptsPayment(order, amountCents) {
+  assertOrderNotCancelled(order);
   const dueCents = calculatePayableCents(order);
   if (amountCents > dueCents) {
     throw new RuleError(
@@ -103,7 +139,18 @@ export function assertOrderAcceptsPayment(order, amountCents) {
   }
 }
 
-export function assertOrderCancellable({ id, paidCents, reservedCents }) {
+export function assertOrderCancellable({
+  id,
+  paidCents,
+  reservedCents,
+  creditNotes = [],
+}) {
+  if (creditNotes.length > 0) {
+    throw new RuleError(
+      'order_has_credits',
+      `order (${id}) has ${creditNotes.length} credit notes`,
+    );
+  }
   if (reservedCents > 0) {
     throw new RuleError(
       'order_has_pending_payment',

@@ -3,6 +3,7 @@ import { authRoutes } from './modules/auth/routes.js';
 import { businessRoutes } from './modules/businesses/routes.js';
 import { counterpartyRoutes } from './modules/counterparties/routes.js';
 import { counterpartyHistoryRoutes } from './modules/counterparty-history/routes.js';
+import { crateRoutes } from './modules/crates/routes.js';
 import { dayCloseRoutes } from './modules/day-closes/routes.js';
 import { financeRoutes } from './modules/finance/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
@@ -32,6 +33,7 @@ export const routes = [
   ...businessRoutes,
   ...counterpartyRoutes,
   ...counterpartyHistoryRoutes,
+  ...crateRoutes,
   ...dayCloseRoutes,
   ...financeRoutes,
   ...healthRoutes,

@@ -40,15 +40,19 @@ export const instantInputSchema = z.iso
   .transform(instant => new Date(instant).toISOString())
   .refine(instant => SUPPORTED_YEAR.test(instant), SUPPORTED_YEAR_ERROR);
 
-/** A positive quantity in a request, normalised to three decimal places. */
-export const qtyInputSchema = z
+/** A quantity in a request, normalised to three decimal places. */
+export const nonNegativeQtyInputSchema = z
   .string()
   .regex(
     /^\d{1,7}(\.\d{1,3})?$/,
     'expected a decimal string of at most 9999999.999',
   )
-  .refine(qty => /[1-9]/.test(qty), 'expected more than 0')
   .transform(qty => serializeQty(parseQty(qty)));
+
+export const qtyInputSchema = nonNegativeQtyInputSchema.refine(
+  qty => /[1-9]/.test(qty),
+  'expected more than 0',
+);
 
 export const qtySchema = z
   .string()

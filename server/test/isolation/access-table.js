@@ -31,6 +31,8 @@ const ACCESS_RULES = [
   // Delete, archive, void, reverse, credit notes, settlements and import.
   [/^DELETE |\/(archive|void|reverse|refund)$/, OWNER_AND_MANAGER],
   [/\/(credit-notes|settlements|imports?)\b/, OWNER_AND_MANAGER],
+  // Crate types set deposit rates, and a crate return is a credit note.
+  [/^(POST|PATCH) \/crate-(types|returns)\b/, OWNER_AND_MANAGER],
   // Blocking a sender, which hides its orders as archiving would.
   [/\/(block-sender|blocked-businesses)$/, OWNER_AND_MANAGER],
   // Finance, reports and export.

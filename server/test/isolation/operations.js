@@ -5,6 +5,7 @@ import { getToday } from '../support/finance.js';
 import { generatePhone } from '../support/requests.js';
 import {
   createCounterparty,
+  createCrateType,
   createSale,
   createStockedProduct,
 } from '../support/trades.js';
@@ -31,6 +32,7 @@ export const operations = Object.entries(openApi.paths).flatMap(
 const FIELD_FACTORIES = [
   [/^productId$/, async member => (await createStockedProduct(member)).id],
   [/^counterpartyId$/, async member => (await createCounterparty(member)).id],
+  [/^crateTypeId$/, async member => (await createCrateType(member)).id],
   [/^orderId$/, async member => (await createSale(member)).id],
   [/^slot$/, () => '22:00-24:00'],
   [/Url$/, async member => (await createUpload(member)).url],

@@ -14,6 +14,7 @@ import { listAllItems, readSuccessBody } from '../support/requests.js';
 import { createLoss, createStockCount } from '../support/stock.js';
 import {
   createCounterparty,
+  createCrateType,
   createLot,
   createProduct,
   createSale,
@@ -92,6 +93,7 @@ const RECORD_FACTORIES = [
   [/^\/counterparties\/{id}\/link$/, createLinkedCounterparty],
   [/^\/counterparties\//, createDebtor],
   [/^\/day-closes\//, ({ owner }) => createDayClose(owner)],
+  [/^\/crate-types\//, ({ owner }) => createCrateType(owner)],
   [/^\/finance-entries\//, ({ owner }) => createFinanceEntry(owner)],
   [/^\/invitations\//, ({ owner }) => createInvitation(owner)],
   [

@@ -56,14 +56,14 @@ const VIOLATION_QUERIES = {
       SELECT sum(amount_cents) FROM payment_allocations
       WHERE business_id = $1 AND payment_id = payment.id) <> 0`,
 
-  'a shared order has the same total and cancellation in both ledgers': `
+  'a shared order has the same total, credit and cancellation in both ledgers': `
     SELECT order_id FROM active_order_links link
     JOIN trade_orders sale ON (sale.business_id, sale.id) = (seller_business_id, order_id)
     LEFT JOIN trade_orders purchase
       ON (purchase.business_id, purchase.id) = (recipient_business_id, order_id)
     WHERE $1 IN (seller_business_id, recipient_business_id) AND link.status = 'confirmed'
-      AND (sale.total_cents, sale.cancelled_at IS NULL)
-        IS DISTINCT FROM (purchase.total_cents, purchase.cancelled_at IS NULL)`,
+      AND (sale.total_cents, sale.credited_cents, sale.cancelled_at IS NULL)
+        IS DISTINCT FROM (purchase.total_cents, purchase.credited_cents, purchase.cancelled_at IS NULL)`,
 
   'a mirrored payment has the same amount and status in both ledgers': `
     SELECT payment.id FROM payments payment
@@ -72,11 +72,37 @@ const VIOLATION_QUERIES = {
     WHERE payment.business_id = $1
       AND (payment.amount_cents, payment.status) IS DISTINCT FROM (mirror.amount_cents, mirror.status)`,
 
-  'an order total equals the sum of its discounted lines': `
+  'an order total equals the sum of its discounted lines and its deposit': `
     SELECT id, total_cents FROM trade_orders trade_order
-    WHERE business_id = $1 AND total_cents IS DISTINCT FROM (
+    WHERE business_id = $1 AND total_cents - deposit_cents IS DISTINCT FROM (
       SELECT sum(line_cents - discount_cents) FROM trade_lines
       WHERE business_id = $1 AND order_id = trade_order.id)`,
+
+  'depositCents equals the sum of the deposits': `
+    SELECT id, deposit_cents FROM trade_orders trade_order
+    WHERE business_id = $1 AND deposit_cents <> (
+      SELECT coalesce(sum(count * unit_price_cents), 0) FROM trade_deposits
+      WHERE business_id = $1 AND order_id = trade_order.id)`,
+
+  'creditedCents equals the sum of the credit note lines': `
+    SELECT id, credited_cents FROM trade_orders trade_order
+    WHERE business_id = $1 AND credited_cents <> (
+      SELECT coalesce(sum(amount_cents), 0) FROM credit_notes note
+      JOIN credit_note_lines line ON line.business_id = $1 AND credit_note_id = note.id
+      WHERE note.business_id = $1 AND order_id = trade_order.id)`,
+
+  'payments and credits stay within the order total': `
+    SELECT id FROM trade_orders
+    WHERE business_id = $1 AND paid_cents + credited_cents > total_cents`,
+
+  'crates out equal crates charged less crates returned': `
+    SELECT deposit.id, outstanding_count FROM trade_deposits deposit
+    JOIN trade_orders trade_order ON trade_order.business_id = $1 AND trade_order.id = order_id
+    WHERE deposit.business_id = $1 AND outstanding_count <> CASE WHEN cancelled_at IS NULL
+      THEN deposit.count - (
+        SELECT coalesce(sum(count), 0) FROM credit_note_lines
+        WHERE business_id = $1 AND line_id = deposit.id)
+      ELSE 0 END`,
 
   'order numbers have no gaps': `
     SELECT direction, business_date, array_agg(number) AS numbers

@@ -47,15 +47,45 @@ export function createCounterparty(business, overrides) {
   );
 }
 
+export function createCrateType(business, overrides) {
+  return readSuccessBody(
+    business.post('/crate-types', {
+      id: randomUUID(),
+      name: 'Plastic crate',
+      depositCents: 2000,
+      ...overrides,
+    }),
+  );
+}
+
+export function buildDeposit(
+  crateType,
+  count,
+  unitPriceCents = crateType.depositCents,
+) {
+  return { crateTypeId: crateType.id, count, unitPriceCents };
+}
+
 export function buildLine(
   product,
   {
     qty = '1',
     unit = product.unit,
     unitPriceCents = product.defaultPriceCents,
+    packageCount,
+    grossWeights,
+    tare,
   } = {},
 ) {
-  return { productId: product.id, qty, unit, unitPriceCents };
+  return {
+    productId: product.id,
+    qty,
+    unit,
+    unitPriceCents,
+    packageCount,
+    grossWeights,
+    tare,
+  };
 }
 
 /** Builds a one-line sale. It creates a counterparty and an off-inventory product unless given. */

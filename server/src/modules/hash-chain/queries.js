@@ -9,8 +9,8 @@ export function findChainHead({ db, businessId }) {
     WHERE business_id = ${businessId} ORDER BY sequence_number DESC LIMIT 1`);
 }
 
-export async function insertRevision({ db, businessId }, revision) {
-  await db.queryRows(sql`
+export function insertRevision({ db, businessId }, revision) {
+  db.enqueueWrite(sql`
     INSERT INTO chain_revisions (business_id, sequence_number, record_type, record_id, payload,
       prev_hash, hash, key_id, signature)
     VALUES (${businessId}, ${revision.sequenceNumber}, ${revision.recordType}, ${revision.recordId},

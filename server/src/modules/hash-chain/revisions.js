@@ -9,18 +9,21 @@ export function calculateRevisionHash({ prevHash, payload }) {
   return hash('sha256', prevHash + payload);
 }
 
+export async function getChainHead(context) {
+  const head = await findChainHead(context);
+  return head ?? { sequenceNumber: 0, hash: GENESIS_HASH };
+}
+
 /**
  * Appends a signed revision to the business's chain. Needs the business lock. `record` is the
  * record's whole state after `action`, made only of integers, strings, arrays and objects.
+ * `chainHead` saves a round trip; it must have been read since the last append.
  */
 export async function appendRevision(
   transaction,
-  { recordType, action, record },
+  { recordType, action, record, chainHead },
 ) {
-  const head = (await findChainHead(transaction)) ?? {
-    sequenceNumber: 0,
-    hash: GENESIS_HASH,
-  };
+  const head = chainHead ?? (await getChainHead(transaction));
   const sequenceNumber = head.sequenceNumber + 1;
   const payload = canonicalize({
     formatVersion: FORMAT_VERSION,
@@ -42,6 +45,6 @@ export async function appendRevision(
     hash: revisionHash,
     ...transaction.chainSigner.signHash(revisionHash),
   };
-  await insertRevision(transaction, revision);
+  insertRevision(transaction, revision);
   return revision;
 }

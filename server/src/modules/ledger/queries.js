@@ -50,8 +50,8 @@ export function deleteUnreferencedAccount({ db, businessId }, id) {
 }
 
 /** Appends an entry with a signed `amountCents`, and adds it to the account's balance. */
-export async function postAccountEntry({ db, businessId }, entry) {
-  await db.queryRows(sql`
+export function postAccountEntry({ db, businessId }, entry) {
+  db.enqueueWrite(sql`
     WITH inserted AS (
       INSERT INTO account_entries (business_id, account_id, kind, source_id, amount_cents,
         occurred_at, business_date)
@@ -65,8 +65,8 @@ export async function postAccountEntry({ db, businessId }, entry) {
 }
 
 /** Appends an entry with a signed `amountCents`, and adds it to that `side` of the balance. */
-export async function postCounterpartyEntry({ db, businessId }, entry) {
-  await db.queryRows(sql`
+export function postCounterpartyEntry({ db, businessId }, entry) {
+  db.enqueueWrite(sql`
     WITH entry AS (
       INSERT INTO counterparty_entries (business_id, counterparty_id, side, kind, source_id,
         amount_cents, occurred_at, business_date)

@@ -29,6 +29,7 @@ export function listIncomingOrders(
     SELECT id, sequence_number, number, reference, 'purchase' AS direction, trade_order.status,
       recipient_counterparty_id AS counterparty_id, subtotal_cents, discount_cents, total_cents,
       paid_cents, prev_hash, hash, link.occurred_at, link.business_date, confirmed_at, cancelled_at,
+      deposit_cents, credited_cents, NULL AS replaces_order_id, NULL AS replaced_by_order_id,
       created_by, created_at, json_build_object('status', link.status) AS link,
       json_build_object('name', seller_name, 'isWalkIn', false) AS counterparty,
       ${LINE_SUMMARY_COLUMNS}

@@ -5,7 +5,7 @@ const LEADING_LINE_COUNT = 2;
 const HEADER_COLUMNS = sql`
   id, number, reference, direction, status, counterparty_id, subtotal_cents, discount_cents,
   total_cents, paid_cents, prev_hash, hash, occurred_at, business_date, confirmed_at, cancelled_at,
-  created_by, created_at,
+  created_by, created_at, deposit_cents, credited_cents, replaces_order_id, replaced_by_order_id,
   (SELECT json_build_object('name', name, 'isWalkIn', is_walk_in) FROM counterparties
    WHERE business_id = trade_order.business_id AND id = counterparty_id) AS counterparty`;
 
@@ -32,32 +32,35 @@ export async function incrementOrderCount(
   return orderCount;
 }
 
-export async function insertOrder({ db, businessId }, order) {
+export function insertOrder({ db, businessId }, order) {
   const lines = order.lines.map((line, lineIndex) => ({ ...line, lineIndex }));
-  await db.queryRows(sql`
+  db.enqueueWrite(sql`
     WITH inserted AS (
       INSERT INTO trade_orders (business_id, id, number, reference, counterparty_id, direction,
         status, subtotal_cents, discount_cents, total_cents, paid_cents, prev_hash, hash,
-        occurred_at, business_date, created_by, created_at)
+        occurred_at, business_date, created_by, created_at, deposit_cents, replaces_order_id)
       VALUES (${businessId}, ${order.id}, ${order.number}, ${order.reference},
         ${order.counterpartyId}, ${order.direction}, ${order.status}, ${order.subtotalCents},
         ${order.discountCents}, ${order.totalCents}, ${order.paidCents}, ${order.prevHash},
         ${order.hash}, ${order.occurredAt}, ${order.businessDate}, ${order.createdBy},
-        ${order.createdAt})
+        ${order.createdAt}, ${order.depositCents}, ${order.replacesOrderId})
     )
     INSERT INTO trade_lines (business_id, order_id, business_date, line_index, id, product_id,
-      product_name, origin, off_inventory, qty, unit, unit_price_cents, line_cents, discount_cents)
+      product_name, origin, off_inventory, qty, unit, unit_price_cents, line_cents, discount_cents,
+      package_count, gross_weights, tare)
     SELECT ${businessId}, ${order.id}, ${order.businessDate}, line.*
     FROM json_to_recordset(${JSON.stringify(lines)}) AS line ("lineIndex" integer, id uuid,
       "productId" uuid, "productName" text, origin text, "offInventory" boolean, qty numeric,
-      unit text, "unitPriceCents" bigint, "lineCents" bigint, "discountCents" bigint)`);
+      unit text, "unitPriceCents" bigint, "lineCents" bigint, "discountCents" bigint,
+      "packageCount" integer, "grossWeights" text[], tare numeric)`);
 }
 
 /** Stores the fields that change after issue. */
-export async function updateOrderState({ db, businessId }, order) {
-  await db.queryRows(sql`
+export function updateOrderState({ db, businessId }, order) {
+  db.enqueueWrite(sql`
     UPDATE trade_orders
     SET status = ${order.status}, paid_cents = ${order.paidCents},
+      credited_cents = ${order.creditedCents}, replaced_by_order_id = ${order.replacedByOrderId},
       confirmed_at = ${order.confirmedAt}, cancelled_at = ${order.cancelledAt},
       prev_hash = ${order.prevHash}, hash = ${order.hash}
     WHERE business_id = ${businessId} AND id = ${order.id}`);
@@ -72,7 +75,7 @@ export function findOrderById({ db, businessId }, id) {
 export function listOrderLines({ db, businessId }, orderId) {
   return db.queryRows(sql`
     SELECT id, product_id, product_name, origin, off_inventory, qty, unit, unit_price_cents,
-      line_cents, discount_cents
+      line_cents, discount_cents, package_count, gross_weights, tare
     FROM trade_lines WHERE business_id = ${businessId} AND order_id = ${orderId}
     ORDER BY line_index`);
 }

@@ -27,8 +27,8 @@ export function listOrderPayments({ db, businessId }, orderId) {
     ORDER BY allocation.first_id`);
 }
 
-export async function insertPayment({ db, businessId }, payment) {
-  await db.queryRows(sql`
+export function insertPayment({ db, businessId }, payment) {
+  db.enqueueWrite(sql`
     INSERT INTO payments (business_id, id, counterparty_id, side, account_id, amount_cents, method,
       status, source, provider_ref, occurred_at, business_date, created_by, created_at)
     VALUES (${businessId}, ${payment.id}, ${payment.counterpartyId}, ${payment.side},
@@ -37,11 +37,11 @@ export async function insertPayment({ db, businessId }, payment) {
       ${payment.createdBy}, ${payment.createdAt})`);
 }
 
-export async function insertAllocation(
+export function insertAllocation(
   { db, businessId },
   { paymentId, orderId, amountCents },
 ) {
-  await db.queryRows(sql`
+  db.enqueueWrite(sql`
     INSERT INTO payment_allocations (business_id, payment_id, order_id, amount_cents)
     VALUES (${businessId}, ${paymentId}, ${orderId}, ${amountCents})`);
 }

@@ -38,10 +38,13 @@ export function listProducts({ db, businessId }, { limit, cursor }) {
     ORDER BY search_key, id LIMIT ${limit + 1}`);
 }
 
+/** Reads each product by key: a generic plan for `id = ANY` may scan the whole catalogue. */
 export function listProductsByIds({ db, businessId }, ids) {
   return db.queryRows(sql`
-    SELECT id, name, unit, off_inventory FROM products
-    WHERE business_id = ${businessId} AND id = ANY(${ids})`);
+    SELECT product.* FROM unnest(${ids}::uuid[]) AS listed_id, LATERAL (
+      SELECT id, name, unit, off_inventory FROM products
+      WHERE business_id = ${businessId} AND id = listed_id LIMIT 1
+    ) product`);
 }
 
 export async function insertProduct({ db, businessId, now }, product) {

@@ -19,8 +19,8 @@ export function listOpenShortages({ db, businessId }, productIds) {
 }
 
 /** Inserts empty lots; their receipt movements fill them. */
-export async function insertLots({ db, businessId, userId, now }, lots) {
-  await db.queryRows(sql`
+export function insertLots({ db, businessId, userId, now }, lots) {
+  db.enqueueWrite(sql`
     INSERT INTO stock_lots (business_id, created_by, created_at, id, product_id, qty, cost_cents,
       origin, received_at, business_date)
     SELECT ${businessId}, ${userId}, ${now}, lot.*
@@ -36,30 +36,30 @@ function selectMovements(movements) {
 }
 
 /** Appends `movements` and adds them to their lots. */
-export async function insertMovements({ db, businessId }, movements) {
-  // The lotIds condition is redundant; it keeps the plan from scanning all the business's lots.
-  const lotIds = movements.map(movement => movement.lotId);
-  await db.queryRows(sql`
+export function insertMovements({ db, businessId }, movements) {
+  // Each lot is found by key and updated by ctid: a join on id may scan all the business's lots.
+  db.enqueueWrite(sql`
     WITH movement AS (${selectMovements(movements)}), inserted AS (
       INSERT INTO stock_movements (business_id, product_id, lot_id, kind, source_id, line_index,
         qty, value_cents, occurred_at, business_date)
       SELECT ${businessId}, "productId", "lotId", kind, "sourceId", "lineIndex",
         "qtyMilli" * 0.001, "valueCents", "occurredAt", "businessDate"
       FROM movement
+    ), total AS (
+      SELECT sum("qtyMilli") * 0.001 AS qty, sum("valueCents") AS value_cents,
+        (SELECT ctid FROM stock_lots WHERE business_id = ${businessId} AND id = "lotId") AS lot_ctid
+      FROM movement GROUP BY "lotId"
     )
     UPDATE stock_lots
     SET remaining_qty = remaining_qty + total.qty,
       remaining_value_cents = remaining_value_cents + total.value_cents
-    FROM (
-      SELECT "lotId", sum("qtyMilli") * 0.001 AS qty, sum("valueCents") AS value_cents
-      FROM movement GROUP BY "lotId"
-    ) total
-    WHERE business_id = ${businessId} AND id = ANY(${lotIds}) AND id = total."lotId"`);
+    FROM total
+    WHERE ctid = ANY(ARRAY(SELECT lot_ctid FROM total)) AND ctid = lot_ctid`);
 }
 
 /** Adds `movements`, which have no lot, to the shortages of their source lines. */
-export async function upsertShortages({ db, businessId }, movements) {
-  await db.queryRows(sql`
+export function upsertShortages({ db, businessId }, movements) {
+  db.enqueueWrite(sql`
     INSERT INTO stock_shortages (business_id, source_id, line_index, product_id, remaining_qty,
       occurred_at, business_date)
     SELECT ${businessId}, "sourceId", "lineIndex", "productId", -sum("qtyMilli") * 0.001,

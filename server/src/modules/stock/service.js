@@ -28,20 +28,21 @@ export async function loadPositions(transaction, productIds) {
   return positions;
 }
 
-async function postMovements(transaction, movements) {
+function postMovements(transaction, movements) {
   const shortageMovements = movements.filter(
     movement => movement.lotId === null,
   );
-  await Promise.all([
-    movements.length > 0 && queries.insertMovements(transaction, movements),
-    shortageMovements.length > 0 &&
-      queries.upsertShortages(transaction, shortageMovements),
-  ]);
+  if (movements.length > 0) {
+    queries.insertMovements(transaction, movements);
+  }
+  if (shortageMovements.length > 0) {
+    queries.upsertShortages(transaction, shortageMovements);
+  }
 }
 
 /** Stores the movements that were applied to `positions` since they were loaded. */
 export function savePositions(transaction, positions) {
-  return postMovements(
+  postMovements(
     transaction,
     [...positions.values()].flatMap(position => position.movements),
   );
@@ -49,13 +50,13 @@ export function savePositions(transaction, positions) {
 
 /** Posts `movements` that increase stock, then covers their products' open shortages. */
 async function increaseStock(transaction, movements) {
-  await postMovements(transaction, movements);
+  postMovements(transaction, movements);
   const positions = await loadPositions(
     transaction,
     movements.map(movement => movement.productId),
   );
   positions.forEach(coverShortages);
-  await savePositions(transaction, positions);
+  savePositions(transaction, positions);
 }
 
 /** Creates `lots`, each with `{ id, productId, qty, costCents, origin }` and a `MovementSource`. */

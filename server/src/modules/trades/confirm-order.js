@@ -5,6 +5,7 @@ import { createIdempotently, readSnapshot } from '../../db/transactions.js';
 import { NotFoundError } from '../../errors.js';
 import { publishEvent } from '../../realtime/events.js';
 import { createCounterparty } from '../counterparties/service.js';
+import { mapDeposits } from '../crates/service.js';
 import {
   findLink,
   findSellerContact,
@@ -128,6 +129,7 @@ async function postConfirmation(
       sale.lines,
       productMappings,
     ),
+    deposits: await mapDeposits(recipient, sale.deposits),
     discountCents: sale.discountCents,
     payments: [],
     occurredAt: sale.occurredAt,

@@ -1,26 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import { sumBy } from '@dawnstall/domain/decimal';
-import {
-  assertOrderAcceptsPayment,
-  calculateOrderTotals,
-  deriveOrderReference,
-} from '@dawnstall/domain/orders';
+import { assertOrderAcceptsPayment } from '@dawnstall/domain/orders';
 import { LEDGER_SIDES } from '@dawnstall/domain/payments';
 import { omit } from 'es-toolkit';
-import { createRecordMetadata } from '../../business-time.js';
 import { createIdempotently } from '../../db/transactions.js';
 import { publishEvent } from '../../realtime/events.js';
-import { getCounterparty } from '../counterparties/service.js';
-import { resolvePaymentAccount } from '../ledger/accounts.js';
+import { insertDeposits } from '../crates/deposit-queries.js';
 import { notifyStockOversold } from '../notifications/stock-oversold.js';
-import { allocateOrderNumber, insertOrder } from '../orders/service.js';
+import { insertOrder } from '../orders/service.js';
 import { insertAllocation } from '../payments/service.js';
-import { getProductsById } from '../products/service.js';
 import { startTrackingProducts } from '../products/tracking.js';
 import { loadPositions, savePositions } from '../stock/service.js';
 import { assertBelowOrderLimit } from '../subscriptions/limits.js';
+import { enforceCreditLimit } from './credit-limit.js';
 import { appendOrderRevision, getVerifiedOrder } from './order-revisions.js';
 import { postOrderEntry, storePayment } from './postings.js';
+import { prepareOrder } from './prepare-order.js';
+import { applyPrepayments } from './prepay-order.js';
 import { receivePurchaseLines } from './purchase-stock.js';
 import {
   assertNoShortage,
@@ -29,42 +25,14 @@ import {
 } from './sale-stock.js';
 import { sendSale } from './send-sale.js';
 
-function buildOrder(input, { metadata, number, counterparty, productsById }) {
-  const lines = input.lines.map(line => {
-    const { name, offInventory } = productsById.get(line.productId);
-    return {
-      id: randomUUID(),
-      productName: name,
-      origin: null,
-      offInventory,
-      ...line,
-    };
-  });
-  return {
-    id: input.id,
-    number,
-    reference: deriveOrderReference(input.id),
-    direction: input.direction,
-    counterpartyId: counterparty.id,
-    counterparty: { name: counterparty.name, isWalkIn: counterparty.isWalkIn },
-    ...calculateOrderTotals({ lines, discountCents: input.discountCents }),
-    paidCents: 0,
-    reservedCents: 0,
-    paymentAttempts: [],
-    link: null,
-    needsStockRemoval: false,
-    confirmedAt: null,
-    cancelledAt: null,
-    ...metadata,
-  };
-}
+export const CONSENT_FLAGS = ['allowNegativeStock', 'allowOverCreditLimit'];
 
 /** Posts the amounts paid at issue. Returns the order's `payments` and `paidCents`. */
-async function postInitialPayments(transaction, order, tenders) {
+async function postInitialPayments(transaction, order, tenders, occurredAt) {
   const paidCents = sumBy(tenders, tender => tender.amountCents);
   assertOrderAcceptsPayment(order, paidCents);
   const payments = [];
-  for (const tender of tenders) {
+  for (const { account, ...tender } of tenders) {
     const payment = await storePayment(
       transaction,
       {
@@ -72,92 +40,89 @@ async function postInitialPayments(transaction, order, tenders) {
         id: randomUUID(),
         counterpartyId: order.counterpartyId,
         side: LEDGER_SIDES[order.direction],
-        occurredAt: order.occurredAt,
+        occurredAt,
       },
-      await resolvePaymentAccount(transaction, tender),
+      account,
     );
     payments.push({ ...payment, allocatedCents: payment.amountCents });
   }
   return { payments, paidCents };
 }
 
-/** Numbers the order and resolves its counterparty and products. It is not stored yet. */
-async function prepareOrder(transaction, input) {
-  const metadata = createRecordMetadata(transaction, input.occurredAt);
-  const [counterparty, productsById, number] = await Promise.all([
-    getCounterparty(transaction, input.counterpartyId),
-    getProductsById(
-      transaction,
-      input.lines.map(line => line.productId),
-    ),
-    allocateOrderNumber(transaction, {
-      ...metadata,
-      direction: input.direction,
-    }),
-  ]);
-  const unpaidOrder = buildOrder(input, {
-    metadata,
-    number,
-    counterparty,
-    productsById,
+/** Stores the order with its ledger entry, then the payments made at issue, and its first revision. */
+async function storeOrder(
+  transaction,
+  input,
+  { unpaidOrder, tenders, chainHead },
+) {
+  const { totalCents, occurredAt, businessDate } = unpaidOrder;
+  postOrderEntry(transaction, unpaidOrder, {
+    kind: 'order',
+    amountCents: totalCents,
+    occurredAt,
+    businessDate,
   });
-  return { unpaidOrder, counterparty, productsById };
-}
-
-/** Stores the order with its first revision, its ledger entry and the payments made at issue. */
-async function storeOrder(transaction, unpaidOrder, tenders) {
+  // A replacement keeps the original's date, but the money that it adds changes hands now.
+  const paidAt = input.replacedOrder ? transaction.now : occurredAt;
   const order = await appendOrderRevision(
     transaction,
     {
       ...unpaidOrder,
-      ...(await postInitialPayments(transaction, unpaidOrder, tenders)),
+      ...(await postInitialPayments(transaction, unpaidOrder, tenders, paidAt)),
     },
     'issue',
+    chainHead,
   );
-  // The connection runs these in order, so the order exists before its allocations.
-  await Promise.all([
-    insertOrder(transaction, order),
-    postOrderEntry(transaction, order, {
-      kind: 'order',
-      amountCents: order.totalCents,
-      occurredAt: order.occurredAt,
-      businessDate: order.businessDate,
-    }),
-    ...order.payments.map(payment =>
-      insertAllocation(transaction, {
-        paymentId: payment.id,
-        orderId: order.id,
-        amountCents: payment.amountCents,
-      }),
-    ),
-  ]);
-  return order;
+  insertOrder(transaction, order);
+  insertDeposits(transaction, order);
+  for (const { id: paymentId, amountCents } of order.payments) {
+    insertAllocation(transaction, {
+      paymentId,
+      orderId: order.id,
+      amountCents,
+    });
+  }
+  return applyPrepayments(transaction, order, input);
+}
+
+/** False for a paid sale, and for a replacement that leaves its customer owing no more. */
+function increasesDebt(sale, replacedOrder) {
+  const isSameCustomer = replacedOrder?.counterpartyId === sale.counterpartyId;
+  return sale.dueCents > (isSameCustomer ? replacedOrder.dueCents : 0);
 }
 
 async function postSale(transaction, input) {
-  const [{ unpaidOrder, counterparty, productsById }, positions] =
-    await Promise.all([
-      prepareOrder(transaction, input),
-      loadPositions(
-        transaction,
-        input.lines.map(line => line.productId),
-      ),
-    ]);
-  const shortages = listSaleShortages(input.lines, { productsById, positions });
+  const [preparation, positions] = await Promise.all([
+    prepareOrder(transaction, input),
+    loadPositions(
+      transaction,
+      input.lines.map(line => line.productId),
+    ),
+  ]);
+  const { unpaidOrder, counterparty, productsById, tenders } = preparation;
+  const shortages = listSaleShortages(input, { productsById, positions });
   if (!input.allowNegativeStock) {
     assertNoShortage(shortages);
   }
   const lines = drawSaleLines(unpaidOrder, { productsById, positions });
-  const order = await storeOrder(
-    transaction,
-    { ...unpaidOrder, lines },
-    input.payments,
-  );
-  await savePositions(transaction, positions);
+  const order = await storeOrder(transaction, input, {
+    ...preparation,
+    unpaidOrder: { ...unpaidOrder, lines },
+  });
+  savePositions(transaction, positions);
+  if (increasesDebt(order, input.replacedOrder)) {
+    await enforceCreditLimit(transaction, order, {
+      counterparty,
+      addedCents:
+        order.totalCents - sumBy(tenders, tender => tender.amountCents),
+      hasConsent: input.allowOverCreditLimit,
+    });
+  }
   await notifyStockOversold(transaction, order, shortages);
   publishEvent(transaction, 'order_issued', { orderId: order.id });
+  // The recipient lookup shares the round trip of the enqueued writes.
   return counterparty.phone || counterparty.linkedBusinessId
-    ? sendSale(transaction, order)
+    ? sendSale(transaction, order, input.replacedOrder)
     : order;
 }
 
@@ -165,13 +130,16 @@ async function postPurchase(transaction, input) {
   if (input.startTracking) {
     await startTrackingProducts(transaction, input.lines);
   }
-  const { unpaidOrder, productsById } = await prepareOrder(transaction, input);
-  const order = await storeOrder(transaction, unpaidOrder, input.payments);
-  await receivePurchaseLines(transaction, order, productsById);
+  const preparation = await prepareOrder(transaction, input);
+  const order = await storeOrder(transaction, input, preparation);
+  await receivePurchaseLines(transaction, order, preparation.productsById);
   return order;
 }
 
-/** Issues a parsed `OrderInput` in a transaction that holds the business lock. */
+/**
+ * Issues a parsed `OrderInput` in a transaction that holds the business lock. A replacement adds
+ * `replacedOrder`, the original as it was before its payments were released.
+ */
 export function postOrder(transaction, input) {
   return input.direction === 'sale'
     ? postSale(transaction, input)
@@ -181,10 +149,14 @@ export function postOrder(transaction, input) {
 export function issueOrder(context, input) {
   return createIdempotently(context, {
     operation: 'issueOrder',
-    content: omit(input, ['allowNegativeStock']),
+    content: omit(input, CONSENT_FLAGS),
     async create(transaction) {
-      await assertBelowOrderLimit(transaction);
-      return postOrder(transaction, input);
+      // The count is sent first, so it shares the order's reads and does not include the order.
+      const [, order] = await Promise.all([
+        assertBelowOrderLimit(transaction),
+        postOrder(transaction, input),
+      ]);
+      return order;
     },
     load: getVerifiedOrder,
   });

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { pick } from 'es-toolkit';
 import { getCurrentBusiness } from '../businesses/service.js';
 import {
   findMatchingProduct,
@@ -9,6 +10,16 @@ import {
   getProduct,
   getProductsById,
 } from '../products/service.js';
+
+const SHARED_LINE_FIELDS = [
+  'qty',
+  'unit',
+  'unitPriceCents',
+  'origin',
+  'packageCount',
+  'grossWeights',
+  'tare',
+];
 
 async function createLineProduct(transaction, sellerBusinessId, line) {
   const [{ role }, { category }] = await Promise.all([
@@ -51,13 +62,7 @@ export async function mapSaleLines(
   );
   const lineInputs = [];
   for (const line of lines) {
-    const {
-      productId: sellerProductId,
-      qty,
-      unit,
-      unitPriceCents,
-      origin,
-    } = line;
+    const sellerProductId = line.productId;
     const productId =
       productMappings.find(
         mapping => mapping.sellerProductId === sellerProductId,
@@ -68,7 +73,7 @@ export async function mapSaleLines(
       sellerProductId,
       productId,
     });
-    lineInputs.push({ productId, qty, unit, unitPriceCents, origin });
+    lineInputs.push({ productId, ...pick(line, SHARED_LINE_FIELDS) });
   }
   return lineInputs;
 }

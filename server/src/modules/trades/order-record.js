@@ -9,10 +9,47 @@ function createLineRecord(line) {
     origin: line.origin ?? undefined,
     qty: line.qty,
     unit: line.unit,
+    packageCount: line.packageCount ?? undefined,
+    grossWeights: line.grossWeights ?? undefined,
+    tare: line.tare ?? undefined,
     unitPriceCents: line.unitPriceCents,
     lineCents: line.lineCents,
     discountCents: line.discountCents,
   };
+}
+
+function createDepositRecord(deposit) {
+  return {
+    id: deposit.id,
+    crateTypeId: deposit.crateTypeId,
+    crateTypeName: deposit.crateTypeName,
+    count: deposit.count,
+    unitPriceCents: deposit.unitPriceCents,
+    lineCents: deposit.lineCents,
+  };
+}
+
+/** Omits `note`: free text may hold a personal name, which the chain could never erase. */
+function createCreditNoteRecord(creditNote) {
+  return {
+    id: creditNote.id,
+    totalCents: creditNote.totalCents,
+    depositCents: creditNote.depositCents,
+    occurredAt: creditNote.occurredAt,
+    businessDate: creditNote.businessDate,
+    createdBy: creditNote.createdBy,
+    lines: creditNote.lines.map(line => ({
+      kind: line.kind,
+      lineId: line.lineId ?? undefined,
+      qty: line.qty ?? undefined,
+      count: line.count ?? undefined,
+      amountCents: line.amountCents,
+    })),
+  };
+}
+
+function mapUnlessEmpty(items, createRecord) {
+  return items.length > 0 ? items.map(createRecord) : undefined;
 }
 
 function createPaymentRecord(payment) {
@@ -44,7 +81,13 @@ export function createOrderRecord(order) {
     discountCents: order.discountCents,
     totalCents: order.totalCents,
     paidCents: order.paidCents,
+    depositCents: order.depositCents || undefined,
+    creditedCents: order.creditedCents || undefined,
+    replacesOrderId: order.replacesOrderId ?? undefined,
+    replacedByOrderId: order.replacedByOrderId ?? undefined,
     lines: order.lines.map(createLineRecord),
+    deposits: mapUnlessEmpty(order.deposits, createDepositRecord),
+    creditNotes: mapUnlessEmpty(order.creditNotes, createCreditNoteRecord),
     payments: order.payments.map(createPaymentRecord),
   };
 }

@@ -2,6 +2,8 @@ import { sumBy } from '@dawnstall/domain/decimal';
 import { RuleError } from '@dawnstall/domain/errors';
 import { calculateDueCents, deriveOrderStatus } from '@dawnstall/domain/orders';
 import { readSnapshot } from '../../db/transactions.js';
+import { listOrderDeposits } from '../crates/deposit-queries.js';
+import { listOrderCreditNotes } from '../credit-notes/queries.js';
 import { appendRevision } from '../hash-chain/revisions.js';
 import { verifyRecord } from '../hash-chain/verification.js';
 import { findOrderLinkState } from '../links/order-queries.js';
@@ -24,20 +26,30 @@ function attachVerification(order, verification) {
   };
 }
 
-/** Reads the order with its lines and payments, and verifies them against the chain. */
+/** Reads the order with all its parts, and verifies them against the chain. */
 export function getVerifiedOrder(context, id) {
   // Without one snapshot, a payment committed between two reads would look like an alteration.
   return readSnapshot(context, async snapshot => {
-    const [orderWithLines, payments, paymentAttempts, linkState] =
-      await Promise.all([
-        getOrderWithLines(snapshot, id),
-        listOrderPayments(snapshot, id),
-        listOrderPaymentAttempts(snapshot, id),
-        findOrderLinkState(snapshot, id),
-      ]);
+    const [
+      orderWithLines,
+      deposits,
+      creditNotes,
+      payments,
+      paymentAttempts,
+      linkState,
+    ] = await Promise.all([
+      getOrderWithLines(snapshot, id),
+      listOrderDeposits(snapshot, id),
+      listOrderCreditNotes(snapshot, id),
+      listOrderPayments(snapshot, id),
+      listOrderPaymentAttempts(snapshot, id),
+      findOrderLinkState(snapshot, id),
+    ]);
     const order = {
       ...orderWithLines,
       ...linkState,
+      deposits,
+      creditNotes,
       payments,
       paymentAttempts,
       reservedCents: sumBy(paymentAttempts, ({ status, reservedCents }) =>
@@ -54,7 +66,12 @@ export function getVerifiedOrder(context, id) {
 }
 
 /** Appends the order's state to the chain. Returns it with its derived status and new hashes. */
-export async function appendOrderRevision(transaction, order, action) {
+export async function appendOrderRevision(
+  transaction,
+  order,
+  action,
+  chainHead,
+) {
   if (order.isAltered) {
     throw new RuleError(
       'record_altered',
@@ -66,6 +83,7 @@ export async function appendOrderRevision(transaction, order, action) {
     recordType: RECORD_TYPE,
     action,
     record: createOrderRecord(revisedOrder),
+    chainHead,
   });
   return attachVerification(
     { ...revisedOrder, prevHash, hash },
@@ -76,6 +94,6 @@ export async function appendOrderRevision(transaction, order, action) {
 /** Stores a change to an order that `getVerifiedOrder` returned in this transaction. */
 export async function reviseOrder(transaction, order, action) {
   const revisedOrder = await appendOrderRevision(transaction, order, action);
-  await updateOrderState(transaction, revisedOrder);
+  updateOrderState(transaction, revisedOrder);
   return revisedOrder;
 }

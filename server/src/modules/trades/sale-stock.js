@@ -1,11 +1,18 @@
 import { RuleError } from '@dawnstall/domain/errors';
 import { parseQty, serializeQty } from '@dawnstall/domain/quantity';
-import { listShortages } from '@dawnstall/domain/shortages';
+import {
+  listShortages,
+  sumStockedQtyByProduct,
+} from '@dawnstall/domain/shortages';
 import { convertQty } from '@dawnstall/domain/units';
 import { compact, uniq } from 'es-toolkit';
 import { calculateOnHandMilli, drawStock } from '../stock/position.js';
 
-export function listSaleShortages(lines, { productsById, positions }) {
+/** A replacement is not short of a product of which it takes no more than `replacedOrder` did. */
+export function listSaleShortages(
+  { lines, replacedOrder },
+  { productsById, positions },
+) {
   const stockedProducts = [...productsById].map(([id, product]) => [
     id,
     {
@@ -13,7 +20,14 @@ export function listSaleShortages(lines, { productsById, positions }) {
       onHand: serializeQty(calculateOnHandMilli(positions.get(id))),
     },
   ]);
-  return listShortages(lines, new Map(stockedProducts));
+  const replacedMilliByProduct = sumStockedQtyByProduct(
+    replacedOrder?.lines.filter(line => !line.offInventory) ?? [],
+    productsById,
+  );
+  return listShortages(lines, new Map(stockedProducts)).filter(
+    ({ productId, requestedQty }) =>
+      parseQty(requestedQty) > (replacedMilliByProduct.get(productId) ?? 0),
+  );
 }
 
 export function assertNoShortage(shortages) {

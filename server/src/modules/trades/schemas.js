@@ -1,15 +1,19 @@
 import { MAX_ORDER_LINES } from '@dawnstall/domain/limits';
 import { ORDER_DIRECTIONS } from '@dawnstall/domain/orders';
+import { MAX_PACKAGE_COUNT, MAX_WEIGHINGS } from '@dawnstall/domain/weighing';
 import { z } from '@hono/zod-openapi';
 import {
   centsSchema,
   idSchema,
   instantInputSchema,
   nameSchema,
+  nonNegativeQtyInputSchema,
   positiveCentsSchema,
   qtyInputSchema,
   unitSchema,
 } from '../../http/schemas.js';
+import { depositInputSchema, depositSchema } from '../crates/schemas.js';
+import { creditNoteSchema } from '../credit-notes/schemas.js';
 import { verificationSchema } from '../hash-chain/schemas.js';
 import { orderLinkSchema } from '../links/schemas.js';
 import { orderHeaderSchema, orderLineSchema } from '../orders/schemas.js';
@@ -26,6 +30,13 @@ const lineInputSchema = z.object({
   productId: idSchema,
   qty: qtyInputSchema,
   unit: unitSchema,
+  packageCount: z.int().min(0).max(MAX_PACKAGE_COUNT).optional(),
+  grossWeights: z
+    .array(qtyInputSchema)
+    .max(MAX_WEIGHINGS)
+    .optional()
+    .describe('qty must equal their sum less packageCount × tare'),
+  tare: nonNegativeQtyInputSchema.optional().describe('For each package'),
   unitPriceCents: centsSchema,
   origin: nameSchema
     .optional()
@@ -38,9 +49,14 @@ export const orderInputSchema = z
     direction: z.enum(ORDER_DIRECTIONS),
     counterpartyId: idSchema,
     lines: z.array(lineInputSchema).min(1).max(MAX_ORDER_LINES),
+    deposits: z.array(depositInputSchema).max(MAX_ORDER_LINES).optional(),
     discountCents: centsSchema.default(0),
     payments: z.array(tenderSchema).max(MAX_INITIAL_PAYMENTS).default([]),
+    prepaymentCents: centsSchema
+      .optional()
+      .describe("The most to pay from the counterparty's prepayment"),
     allowNegativeStock: z.boolean().default(false),
+    allowOverCreditLimit: z.boolean().optional(),
     startTracking: z
       .boolean()
       .optional()
@@ -86,6 +102,8 @@ export const paymentListSchema = z.object({ items: z.array(paymentSchema) });
 export const orderSchema = orderHeaderSchema
   .extend({
     lines: z.array(orderLineSchema),
+    deposits: z.array(depositSchema),
+    creditNotes: z.array(creditNoteSchema),
     payments: z.array(paymentSchema),
     paymentAttempts: z
       .array(paymentSchema.extend({ reservedCents: z.int() }))
@@ -97,7 +115,7 @@ export const orderSchema = orderHeaderSchema
     needsStockRemoval: z
       .boolean()
       .describe(
-        "True after the seller's cancellation, until the lots are removed",
+        "True after the seller's cancellation or a return, until the goods are removed",
       ),
     isAltered: z.boolean(),
     verification: verificationSchema,
