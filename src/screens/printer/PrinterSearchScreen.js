@@ -125,7 +125,7 @@ export function PrinterSearchScreen({ navigation }) {
       label: scan.isScanning
         ? t('printer.search.scanning')
         : t('printer.search.restart'),
-      variant: 'secondary',
+      variant: scan.devices.length > 0 ? 'secondary' : 'primary',
       isBusy: scan.isScanning,
       isDisabled: selection.isRunning,
       onPress: scan.restartScan,

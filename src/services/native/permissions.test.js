@@ -1,4 +1,5 @@
-import { request } from 'react-native-permissions';
+import { Platform } from 'react-native';
+import { request, requestMultiple } from 'react-native-permissions';
 import { permissions } from './permissions';
 
 jest.mock('react-native-permissions', () =>
@@ -18,3 +19,28 @@ test.each([
     expect(await permissions.requestCamera()).toBe(expectedStatus);
   },
 );
+
+describe('Bluetooth on Android', () => {
+  beforeEach(() => jest.replaceProperty(Platform, 'OS', 'android'));
+  afterEach(() => jest.restoreAllMocks());
+
+  test.each([
+    [30, ['ACCESS_FINE_LOCATION']],
+    [31, ['BLUETOOTH_SCAN', 'BLUETOOTH_CONNECT']],
+  ])('API level %i requests %j', async (apiLevel, expectedNames) => {
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
+    requestMultiple.mockResolvedValue({});
+
+    await permissions.requestBluetooth();
+
+    expect(requestMultiple).toHaveBeenLastCalledWith(
+      expectedNames.map(name => `android.permission.${name}`),
+    );
+  });
+
+  test('is denied when one permission is blocked', async () => {
+    requestMultiple.mockResolvedValue({ scan: 'granted', connect: 'blocked' });
+
+    expect(await permissions.requestBluetooth()).toBe('denied');
+  });
+});

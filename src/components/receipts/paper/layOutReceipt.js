@@ -2,15 +2,15 @@ import { sumBy } from 'es-toolkit';
 import {
   BLANK_LINE,
   COLUMN_COUNTS_BY_PAPER_WIDTH,
+  COLUMN_GAP,
   createLayout,
   layOutCells,
   measureText,
 } from './textLayout';
 
-const MIN_NAME_WIDTH = 12;
+const MIN_NAME_WIDTH = 10;
 const HASH_LINE = /.{32}/g;
 const BOLD = { isBold: true };
-const PROMINENT = { size: 'tall', isBold: true };
 
 function layOutHeader({ labels, stamp, ...receipt }, layout, isReprint) {
   const warnings = [
@@ -20,23 +20,27 @@ function layOutHeader({ labels, stamp, ...receipt }, layout, isReprint) {
   return [
     layout.createHeading(receipt.issuerName),
     layout.centerText(receipt.title),
-    warnings.flatMap(text => layout.createBanner(text.toUpperCase())),
     layout.createRule(),
-    layout.justifyRow(
-      { label: labels.reference, value: receipt.reference },
-      PROMINENT,
-    ),
+    warnings.flatMap(text => [
+      ...layout.createBanner(text.toUpperCase()),
+      BLANK_LINE,
+    ]),
+    layout.createHeading(`#${receipt.reference}`),
     layout.alignFields(receipt.orderRows),
   ];
 }
 
 /** Returns the function that lays out a table row, or null when the figures leave names no room. */
 function createRowLayout(rows, columnCount) {
-  const listFigures = row => [row.quantities, row.unitPrices, [row.amount]];
+  // The currency sign takes two columns, so the table leaves it to the totals.
+  const listFigures = row =>
+    [row.quantities, row.unitPrices, [row.amount]].map(texts =>
+      texts.map(text => text.replace('¥', '')),
+    );
   const figureColumns = [0, 1, 2].map(index => {
     const texts = rows.flatMap(row => listFigures(row)[index]);
     return {
-      width: Math.max(...texts.map(measureText)) + 1,
+      width: Math.max(...texts.map(measureText)) + COLUMN_GAP,
       isRightAligned: true,
     };
   });
@@ -94,12 +98,23 @@ function layOutLines({ lines, labels }, layout) {
   ];
 }
 
+/** Uses double width when `row` then fits on one line. */
+function layOutTotalRow(row, layout) {
+  const largeLines = createLayout(layout.columnCount / 2).justifyRow(row, {
+    ...BOLD,
+    size: 'large',
+  });
+  return largeLines.length === 1
+    ? largeLines
+    : layout.justifyRow(row, { ...BOLD, size: 'tall' });
+}
+
 function layOutTotals({ labels, stamp, balanceRows, ...receipt }, layout) {
   const justifyRows = (rows, style) =>
     rows.flatMap(row => layout.justifyRow(row, style));
   return [
     justifyRows(receipt.adjustmentRows),
-    justifyRows([{ label: labels.total, value: receipt.total }], PROMINENT),
+    layOutTotalRow({ label: labels.total, value: receipt.total }, layout),
     justifyRows([
       { label: labels.totalInCapitals, value: receipt.totalInCapitals },
       ...receipt.paymentRows,

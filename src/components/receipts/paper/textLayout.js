@@ -2,6 +2,7 @@
 import { deburr, sum, sumBy } from 'es-toolkit';
 
 export const COLUMN_COUNTS_BY_PAPER_WIDTH = { 58: 32, 80: 48 };
+export const COLUMN_GAP = 2;
 export const BLANK_LINE = { text: '' };
 
 const UNPRINTABLE_CHARACTERS =
@@ -13,6 +14,7 @@ function sanitizeText(text) {
     .replace(/\s/g, ' ')
     .replace(UNPRINTABLE_CHARACTERS, '')
     .replace(/ +/g, ' ')
+    .replace(/ · /g, '·')
     .replace(/¥/g, '￥')
     .trim();
 }
@@ -132,7 +134,7 @@ export function createLayout(columnCount) {
     /** Starts the values of `rows` in one column, after the widest label. */
     alignFields(rows, { indentWidth = 0 } = {}) {
       const labelWidth =
-        Math.max(...rows.map(({ label }) => measureText(label))) + 1;
+        Math.max(...rows.map(({ label }) => measureText(label))) + COLUMN_GAP;
       return rows.flatMap(({ label, value }) =>
         layOutCells([
           { width: indentWidth },
