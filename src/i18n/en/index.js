@@ -24,6 +24,7 @@ export { default as plan } from './plan.json';
 export { default as printer } from './printer.json';
 export { default as products } from './products.json';
 export { default as profile } from './profile.json';
+export { default as profileMenu } from './profileMenu.json';
 export { default as purchases } from './purchases.json';
 export { default as receipts } from './receipts.json';
 export { default as sale } from './sale.json';

@@ -1,5 +1,6 @@
 import { hasCapability } from '@dawnstall/domain/permissions';
 import { useNavigation } from '@react-navigation/native';
+import Boxes from 'lucide-react-native/icons/boxes';
 import Calculator from 'lucide-react-native/icons/calculator';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Contact from 'lucide-react-native/icons/contact';
@@ -7,6 +8,7 @@ import Crown from 'lucide-react-native/icons/crown';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Languages from 'lucide-react-native/icons/languages';
+import Printer from 'lucide-react-native/icons/printer';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Store from 'lucide-react-native/icons/store';
@@ -14,6 +16,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconAvatar } from '../../components/Avatar';
+import { SectionHeading } from '../../components/lists/ListRow';
 import { showError } from '../../components/overlays/Dialog';
 import { pickOption } from '../../components/overlays/OptionSheet';
 import { Text } from '../../components/Text';
@@ -24,7 +27,7 @@ import { updateSettings, useSettingsStore } from '../../store/settings';
 import { spacing } from '../../theme';
 
 /** `capability` is the one that the screen's server routes need. */
-const MENU_ITEMS = [
+const DAILY_ITEMS = [
   {
     routeName: 'Counterparties',
     labelKey: 'counterparties.title',
@@ -33,9 +36,39 @@ const MENU_ITEMS = [
     capability: 'trade',
   },
   {
+    routeName: 'Crates',
+    labelKey: 'crates.title',
+    icon: Boxes,
+    tone: 'success',
+    capability: 'trade',
+  },
+  {
+    routeName: 'Collections',
+    labelKey: 'collections.title',
+    icon: QrCode,
+    tone: 'info',
+    capability: 'trade',
+  },
+  {
     routeName: 'DayClose',
     labelKey: 'dayClose.title',
     icon: Calculator,
+    tone: 'warning',
+    capability: 'trade',
+  },
+  {
+    routeName: 'Appointments',
+    labelKey: 'market.title',
+    icon: CalendarCheck,
+    tone: 'success',
+    capability: 'trade',
+  },
+];
+const BUSINESS_ITEMS = [
+  {
+    routeName: 'BusinessProfile',
+    labelKey: 'business.profile',
+    icon: Store,
     tone: 'warning',
     capability: 'trade',
   },
@@ -55,20 +88,6 @@ const MENU_ITEMS = [
     isStaffOnly: true,
   },
   {
-    routeName: 'BusinessProfile',
-    labelKey: 'business.profile',
-    icon: Store,
-    tone: 'warning',
-    capability: 'trade',
-  },
-  {
-    routeName: 'Appointments',
-    labelKey: 'market.title',
-    icon: CalendarCheck,
-    tone: 'success',
-    capability: 'trade',
-  },
-  {
     routeName: 'Onboarding',
     labelKey: 'onboarding.title',
     icon: Landmark,
@@ -83,13 +102,6 @@ const MENU_ITEMS = [
     capability: 'manageBusiness',
   },
   {
-    routeName: 'Collections',
-    labelKey: 'collections.title',
-    icon: QrCode,
-    tone: 'info',
-    capability: 'trade',
-  },
-  {
     routeName: 'VerifyRecords',
     labelKey: 'verification.verifyAll',
     icon: ShieldCheck,
@@ -97,14 +109,15 @@ const MENU_ITEMS = [
     capability: 'trade',
   },
 ];
-
-function listMenuItems(permission) {
-  return MENU_ITEMS.filter(
-    ({ capability, isStaffOnly }) =>
-      hasCapability(permission, capability) &&
-      !(isStaffOnly && permission === 'owner'),
-  );
-}
+const DEVICE_ITEMS = [
+  {
+    routeName: 'Printer',
+    labelKey: 'printer.title',
+    icon: Printer,
+    tone: 'info',
+    capability: 'trade',
+  },
+];
 
 function MenuTile({ label, icon, tone, onPress }) {
   return (
@@ -117,10 +130,36 @@ function MenuTile({ label, icon, tone, onPress }) {
   );
 }
 
-export function ProfileMenu() {
+function MenuSection({ title, items, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { permission } = useBusiness();
+  const permittedItems = items.filter(
+    ({ capability, isStaffOnly }) =>
+      hasCapability(permission, capability) &&
+      !(isStaffOnly && permission === 'owner'),
+  );
+  return (
+    <>
+      <SectionHeading title={title} />
+      <TileGrid>
+        {permittedItems.map(({ routeName, labelKey, icon, tone }) => (
+          <MenuTile
+            key={routeName}
+            label={t(labelKey)}
+            icon={icon}
+            tone={tone}
+            onPress={() => navigation.navigate(routeName)}
+          />
+        ))}
+        {children}
+      </TileGrid>
+    </>
+  );
+}
+
+export function ProfileMenu() {
+  const { t } = useTranslation();
   const language = useSettingsStore(state => state.language);
 
   async function changeLanguage() {
@@ -142,22 +181,17 @@ export function ProfileMenu() {
   }
 
   return (
-    <TileGrid>
-      {listMenuItems(permission).map(({ routeName, labelKey, icon, tone }) => (
+    <>
+      <MenuSection title={t('profileMenu.daily')} items={DAILY_ITEMS} />
+      <MenuSection title={t('profileMenu.business')} items={BUSINESS_ITEMS} />
+      <MenuSection title={t('profileMenu.device')} items={DEVICE_ITEMS}>
         <MenuTile
-          key={routeName}
-          label={t(labelKey)}
-          icon={icon}
-          tone={tone}
-          onPress={() => navigation.navigate(routeName)}
+          label={t('profile.language')}
+          icon={Languages}
+          onPress={changeLanguage}
         />
-      ))}
-      <MenuTile
-        label={t('profile.language')}
-        icon={Languages}
-        onPress={changeLanguage}
-      />
-    </TileGrid>
+      </MenuSection>
+    </>
   );
 }
 
