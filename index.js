@@ -17,6 +17,7 @@ import { network } from './src/services/native/network';
 import { pdf } from './src/services/native/pdf';
 import { permissions } from './src/services/native/permissions';
 import { printer } from './src/services/native/printer';
+import { screenCapture } from './src/services/native/screenCapture';
 import { secureStorage } from './src/services/native/secureStorage';
 import { sharing } from './src/services/native/sharing';
 import { storage } from './src/services/native/storage';
@@ -33,6 +34,7 @@ const services = {
   billing,
   documents,
   printer,
+  screenCapture,
   secureStorage,
   sharing,
   storage,

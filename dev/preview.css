@@ -100,6 +100,9 @@ body {
 #system-dialog p {
   white-space: pre-wrap;
 }
+#system-dialog img {
+  width: 100%;
+}
 .calendar {
   display: grid;
   grid-template: 44px 24px repeat(6, 42px) / repeat(7, 1fr);

@@ -4,6 +4,7 @@ import { createFakeBilling } from './fakeBilling';
 import { createFakeDocuments } from './fakeDocuments';
 import { createFakePdf } from './fakePdf';
 import { createFakePrinter } from './fakePrinter';
+import { createFakeScreenCapture } from './fakeScreenCapture';
 
 export const PHOTO_PATH = join(__dirname, 'receipt.jpg');
 
@@ -68,11 +69,15 @@ export function createFakeServices(business) {
       requestCamera: jest.fn(async () => 'granted'),
       openSettings: jest.fn(async () => {}),
     },
-    sharing: { shareText: jest.fn(async () => {}) },
+    sharing: {
+      shareText: jest.fn(async () => {}),
+      shareImage: jest.fn(async () => {}),
+    },
     pdf: createFakePdf(),
     billing: createFakeBilling(),
     documents: createFakeDocuments(),
     printer: createFakePrinter(),
+    screenCapture: createFakeScreenCapture(),
     secureStorage: createFakeStorage(
       business && { sessionToken: business.token },
     ),

@@ -5,6 +5,7 @@ import { imagePicker, imageStorage } from './images';
 import { network } from './network';
 import { pdf } from './pdf';
 import { printer } from './printer';
+import { screenCapture } from './screenCapture';
 import { createBrowserStorage } from './storage';
 import { permissions, sharing } from './system';
 
@@ -24,6 +25,7 @@ export const services = {
   billing,
   documents,
   printer,
+  screenCapture,
   secureStorage: createBrowserStorage('secure:'),
   sharing,
   storage: createBrowserStorage('storage:'),

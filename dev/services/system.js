@@ -1,8 +1,8 @@
 // Stand-ins for the screens that belong to the phone's operating system.
-function showSystemDialog(title, message) {
+function showSystemDialog(title, content) {
   const dialog = document.getElementById('system-dialog');
   dialog.querySelector('h2').textContent = title;
-  dialog.querySelector('p').textContent = message;
+  dialog.querySelector('p').replaceChildren(content);
   dialog.showModal();
 }
 
@@ -18,4 +18,9 @@ export const permissions = {
 
 export const sharing = {
   shareText: async ({ message }) => showSystemDialog('Share sheet', message),
+  shareImage: async ({ title, dataUri }) =>
+    showSystemDialog(
+      'Share sheet',
+      Object.assign(new Image(), { src: dataUri, alt: title }),
+    ),
 };

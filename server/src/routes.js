@@ -22,6 +22,7 @@ import { planRoutes } from './modules/plans/routes.js';
 import { productRoutes } from './modules/products/routes.js';
 import { publicReceiptRoutes } from './modules/receipts/routes.js';
 import { reportRoutes } from './modules/reports/routes.js';
+import { statementRoutes } from './modules/statements/routes.js';
 import { linkedTradeRoutes } from './modules/trades/link-routes.js';
 import { paymentRoutes } from './modules/trades/payment-routes.js';
 import { tradeRoutes } from './modules/trades/routes.js';
@@ -52,6 +53,7 @@ export const routes = [
   ...productRoutes,
   ...publicReceiptRoutes,
   ...reportRoutes,
+  ...statementRoutes,
   ...linkedTradeRoutes,
   ...paymentRoutes,
   ...tradeRoutes,

@@ -11,6 +11,7 @@ import { planScreens } from '../screens/plan';
 import { printerScreens } from '../screens/printer';
 import { profileScreens } from '../screens/profile';
 import { staffScreens } from '../screens/staff';
+import { statementScreens } from '../screens/statements';
 import { stockScreens } from '../screens/stock';
 import { syncScreens } from '../screens/sync';
 import { tradeScreens } from '../screens/trade';
@@ -33,6 +34,7 @@ export const businessScreens = {
   ...printerScreens,
   ...profileScreens,
   ...staffScreens,
+  ...statementScreens,
   ...stockScreens,
   ...syncScreens,
   ...tradeScreens,

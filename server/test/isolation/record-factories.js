@@ -90,7 +90,7 @@ const RECORD_FACTORIES = [
     async ({ owner, clerk }) =>
       createCollection(clerk, await createCollectableSale(owner)),
   ],
-  [/^\/counterparties\/{id}\/link$/, createLinkedCounterparty],
+  [/^\/counterparties\/{id}\/link\b/, createLinkedCounterparty],
   [/^\/counterparties\//, createDebtor],
   [/^\/day-closes\//, ({ owner }) => createDayClose(owner)],
   [/^\/crate-types\//, ({ owner }) => createCrateType(owner)],

@@ -29,6 +29,7 @@ export { default as purchases } from './purchases.json';
 export { default as receipts } from './receipts.json';
 export { default as sale } from './sale.json';
 export { default as staff } from './staff.json';
+export { default as statements } from './statements.json';
 export { default as stock } from './stock.json';
 export { default as sync } from './sync.json';
 export { default as verification } from './verification.json';

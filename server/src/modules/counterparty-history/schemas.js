@@ -12,13 +12,15 @@ export const entrySchema = z
   .object({
     id: z.int(),
     side: z.enum(Object.values(LEDGER_SIDES)),
-    kind: z.string().describe('Such as order, order_cancellation or payment'),
-    sourceId: idSchema.describe('The order or payment that posted the entry'),
+    kind: z
+      .string()
+      .describe('Such as order, order_cancellation, credit_note or payment'),
+    sourceId: idSchema.describe('The record that posted the entry'),
     amountCents: z.int().describe('Positive when it increases that side'),
     occurredAt: z.iso.datetime(),
     businessDate: dateSchema,
     method: z.enum(PAYMENT_METHODS).nullable(),
-    orderId: idSchema.nullable().describe('Null for an unallocated payment'),
+    orderId: idSchema.nullable().describe('Null when no order is involved'),
     orderNumber: z.string().nullable(),
   })
   .openapi('CounterpartyEntry');

@@ -1,0 +1,7 @@
+import { StatementImageScreen } from './image/StatementImageScreen';
+import { StatementScreen } from './StatementScreen';
+
+export const statementScreens = {
+  Statement: StatementScreen,
+  StatementImage: StatementImageScreen,
+};

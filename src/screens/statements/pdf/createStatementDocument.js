@@ -1,0 +1,183 @@
+import { html, trustMarkup } from '@dawnstall/domain/html';
+import { renderDocument } from '@dawnstall/domain/receipt-html';
+import i18next, { t } from 'i18next';
+import { fetchAllStatementEntries } from '../../../api/statements';
+import { formatDate } from '../../../utils/formatDates';
+import { formatAmount } from '../../../utils/formatNumbers';
+import {
+  formatEntryReference,
+  formatEntryTitle,
+  listEntryDetails,
+} from '../formatEntries';
+import {
+  createSubtotalTable,
+  formatDocumentTexts,
+  formatSignedAmount,
+  getBalanceState,
+  getClosingDate,
+  isWithinOneYear,
+  listCrateRows,
+  listTotalRows,
+} from '../formatStatement';
+import { STATEMENT_STYLESHEET } from './stylesheet';
+
+// About 150 pages. A longer statement has subtotals instead.
+const MAX_ITEMISED_ENTRY_COUNT = 2000;
+const AWNING_STRIPE_COUNT = 21;
+const UNSAFE_FILE_NAME_CHARACTERS = /[^\w\u4e00-\u9fff]+/g;
+
+function renderAmounts(rows, className) {
+  return html`<dl class="amounts ${className}">
+    ${rows.map(
+      ({ label, value }) =>
+        html`<div>
+          <dt>${label}</dt>
+          <dd>${value}</dd>
+        </div>`,
+    )}
+  </dl>`;
+}
+
+function renderSummary(statement, texts) {
+  return html`<section class="summary">
+    <div>
+      <h2>${statement.counterpartyName}</h2>
+      <small>${texts.period}</small>
+      <p class="closing ${getBalanceState(statement)}">
+        ${texts.closingLabel}<b>${texts.closingAmount}</b>
+        <small>${texts.closingInCapitals}</small>
+      </p>
+    </div>
+    <div>
+      ${renderAmounts(listTotalRows(statement))}
+      ${renderAmounts([{ label: t('statements.closingBalance'), value: texts.closingBalance }], 'balance')}
+      ${
+        statement.crates.length > 0 && [
+          html`<h3>${t('statements.cratesOut')}</h3>`,
+          renderAmounts(listCrateRows(statement)),
+        ]
+      }
+    </div>
+  </section>`;
+}
+
+function renderRow(cells, className) {
+  return html`<tr class="${className}">
+    ${cells.map(cell => html`<td>${cell}</td>`)}
+  </tr>`;
+}
+
+function renderTable(className, headings, bodies) {
+  return html`<table class="${className}">
+    <thead>
+      <tr>
+        ${headings.map(heading => html`<th>${heading}</th>`)}
+      </tr>
+    </thead>
+    ${bodies.map(
+      rows =>
+        html`<tbody>
+          ${rows}
+        </tbody>`,
+    )}
+  </table>`;
+}
+
+function renderEntryRows(entry, dateFormatName) {
+  const cells = [
+    formatDate(entry.businessDate, dateFormatName),
+    html`<b>${formatEntryTitle(entry)}</b>
+      <span>${formatEntryReference(entry)}</span>`,
+    html`<b>${formatSignedAmount(entry.amountCents)}</b>`,
+    formatAmount(entry.balanceCents),
+  ];
+  return [
+    renderRow(cells, entry.amountCents < 0 && 'deduction'),
+    listEntryDetails(entry).map(({ name, description, amount }) =>
+      renderRow(
+        ['', html`${name} <span>${description}</span>`, amount, ''],
+        'detail',
+      ),
+    ),
+  ];
+}
+
+function renderEntries(statement, entries) {
+  const dateFormatName = isWithinOneYear(statement) ? 'monthDay' : 'date';
+  return renderTable(
+    'entries',
+    ['date', 'details', 'amount', 'balance'].map(name =>
+      t(`statements.columns.${name}`),
+    ),
+    [
+      renderRow([
+        formatDate(statement.startDate, dateFormatName),
+        t('statements.broughtForward'),
+        '',
+        formatAmount(statement.broughtForwardCents),
+      ]),
+      ...entries.map(entry => renderEntryRows(entry, dateFormatName)),
+    ],
+  );
+}
+
+function renderSubtotals(statement) {
+  const { headings, rows } = createSubtotalTable(statement);
+  return renderTable('subtotals', headings, [
+    rows.map(cells => renderRow(cells)),
+  ]);
+}
+
+function renderStatement(statement, texts, table) {
+  return html`${trustMarkup(`<style>${STATEMENT_STYLESHEET}</style>`)}
+    <article>
+      <div class="awning">
+        ${trustMarkup('<i></i>'.repeat(AWNING_STRIPE_COUNT))}
+      </div>
+      <div class="content">
+        <header>
+          <div>
+            <h1>${statement.issuer.name}</h1>
+            <p>${texts.issuerLocation}</p>
+          </div>
+          <h2>${t('statements.title')}</h2>
+        </header>
+        ${renderSummary(statement, texts)} ${table}
+        <section class="sign-off">
+          ${texts.notes.map(note => html`<p>${note}</p>`)}
+          <div class="signatures">
+            ${[statement.issuer.name, statement.counterpartyName].map(
+              name =>
+                html`<small>${t('statements.signature', { name })}</small>`,
+            )}
+          </div>
+          <small>${texts.generatedNote}</small>
+        </section>
+      </div>
+    </article>`;
+}
+
+/** Resolves to the `{ html, fileName, title }` of the PDF service. It fetches any entries not loaded. */
+export async function createStatementDocument(business, request, statement) {
+  const table =
+    statement.entryCount > MAX_ITEMISED_ENTRY_COUNT
+      ? renderSubtotals(statement)
+      : renderEntries(
+          statement,
+          await fetchAllStatementEntries(business.id, request, statement),
+        );
+  const title = `${t('statements.title')} ${statement.counterpartyName} ${getClosingDate(statement, business)}`;
+  return {
+    title,
+    fileName: title.replace(UNSAFE_FILE_NAME_CHARACTERS, '-'),
+    html: renderDocument({
+      language: i18next.language,
+      title,
+      body: renderStatement(
+        statement,
+        formatDocumentTexts(statement, business),
+        table,
+      ),
+    }),
+  };
+}
