@@ -23,6 +23,7 @@ import { productRoutes } from './modules/products/routes.js';
 import { publicReceiptRoutes } from './modules/receipts/routes.js';
 import { reportRoutes } from './modules/reports/routes.js';
 import { statementRoutes } from './modules/statements/routes.js';
+import { suggestionRoutes } from './modules/suggestions/routes.js';
 import { linkedTradeRoutes } from './modules/trades/link-routes.js';
 import { paymentRoutes } from './modules/trades/payment-routes.js';
 import { tradeRoutes } from './modules/trades/routes.js';
@@ -54,6 +55,7 @@ export const routes = [
   ...publicReceiptRoutes,
   ...reportRoutes,
   ...statementRoutes,
+  ...suggestionRoutes,
   ...linkedTradeRoutes,
   ...paymentRoutes,
   ...tradeRoutes,

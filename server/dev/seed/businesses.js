@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { updateBusiness } from '../../src/modules/businesses/service.js';
 import {
   createCounterparty,
   listCounterparties,
@@ -24,6 +25,7 @@ export async function createSampleBusiness(userContext, { role, name }) {
     permission: 'owner',
   };
   await setSubscriptionStatus(context, 'active');
+  await updateBusiness(context, { usesWeighing: Boolean(sample.usesWeighing) });
   const [walkIn] = (await listCounterparties(context, { limit: 1 })).items;
   const products = sample.products.map(product => ({
     id: randomUUID(),

@@ -32,6 +32,16 @@ const STALL_PRODUCTS = [
   defineProduct('Apple', 'fruit', 'box', [6200, 7600], 6, 'Yantai'),
 ];
 
+const STALL_TARES = {
+  Tomato: '3',
+  Cucumber: '3',
+  'Green beans': '2',
+  'Bok choy': '1.5',
+  Lettuce: '1.5',
+  Carrot: '0.5',
+  Potato: '0.5',
+};
+
 const FARM_PRODUCTS = STALL_PRODUCTS.slice(0, 4).map(product => ({
   ...product,
   priceCents: product.costCents,
@@ -53,7 +63,11 @@ export const OVERSOLD_PRODUCT_NAME = 'Lettuce';
 
 export const SAMPLE_BUSINESSES = {
   distributor: {
-    products: STALL_PRODUCTS,
+    usesWeighing: true,
+    products: STALL_PRODUCTS.map(product => ({
+      ...product,
+      tare: STALL_TARES[product.name],
+    })),
     customerNames: [
       'Riverside Grocer',
       'No. 2 School Canteen',

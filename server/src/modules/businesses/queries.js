@@ -18,8 +18,8 @@ export function findOwnedBusiness({ db, userId }) {
 export function listUserBusinesses({ db, userId }) {
   return db.queryRows(sql`
     SELECT business.id, business.name, role, market, stall_number, address, contact_phone,
-      owner_id, time_zone, day_cutoff_minutes, business.created_at, member.permission,
-      member.name AS member_name, plan_expires_at
+      owner_id, time_zone, day_cutoff_minutes, uses_weighing, business.created_at,
+      member.permission, member.name AS member_name, plan_expires_at
     FROM members member
     JOIN businesses business ON business.id = member.business_id
     WHERE member.user_id = ${userId} AND member.status = 'active'
@@ -32,7 +32,7 @@ export async function updateBusiness({ db, businessId }, business) {
     SET name = ${business.name}, role = ${business.role}, market = ${business.market},
       stall_number = ${business.stallNumber}, address = ${business.address},
       contact_phone = ${business.contactPhone}, time_zone = ${business.timeZone},
-      day_cutoff_minutes = ${business.dayCutoffMinutes}
+      day_cutoff_minutes = ${business.dayCutoffMinutes}, uses_weighing = ${business.usesWeighing}
     WHERE id = ${businessId}`);
 }
 

@@ -45,6 +45,7 @@ export const businessChangesSchema = profileSchema
     contactPhone: contactPhoneSchema.nullable(),
     timeZone: nameSchema.refine(isTimeZone, 'expected an IANA time zone'),
     dayCutoffMinutes: z.int().min(0).max(MAX_DAY_CUTOFF_MINUTES),
+    usesWeighing: z.boolean(),
   })
   .partial()
   .openapi('BusinessChanges');
@@ -59,6 +60,9 @@ export const businessSchema = profileSchema
     timeZone: z.string(),
     utcOffsetMinutes: z.int(),
     dayCutoffMinutes: z.int(),
+    usesWeighing: z
+      .boolean()
+      .describe('True when order lines take gross weights and a tare'),
     planTier: z.enum(PLAN_TIERS),
     planExpiresAt: z.iso.datetime().nullable(),
     isReadOnly: z

@@ -4,7 +4,7 @@ import { createSearchKey } from '../../search-key.js';
 
 const SELECT_PRODUCTS_WITH_STOCK = sql`
   SELECT id, name, search_key, category, unit, default_price_cents, off_inventory, archived,
-    (lots.qty - shortages.qty)::quantity AS on_hand,
+    tare, crate_type_id, (lots.qty - shortages.qty)::quantity AS on_hand,
     lots.value_cents, lots.open_lot_count, lots.oldest_lot_date, lots.newest_lot_date,
     movement.product_id IS NOT NULL AS has_movements
   FROM products product
@@ -50,10 +50,10 @@ export function listProductsByIds({ db, businessId }, ids) {
 export async function insertProduct({ db, businessId, now }, product) {
   await db.queryRows(sql`
     INSERT INTO products (business_id, id, name, search_key, category, unit, default_price_cents,
-      off_inventory, created_at)
+      off_inventory, tare, crate_type_id, created_at)
     VALUES (${businessId}, ${product.id}, ${product.name}, ${createSearchKey(product.name)},
       ${product.category}, ${product.unit}, ${product.defaultPriceCents}, ${product.offInventory},
-      ${now})`);
+      ${product.tare ?? null}, ${product.crateTypeId ?? null}, ${now})`);
 }
 
 export async function updateProduct({ db, businessId }, product) {
@@ -62,8 +62,22 @@ export async function updateProduct({ db, businessId }, product) {
     SET name = ${product.name}, search_key = ${createSearchKey(product.name)},
       category = ${product.category}, unit = ${product.unit},
       default_price_cents = ${product.defaultPriceCents}, off_inventory = ${product.offInventory},
-      archived = ${product.archived}
+      tare = ${product.tare}, crate_type_id = ${product.crateTypeId}, archived = ${product.archived}
     WHERE business_id = ${businessId} AND id = ${product.id}`);
+}
+
+export async function updatePrices({ db, businessId }, prices) {
+  await db.queryRows(sql`
+    UPDATE products SET default_price_cents = price.cents
+    FROM unnest(${prices.map(price => price.productId)}::uuid[],
+      ${prices.map(price => price.defaultPriceCents)}::bigint[]) price (product_id, cents)
+    WHERE business_id = ${businessId} AND id = price.product_id`);
+}
+
+export function findCrateType({ db, businessId }, id) {
+  return db.queryRow(
+    sql`SELECT id FROM crate_types WHERE business_id = ${businessId} AND id = ${id}`,
+  );
 }
 
 export function deleteUnreferencedProduct({ db, businessId }, id) {

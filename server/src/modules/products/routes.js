@@ -4,6 +4,7 @@ import {
 } from '../../http/pagination.js';
 import { idParamsSchema, removalSchema } from '../../http/schemas.js';
 import {
+  priceListSchema,
   productChangesSchema,
   productInputSchema,
   productSchema,
@@ -13,6 +14,7 @@ import {
   getProduct,
   listProducts,
   removeProduct,
+  updatePrices,
   updateProduct,
 } from './service.js';
 
@@ -59,6 +61,16 @@ export const productRoutes = [
     response: productSchema,
     handle: (context, { params, body }) =>
       updateProduct(context, params.id, body),
+  },
+  {
+    method: 'patch',
+    path: '/product-prices',
+    operationId: 'updatePrices',
+    summary: 'Set the default prices of several products at once',
+    access: 'trade',
+    body: priceListSchema,
+    response: priceListSchema,
+    handle: (context, { body }) => updatePrices(context, body),
   },
   {
     method: 'delete',

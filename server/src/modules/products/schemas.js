@@ -1,9 +1,11 @@
+import { MAX_PAGE_SIZE } from '@dawnstall/domain/limits';
 import { z } from '@hono/zod-openapi';
 import {
   centsSchema,
   dateSchema,
   idSchema,
   nameSchema,
+  qtyInputSchema,
   qtySchema,
   unitSchema,
 } from '../../http/schemas.js';
@@ -14,6 +16,10 @@ const editableSchema = z.object({
   unit: unitSchema,
   defaultPriceCents: centsSchema,
   offInventory: z.boolean(),
+  tare: qtyInputSchema
+    .nullish()
+    .describe("The weight of one empty package, in the product's unit"),
+  crateTypeId: idSchema.nullish(),
   archived: z.boolean(),
 });
 
@@ -30,9 +36,25 @@ export const productChangesSchema = editableSchema
   .partial()
   .openapi('ProductChanges');
 
+export const priceListSchema = z
+  .object({
+    prices: z
+      .array(z.object({ productId: idSchema, defaultPriceCents: centsSchema }))
+      .min(1)
+      .max(MAX_PAGE_SIZE)
+      .refine(
+        prices =>
+          new Set(prices.map(price => price.productId)).size === prices.length,
+        'expected each productId once',
+      ),
+  })
+  .openapi('PriceList');
+
 export const productSchema = editableSchema
   .extend({
     id: idSchema,
+    tare: z.string().nullable(),
+    crateTypeId: idSchema.nullable(),
     searchKey: z.string(),
     onHand: qtySchema,
     valueCents: z.int().optional().describe('Omitted for a clerk'),

@@ -1,5 +1,5 @@
 import { RuleError } from '@dawnstall/domain/errors';
-import { parseQty } from '@dawnstall/domain/quantity';
+import { parseQty, parseTypedQty } from '@dawnstall/domain/quantity';
 import { assertCapability, redactFinanceFields } from '../../authorization.js';
 import {
   createIdempotently,
@@ -35,11 +35,25 @@ export async function getProductsById(context, ids) {
   return productsById;
 }
 
+async function assertPackagingValid(context, { unit, tare, crateTypeId }) {
+  if (tare) {
+    parseTypedQty(tare, unit);
+  }
+  if (crateTypeId) {
+    requireRecord(
+      await queries.findCrateType(context, crateTypeId),
+      'crateType',
+      crateTypeId,
+    );
+  }
+}
+
 export function createProduct(context, input) {
   return createIdempotently(context, {
     operation: 'createProduct',
     content: input,
     async create(transaction) {
+      await assertPackagingValid(transaction, input);
       await queries.insertProduct(transaction, input);
       return getProduct(transaction, input.id);
     },
@@ -70,8 +84,20 @@ export function updateProduct(context, id, changes) {
       assertCapability(transaction, 'manageRecords');
     }
     assertStockAllowsUpdate(product, updatedProduct);
+    await assertPackagingValid(transaction, updatedProduct);
     await queries.updateProduct(transaction, updatedProduct);
     return getProduct(transaction, id);
+  });
+}
+
+export function updatePrices(context, { prices }) {
+  return runBusinessTransaction(context, async transaction => {
+    await getProductsById(
+      transaction,
+      prices.map(price => price.productId),
+    );
+    await queries.updatePrices(transaction, prices);
+    return { prices };
   });
 }
 
