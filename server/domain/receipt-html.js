@@ -14,9 +14,9 @@ const STYLE_ELEMENT = trustMarkup(`<style>${RECEIPT_STYLESHEET}</style>`);
 function renderRows(className, rows) {
   return html`<dl class="${className}">
     ${rows.map(
-      ({ label, value }) =>
+      ({ label, note, value }) =>
         html`<div>
-          <dt>${label}</dt>
+          <dt>${label}${note && html`<small>${note}</small>`}</dt>
           <dd>${value}</dd>
         </div>`,
     )}
@@ -70,7 +70,7 @@ function renderTotals({ labels, ...receipt }) {
       { label: labels.total, value: receipt.total },
       { label: labels.totalInCapitals, value: receipt.totalInCapitals },
     ])}
-    ${renderRows('amounts', receipt.paymentRows)}
+    ${renderRows('amounts', [...receipt.creditRows, ...receipt.paymentRows])}
     ${renderRows('amounts balance', receipt.balanceRows)}
   </section>`;
 }

@@ -2,19 +2,9 @@
 import { addMilliseconds } from './dates.js';
 import { serializeAmount } from './money.js';
 import { calculateDueCents, deriveOrderReference } from './orders.js';
-import { MILLI_PER_UNIT, parseQty } from './quantity.js';
 import { RECEIPT_LABELS } from './receipt-labels.js';
-import { convertQty, convertUnitPrice, listCompatibleUnits } from './units.js';
-
-const MISSING_VALUE = '—';
-const AMOUNT_FORMAT = new Intl.NumberFormat('en-US', {
-  minimumFractionDigits: 2,
-});
-const QTY_FORMAT = new Intl.NumberFormat('en-US', { maximumFractionDigits: 3 });
-
-function formatCents(amountCents) {
-  return `${amountCents < 0 ? '-' : ''}¥${AMOUNT_FORMAT.format(Math.abs(amountCents) / 100)}`;
-}
+import { createAdjustmentRows, createCreditRows, createLine } from './receipt-lines.js';
+import { createRows, formatCents, MISSING_VALUE } from './receipt-rows.js';
 
 function formatLocalTime(instant, { utcOffsetMinutes }) {
   return addMilliseconds(instant, utcOffsetMinutes * 60_000)
@@ -22,48 +12,8 @@ function formatLocalTime(instant, { utcOffsetMinutes }) {
     .replace('T', ' ');
 }
 
-/** Returns a `{ label, value }` row for each field of `valuesByName` that has a value. */
-function createRows(valuesByName, labels) {
-  return Object.entries(valuesByName)
-    .filter(([, value]) => value)
-    .map(([name, value]) => ({ label: labels[name], value }));
-}
-
-function formatLineQty(line, unit, labels) {
-  const qty = convertQty(parseQty(line.qty), line.unit, unit) / MILLI_PER_UNIT;
-  const unitName =
-    (qty !== 1 && labels.pluralUnits[unit]) || labels.units[unit];
-  return `${QTY_FORMAT.format(qty)}${labels.unitSeparator}${unitName}`;
-}
-
-/** Jin is not a legal trade unit, so kg comes first in `quantities` and `unitPrices`. */
-function createLine(line, labels) {
-  // A price per kg converts to jin only with rounding, so it is not converted.
-  const priceUnits = line.unit === 'jin' ? ['kg', 'jin'] : [line.unit];
-  return {
-    name: line.productName,
-    details: createRows({ origin: line.origin ?? MISSING_VALUE }, labels),
-    quantities: listCompatibleUnits(line.unit).map(unit =>
-      formatLineQty(line, unit, labels),
-    ),
-    unitPrices: priceUnits.map(
-      unit =>
-        `${formatCents(convertUnitPrice(line.unitPriceCents, line.unit, unit))}/${labels.units[unit]}`,
-    ),
-    amount: formatCents(line.lineCents),
-  };
-}
-
-function createAdjustmentRows({ subtotalCents, discountCents }, labels) {
-  return discountCents > 0
-    ? createRows(
-        {
-          subtotal: formatCents(subtotalCents),
-          discount: formatCents(-discountCents),
-        },
-        labels,
-      )
-    : [];
+function formatReference(orderId) {
+  return orderId && `#${deriveOrderReference(orderId)}`;
 }
 
 function createPaymentRows(order, labels) {
@@ -99,8 +49,9 @@ function createBalanceRows(customer, labels) {
 }
 
 function createStamp(order, { isPublic, labels }) {
-  const kind = order.isAltered ? 'altered' : order.status;
-  const isHidden = isPublic && kind !== 'cancelled';
+  const status = order.replacedByOrderId ? 'replaced' : order.status;
+  const kind = order.isAltered ? 'altered' : status;
+  const isHidden = isPublic && !['cancelled', 'replaced'].includes(kind);
   return labels.stamps[kind] && !isHidden
     ? { kind, text: labels.stamps[kind] }
     : null;
@@ -144,6 +95,8 @@ export function createReceipt(
           : counterparty?.name,
         number: order.number ?? labels.numberPending,
         date: formatLocalTime(order.occurredAt, business),
+ replaces: formatReference(order.replacesOrderId),
+ replacedBy: formatReference(order.replacedByOrderId),
       },
       labels,
     ),
@@ -154,6 +107,7 @@ export function createReceipt(
       outSymbol: false,
       forceZheng: true,
     }),
+    creditRows: createCreditRows(order, { isPublic, labels }),
     paymentRows: isPublic ? [] : createPaymentRows(order, labels),
     balanceRows: createBalanceRows(customer, labels),
     issuerRows: createRows(

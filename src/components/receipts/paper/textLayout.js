@@ -15,6 +15,7 @@ function sanitizeText(text) {
     .replace(UNPRINTABLE_CHARACTERS, '')
     .replace(/ +/g, ' ')
     .replace(/ · /g, '·')
+    .replace(/×/g, 'x')
     .replace(/¥/g, '￥')
     .trim();
 }

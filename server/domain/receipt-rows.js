@@ -1,0 +1,16 @@
+export const MISSING_VALUE = '—';
+
+const AMOUNT_FORMAT = new Intl.NumberFormat('en-US', {
+  minimumFractionDigits: 2,
+});
+
+export function formatCents(amountCents) {
+  return `${amountCents < 0 ? '-' : ''}¥${AMOUNT_FORMAT.format(Math.abs(amountCents) / 100)}`;
+}
+
+/** Returns a `{ label, value }` row for each field of `valuesByName` that has a value. */
+export function createRows(valuesByName, labels) {
+  return Object.entries(valuesByName)
+    .filter(([, value]) => value)
+    .map(([name, value]) => ({ label: labels[name], value }));
+}
