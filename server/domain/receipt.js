@@ -3,7 +3,11 @@ import { addMilliseconds } from './dates.js';
 import { serializeAmount } from './money.js';
 import { calculateDueCents, deriveOrderReference } from './orders.js';
 import { RECEIPT_LABELS } from './receipt-labels.js';
-import { createAdjustmentRows, createCreditRows, createLine } from './receipt-lines.js';
+import {
+  createAdjustmentRows,
+  createCreditRows,
+  createLine,
+} from './receipt-lines.js';
 import { createRows, formatCents, MISSING_VALUE } from './receipt-rows.js';
 
 function formatLocalTime(instant, { utcOffsetMinutes }) {
@@ -95,8 +99,8 @@ export function createReceipt(
           : counterparty?.name,
         number: order.number ?? labels.numberPending,
         date: formatLocalTime(order.occurredAt, business),
- replaces: formatReference(order.replacesOrderId),
- replacedBy: formatReference(order.replacedByOrderId),
+        replaces: formatReference(order.replacesOrderId),
+        replacedBy: formatReference(order.replacedByOrderId),
       },
       labels,
     ),

@@ -6,7 +6,14 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import chineseNumerals from 'nzh/cn';
 import { expect, test } from 'vitest';
 
+const DEPOSIT = {
+  id: 'deposit',
+  crateTypeName: 'Plastic crate',
+  count: 5,
+  unitPriceCents: 2000,
+};
 const LINE = {
+  id: 'line',
   productName: 'Tomato',
   origin: 'Shouguang',
   qty: '1',
@@ -14,10 +21,19 @@ const LINE = {
   unitPriceCents: 200,
 };
 
-function buildReceipt({ lines = [{}], business, ...order } = {}) {
+function buildReceipt({
+  lines = [{}],
+  deposits,
+  business,
+  customer,
+  isPublic,
+  ...order
+} = {}) {
   return createReceipt(
     {
       language: 'en',
+      customer,
+      isPublic,
       business: {
         name: 'Test stall',
         market: 'East Market',
@@ -33,6 +49,7 @@ function buildReceipt({ lines = [{}], business, ...order } = {}) {
         payments: [],
         ...calculateOrderTotals({
           lines: lines.map(line => ({ ...LINE, ...line })),
+          deposits,
         }),
         ...order,
       },
@@ -119,4 +136,77 @@ test('has the same labels in both languages', () => {
   expect(Object.keys(RECEIPT_LABELS['zh-CN'])).toEqual(
     Object.keys(RECEIPT_LABELS.en),
   );
+});
+
+test('shows the packages, weighings and tare of a weighed line', () => {
+  const { lines } = buildReceipt({
+    lines: [
+      {
+        qty: '251.5',
+        unit: 'jin',
+        packageCount: 5,
+        grossWeights: ['160.000', '106.500'],
+        tare: '3.000',
+      },
+    ],
+  });
+
+  expect(lines[0].details).toEqual([
+    { label: 'Packages', value: '5' },
+    { label: 'Weighed', value: '160 + 106.5' },
+    { label: 'Gross', value: '266.5 jin' },
+    { label: 'Tare', value: '5 × 3 = 15 jin' },
+    { label: 'Origin', value: 'Shouguang' },
+  ]);
+});
+
+test('omits a single weighing without tare, which equals the quantity', () => {
+  const { lines } = buildReceipt({
+    lines: [{ grossWeights: ['1.000'], tare: '0.000' }],
+  });
+
+  expect(lines[0].details).toEqual([{ label: 'Origin', value: 'Shouguang' }]);
+});
+
+test('lists a crate deposit after the subtotal', () => {
+  expect(buildReceipt({ deposits: [DEPOSIT] }).adjustmentRows).toEqual([
+    { label: 'Subtotal', value: '¥2.00' },
+    {
+      label: 'Deposit · Plastic crate',
+      note: '5 crates × ¥20.00',
+      value: '¥100.00',
+    },
+  ]);
+});
+
+test('lists each credit and the total after them', () => {
+  const lines = [
+    { kind: 'return_as_waste', lineId: 'line', qty: '0.500', amountCents: 100 },
+    { kind: 'crate_return', lineId: 'deposit', count: 1, amountCents: 2000 },
+    { kind: 'waiver', amountCents: 50 },
+  ];
+
+  expect(
+    buildReceipt({ deposits: [DEPOSIT], creditNotes: [{ lines }] }).creditRows,
+  ).toEqual([
+    { label: 'Return · Tomato', note: '0.5 kg = 1 jin', value: '-¥1.00' },
+    { label: 'Return · Plastic crate', note: '1 crate', value: '-¥20.00' },
+    { label: 'Waived', value: '-¥0.50' },
+    { label: 'Total after credits', value: '¥80.50' },
+  ]);
+});
+
+test('omits a waiver from a public receipt', () => {
+  const creditNotes = [{ lines: [{ kind: 'waiver', amountCents: 50 }] }];
+
+  expect(buildReceipt({ creditNotes, isPublic: true }).creditRows).toEqual([]);
+});
+
+test.each([
+  [{ receivableCents: 500 }, [{ label: 'Total owed', value: '¥5.00' }]],
+  [{ receivableCents: -500 }, [{ label: 'Prepaid balance', value: '¥5.00' }]],
+  [{ receivableCents: 0 }, []],
+  [{ receivableCents: 500, isWalkIn: true }, []],
+])('gives the customer %j the balance %j', (customer, expectedRows) => {
+  expect(buildReceipt({ customer }).balanceRows).toEqual(expectedRows);
 });

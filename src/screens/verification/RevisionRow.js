@@ -22,6 +22,8 @@ const ACTION_AVATARS = {
   pay: { icon: Banknote, tone: 'success' },
   release_payment: { icon: Undo2, tone: 'neutral' },
   reverse_payment: { icon: Undo2, tone: 'warning' },
+  credit: { icon: Undo2, tone: 'warning' },
+  replace: { icon: FilePen, tone: 'warning' },
   cancel: { icon: Ban, tone: 'neutral' },
 };
 
@@ -38,7 +40,7 @@ export function RevisionRow({ revision: { change, hash }, counterpartyName }) {
       />
     );
   }
-  const { action, member, payments } = change;
+  const { action, member, payments, credits } = change;
   const nonMemberName = change.userId
     ? counterpartyName
     : t('verification.history.automatic');
@@ -61,6 +63,11 @@ export function RevisionRow({ revision: { change, hash }, counterpartyName }) {
       )}
       badge={
         <Column gap="xxs" isFlexible>
+          {credits.map(({ kind, amountCents }, index) => (
+            <Caption key={index} color="text" weight="medium">
+              {`${t(`creditNotes.kinds.${kind}`)} ${formatAmount(amountCents)}`}
+            </Caption>
+          ))}
           {payments.map(({ id, method, amountCents }) => (
             <Caption key={id} color="text" weight="medium">
               {`${t(`payments.methods.${method}`)} ${formatAmount(amountCents)}`}

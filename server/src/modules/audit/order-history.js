@@ -24,19 +24,27 @@ function listChangedPayments(record, previousRecord) {
     }));
 }
 
+/** Credit notes are append-only, so the new ones follow those of `previousRecord`. */
+function listAddedCredits({ creditNotes = [] }, previousRecord) {
+  return creditNotes
+    .slice(previousRecord?.creditNotes?.length ?? 0)
+    .flatMap(creditNote => creditNote.lines)
+    .map(line => pick(line, ['kind', 'amountCents']));
+}
+
 function createChange(payload, { previousPayload, membersByUserId }) {
   const member = membersByUserId[payload.userId];
+  // An unsigned predecessor (null) gives nothing to compare with, so no differences are listed.
+  const previousRecord =
+    previousPayload === null ? payload.record : previousPayload?.record;
   return {
     action: payload.action,
     recordedAt: payload.recordedAt,
     userId: payload.userId ?? null,
     member: member ? pick(member, ['name', 'permission']) : null,
     totalCents: payload.record.totalCents,
-    // An unsigned predecessor (null) gives nothing to compare with.
-    payments:
-      previousPayload === null
-        ? []
-        : listChangedPayments(payload.record, previousPayload?.record),
+    payments: listChangedPayments(payload.record, previousRecord),
+    credits: listAddedCredits(payload.record, previousRecord),
   };
 }
 

@@ -1,3 +1,4 @@
+import { CREDIT_KINDS } from '@dawnstall/domain/credit-notes';
 import { PAYMENT_METHODS } from '@dawnstall/domain/payments';
 import { PERMISSIONS } from '@dawnstall/domain/permissions';
 import { z } from '@hono/zod-openapi';
@@ -81,6 +82,9 @@ const changeSchema = z.object({
       }),
     )
     .describe('The payments that this revision added or changed'),
+  credits: z
+    .array(z.object({ kind: z.enum(CREDIT_KINDS), amountCents: z.int() }))
+    .describe('The credit note lines that this revision added'),
 });
 
 export const historyQuerySchema = createPageQuerySchema([z.int()]);

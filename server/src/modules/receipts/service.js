@@ -19,9 +19,10 @@ function findVerifiedOrder(snapshot, orderId) {
 /** Selects the values to show: an altered or deleted order gives way to its signed record. */
 function selectOrderState(liveOrder, signedRecord) {
   if (liveOrder && !liveOrder.isAltered) {
+    const status = liveOrder.cancelledAt ? 'cancelled' : 'verified';
     return {
       order: liveOrder,
-      status: liveOrder.cancelledAt ? 'cancelled' : 'verified',
+      status: liveOrder.replacedByOrderId ? 'replaced' : status,
     };
   }
   if (!signedRecord) {

@@ -19,6 +19,17 @@ export const STATUSES = {
       '记录属实，但卖家已经作废。如有重开的单，请向卖家索取。',
     ],
   },
+  replaced: {
+    tone: 'warning',
+    en: [
+      'This sale was corrected',
+      'The record is genuine, but the new order named below replaces it. Ask the seller for that receipt.',
+    ],
+    'zh-CN': [
+      '这张单已改单重开',
+      '记录属实，但已被下面注明的新单取代。请向卖家索取新单的凭证。',
+    ],
+  },
   altered: {
     tone: 'error',
     en: [

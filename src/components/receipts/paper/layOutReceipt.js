@@ -111,7 +111,10 @@ function layOutTotalRow(row, layout) {
 
 function layOutTotals({ labels, stamp, balanceRows, ...receipt }, layout) {
   const justifyRows = (rows, style) =>
-    rows.flatMap(row => [...layout.justifyRow(row, style), ...(row.note ? layout.indentText(row.note) : [])]);
+    rows.flatMap(row => [
+      ...layout.justifyRow(row, style),
+      ...(row.note ? layout.indentText(row.note) : []),
+    ]);
   return [
     justifyRows(receipt.adjustmentRows),
     layOutTotalRow({ label: labels.total, value: receipt.total }, layout),

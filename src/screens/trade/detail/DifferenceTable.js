@@ -1,3 +1,5 @@
+import { deriveOrderReference } from '@dawnstall/domain/orders';
+import { isString } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { useCounterpartiesQuery } from '../../../api/counterparties';
 import { Column, Row } from '../../../components/Stack';
@@ -20,6 +22,11 @@ function useValueFormatter() {
   const counterparties = useCounterpartiesQuery().data ?? [];
   const formattersByField = {
     qty: trimDecimal,
+    grossWeights: trimDecimal,
+    tare: trimDecimal,
+    replacesOrderId: deriveOrderReference,
+    replacedByOrderId: deriveOrderReference,
+    kind: kind => t(`creditNotes.kinds.${kind}`),
     unit: formatUnit,
     method: method => t(`payments.methods.${method}`),
     status: status =>
@@ -36,10 +43,15 @@ function useValueFormatter() {
     if (value === null) {
       return t('common.none');
     }
+    if (Array.isArray(value)) {
+      return value.map(item => formatValue(fieldName, item)).join('\n');
+    }
     if (typeof value === 'object') {
       return joinCaption(
-        value.productName,
-        formatAmount(value.lineCents ?? value.amountCents ?? 0),
+        value.productName ?? value.crateTypeName,
+        formatAmount(
+          value.lineCents ?? value.amountCents ?? value.totalCents ?? 0,
+        ),
       );
     }
     if (fieldName.endsWith('Cents')) {
@@ -57,14 +69,20 @@ export function DifferenceTable({ differences }) {
   const { t } = useTranslation();
   const formatValue = useValueFormatter();
 
-  function formatPath([name, index, itemFieldName]) {
-    const formatField = fieldName =>
-      t([`verification.fields.${fieldName}`, 'verification.fields.other'], {
-        position: index + 1,
-      });
+  /** An `index` names one item of a list field. */
+  function formatField(name, index) {
+    return t(
+      [`verification.fields.${name}`, 'verification.fields.other'],
+      Number.isInteger(index) ? { context: 'item', position: index + 1 } : {},
+    );
+  }
+
+  function formatPath(path) {
     return joinCaption(
-      formatField(name),
-      itemFieldName && formatField(itemFieldName),
+      ...path.map(
+        (segment, index) =>
+          isString(segment) && formatField(segment, path[index + 1]),
+      ),
     );
   }
 
@@ -74,12 +92,14 @@ export function DifferenceTable({ differences }) {
       <Row>
         <Column isFlexible>
           <Caption>{t('verification.recordedValue')}</Caption>
-          <Text variant="name">{formatValue(path.at(-1), recordedValue)}</Text>
+          <Text variant="name">
+            {formatValue(path.findLast(isString), recordedValue)}
+          </Text>
         </Column>
         <Column isFlexible>
           <Caption>{t('verification.currentValue')}</Caption>
           <Text variant="name" color="error">
-            {formatValue(path.at(-1), currentValue)}
+            {formatValue(path.findLast(isString), currentValue)}
           </Text>
         </Column>
       </Row>
