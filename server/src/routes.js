@@ -1,6 +1,7 @@
 import { auditRoutes } from './modules/audit/routes.js';
 import { authRoutes } from './modules/auth/routes.js';
 import { businessRoutes } from './modules/businesses/routes.js';
+import { correctionRoutes } from './modules/corrections/routes.js';
 import { counterpartyRoutes } from './modules/counterparties/routes.js';
 import { counterpartyHistoryRoutes } from './modules/counterparty-history/routes.js';
 import { crateRoutes } from './modules/crates/routes.js';
@@ -33,6 +34,7 @@ export const routes = [
   ...auditRoutes,
   ...authRoutes,
   ...businessRoutes,
+  ...correctionRoutes,
   ...counterpartyRoutes,
   ...counterpartyHistoryRoutes,
   ...crateRoutes,

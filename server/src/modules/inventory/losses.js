@@ -97,7 +97,7 @@ async function recordLoss(transaction, input) {
     ...input,
     ...createRecordMetadata(transaction, input.occurredAt),
   });
-  await savePositions(transaction, positions);
+  savePositions(transaction, positions);
   await attachUploads(transaction, compact([input.photoUrl]), {
     recordType: 'loss',
     recordId: id,

@@ -3,11 +3,12 @@ import sql, { empty } from 'sql-template-tag';
 const FROM_SAME_POSTING = sql`
   FROM stock_movements sibling
   WHERE sibling.source_id = movement.source_id AND sibling.business_id = movement.business_id
-    AND sibling.product_id = movement.product_id AND sibling.kind = movement.kind`;
+    AND sibling.product_id = movement.product_id AND sibling.kind = movement.kind
+    AND sibling.occurred_at = movement.occurred_at`;
 
 /**
- * Lists a product's movements, latest posting first, with those of one record and kind summed into
- * one row. Shortage covers and revaluations are left out, because they do not change `onHand`.
+ * Lists a product's movements, latest posting first, with those of one record, kind and time
+ * summed into one row. Shortage covers and revaluations are left out: they do not change `onHand`.
  */
 export function listMovements(
   { db, businessId },
@@ -35,7 +36,9 @@ export function listMovements(
       SELECT 'order' AS type, trade_order.id, NULL AS loss_reason,
         (SELECT json_build_object('name', name, 'isWalkIn', is_walk_in) FROM counterparties
           WHERE business_id = ${businessId} AND id = trade_order.counterparty_id) AS counterparty
-      FROM trade_orders trade_order WHERE business_id = ${businessId} AND id = posting.source_id
+      FROM trade_orders trade_order WHERE business_id = ${businessId} AND id = coalesce(
+        (SELECT order_id FROM credit_notes WHERE business_id = ${businessId} AND id = posting.source_id),
+        posting.source_id)
       UNION ALL
       SELECT 'loss', id, reason, NULL FROM loss_records
       WHERE business_id = ${businessId} AND id = posting.source_id

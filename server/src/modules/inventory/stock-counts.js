@@ -142,7 +142,7 @@ async function postStockCount(transaction, input) {
       ),
     ),
   );
-  await savePositions(transaction, positions);
+  savePositions(transaction, positions);
   await queries.insertStockCountLines(transaction, input.id, postedLines);
   return getStockCount(transaction, input.id);
 }

@@ -31,3 +31,18 @@ export function findLotForVoid({ db, businessId }, id) {
     SELECT id, product_id, qty, order_id, voided_at FROM stock_lots
     WHERE business_id = ${businessId} AND id = ${id}`);
 }
+
+export function insertLotCredit({ db, businessId }, credit) {
+  db.enqueueWrite(sql`
+    INSERT INTO stock_lot_credits (business_id, source_id, line_index, lot_id, amount_cents,
+      business_date)
+    VALUES (${businessId}, ${credit.sourceId}, ${credit.lineIndex}, ${credit.lotId},
+      ${credit.amountCents}, ${credit.businessDate})`);
+}
+
+/** Lists the lines of the credit note `sourceId` that have been applied to their lots. */
+export function listLotCredits({ db, businessId }, sourceId) {
+  return db.queryRows(sql`
+    SELECT line_index FROM stock_lot_credits
+    WHERE source_id = ${sourceId} AND business_id = ${businessId}`);
+}

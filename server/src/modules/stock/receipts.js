@@ -31,9 +31,9 @@ export async function postReceipt(
   return lots.map(lot => lot.id);
 }
 
-function removeLotQty(position, source, { id, qty }) {
-  const qtyMilli = parseQty(qty);
-  const ownLots = position.lots.filter(lot => lot.id === id);
+/** Removes `qtyMilli` from the lot `lotId`, and what that lacks as a sale would. */
+export function removeLotQty(position, source, lotId, qtyMilli) {
+  const ownLots = position.lots.filter(lot => lot.id === lotId);
   const { drawnMilli } = drawFromLots(position, source, qtyMilli, ownLots);
   drawStock(position, source, qtyMilli - drawnMilli);
 }
@@ -51,9 +51,10 @@ export async function voidLots(transaction, lots, source) {
     removeLotQty(
       positions.get(lot.productId),
       { ...source, lineIndex: lot.lineIndex },
-      lot,
+      lot.id,
+      parseQty(lot.qty),
     );
   }
-  await savePositions(transaction, positions);
+  savePositions(transaction, positions);
   await insertLotVoids(transaction, lots, source);
 }

@@ -61,7 +61,7 @@ async function increaseStock(transaction, movements) {
 
 /** Creates `lots`, each with `{ id, productId, qty, costCents, origin }` and a `MovementSource`. */
 export async function receiveLots(transaction, lots) {
-  await queries.insertLots(transaction, lots);
+  queries.insertLots(transaction, lots);
   await increaseStock(
     transaction,
     lots.map(lot => ({
@@ -73,7 +73,8 @@ export async function receiveLots(transaction, lots) {
   );
 }
 
-function returnDraws(transaction, source, draws) {
+/** Undoes `draws`, whose `qtyMilli` and `valueCents` are negative. */
+export function returnDraws(transaction, source, draws) {
   return increaseStock(
     transaction,
     draws.map(draw => ({

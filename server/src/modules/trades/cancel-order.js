@@ -4,15 +4,18 @@ import {
   isSharedOrder,
 } from '@dawnstall/domain/orders';
 import { canCancelOrder } from '@dawnstall/domain/permissions';
+import { assertCapability } from '../../authorization.js';
 import { createRecordMetadata } from '../../business-time.js';
 import { runBusinessTransaction } from '../../db/transactions.js';
 import { ApiError } from '../../errors.js';
+import { decreaseOutstandingCount } from '../crates/deposit-queries.js';
 import {
   deletePendingStockRemoval,
   insertPendingStockRemoval,
 } from '../links/order-queries.js';
 import { startTrackingProducts } from '../products/tracking.js';
 import { reverseDraws } from '../stock/service.js';
+import { creditPurchaseLots } from './credit-stock.js';
 import { getLinkedLedger, runOrderTransaction } from './linked-transactions.js';
 import { getVerifiedOrder, reviseOrder } from './order-revisions.js';
 import { postOrderEntry } from './postings.js';
@@ -20,13 +23,13 @@ import { voidPurchaseLots } from './purchase-stock.js';
 import { withdrawSale } from './send-sale.js';
 import { notifyAboutOrder } from './trade-notifications.js';
 
-async function reverseStock(transaction, order, metadata) {
+export async function reverseStock(transaction, order) {
   // A product that became off-inventory since the order would otherwise hide its new onHand.
   await startTrackingProducts(
     transaction,
     order.lines.filter(line => !line.offInventory),
   );
-  const source = { ...metadata, sourceId: order.id };
+  const source = { ...createRecordMetadata(transaction), sourceId: order.id };
   await (order.direction === 'sale'
     ? reverseDraws(transaction, { ...source, kind: 'sale_cancellation' })
     : voidPurchaseLots(transaction, {
@@ -35,47 +38,70 @@ async function reverseStock(transaction, order, metadata) {
       }));
 }
 
-async function cancelInLedger(transaction, order) {
+async function cancelInLedger(transaction, order, replacedByOrderId = null) {
   assertOrderCancellable(order);
-  await postOrderEntry(transaction, order, {
+  const cancelledOrder = await reviseOrder(
+    transaction,
+    { ...order, cancelledAt: transaction.now, replacedByOrderId },
+    replacedByOrderId ? 'replace' : 'cancel',
+  );
+  postOrderEntry(transaction, order, {
     ...createRecordMetadata(transaction),
     kind: 'order_cancellation',
     amountCents: -order.totalCents,
   });
-  return reviseOrder(
-    transaction,
-    { ...order, cancelledAt: transaction.now },
-    'cancel',
-  );
+  for (const deposit of order.deposits) {
+    decreaseOutstandingCount(transaction, order.id, deposit);
+  }
+  return cancelledOrder;
 }
 
-/** The seller never moves the recipient's stock, so that is left to `removeCancelledStock`. */
-async function cancelRecipientPurchase(transaction, id) {
+/** The seller never moves the recipient's stock, so that is left to `removePendingStock`. */
+async function cancelRecipientPurchase(transaction, id, replacedByOrderId) {
   const purchase = await cancelInLedger(
     transaction,
     await getVerifiedOrder(transaction, id),
+    replacedByOrderId,
   );
   if (purchase.lines.some(line => !line.offInventory)) {
     await insertPendingStockRemoval(transaction, id);
   }
-  await notifyAboutOrder(transaction, 'order_cancelled', purchase);
+  if (!replacedByOrderId) {
+    await notifyAboutOrder(transaction, 'order_cancelled', purchase);
+  }
 }
 
 /**
- * Cancels an uncancelled order that `getVerifiedOrder` returned in this transaction. A shared order
- * needs the transaction of `runOrderTransaction`.
+ * Cancels an uncancelled order that `getVerifiedOrder` returned in this transaction, and moves no
+ * stock. A shared order needs the transaction of `runOrderTransaction`. `replacement` is the
+ * `{ id, counterpartyId }` of the order that corrects it, if any.
  */
-export async function postCancellation(transaction, order) {
-  const cancelledOrder = await cancelInLedger(transaction, order);
-  await reverseStock(transaction, order, createRecordMetadata(transaction));
+export async function cancelInLedgers(transaction, order, replacement) {
+  const cancelledOrder = await cancelInLedger(
+    transaction,
+    order,
+    replacement?.id,
+  );
   if (!isSharedOrder(order)) {
     return withdrawSale(transaction, cancelledOrder);
   }
-  const ledger = getLinkedLedger(transaction, order.counterpartyId);
-  await cancelRecipientPurchase(ledger.transaction, order.id);
+  await cancelRecipientPurchase(
+    getLinkedLedger(transaction, order.counterpartyId).transaction,
+    order.id,
+    replacement?.counterpartyId === order.counterpartyId
+      ? replacement.id
+      : null,
+  );
   return cancelledOrder;
 }
 
+export async function postCancellation(transaction, order) {
+  const cancelledOrder = await cancelInLedgers(transaction, order);
+  await reverseStock(transaction, order);
+  return cancelledOrder;
+}
+
+/** A clerk may cancel or correct only their own order, and only if it has never had a payment. */
 export function assertCancellationPermitted(transaction, order) {
   if (isReceivedOrder(order) || !canCancelOrder(transaction, order)) {
     throw new ApiError(
@@ -83,6 +109,9 @@ export function assertCancellationPermitted(transaction, order) {
       'not_permitted',
       `order (${order.id}) was issued by another member or business`,
     );
+  }
+  if (order.payments.length > 0) {
+    assertCapability(transaction, 'manageRecords');
   }
 }
 
@@ -95,12 +124,14 @@ export function cancelOrder(context, id) {
   });
 }
 
-/** Removes the lots of a purchase that its seller cancelled, once. */
-export function removeCancelledStock(context, id) {
+/** Removes the goods of a purchase that its seller cancelled or took back, once. Returns the order. */
+export function removePendingStock(context, id) {
   return runBusinessTransaction(context, async transaction => {
     const order = await getVerifiedOrder(transaction, id);
     if (await deletePendingStockRemoval(transaction, id)) {
-      await reverseStock(transaction, order, createRecordMetadata(transaction));
+      await (order.cancelledAt
+        ? reverseStock(transaction, order)
+        : creditPurchaseLots(transaction, order));
     }
     return { ...order, needsStockRemoval: false };
   });

@@ -13,6 +13,8 @@ import {
 } from '../links/counterparty-queries.js';
 import { updateOrderLink } from '../links/order-queries.js';
 import { findMatchingProduct } from '../links/product-queries.js';
+import { removePendingStock } from './cancel-order.js';
+import { creditPurchaseLots } from './credit-stock.js';
 import {
   assertOrderAwaitsConfirmation,
   getIncomingOrder,
@@ -24,7 +26,8 @@ import { attachLink } from './linked-transactions.js';
 import { mapSaleLines } from './map-products.js';
 import { getVerifiedOrder, reviseOrder } from './order-revisions.js';
 import { mirrorPayment } from './payment-mirror.js';
-import { listReplaceablePurchases } from './queries.js';
+import { copyCreditNotes } from './post-credit-note.js';
+import { findCorrectedPurchase, listReplaceablePurchases } from './queries.js';
 import { getReplaceablePurchase, replacePurchase } from './replace-purchase.js';
 import { notifyAboutOrder } from './trade-notifications.js';
 
@@ -95,7 +98,8 @@ function markConfirmed(transaction, order) {
 async function mirrorSalePayments(sellerTransaction, sale) {
   for (const payment of [...sale.payments, ...sale.paymentAttempts]) {
     const amountCents = payment.reservedCents ?? payment.allocatedCents;
-    if (amountCents > 0) {
+    // A payment that a credit released in full is the buyer's prepayment, so it is mirrored too.
+    if (amountCents > 0 || payment.status === 'succeeded') {
       await mirrorPayment(sellerTransaction, payment, [
         { order: sale, amountCents },
       ]);
@@ -119,6 +123,11 @@ async function postConfirmation(
     typedOrder,
   );
   const sale = await markConfirmed(seller, await getVerifiedOrder(seller, id));
+  const correctedPurchase = await findCorrectedPurchase(
+    recipient,
+    seller.businessId,
+    sale,
+  );
   const purchase = await postOrder(recipient, {
     id,
     direction: 'purchase',
@@ -133,13 +142,23 @@ async function postConfirmation(
     discountCents: sale.discountCents,
     payments: [],
     occurredAt: sale.occurredAt,
+    replacedOrder: correctedPurchase,
   });
   await markConfirmed(recipient, purchase);
   await updateOrderLink(seller, id, {
     status: 'confirmed',
     linkId: seller.linkedLedger.linkId,
   });
+  if (sale.creditNotes.length > 0) {
+    await creditPurchaseLots(
+      recipient,
+      await copyCreditNotes(recipient, sale, sale.creditNotes),
+    );
+  }
   await mirrorSalePayments(seller, sale);
+  if (correctedPurchase) {
+    await removePendingStock(recipient, correctedPurchase.id);
+  }
   if (typedOrder) {
     await replacePurchase(recipient, typedOrder, id);
   }

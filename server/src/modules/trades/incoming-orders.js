@@ -34,6 +34,13 @@ export function createRecipientFields({
   };
 }
 
+/** Returns null unless the order was sent to this business: a correction may change the customer. */
+async function redactOrderId(context, orderId) {
+  return orderId && (await findReceivedOrderLink(context, orderId))
+    ? orderId
+    : null;
+}
+
 export async function getIncomingOrder(context, id, orderLink) {
   const sale = await getVerifiedOrder(
     { ...context, businessId: orderLink.sellerBusinessId },
@@ -42,6 +49,8 @@ export async function getIncomingOrder(context, id, orderLink) {
   return {
     ...sale,
     ...createRecipientFields(orderLink),
+    replacesOrderId: await redactOrderId(context, sale.replacesOrderId),
+    replacedByOrderId: await redactOrderId(context, sale.replacedByOrderId),
     lines: sale.lines.map(line => ({ ...line, offInventory: false })),
     payments: sale.payments.map(redactPayment),
     paymentAttempts: sale.paymentAttempts.map(redactPayment),

@@ -7,7 +7,7 @@ import {
   businessLookupSchema,
 } from '../links/schemas.js';
 import { listTradeActionItems } from './action-items.js';
-import { removeCancelledStock } from './cancel-order.js';
+import { removePendingStock } from './cancel-order.js';
 import {
   confirmOrder,
   confirmOrders,
@@ -98,12 +98,13 @@ export const linkedTradeRoutes = [
   {
     method: 'post',
     path: '/orders/{id}/remove-stock',
-    operationId: 'removeCancelledStock',
-    summary: 'Remove the stock of a purchase that its seller cancelled',
+    operationId: 'removePendingStock',
+    summary:
+      'Remove the goods that the seller of a purchase cancelled or took back',
     access: 'trade',
     params: idParamsSchema,
     response: orderSchema,
-    handle: (context, { params }) => removeCancelledStock(context, params.id),
+    handle: (context, { params }) => removePendingStock(context, params.id),
   },
   {
     method: 'get',

@@ -18,6 +18,27 @@ export function listOpenOrders({ db, businessId }, counterpartyId, direction) {
     ORDER BY business_date, occurred_at, sequence_number`);
 }
 
+/** Finds this business's purchase that the seller's `sale` corrects, directly or through others. */
+export function findCorrectedPurchase(
+  { db, businessId },
+  sellerBusinessId,
+  sale,
+) {
+  return db.queryRow(sql`
+    WITH RECURSIVE predecessor (id, depth) AS (
+      SELECT ${sale.replacesOrderId}::uuid, 0
+      UNION ALL
+      SELECT (SELECT replaces_order_id FROM trade_orders
+        WHERE business_id = ${sellerBusinessId} AND id = predecessor.id), depth + 1
+      FROM predecessor WHERE id IS NOT NULL
+    ) CYCLE id SET is_cycle USING path
+    SELECT id FROM predecessor, LATERAL (
+      SELECT FROM order_links WHERE order_id = predecessor.id AND status = 'confirmed'
+        AND seller_business_id = ${sellerBusinessId} AND recipient_business_id = ${businessId} LIMIT 1
+    ) confirmed_link
+    ORDER BY depth LIMIT 1`);
+}
+
 /**
  * Lists the purchases typed in around `businessDate` that an incoming order could replace. One is
  * likely to be the same delivery when it has the same counterparty or total.

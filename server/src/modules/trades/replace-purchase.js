@@ -1,7 +1,6 @@
 // A confirmed purchase replaces one that the recipient typed in for the same delivery.
 import { randomUUID } from 'node:crypto';
 import { RuleError } from '@dawnstall/domain/errors';
-import { assertCapability } from '../../authorization.js';
 import { releaseAllocations } from './allocations.js';
 import {
   assertCancellationPermitted,
@@ -25,9 +24,6 @@ export async function getReplaceablePurchase(transaction, id) {
     );
   }
   assertCancellationPermitted(transaction, order);
-  if (order.paidCents > 0) {
-    assertCapability(transaction, 'manageRecords');
-  }
   return order;
 }
 

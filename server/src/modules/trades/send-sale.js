@@ -6,7 +6,7 @@ import { insertOrderLink, updateOrderLink } from '../links/order-queries.js';
 import { notifyAboutOrder } from './trade-notifications.js';
 
 /** Offers the stored sale to its counterparty's business, if any. Returns it with its `link`. */
-export async function sendSale(transaction, sale) {
+export async function sendSale(transaction, sale, replacedOrder) {
   const recipient = await findRecipient(transaction, sale.counterpartyId);
   const link =
     recipient &&
@@ -19,7 +19,11 @@ export async function sendSale(transaction, sale) {
   }
   const recipientContext = { ...transaction, businessId: recipient.id };
   publishEvent(recipientContext, 'order_issued', { orderId: sale.id });
-  await notifyAboutOrder(recipientContext, 'order_received', {
+  const type =
+    replacedOrder?.counterpartyId === sale.counterpartyId && replacedOrder.link
+      ? 'order_corrected'
+      : 'order_received';
+  await notifyAboutOrder(recipientContext, type, {
     ...sale,
     counterparty: { name: recipient.sellerName },
   });

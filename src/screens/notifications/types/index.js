@@ -1,4 +1,5 @@
 import { collectionNotificationTypes } from './collections';
+import { correctionNotificationTypes } from './corrections';
 import { marketNotificationTypes } from './market';
 import { onboardingNotificationTypes } from './onboarding';
 import { stockNotificationTypes } from './stock';
@@ -7,6 +8,7 @@ import { tradeNotificationTypes } from './trade';
 /** Each type also has a `title` and a `message` under `notificationTypes` in its feature's translations. */
 export const NOTIFICATION_TYPES = {
   ...collectionNotificationTypes,
+  ...correctionNotificationTypes,
   ...marketNotificationTypes,
   ...onboardingNotificationTypes,
   ...stockNotificationTypes,

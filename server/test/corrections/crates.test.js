@@ -1,0 +1,128 @@
+import { randomUUID } from 'node:crypto';
+import { expect } from 'vitest';
+import {
+  createCredit,
+  listCrateBalances,
+  postCrateReturn,
+} from '../support/corrections.js';
+import { describeRefusal } from '../support/requests.js';
+import {
+  buildDeposit,
+  cancelOrder,
+  getBalanceCents,
+} from '../support/trades.js';
+import { test } from './fixtures.js';
+
+test('credits returned crates at the rates charged, oldest first', async ({
+  business,
+  crateType,
+  issueOrder,
+}) => {
+  const order = await issueOrder({
+    deposits: [buildDeposit(crateType, 3, 1500)],
+  });
+  await issueOrder({ deposits: [buildDeposit(crateType, 5, 2500)] });
+
+  const { body } = await postCrateReturn(business, order, 4);
+
+  expect(body.totalCents).toBe(7000);
+  expect(await listCrateBalances(business)).toMatchObject([
+    { count: 4, depositCents: 10000 },
+  ]);
+  expect(await getBalanceCents(business, order.counterpartyId)).toBe(30000);
+});
+
+test("takes a credit note's crates from its own order", async ({
+  business,
+  crateType,
+  issueOrder,
+}) => {
+  await issueOrder({ deposits: [buildDeposit(crateType, 3, 1500)] });
+  const order = await issueOrder({ deposits: [buildDeposit(crateType, 5)] });
+  const crateReturns = [{ crateTypeId: crateType.id, count: 1 }];
+
+  const creditNote = await createCredit(
+    business,
+    order,
+    { qty: '1' },
+    { crateReturns },
+  );
+
+  expect(creditNote).toMatchObject({ totalCents: 3000, depositCents: 2000 });
+});
+
+test('refuses to take back more crates than are out', async ({
+  business,
+  crateType,
+  issueOrder,
+}) => {
+  const order = await issueOrder({ deposits: [buildDeposit(crateType, 3)] });
+
+  const response = await postCrateReturn(business, order, 4);
+
+  expect(describeRefusal(response)).toBe('409 crate_return_exceeds_balance');
+  expect(await listCrateBalances(business)).toMatchObject([{ count: 3 }]);
+});
+
+test('posts a repeated crate return once', async ({
+  business,
+  crateType,
+  issueOrder,
+}) => {
+  const order = await issueOrder({ deposits: [buildDeposit(crateType, 3)] });
+  const id = randomUUID();
+  const { body } = await postCrateReturn(business, order, 2, { id });
+
+  expect((await postCrateReturn(business, order, 2, { id })).body).toEqual(
+    body,
+  );
+});
+
+test('has no crates out for a cancelled sale', async ({
+  business,
+  crateType,
+  issueOrder,
+}) => {
+  await cancelOrder(
+    business,
+    await issueOrder({ deposits: [buildDeposit(crateType, 3)] }),
+  );
+
+  expect(await listCrateBalances(business)).toEqual([]);
+});
+
+test("reduces the payable by a supplier's returned crates", async ({
+  business,
+  crateType,
+  issueOrder,
+}) => {
+  const direction = 'purchase';
+  const order = await issueOrder({
+    direction,
+    deposits: [buildDeposit(crateType, 3)],
+  });
+
+  await postCrateReturn(business, order, 2, { direction });
+
+  expect(await getBalanceCents(business, order.counterpartyId)).toBe(-12000);
+});
+
+test('deletes an unused crate type', async ({ business, crateType }) => {
+  expect(
+    (await business.delete(`/crate-types/${crateType.id}`)).body.outcome,
+  ).toBe('deleted');
+});
+
+test('archives a crate type that an order uses', async ({
+  business,
+  crateType,
+  issueOrder,
+}) => {
+  await issueOrder({ deposits: [buildDeposit(crateType, 1)] });
+
+  await business.delete(`/crate-types/${crateType.id}`);
+
+  expect((await business.get('/crate-types')).body.items).toMatchObject([
+    { archived: true },
+  ]);
+});
