@@ -14,3 +14,4 @@ export const PAYMENT_METHODS = Object.keys(DEFAULT_ACCOUNTS);
 
 /** The side of a counterparty's ledger that each order direction posts to. */
 export const LEDGER_SIDES = { sale: 'receivable', purchase: 'payable' };
+export const DIRECTIONS_BY_SIDE = { receivable: 'sale', payable: 'purchase' };

@@ -16,25 +16,16 @@ CREATE TABLE opening_balances (
   FOREIGN KEY (business_id, counterparty_id) REFERENCES counterparties
 );
 
--- A refund is a payment with a negative amount. opening_cents is the part of a payment that settles
--- the opening balance while the payment is succeeded, and reserves it while the payment is pending.
+-- A refund is a payment with a negative amount, which returns an unallocated part of
+-- refunded_payment_id. opening_cents is the part of a payment that settles the opening balance while
+-- the payment is succeeded, and reserves it while the payment is pending.
 ALTER TABLE payments
   ADD opening_cents bigint NOT NULL DEFAULT 0,
+  ADD refunded_payment_id uuid,
+  ADD FOREIGN KEY (business_id, refunded_payment_id) REFERENCES payments,
   DROP CONSTRAINT payments_amount_cents_check,
-  ADD CHECK (amount_cents <> 0);
+  ADD CHECK (CASE WHEN refunded_payment_id IS NULL THEN amount_cents > 0 ELSE amount_cents < 0 END);
 CREATE INDEX payments_opening_idx ON payments (counterparty_id) WHERE opening_cents > 0;
+CREATE INDEX ON payments (refunded_payment_id) WHERE refunded_payment_id IS NOT NULL;
 DROP INDEX payments_counterparty_id_idx;
 CREATE INDEX ON payments (counterparty_id, created_at, id);
-
--- The prepayments that a refund returns. A row counts only while its refund is succeeded.
-CREATE TABLE refund_sources (
-  business_id uuid,
-  payment_id uuid,
-  refund_id uuid,
-  amount_cents bigint NOT NULL CHECK (amount_cents > 0),
-  PRIMARY KEY (payment_id, business_id, refund_id),
-  FOREIGN KEY (business_id, payment_id) REFERENCES payments,
-  FOREIGN KEY (business_id, refund_id) REFERENCES payments
-);
-CREATE TRIGGER append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON refund_sources
-  EXECUTE FUNCTION reject_modification();

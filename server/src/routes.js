@@ -22,6 +22,7 @@ import { collectionRoutes } from './modules/payment-collections/routes.js';
 import { planRoutes } from './modules/plans/routes.js';
 import { productRoutes } from './modules/products/routes.js';
 import { publicReceiptRoutes } from './modules/receipts/routes.js';
+import { repaymentRoutes } from './modules/repayments/routes.js';
 import { reportRoutes } from './modules/reports/routes.js';
 import { statementRoutes } from './modules/statements/routes.js';
 import { suggestionRoutes } from './modules/suggestions/routes.js';
@@ -55,6 +56,7 @@ export const routes = [
   ...planRoutes,
   ...productRoutes,
   ...publicReceiptRoutes,
+  ...repaymentRoutes,
   ...reportRoutes,
   ...statementRoutes,
   ...suggestionRoutes,

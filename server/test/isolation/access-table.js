@@ -33,6 +33,8 @@ const ACCESS_RULES = [
   [/\/(credit-notes|settlements|imports?)\b/, OWNER_AND_MANAGER],
   // Crate types set deposit rates, and a crate return is a credit note.
   [/^(POST|PATCH) \/crate-(types|returns)\b/, OWNER_AND_MANAGER],
+  // Refunds pay money out, and an opening balance is a debt without a sale.
+  [/\/(refunds|opening-balance)$/, OWNER_AND_MANAGER],
   // Blocking a sender, which hides its orders as archiving would.
   [/\/(block-sender|blocked-businesses)$/, OWNER_AND_MANAGER],
   // Finance, reports and export.

@@ -58,7 +58,7 @@ export function createWalkInCounterparty(transaction) {
   });
 }
 
-async function getEditableCounterparty(transaction, id) {
+export async function getEditableCounterparty(transaction, id) {
   const counterparty = await getCounterparty(transaction, id);
   if (counterparty.isWalkIn) {
     throw new RuleError(

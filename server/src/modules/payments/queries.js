@@ -1,18 +1,60 @@
-import sql from 'sql-template-tag';
+import sql, { empty } from 'sql-template-tag';
 
 const PAYMENT_COLUMNS = sql`
   payment.id, counterparty_id, side, account_id, payment.amount_cents, method, status, occurred_at,
   business_date, created_by, created_at, source, provider_ref, link_id, status_reason,
-  status_changed_at,
+  status_changed_at, opening_cents, refunded_payment_id,
   (SELECT name FROM accounts WHERE business_id = payment.business_id AND id = account_id)
     AS account_name`;
 
+function selectPayments(businessId) {
+  return sql`
+    SELECT ${PAYMENT_COLUMNS}, refunded_cents, allocated_cents
+    FROM payments payment, LATERAL (
+      SELECT coalesce(-sum(amount_cents), 0)::bigint AS refunded_cents FROM payments
+      WHERE refunded_payment_id = payment.id AND business_id = payment.business_id
+        AND status = 'succeeded'
+    ) refund, LATERAL (
+      SELECT coalesce(sum(amount_cents), 0)::bigint + refunded_cents
+        + CASE status WHEN 'succeeded' THEN opening_cents ELSE 0 END AS allocated_cents
+      FROM payment_allocations WHERE business_id = payment.business_id AND payment_id = payment.id
+    ) allocation
+    WHERE business_id = ${businessId}`;
+}
+
+/** `allocatedCents` is all that the payment has spent: on orders, the opening balance and refunds. */
 export function findPaymentById({ db, businessId }, id) {
+  return db.queryRow(sql`${selectPayments(businessId)} AND id = ${id}`);
+}
+
+/** Finds the party's newest payment with an unallocated part, among those before `laterPayment`. */
+export function findPrepayment(
+  { db, businessId },
+  { counterpartyId, side },
+  laterPayment,
+) {
   return db.queryRow(sql`
-    SELECT ${PAYMENT_COLUMNS},
-      (SELECT coalesce(sum(amount_cents), 0)::bigint FROM payment_allocations
-       WHERE business_id = payment.business_id AND payment_id = payment.id) AS allocated_cents
-    FROM payments payment WHERE business_id = ${businessId} AND id = ${id}`);
+    ${selectPayments(businessId)} AND counterparty_id = ${counterpartyId} AND side = ${side}
+      AND status = 'succeeded' AND amount_cents > allocated_cents
+      ${laterPayment ? sql`AND (created_at, id) < (${laterPayment.createdAt}, ${laterPayment.id})` : empty}
+    ORDER BY created_at DESC, id DESC LIMIT 1`);
+}
+
+/** Lists the payment's refunds that are not reversed. */
+export function listRefunds({ db, businessId }, paymentId) {
+  return db.queryRows(sql`
+    ${selectPayments(businessId)} AND refunded_payment_id = ${paymentId} AND status = 'succeeded'
+    ORDER BY created_at, id`);
+}
+
+export async function updatePaymentOpeningCents(
+  { db, businessId },
+  id,
+  openingCents,
+) {
+  await db.queryRows(sql`
+    UPDATE payments SET opening_cents = ${openingCents}
+    WHERE business_id = ${businessId} AND id = ${id}`);
 }
 
 export function listOrderPayments({ db, businessId }, orderId) {
@@ -30,11 +72,12 @@ export function listOrderPayments({ db, businessId }, orderId) {
 export function insertPayment({ db, businessId }, payment) {
   db.enqueueWrite(sql`
     INSERT INTO payments (business_id, id, counterparty_id, side, account_id, amount_cents, method,
-      status, source, provider_ref, occurred_at, business_date, created_by, created_at)
+      status, source, provider_ref, occurred_at, business_date, created_by, created_at,
+      refunded_payment_id)
     VALUES (${businessId}, ${payment.id}, ${payment.counterpartyId}, ${payment.side},
       ${payment.accountId}, ${payment.amountCents}, ${payment.method}, ${payment.status},
       ${payment.source}, ${payment.providerRef}, ${payment.occurredAt}, ${payment.businessDate},
-      ${payment.createdBy}, ${payment.createdAt})`);
+      ${payment.createdBy}, ${payment.createdAt}, ${payment.refundedPaymentId})`);
 }
 
 export function insertAllocation(

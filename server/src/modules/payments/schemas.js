@@ -24,10 +24,22 @@ export const paymentSchema = z
       .nullable()
       .describe('Null on a mirrored or pending payment until one is named'),
     accountName: z.string().nullable(),
-    amountCents: z.int(),
+    amountCents: z.int().describe('Negative for a refund'),
+    refundedPaymentId: idSchema
+      .nullable()
+      .describe('The payment that a refund returns part of'),
+    refundedCents: z
+      .int()
+      .optional()
+      .describe("Absent in an order's list of payments"),
+    openingCents: z
+      .int()
+      .describe('The part of amountCents for the opening balance'),
     allocatedCents: z
       .int()
-      .describe('The part of amountCents applied to this order'),
+      .describe(
+        'In an order, the part of amountCents applied to it. Elsewhere, all that is not a prepayment',
+      ),
     method: methodSchema,
     status: z.enum(['pending', 'succeeded', 'failed', 'reversed']),
     statusReason: z.string().nullable(),

@@ -5,17 +5,17 @@ import {
   assertOrderAcceptsPayment,
   calculatePayableCents,
 } from '@dawnstall/domain/orders';
-import { LEDGER_SIDES } from '@dawnstall/domain/payments';
-import { invert, uniqBy } from 'es-toolkit';
+import { DIRECTIONS_BY_SIDE, LEDGER_SIDES } from '@dawnstall/domain/payments';
+import { uniqBy } from 'es-toolkit';
 import {
+  findOpeningBalance,
   insertAllocation,
   insertReservation,
   listOrderPayments,
+  updatePaymentOpeningCents,
 } from '../payments/service.js';
 import { getVerifiedOrder, reviseOrder } from './order-revisions.js';
 import { listOpenOrders } from './queries.js';
-
-const DIRECTIONS_BY_SIDE = invert(LEDGER_SIDES);
 
 function assertOrderMatchesPayment(order, { counterpartyId, side }) {
   if (
@@ -75,6 +75,32 @@ export async function planAllocations(transaction, payment, requests) {
     }
   }
   return plan;
+}
+
+/** Returns how much of the unallocated part of `payment`, up to `maxCents`, the opening balance takes. */
+export async function planOpeningCents(transaction, payment, maxCents) {
+  if (maxCents <= 0) {
+    return 0;
+  }
+  const openingBalance = await findOpeningBalance(transaction, payment);
+  return Math.min(
+    maxCents,
+    openingBalance?.payableCents ?? 0,
+    payment.amountCents - (payment.allocatedCents ?? 0),
+  );
+}
+
+/** Adds `amountCents`, which releases money when negative, to `openingCents`. Returns the payment. */
+export async function applyOpeningCents(transaction, payment, amountCents) {
+  const openingCents = payment.openingCents + amountCents;
+  if (amountCents !== 0) {
+    await updatePaymentOpeningCents(transaction, payment.id, openingCents);
+  }
+  return {
+    ...payment,
+    openingCents,
+    allocatedCents: payment.allocatedCents + amountCents,
+  };
 }
 
 /** Appends an allocation, which releases money when negative. Returns the revised order. */

@@ -1,11 +1,22 @@
+import { sumBy } from '@dawnstall/domain/decimal';
 import { RuleError } from '@dawnstall/domain/errors';
+import { isSharedOrder } from '@dawnstall/domain/orders';
 import {
   findPaymentById,
   getPayment,
+  listPaymentAllocations,
+  listRefunds,
   updatePaymentLink,
 } from '../payments/service.js';
-import { applyPlan, planAllocations } from './allocations.js';
+import {
+  applyOpeningCents,
+  applyPlan,
+  planAllocations,
+  planOpeningCents,
+  postAllocation,
+} from './allocations.js';
 import { getLinkedLedger } from './linked-transactions.js';
+import { getVerifiedOrder } from './order-revisions.js';
 import { storePayment } from './postings.js';
 
 const OPPOSITE_SIDES = { receivable: 'payable', payable: 'receivable' };
@@ -49,18 +60,68 @@ async function resolveCopy({ transaction, counterpartyId }, payment) {
   );
 }
 
+async function linkCopy(transaction, ledger, payment) {
+  const copy = await resolveCopy(ledger, payment);
+  if (copy) {
+    await updatePaymentLink(transaction, payment.id, ledger.linkId);
+    await updatePaymentLink(ledger.transaction, payment.id, ledger.linkId);
+  }
+  return copy;
+}
+
 /**
- * Copies the whole payment to the linked ledger unless it is there already, and repeats `sharedPlan`,
- * the part of its allocation plan whose orders are in both ledgers.
+ * The linked business may have spent its copy of a refunded prepayment on records that only it has.
+ * Those become unpaid again.
+ */
+async function releaseOverspentCents(transaction, paymentId) {
+  const payment = await getPayment(transaction, paymentId);
+  let overspentCents = Math.max(
+    0,
+    payment.allocatedCents - payment.amountCents,
+  );
+  const allocations = await listPaymentAllocations(transaction, paymentId);
+  for (const { orderId, amountCents } of allocations.reverse()) {
+    const releasedCents = Math.min(amountCents, overspentCents);
+    const order =
+      releasedCents > 0 && (await getVerifiedOrder(transaction, orderId));
+    if (order && !isSharedOrder(order)) {
+      await postAllocation(
+        transaction,
+        paymentId,
+        { order, amountCents: -releasedCents },
+        'release_payment',
+      );
+      overspentCents -= releasedCents;
+    }
+  }
+  await applyOpeningCents(
+    transaction,
+    payment,
+    -Math.min(overspentCents, payment.openingCents),
+  );
+}
+
+async function mirrorRefunds(transaction, ledger, paymentId) {
+  for (const refund of await listRefunds(transaction, paymentId)) {
+    if (refund.linkId !== ledger.linkId) {
+      await linkCopy(transaction, ledger, refund);
+      await releaseOverspentCents(ledger.transaction, paymentId);
+    }
+  }
+}
+
+/**
+ * Copies the whole payment and its refunds to the linked ledger unless they are there already, and
+ * repeats `sharedPlan`, the part of its allocation plan whose orders are in both ledgers. Its
+ * `openingCents` go to that ledger's own opening balance, if it has one.
  */
 export async function mirrorPayment(transaction, payment, sharedPlan) {
   const ledger = getLinkedLedger(transaction, payment.counterpartyId);
-  const copy = await resolveCopy(ledger, payment);
-  if (!copy) {
+  if (!(await linkCopy(transaction, ledger, payment))) {
     return null;
   }
-  await updatePaymentLink(transaction, payment.id, ledger.linkId);
-  await updatePaymentLink(ledger.transaction, payment.id, ledger.linkId);
+  await mirrorRefunds(transaction, ledger, payment.id);
+  const copy = await getPayment(ledger.transaction, payment.id);
   const plan = await planAllocations(
     ledger.transaction,
     copy,
@@ -70,5 +131,15 @@ export async function mirrorPayment(transaction, payment, sharedPlan) {
     })),
   );
   await applyPlan(ledger.transaction, copy, plan);
+  const openingCents = await planOpeningCents(
+    ledger.transaction,
+    {
+      ...copy,
+      allocatedCents:
+        copy.allocatedCents + sumBy(plan, ({ amountCents }) => amountCents),
+    },
+    payment.openingCents - copy.openingCents,
+  );
+  await applyOpeningCents(ledger.transaction, copy, openingCents);
   return { transaction: ledger.transaction, payment: copy };
 }

@@ -10,12 +10,18 @@ import {
   getPayment,
   listPaymentAllocations,
   listPaymentReservations,
+  updatePaymentOpeningCents,
   updatePaymentStatus,
 } from '../payments/service.js';
-import { applyPlan, planAllocations, postAllocation } from './allocations.js';
+import {
+  applyPlan,
+  planAllocations,
+  planOpeningCents,
+  postAllocation,
+} from './allocations.js';
 import { getVerifiedOrder } from './order-revisions.js';
 import { findMirror } from './payment-mirror.js';
-import { postPaymentEntries } from './postings.js';
+import { getEntryKind, postPaymentEntries } from './postings.js';
 import { notifyAboutPayment } from './trade-notifications.js';
 
 export function assertPaymentStatus({ id, status }, expectedStatuses) {
@@ -50,6 +56,21 @@ async function updateBothLedgers(transaction, payment, update) {
   return mirror;
 }
 
+/** Reduces the reserved `openingCents` to what the opening balance still takes, and returns that. */
+async function settleOpeningCents(transaction, payment) {
+  if (payment.openingCents === 0) {
+    return 0;
+  }
+  await updatePaymentOpeningCents(transaction, payment.id, 0);
+  const openingCents = await planOpeningCents(
+    transaction,
+    payment,
+    payment.openingCents,
+  );
+  await updatePaymentOpeningCents(transaction, payment.id, openingCents);
+  return openingCents;
+}
+
 async function postSuccess(transaction, unsettledPayment) {
   const { occurredAt, businessDate } = createRecordMetadata(transaction);
   const payment = {
@@ -65,7 +86,10 @@ async function postSuccess(transaction, unsettledPayment) {
   const reservations = await listPaymentReservations(transaction, payment.id);
   const plan = await planAllocations(
     transaction,
-    payment,
+    {
+      ...payment,
+      allocatedCents: await settleOpeningCents(transaction, payment),
+    },
     reservations.map(({ orderId, amountCents }) => ({
       orderId,
       maxCents: amountCents,
@@ -132,6 +156,14 @@ export async function failPayment(transaction, paymentId, reason = null) {
 
 /** Reverses `payment` in `transaction`'s ledger only. */
 export async function postReversal(transaction, payment, reason) {
+  const { refundedCents } = payment;
+  if (refundedCents > 0) {
+    throw new RuleError(
+      'payment_has_refund',
+      `payment (${payment.id}) has refundedCents (${refundedCents})`,
+      { refundedCents },
+    );
+  }
   const allocations = await listPaymentAllocations(transaction, payment.id);
   // A revision holds its payments' statuses, so verify the orders first, and revise even one whose
   // allocation was released earlier.
@@ -161,7 +193,7 @@ export async function postReversal(transaction, payment, reason) {
       ...createRecordMetadata(transaction),
       amountCents: -payment.amountCents,
     },
-    'payment_reversal',
+    `${getEntryKind(payment)}_reversal`,
   );
 }
 
@@ -188,7 +220,11 @@ export async function reversePayment(transaction, paymentId, reason) {
       postReversal(ledgerTransaction, ledgerPayment, reason),
   );
   if (mirror) {
-    await notifyAboutPayment(mirror, 'payment_reversed', reason);
+    await notifyAboutPayment(
+      mirror,
+      `${getEntryKind(payment)}_reversed`,
+      reason,
+    );
   }
   return getPayment(transaction, paymentId);
 }

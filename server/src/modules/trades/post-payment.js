@@ -1,11 +1,17 @@
 // Creates and allocates payments. Every function takes the transaction that
 // `runCounterpartyTransaction` opened for the payment's counterparty, and returns the payment.
+import { isSharedPayment } from '@dawnstall/domain/credit';
 import { RuleError } from '@dawnstall/domain/errors';
 import { isSharedOrder } from '@dawnstall/domain/orders';
 import { publishEvent } from '../../realtime/events.js';
 import { resolvePaymentAccount } from '../ledger/accounts.js';
-import { getPayment } from '../payments/service.js';
-import { applyPlan, planAllocations } from './allocations.js';
+import { findOpeningBalance, getPayment } from '../payments/service.js';
+import {
+  applyOpeningCents,
+  applyPlan,
+  planAllocations,
+  planOpeningCents,
+} from './allocations.js';
 import { getLinkedLedger } from './linked-transactions.js';
 import { findMirror, mirrorPayment } from './payment-mirror.js';
 import { assertPaymentStatus } from './payment-status.js';
@@ -21,7 +27,45 @@ function filterSharedPlan(plan) {
   return plan.filter(({ order }) => isSharedOrder(order));
 }
 
-async function applyAndMirrorPlan(transaction, payment, plan, isShared) {
+/** The opening balance is the oldest open item, so it goes first unless `allocations` picks orders. */
+async function planPayment(transaction, payment, request) {
+  const openingCents = await planOpeningCents(
+    transaction,
+    payment,
+    request.openingCents ?? (request.allocations ? 0 : Infinity),
+  );
+  const plan = await planAllocations(
+    transaction,
+    {
+      ...payment,
+      allocatedCents: (payment.allocatedCents ?? 0) + openingCents,
+    },
+    request.allocations,
+  );
+  return { openingCents, plan };
+}
+
+async function isSharedPlan(transaction, party, { openingCents, plan }) {
+  if (!getLinkedLedger(transaction, party.counterpartyId)) {
+    return false;
+  }
+  return isSharedPayment([
+    ...(openingCents > 0 ? [await findOpeningBalance(transaction, party)] : []),
+    ...plan.map(({ order }) => ({ isShared: isSharedOrder(order) })),
+  ]);
+}
+
+async function applyAndMirrorPlan(
+  transaction,
+  storedPayment,
+  { openingCents, plan },
+  isShared,
+) {
+  const payment = await applyOpeningCents(
+    transaction,
+    storedPayment,
+    openingCents,
+  );
   await applyPlan(transaction, payment, plan);
   const ids = { paymentId: payment.id, orderId: plan[0]?.order.id };
   publishEvent(transaction, 'payment_updated', ids);
@@ -46,16 +90,15 @@ function derivePaymentSource({ providerRef, side }, isShared) {
 
 /**
  * Posts `{ id, counterpartyId, side, amountCents, method, accountId?, occurredAt?, allocations?,
- * providerRef? }`. `allocations` are the requests of `planAllocations`; the rest is a prepayment.
+ * openingCents?, providerRef? }`. `allocations` are the requests of `planAllocations`, and
+ * `openingCents` is the most that goes to the opening balance; the rest is a prepayment.
  *
  * The payment is pending, and only reserves its allocations, when it has a `providerRef` or is paid
  * to a linked seller, who must accept it. A pending payment has no account unless one is named.
  */
 export async function postPayment(transaction, input) {
-  const ledger = getLinkedLedger(transaction, input.counterpartyId);
-  const plan = await planAllocations(transaction, input, input.allocations);
-  const isShared =
-    Boolean(ledger) && (plan.length === 0 || filterSharedPlan(plan).length > 0);
+  const paymentPlan = await planPayment(transaction, input, input);
+  const isShared = await isSharedPlan(transaction, input, paymentPlan);
   const source = derivePaymentSource(input, isShared);
   const status = source === 'manual' ? 'succeeded' : 'pending';
   const account =
@@ -67,7 +110,7 @@ export async function postPayment(transaction, input) {
     { ...input, source, status },
     account,
   );
-  return applyAndMirrorPlan(transaction, payment, plan, isShared);
+  return applyAndMirrorPlan(transaction, payment, paymentPlan, isShared);
 }
 
 /** A buyer may settle a shared order only with money that the seller holds as a prepayment too. */
@@ -89,15 +132,32 @@ async function assertSellerHoldsPrepayment(transaction, payment, sharedPlan) {
   );
 }
 
-/** Allocates what is left of a succeeded payment to `allocations`, or to the oldest open orders. */
-export async function allocatePrepayment(transaction, paymentId, allocations) {
+/** Allocates what is left of a succeeded payment as `postPayment` does. */
+export async function allocatePrepayment(
+  transaction,
+  paymentId,
+  allocations,
+  openingCents,
+) {
   const payment = await getPayment(transaction, paymentId);
   assertPaymentStatus(payment, ['succeeded']);
-  const plan = await planAllocations(transaction, payment, allocations);
-  const sharedPlan = filterSharedPlan(plan);
-  const isShared = sharedPlan.length > 0;
-  if (isShared && payment.side === 'payable') {
+  if (payment.refundedPaymentId) {
+    throw new RuleError(
+      'payment_status_conflict',
+      `payment (${paymentId}) is a refund`,
+    );
+  }
+  const paymentPlan = await planPayment(transaction, payment, {
+    allocations,
+    openingCents,
+  });
+  const sharedPlan = filterSharedPlan(paymentPlan.plan);
+  if (sharedPlan.length > 0 && payment.side === 'payable') {
     await assertSellerHoldsPrepayment(transaction, payment, sharedPlan);
   }
-  return applyAndMirrorPlan(transaction, payment, plan, isShared);
+  const isShared =
+    sharedPlan.length > 0 ||
+    (paymentPlan.openingCents > 0 &&
+      Boolean(await findMirror(transaction, payment)));
+  return applyAndMirrorPlan(transaction, payment, paymentPlan, isShared);
 }

@@ -24,8 +24,16 @@ export function postPaymentAccountEntry(transaction, payment) {
   });
 }
 
+export function getEntryKind({ refundedPaymentId }) {
+  return refundedPaymentId ? 'refund' : 'payment';
+}
+
 /** Moves the counterparty's balance and, if the payment has one, its account. */
-export function postPaymentEntries(transaction, payment, kind = 'payment') {
+export function postPaymentEntries(
+  transaction,
+  payment,
+  kind = getEntryKind(payment),
+) {
   return Promise.all([
     postCounterpartyEntry(transaction, {
       ...payment,
@@ -47,7 +55,9 @@ export async function storePayment(transaction, input, account) {
     accountId: account?.id ?? null,
     accountName: account?.name ?? null,
     amountCents: input.amountCents,
+    refundedPaymentId: input.refundedPaymentId ?? null,
     allocatedCents: 0,
+    openingCents: 0,
     method: input.method,
     status,
     statusReason: null,

@@ -1,6 +1,6 @@
 import { LEDGER_SIDES } from '@dawnstall/domain/payments';
 import { postAllocation } from './allocations.js';
-import { listPrepayments } from './queries.js';
+import { listPrepayments } from './prepayments.js';
 
 /** Allocates up to `maxCents` from `payments` (`{ id, unallocatedCents }`). Returns the order. */
 async function allocatePayments(transaction, unpaidOrder, payments, maxCents) {

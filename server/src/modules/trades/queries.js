@@ -59,16 +59,3 @@ export function listReplaceablePurchases(
         AND ${businessDate}::date + ${DUPLICATE_WINDOW_DAYS}::integer
     ORDER BY is_likely DESC, occurred_at DESC LIMIT ${MAX_DUPLICATE_CANDIDATES}`);
 }
-
-export function listPrepayments({ db, businessId }, { counterpartyId, side }) {
-  return db.queryRows(sql`
-    SELECT id, (amount_cents - opening_cents - (
-      SELECT coalesce(sum(amount_cents), 0) FROM payment_allocations
-      WHERE business_id = ${businessId} AND payment_id = payment.id) - (
-      SELECT coalesce(sum(amount_cents), 0) FROM refund_sources
-      WHERE business_id = ${businessId} AND payment_id = payment.id))::bigint AS unallocated_cents
-    FROM payments payment
-    WHERE business_id = ${businessId} AND counterparty_id = ${counterpartyId} AND side = ${side}
-      AND status = 'succeeded'
-    ORDER BY created_at, id`);
-}

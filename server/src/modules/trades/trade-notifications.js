@@ -32,6 +32,6 @@ export async function notifyAboutPayment(
     recordType: 'counterparty',
     recordId: id,
     capability: 'trade',
-    params: { name, amountCents: payment.amountCents, reason },
+    params: { name, amountCents: Math.abs(payment.amountCents), reason },
   });
 }

@@ -1,0 +1,67 @@
+// A prepayment offsets the oldest debt, so the part of a balance that is older than N days is the
+// balance minus what is due on newer items. Only recent open items are therefore summed.
+import {
+  AGEING_BOUNDS_DAYS,
+  DEFAULT_PAYMENT_TERM_DAYS,
+} from '@dawnstall/domain/credit';
+import sql, { empty, join } from 'sql-template-tag';
+import {
+  BALANCE_COLUMNS,
+  selectOpenItems,
+  selectOpenOpeningBalance,
+  selectOpenOrders,
+} from '../trades/open-item-queries.js';
+
+/** Selects the counterparties whose `side` is positive. */
+function selectDebtors(businessId, { side, today }) {
+  const party = { counterpartyId: sql`balance.counterparty_id`, side };
+  return sql`
+    SELECT counterparty_id, ${BALANCE_COLUMNS[side]} AS balance_cents, is_walk_in, term_days,
+      oldest_unpaid_date, ${today}::date - oldest_unpaid_date - term_days AS overdue_days
+    FROM counterparty_balances balance, LATERAL (
+      SELECT is_walk_in, coalesce(payment_term_days, ${DEFAULT_PAYMENT_TERM_DAYS}) AS term_days,
+        least(
+          (SELECT business_date FROM (${selectOpenOrders(businessId, party)}) open_order
+           ORDER BY business_date LIMIT 1),
+          (SELECT business_date FROM (${selectOpenOpeningBalance(businessId, party)}) opening)
+        ) AS oldest_unpaid_date
+      FROM counterparties WHERE business_id = ${businessId} AND id = balance.counterparty_id LIMIT 1
+    ) counterparty
+    WHERE business_id = ${businessId} AND ${BALANCE_COLUMNS[side]} > 0`;
+}
+
+function selectCentsOlderThan(businessId, { side, today }, dayCount) {
+  const party = { counterpartyId: sql`debtor.counterparty_id`, side };
+  return sql`(
+    SELECT greatest(0, debtor.balance_cents - coalesce(sum(due_cents), 0))::bigint
+    FROM (${selectOpenItems(businessId, party)}) item
+    WHERE business_date >= ${today}::date - ${dayCount}::integer)`;
+}
+
+/** `olderCents` holds, for each of `AGEING_BOUNDS_DAYS`, the part of the balance beyond that age. */
+export function listDebtors({ db, businessId }, query) {
+  const { limit, cursor } = query;
+  const olderColumns = AGEING_BOUNDS_DAYS.map(dayCount =>
+    selectCentsOlderThan(businessId, query, dayCount),
+  );
+  return db.queryRows(sql`
+    SELECT *, json_build_array(${join(olderColumns)}) AS older_cents,
+      ${selectCentsOlderThan(businessId, query, sql`term_days`)} AS overdue_cents
+    FROM (
+      ${selectDebtors(businessId, query)} ${cursor ? sql`AND counterparty_id > ${cursor[0]}` : empty}
+      ORDER BY counterparty_id LIMIT ${limit + 1}
+    ) debtor ORDER BY counterparty_id`);
+}
+
+/** Lists up to `limit` counterparties with a debt beyond their terms, the longest overdue first. */
+export function listOverdueDebtors({ db, businessId }, query) {
+  // OFFSET makes the sort precede the sums, so that they run only until `limit` rows are found.
+  return db.queryRows(sql`
+    SELECT counterparty_id, oldest_unpaid_date, overdue_days, overdue_cents
+    FROM (
+      SELECT * FROM (${selectDebtors(businessId, query)}) debtor
+      WHERE overdue_days > 0 AND NOT is_walk_in ORDER BY overdue_days DESC, counterparty_id OFFSET 0
+    ) debtor,
+      LATERAL ${selectCentsOlderThan(businessId, query, sql`term_days`)} overdue (overdue_cents)
+    WHERE overdue_cents > 0 ORDER BY overdue_days DESC, counterparty_id LIMIT ${query.limit}`);
+}
