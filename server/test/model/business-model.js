@@ -1,6 +1,10 @@
 import { createTestBusiness } from '../support/businesses.js';
 import { createAccount, listAccounts } from '../support/finance.js';
-import { createCounterparty, createProduct } from '../support/trades.js';
+import {
+  createCounterparty,
+  createCrateType,
+  createProduct,
+} from '../support/trades.js';
 
 /** Creates a business on the server, and the expected state that each operation updates. */
 export async function createBusinessModel() {
@@ -19,6 +23,7 @@ export async function createBusinessModel() {
   );
   return {
     business,
+    crateType: await createCrateType(business),
     products: products.map(({ id }) => ({ id, lots: [], withdrawals: [] })),
     counterparties: counterparties.map(({ id }) => ({
       id,

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { test } from 'vitest';
 import { assertLedgerInvariants } from '../support/invariants.js';
 import { createBusinessModel } from './business-model.js';
+import * as corrections from './operations/corrections.js';
 import * as finance from './operations/finance.js';
 import * as stock from './operations/stock.js';
 import * as trades from './operations/trades.js';
@@ -16,7 +17,7 @@ const RUN_TIMEOUT_MS = 30_000;
  * (arbitraries by name), an optional `weight`, and `run(model, parameters)`, which sends the
  * request and applies the same change to `model`.
  */
-const GROUPS = [stock, trades, finance];
+const GROUPS = [stock, trades, corrections, finance];
 
 const operations = Object.assign({}, ...GROUPS.map(group => group.operations));
 

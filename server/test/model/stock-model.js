@@ -45,7 +45,13 @@ function coverShortages(product) {
       lot.remainingQty -= qty;
       lot.remainingCents -= valueCents;
       withdrawal.shortageQty -= qty;
-      withdrawal.draws.push({ lot, qty, valueCents });
+      const draw = withdrawal.draws.find(candidate => candidate.lot === lot);
+      if (draw) {
+        draw.qty += qty;
+        draw.valueCents += valueCents;
+      } else {
+        withdrawal.draws.push({ lot, qty, valueCents });
+      }
     }
   }
 }
@@ -55,6 +61,8 @@ export function addLot(product, fields) {
   const lot = {
     ...fields,
     product,
+    keptQty: fields.qty,
+    creditedCents: 0,
     remainingQty: fields.qty,
     remainingCents: fields.costCents,
   };
@@ -84,6 +92,44 @@ export function reverseWithdrawals(withdrawals) {
     }
   }
   withdrawals.forEach(withdrawal => coverShortages(withdrawal.product));
+}
+
+/** Undoes `qty` of a withdrawal: its shortage first, then its draws from the last. */
+export function returnStock(withdrawal, qty) {
+  const closedQty = Math.min(qty, withdrawal.shortageQty);
+  withdrawal.shortageQty -= closedQty;
+  let unassignedQty = qty - closedQty;
+  for (const draw of withdrawal.draws.toReversed()) {
+    const returnedQty = Math.min(unassignedQty, draw.qty);
+    if (returnedQty > 0) {
+      const valueCents = scaleValue(draw.valueCents, returnedQty, draw.qty);
+      draw.qty -= returnedQty;
+      draw.valueCents -= valueCents;
+      draw.lot.remainingQty += returnedQty;
+      draw.lot.remainingCents += valueCents;
+      unassignedQty -= returnedQty;
+    }
+  }
+  coverShortages(withdrawal.product);
+}
+
+/** Applies a supplier's credit: a return of `qty`, or an allowance when that is 0. */
+export function creditLot(lot, qty, amountCents) {
+  const ownQty = Math.min(qty, lot.remainingQty);
+  lot.creditedCents += amountCents;
+  lot.keptQty -= qty;
+  if (lot.remainingQty > 0) {
+    const removedCents = qty
+      ? scaleValue(lot.remainingCents, ownQty, lot.remainingQty)
+      : scaleValue(
+          amountCents,
+          lot.remainingQty,
+          Math.max(lot.keptQty, lot.remainingQty),
+        );
+    lot.remainingCents = Math.max(0, lot.remainingCents - removedCents);
+    lot.remainingQty -= ownQty;
+  }
+  withdrawStock(lot.product, qty - ownQty);
 }
 
 /** Removes the lot's received quantity: its own remainder first, then as a sale would. */

@@ -1,8 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { calculateOrderTotals } from '@dawnstall/domain/orders';
-import { range, uniq } from 'es-toolkit';
+import { parseQty, serializeQty } from '@dawnstall/domain/quantity';
+import { compact, range, sumBy, uniq } from 'es-toolkit';
+import { createCrateType } from '../../../src/modules/crates/service.js';
 import { listOrders } from '../../../src/modules/orders/service.js';
-import { getProduct } from '../../../src/modules/products/service.js';
+import {
+  getProduct,
+  updateProduct,
+} from '../../../src/modules/products/service.js';
 import { cancelOrder } from '../../../src/modules/trades/cancel-order.js';
 import { issueOrder } from '../../../src/modules/trades/issue-order.js';
 import { payOrder } from '../../../src/modules/trades/pay-order.js';
@@ -10,6 +15,10 @@ import { orderInputSchema } from '../../../src/modules/trades/schemas.js';
 import { OVERSOLD_PRODUCT_NAME } from '../sample-data.js';
 
 const METHODS = ['cash', 'cash', 'wechat', 'wechat', 'wechat', 'alipay'];
+const CRATED_PRODUCT_NAMES = ['Tomato', 'Cucumber'];
+// In jin, the unit of the crated products.
+const CRATE_TARE = '3';
+const CRATE_CAPACITY_MILLI = 50_000;
 
 export function buildLine(random, { id, unit, saleQty, priceCents }) {
   const qty = Math.max(1, saleQty * (0.4 + random.getFraction() * 1.2));
@@ -45,27 +54,76 @@ async function issueShortageSale({ context, products, customers }) {
       counterpartyId: customers[0].id,
       lines: [{ productId: id, qty, unit, unitPriceCents: priceCents }],
       allowNegativeStock: true,
+      allowOverCreditLimit: true,
     }),
   );
 }
 
-async function issueSale(random, { context, products, customers, walkIn }) {
+/** Adds crates and weighings, of up to five crates each, that leave the line's `qty` as it is. */
+function addWeighings(line) {
+  const netMilli = parseQty(line.qty);
+  const packageCount = Math.ceil(netMilli / CRATE_CAPACITY_MILLI);
+  const grossMilli = netMilli + packageCount * parseQty(CRATE_TARE);
+  const firstMilli = packageCount > 5 ? 4 * CRATE_CAPACITY_MILLI + 6500 : 0;
+  const grossWeights = compact([firstMilli, grossMilli - firstMilli]).map(
+    serializeQty,
+  );
+  return { ...line, packageCount, grossWeights, tare: CRATE_TARE };
+}
+
+async function createCrates(business) {
+  const { context, products } = business;
+  business.crateType = await createCrateType(context, {
+    id: randomUUID(),
+    name: 'Plastic crate',
+    depositCents: 2000,
+    archived: false,
+  });
+  for (const product of products) {
+    if (CRATED_PRODUCT_NAMES.includes(product.name)) {
+      product.isCrated = true;
+      await updateProduct(context, product.id, {
+        tare: CRATE_TARE,
+        crateTypeId: business.crateType.id,
+      });
+    }
+  }
+}
+
+async function issueSale(
+  random,
+  { context, products, customers, walkIn, crateType },
+) {
   const counterparty =
     random.getFraction() < 0.25 ? walkIn : random.pickItem(customers);
   const requestedLines = uniq(
     range(random.pickInteger(1, 4)).map(() => random.pickItem(products)),
-  ).map(product => buildLine(random, product));
+  ).map(product => {
+    const line = buildLine(random, product);
+    return product.isCrated ? addWeighings(line) : line;
+  });
   const lines = await selectLinesInStock(context, requestedLines);
   if (lines.length === 0) {
     return;
   }
-  const { subtotalCents } = calculateOrderTotals({ lines });
-  const discountCents = subtotalCents % 100;
+  const count = sumBy(lines, line => line.packageCount ?? 0);
+  const deposits =
+    count > 0 && !counterparty.isWalkIn
+      ? [
+          {
+            crateTypeId: crateType.id,
+            count,
+            unitPriceCents: crateType.depositCents,
+          },
+        ]
+      : [];
+  const { totalCents } = calculateOrderTotals({ lines, deposits });
+  const discountCents = totalCents % 100;
   const isPaid = counterparty.isWalkIn || random.getFraction() < 0.4;
   const payments = isPaid
     ? [
         {
-          amountCents: subtotalCents - discountCents,
+          amountCents: totalCents - discountCents,
           method: random.pickItem(METHODS),
         },
       ]
@@ -75,8 +133,10 @@ async function issueSale(random, { context, products, customers, walkIn }) {
     direction: 'sale',
     counterpartyId: counterparty.id,
     lines,
+    deposits,
     discountCents,
     payments,
+    allowOverCreditLimit: true,
   };
   const order = await issueOrder(context, orderInputSchema.parse(input));
   if (!isPaid && random.getFraction() < 0.03) {
@@ -104,7 +164,7 @@ async function collectDebts(random, { context, customers }) {
   }
 }
 
-export function listEvents({ random, businesses, ageDays }) {
+export function listEvents({ random, businesses, ageDays, dayIndex }) {
   const events = [businesses.distributor, businesses.supplier].flatMap(
     business => [
       ...range(
@@ -118,6 +178,9 @@ export function listEvents({ random, businesses, ageDays }) {
       { hour: 7.5, run: () => collectDebts(random, business) },
     ],
   );
+  if (dayIndex === 0) {
+    events.push({ hour: 0, run: () => createCrates(businesses.distributor) });
+  }
   return ageDays === 0
     ? [
         ...events,

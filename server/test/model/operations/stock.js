@@ -182,7 +182,7 @@ async function assertValueConserved(model) {
   );
   const adjustmentCents = await getCostAdjustmentCents(model.business);
   const receivedCents = sumBy(listLots(model), lot =>
-    lot.isVoided ? 0 : lot.costCents,
+    lot.isVoided ? 0 : lot.costCents - lot.creditedCents,
   );
   const stockCents = sumBy(model.products, calculateStockCents);
 

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { sumBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect } from 'vitest';
@@ -6,7 +7,11 @@ import {
   listAllItems,
   readSuccessBody,
 } from '../../support/requests.js';
-import { cancelOrder, postPayment, postSale } from '../../support/trades.js';
+import {
+  buildDeposit,
+  cancelOrder,
+  postPayment,
+} from '../../support/trades.js';
 import {
   indexArbitrary,
   methodArbitrary,
@@ -28,7 +33,7 @@ const DIRECTIONS = {
   purchase: { balanceField: 'payableCents', accountSign: -1 },
 };
 
-const orderParameters = {
+export const orderParameters = {
   counterpartyIndex: indexArbitrary,
   lines: fc.array(
     fc.record({
@@ -36,20 +41,29 @@ const orderParameters = {
       qty: qtyArbitrary,
       unit: fc.constantFrom('kg', 'jin'),
       unitPriceCents: fc.nat(2000),
+      packageCount: fc.nat(3),
     }),
     { minLength: 1, maxLength: 3 },
   ),
+  crateCount: fc.constantFrom(0, 1, 4),
+  crateCents: fc.constantFrom(0, 1500, 2000),
   discountPercent: fc.constantFrom(0, 0, 7, 100),
   paidPercent: fc.constantFrom(0, 0, 0, 40, 100),
   method: methodArbitrary,
 };
 
-function buildLine(model, { productIndex, qty, unit, unitPriceCents }) {
+function buildLine(
+  model,
+  { productIndex, qty, unit, unitPriceCents, packageCount },
+) {
   // A quantity in jin has 2 decimal places. Every product is stocked in kg.
   const lineQty = unit === 'jin' ? Math.ceil(qty / 10) * 10 : qty;
   const product = selectItem(model.products, productIndex);
   return {
     product,
+    qty: lineQty,
+    returnedQty: 0,
+    creditedCents: 0,
     stockQty: unit === 'jin' ? lineQty / 2 : lineQty,
     lineCents: scaleValue(unitPriceCents, lineQty, 1000),
     input: {
@@ -57,11 +71,16 @@ function buildLine(model, { productIndex, qty, unit, unitPriceCents }) {
       qty: formatQty(lineQty),
       unit,
       unitPriceCents,
+      ...(packageCount && {
+        packageCount,
+        tare: '1.5',
+        grossWeights: [formatQty(lineQty + packageCount * 1500)],
+      }),
     },
   };
 }
 
-function buildOrder(model, direction, parameters) {
+export function buildOrder(model, direction, parameters) {
   const lines = parameters.lines.map(line => buildLine(model, line));
   const subtotalCents = sumBy(lines, line => line.lineCents);
   const discountCents = scaleValue(
@@ -69,7 +88,14 @@ function buildOrder(model, direction, parameters) {
     parameters.discountPercent,
     100,
   );
-  const totalCents = subtotalCents - discountCents;
+  splitTotal(
+    discountCents,
+    lines.map(line => line.lineCents),
+  ).forEach((shareCents, index) => {
+    lines[index].netCents = lines[index].lineCents - shareCents;
+  });
+  const { crateCount, crateCents } = parameters;
+  const totalCents = subtotalCents - discountCents + crateCount * crateCents;
   const amountCents = scaleValue(totalCents, parameters.paidPercent, 100);
   return {
     direction,
@@ -81,21 +107,28 @@ function buildOrder(model, direction, parameters) {
     discountCents,
     totalCents,
     payments: amountCents ? [{ amountCents, method: parameters.method }] : [],
+    crateCount,
+    crateCents,
     paidCents: 0,
+    creditedCents: 0,
     withdrawals: [],
     lots: [],
   };
 }
 
-function postOrder(model, order, allowNegativeStock) {
-  const { direction, counterparty, lines, discountCents, payments } = order;
-  return postSale(model.business, {
+export function postOrder(model, order, overrides, path = '/orders') {
+  const { direction, discountCents, payments, crateCount, crateCents } = order;
+  return model.business.post(path, {
+    id: randomUUID(),
     direction,
-    counterparty,
-    lines: lines.map(line => line.input),
+    counterpartyId: order.counterparty.id,
+    lines: order.lines.map(line => line.input),
+    deposits: crateCount
+      ? [buildDeposit(model.crateType, crateCount, crateCents)]
+      : [],
     discountCents,
     payments,
-    allowNegativeStock,
+    ...overrides,
   });
 }
 
@@ -106,12 +139,47 @@ function applyPayment(model, order, { amountCents, method }) {
   postToMethodAccount(model, method, accountSign * amountCents);
 }
 
-async function applyOrder(model, order, response) {
+export function addToBalance({ counterparty, direction }, amountCents) {
+  counterparty[DIRECTIONS[direction].balanceField] += amountCents;
+}
+
+/** A prepayment is the amount by which the orders due exceed the balance. */
+function calculatePrepaymentCents({ orders }, { counterparty, direction }) {
+  const dueCents = sumBy(orders, order =>
+    order.counterparty === counterparty &&
+    order.direction === direction &&
+    !order.isCancelled
+      ? order.totalCents - order.paidCents - order.creditedCents
+      : 0,
+  );
+  return dueCents - counterparty[DIRECTIONS[direction].balanceField];
+}
+
+/** The order also takes up to `availableCents` of money that its counterparty has already paid. */
+export async function applyOrder(model, order, response, availableCents = 0) {
   order.id = (await readSuccessBody(response)).id;
-  order.counterparty[DIRECTIONS[order.direction].balanceField] +=
-    order.totalCents;
+  addToBalance(order, order.totalCents);
   order.payments.forEach(payment => applyPayment(model, order, payment));
+  order.paidCents = Math.min(
+    order.totalCents,
+    order.paidCents + availableCents,
+  );
   model.orders.push(order);
+  const receivedAt = model.business.app.clock.getInstant();
+  for (const { product, stockQty: qty, netCents: costCents } of order.lines) {
+    if (order.direction === 'sale') {
+      order.withdrawals.push(withdrawStock(product, qty));
+    } else {
+      order.lots.push(addLot(product, { qty, costCents, receivedAt }));
+    }
+  }
+}
+
+export function applyCancellation(order) {
+  Object.assign(order, { isCancelled: true, paidCents: 0, crateCount: 0 });
+  addToBalance(order, -order.totalCents);
+  reverseWithdrawals(order.withdrawals);
+  order.lots.forEach(voidLot);
 }
 
 function hasShortage({ lines }) {
@@ -121,11 +189,11 @@ function hasShortage({ lines }) {
   );
 }
 
-function deriveStatus({ isCancelled, paidCents, totalCents }) {
+function deriveStatus({ isCancelled, paidCents, creditedCents, totalCents }) {
   if (isCancelled) {
     return 'cancelled';
   }
-  if (paidCents === totalCents) {
+  if (paidCents + creditedCents === totalCents) {
     return 'paid';
   }
   return paidCents > 0 ? 'partially_paid' : 'issued';
@@ -134,21 +202,26 @@ function deriveStatus({ isCancelled, paidCents, totalCents }) {
 export const operations = {
   issueSale: {
     weight: 4,
-    parameters: { ...orderParameters, allowNegativeStock: fc.boolean() },
-    async run(model, parameters) {
+    parameters: {
+      ...orderParameters,
+      allowNegativeStock: fc.boolean(),
+      prepaymentCents: fc.constantFrom(0, 500, 100_000),
+    },
+    async run(model, { allowNegativeStock, prepaymentCents, ...parameters }) {
       const order = buildOrder(model, 'sale', parameters);
-      const response = await postOrder(
-        model,
-        order,
-        parameters.allowNegativeStock,
-      );
-      if (hasShortage(order) && !parameters.allowNegativeStock) {
+      const response = await postOrder(model, order, {
+        allowNegativeStock,
+        prepaymentCents,
+      });
+      if (hasShortage(order) && !allowNegativeStock) {
         expect(describeRefusal(response)).toBe('409 stock_shortage');
         return;
       }
-      await applyOrder(model, order, response);
-      order.withdrawals = order.lines.map(line =>
-        withdrawStock(line.product, line.stockQty),
+      await applyOrder(
+        model,
+        order,
+        response,
+        Math.min(prepaymentCents, calculatePrepaymentCents(model, order)),
       );
     },
   },
@@ -159,17 +232,6 @@ export const operations = {
     async run(model, parameters) {
       const order = buildOrder(model, 'purchase', parameters);
       await applyOrder(model, order, await postOrder(model, order));
-      const discountShares = splitTotal(
-        order.discountCents,
-        order.lines.map(line => line.lineCents),
-      );
-      order.lots = order.lines.map((line, index) =>
-        addLot(line.product, {
-          qty: line.stockQty,
-          costCents: line.lineCents - discountShares[index],
-          receivedAt: model.business.app.clock.getInstant(),
-        }),
-      );
     },
   },
 
@@ -185,7 +247,7 @@ export const operations = {
       if (!order) {
         return;
       }
-      const dueCents = order.totalCents - order.paidCents;
+      const dueCents = order.totalCents - order.paidCents - order.creditedCents;
       const amountCents = Math.max(1, Math.ceil((dueCents * duePercent) / 100));
       const response = await postPayment(model.business, order, {
         amountCents,
@@ -210,13 +272,9 @@ export const operations = {
         return;
       }
       const { status } = await cancelOrder(model.business, order);
-      expect(status).toBe(order.paidCents > 0 ? 409 : 200);
-      if (order.paidCents === 0 && !order.isCancelled) {
-        order.isCancelled = true;
-        order.counterparty[DIRECTIONS[order.direction].balanceField] -=
-          order.totalCents;
-        reverseWithdrawals(order.withdrawals);
-        order.lots.forEach(voidLot);
+      expect(status).toBe(order.paidCents > 0 || order.hasCredit ? 409 : 200);
+      if (status === 200 && !order.isCancelled) {
+        applyCancellation(order);
       }
     },
   },
@@ -238,6 +296,7 @@ export async function assertMatchesModel({ business, counterparties, orders }) {
       id: order.id,
       totalCents: order.totalCents,
       paidCents: order.paidCents,
+      creditedCents: order.creditedCents,
       status: deriveStatus(order),
     })),
   );
