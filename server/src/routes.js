@@ -4,6 +4,7 @@ import { businessRoutes } from './modules/businesses/routes.js';
 import { correctionRoutes } from './modules/corrections/routes.js';
 import { counterpartyRoutes } from './modules/counterparties/routes.js';
 import { counterpartyHistoryRoutes } from './modules/counterparty-history/routes.js';
+import { crateMovementRoutes } from './modules/crate-movements/routes.js';
 import { crateRoutes } from './modules/crates/routes.js';
 import { dayCloseRoutes } from './modules/day-closes/routes.js';
 import { financeRoutes } from './modules/finance/routes.js';
@@ -38,6 +39,7 @@ export const routes = [
   ...correctionRoutes,
   ...counterpartyRoutes,
   ...counterpartyHistoryRoutes,
+  ...crateMovementRoutes,
   ...crateRoutes,
   ...dayCloseRoutes,
   ...financeRoutes,

@@ -1,6 +1,8 @@
+import { MAX_PAGE_SIZE } from '@dawnstall/domain/limits';
+import { useMemo } from 'react';
 import { apiClient } from './client';
 import { refreshAfterWrite } from './queryClient';
-import { useCollectionQuery } from './queryHooks';
+import { useCollectionQuery, usePagedQuery } from './queryHooks';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
@@ -9,9 +11,38 @@ export function useCrateTypesQuery() {
   return useCollectionQuery('/crate-types');
 }
 
-/** @returns {{ data?: Schemas['CrateBalance'][] }} */
+function useDirectionBalancesQuery(direction) {
+  return useCollectionQuery('/crate-balances', {
+    params: { direction, limit: MAX_PAGE_SIZE },
+  });
+}
+
+function addBalanceKeys(balances, direction) {
+  return balances.map(balance => ({
+    ...balance,
+    direction,
+    id: [direction, balance.counterpartyId, balance.crateTypeId].join(),
+  }));
+}
+
+/** @returns {{ data?: Schemas['CrateBalance'][] }} Both directions, each with `direction` and `id`. */
 export function useCrateBalancesQuery() {
-  return useCollectionQuery('/crate-balances');
+  const query = useDirectionBalancesQuery('sale');
+  const purchaseBalances = useDirectionBalancesQuery('purchase').data;
+  const data = useMemo(
+    () =>
+      query.data && [
+        ...addBalanceKeys(query.data, 'sale'),
+        ...addBalanceKeys(purchaseBalances ?? [], 'purchase'),
+      ],
+    [query.data, purchaseBalances],
+  );
+  return { ...query, data };
+}
+
+/** @returns {{ data?: { pages: { items: Schemas['CrateMovement'][] }[] } }} */
+export function useCrateMovementsQuery() {
+  return usePagedQuery('/crate-movements');
 }
 
 /** @param {Schemas['CrateTypeInput']} input */

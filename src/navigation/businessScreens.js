@@ -2,6 +2,7 @@ import { catalogueScreens } from '../screens/catalogue';
 import { collectionScreens } from '../screens/collections';
 import { counterpartyScreens } from '../screens/counterparties';
 import { crateScreens } from '../screens/crates';
+import { creditNoteScreens } from '../screens/creditNotes';
 import { dayCloseScreens } from '../screens/dayClose';
 import { financeScreens } from '../screens/finance';
 import { marketScreens } from '../screens/market';
@@ -25,6 +26,7 @@ export const businessScreens = {
   ...collectionScreens,
   ...counterpartyScreens,
   ...crateScreens,
+  ...creditNoteScreens,
   ...dayCloseScreens,
   ...financeScreens,
   ...marketScreens,

@@ -1,39 +1,36 @@
 import { useTranslation } from 'react-i18next';
+import { useCrateBalancesQuery } from '../../api/crates';
 import { joinCaption } from '../../utils/formatNames';
 import { formatAmount } from '../../utils/formatNumbers';
 import { RowCard } from '../Card';
-import { Chip } from '../Chips';
-import { ListRow } from '../lists/ListRow';
-import { promptForCrateReturn } from './crateActions';
 import { CrateAvatar } from './CrateAvatar';
-import { useNamedCrateBalances } from './useNamedCrateBalances';
+import { CrateBalanceRow } from './CrateBalanceRow';
 
 /** A card of the counterparty's unreturned crates. Renders nothing when there are none. */
 export function CounterpartyCrates({ counterpartyId }) {
   const { t } = useTranslation();
-  const balances = (useNamedCrateBalances().data ?? []).filter(
+  const balances = (useCrateBalancesQuery().data ?? []).filter(
     balance => balance.counterpartyId === counterpartyId,
   );
   return (
     balances.length > 0 && (
       <RowCard>
         {balances.map(balance => (
-          <ListRow
+          <CrateBalanceRow
             key={balance.id}
+            balance={balance}
             leading={<CrateAvatar />}
-            title={t('crates.countOut', { count: balance.count })}
+            title={t('crates.outstandingCount', {
+              count: balance.count,
+              context: balance.direction,
+            })}
             caption={joinCaption(
               balance.crateTypeName,
               t('crates.depositAmount', {
                 amount: formatAmount(balance.depositCents),
               }),
             )}
-          >
-            <Chip
-              label={t('crates.takeBack')}
-              onPress={() => promptForCrateReturn(balance)}
-            />
-          </ListRow>
+          />
         ))}
       </RowCard>
     )

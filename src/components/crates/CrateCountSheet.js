@@ -6,6 +6,7 @@ import { useKeypadFields } from '../keypad/useKeypadFields';
 import { ErrorNotice, Notice } from '../Notice';
 import { Sheet } from '../overlays/Sheet';
 import { Row } from '../Stack';
+import { Caption } from '../Text';
 import { useAsyncAction } from '../useAsyncAction';
 import { CrateAvatar } from './CrateAvatar';
 
@@ -18,6 +19,7 @@ export function CrateCountSheet({
   initialCount = maxCount,
   calculateCents,
   saveCount = count => count,
+  hint,
   submitLabel,
   onClose,
   ...sheetProps
@@ -61,6 +63,7 @@ export function CrateCountSheet({
           message={t('crates.countLimit', { count: maxCount })}
         />
       )}
+      {Boolean(hint) && <Caption>{hint}</Caption>}
     </Sheet>
   );
 }

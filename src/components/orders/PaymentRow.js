@@ -21,6 +21,7 @@ export function PaymentRow({
   payment,
   cents = payment.amountCents,
   isReadOnly,
+  onPress,
 }) {
   const { t } = useTranslation();
   const business = useBusiness();
@@ -50,6 +51,8 @@ export function PaymentRow({
             />
           )
         }
+        hasChevron={Boolean(onPress)}
+        onPress={onPress}
       >
         <Amount cents={cents} color={tone ? 'textSecondary' : 'text'} />
         {cents !== amountCents && (

@@ -6,6 +6,7 @@ export { default as common } from './common.json';
 export { default as corrections } from './corrections.json';
 export { default as counterparties } from './counterparties.json';
 export { default as crates } from './crates.json';
+export { default as creditNotes } from './creditNotes.json';
 export { default as dayClose } from './dayClose.json';
 export { default as errors } from './errors.json';
 export { default as finance } from './finance.json';

@@ -1,16 +1,16 @@
 import { sumBy } from '@dawnstall/domain/decimal';
-import { orderBy } from 'es-toolkit';
+import { keyBy, orderBy, partition } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCounterpartiesQuery } from '../../api/counterparties';
+import { useCrateBalancesQuery } from '../../api/crates';
 import { Card } from '../../components/Card';
-import { Chip } from '../../components/Chips';
 import { CounterpartyAvatar } from '../../components/counterparties/CounterpartyRow';
-import { promptForCrateReturn } from '../../components/crates/crateActions';
-import { useNamedCrateBalances } from '../../components/crates/useNamedCrateBalances';
+import { CrateBalanceRow } from '../../components/crates/CrateBalanceRow';
+import { formatCrateCount } from '../../components/crates/formatCrateCount';
 import { EmptyState } from '../../components/EmptyState';
 import { FigureStrip } from '../../components/FigureStrip';
 import { CardList, ListToolbar } from '../../components/lists/CardList';
-import { ListRow } from '../../components/lists/ListRow';
 import {
   NoResultsState,
   SearchField,
@@ -18,6 +18,19 @@ import {
 import { useFuzzySearch } from '../../components/lists/useFuzzySearch';
 import { QueryView } from '../../components/QueryView';
 import { formatCounterpartyName, joinCaption } from '../../utils/formatNames';
+import { formatAmount } from '../../utils/formatNumbers';
+
+const renderBalance = balance => (
+  <CrateBalanceRow
+    balance={balance}
+    leading={<CounterpartyAvatar counterparty={balance.counterparty} />}
+    title={balance.name}
+    caption={joinCaption(
+      formatCrateCount(balance),
+      formatAmount(balance.depositCents),
+    )}
+  />
+);
 
 function TotalsCard({ balances }) {
   const { t } = useTranslation();
@@ -39,19 +52,27 @@ function TotalsCard({ balances }) {
   );
 }
 
+/** Searches by the counterparty's name or pinyin. Without `searchText`, the largest count is first. */
+function useBalanceSearch(balances, searchText) {
+  const counterparties = useCounterpartiesQuery().data;
+  const searchableBalances = useMemo(() => {
+    const counterpartiesById = keyBy(counterparties ?? [], ({ id }) => id);
+    return orderBy(balances, ['count'], ['desc']).map(balance => ({
+      ...balance,
+      name: formatCounterpartyName(balance.counterparty),
+      searchKey: counterpartiesById[balance.counterpartyId]?.searchKey,
+    }));
+  }, [balances, counterparties]);
+  return useFuzzySearch(searchableBalances, searchText);
+}
+
 function BalanceList({ balances }) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const searchableBalances = useMemo(
-    () =>
-      orderBy(balances, ['count'], ['desc']).map(balance => ({
-        ...balance,
-        name: formatCounterpartyName(balance.counterparty),
-        searchKey: balance.counterparty.searchKey,
-      })),
-    [balances],
+  const [saleBalances, purchaseBalances] = partition(
+    useBalanceSearch(balances, searchText),
+    balance => balance.direction === 'sale',
   );
-  const matches = useFuzzySearch(searchableBalances, searchText);
   return (
     <>
       {balances.length > 0 && (
@@ -64,23 +85,14 @@ function BalanceList({ balances }) {
         </ListToolbar>
       )}
       <CardList
-        header={matches.length > 0 && <TotalsCard balances={matches} />}
-        sections={[{ items: matches }]}
-        renderItem={balance => (
-          <ListRow
-            leading={<CounterpartyAvatar counterparty={balance.counterparty} />}
-            title={balance.name}
-            caption={joinCaption(
-              t('crates.countOut', { count: balance.count }),
-              balance.crateTypeName,
-            )}
-          >
-            <Chip
-              label={t('crates.takeBack')}
-              onPress={() => promptForCrateReturn(balance)}
-            />
-          </ListRow>
-        )}
+        header={
+          saleBalances.length > 0 && <TotalsCard balances={saleBalances} />
+        }
+        sections={[
+          { items: saleBalances },
+          { title: t('crates.supplierCrates'), items: purchaseBalances },
+        ]}
+        renderItem={renderBalance}
         emptyState={
           balances.length > 0 ? (
             <NoResultsState />
@@ -99,7 +111,7 @@ function BalanceList({ balances }) {
 
 export function CrateBalancesTab() {
   return (
-    <QueryView query={useNamedCrateBalances()}>
+    <QueryView query={useCrateBalancesQuery()}>
       {balances => <BalanceList balances={balances} />}
     </QueryView>
   );

@@ -7,11 +7,13 @@ import { SyncBanner } from '../../components/layout/SyncBanner';
 import { QueryView } from '../../components/QueryView';
 import { Tabs } from '../../components/Tabs';
 import { CrateBalancesTab } from './CrateBalancesTab';
+import { CrateHistoryTab } from './CrateHistoryTab';
 import { CratesIntroduction } from './CratesIntroduction';
 import { CrateTypesTab } from './CrateTypesTab';
 
 const TAB_COMPONENTS = {
   balances: CrateBalancesTab,
+  history: CrateHistoryTab,
   types: CrateTypesTab,
 };
 

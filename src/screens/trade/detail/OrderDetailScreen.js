@@ -17,10 +17,12 @@ import { useBusiness } from '../../../store/session';
 import { formatInstant } from '../../../utils/formatDates';
 import { formatCounterpartyName } from '../../../utils/formatNames';
 import { LinkNotice } from '../linked/LinkNotice';
+import { CreditNoteCards } from './CreditNoteCards';
 import { confirmAndCancelOrder } from './orderActions';
 import { LinesCard, PaymentsCard, TotalCard } from './OrderCards';
 import { OrderFooter } from './OrderFooter';
 import { OrderMenu } from './OrderMenu';
+import { ReplacementLinks } from './ReplacementLinks';
 import { useCanCancelOrder } from './useCanCancelOrder';
 import { VerificationCard } from './VerificationCard';
 
@@ -78,6 +80,20 @@ function OrderCounterpartyBar({ order }) {
   );
 }
 
+function PendingActionNotice({ order }) {
+  const { t } = useTranslation();
+  return order.needsStockRemoval && !order.cancelledAt ? (
+    <Notice
+      tone="warning"
+      message={t('orderDetail.returnedStock', {
+        name: order.counterparty.name,
+      })}
+    />
+  ) : (
+    <LinkNotice order={order} />
+  );
+}
+
 function CancelButton({ order }) {
   const { t } = useTranslation();
   const cancellation = useAsyncAction(() => confirmAndCancelOrder(order));
@@ -116,9 +132,11 @@ export function OrderDetailScreen({ navigation, route }) {
                   onDiscard={navigation.goBack}
                 />
               )}
-              <LinkNotice order={order} />
+              <PendingActionNotice order={order} />
               <TotalCard order={order} />
+              <ReplacementLinks order={order} />
               <LinesCard order={order} />
+              <CreditNoteCards order={order} />
               <PaymentsCard order={order} />
               {order.isAltered === false && !isIncomingOrder(order) && (
                 <VerificationCard order={order} />

@@ -9,6 +9,7 @@ import { promptForPayment } from '../../../components/orders/paymentActions';
 import { confirmAction, showError } from '../../../components/overlays/Dialog';
 import { showToast } from '../../../components/overlays/Toast';
 import { formatAmount } from '../../../utils/formatNumbers';
+import { getOrderForm } from '../orderForms';
 
 export function formatPaymentAction(order) {
   return isReceivedOrder(order)
@@ -22,6 +23,19 @@ export function recordPayment(order) {
     order,
     savePayment: input => payOrder(order.id, input),
   });
+}
+
+/** Refuses an order that cannot be replaced before the user has typed the correction. */
+export async function openCorrectionForm(order, navigation) {
+  try {
+    // A correction releases the order's payments before it cancels the order.
+    assertOrderCancellable({ ...order, paidCents: 0 });
+    navigation.navigate(getOrderForm(order.direction).routeName, {
+      replacesOrderId: order.id,
+    });
+  } catch (error) {
+    await showError(error, t('orderDetail.correctFailed'));
+  }
 }
 
 export async function confirmAndCancelOrder(order) {

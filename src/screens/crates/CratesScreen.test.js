@@ -1,0 +1,91 @@
+import { screen } from '@testing-library/react-native';
+import {
+  createHttpBusiness,
+  createHttpMember,
+} from '../../../server/test/support/http-businesses';
+import {
+  buildDeposit,
+  createCounterparty,
+  createCrateType,
+  createSale,
+  createStockedProduct,
+  getBalanceCents,
+} from '../../../server/test/support/trades';
+import { createWeighedSale } from '../../../server/test/support/weighed-sales';
+import { openProfileMenuItem } from '../../../test/openProfileMenuItem';
+import {
+  fillField,
+  pressButton,
+  pressKeys,
+  selectTab,
+} from '../../../test/renderApp';
+
+/** Lends one customer 3 crates at 15.00 and then 3 at 25.00. */
+async function createLendingBusiness() {
+  const business = await createHttpBusiness();
+  const counterparty = await createCounterparty(business);
+  const crateType = await createCrateType(business);
+  const product = await createStockedProduct(business);
+  for (const unitPriceCents of [1500, 2500]) {
+    const deposits = [buildDeposit(crateType, 3, unitPriceCents)];
+    await createSale(business, { counterparty, product, deposits });
+  }
+  return business;
+}
+
+test('adds the first crate type from the introduction', async () => {
+  await openProfileMenuItem(await createHttpBusiness(), 'Crates');
+  await pressButton('Add crate type');
+  await fillField('Name', 'Foam box');
+  await fillField('Deposit for each crate', '5');
+
+  await pressButton('Save');
+
+  await selectTab('Types');
+  expect(await screen.findByText('¥5.00 deposit each')).toBeOnTheScreen();
+});
+
+test('previews the same credit that the server posts', async () => {
+  await openProfileMenuItem(await createLendingBusiness(), 'Crates');
+  await pressButton('Take back');
+  await pressKeys('4');
+  expect(screen.getByText('¥70.00')).toBeOnTheScreen();
+
+  await pressButton('Save');
+
+  expect(
+    await screen.findByText('4 crates returned, ¥70.00 credited'),
+  ).toBeOnTheScreen();
+});
+
+test('refuses more crates than are out', async () => {
+  await openProfileMenuItem(await createLendingBusiness(), 'Crates');
+  await pressButton('Take back');
+
+  await pressKeys('7');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    'Only 6 crates can be returned.',
+  );
+});
+
+test("gives a supplier's crates back", async () => {
+  const business = await createHttpBusiness();
+  const purchase = await createWeighedSale(business, { direction: 'purchase' });
+  await openProfileMenuItem(business, 'Crates');
+  await pressButton('Give back');
+
+  await pressButton('Save');
+
+  await screen.findByText('No crates out');
+  expect(await getBalanceCents(business, purchase.counterpartyId)).toBe(-59000);
+});
+
+test('shows a clerk the balances without the return button', async () => {
+  const clerk = await createHttpMember(await createLendingBusiness(), 'clerk');
+
+  await openProfileMenuItem(clerk, 'Crates');
+
+  await screen.findByText('Plastic crate × 6 · ¥120.00');
+  expect(screen.queryByRole('button', { name: 'Take back' })).toBeNull();
+});

@@ -1,0 +1,3 @@
+import { CreditNoteFormScreen } from './CreditNoteFormScreen';
+
+export const creditNoteScreens = { CreditNoteForm: CreditNoteFormScreen };

@@ -1,0 +1,100 @@
+import { screen } from '@testing-library/react-native';
+import {
+  createAllowance,
+  createCredit,
+  createReplacement,
+} from '../../../../server/test/support/corrections';
+import {
+  createHttpBusiness,
+  createHttpMember,
+} from '../../../../server/test/support/http-businesses';
+import { createConfirmedSale } from '../../../../server/test/support/http-linked-trades';
+import {
+  cancelOrder,
+  createSale,
+  getOrder,
+  getStock,
+} from '../../../../server/test/support/trades';
+import { openOrderDetail } from '../../../../test/openOrderDetail';
+import { pressButton } from '../../../../test/renderApp';
+
+const MENU_LABELS = ['Return or allowance', 'Correct order', 'Sell again'];
+
+async function listMenuLabels(member, order) {
+  await openOrderDetail(member, order);
+  await pressButton('More actions');
+  return MENU_LABELS.filter(name => screen.queryByRole('button', { name }));
+}
+
+test.each([
+  ['manager', 200, MENU_LABELS],
+  ['clerk', 0, ['Correct order', 'Sell again']],
+  ['clerk', 200, ['Sell again']],
+])(
+  'offers a %s on their sale with %i cents paid %j',
+  async (permission, amountCents, expectedLabels) => {
+    const member = await createHttpMember(
+      await createHttpBusiness(),
+      permission,
+    );
+    const payments = amountCents > 0 ? [{ amountCents, method: 'cash' }] : [];
+    const sale = await createSale(member, { payments });
+
+    expect(await listMenuLabels(member, sale)).toEqual(expectedLabels);
+  },
+);
+
+test('offers only Sell again on a cancelled sale', async () => {
+  const business = await createHttpBusiness();
+  const sale = await createSale(business);
+  await cancelOrder(business, sale);
+
+  expect(await listMenuLabels(business, sale)).toEqual(['Sell again']);
+});
+
+test("offers a linked buyer no change to the seller's order", async () => {
+  const { recipient, sale } = await createConfirmedSale();
+  const purchase = await getOrder(recipient, sale.id);
+
+  expect(await listMenuLabels(recipient, purchase)).toEqual([]);
+});
+
+test('refuses to correct a credited order before opening the form', async () => {
+  const business = await createHttpBusiness();
+  const sale = await createSale(business);
+  await createAllowance(business, sale, 50);
+  await openOrderDetail(business, sale);
+  await pressButton('More actions');
+
+  await pressButton('Correct order');
+
+  expect(
+    await screen.findByText('Cannot correct this order'),
+  ).toBeOnTheScreen();
+});
+
+test('opens the original order from its replacement', async () => {
+  const business = await createHttpBusiness();
+  const original = await createSale(business);
+  await openOrderDetail(business, await createReplacement(business, original));
+
+  await pressButton(/^Before the correction/);
+
+  expect(
+    await screen.findByText(/A new order replaces this one/),
+  ).toBeOnTheScreen();
+});
+
+test("removes a linked buyer's returned goods from stock in one tap", async () => {
+  const { seller, recipient, sale } = await createConfirmedSale();
+  await createCredit(seller, sale, { qty: '4' });
+  const purchase = await getOrder(recipient, sale.id);
+  await openOrderDetail(recipient, purchase);
+  await screen.findByText(/^Hillside Farm credited returned goods/);
+
+  await pressButton('Remove from stock');
+
+  await screen.findByText('Goods removed from stock');
+  const { onHand } = await getStock(recipient, purchase.lines[0].productId);
+  expect(onHand).toBe('6.000');
+});
