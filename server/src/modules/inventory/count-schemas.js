@@ -3,26 +3,21 @@ import { MAX_STOCK_COUNT_LINES } from '@dawnstall/domain/stock';
 import { z } from '@hono/zod-openapi';
 import { uniqBy } from 'es-toolkit';
 import { createPageQuerySchema } from '../../http/pagination.js';
-import { dateSchema, idSchema, qtySchema } from '../../http/schemas.js';
+import {
+  dateSchema,
+  idSchema,
+  nonNegativeQtyInputSchema,
+  qtySchema,
+} from '../../http/schemas.js';
 import { productLabelFields, restrictedCentsSchema } from './schemas.js';
-
-function createDecimalSchema(pattern, message) {
-  return z
-    .string()
-    .regex(pattern, message)
-    .transform(qty => serializeQty(parseQty(qty)));
-}
 
 const lineInputSchema = z.object({
   productId: idSchema,
-  countedQty: createDecimalSchema(
-    /^\d{1,7}(\.\d{1,3})?$/,
-    'expected a decimal string from 0 to 9999999.999',
-  ),
-  expectedQty: createDecimalSchema(
-    /^-?\d{1,12}(\.\d{1,3})?$/,
-    'expected a decimal string',
-  )
+  countedQty: nonNegativeQtyInputSchema,
+  expectedQty: z
+    .string()
+    .regex(/^-?\d{1,12}(\.\d{1,3})?$/, 'expected a decimal string')
+    .transform(qty => serializeQty(parseQty(qty)))
     .optional()
     .describe('The `onHand` that the user saw. Any other refuses the count.'),
 });

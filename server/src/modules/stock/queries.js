@@ -1,20 +1,28 @@
 import sql from 'sql-template-tag';
 
+/** Reads `table` once for each product: a generic plan for `= ANY` may scan all the business's rows. */
+function selectProductRows(table, productIds, condition) {
+  return sql`
+    unnest(${[...new Set(productIds)]}::uuid[]) AS listed_id, LATERAL (
+      SELECT * FROM ${table} WHERE product_id = listed_id AND ${condition} OFFSET 0
+    ) product_row`;
+}
+
 export function listOpenLots({ db, businessId }, productIds) {
+  const isOpen = sql`business_id = ${businessId} AND is_open`;
   return db.queryRows(sql`
     SELECT id, product_id, origin, (remaining_qty * 1000)::bigint AS qty_milli,
       remaining_value_cents AS value_cents
-    FROM stock_lots
-    WHERE business_id = ${businessId} AND product_id = ANY(${productIds}) AND is_open
+    FROM ${selectProductRows(sql`stock_lots`, productIds, isOpen)}
     ORDER BY received_at, sequence_number`);
 }
 
 export function listOpenShortages({ db, businessId }, productIds) {
+  const isOpen = sql`business_id = ${businessId} AND remaining_qty > 0`;
   return db.queryRows(sql`
     SELECT product_id, source_id, line_index, occurred_at, business_date,
       (remaining_qty * 1000)::bigint AS qty_milli
-    FROM stock_shortages
-    WHERE business_id = ${businessId} AND product_id = ANY(${productIds}) AND remaining_qty > 0
+    FROM ${selectProductRows(sql`stock_shortages`, productIds, isOpen)}
     ORDER BY occurred_at, sequence_number`);
 }
 
@@ -37,7 +45,7 @@ function selectMovements(movements) {
 
 /** Appends `movements` and adds them to their lots. */
 export function insertMovements({ db, businessId }, movements) {
-  // Each lot is found by key and updated by ctid: a join on id may scan all the business's lots.
+  // The upsert always updates. It finds each lot by key, whereas UPDATE … FROM may scan the table.
   db.enqueueWrite(sql`
     WITH movement AS (${selectMovements(movements)}), inserted AS (
       INSERT INTO stock_movements (business_id, product_id, lot_id, kind, source_id, line_index,
@@ -45,16 +53,19 @@ export function insertMovements({ db, businessId }, movements) {
       SELECT ${businessId}, "productId", "lotId", kind, "sourceId", "lineIndex",
         "qtyMilli" * 0.001, "valueCents", "occurredAt", "businessDate"
       FROM movement
-    ), total AS (
-      SELECT sum("qtyMilli") * 0.001 AS qty, sum("valueCents") AS value_cents,
-        (SELECT ctid FROM stock_lots WHERE business_id = ${businessId} AND id = "lotId") AS lot_ctid
-      FROM movement GROUP BY "lotId"
     )
-    UPDATE stock_lots
-    SET remaining_qty = remaining_qty + total.qty,
-      remaining_value_cents = remaining_value_cents + total.value_cents
-    FROM total
-    WHERE ctid = ANY(ARRAY(SELECT lot_ctid FROM total)) AND ctid = lot_ctid`);
+    INSERT INTO stock_lots (business_id, id, product_id, qty, cost_cents, received_at, business_date,
+      created_by, created_at, remaining_qty, remaining_value_cents)
+    SELECT business_id, id, product_id, qty, cost_cents, received_at, business_date, created_by,
+      created_at, remaining_qty + added_qty, remaining_value_cents + added_cents
+    FROM (
+      SELECT "lotId", sum("qtyMilli") * 0.001 AS added_qty, sum("valueCents") AS added_cents
+      FROM movement GROUP BY "lotId"
+    ) total, LATERAL (
+      SELECT * FROM stock_lots WHERE business_id = ${businessId} AND id = "lotId" LIMIT 1
+    ) lot
+    ON CONFLICT (business_id, id) DO UPDATE
+    SET remaining_qty = excluded.remaining_qty, remaining_value_cents = excluded.remaining_value_cents`);
 }
 
 /** Adds `movements`, which have no lot, to the shortages of their source lines. */
