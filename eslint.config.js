@@ -2,6 +2,7 @@ const javascript = require('@eslint/js');
 const reactNativeConfigs = require('@react-native/eslint-config/flat');
 const importPlugin = require('eslint-plugin-import');
 const globals = require('globals');
+const hermesParser = require('hermes-eslint');
 const { importZones } = require('./scripts/importZones');
 
 const APP_FILES = ['index.js', 'src/**/*.js', 'dev/**/*.js', 'test/**/*.js'];
@@ -72,6 +73,11 @@ module.exports = [
         message: 'Only src/api/ sends requests.',
       }),
     },
+  },
+  {
+    // Codegen specs carry the type annotations that React Native requires of them.
+    files: ['src/services/native/Native*.js'],
+    languageOptions: { parser: hermesParser },
   },
   { files: ['src/api/**/*.js'], rules: restrictImports(ICON_INDEX) },
   {

@@ -24,7 +24,7 @@ export function checkBillingModule() {
     );
   }
   const spec = readFileSync(
-    'src/services/native/NativeStoreBilling.ts',
+    'src/services/native/NativeStoreBilling.js',
     'utf8',
   );
   for (const [, name] of spec.matchAll(SPEC_METHOD)) {

@@ -16,15 +16,6 @@ export function listMembersBeyondFreeLimit({ db }, businessId) {
     ORDER BY permission <> 'owner', joined_at, created_at, id OFFSET ${FREE_MEMBER_LIMIT}`);
 }
 
-/** Tells whether the open transaction has run a write statement on one of `tableNames`. */
-export async function hasWrittenTable({ db }, tableNames) {
-  const { exists } = await db.queryRow(sql`
-    SELECT EXISTS (
-      SELECT FROM pg_locks WHERE pid = pg_backend_pid() AND mode = 'RowExclusiveLock'
-        AND relation = ANY (${tableNames}::regclass[]))`);
-  return exists;
-}
-
 /** Stores the key, and returns the row that it already had, if any. Needs the business lock. */
 export function claimIdempotencyKey({ db, businessId }, id, requestHash) {
   return db.queryRow(sql`

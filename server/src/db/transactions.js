@@ -3,7 +3,7 @@ import { RuleError } from '@dawnstall/domain/errors';
 import canonicalize from 'canonicalize';
 import { markBusinessChanged } from '../realtime/events.js';
 import { claimIdempotencyKey, lockBusiness } from './queries.js';
-import { assertOperationAllowed, assertWritesAllowed } from './read-only.js';
+import { assertWriteAllowed } from './read-only.js';
 
 /** Runs `callback` with a context whose reads all see the same committed state. */
 export function readSnapshot(context, callback) {
@@ -30,10 +30,9 @@ function runWithBusinessLock(context, callback) {
  */
 export function runBusinessTransaction(context, callback) {
   return runWithBusinessLock(context, async transaction => {
+    await assertWriteAllowed(transaction);
     markBusinessChanged(transaction);
-    const result = await callback(transaction);
-    await assertWritesAllowed(transaction);
-    return result;
+    return callback(transaction);
   });
 }
 
@@ -58,10 +57,9 @@ export function runLinkedTransaction(context, otherBusinessId, callback) {
       business: businessesById.get(businessContext.businessId),
       now,
     }));
+    await assertWriteAllowed(transactions[0]);
     transactions.forEach(markBusinessChanged);
-    const result = await callback(...transactions);
-    await assertWritesAllowed(transactions[0]);
-    return result;
+    return callback(...transactions);
   });
 }
 
@@ -101,7 +99,7 @@ export function createIdempotently(
     if (await isRepeatedRequest(transaction, operation, content)) {
       return load(transaction, content.id);
     }
-    await assertOperationAllowed(transaction, operation);
+    await assertWriteAllowed(transaction);
     markBusinessChanged(transaction);
     return create(transaction);
   });

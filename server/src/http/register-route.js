@@ -75,7 +75,11 @@ export function registerRoute(app, route) {
     },
     async honoContext => {
       honoContext.status(status);
-      const result = await handle(honoContext.get('context'), {
+      const context = {
+        ...honoContext.get('context'),
+        operationId: route.operationId,
+      };
+      const result = await handle(context, {
         params: honoContext.req.valid('param'),
         query: honoContext.req.valid('query'),
         body: honoContext.req.valid(multipart ? 'form' : 'json'),

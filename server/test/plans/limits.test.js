@@ -1,5 +1,5 @@
 import { describe, expect, test, vi } from 'vitest';
-import { assertOperationAllowed } from '../../src/db/read-only.js';
+import { assertWriteAllowed } from '../../src/db/read-only.js';
 import { assertBelowOrderLimit } from '../../src/modules/subscriptions/limits.js';
 import { pool } from '../support/app.js';
 import { createTestBusiness, createTestMember } from '../support/businesses.js';
@@ -154,7 +154,7 @@ test("the checks of a paid business's sale run no query", async () => {
     now: '2027-01-01T00:00:00.000Z',
   };
 
-  await assertOperationAllowed(transaction, 'issueOrder');
+  await assertWriteAllowed(transaction);
   await assertBelowOrderLimit(transaction);
 
   expect(runQuery).not.toHaveBeenCalled();

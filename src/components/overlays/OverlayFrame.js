@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 import { colors, spacing } from '../../theme';
 import { KeyboardAwareView } from '../layout/KeyboardAwareView';
+import { selectActiveOverlay, useOverlayStore } from './overlayStore';
 import { hideToast } from './Toast';
 
 const ENTRANCE_ANIMATION = {
@@ -22,6 +23,9 @@ const ENTRANCE_ANIMATION = {
 /** Android calls the newest listener first, so the topmost overlay takes the back button. */
 function useHardwareBack(onBack) {
   const consumeBackPress = useEffectEvent(() => {
+    if (!selectActiveOverlay(useOverlayStore.getState())) {
+      return false;
+    }
     onBack();
     return true;
   });

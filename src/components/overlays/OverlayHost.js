@@ -1,25 +1,26 @@
 import { StyleSheet, View } from 'react-native';
-import { useOverlayStore } from './overlayStore';
+import { selectActiveOverlay, useOverlayStore } from './overlayStore';
 import { ToastHost } from './Toast';
 
 /** Shows all sheets, dialogs and toasts above `children`, because iOS cannot stack modals freely. */
 export function OverlayHost({ children }) {
   const overlays = useOverlayStore(state => state.overlays);
+  const activeOverlay = useOverlayStore(selectActiveOverlay);
   return (
     <View style={styles.host}>
       <View
-        aria-hidden={overlays.length > 0}
+        aria-hidden={Boolean(activeOverlay)}
         collapsable={false}
         style={styles.host}
       >
         {children}
       </View>
-      {overlays.map(({ id, Component, props, closeOverlay }, index) => (
+      {overlays.map(({ id, Component, props, closeOverlay, isSuspended }) => (
         <View
           key={id}
-          aria-hidden={index < overlays.length - 1}
+          aria-hidden={id !== activeOverlay?.id}
           collapsable={false}
-          style={StyleSheet.absoluteFill}
+          style={isSuspended ? styles.suspended : StyleSheet.absoluteFill}
         >
           <Component {...props} onClose={closeOverlay} />
         </View>
@@ -31,4 +32,5 @@ export function OverlayHost({ children }) {
 
 const styles = StyleSheet.create({
   host: { flex: 1, overflow: 'hidden' },
+  suspended: { display: 'none' },
 });

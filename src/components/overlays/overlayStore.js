@@ -32,3 +32,15 @@ export function closeAllOverlays() {
     .getState()
     .overlays.forEach(overlay => overlay.closeOverlay());
 }
+
+/** Hides the open overlays with their state kept, so that a screen can be shown in front of them. */
+export function setOverlaysSuspended(isSuspended) {
+  useOverlayStore.setState(({ overlays }) => ({
+    overlays: overlays.map(overlay => ({ ...overlay, isSuspended })),
+  }));
+}
+
+export function selectActiveOverlay({ overlays }) {
+  const topOverlay = overlays.at(-1);
+  return topOverlay?.isSuspended ? undefined : topOverlay;
+}

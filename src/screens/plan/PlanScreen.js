@@ -1,4 +1,5 @@
 import { FREE_MEMBER_LIMIT } from '@dawnstall/domain/plans';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet } from 'react-native';
 import { usePlanQuery } from '../../api/plan';
@@ -7,6 +8,7 @@ import { Screen, ScreenContent } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { Notice } from '../../components/Notice';
 import { showError } from '../../components/overlays/Dialog';
+import { setOverlaysSuspended } from '../../components/overlays/overlayStore';
 import { QueryView } from '../../components/QueryView';
 import { Column, Row } from '../../components/Stack';
 import { Caption } from '../../components/Text';
@@ -92,6 +94,12 @@ export function PlanScreen({ navigation, route }) {
   const { t } = useTranslation();
   const query = usePlanQuery({ staleTime: 0 });
   const refusal = route.params?.refusal;
+
+  // The refused form may be a sheet, which would otherwise cover this screen.
+  useEffect(() => {
+    setOverlaysSuspended(true);
+    return () => setOverlaysSuspended(false);
+  }, []);
 
   function returnToForm() {
     if (refusal && navigation.isFocused()) {
