@@ -1,4 +1,3 @@
-import { MAX_NOTE_LENGTH } from '@dawnstall/domain/limits';
 import { MONEY_DECIMAL_PLACES } from '@dawnstall/domain/money';
 import { chunk } from 'es-toolkit';
 import { useState } from 'react';
@@ -6,20 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 import { createDayClose, useDayClosePreviewQuery } from '../../api/dayCloses';
 import { refreshQueries } from '../../api/queryClient';
-import { TextButton } from '../../components/Button';
 import { tryParse } from '../../components/forms/schemas';
-import { TextPromptSheet } from '../../components/forms/TextPromptSheet';
 import { confirmDiscard } from '../../components/forms/useDiscardGuard';
 import { Keypad } from '../../components/keypad/Keypad';
 import { KeypadField } from '../../components/keypad/KeypadField';
 import { useKeypadFields } from '../../components/keypad/useKeypadFields';
 import { ErrorNotice, Notice } from '../../components/Notice';
-import { confirmAction } from '../../components/overlays/Dialog';
 import { openOverlay } from '../../components/overlays/overlayStore';
 import { Sheet } from '../../components/overlays/Sheet';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Row } from '../../components/Stack';
-import { Caption } from '../../components/Text';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { formatAmount, trimDecimal } from '../../utils/formatNumbers';
 import {
@@ -28,7 +23,7 @@ import {
   FIELD_NAMES_BY_MODE,
 } from './cashCount';
 import { DifferencePanel } from './DifferencePanel';
-import { describeDifference } from './figures';
+import { DifferenceSheet } from './DifferenceSheet';
 
 const FIELDS_PER_ROW = 3;
 const EMPTY_TEXTS = Object.fromEntries(
@@ -88,17 +83,18 @@ export function CashCountSheet({ initialPreview, onClose }) {
   const nextFieldName = fieldNames[fieldNames.indexOf(keypad.activeName) + 1];
 
   const submission = useAsyncAction(async () => {
-    if (countedCents === undefined || !(await confirmDifference())) {
+    const confirmation = countedCents !== undefined && (await confirmDifference());
+    if (!confirmation) {
       return;
     }
+    setNote(confirmation.note);
     setSubmittedPreview(livePreview);
     try {
       onClose(
         await createDayClose({
           id,
           countedCents,
-          expectedCents: syncedCents,
-          note,
+          expectedCents: syncedCents, note: confirmation.note,
         }),
       );
     } catch (error) {
@@ -111,32 +107,14 @@ export function CashCountSheet({ initialPreview, onClose }) {
   });
 
   function confirmDifference() {
-    return (
-      countedCents === expectedCents ||
-      confirmAction({
-        title: describeDifference(countedCents - expectedCents).label,
-        message: t('dayClose.confirmMessage', {
-          amount: formatAmount(countedCents),
-        }),
-        confirmLabel: t('dayClose.confirm'),
-        cancelLabel: t('dayClose.keepCounting'),
-      })
-    );
+    return countedCents === expectedCents
+      ? {}
+      : openOverlay(DifferenceSheet, { expectedCents, countedCents, initialNote: note });
   }
 
   function changeMode(nextMode) {
     setMode(nextMode);
     keypad.focusField(FIELD_NAMES_BY_MODE[nextMode][0]);
-  }
-
-  async function editNote() {
-    const text = await openOverlay(TextPromptSheet, {
-      title: t('dayClose.addNote'),
-      label: t('dayClose.note'),
-      initialText: note,
-      maxLength: MAX_NOTE_LENGTH,
-    });
-    setNote(text ?? note);
   }
 
   async function dismissSheet() {
@@ -147,14 +125,14 @@ export function CashCountSheet({ initialPreview, onClose }) {
 
   return (
     <Sheet
-      title={
-        mode === 'total'
-          ? t('dayClose.countCash')
-          : t('dayClose.countedAmount', {
-              amount: formatAmount(countedCents ?? 0),
-            })
-      }
-      caption={t('dayClose.countHint')}
+      title={t('dayClose.counted')}
+      caption={formatAmount(countedCents ?? 0)}
+      accessory={<SegmentedControl
+          label={t('dayClose.countMode')}
+          options={Object.keys(FIELD_NAMES_BY_MODE).map(value => ({ value, label: t(`dayClose.modes.${value}`) }))}
+          value={mode}
+          onChange={changeMode}
+        />}
       onDismiss={dismissSheet}
       footer={
         <Keypad
@@ -174,22 +152,6 @@ export function CashCountSheet({ initialPreview, onClose }) {
         />
       }
     >
-      <Row isSpread canWrap>
-        <SegmentedControl
-          label={t('dayClose.countMode')}
-          options={Object.keys(FIELD_NAMES_BY_MODE).map(value => ({
-            value,
-            label: t(`dayClose.modes.${value}`),
-          }))}
-          value={mode}
-          onChange={changeMode}
-        />
-        <TextButton
-          label={note ? t('dayClose.removeNote') : t('dayClose.addNote')}
-          onPress={note ? () => setNote(undefined) : editNote}
-        />
-      </Row>
-      {Boolean(note) && <Caption numberOfLines={2}>{note}</Caption>}
       <CashChangeNotice
         changeCents={expectedCents - initialPreview.expectedCents}
       />

@@ -5,7 +5,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDayClosePreviewQuery, useTakingsQuery } from '../../api/dayCloses';
 import { Badge } from '../../components/Badge';
 import { Button, IconButton, TextButton } from '../../components/Button';
@@ -135,11 +135,7 @@ export function DayCloseScreen({ navigation }) {
     <Screen>
       <StackHeader title={t('dayClose.title')}>
         {canViewFinance && (
-          <TextButton
-            label={t('dayClose.history')}
-            color="textInverse"
-            onPress={() => navigation.navigate('DayCloseHistory')}
-          />
+          <View style={styles.headerAction}><TextButton label={t('dayClose.history')} color="textInverse" onPress={() => navigation.navigate('DayCloseHistory')} /></View>
         )}
       </StackHeader>
       <SecondaryBar style={styles.dateBar}>
@@ -169,5 +165,6 @@ export function DayCloseScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
+  headerAction: { paddingRight: spacing.sm },
   dateBar: { paddingHorizontal: spacing.sm },
 });
