@@ -50,7 +50,8 @@ defineTour('day-close', async ({ page, business, language, t, captureScreen }) =
   await getText(page, t('dayClose.share')).waitFor();
   await captureScreen('5-detail');
   await createPaidSale(business, 17600, { occurredAt });
-  // LATE
+  await getText(page, 'Golden Wok').waitFor();
+  await captureScreen('6-late');
   await selectTab(page, t('dayClose.byMember'));
   await getText(page, CLERK_NAMES[language]).scrollIntoViewIfNeeded();
   await captureScreen('7-members');

@@ -1,7 +1,4 @@
 -- Up Migration
--- counted_at repeats the newest close's occurred_at, so that posting detects a late entry without a query.
-ALTER TABLE accounts ADD counted_at instant;
-
 -- expected_cents is the account's balance after the entry last_entry_id.
 CREATE TABLE day_closes (
   business_id uuid,

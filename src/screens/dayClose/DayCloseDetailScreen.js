@@ -23,6 +23,7 @@ import {
   listCountFigures,
 } from './figures';
 import { formatDayCloseSummary } from './formatSummary';
+import { LateEntriesCard } from './LateEntriesCard';
 import { ShareFooter } from './ShareFooter';
 import { TakingsCards } from './TakingsCards';
 
@@ -97,6 +98,7 @@ export function DayCloseDetailScreen({ route }) {
           <>
             <ScreenContent canRefresh>
               <ResultCard dayClose={dayClose} />
+{dayClose.lateEntryCount > 0 && <LateEntriesCard dayClose={dayClose} />}
               <Card isPadded={false}>
                 <CardHeading title={t('dayClose.drawer')} />
                 <CardBody>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useLateEntriesQuery } from '../../api/dayCloses';
 import { TextButton } from '../../components/Button';
 import { Card, CardBody, Divider } from '../../components/Card';
-import { AccountMovementRow } from '../../components/finance/AccountEntryRow';
+import { StatementRow } from '../../components/finance/AccountEntryRow';
 import { QueryView } from '../../components/QueryView';
 import { CardHeading } from '../../components/Tabs';
 import { Caption } from '../../components/Text';
@@ -23,7 +23,7 @@ export function LateEntriesCard({ dayClose: { id, lateEntryCount, pendingEntries
       />
       <QueryView query={useLateEntriesQuery(id)} isInline>
         {entries =>
-          [...pendingEntries, ...entries].slice(0, rowCount).map(entry => <AccountMovementRow key={entry.id} entry={entry} />)
+          [...pendingEntries, ...entries].slice(0, rowCount).map(entry => <StatementRow key={entry.id} entry={entry} />)
         }
       </QueryView>
       <Divider isInset />

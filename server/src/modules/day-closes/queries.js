@@ -34,7 +34,8 @@ export function listDayCloses({ db, businessId }, { limit, cursor }) {
 export function getDrawerPosition({ db, businessId }) {
   return db.queryRow(sql`
     SELECT id AS account_id, last_entry_id, balance_cents AS expected_cents,
-      counted_at AS previous_counted_at
+      (SELECT max(occurred_at) FROM day_closes
+       WHERE business_id = ${businessId} AND account_id = accounts.id) AS previous_counted_at
     FROM accounts WHERE business_id = ${businessId} AND default_method = 'cash'`);
 }
 

@@ -8,7 +8,7 @@ import { createIdempotently, readSnapshot } from '../../db/transactions.js';
 import { requireRecord } from '../../errors.js';
 import { createPage } from '../../http/pagination.js';
 import { getCurrentBusiness } from '../businesses/service.js';
-import { postCashCount } from '../ledger/cash-counts.js';
+import { postAccountEntry } from '../ledger/entries.js';
 import * as queries from './queries.js';
 import { listCashFlows, listTakings } from './takings-queries.js';
 
@@ -110,7 +110,10 @@ async function postDayClose(transaction, { expectedCents, ...input }) {
     ...createRecordMetadata(transaction),
   };
   await queries.insertDayClose(transaction, dayClose);
-  await postCashCount(transaction, dayClose);
+  const amountCents = calculateDifferenceCents(dayClose);
+  if (amountCents !== 0) {
+    postAccountEntry(transaction, { ...dayClose, kind: 'cash_difference', sourceId: dayClose.id, amountCents });
+  }
   return getDayClose(transaction, dayClose.id);
 }
 

@@ -10,6 +10,9 @@ const SOURCE_FINANCE_ENTRY = sql`LATERAL (
   WHERE business_id = entry.business_id AND id = entry.source_id LIMIT 1
 ) finance_entry`;
 
+// Neither a refund, which is a negative payment, nor the reversal of either.
+const IS_RECEIPT = sql`(entry.amount_cents > 0 AND payment.amount_cents > 0)`;
+
 // A reversal appends one last allocation to each order, which is the negative of what it held.
 const PAYMENT_SPLIT = sql`LATERAL (
   SELECT coalesce(sum(held_cents) FILTER (WHERE order_date = entry.business_date), 0) AS sale_cents,
@@ -22,7 +25,7 @@ const PAYMENT_SPLIT = sql`LATERAL (
         WHEN 'reversed' THEN -(array_agg(amount_cents ORDER BY id DESC))[1] ELSE sum(amount_cents)
       END AS held_cents
     FROM payment_allocations
-    WHERE payment_id = payment.id AND business_id = entry.business_id AND entry.amount_cents > 0
+    WHERE payment_id = payment.id AND business_id = entry.business_id AND ${IS_RECEIPT}
     GROUP BY order_id
   ) allocation
 ) split`;
@@ -40,12 +43,13 @@ export function listTakings({ db, businessId }, { businessDate, countedAt }) {
       GROUP BY business_id, business_date, source_id HAVING sum(amount_cents) <> 0
     ), total AS (
       SELECT method,
-        CASE WHEN entry.amount_cents < 0 OR source = 'report' THEN status_changed_by ELSE created_by END
-          AS taken_by,
+        CASE WHEN (entry.amount_cents > 0) <> (payment.amount_cents > 0) OR source = 'report'
+          THEN status_changed_by ELSE created_by END AS taken_by,
         sum(sale_cents)::bigint AS sale_cents,
         sum(repaid_cents)::bigint AS repaid_cents,
-        sum(greatest(entry.amount_cents, 0) - sale_cents - repaid_cents)::bigint AS prepaid_cents,
-        sum(least(entry.amount_cents, 0))::bigint AS refund_cents,
+        sum(CASE WHEN ${IS_RECEIPT} THEN entry.amount_cents - sale_cents - repaid_cents ELSE 0 END)::bigint
+          AS prepaid_cents,
+        sum(CASE WHEN ${IS_RECEIPT} THEN 0 ELSE entry.amount_cents END)::bigint AS refund_cents,
         coalesce(sum(entry.amount_cents) FILTER (WHERE entry.occurred_at > ${countedAt}), 0)::bigint
           AS after_count_cents
       FROM entry, ${SOURCE_PAYMENT}, ${PAYMENT_SPLIT}

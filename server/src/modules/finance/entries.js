@@ -13,7 +13,7 @@ import {
 } from '../../db/transactions.js';
 import { requireRecord } from '../../errors.js';
 import { resolvePaymentAccount } from '../ledger/accounts.js';
-import { postAccountEntry } from '../ledger/entries.js';
+import { findFollowingClose, postAccountEntry } from '../ledger/entries.js';
 import { attachUploads } from '../uploads/service.js';
 import * as queries from './queries.js';
 
@@ -40,8 +40,13 @@ function assertDateAllowed(transaction, date, recordedDate) {
   }
 }
 
+/** Returns when the entry's money moved. A backdated entry has a date but no time on it. */
+function getEntryTiming({ business }, { date, occurredAt }) {
+  return date < getBusinessDate(business, occurredAt) ? { backdatedTo: date } : { occurredAt };
+}
+
 /** Returns the entry's account ids and `overdrawsCash`. Only a transfer is refused for an overdraft. */
-async function resolveEntryAccounts(transaction, input) {
+async function resolveEntryAccounts(transaction, input, timing) {
   const { kind, amountCents, method = 'cash' } = input;
   const resolveAccount = accountId =>
     resolvePaymentAccount(transaction, { accountId, method });
@@ -49,7 +54,8 @@ async function resolveEntryAccounts(transaction, input) {
     kind === 'income' ? null : await resolveAccount(input.fromAccountId);
   const toAccount =
     kind === 'expense' ? null : await resolveAccount(input.toAccountId);
-  if (kind === 'transfer') {
+  // A transfer from before a count is offset, so it cannot overdraw the counted cash.
+  if (kind === 'transfer' && !(await findFollowingClose(transaction, fromAccount.id, timing))) {
     assertNoCashOverdraft(fromAccount, amountCents);
   }
   return {
@@ -63,10 +69,11 @@ async function resolveEntryAccounts(transaction, input) {
 async function postFinanceEntry(transaction, input) {
   const metadata = createRecordMetadata(transaction, input.occurredAt);
   assertDateAllowed(transaction, input.date, metadata.businessDate);
+  const timing = getEntryTiming(transaction, { ...input, ...metadata });
   const entry = {
     ...input,
     ...metadata,
-    ...(await resolveEntryAccounts(transaction, input)),
+    ...(await resolveEntryAccounts(transaction, input, timing)),
     businessDate: input.date,
     category:
       input.category ?? (input.kind === 'transfer' ? null : DEFAULT_CATEGORY),
@@ -83,7 +90,7 @@ async function postFinanceEntry(transaction, input) {
       ...entry,
       ...posting,
       sourceId: entry.id,
-    });
+    }, timing);
   }
   return getFinanceEntry(transaction, entry.id);
 }
@@ -114,7 +121,7 @@ export function voidFinanceEntry(context, id) {
         sourceId: id,
         accountId,
         amountCents: -amountCents,
-      });
+      }, getEntryTiming(transaction, entry));
     }
     await queries.markFinanceEntryVoided(transaction, id);
     return { ...entry, voidedAt: transaction.now };

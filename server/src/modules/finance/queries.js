@@ -42,13 +42,15 @@ export function listCategoryTotals({ db, businessId }, { startDate, endDate }) {
 
 export function listPaymentSources({ db, businessId }, ids) {
   return db.queryRows(sql`
-    SELECT payment.id, side, counterparty_id,
+    SELECT payment.id, side, payment.amount_cents, payment.status = 'reversed' AS is_reversed,
+      counterparty_id,
       json_build_object('name', name, 'isWalkIn', is_walk_in) AS counterparty,
       (SELECT json_build_object('id', trade_order.id, 'number', number)
        FROM payment_allocations allocation
        JOIN trade_orders trade_order
          ON trade_order.business_id = allocation.business_id AND trade_order.id = allocation.order_id
        WHERE allocation.business_id = payment.business_id AND allocation.payment_id = payment.id
+         AND allocation.amount_cents = payment.amount_cents
        ORDER BY allocation.id DESC LIMIT 1) AS "order"
     FROM payments payment
     JOIN counterparties counterparty
@@ -69,9 +71,14 @@ function buildSourceCondition(financeEntryCondition) {
     WHERE business_id = entry.business_id AND id = entry.source_id AND ${financeEntryCondition})`;
 }
 
-function buildLedgerCondition({ kind, category, startDate, endDate }) {
+function buildLateEntryCondition(dayCloseId) {
+  return sql`(business_id, business_date, id) IN (
+    SELECT business_id, entry_date, entry_id FROM late_entries WHERE day_close_id = ${dayCloseId})`;
+}
+
+function buildLedgerCondition({ kind, category, dayCloseId, startDate, endDate }) {
   const conditions = [
-    buildKindCondition(kind),
+    dayCloseId ? buildLateEntryCondition(dayCloseId) : buildKindCondition(kind),
     category && sql`kind IN ('expense', 'income')`,
     category && buildSourceCondition(sql`category = ${category}`),
     startDate && sql`business_date >= ${startDate}`,

@@ -102,12 +102,14 @@ export const financeEntrySchema = z
 
 const paymentSourceSchema = z.object({
   side: z.enum(Object.values(LEDGER_SIDES)),
+  amountCents: z.int().describe('Negative for a refund'),
+  isReversed: z.boolean(),
   counterpartyId: idSchema,
   counterparty: z.object({ name: z.string(), isWalkIn: z.boolean() }),
   order: z
     .object({ id: idSchema, number: z.string() })
     .nullable()
-    .describe('The order to which the payment was last allocated'),
+    .describe('The order that last took the whole payment; null for a lump payment'),
 });
 
 const accountEntrySchema = z
@@ -140,6 +142,7 @@ export const ledgerQuerySchema = createPageQuerySchema([
     .optional()
     .describe('By default, every kind but `transfer`'),
   category: nameSchema.optional(),
+  dayCloseId: idSchema.optional().describe('Lists the late entries, of any kind, that offset this day close'),
 });
 
 export const ledgerPageSchema = createPageSchema(accountEntrySchema).extend({

@@ -60,7 +60,7 @@ async function applyAccountChanges(transaction, account, changes) {
       amountCents: differenceCents,
       occurredAt: transaction.now,
       businessDate: OPENING_BALANCE_DATE,
-    });
+    }, { backdatedTo: OPENING_BALANCE_DATE });
   }
   return getAccount(transaction, account.id);
 }

@@ -1,1 +1,1 @@
-export { postAccountEntry, postCounterpartyEntry } from './queries.js';
+export { findFollowingClose, postAccountEntry, postCounterpartyEntry } from './queries.js';

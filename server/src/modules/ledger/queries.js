@@ -49,19 +49,54 @@ export function deleteUnreferencedAccount({ db, businessId }, id) {
   );
 }
 
-/** Appends an entry with a signed `amountCents`, and adds it to the account's balance. */
-export function postAccountEntry({ db, businessId }, entry) {
+/** Selects the account's first close after `occurredAt`, or on or after `backdatedTo` if that is set. */
+function selectFollowingClose(businessId, accountId, { occurredAt, backdatedTo }) {
+  const selection = backdatedTo
+    ? sql`business_date >= ${backdatedTo} ORDER BY business_date`
+    : sql`occurred_at > ${occurredAt} ORDER BY occurred_at`;
+  return sql`
+    SELECT id, business_date FROM day_closes
+    WHERE business_id = ${businessId} AND account_id = ${accountId} AND ${selection}, sequence_number
+    LIMIT 1`;
+}
+
+export function findFollowingClose({ db, businessId }, accountId, timing) {
+  return db.queryRow(selectFollowingClose(businessId, accountId, timing));
+}
+
+/**
+ * Appends an entry with a signed `amountCents`, and adds it to the account's balance. If a day close
+ * has counted the account since `timing`, the time at which the cash moved, that count included the
+ * cash: the entry is then offset against the close, and the balance stays as it is.
+ */
+export function postAccountEntry({ db, businessId, now }, entry, timing = entry) {
+  const insertEntry = sql`
+    INSERT INTO account_entries (business_id, account_id, kind, source_id, amount_cents,
+      occurred_at, business_date)`;
   db.enqueueWrite(sql`
     WITH inserted AS (
-      INSERT INTO account_entries (business_id, account_id, kind, source_id, amount_cents,
-        occurred_at, business_date)
+      ${insertEntry}
       VALUES (${businessId}, ${entry.accountId}, ${entry.kind}, ${entry.sourceId},
         ${entry.amountCents}, ${entry.occurredAt}, ${entry.businessDate})
-      RETURNING id
+      RETURNING *
+    ), day_close AS (
+      ${selectFollowingClose(businessId, entry.accountId, timing)}
+    ), late_entry AS (
+      INSERT INTO late_entries (business_id, day_close_id, entry_id, entry_date, amount_cents)
+      SELECT business_id, day_close.id, inserted.id, inserted.business_date, amount_cents
+      FROM day_close, inserted
+    ), offset_entry AS (
+      ${insertEntry}
+      SELECT business_id, account_id, 'cash_offset', day_close.id, -amount_cents, ${now},
+        day_close.business_date
+      FROM day_close, inserted
+      RETURNING id, amount_cents
     )
     UPDATE accounts
-    SET balance_cents = balance_cents + ${entry.amountCents}, last_entry_id = (SELECT id FROM inserted)
-    WHERE business_id = ${businessId} AND id = ${entry.accountId}`);
+    SET balance_cents = balance_cents + inserted.amount_cents + coalesce(offset_entry.amount_cents, 0),
+      last_entry_id = greatest(inserted.id, offset_entry.id)
+    FROM inserted LEFT JOIN offset_entry ON true
+    WHERE accounts.business_id = ${businessId} AND accounts.id = ${entry.accountId}`);
 }
 
 /** Appends an entry with a signed `amountCents`, and adds it to that `side` of the balance. */

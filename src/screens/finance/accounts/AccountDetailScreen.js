@@ -22,7 +22,7 @@ import { QueryView } from '../../../components/QueryView';
 import { useToday } from '../../../store/session';
 import { formatRelativeDate } from '../../../utils/formatDates';
 import { formatAccountName } from '../../../utils/formatNames';
-import { StatementRow } from '../AccountEntryRow';
+import { StatementRow } from '../../../components/finance/AccountEntryRow';
 
 function BalanceCard({ account: { kind, balanceCents, archived } }) {
   const { t } = useTranslation();

@@ -9,7 +9,7 @@ import { Notice } from '../../../components/Notice';
 import { QueryView } from '../../../components/QueryView';
 import { useToday } from '../../../store/session';
 import { formatRelativeDate } from '../../../utils/formatDates';
-import { LedgerRow } from '../AccountEntryRow';
+import { LedgerRow } from '../../../components/finance/AccountEntryRow';
 
 const renderEntry = entry => <LedgerRow entry={entry} />;
 

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import Calculator from 'lucide-react-native/icons/calculator';
 import Flag from 'lucide-react-native/icons/flag';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
-import { formatEntryTitle } from '../../components/finance/categories';
-import { FinanceEntryRow } from '../../components/finance/FinanceEntryRow';
-import { MoneyRow } from '../../components/finance/MoneyRow';
+import { formatEntryTitle } from './categories';
+import { FinanceEntryRow } from './FinanceEntryRow';
+import { MoneyRow } from './MoneyRow';
 import { useBusiness } from '../../store/session';
 import { formatInstant } from '../../utils/formatDates';
 import {
@@ -15,49 +16,87 @@ import {
   joinCaption,
 } from '../../utils/formatNames';
 
+const DAY_CLOSE_KINDS = ['cash_difference', 'cash_offset'];
+
+/** A reversal is an entry whose direction is the opposite of its payment's. */
+function getPaymentAction({ amountCents, payment }) {
+  const isRefund = payment.amountCents < 0;
+  const isInflow = (payment.side === 'receivable') !== isRefund;
+  if (isInflow ? amountCents < 0 : amountCents > 0) {
+    return 'reversal';
+  }
+  if (isRefund) {
+    return 'refund';
+  }
+  return payment.order ? 'order' : 'lump';
+}
+
 function PaymentRow({ entry, ...rowProps }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { side, counterparty, order } = entry.payment;
+  const { side, counterparty, order, isReversed } = entry.payment;
+  const action = getPaymentAction(entry);
   const accountName = entry.queueItem
     ? t(`payments.methods.${entry.method}`)
     : formatAccountName(entry.accountName);
+  const directionIcon = entry.amountCents > 0 ? ArrowDownLeft : ArrowUpRight;
+
+  function openRecord() {
+    if (order && !isReversed) {
+      navigation.navigate('OrderDetail', { orderId: order.id });
+    } else {
+      navigation.navigate('PaymentDetail', { paymentId: entry.sourceId });
+    }
+  }
+
   return (
     <MoneyRow
-      avatar={
-        entry.amountCents > 0 ? { icon: ArrowDownLeft } : { icon: ArrowUpRight }
-      }
+      avatar={{ icon: action === 'reversal' ? Undo : directionIcon }}
       title={formatCounterpartyName(counterparty)}
       caption={joinCaption(
-        t(`finance.paymentSides.${side}`),
+        isReversed && action !== 'reversal' && t('finance.reversed'),
+        t(`finance.paymentActions.${side}.${action}`),
         entry.balanceCents === undefined && accountName,
         order?.number,
       )}
       amountCents={entry.amountCents}
       queueItem={entry.queueItem}
-      onPress={
-        order &&
-        (() => navigation.navigate('OrderDetail', { orderId: order.id }))
-      }
+      onPress={openRecord}
       {...rowProps}
     />
   );
 }
 
-export function LedgerRow({ entry }) {
-  return entry.payment ? (
-    <PaymentRow entry={entry} />
-  ) : (
-    <FinanceEntryRow entry={entry.financeEntry} />
+function DayCloseEntryRow({ entry }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { kind, sourceId, amountCents, balanceCents } = entry;
+  const outcome = amountCents > 0 ? 'surplus' : 'shortage';
+  return (
+    <MoneyRow
+      avatar={{ icon: Calculator, tone: 'warning' }}
+      title={t(`dayClose.entryTitles.${kind === 'cash_offset' ? 'offset' : outcome}`)}
+      caption={t('dayClose.title')}
+      amountCents={amountCents}
+      balanceCents={balanceCents}
+      onPress={() => navigation.navigate('DayCloseDetail', { dayCloseId: sourceId })}
+    />
   );
 }
 
-/** A row of one account's statement, signed for that account and with its running balance. */
+export function LedgerRow({ entry }) {
+  return entry.financeEntry ? <FinanceEntryRow entry={entry.financeEntry} /> : <StatementRow entry={entry} />;
+}
+
+/** An entry as its account sees it: signed for that account, with any running balance. */
 export function StatementRow({ entry }) {
   const { t } = useTranslation();
   const business = useBusiness();
   const { kind, amountCents, balanceCents, financeEntry } = entry;
   const rowProps = { amountCents, balanceCents, isSigned: true };
+  if (DAY_CLOSE_KINDS.includes(kind)) {
+    return <DayCloseEntryRow entry={entry} />;
+  }
   if (kind === 'opening_balance') {
     return (
       <MoneyRow
