@@ -2,6 +2,7 @@ import { addMilliseconds, DAY_MS } from '../../server/domain/dates.js';
 import { createDayClose, createPaidSale } from '../../server/test/support/day-closes.js';
 import { createFinanceEntry, setOpeningCash } from '../../server/test/support/finance.js';
 import { createHttpMember } from '../../server/test/support/http-businesses.js';
+import { createDebtor, createRepayment, postRefund, postReversal } from '../../server/test/support/repayments.js';
 import { createSale, postPayment } from '../../server/test/support/trades.js';
 import { disconnectServer, getText, openApp, pressButton, pressKeys, selectOption, selectTab } from '../support/app.js';
 import { defineTour } from '../support/screenshots.js';
@@ -72,4 +73,23 @@ defineTour('takings', async ({ page, business, language, t, captureScreen }) => 
   await pressButton(page, t('dayClose.previousDay'));
   await getText(page, t('common.offlineMessage')).waitFor();
   await captureScreen('offline');
+});
+
+defineTour('movements', async ({ page, business, t, captureScreen }) => {
+  const debtor = await createDebtor(business);
+  await createRepayment(business, debtor, { amountCents: 320000 });
+  await postRefund(business, debtor, { amountCents: 9450 });
+  const { payments } = await createPaidSale(business, 78000, { counterparty: debtor });
+  await postReversal(business, payments[0]);
+  const occurredAt = new Date().toISOString();
+  await createDayClose(business, { countedCents: 328150 });
+  await createPaidSale(business, 17600, { counterparty: debtor, occurredAt });
+  await openApp(page, business);
+  await selectTab(page, t('common.tabs.Finance'));
+  await getText(page, t('dayClose.entryTitles.offset')).waitFor();
+  await captureScreen('ledger');
+  await selectTab(page, t('finance.tabs.accounts'));
+  await getText(page, t('finance.accountKinds.cash')).click();
+  await getText(page, t('dayClose.entryTitles.offset')).waitFor();
+  await captureScreen('statement');
 });

@@ -5,9 +5,6 @@ import Calculator from 'lucide-react-native/icons/calculator';
 import Flag from 'lucide-react-native/icons/flag';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
-import { formatEntryTitle } from './categories';
-import { FinanceEntryRow } from './FinanceEntryRow';
-import { MoneyRow } from './MoneyRow';
 import { useBusiness } from '../../store/session';
 import { formatInstant } from '../../utils/formatDates';
 import {
@@ -15,6 +12,9 @@ import {
   formatCounterpartyName,
   joinCaption,
 } from '../../utils/formatNames';
+import { formatEntryTitle } from './categories';
+import { FinanceEntryRow } from './FinanceEntryRow';
+import { MoneyRow } from './MoneyRow';
 
 const DAY_CLOSE_KINDS = ['cash_difference', 'cash_offset'];
 

@@ -16,7 +16,8 @@ const IS_RECEIPT = sql`(entry.amount_cents > 0 AND payment.amount_cents > 0)`;
 // A reversal appends one last allocation to each order, which is the negative of what it held.
 const PAYMENT_SPLIT = sql`LATERAL (
   SELECT coalesce(sum(held_cents) FILTER (WHERE order_date = entry.business_date), 0) AS sale_cents,
-    coalesce(sum(held_cents) FILTER (WHERE order_date < entry.business_date), 0) AS repaid_cents
+    coalesce(sum(held_cents) FILTER (WHERE order_date < entry.business_date), 0)
+      + CASE WHEN ${IS_RECEIPT} THEN payment.opening_cents ELSE 0 END AS repaid_cents
   FROM (
     SELECT
       (SELECT business_date FROM trade_orders WHERE business_id = entry.business_id AND id = order_id)

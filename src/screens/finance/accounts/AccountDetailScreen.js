@@ -8,6 +8,7 @@ import { Badge } from '../../../components/Badge';
 import { IconButton } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
+import { StatementRow } from '../../../components/finance/AccountEntryRow';
 import { KeyFigure } from '../../../components/KeyFigure';
 import {
   FloatingButton,
@@ -22,7 +23,6 @@ import { QueryView } from '../../../components/QueryView';
 import { useToday } from '../../../store/session';
 import { formatRelativeDate } from '../../../utils/formatDates';
 import { formatAccountName } from '../../../utils/formatNames';
-import { StatementRow } from '../../../components/finance/AccountEntryRow';
 
 function BalanceCard({ account: { kind, balanceCents, archived } }) {
   const { t } = useTranslation();

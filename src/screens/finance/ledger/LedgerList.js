@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { useLedgerQuery } from '../../../api/ledger';
 import { Amount } from '../../../components/Amount';
 import { EmptyState } from '../../../components/EmptyState';
+import { LedgerRow } from '../../../components/finance/AccountEntryRow';
 import { CardList } from '../../../components/lists/CardList';
 import { Notice } from '../../../components/Notice';
 import { QueryView } from '../../../components/QueryView';
 import { useToday } from '../../../store/session';
 import { formatRelativeDate } from '../../../utils/formatDates';
-import { LedgerRow } from '../../../components/finance/AccountEntryRow';
 
 const renderEntry = entry => <LedgerRow entry={entry} />;
 
