@@ -1,7 +1,20 @@
 import { expect, test } from 'vitest';
 import { createTestBusiness } from '../support/businesses.js';
-import { advanceHours, createDayClose, createPaidSale, getDayClose, getExpectedCents } from '../support/day-closes.js';
-import { createAccount, createFinanceEntry, getLedger, postTransfer, setOpeningCash, voidFinanceEntry } from '../support/finance.js';
+import {
+  advanceHours,
+  createDayClose,
+  createPaidSale,
+  getDayClose,
+  getExpectedCents,
+} from '../support/day-closes.js';
+import {
+  createAccount,
+  createFinanceEntry,
+  getLedger,
+  postTransfer,
+  setOpeningCash,
+  voidFinanceEntry,
+} from '../support/finance.js';
 import { assertLedgerInvariants } from '../support/invariants.js';
 import { readSuccessBody } from '../support/requests.js';
 
@@ -66,7 +79,9 @@ test("lists a close's late entries with their records", async () => {
 
   const { items } = await getLedger(business, { dayCloseId: dayClose.id });
 
-  expect(items).toMatchObject([{ amountCents: 5000, payment: { order: { id } } }]);
+  expect(items).toMatchObject([
+    { amountCents: 5000, payment: { order: { id } } },
+  ]);
 });
 
 test('offsets only the first count after the record', async () => {
@@ -114,7 +129,8 @@ test('takes an expense that is backdated to after the last close from the drawer
 });
 
 test('accepts a late deposit that exceeds the counted cash', async () => {
-  const { business, cashAccount, dayClose, occurredAt } = await createClosedDay(50000);
+  const { business, cashAccount, dayClose, occurredAt } =
+    await createClosedDay(50000);
 
   await readSuccessBody(
     postTransfer(business, {
@@ -142,7 +158,10 @@ test('offsets the void of an entry from before the count', async () => {
 test('restores the difference when a backdated expense is voided', async () => {
   const { business, dayClose } = await createClosedDay(194000);
   advanceHours(business, 24);
-  const expense = await createFinanceEntry(business, { amountCents: 6000, date: '2027-01-09' });
+  const expense = await createFinanceEntry(business, {
+    amountCents: 6000,
+    date: '2027-01-09',
+  });
 
   await voidFinanceEntry(business, expense);
 

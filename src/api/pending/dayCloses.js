@@ -45,11 +45,18 @@ export function applyQueueToDayClose(dayClose, items) {
   };
 }
 
+function isBeforeClose({ businessDate, queueItem }, dayClose) {
+  const isBackdated = businessDate < queueItem.businessDate;
+  return isBackdated
+    ? businessDate <= dayClose.businessDate
+    : queueItem.body.occurredAt < dayClose.occurredAt;
+}
+
 /** Adds the cash that was queued since the last count. `syncedCents` is the server's balance. */
 export function applyQueueToPreview(preview, items, today) {
   const { accountId, expectedCents, lastClose } = preview;
   const entries = listPendingCashEntries(items, accountId).filter(
-    entry => entry.queueItem.body.occurredAt >= (lastClose?.occurredAt ?? ''),
+    entry => !lastClose || !isBeforeClose(entry, lastClose),
   );
   const cashFlows =
     preview.businessDate < today ? {} : { ...preview.cashFlows };

@@ -52,6 +52,17 @@ test('leaves an expense queued before the previous count to that close', () => {
   expect(applyQueueToDayClose(DAY_CLOSE, items).differenceCents).toBe(-6000);
 });
 
+test('keeps the expected cash when a queued expense is backdated to a closed date', () => {
+  const item = {
+    ...buildQueuedExpense('2027-01-10T01:00:00.000Z'),
+    businessDate: '2027-01-10',
+  };
+
+  expect(applyQueueToPreview(PREVIEW, [item], '2027-01-10').expectedCents).toBe(
+    14000,
+  );
+});
+
 test('drops the movements of a preview that was stored on an earlier date', () => {
   expect(applyQueueToPreview(PREVIEW, [], '2027-01-10').cashFlows).toEqual({});
 });

@@ -75,17 +75,25 @@ function DayCloseEntryRow({ entry }) {
   return (
     <MoneyRow
       avatar={{ icon: Calculator, tone: 'warning' }}
-      title={t(`dayClose.entryTitles.${kind === 'cash_offset' ? 'offset' : outcome}`)}
+      title={t(
+        `dayClose.entryTitles.${kind === 'cash_offset' ? 'offset' : outcome}`,
+      )}
       caption={t('dayClose.title')}
       amountCents={amountCents}
       balanceCents={balanceCents}
-      onPress={() => navigation.navigate('DayCloseDetail', { dayCloseId: sourceId })}
+      onPress={() =>
+        navigation.navigate('DayCloseDetail', { dayCloseId: sourceId })
+      }
     />
   );
 }
 
 export function LedgerRow({ entry }) {
-  return entry.financeEntry ? <FinanceEntryRow entry={entry.financeEntry} /> : <StatementRow entry={entry} />;
+  return entry.financeEntry ? (
+    <FinanceEntryRow entry={entry.financeEntry} />
+  ) : (
+    <StatementRow entry={entry} />
+  );
 }
 
 /** An entry as its account sees it: signed for that account, with any running balance. */

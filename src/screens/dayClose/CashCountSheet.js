@@ -83,7 +83,8 @@ export function CashCountSheet({ initialPreview, onClose }) {
   const nextFieldName = fieldNames[fieldNames.indexOf(keypad.activeName) + 1];
 
   const submission = useAsyncAction(async () => {
-    const confirmation = countedCents !== undefined && (await confirmDifference());
+    const confirmation =
+      countedCents !== undefined && (await confirmDifference());
     if (!confirmation) {
       return;
     }
@@ -94,7 +95,8 @@ export function CashCountSheet({ initialPreview, onClose }) {
         await createDayClose({
           id,
           countedCents,
-          expectedCents: syncedCents, note: confirmation.note,
+          expectedCents: syncedCents,
+          note: confirmation.note,
         }),
       );
     } catch (error) {
@@ -109,7 +111,11 @@ export function CashCountSheet({ initialPreview, onClose }) {
   function confirmDifference() {
     return countedCents === expectedCents
       ? {}
-      : openOverlay(DifferenceSheet, { expectedCents, countedCents, initialNote: note });
+      : openOverlay(DifferenceSheet, {
+          expectedCents,
+          countedCents,
+          initialNote: note,
+        });
   }
 
   function changeMode(nextMode) {
@@ -127,12 +133,17 @@ export function CashCountSheet({ initialPreview, onClose }) {
     <Sheet
       title={t('dayClose.counted')}
       caption={formatAmount(countedCents ?? 0)}
-      accessory={<SegmentedControl
+      accessory={
+        <SegmentedControl
           label={t('dayClose.countMode')}
-          options={Object.keys(FIELD_NAMES_BY_MODE).map(value => ({ value, label: t(`dayClose.modes.${value}`) }))}
+          options={Object.keys(FIELD_NAMES_BY_MODE).map(value => ({
+            value,
+            label: t(`dayClose.modes.${value}`),
+          }))}
           value={mode}
           onChange={changeMode}
-        />}
+        />
+      }
       onDismiss={dismissSheet}
       footer={
         <Keypad

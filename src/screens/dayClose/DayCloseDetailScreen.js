@@ -98,7 +98,9 @@ export function DayCloseDetailScreen({ route }) {
           <>
             <ScreenContent canRefresh>
               <ResultCard dayClose={dayClose} />
-{dayClose.lateEntryCount > 0 && <LateEntriesCard dayClose={dayClose} />}
+              {dayClose.lateEntryCount > 0 && (
+                <LateEntriesCard dayClose={dayClose} />
+              )}
               <Card isPadded={false}>
                 <CardHeading title={t('dayClose.drawer')} />
                 <CardBody>

@@ -135,7 +135,13 @@ export function DayCloseScreen({ navigation }) {
     <Screen>
       <StackHeader title={t('dayClose.title')}>
         {canViewFinance && (
-          <View style={styles.headerAction}><TextButton label={t('dayClose.history')} color="textInverse" onPress={() => navigation.navigate('DayCloseHistory')} /></View>
+          <View style={styles.headerAction}>
+            <TextButton
+              label={t('dayClose.history')}
+              color="textInverse"
+              onPress={() => navigation.navigate('DayCloseHistory')}
+            />
+          </View>
         )}
       </StackHeader>
       <SecondaryBar style={styles.dateBar}>

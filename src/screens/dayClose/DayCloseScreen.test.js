@@ -1,10 +1,24 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { createDayClose, createPaidSale, getExpectedCents } from '../../../server/test/support/day-closes';
+import {
+  createDayClose,
+  createPaidSale,
+  getExpectedCents,
+} from '../../../server/test/support/day-closes';
 import { setOpeningCash } from '../../../server/test/support/finance';
-import { createHttpBusiness, createHttpMember } from '../../../server/test/support/http-businesses';
+import {
+  createHttpBusiness,
+  createHttpMember,
+} from '../../../server/test/support/http-businesses';
 import { createFakeServices } from '../../../test/fakeServices';
 import { openProfileMenuItem } from '../../../test/openProfileMenuItem';
-import { fillField, pressButton, pressKeys, renderApp, selectOption, selectTab } from '../../../test/renderApp';
+import {
+  fillField,
+  pressButton,
+  pressKeys,
+  renderApp,
+  selectOption,
+  selectTab,
+} from '../../../test/renderApp';
 
 /** Returns a business whose drawer should hold 276.00. */
 async function createStall() {
@@ -32,7 +46,9 @@ test('closes with a confirmed shortage and shares its summary', async () => {
   await pressButton('Share summary');
 
   const [{ message }] = services.sharing.shareText.mock.lastCall;
-  expect(message).toContain('Expected: ¥276.00\nCounted: ¥266.00\n¥10.00 short\nNote: Wrong change');
+  expect(message).toContain(
+    'Expected: ¥276.00\nCounted: ¥266.00\n¥10.00 short\nNote: Wrong change',
+  );
   expect(await getExpectedCents(business)).toBe(26600);
 });
 
@@ -65,7 +81,11 @@ test('keeps the figures and disables closing while offline', async () => {
 
   await act(() => services.network.setConnected(false));
 
-  await waitFor(() => expect(screen.getByRole('button', { name: 'Closing needs a connection' })).toBeDisabled());
+  await waitFor(() =>
+    expect(
+      screen.getByRole('button', { name: 'Closing needs a connection' }),
+    ).toBeDisabled(),
+  );
   expect(screen.getByText('¥276.00')).toBeOnTheScreen();
 });
 
@@ -80,7 +100,9 @@ test('opens a close and its late record from the Ledger', async () => {
   await pressButton(/Cash over/);
 
   await screen.findByRole('heading', { name: 'Exactly right' });
-  expect(await screen.findByRole('button', { name: /Golden Wok/ })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: /Golden Wok/ }),
+  ).toBeOnTheScreen();
 });
 
 test('shows a clerk their own takings and no balance', async () => {

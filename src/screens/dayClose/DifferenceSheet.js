@@ -14,9 +14,18 @@ const noteSchema = z.object({
 });
 
 /** Asks to confirm a count that differs from `expectedCents`. Closes with `{ note }`. */
-export function DifferenceSheet({ expectedCents, countedCents, initialNote = '', onClose }) {
+export function DifferenceSheet({
+  expectedCents,
+  countedCents,
+  initialNote = '',
+  onClose,
+}) {
   const { t } = useTranslation();
-  const form = useForm({ initialValues: { note: initialNote }, schema: noteSchema, onSubmit: onClose });
+  const form = useForm({
+    initialValues: { note: initialNote },
+    schema: noteSchema,
+    onSubmit: onClose,
+  });
   return (
     <FormSheet
       form={form}
@@ -24,9 +33,15 @@ export function DifferenceSheet({ expectedCents, countedCents, initialNote = '',
       submitLabel={t('dayClose.confirm')}
       onClose={onClose}
     >
-      <FigureStrip figures={listCountFigures({ expectedCents, countedCents })} />
+      <FigureStrip
+        figures={listCountFigures({ expectedCents, countedCents })}
+      />
       <Text color="textSecondary">{t('dayClose.confirmMessage')}</Text>
-      <TextField name="note" label={t('dayClose.note')} placeholder={t('common.optional')} />
+      <TextField
+        name="note"
+        label={t('dayClose.note')}
+        placeholder={t('common.optional')}
+      />
     </FormSheet>
   );
 }

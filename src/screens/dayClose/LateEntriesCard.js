@@ -10,7 +10,9 @@ import { Caption } from '../../components/Text';
 
 const COLLAPSED_ROW_COUNT = 5;
 
-export function LateEntriesCard({ dayClose: { id, lateEntryCount, pendingEntries } }) {
+export function LateEntriesCard({
+  dayClose: { id, lateEntryCount, pendingEntries },
+}) {
   const { t } = useTranslation();
   const [rowCount, setRowCount] = useState(COLLAPSED_ROW_COUNT);
   return (
@@ -18,12 +20,19 @@ export function LateEntriesCard({ dayClose: { id, lateEntryCount, pendingEntries
       <CardHeading
         title={t('dayClose.lateRecords')}
         accessory={
-          lateEntryCount > rowCount && <TextButton label={t('common.seeAll')} onPress={() => setRowCount(Infinity)} />
+          lateEntryCount > rowCount && (
+            <TextButton
+              label={t('common.seeAll')}
+              onPress={() => setRowCount(Infinity)}
+            />
+          )
         }
       />
       <QueryView query={useLateEntriesQuery(id)} isInline>
         {entries =>
-          [...pendingEntries, ...entries].slice(0, rowCount).map(entry => <StatementRow key={entry.id} entry={entry} />)
+          [...pendingEntries, ...entries]
+            .slice(0, rowCount)
+            .map(entry => <StatementRow key={entry.id} entry={entry} />)
         }
       </QueryView>
       <Divider isInset />

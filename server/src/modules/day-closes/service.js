@@ -112,7 +112,12 @@ async function postDayClose(transaction, { expectedCents, ...input }) {
   await queries.insertDayClose(transaction, dayClose);
   const amountCents = calculateDifferenceCents(dayClose);
   if (amountCents !== 0) {
-    postAccountEntry(transaction, { ...dayClose, kind: 'cash_difference', sourceId: dayClose.id, amountCents });
+    postAccountEntry(transaction, {
+      ...dayClose,
+      kind: 'cash_difference',
+      sourceId: dayClose.id,
+      amountCents,
+    });
   }
   return getDayClose(transaction, dayClose.id);
 }

@@ -42,7 +42,9 @@ function assertDateAllowed(transaction, date, recordedDate) {
 
 /** Returns when the entry's money moved. A backdated entry has a date but no time on it. */
 function getEntryTiming({ business }, { date, occurredAt }) {
-  return date < getBusinessDate(business, occurredAt) ? { backdatedTo: date } : { occurredAt };
+  return date < getBusinessDate(business, occurredAt)
+    ? { backdatedTo: date }
+    : { occurredAt };
 }
 
 /** Returns the entry's account ids and `overdrawsCash`. Only a transfer is refused for an overdraft. */
@@ -55,7 +57,10 @@ async function resolveEntryAccounts(transaction, input, timing) {
   const toAccount =
     kind === 'expense' ? null : await resolveAccount(input.toAccountId);
   // A transfer from before a count is offset, so it cannot overdraw the counted cash.
-  if (kind === 'transfer' && !(await findFollowingClose(transaction, fromAccount.id, timing))) {
+  if (
+    kind === 'transfer' &&
+    !(await findFollowingClose(transaction, fromAccount.id, timing))
+  ) {
     assertNoCashOverdraft(fromAccount, amountCents);
   }
   return {
@@ -86,11 +91,15 @@ async function postFinanceEntry(transaction, input) {
   });
   await queries.insertFinanceEntry(transaction, entry);
   for (const posting of listEntryPostings(entry)) {
-    await postAccountEntry(transaction, {
-      ...entry,
-      ...posting,
-      sourceId: entry.id,
-    }, timing);
+    await postAccountEntry(
+      transaction,
+      {
+        ...entry,
+        ...posting,
+        sourceId: entry.id,
+      },
+      timing,
+    );
   }
   return getFinanceEntry(transaction, entry.id);
 }
@@ -115,13 +124,17 @@ export function voidFinanceEntry(context, id) {
       return entry;
     }
     for (const { accountId, amountCents } of listEntryPostings(entry)) {
-      await postAccountEntry(transaction, {
-        ...createRecordMetadata(transaction),
-        kind: 'void',
-        sourceId: id,
-        accountId,
-        amountCents: -amountCents,
-      }, getEntryTiming(transaction, entry));
+      await postAccountEntry(
+        transaction,
+        {
+          ...createRecordMetadata(transaction),
+          kind: 'void',
+          sourceId: id,
+          accountId,
+          amountCents: -amountCents,
+        },
+        getEntryTiming(transaction, entry),
+      );
     }
     await queries.markFinanceEntryVoided(transaction, id);
     return { ...entry, voidedAt: transaction.now };

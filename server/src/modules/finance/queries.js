@@ -76,7 +76,13 @@ function buildLateEntryCondition(dayCloseId) {
     SELECT business_id, entry_date, entry_id FROM late_entries WHERE day_close_id = ${dayCloseId})`;
 }
 
-function buildLedgerCondition({ kind, category, dayCloseId, startDate, endDate }) {
+function buildLedgerCondition({
+  kind,
+  category,
+  dayCloseId,
+  startDate,
+  endDate,
+}) {
   const conditions = [
     dayCloseId ? buildLateEntryCondition(dayCloseId) : buildKindCondition(kind),
     category && sql`kind IN ('expense', 'income')`,

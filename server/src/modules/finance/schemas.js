@@ -109,7 +109,9 @@ const paymentSourceSchema = z.object({
   order: z
     .object({ id: idSchema, number: z.string() })
     .nullable()
-    .describe('The order that last took the whole payment; null for a lump payment'),
+    .describe(
+      'The order that last took the whole payment; null for a lump payment',
+    ),
 });
 
 const accountEntrySchema = z
@@ -142,7 +144,11 @@ export const ledgerQuerySchema = createPageQuerySchema([
     .optional()
     .describe('By default, every kind but `transfer`'),
   category: nameSchema.optional(),
-  dayCloseId: idSchema.optional().describe('Lists the late entries, of any kind, that offset this day close'),
+  dayCloseId: idSchema
+    .optional()
+    .describe(
+      'Lists the late entries, of any kind, that offset this day close',
+    ),
 });
 
 export const ledgerPageSchema = createPageSchema(accountEntrySchema).extend({

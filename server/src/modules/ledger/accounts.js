@@ -53,14 +53,18 @@ async function applyAccountChanges(transaction, account, changes) {
   const differenceCents =
     updatedAccount.openingBalanceCents - account.openingBalanceCents;
   if (differenceCents !== 0) {
-    await queries.postAccountEntry(transaction, {
-      accountId: account.id,
-      kind: 'opening_balance',
-      sourceId: account.id,
-      amountCents: differenceCents,
-      occurredAt: transaction.now,
-      businessDate: OPENING_BALANCE_DATE,
-    }, { backdatedTo: OPENING_BALANCE_DATE });
+    await queries.postAccountEntry(
+      transaction,
+      {
+        accountId: account.id,
+        kind: 'opening_balance',
+        sourceId: account.id,
+        amountCents: differenceCents,
+        occurredAt: transaction.now,
+        businessDate: OPENING_BALANCE_DATE,
+      },
+      { backdatedTo: OPENING_BALANCE_DATE },
+    );
   }
   return getAccount(transaction, account.id);
 }

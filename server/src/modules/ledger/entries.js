@@ -1,1 +1,5 @@
-export { findFollowingClose, postAccountEntry, postCounterpartyEntry } from './queries.js';
+export {
+  findFollowingClose,
+  postAccountEntry,
+  postCounterpartyEntry,
+} from './queries.js';

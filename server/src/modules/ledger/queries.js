@@ -50,7 +50,11 @@ export function deleteUnreferencedAccount({ db, businessId }, id) {
 }
 
 /** Selects the account's first close after `occurredAt`, or on or after `backdatedTo` if that is set. */
-function selectFollowingClose(businessId, accountId, { occurredAt, backdatedTo }) {
+function selectFollowingClose(
+  businessId,
+  accountId,
+  { occurredAt, backdatedTo },
+) {
   const selection = backdatedTo
     ? sql`business_date >= ${backdatedTo} ORDER BY business_date`
     : sql`occurred_at > ${occurredAt} ORDER BY occurred_at`;
@@ -69,7 +73,11 @@ export function findFollowingClose({ db, businessId }, accountId, timing) {
  * has counted the account since `timing`, the time at which the cash moved, that count included the
  * cash: the entry is then offset against the close, and the balance stays as it is.
  */
-export function postAccountEntry({ db, businessId, now }, entry, timing = entry) {
+export function postAccountEntry(
+  { db, businessId, now },
+  entry,
+  timing = entry,
+) {
   const insertEntry = sql`
     INSERT INTO account_entries (business_id, account_id, kind, source_id, amount_cents,
       occurred_at, business_date)`;
