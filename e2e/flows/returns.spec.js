@@ -33,7 +33,7 @@ test('a return as waste with its crate reduces the debt and the crates out', asy
   await pressButton(page, 'Back');
   await selectTab(page, 'Me');
   await pressButton(page, 'Crates');
-  await expect(getText(page, 'Plastic crate × 4 · ¥80.00')).toBeVisible();
+  await expect(getText(page, 'Plastic crate × 4')).toBeVisible();
   await selectTab(page, 'History');
   await expect(getText(page, '1 back')).toBeVisible();
 });

@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { useCrateBalancesQuery } from '../../api/crates';
-import { joinCaption } from '../../utils/formatNames';
-import { formatAmount } from '../../utils/formatNumbers';
 import { RowCard } from '../Card';
 import { CrateAvatar } from './CrateAvatar';
 import { CrateBalanceRow } from './CrateBalanceRow';
@@ -24,12 +22,7 @@ export function CounterpartyCrates({ counterpartyId }) {
               count: balance.count,
               context: balance.direction,
             })}
-            caption={joinCaption(
-              balance.crateTypeName,
-              t('crates.depositAmount', {
-                amount: formatAmount(balance.depositCents),
-              }),
-            )}
+            caption={balance.crateTypeName}
           />
         ))}
       </RowCard>

@@ -1,19 +1,49 @@
 import { useTranslation } from 'react-i18next';
+import { useCounterpartiesQuery } from '../../api/counterparties';
 import { useCapability } from '../../store/session';
+import { formatAmount } from '../../utils/formatNumbers';
 import { Chip } from '../Chips';
 import { ListRow } from '../lists/ListRow';
+import { showMessage } from '../overlays/Dialog';
+import { Caption } from '../Text';
 import { promptForCrateReturn } from './crateActions';
 
-/** A `ListRow` with the button that returns crates of `balance`. */
+/** A `ListRow` with the deposit of `balance` and the button that returns its crates. */
 export function CrateBalanceRow({ balance, ...rowProps }) {
   const { t } = useTranslation();
   const canReturn = useCapability('manageRecords');
+  const counterparties = useCounterpartiesQuery().data;
+
+  function startReturn() {
+    const counterparty = counterparties?.find(
+      ({ id }) => id === balance.counterpartyId,
+    );
+    return balance.direction === 'purchase' && counterparty?.linkedBusinessId
+      ? showMessage({
+          tone: 'info',
+          title: t('crates.linkedSellerTitle'),
+          message: t('crates.linkedSellerMessage', { name: counterparty.name }),
+        })
+      : promptForCrateReturn(balance);
+  }
+
   return (
-    <ListRow {...rowProps}>
+    <ListRow
+      badge={
+        <Caption>
+          {balance.depositCents > 0
+            ? t('crates.depositAmount', {
+                amount: formatAmount(balance.depositCents),
+              })
+            : t('crates.noDeposit')}
+        </Caption>
+      }
+      {...rowProps}
+    >
       {canReturn && (
         <Chip
           label={t('crates.return', { context: balance.direction })}
-          onPress={() => promptForCrateReturn(balance)}
+          onPress={startReturn}
         />
       )}
     </ListRow>

@@ -1,6 +1,7 @@
 import { isIncomingOrder } from '@dawnstall/domain/orders';
 import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../Badge';
 import { SyncBadge } from '../SyncBadge';
@@ -11,11 +12,15 @@ const BADGES = {
   partially_paid: { tone: 'warning' },
   paid: { tone: 'success', icon: Check },
   cancelled: { tone: 'neutral', icon: Ban },
+  replaced: { tone: 'neutral', icon: Pencil },
   to_confirm: { tone: 'warning' },
   disputed: { tone: 'error' },
 };
 
 function getDisplayStatus(order) {
+  if (order.replacedByOrderId) {
+    return 'replaced';
+  }
   if (order.link?.status === 'disputed') {
     return 'disputed';
   }

@@ -17,18 +17,14 @@ import {
 } from '../../components/lists/SearchField';
 import { useFuzzySearch } from '../../components/lists/useFuzzySearch';
 import { QueryView } from '../../components/QueryView';
-import { formatCounterpartyName, joinCaption } from '../../utils/formatNames';
-import { formatAmount } from '../../utils/formatNumbers';
+import { formatCounterpartyName } from '../../utils/formatNames';
 
 const renderBalance = balance => (
   <CrateBalanceRow
     balance={balance}
     leading={<CounterpartyAvatar counterparty={balance.counterparty} />}
     title={balance.name}
-    caption={joinCaption(
-      formatCrateCount(balance),
-      formatAmount(balance.depositCents),
-    )}
+    caption={formatCrateCount(balance)}
   />
 );
 

@@ -11,7 +11,7 @@ import { QueryView } from '../../components/QueryView';
 import { Caption, Text } from '../../components/Text';
 import { useBusiness } from '../../store/session';
 import { formatInstant } from '../../utils/formatDates';
-import { formatCounterpartyName, joinCaption } from '../../utils/formatNames';
+import { formatCounterpartyName } from '../../utils/formatNames';
 import { formatAmount } from '../../utils/formatNumbers';
 
 function MovementRow({ movement }) {
@@ -30,10 +30,12 @@ function MovementRow({ movement }) {
         )
       }
       title={formatCounterpartyName(movement.counterparty)}
-      caption={joinCaption(
-        formatInstant(movement.occurredAt, business, 'monthDayTime'),
-        movement.crateTypeName,
-      )}
+      caption={movement.crateTypeName}
+      badge={
+        <Caption>
+          {formatInstant(movement.occurredAt, business, 'monthDayTime')}
+        </Caption>
+      }
       onPress={() => navigation.navigate('OrderDetail', { orderId })}
     >
       <Text variant="name" color={isReturn ? 'success' : 'text'}>

@@ -3,6 +3,7 @@ import {
   createHttpBusiness,
   createHttpMember,
 } from '../../../server/test/support/http-businesses';
+import { createRecipientCounterparty } from '../../../server/test/support/http-linked-trades';
 import {
   buildDeposit,
   createCounterparty,
@@ -86,6 +87,19 @@ test('shows a clerk the balances without the return button', async () => {
 
   await openProfileMenuItem(clerk, 'Crates');
 
-  await screen.findByText('Plastic crate × 6 · ¥120.00');
+  await screen.findByText('Plastic crate × 6');
   expect(screen.queryByRole('button', { name: 'Take back' })).toBeNull();
+});
+
+test('leaves the return of its crates to a linked seller', async () => {
+  const seller = await createHttpBusiness({ name: 'Hillside Farm' });
+  const buyer = await createHttpBusiness();
+  const counterparty = await createRecipientCounterparty(seller, buyer);
+  const sale = await createWeighedSale(seller, { counterparty });
+  await buyer.post(`/orders/${sale.id}/confirm`);
+  await openProfileMenuItem(buyer, 'Crates');
+
+  await pressButton('Give back');
+
+  expect(await screen.findByText('The seller records this')).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Amount } from '../../components/Amount';
 import { Button } from '../../components/Button';
 import { Footer } from '../../components/layout/Screen';
+import { useKeyboardVisible } from '../../components/layout/useKeyboardVisible';
 import { DetailRow } from '../../components/lists/ListRow';
 import { ErrorNotice, Notice } from '../../components/Notice';
 import { Column } from '../../components/Stack';
@@ -36,13 +37,16 @@ export function CreditNoteFooter({
   submission,
 }) {
   const { t } = useTranslation();
+  const isKeyboardVisible = useKeyboardVisible();
   return (
     <Footer>
       {errorText ? (
         <Notice tone="error" message={errorText} />
       ) : (
         <>
-          <CreditEffect order={order} creditNote={creditNote} />
+          {!isKeyboardVisible && (
+            <CreditEffect order={order} creditNote={creditNote} />
+          )}
           <ErrorNotice error={submission.error} />
         </>
       )}

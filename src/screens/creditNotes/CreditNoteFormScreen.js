@@ -93,6 +93,7 @@ function CreditNoteForm({ latestOrder }) {
         ))}
         <TextField
           name="note"
+          maxLength={MAX_NOTE_LENGTH}
           label={t('creditNotes.note')}
           placeholder={t('common.optional')}
           hint={isSharedOrder(order) && t('creditNotes.sharedHint')}

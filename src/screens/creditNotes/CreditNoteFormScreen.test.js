@@ -48,7 +48,7 @@ test('shows the credit beyond the amount due as a prepayment', async () => {
   await addCredit('50', 'Allowance');
 
   expect(await screen.findByRole('status')).toHaveTextContent(
-    /Then due on this order¥0.00Kept as their prepayment¥20.00/,
+    /Then due on this order¥0.00To their prepayment¥20.00/,
   );
 });
 

@@ -82,10 +82,12 @@ function OrderCounterpartyBar({ order }) {
 
 function PendingActionNotice({ order }) {
   const { t } = useTranslation();
-  return order.needsStockRemoval && !order.cancelledAt ? (
+  return order.needsStockRemoval &&
+    (!order.cancelledAt || order.replacedByOrderId) ? (
     <Notice
       tone="warning"
-      message={t('orderDetail.returnedStock', {
+      message={t('orderDetail.stockToRemove', {
+        context: order.replacedByOrderId && 'replaced',
         name: order.counterparty.name,
       })}
     />

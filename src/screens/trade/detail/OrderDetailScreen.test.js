@@ -5,13 +5,12 @@ import {
   getOrder,
   getStock,
 } from '../../../../server/test/support/trades';
+import { openOrderDetail } from '../../../../test/openOrderDetail';
 import { createStall } from '../../../../test/orderForms';
 import {
   pressButton,
   pressKeys,
-  renderApp,
   selectOption,
-  selectTab,
 } from '../../../../test/renderApp';
 
 /** Creates an order of 200.00. */
@@ -27,11 +26,8 @@ async function createOrder(options) {
   return { ...stall, order };
 }
 
-async function openOrder({ services, order }) {
-  await renderApp(services);
-  await selectTab('Trade');
-  await selectTab(order.direction === 'sale' ? 'Sales' : 'Purchases');
-  await pressButton(new RegExp(order.number));
+function openOrder({ business, order }) {
+  return openOrderDetail(business, order);
 }
 
 async function recordPayment(amountText, method = 'Cash') {

@@ -4,14 +4,17 @@ import {
 } from '@dawnstall/domain/orders';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import {
   canCollectOrder,
   CollectButton,
 } from '../../../components/collections/CollectButton';
-import { ButtonRow, Footer } from '../../../components/layout/Screen';
+import { Footer } from '../../../components/layout/Screen';
 import { showError } from '../../../components/overlays/Dialog';
+import { Row } from '../../../components/Stack';
 import { useAsyncAction } from '../../../components/useAsyncAction';
+import { spacing } from '../../../theme';
 import {
   promptToConfirmOrder,
   promptToDisputeOrder,
@@ -69,12 +72,26 @@ export function OrderFooter({ order }) {
   const actions = useFooterActions(order);
   return (
     <Footer>
-      <ButtonRow>
-        {canCollectOrder(order) && <CollectButton order={order} />}
+      <Row>
+        {canCollectOrder(order) && (
+          <View style={styles.flexible}>
+            <CollectButton order={order} />
+          </View>
+        )}
         {actions.map(action => (
-          <AsyncButton key={action.label} {...action} />
+          <AsyncButton
+            key={action.label}
+            style={[styles.flexible, styles.compact]}
+            {...action}
+          />
         ))}
-      </ButtonRow>
+      </Row>
     </Footer>
   );
 }
+
+// Each button's width follows its label, because equal widths wrap the longer label at 320 wide.
+const styles = StyleSheet.create({
+  flexible: { flexGrow: 1, flexShrink: 1 },
+  compact: { paddingHorizontal: spacing.xs },
+});
