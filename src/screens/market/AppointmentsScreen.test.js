@@ -9,7 +9,10 @@ import {
   reviewAppointment,
   setMarketOutcome,
 } from '../../../server/test/support/http-appointments';
-import { createHttpBusiness } from '../../../server/test/support/http-businesses';
+import {
+  createHttpBusiness,
+  createHttpMember,
+} from '../../../server/test/support/http-businesses';
 import { listAllItems } from '../../../server/test/support/requests';
 import { PHOTO_PATH } from '../../../test/fakeServices';
 import { openProfileMenuItem } from '../../../test/openProfileMenuItem';
@@ -42,6 +45,19 @@ test('shows the reason for a rejection', async () => {
   });
 
   expect(screen.getByText('The stamp is missing')).toBeOnTheScreen();
+});
+
+test("lets a clerk cancel the owner's appointment", async () => {
+  const business = await createHttpBusiness();
+  await createHttpAppointment(business, readFileSync(PHOTO_PATH));
+  const clerk = await createHttpMember(business, 'clerk');
+  await openProfileMenuItem(clerk, 'Market services');
+  await pressButton(/^鲁V·12345/);
+
+  await pressButton('Cancel appointment');
+  await pressButton('Yes, cancel');
+
+  expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
 });
 
 test('draws the pass of an approved appointment', async () => {

@@ -10,11 +10,7 @@ import { showToast } from '../../components/overlays/Toast';
 import { Column } from '../../components/Stack';
 import { Caption } from '../../components/Text';
 import { useAsyncAction } from '../../components/useAsyncAction';
-import {
-  useBusiness,
-  useCapability,
-  useSessionStore,
-} from '../../store/session';
+import { useBusiness } from '../../store/session';
 import { formatInstant } from '../../utils/formatDates';
 import { formatPlate } from './formatAppointments';
 import { useBookingCalendar } from './useBookingCalendar';
@@ -23,10 +19,6 @@ export function CancellationControls({ appointment }) {
   const { t } = useTranslation();
   const business = useBusiness();
   const { now } = useBookingCalendar();
-  const isCreator = useSessionStore(
-    state => state.user?.id === appointment.createdBy,
-  );
-  const isPermitted = useCapability('manageRecords') || isCreator;
   const deadline = calculateCancellationDeadline(appointment);
 
   async function confirmAndCancel() {
@@ -47,7 +39,7 @@ export function CancellationControls({ appointment }) {
 
   const cancellation = useAsyncAction(confirmAndCancel, { onError: showError });
   if (
-    !isPermitted ||
+    business.isReadOnly ||
     !isAppointmentOpen(appointment) ||
     appointment.endsAt <= now
   ) {

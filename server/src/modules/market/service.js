@@ -3,7 +3,6 @@ import {
   assertCancellable,
   calculateSlotPeriod,
 } from '@dawnstall/domain/appointments';
-import { assertCapability } from '../../authorization.js';
 import { getUtcOffsetMinutes } from '../../business-time.js';
 import {
   createIdempotently,
@@ -81,9 +80,6 @@ export async function cancelAppointment(context, id) {
     context,
     async transaction => {
       const appointment = await getAppointment(transaction, id);
-      if (appointment.createdBy !== transaction.userId) {
-        assertCapability(transaction, 'manageRecords');
-      }
       if (appointment.status === 'cancelled') {
         return appointment;
       }
