@@ -1,13 +1,14 @@
 import { z } from 'zod';
-import { createTextSchema, isPrintableText } from '../http/schemas.js';
+import { isPrintableText } from '../http/schemas.js';
 import { callGateway } from './signed-request.js';
+import { createProviderTextSchema } from './text-schema.js';
 
 const MAX_MESSAGE_LENGTH = 200;
 const MAX_PAYMENT_URL_LENGTH = 512;
 
 export const collectionResultSchema = z.object({
   status: z.enum(['pending', 'succeeded', 'failed']),
-  message: createTextSchema(MAX_MESSAGE_LENGTH).nullish(),
+  message: createProviderTextSchema(MAX_MESSAGE_LENGTH).nullish(),
 });
 
 const replySchema = collectionResultSchema.extend({

@@ -24,10 +24,19 @@ export async function postSignedRequest(
   return responseText;
 }
 
+/** The message of a `SyntaxError` quotes the text, which may hold bank or identity numbers. */
+function parseReply(url, responseText) {
+  try {
+    return JSON.parse(responseText);
+  } catch {
+    throw new Error(`gateway (${url.host}) answered with invalid JSON`);
+  }
+}
+
 /** Posts `payload` to `path` under `gateway.url`, and parses the JSON reply with `replySchema`. */
 export async function callGateway(gateway, { path, payload, replySchema }) {
   const url = new URL(gateway.url);
   url.pathname = url.pathname.replace(/\/$/, '') + path;
   const responseText = await postSignedRequest({ ...gateway, url }, payload);
-  return replySchema.parse(JSON.parse(responseText));
+  return replySchema.parse(parseReply(url, responseText));
 }

@@ -76,6 +76,18 @@ test.each([
   expect(await requestCollection()).toEqual(reply);
 });
 
+test('accepts a reply with an empty message', async () => {
+  const { requestCollection } = await startProvider({
+    status: 'pending',
+    message: '',
+  });
+
+  expect(await requestCollection()).toEqual({
+    status: 'pending',
+    message: null,
+  });
+});
+
 test.each([
   ['an unknown status', { status: 'paid' }, {}, /status/],
   [

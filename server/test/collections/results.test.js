@@ -42,6 +42,22 @@ describe('webhook', () => {
     await assertLedgerInvariants(business);
   });
 
+  test.each([
+    ['is empty', ''],
+    ['has a line break', 'Paid.\r\nThank you.'],
+    ['has 201 characters', '成'.repeat(201)],
+  ])('books a success whose message %s', async (_description, message) => {
+    const { business, order, collection } = await createPendingCollection();
+
+    await business.app.sendWebhook('bankCollection', '/hooks/collection', {
+      providerRef: collection.providerRef,
+      status: 'succeeded',
+      message,
+    });
+
+    expect((await getOrder(business, order.id)).status).toBe('paid');
+  });
+
   test('credits once for three successes and then a failure', async () => {
     const { business, collection } = await createPendingCollection();
     const sendResult = status =>

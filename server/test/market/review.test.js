@@ -48,6 +48,12 @@ test.each([
   });
 });
 
+test('truncates a note to 500 characters', async () => {
+  await sendEvent({ reviewNote: '🥬'.repeat(501) });
+
+  expect((await reloadAppointment()).reviewNote).toBe('🥬'.repeat(500));
+});
+
 test('notifies once for concurrent repeats of an event', async () => {
   expect(await listStatuses([sendEvent(), sendEvent()])).toEqual([200, 200]);
 

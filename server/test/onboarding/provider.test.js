@@ -57,3 +57,9 @@ test.each([
 test('rejects after timeoutMs', async () => {
   await expect(submitToGateway(() => {}, 50)).rejects.toThrow(/timeout/);
 });
+
+test('omits a reply that is not JSON from the error message', async () => {
+  await expect(
+    submitToGateway(response => response.end('ID 370783198001010016')),
+  ).rejects.toThrow(/^gateway \([\d.:]+\) answered with invalid JSON$/);
+});

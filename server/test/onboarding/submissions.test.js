@@ -228,6 +228,11 @@ describe('review webhook', () => {
       '400 invalid_input',
     ],
     [
+      'a rejection with a blank rejectReason',
+      { status: 'rejected', rejectReason: ' ' },
+      '400 invalid_input',
+    ],
+    [
       'an unknown submissionId',
       { submissionId: randomUUID() },
       '404 not_found',
@@ -238,6 +243,14 @@ describe('review webhook', () => {
     expect(
       describeRefusal(await business.sendReview('approved', overrides)),
     ).toBe(expectedRefusal);
+  });
+
+  test('applies a rejection whose reason exceeds 500 characters', async () => {
+    const business = await createSubmittedApplicant();
+
+    await business.sendReview('rejected', { rejectReason: '误'.repeat(501) });
+
+    expect((await getOnboarding(business)).rejectReason).toBe('误'.repeat(500));
   });
 
   test('needs a signature', async () => {

@@ -19,7 +19,11 @@ import {
   qtyInputSchema,
   qtySchema,
 } from '../../http/schemas.js';
+import { createProviderTextSchema } from '../../providers/text-schema.js';
 import { imageUrlSchema } from '../uploads/schemas.js';
+
+const MAX_NOTE_LENGTH = 500;
+const MAX_PASS_CODE_LENGTH = 128;
 
 export const appointmentInputSchema = z
   .object({
@@ -54,7 +58,6 @@ export const appointmentSchema = z
     reviewNote: z.string().nullable(),
     passCode: z.string().nullable(),
     isDeliveryPending: z.boolean(),
-    createdBy: idSchema,
     createdAt: z.iso.datetime(),
     statusChangedAt: z.iso.datetime(),
   })
@@ -70,19 +73,13 @@ export const marketSchema = z
   .object({ isAvailable: z.boolean(), displayName: z.string().nullable() })
   .openapi('Market');
 
-// A reviewer's note may be blank or have line breaks, and neither must cause the review to be refused.
-const reviewNoteSchema = z
-  .string()
-  .transform(text => text.replace(/\s+/g, ' ').trim() || null)
-  .pipe(createTextSchema(500).nullable());
-
 export const marketEventSchema = z
   .object({
     reference: idSchema,
     sequence: z.int().min(1),
     status: z.enum(REVIEW_STATUSES),
-    reviewNote: reviewNoteSchema.nullish(),
-    passCode: createTextSchema(128).nullish(),
+    reviewNote: createProviderTextSchema(MAX_NOTE_LENGTH).nullish(),
+    passCode: createTextSchema(MAX_PASS_CODE_LENGTH).nullish(),
   })
   .refine(event => event.status !== 'approved' || event.passCode, {
     path: ['passCode'],

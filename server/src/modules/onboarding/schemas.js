@@ -17,6 +17,7 @@ import {
   nameSchema,
   phoneInputSchema,
 } from '../../http/schemas.js';
+import { createProviderTextSchema } from '../../providers/text-schema.js';
 import { imageUrlSchema } from '../uploads/schemas.js';
 
 const MAX_NUMBER_LENGTH = 64;
@@ -136,10 +137,10 @@ export const reviewSchema = z
     }),
     reviewBaseSchema.extend({
       status: z.literal('rejected'),
-      rejectReason: z
-        .string()
-        .overwrite(text => text.replace(/\s+/g, ' '))
-        .pipe(createTextSchema(MAX_REASON_LENGTH)),
+      rejectReason: createProviderTextSchema(MAX_REASON_LENGTH).refine(
+        Boolean,
+        'expected non-blank text',
+      ),
       rejectedSteps: stepsSchema.optional(),
     }),
   ])
