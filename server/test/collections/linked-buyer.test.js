@@ -125,3 +125,12 @@ test('pays the seller when the link ends while the collection is pending', async
 
   expect((await getOrder(seller, order.id)).status).toBe('paid');
 });
+
+test("releases the buyer's reservation when the seller deletes its account", async () => {
+  const { seller, recipient, order } = await createPairWithBankLink();
+  await createCollection(seller, order);
+
+  await seller.user.delete('/profile');
+
+  expect((await getOrder(recipient, order.id)).reservedCents).toBe(0);
+});

@@ -10,6 +10,7 @@ import {
   createInvitation,
   postInvitation,
 } from '../support/members.js';
+import { setPlanStatus, upgradeBusiness } from '../support/plans.js';
 import { generatePhone } from '../support/requests.js';
 
 async function createInvitedUser(overrides) {
@@ -138,4 +139,18 @@ test('lets a removed member join again', async () => {
   await addMember(business, clerk.user, { phone: clerk.user.phone });
 
   expect((await clerk.get('/products')).status).toBe(200);
+});
+
+test('joins as read-only when the plan expired after the invitation', async () => {
+  const { business, user, id } = await createInvitedUser();
+  await upgradeBusiness(business);
+  await createTestMember(business, 'clerk');
+  business.app.clock.setInstant('2027-01-08T21:00Z');
+  await setPlanStatus(business, 'expired');
+
+  const { body } = await user.post(`/invitations/${id}/accept`);
+
+  expect(body).toMatchObject({
+    businesses: [{ id: business.id, isReadOnly: true }],
+  });
 });

@@ -7,6 +7,13 @@ export function findLink({ db, businessId }, counterpartyId) {
     WHERE business_id = ${businessId} AND counterparty_id = ${counterpartyId}`);
 }
 
+/** Lists the links of the business that `userId` owns. */
+export function listOwnedBusinessLinks({ db, userId }) {
+  return db.queryRows(sql`
+    SELECT business_id, counterparty_id FROM active_counterparty_links
+    WHERE business_id = (SELECT id FROM businesses WHERE owner_id = ${userId})`);
+}
+
 /** Stores both sides. It replaces a link to a business that has closed. */
 export async function insertLink({ db, businessId, now }, link) {
   const { id, counterpartyId, linkedBusinessId, linkedCounterpartyId } = link;

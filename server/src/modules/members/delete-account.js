@@ -3,10 +3,24 @@ import { runBusinessTransaction } from '../../db/transactions.js';
 import { eraseUser, lockCurrentUser } from '../auth/users.js';
 import { closeBusiness } from '../businesses/service.js';
 import { eraseCounterpartyPhones } from '../counterparties/erasure-queries.js';
+import { listOwnedBusinessLinks } from '../links/counterparty-queries.js';
 import { eraseOnboarding } from '../onboarding/service.js';
 import { deleteBankLink } from '../payment-collections/bank-link-queries.js';
+import { unlinkCounterparty } from '../trades/manage-links.js';
 import { eraseMembers, listActiveMembers, listMemberships } from './queries.js';
 import { saveMember } from './service.js';
+
+/**
+ * Fails the pending payments in the linked ledgers, which nothing could complete afterwards. Each
+ * link has a transaction of its own, because its two business locks must be taken in id order.
+ */
+async function unlinkOwnedBusiness(context) {
+  for (const { businessId, counterpartyId } of await listOwnedBusinessLinks(
+    context,
+  )) {
+    await unlinkCounterparty({ ...context, businessId }, counterpartyId);
+  }
+}
 
 async function closeOwnedBusiness(transaction) {
   for (const member of await listActiveMembers(transaction)) {
@@ -27,8 +41,9 @@ async function eraseMembership(transaction, member) {
 }
 
 /** Erases the user's personal data, ends their memberships and closes the business that they own. */
-export function deleteAccount(context) {
-  return context.db.runTransaction(async db => {
+export async function deleteAccount(context) {
+  await unlinkOwnedBusiness(context);
+  await context.db.runTransaction(async db => {
     const userContext = { ...context, db };
     const user = await lockCurrentUser(userContext);
     for (const member of await listMemberships(userContext, user.phone)) {

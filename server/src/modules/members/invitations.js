@@ -7,16 +7,13 @@ import { findMembership } from './queries.js';
 import { getMember, saveMember } from './service.js';
 
 /** Moves an open invitation to `status`. Repeating the same answer changes nothing. */
-async function applyAnswer(transaction, id, status) {
+async function applyAnswer(transaction, id, { status, userId }) {
   const member = await getMember(transaction, id);
   if (member.status === 'invited') {
     await saveMember(transaction, {
       ...member,
       status,
-      ...(status === 'active' && {
-        userId: transaction.userId,
-        joinedAt: transaction.now,
-      }),
+      ...(status === 'active' && { userId, joinedAt: transaction.now }),
     });
   } else if (member.status !== status) {
     throw new RuleError(
@@ -24,20 +21,23 @@ async function applyAnswer(transaction, id, status) {
       `member (${id}) has status (${member.status})`,
     );
   }
-  return readProfile(transaction);
 }
 
 function answerInvitation(context, id, status) {
   return context.db.runTransaction(async db => {
-    const { phone } = await lockCurrentUser({ ...context, db });
+    const userContext = { ...context, db };
+    const { id: userId, phone } = await lockCurrentUser(userContext);
     const { businessId } = requireRecord(
-      await findMembership({ db }, { id, phone }),
+      await findMembership(userContext, { id, phone }),
       'invitation',
       id,
     );
-    return runBusinessTransaction({ ...context, db, businessId }, transaction =>
-      applyAnswer(transaction, id, status),
+    // The invitee is not a member yet, so the read-only check for `userId` must not apply.
+    await runBusinessTransaction(
+      { ...userContext, businessId, userId: null },
+      transaction => applyAnswer(transaction, id, { status, userId }),
     );
+    return readProfile(userContext);
   });
 }
 
