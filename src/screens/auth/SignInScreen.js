@@ -23,12 +23,12 @@ import { ErrorNotice, Notice } from '../../components/Notice';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useAsyncAction } from '../../components/useAsyncAction';
+import { useRemainingSeconds } from '../../components/useRemainingSeconds';
 import { useSessionStore } from '../../store/session';
 import { colors, spacing } from '../../theme';
 import { formatPhone } from '../../utils/formatNames';
 import { LegalNotice } from './LegalNotice';
 import { SignInBanner } from './SignInBanner';
-import { useCountdown } from './useCountdown';
 
 function parseAuthCode(text) {
   const code = text.normalize('NFKC').replace(/\D/g, '');
@@ -61,7 +61,8 @@ export function SignInScreen() {
   const paddingBottom = useBottomInset() + spacing.lg;
   const codeInputRef = useRef(null);
   const [recipientPhone, setRecipientPhone] = useState(null);
-  const { remainingSeconds, startCountdown } = useCountdown();
+  const [resendTimeMs, setResendTimeMs] = useState(0);
+  const remainingSeconds = useRemainingSeconds(resendTimeMs);
   const form = useForm({
     initialValues: { phone: '', code: '' },
     schema: signInSchema,
@@ -76,7 +77,7 @@ export function SignInScreen() {
     if (phone) {
       await sendAuthCode(phone);
       setRecipientPhone(phone);
-      startCountdown(AUTH_CODE_RESEND_SECONDS);
+      setResendTimeMs(Date.now() + AUTH_CODE_RESEND_SECONDS * 1000);
       codeInputRef.current?.focus();
     }
   });

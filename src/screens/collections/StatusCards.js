@@ -1,6 +1,5 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Share2 from 'lucide-react-native/icons/share-2';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, useWindowDimensions } from 'react-native';
 import { Amount } from '../../components/Amount';
@@ -14,6 +13,7 @@ import { QrCode } from '../../components/QrCode';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useAsyncAction } from '../../components/useAsyncAction';
+import { useRemainingSeconds } from '../../components/useRemainingSeconds';
 import { useServices } from '../../services/ServicesContext';
 import { useBusiness } from '../../store/session';
 import { sizes, spacing } from '../../theme';
@@ -22,15 +22,6 @@ import { formatChannelName } from './ChannelRow';
 import { getOutcome } from './outcomes';
 
 const QR_CODE_HEIGHT_FRACTION = 0.3;
-
-function useRemainingSeconds(endTimeMs) {
-  const [nowMs, setNowMs] = useState(Date.now);
-  useEffect(() => {
-    const interval = setInterval(() => setNowMs(Date.now()), 1000);
-    return () => clearInterval(interval);
-  }, []);
-  return Math.max(0, Math.floor((endTimeMs - nowMs) / 1000));
-}
 
 function formatCountdown(seconds) {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;

@@ -1,4 +1,4 @@
-import { deleteExpiredAuthRows } from './purge-queries.js';
+import { deleteExpiredAuthRows } from './queries.js';
 
 export const authPurgeJob = {
   name: 'auth-purge',

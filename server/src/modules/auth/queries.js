@@ -67,3 +67,28 @@ export async function updateSessionExpiry({ db }, tokenHash, expiresAt) {
 export async function deleteSession({ db }, tokenHash) {
   await db.queryRows(sql`DELETE FROM sessions WHERE token_hash = ${tokenHash}`);
 }
+
+export function lockUser({ db }, id) {
+  return db.queryRow(sql`
+    SELECT id, phone FROM users WHERE id = ${id} AND deleted_at IS NULL FOR NO KEY UPDATE`);
+}
+
+/** Deletes the user's sessions, sign-in code and phone. The row stays, because records refer to it. */
+export async function eraseUser({ db, clock }, { id, phone }) {
+  await db.queryRows(sql`
+    WITH deleted_sessions AS (DELETE FROM sessions WHERE user_id = ${id}),
+      deleted_codes AS (DELETE FROM auth_codes WHERE phone = ${phone})
+    UPDATE users SET phone = NULL, deleted_at = ${clock.getInstant()} WHERE id = ${id}`);
+}
+
+/** A code is kept for an hour, which is longer than both its lifetime and the resend interval. */
+export async function deleteExpiredAuthRows({ db, clock }) {
+  const now = clock.getInstant();
+  await db.queryRows(
+    sql`DELETE FROM auth_codes WHERE created_at < ${now}::timestamptz - interval '1 hour'`,
+  );
+  await db.queryRows(sql`DELETE FROM sessions WHERE expires_at <= ${now}`);
+  await db.queryRows(
+    sql`DELETE FROM rate_limits WHERE expire < ${Date.parse(now)}`,
+  );
+}

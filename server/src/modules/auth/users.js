@@ -1,7 +1,7 @@
 import { ApiError } from '../../errors.js';
-import { lockUser } from './user-queries.js';
+import { lockUser } from './queries.js';
 
-export { eraseUser } from './user-queries.js';
+export { eraseUser } from './queries.js';
 
 /**
  * Locks and returns the user, so that no membership is added during the account's deletion. This

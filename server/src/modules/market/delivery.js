@@ -2,6 +2,7 @@
 import { addMilliseconds } from '@dawnstall/domain/dates';
 import { pick } from 'es-toolkit';
 import { runBusinessTransaction } from '../../db/transactions.js';
+import { createRetryJob } from '../../jobs/retry-job.js';
 import {
   callProvider,
   ProviderUnavailableError,
@@ -67,20 +68,10 @@ export async function attemptDelivery(context, reference) {
   }
 }
 
-export const appointmentDeliveryJob = {
-  name: 'deliverAppointments',
+export const appointmentDeliveryJob = createRetryJob({
+  name: 'appointment-delivery',
   intervalMs: RETRY_DELAY_MS / 2,
-  async run(context, signal) {
-    const now = context.clock.getInstant();
-    while (!signal.aborted) {
-      const delivery = await queries.claimDueDelivery(context, {
-        now,
-        nextDeliveryAt: calculateNextDeliveryAt(context),
-      });
-      if (!delivery) {
-        return;
-      }
-      await attemptDelivery(context, delivery.reference);
-    }
-  },
-};
+  retryDelayMs: RETRY_DELAY_MS,
+  claimDueItem: queries.claimDueDelivery,
+  processItem: (context, { reference }) => attemptDelivery(context, reference),
+});

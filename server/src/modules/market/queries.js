@@ -2,7 +2,7 @@ import sql, { empty } from 'sql-template-tag';
 
 const APPOINTMENT_COLUMNS = sql`id, reference, date, slot, starts_at, ends_at, plate, produce,
   weight_kg, cert_url, origin_url, status, provider_ref, review_note, pass_code,
-  next_delivery_at IS NOT NULL AS is_delivery_pending, created_by, created_at, status_changed_at`;
+  next_delivery_at IS NOT NULL AS is_delivery_pending, created_at, status_changed_at`;
 
 export function insertAppointment(
   { db, businessId, userId, now },
@@ -67,10 +67,10 @@ export function findDelivery({ db }, reference) {
     FROM entry_appointments WHERE reference = ${reference}`);
 }
 
-/** Postpones the delivery that has been due the longest to `nextDeliveryAt`, and returns it. */
-export function claimDueDelivery({ db }, { now, nextDeliveryAt }) {
+/** Postpones the delivery that has been due the longest to `retryAt`, and returns it. */
+export function claimDueDelivery({ db }, { now, retryAt }) {
   return db.queryRow(sql`
-    UPDATE entry_appointments SET next_delivery_at = ${nextDeliveryAt}
+    UPDATE entry_appointments SET next_delivery_at = ${retryAt}
     WHERE reference = (
       SELECT reference FROM entry_appointments WHERE next_delivery_at <= ${now}
       ORDER BY next_delivery_at LIMIT 1 FOR UPDATE SKIP LOCKED)

@@ -52,10 +52,10 @@ export function findSubmission({ db }, submissionId) {
     WHERE submission_id = ${submissionId} AND status = 'submitted'`);
 }
 
-/** Postpones one due delivery to `nextDeliveryAt`, so that no other process takes it. */
-export function claimDueDelivery({ db }, { now, nextDeliveryAt }) {
+/** Postpones one due delivery to `retryAt`, so that no other process takes it. */
+export function claimDueDelivery({ db }, { now, retryAt }) {
   return db.queryRow(sql`
-    UPDATE onboardings SET next_delivery_at = ${nextDeliveryAt}
+    UPDATE onboardings SET next_delivery_at = ${retryAt}
     WHERE business_id = (
       SELECT business_id FROM onboardings WHERE next_delivery_at <= ${now}
       ORDER BY next_delivery_at LIMIT 1 FOR NO KEY UPDATE SKIP LOCKED

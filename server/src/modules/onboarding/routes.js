@@ -1,3 +1,4 @@
+import { createSensitiveRoute } from '../../http/sensitive-route.js';
 import {
   applicationChangesSchema,
   applicationSchema,
@@ -7,18 +8,6 @@ import {
 } from './schemas.js';
 import { getApplication, getOnboarding, updateApplication } from './service.js';
 import { applyReview, submitOnboarding } from './submissions.js';
-
-/** Restricts `route` to the owner, and keeps its response out of the phone's HTTP cache. */
-function createSensitiveRoute(route) {
-  return {
-    ...route,
-    access: 'manageBusiness',
-    handle(context, { body, honoContext }) {
-      honoContext.header('Cache-Control', 'no-store');
-      return route.handle(context, body);
-    },
-  };
-}
 
 export const onboardingRoutes = [
   createSensitiveRoute({
@@ -44,7 +33,7 @@ export const onboardingRoutes = [
     summary: 'Save sections and documents of a draft or rejected application',
     body: applicationChangesSchema,
     response: applicationSchema,
-    handle: updateApplication,
+    handle: (context, { body }) => updateApplication(context, body),
   }),
   createSensitiveRoute({
     method: 'post',
@@ -54,7 +43,7 @@ export const onboardingRoutes = [
     body: submissionInputSchema,
     response: onboardingSchema,
     status: 201,
-    handle: submitOnboarding,
+    handle: (context, { body }) => submitOnboarding(context, body),
   }),
   {
     method: 'post',

@@ -12,6 +12,7 @@ import {
   runBusinessTransaction,
 } from '../../db/transactions.js';
 import { requireRecord } from '../../errors.js';
+import { createRetryJob } from '../../jobs/retry-job.js';
 import { requireProvider } from '../../providers/availability.js';
 import { createNotification } from '../notifications/service.js';
 import { readImageFile } from '../uploads/image-files.js';
@@ -124,21 +125,11 @@ export async function applyReview(context, review) {
   );
 }
 
-export const onboardingDeliveryJob = {
+export const onboardingDeliveryJob = createRetryJob({
   name: 'onboarding-delivery',
-  intervalMs: RETRY_DELAY_MS,
-  async run(context, signal) {
-    const now = context.clock.getInstant();
-    const nextDeliveryAt = addMilliseconds(now, RETRY_DELAY_MS);
-    while (!signal.aborted) {
-      const delivery = await queries.claimDueDelivery(context, {
-        now,
-        nextDeliveryAt,
-      });
-      if (!delivery) {
-        return;
-      }
-      await deliverSubmission({ ...context, businessId: delivery.businessId });
-    }
-  },
-};
+  intervalMs: RETRY_DELAY_MS / 2,
+  retryDelayMs: RETRY_DELAY_MS,
+  claimDueItem: queries.claimDueDelivery,
+  processItem: (context, { businessId }) =>
+    deliverSubmission({ ...context, businessId }),
+});

@@ -106,7 +106,7 @@ export async function withdrawCollection(context, id) {
 }
 
 export const collectionExpiryJob = {
-  name: 'collectionExpiry',
+  name: 'collection-expiry',
   intervalMs: 10_000,
   async run(context, signal) {
     const collections = await listOverdueCollections(

@@ -1,5 +1,6 @@
 import { createPageSchema } from '../../http/pagination.js';
 import { idParamsSchema } from '../../http/schemas.js';
+import { createSensitiveRoute } from '../../http/sensitive-route.js';
 import {
   getBankLink,
   linkBankAccount,
@@ -25,31 +26,23 @@ import {
 } from './service.js';
 
 export const collectionRoutes = [
-  {
+  createSensitiveRoute({
     method: 'get',
     path: '/bank-link',
     operationId: 'getBankLink',
     summary: 'Read the linked bank account, with its number masked',
-    access: 'manageBusiness',
     response: bankLinkSchema,
-    handle(context, { honoContext }) {
-      honoContext.header('Cache-Control', 'no-store');
-      return getBankLink(context);
-    },
-  },
-  {
+    handle: getBankLink,
+  }),
+  createSensitiveRoute({
     method: 'post',
     path: '/bank-link',
     operationId: 'linkBankAccount',
     summary: 'Link a bank account, replacing any earlier one',
-    access: 'manageBusiness',
     body: bankAccountInputSchema,
     response: bankLinkSchema,
-    handle(context, { body, honoContext }) {
-      honoContext.header('Cache-Control', 'no-store');
-      return linkBankAccount(context, body);
-    },
-  },
+    handle: (context, { body }) => linkBankAccount(context, body),
+  }),
   {
     method: 'delete',
     path: '/bank-link',

@@ -1,9 +1,9 @@
 // Applies what a store reports about a subscription: from a receipt, a notification or a poll.
-import { addMilliseconds } from '@dawnstall/domain/dates';
 import { RuleError } from '@dawnstall/domain/errors';
 import { runBusinessTransaction } from '../../db/transactions.js';
 import { ApiError } from '../../errors.js';
 import { idSchema } from '../../http/schemas.js';
+import { createRetryJob } from '../../jobs/retry-job.js';
 import { InvalidReceiptError } from '../../providers/stores/errors.js';
 import { publishEvent } from '../../realtime/events.js';
 import {
@@ -19,8 +19,6 @@ import {
   stopSubscriptionChecks,
 } from '../subscriptions/service.js';
 import { getPlan } from './service.js';
-
-const CHECK_RETRY_DELAY_MS = 5 * 60_000;
 
 function getVerifier({ providers }, store) {
   const verifier = providers.storeVerifiers?.[store];
@@ -138,20 +136,10 @@ export async function checkSubscription(context, subscription) {
   }
 }
 
-async function checkDueSubscriptions(context, signal) {
-  const now = context.clock.getInstant();
-  const claim = { now, retryAt: addMilliseconds(now, CHECK_RETRY_DELAY_MS) };
-  while (!signal.aborted) {
-    const subscription = await claimDueSubscription(context, claim);
-    if (!subscription) {
-      return;
-    }
-    await checkSubscription(context, subscription);
-  }
-}
-
-export const subscriptionCheckJob = {
+export const subscriptionCheckJob = createRetryJob({
   name: 'subscription-check',
   intervalMs: 60_000,
-  run: checkDueSubscriptions,
-};
+  retryDelayMs: 5 * 60_000,
+  claimDueItem: claimDueSubscription,
+  processItem: checkSubscription,
+});
