@@ -18,6 +18,7 @@ import {
   selectTab,
 } from '../support/app.js';
 import { expect, test } from '../support/fixtures.js';
+import { simulateUnconfiguredProviders } from '../support/providers.js';
 
 async function openOrderPicker(page, business) {
   await openApp(page, business);
@@ -122,4 +123,18 @@ test('a collection needs a connection', async ({ page, business }) => {
   await pressButton(page, /^Golden Wok/);
 
   await expect(getText(page, /^Bank payments need a connection/)).toBeVisible();
+});
+
+test('a server without providers offers no collection', async ({
+  page,
+  business,
+}) => {
+  await simulateUnconfiguredProviders(page);
+  await openApp(page, business);
+  await selectTab(page, 'Me');
+
+  await pressButton(page, 'Bank collection');
+
+  await expect(getText(page, 'Bank collection is unavailable')).toBeVisible();
+  await expect(getText(page, 'Pick a trade')).toBeHidden();
 });

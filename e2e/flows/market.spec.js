@@ -18,7 +18,7 @@ import { createTranslator } from '../support/screenshots.js';
 
 const t = await createTranslator('en');
 
-test('submits an appointment only once the origin proof is added', async ({
+test('acceptance 8: submits an appointment only once the origin proof is added', async ({
   page,
   business,
 }) => {

@@ -11,7 +11,7 @@ import { createTranslator } from '../support/screenshots.js';
 
 const t = await createTranslator('en');
 
-test('acceptance check 11: shows the rejection reason and allows resubmission', async ({
+test('acceptance 11: shows the rejection reason and allows resubmission', async ({
   page,
   business,
 }) => {

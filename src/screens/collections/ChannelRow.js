@@ -18,6 +18,10 @@ export function formatChannelName({ channel, providerName }) {
   return providerName ?? translate(`collections.channels.${channel}`);
 }
 
+export function isChannelAvailable({ state }) {
+  return state !== 'unavailable';
+}
+
 export function getSetupRouteName({ channel, state }) {
   if (channel === 'acquirer') {
     return 'Onboarding';
@@ -31,7 +35,7 @@ export function ChannelRow({ option }) {
   const navigation = useNavigation();
   const isOwner = useCapability('manageBusiness');
   const { channel, state } = option;
-  const canOpen = isOwner && state !== 'unavailable';
+  const canOpen = isOwner && isChannelAvailable(option);
   return (
     <ListRow
       leading={<PaymentMethodAvatar method={channel} />}

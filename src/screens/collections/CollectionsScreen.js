@@ -21,7 +21,7 @@ import { QueryView } from '../../components/QueryView';
 import { useBusiness, useToday } from '../../store/session';
 import { formatInstant, formatRelativeDate } from '../../utils/formatDates';
 import { formatCounterpartyName, joinCaption } from '../../utils/formatNames';
-import { ChannelRow } from './ChannelRow';
+import { ChannelRow, isChannelAvailable } from './ChannelRow';
 import { getOutcome } from './outcomes';
 
 function CollectionRow({ collection, onPress }) {
@@ -58,6 +58,7 @@ export function CollectionsScreen({ navigation }) {
   const business = useBusiness();
   const today = useToday();
   const channels = useCollectionChannelsQuery().data?.items;
+  const isAvailable = channels?.some(isChannelAvailable) ?? true;
   const query = useCollectionRequestsQuery();
 
   function createSections(pages) {
@@ -100,24 +101,35 @@ export function CollectionsScreen({ navigation }) {
               />
             )}
             emptyState={
-              <EmptyState
-                isCompact
-                illustration="receipt"
-                title={t('collections.emptyTitle')}
-                message={t('collections.emptyMessage')}
-              />
+              isAvailable ? (
+                <EmptyState
+                  isCompact
+                  illustration="receipt"
+                  title={t('collections.emptyTitle')}
+                  message={t('collections.emptyMessage')}
+                />
+              ) : (
+                <EmptyState
+                  isCompact
+                  illustration="locked"
+                  title={t('collections.blockers.unavailable.title')}
+                  message={t('collections.blockers.unavailable.message')}
+                />
+              )
             }
             pagedQuery={query}
           />
         )}
       </QueryView>
-      <Footer>
-        <Button
-          label={t('collections.pickOrder')}
-          icon={QrCodeIcon}
-          onPress={() => navigation.navigate('CollectableOrders')}
-        />
-      </Footer>
+      {isAvailable && (
+        <Footer>
+          <Button
+            label={t('collections.pickOrder')}
+            icon={QrCodeIcon}
+            onPress={() => navigation.navigate('CollectableOrders')}
+          />
+        </Footer>
+      )}
     </Screen>
   );
 }

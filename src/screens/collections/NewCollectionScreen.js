@@ -30,12 +30,17 @@ import { spacing } from '../../theme';
 import { formatCounterpartyName } from '../../utils/formatNames';
 import { formatAmount } from '../../utils/formatNumbers';
 import { AmountSheet } from './AmountSheet';
-import { ChannelRow, formatChannelName, getSetupRouteName } from './ChannelRow';
+import {
+  ChannelRow,
+  formatChannelName,
+  getSetupRouteName,
+  isChannelAvailable,
+} from './ChannelRow';
 
 const BLOCKER_ILLUSTRATIONS = {
   offline: 'offline',
   nothingDue: 'synced',
-  unavailable: 'error',
+  unavailable: 'locked',
   sellerNotReady: 'stall',
 };
 
@@ -43,7 +48,7 @@ function findBlocker({ payableCents, channels, direction }) {
   if (payableCents === 0) {
     return 'nothingDue';
   }
-  if (channels.every(({ state }) => state === 'unavailable')) {
+  if (!channels.some(isChannelAvailable)) {
     return direction === 'sale' ? 'unavailable' : 'sellerNotReady';
   }
   return null;
@@ -59,7 +64,7 @@ function BlockedState({ blocker, onRetry }) {
         title={t(`collections.blockers.${blocker}.title`)}
         message={t(`collections.blockers.${blocker}.message`)}
         action={{
-          label: onRetry ? t('common.retry') : t('common.goBack'),
+          label: onRetry ? t('common.retry') : t('common.back'),
           variant: 'secondary',
           onPress: onRetry ?? navigation.goBack,
         }}
@@ -105,10 +110,7 @@ function CollectionForm({ options, submission }) {
   const amountCents = Math.min(requestedCents, payableCents);
   const channel =
     selectedChannel ?? channels.find(({ state }) => state === 'ready')?.channel;
-  const setupOption =
-    !channel &&
-    isOwner &&
-    channels.find(({ state }) => state !== 'unavailable');
+  const setupOption = !channel && isOwner && channels.find(isChannelAvailable);
 
   async function changeAmount() {
     setRequestedCents(

@@ -31,14 +31,17 @@ export function PurchaseFooter({ plan, checkout }) {
   if (!isOnline) {
     return <NoticeFooter tone="warning" message={t('plan.offline')} />;
   }
+  if (!checkout.isStoreConfigured) {
+    return (
+      <NoticeFooter tone="warning" message={t('plan.storeUnconfigured')} />
+    );
+  }
   if (checkout.isStoreUnavailable) {
     return (
       <NoticeFooter
         tone="warning"
         message={t('plan.errors.store_unavailable')}
-        action={
-          reloadProduct && { label: t('common.retry'), onPress: reloadProduct }
-        }
+        action={{ label: t('common.retry'), onPress: reloadProduct }}
       />
     );
   }

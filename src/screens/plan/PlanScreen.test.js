@@ -95,6 +95,17 @@ test('explains a phone without a store', async () => {
   ).toBeOnTheScreen();
 });
 
+test('explains a store whose receipts the server cannot verify', async () => {
+  const services = createFakeServices(await createHttpBusiness());
+  services.billing.store = 'unconfigured_store';
+  await renderApp(services);
+
+  await selectTab('Me');
+  await pressButton('Plan');
+
+  expect(await screen.findByText(/^Pro is not on sale/)).toBeOnTheScreen();
+});
+
 test('tells a clerk that only the owner can buy', async () => {
   const clerk = await createHttpMember(await createHttpBusiness(), 'clerk');
 

@@ -73,8 +73,9 @@ export function usePlanPurchase(plan, { onUpgrade }) {
 
   return {
     product: productQuery.data,
-    isStoreUnavailable: !isStoreConfigured || productQuery.isError,
-    reloadProduct: isStoreConfigured ? productQuery.refetch : undefined,
+    isStoreConfigured,
+    isStoreUnavailable: productQuery.isError,
+    reloadProduct: productQuery.refetch,
     purchase: useAsyncAction(purchasePlan, { onError: showStoreError }),
     restoration: useAsyncAction(restorePlan, { onError: showStoreError }),
   };
