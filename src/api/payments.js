@@ -2,8 +2,6 @@ import { apiClient } from './client';
 import { refreshAfterWrite } from './queryClient';
 import { useResourceQuery } from './queryHooks';
 
-/** @typedef {import('./schema').components['schemas']} Schemas */
-
 function requestAccountAssignment(id, accountId) {
   return apiClient.post(`/payments/${id}/account`, { accountId });
 }
@@ -12,11 +10,6 @@ function requestAccountAssignment(id, accountId) {
 export async function postPayment(path, input) {
   const payment = await apiClient.post(path, input);
   return payment.accountId ? payment : requestAccountAssignment(payment.id);
-}
-
-/** @param {Schemas['CounterpartyPaymentInput']} input */
-export function createPayment(input) {
-  return refreshAfterWrite(postPayment('/payments', input));
 }
 
 export function useReportedPaymentsQuery(counterpartyId) {

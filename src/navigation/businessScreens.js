@@ -11,6 +11,7 @@ import { onboardingScreens } from '../screens/onboarding';
 import { planScreens } from '../screens/plan';
 import { printerScreens } from '../screens/printer';
 import { profileScreens } from '../screens/profile';
+import { repaymentScreens } from '../screens/repayments';
 import { staffScreens } from '../screens/staff';
 import { statementScreens } from '../screens/statements';
 import { stockScreens } from '../screens/stock';
@@ -35,6 +36,7 @@ export const businessScreens = {
   ...planScreens,
   ...printerScreens,
   ...profileScreens,
+  ...repaymentScreens,
   ...staffScreens,
   ...statementScreens,
   ...stockScreens,

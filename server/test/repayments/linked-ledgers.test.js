@@ -14,6 +14,7 @@ import {
   listDueCents,
   postOpeningBalance,
   postRefund,
+  postRepayment,
   postReversal,
 } from '../support/repayments.js';
 import { describeRefusal, readSuccessBody } from '../support/requests.js';
@@ -76,6 +77,24 @@ test('an accepted repayment settles the same items in both ledgers', async () =>
 
   expect(await listDueCents(seller, customer)).toEqual([8000]);
   expect(await listDueCents(buyer, supplier, 'payable')).toEqual([8000]);
+});
+
+test("the seller's waiver reaches the buyer", async () => {
+  await createRepayment(seller, customer, {
+    amountCents: 9500,
+    waiverCents: 500,
+  });
+
+  expect(await getPairBalances(pair)).toEqual([0, 0]);
+});
+
+test('the buyer cannot waive a shared order', async () => {
+  const response = await postRepayment(buyer, supplier, {
+    side: 'payable',
+    waiverCents: 10000,
+  });
+
+  expect(describeRefusal(response)).toBe('409 waiver_not_allowed');
 });
 
 test("the seller's refund reaches the buyer", async () => {

@@ -5,6 +5,8 @@ import { getBalancesByName } from '../support/finance.js';
 import { assertLedgerInvariants } from '../support/invariants.js';
 import {
   createRepayment,
+  getOpenItems,
+  listDueCents,
   postRefund,
   postReversal,
 } from '../support/repayments.js';
@@ -32,6 +34,23 @@ beforeEach(async () => {
 });
 
 afterEach(() => assertLedgerInvariants(business));
+
+/** Credits 30.00 of a sale that is paid in full. */
+async function createExcessCredit() {
+  const order = await createSale(business, {
+    counterparty,
+    unitPriceCents: 5000,
+    payments: [{ amountCents: 5000, method: 'cash' }],
+  });
+  await readSuccessBody(
+    business.post(`/orders/${order.id}/credit-notes`, {
+      id: randomUUID(),
+      lines: [
+        { lineId: order.lines[0].id, kind: 'allowance', amountCents: 3000 },
+      ],
+    }),
+  );
+}
 
 test('a refund reduces the prepayment and the account', async () => {
   await postRefund(business, counterparty, { amountCents: 4000 });
@@ -91,4 +110,21 @@ test('a payment can be reversed after its refund is', async () => {
   await postReversal(business, prepayment);
 
   expect(await getBalancesByName(business)).toEqual({ 'Cash drawer': 0 });
+});
+
+test('the excess of a credit note can be refunded with other prepayments', async () => {
+  await createExcessCredit();
+
+  await postRefund(business, counterparty, { amountCents: 13000 });
+
+  expect((await getOpenItems(business, counterparty)).prepaymentCents).toBe(0);
+});
+
+test('the excess of a credit note can pay another order', async () => {
+  await createExcessCredit();
+  await createSale(business, { counterparty, unitPriceCents: 15000 });
+
+  await createRepayment(business, counterparty, { prepaymentCents: 13000 });
+
+  expect(await listDueCents(business, counterparty)).toEqual([2000]);
 });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { pool } from '../support/app.js';
-import { createTestBusiness } from '../support/businesses.js';
+import { createTestBusiness, createTestMember } from '../support/businesses.js';
 import { getBalancesByName } from '../support/finance.js';
 import { assertLedgerInvariants } from '../support/invariants.js';
 import { postLumpPayment } from '../support/linked-trades.js';
@@ -16,7 +16,12 @@ import {
   postReversal,
 } from '../support/repayments.js';
 import { describeRefusal, listAllItems } from '../support/requests.js';
-import { createSale, getBalanceCents } from '../support/trades.js';
+import {
+  createCounterparty,
+  createSale,
+  getBalanceCents,
+  getOrder,
+} from '../support/trades.js';
 
 let business;
 let debtor;
@@ -159,6 +164,66 @@ describe('a repayment', () => {
       ],
       member: { permission: 'owner' },
     });
+  });
+});
+
+describe('a waiver', () => {
+  test("credits an order's remainder", async () => {
+    await createRepayment(business, debtor, {
+      amountCents: 310000,
+      waiverCents: 550,
+    });
+
+    expect(await getOrder(business, debtor.orders[1].id)).toMatchObject({
+      status: 'paid',
+      creditedCents: 550,
+    });
+    expect(await getBalanceCents(business, debtor.id)).toBe(0);
+  });
+
+  test("credits the opening balance's remainder", async () => {
+    const counterparty = await createCounterparty(business);
+    await postOpeningBalance(business, counterparty, { amountCents: 10300 });
+
+    await createRepayment(business, counterparty, {
+      amountCents: 10000,
+      waiverCents: 300,
+    });
+
+    expect(await listDueCents(business, counterparty)).toEqual([]);
+    expect(await getBalanceCents(business, counterparty.id)).toBe(0);
+  });
+
+  test.each([
+    [
+      'above 100.00',
+      { amountCents: 300000, waiverCents: 10550 },
+      '409 waiver_not_allowed',
+    ],
+    [
+      'that differs from the remainder',
+      { amountCents: 310000, waiverCents: 500 },
+      '409 open_items_changed',
+    ],
+  ])(
+    '%s is refused with its payment',
+    async (_description, input, expectedRefusal) => {
+      expect(
+        describeRefusal(await postRepayment(business, debtor, input)),
+      ).toBe(expectedRefusal);
+      expect(await getBalanceCents(business, debtor.id)).toBe(310550);
+    },
+  );
+
+  test('is refused for a clerk', async () => {
+    const clerk = await createTestMember(business, 'clerk');
+
+    const response = await postRepayment(clerk, debtor, {
+      amountCents: 310000,
+      waiverCents: 550,
+    });
+
+    expect(describeRefusal(response)).toBe('403 not_permitted');
   });
 });
 

@@ -10,8 +10,9 @@ function listPendingTotals(items) {
     ...listPendingOrders(items).map(order => ({
       businessDate: order.businessDate,
       saleCount: 1,
-      saleCents: order.totalCents,
-      salePaidCents: order.paidCents,
+      saleCents: order.totalCents - order.depositCents,
+      salePaidCents: Math.min(order.paidCents, order.totalCents - order.depositCents),
+      saleDueCents: order.dueCents,
     })),
     ...listPendingLosses(items).map(loss => ({
       businessDate: loss.businessDate,
@@ -26,6 +27,11 @@ function listPendingTotals(items) {
         expenseCents: body.amountCents,
       })),
   ];
+}
+
+function addWalkInSales({ saleCount, dueCents }, orders) {
+  const sales = orders.filter(order => order.counterparty.isWalkIn && order.dueCents > 0);
+  return { saleCount: saleCount + sales.length, dueCents: dueCents + sumBy(sales, sale => sale.dueCents) };
 }
 
 /**
@@ -59,6 +65,7 @@ export function applyQueueToSummary(summary, items, today) {
       receivableCents:
         summary.receivableCents + sumBy(orders, order => order.dueCents),
     }),
+    ...('unpaidWalkInSales' in summary && { unpaidWalkInSales: addWalkInSales(summary.unpaidWalkInSales, orders) }),
     days,
   };
 }

@@ -10,6 +10,7 @@ import { IconAvatar, InitialsAvatar } from '../Avatar';
 import { ListRow } from '../lists/ListRow';
 import { SyncBadge } from '../SyncBadge';
 import { Caption } from '../Text';
+import { OverdueBadge } from './OverdueBadge';
 
 export function CounterpartyAvatar({ counterparty, size }) {
   return counterparty.isWalkIn ? (
@@ -19,14 +20,26 @@ export function CounterpartyAvatar({ counterparty, size }) {
   );
 }
 
-/** `balanceCents` replaces the net balance in a list of one ledger side. */
-export function CounterpartyRow({
-  counterparty,
-  balanceCents = counterparty.balanceCents,
-  onPress,
-}) {
+/** Returns the balance on `side`, or else the net one. It is positive when the counterparty owes. */
+function selectBalanceCents(counterparty, side) {
+  if (!side) {
+    return counterparty.balanceCents;
+  }
+  return side === 'receivable' ? counterparty.receivableCents : -counterparty.payableCents;
+}
+
+export function getBalanceLabelKey(balanceCents, { receivableCents, payableCents }) {
+  if (balanceCents > 0) {
+    return receivableCents > 0 ? 'counterparties.owesYou' : 'counterparties.sides.payable.prepayment';
+  }
+  return payableCents > 0 ? 'counterparties.youOwe' : 'counterparties.sides.receivable.prepayment';
+}
+
+/** `side` limits the balance to one ledger side, and `ageing` adds the overdue flag. */
+export function CounterpartyRow({ counterparty, side, ageing, onPress }) {
   const { t } = useTranslation();
   const { phone, isWalkIn, queueItem } = counterparty;
+  const balanceCents = selectBalanceCents(counterparty, side);
   return (
     <ListRow
       leading={<CounterpartyAvatar counterparty={counterparty} />}
@@ -39,7 +52,7 @@ export function CounterpartyRow({
               counterparty.linkedBusinessId && t('linkedTrades.linked'),
             )
       }
-      badge={queueItem && <SyncBadge queueItem={queueItem} />}
+      badge={queueItem ? <SyncBadge queueItem={queueItem} /> : ageing?.overdueDays > 0 && <OverdueBadge dayCount={ageing.overdueDays} />}
       onPress={onPress}
     >
       {balanceCents !== 0 && (
@@ -49,9 +62,7 @@ export function CounterpartyRow({
             color={balanceCents > 0 ? 'warning' : 'text'}
           />
           <Caption>
-            {balanceCents > 0
-              ? t('counterparties.owesYou')
-              : t('counterparties.youOwe')}
+            {t(getBalanceLabelKey(balanceCents, counterparty))}
           </Caption>
         </>
       )}

@@ -29,6 +29,7 @@ export { default as profile } from './profile.json';
 export { default as profileMenu } from './profileMenu.json';
 export { default as purchases } from './purchases.json';
 export { default as receipts } from './receipts.json';
+export { default as repayments } from './repayments.json';
 export { default as sale } from './sale.json';
 export { default as staff } from './staff.json';
 export { default as statements } from './statements.json';

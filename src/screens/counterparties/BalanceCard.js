@@ -1,24 +1,44 @@
+import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
+import { useAgeing } from '../../api/repayments';
 import { Badge } from '../../components/Badge';
 import { Card, Divider } from '../../components/Card';
-import { CounterpartyAvatar } from '../../components/counterparties/CounterpartyRow';
+import { CounterpartyAvatar, getBalanceLabelKey } from '../../components/counterparties/CounterpartyRow';
 import { FigureStrip } from '../../components/FigureStrip';
 import { KeyFigure } from '../../components/KeyFigure';
+import { ProgressPanel } from '../../components/ProgressPanel';
 import { Column, Row } from '../../components/Stack';
 import { SyncBadge } from '../../components/SyncBadge';
 import { Caption, Text } from '../../components/Text';
 import { sizes } from '../../theme';
-import { formatCounterpartyName, formatPhone } from '../../utils/formatNames';
+import { formatCounterpartyName, formatPhone, joinCaption } from '../../utils/formatNames';
+import { formatAmount } from '../../utils/formatNumbers';
+import { ActionRow } from './ActionRow';
+import { AgeingBar } from './AgeingBar';
 
-const LABEL_KEYS_BY_SIGN = {
-  [-1]: 'counterparties.youOwe',
-  0: 'counterparties.settled',
-  1: 'counterparties.owesYou',
-};
+function CreditLimitPanel({ counterparty: { creditLimitCents, receivableCents } }) {
+  const { t } = useTranslation();
+  const availableCents = creditLimitCents - receivableCents;
+  const amount = formatAmount(Math.abs(availableCents));
+  return (
+    <ProgressPanel
+      label={t('counterparties.creditLimitAmount', { amount: formatAmount(creditLimitCents) })}
+      valueLabel={availableCents < 0 ? t('counterparties.overLimit', { amount }) : t('counterparties.belowLimit', { amount })}
+      fraction={receivableCents / Math.max(creditLimitCents, 1)}
+      tone={availableCents < 0 ? 'error' : 'info'}
+    />
+  );
+}
 
 export function BalanceCard({ counterparty }) {
   const { t } = useTranslation();
-  const { phone, archived, queueItem, balanceCents } = counterparty;
+  const { phone, archived, queueItem, balanceCents, paymentTermDays } = counterparty;
+  const ageing = useAgeing(balanceCents < 0 ? 'payable' : 'receivable')[counterparty.id];
+  const hasBothSides = counterparty.receivableCents !== 0 && counterparty.payableCents !== 0;
+  const caption = joinCaption(
+    phone && formatPhone(phone),
+    Number.isInteger(paymentTermDays) && t('counterparties.termDays', { count: paymentTermDays }),
+  );
 
   // A negative side is a prepayment.
   function createFigure(side, cents) {
@@ -38,26 +58,28 @@ export function BalanceCard({ counterparty }) {
         />
         <Column gap="xxs" isFlexible>
           <Text variant="title">{formatCounterpartyName(counterparty)}</Text>
-          {Boolean(phone) && <Caption selectable>{formatPhone(phone)}</Caption>}
+          {Boolean(caption) && <Caption selectable>{caption}</Caption>}
         </Column>
       </Row>
       <Divider />
       <KeyFigure
-        label={t(LABEL_KEYS_BY_SIGN[Math.sign(balanceCents)])}
+        label={balanceCents === 0 ? t('counterparties.settled') : t(getBalanceLabelKey(balanceCents, counterparty))}
         badge={
           <SyncBadge queueItem={queueItem}>
-            {archived && <Badge label={t('common.archived')} />}
+            {archived ? <Badge label={t('common.archived')} /> : ageing?.overdueCents > 0 && (
+<Badge tone="error" icon={Clock} label={t('counterparties.overdueAmount', { amount: formatAmount(ageing.overdueCents) })} />)}
           </SyncBadge>
         }
         cents={Math.abs(balanceCents)}
         color={balanceCents > 0 ? 'warning' : 'primary'}
       />
-      <FigureStrip
-        figures={[
+{hasBothSides && <FigureStrip figures={[
           createFigure('receivable', counterparty.receivableCents),
           createFigure('payable', counterparty.payableCents),
-        ]}
-      />
+        ]} />}
+      {ageing && <AgeingBar bucketCents={ageing.bucketCents} />}
+      {Number.isInteger(counterparty.creditLimitCents) && <CreditLimitPanel counterparty={counterparty} />}
+      {!counterparty.isWalkIn && (<><Divider /><ActionRow counterparty={counterparty} /></>)}
     </Card>
   );
 }

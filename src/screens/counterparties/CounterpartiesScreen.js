@@ -1,10 +1,13 @@
 import { sumBy } from '@dawnstall/domain/decimal';
-import { orderBy } from 'es-toolkit';
+import { LEDGER_SIDES } from '@dawnstall/domain/payments';
+import { orderBy, sum, unzip } from 'es-toolkit';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCounterpartiesQuery } from '../../api/counterparties';
+import { useAgeing } from '../../api/repayments';
 import { Badge } from '../../components/Badge';
 import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -21,21 +24,19 @@ import {
   SearchField,
 } from '../../components/lists/SearchField';
 import { useFuzzySearch } from '../../components/lists/useFuzzySearch';
+import { Notice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
 import { Tabs } from '../../components/Tabs';
 import { useCapability } from '../../store/session';
-
-const SIDES = {
-  receivable: { fieldName: 'receivableCents', sign: 1 },
-  payable: { fieldName: 'payableCents', sign: -1 },
-};
+import { formatAmount } from '../../utils/formatNumbers';
+import { AgeingBar } from './AgeingBar';
 
 /** A side includes the walk-in and archived counterparties, so that its total equals Home's. */
 function selectCounterparties(counterparties, side) {
   if (!side) {
     return counterparties.filter(({ isWalkIn }) => !isWalkIn);
   }
-  const { fieldName } = SIDES[side];
+  const fieldName = `${side}Cents`;
   return orderBy(
     counterparties.filter(counterparty => counterparty[fieldName] > 0),
     [fieldName],
@@ -45,6 +46,9 @@ function selectCounterparties(counterparties, side) {
 
 function TotalCard({ side, counterparties }) {
   const { t } = useTranslation();
+  const ageingById = useAgeing(side);
+  const ageings = counterparties.flatMap(({ id }) => ageingById[id] ?? []);
+  const overdueAgeings = ageings.filter(ageing => ageing.overdueCents > 0);
   return (
     <Card>
       <KeyFigure
@@ -58,9 +62,19 @@ function TotalCard({ side, counterparties }) {
         }
         cents={sumBy(
           counterparties,
-          counterparty => counterparty[SIDES[side].fieldName],
+          counterparty => counterparty[`${side}Cents`],
         )}
       />
+      <AgeingBar bucketCents={unzip(ageings.map(ageing => ageing.bucketCents)).map(sum)} />
+      {overdueAgeings.length > 0 && (
+        <Notice
+          tone="warning"
+          message={t('counterparties.overdueTotal', {
+            amount: formatAmount(sumBy(overdueAgeings, ageing => ageing.overdueCents)),
+            parties: t(`counterparties.sides.${side}.count`, { count: overdueAgeings.length }),
+          })}
+        />
+      )}
     </Card>
   );
 }
@@ -84,6 +98,7 @@ export function CounterpartiesScreen({ navigation, route }) {
   const canViewFinance = useCapability('viewFinance');
   const canManageRecords = useCapability('manageRecords');
   const query = useCounterpartiesQuery();
+  const ageingBySide = { receivable: useAgeing('receivable'), payable: useAgeing('payable') };
   const [searchText, setSearchText] = useState('');
   const counterparties = useMemo(
     () => selectCounterparties(query.data ?? [], side),
@@ -93,14 +108,12 @@ export function CounterpartiesScreen({ navigation, route }) {
   const hasTotal = Boolean(side) && canViewFinance && matches.length > 0;
 
   function renderCounterparty(counterparty) {
+    const ageingSide = side ?? (counterparty.balanceCents < 0 ? 'payable' : 'receivable');
     return (
       <CounterpartyRow
         counterparty={counterparty}
-        balanceCents={
-          side
-            ? SIDES[side].sign * counterparty[SIDES[side].fieldName]
-            : undefined
-        }
+        side={side}
+ ageing={ageingBySide[ageingSide][counterparty.id]}
         onPress={() =>
           navigation.navigate('CounterpartyDetail', {
             counterpartyId: counterparty.id,
@@ -115,6 +128,13 @@ export function CounterpartiesScreen({ navigation, route }) {
       <StackHeader title={t('counterparties.title')}>
         {canManageRecords && (
           <IconButton
+            label={t('repayments.openingTitle')}
+            icon={NotebookPen}
+            onPress={() => navigation.navigate('OpeningBalances', { side })}
+          />
+        )}
+        {canManageRecords && (
+          <IconButton
             label={t('linkedTrades.blockedTitle')}
             icon={UserRoundX}
             onPress={() => navigation.navigate('BlockedBusinesses')}
@@ -124,7 +144,7 @@ export function CounterpartiesScreen({ navigation, route }) {
       <Tabs
         options={[
           { value: null, label: t('common.all') },
-          ...Object.keys(SIDES).map(value => ({
+          ...Object.values(LEDGER_SIDES).map(value => ({
             value,
             label: t(`counterparties.sides.${value}.title`),
           })),

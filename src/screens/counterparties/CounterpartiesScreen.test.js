@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { createHttpBusiness } from '../../../server/test/support/http-businesses';
+import { createRepayment } from '../../../server/test/support/repayments';
 import {
   buildSaleInput,
   createCounterparty,
@@ -112,12 +113,34 @@ test('lists debtors by amount under their total', async () => {
   ).toEqual(['Market shop', 'Corner shop']);
 });
 
-test("opens a payment's order from the history", async () => {
+test('opens a payment from the history', async () => {
   await openDetail({ payments: [{ amountCents: 100, method: 'cash' }] });
 
   await pressButton(/Payment received/);
 
-  expect(await screen.findByText('Record verified')).toBeOnTheScreen();
+  expect(await screen.findByText('What it pays')).toBeOnTheScreen();
+});
+
+test('shows how far a debt is above a new credit limit', async () => {
+  await openDetail({ qty: '100' });
+
+  await pressButton('Edit details');
+  await fillField('Credit limit', '150');
+  await pressButton('Save');
+
+  expect(await screen.findByText('¥50.00 over')).toBeOnTheScreen();
+});
+
+test('lists a refund of the prepayment in the history', async () => {
+  const business = await createHttpBusiness();
+  await createRepayment(business, await createCounterparty(business), { amountCents: 5000 });
+  await openCounterparties(business);
+  await pressButton(/Golden Wok/);
+
+  await pressButton('Refund');
+  await pressButton('Record refund');
+
+  expect(await screen.findByRole('button', { name: /Refund paid.*\+¥50\.00/ })).toBeOnTheScreen();
 });
 
 test("dials the counterparty's phone", async () => {

@@ -1,26 +1,24 @@
+import { LEDGER_SIDES } from '@dawnstall/domain/payments';
 import { useNavigation } from '@react-navigation/native';
 import { groupBy } from 'es-toolkit';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Phone from 'lucide-react-native/icons/phone';
-import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import {
   useCounterpartiesQuery,
   useCounterpartyEntriesQuery,
 } from '../../api/counterparties';
 import { Button, IconButton } from '../../components/Button';
+import { CounterpartyCrates } from '../../components/crates/CounterpartyCrates';
 import { EmptyState } from '../../components/EmptyState';
 import { ButtonRow, Footer, Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { SyncBanner } from '../../components/layout/SyncBanner';
 import { CardList } from '../../components/lists/CardList';
-import { showMessage } from '../../components/overlays/Dialog';
+import { pickOption } from '../../components/overlays/OptionSheet';
 import { QueryView } from '../../components/QueryView';
 import { Column } from '../../components/Stack';
 import { useToday } from '../../store/session';
 import { formatRelativeDate } from '../../utils/formatDates';
-import { formatPhone } from '../../utils/formatNames';
 import { BalanceCard } from './BalanceCard';
 import { EntryRow } from './EntryRow';
 import { LinkCard } from './LinkCard';
@@ -37,6 +35,7 @@ function History({ counterparty }) {
       header={
         <Column gap="md">
           <BalanceCard counterparty={counterparty} />
+<CounterpartyCrates counterpartyId={counterparty.id} />
           {Boolean(counterparty.linkedBusinessId) && (
             <LinkCard counterparty={counterparty} />
           )}
@@ -64,41 +63,42 @@ function History({ counterparty }) {
   );
 }
 
-function Actions({ counterparty: { id, phone, archived } }) {
+/** Returns the sides that have a balance, or both when neither has. */
+function listActiveSides(counterparty) {
+  const sides = Object.values(LEDGER_SIDES);
+  const activeSides = sides.filter(side => counterparty[`${side}Cents`] !== 0);
+  return activeSides.length > 0 ? activeSides : sides;
+}
+
+function Actions({ counterparty }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { id: counterpartyId, archived, isWalkIn } = counterparty;
+  const options = listActiveSides(counterparty).map(value => ({
+    value,
+    label: t(`repayments.sides.${value}.title`),
+    caption: t(`repayments.sides.${value}.hint`),
+  }));
 
-  function callCounterparty() {
-    Linking.openURL(`tel:${phone}`).catch(() =>
-      showMessage({
-        title: t('counterparties.callFailedTitle'),
-        message: t('counterparties.callFailedMessage', {
-          phone: formatPhone(phone),
-        }),
-      }),
-    );
+  async function openRepayment() {
+    const option =
+      options.length > 1 ? await pickOption({ title: t('repayments.pickSide'), options }) : options[0];
+    if (option) {
+      navigation.navigate('Repayment', { counterpartyId, side: option.value });
+    }
   }
 
-  return archived && !phone ? null : (
+  return (
     <Footer>
       <ButtonRow>
-        {Boolean(phone) && (
-          <Button
-            label={t('counterparties.call')}
-            icon={Phone}
-            variant="secondary"
-            onPress={callCounterparty}
-          />
-        )}
         {!archived && (
           <Button
             label={t('sale.title')}
-            icon={Plus}
-            onPress={() =>
-              navigation.navigate('NewSale', { counterpartyId: id })
-            }
+            variant={isWalkIn ? 'primary' : 'secondary'}
+            onPress={() => navigation.navigate('NewSale', { counterpartyId })}
           />
         )}
+        {!isWalkIn && <Button label={options[0].label} onPress={openRepayment} />}
       </ButtonRow>
     </Footer>
   );

@@ -1,3 +1,4 @@
+import { serializeAmount } from '@dawnstall/domain/money';
 import { useTranslation } from 'react-i18next';
 import {
   removeCounterparty,
@@ -11,14 +12,23 @@ import {
 import { RecordFormScreen } from '../../components/forms/RecordFormScreen';
 import { useForm } from '../../components/forms/useForm';
 import { useRecordForm } from '../../components/forms/useRecordForm';
+import { useCapability } from '../../store/session';
 import { formatPhone } from '../../utils/formatNames';
+import { CreditFields, creditFieldSchemas } from './CreditFields';
 
-function createFormValues({ name = '', phone, archived = false } = {}) {
-  return { name, phone: phone ? formatPhone(phone) : '', archived };
+function createFormValues({ name = '', phone, archived = false, creditLimitCents, paymentTermDays } = {}) {
+  return {
+    name,
+    phone: phone ? formatPhone(phone) : '',
+    archived,
+    creditLimitCents: Number.isInteger(creditLimitCents) ? serializeAmount(creditLimitCents) : '',
+    paymentTermDays: String(paymentTermDays ?? ''),
+  };
 }
 
 export function CounterpartyFormScreen({ navigation }) {
   const { t } = useTranslation();
+  const canManageRecords = useCapability('manageRecords');
   const { id, record, saveRecord } = useRecordForm({
     type: 'counterparty',
     records: useCounterpartiesQuery().data,
@@ -26,7 +36,7 @@ export function CounterpartyFormScreen({ navigation }) {
   });
   const form = useForm({
     initialValues: createFormValues(record),
-    schema: useCounterpartySchema(id),
+    schema: useCounterpartySchema(id).extend(creditFieldSchemas),
     onSubmit: saveRecord,
   });
   return (
@@ -42,6 +52,7 @@ export function CounterpartyFormScreen({ navigation }) {
         shouldFocus={!record}
         isLinked={Boolean(record?.linkedBusinessId)}
       />
+      {canManageRecords && <CreditFields />}
     </RecordFormScreen>
   );
 }

@@ -1,4 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import BadgePercent from 'lucide-react-native/icons/badge-percent';
+import Eraser from 'lucide-react-native/icons/eraser';
+import Flag from 'lucide-react-native/icons/flag';
+import PackageOpen from 'lucide-react-native/icons/package-open';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Truck from 'lucide-react-native/icons/truck';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -19,6 +23,8 @@ const ORDER_AVATARS = {
   payable: { icon: Truck, tone: 'warning' },
 };
 
+const ICONS_BY_KIND = { opening_balance: Flag, credit_note: BadgePercent, waiver: Eraser, crate_return: PackageOpen };
+
 function EntryAvatar({ entry: { kind, side, method } }) {
   if (kind === 'payment') {
     return <PaymentMethodAvatar method={method} />;
@@ -26,8 +32,15 @@ function EntryAvatar({ entry: { kind, side, method } }) {
   return kind === 'order' ? (
     <IconAvatar {...ORDER_AVATARS[side]} />
   ) : (
-    <IconAvatar icon={Undo2} />
+    <IconAvatar icon={ICONS_BY_KIND[kind] ?? Undo2} />
   );
+}
+
+function getDestination({ method, sourceId, orderId }) {
+  if (method && sourceId) {
+    return ['PaymentDetail', { paymentId: sourceId }];
+  }
+  return orderId && ['OrderDetail', { orderId }];
 }
 
 export function EntryRow({ entry }) {
@@ -36,6 +49,7 @@ export function EntryRow({ entry }) {
   const business = useBusiness();
   const { kind, side, method, orderId, orderNumber, reference, queueItem } =
     entry;
+  const destination = getDestination(entry);
   return (
     <ListRow
       leading={<EntryAvatar entry={entry} />}
@@ -46,11 +60,11 @@ export function EntryRow({ entry }) {
       ])}
       caption={joinCaption(
         method && t(`payments.methods.${method}`),
-        orderId && formatOrderNumber({ number: orderNumber, reference }),
+        !method && orderId && formatOrderNumber({ number: orderNumber, reference }),
       )}
       badge={queueItem && <SyncBadge queueItem={queueItem} />}
       onPress={
-        orderId && (() => navigation.navigate('OrderDetail', { orderId }))
+        destination && (() => navigation.navigate(...destination))
       }
     >
       <Amount

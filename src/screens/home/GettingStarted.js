@@ -6,7 +6,7 @@ import { CardHeading } from '../../components/Tabs';
 import { useBusiness, useCapability } from '../../store/session';
 import { ActionItemList } from './ActionItemList';
 import { LinkCard } from './LinkCard';
-import { CLERK_LINKS, useRoleLayout } from './roleLayouts';
+import { CLERK_LINKS, OPENING_BALANCES_LINK, useRoleLayout } from './roleLayouts';
 
 export function GettingStarted({ actionItems }) {
   const { t } = useTranslation();
@@ -14,7 +14,9 @@ export function GettingStarted({ actionItems }) {
   const { role } = useBusiness();
   const canViewFinance = useCapability('viewFinance');
   const { shortcuts, setupLinks } = useRoleLayout();
+  const canManageRecords = useCapability('manageRecords');
   const [mainAction] = shortcuts;
+  const [productsLink, counterpartiesLink] = setupLinks;
   return (
     <>
       {actionItems.length > 0 && (
@@ -38,7 +40,7 @@ export function GettingStarted({ actionItems }) {
           }}
         />
       </Card>
-      <LinkCard links={setupLinks} />
+      <LinkCard links={[productsLink, canManageRecords && OPENING_BALANCES_LINK, counterpartiesLink].filter(Boolean)} />
       {!canViewFinance && <LinkCard links={CLERK_LINKS} />}
     </>
   );

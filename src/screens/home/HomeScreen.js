@@ -59,7 +59,14 @@ function HomeContent({ summary }) {
       <ActivityCard actionItems={actionItems} />
     </>
   ) : (
-    <GettingStarted actionItems={actionItems} />
+    <>
+      {hasFinance && summary.receivableCents + summary.payableCents > 0 && (
+        <SummaryCard summary={summary}>
+          <FinanceFigures summary={summary} dayCount={WEEK_DAY_COUNT} />
+        </SummaryCard>
+      )}
+      <GettingStarted actionItems={actionItems} />
+    </>
   );
 }
 

@@ -110,7 +110,7 @@ test('lists a long-unpaid customer with the balance', async () => {
 
   await renderApp(createFakeServices(business));
 
-  expect(await findButton(/Unpaid for 32 days/)).toHaveTextContent(
+  expect(await findButton(/2 days overdue/)).toHaveTextContent(
     /^Golden Wok.*¥2\.00$/,
   );
 });

@@ -41,13 +41,13 @@ export function Shortcuts() {
   return (
     <View style={styles.row}>
       <View style={styles.backdrop} />
-      {shortcuts.map(({ labelKey, icon, routeName, params }, index) => (
+      {shortcuts.map(({ labelKey, icon, routeName }, index) => (
         <Shortcut
           key={labelKey}
           label={t(labelKey)}
           icon={icon}
           color={SHORTCUT_COLORS[index]}
-          onPress={() => navigation.navigate(routeName, params)}
+          onPress={() => navigation.navigate(routeName)}
         />
       ))}
     </View>

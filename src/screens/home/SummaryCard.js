@@ -22,6 +22,7 @@ function useTodayOrders(summary) {
     orderCount: day[`${direction}Count`],
     totalCents: day[`${direction}Cents`],
     paidCents: day[`${direction}PaidCents`],
+    dueCents: day[`${direction}DueCents`],
     openOrders: filter => openRecords(direction, [day], filter),
   };
 }
@@ -77,7 +78,7 @@ export function FinanceFigures({ summary, dayCount }) {
 export function ClerkFigures({ summary }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { direction, totalCents, paidCents, openOrders } =
+  const { direction, dueCents, openOrders } =
     useTodayOrders(summary);
   const side = LEDGER_SIDES[direction];
   const counterparties = useCounterpartiesQuery().data?.filter(
@@ -88,7 +89,7 @@ export function ClerkFigures({ summary }) {
       figures={[
         {
           label: t('home.unpaidToday'),
-          cents: totalCents - paidCents,
+          cents: dueCents,
           onPress: () => openOrders({ status: 'unpaid' }),
         },
         counterparties && {

@@ -1,6 +1,7 @@
-// A link is `{ labelKey, icon, routeName, params }`. One shown as a row adds `hintKey` and `tone`.
+// A link is `{ labelKey, icon, routeName }`. One shown as a row adds `hintKey` and `tone`.
 import Banknote from 'lucide-react-native/icons/banknote';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
 import PackageX from 'lucide-react-native/icons/package-x';
 import Plus from 'lucide-react-native/icons/plus';
@@ -11,11 +12,10 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { useBusiness } from '../../store/session';
 
 const NEW_SALE = { labelKey: 'sale.title', icon: Plus, routeName: 'NewSale' };
-const TAKE_PAYMENT = {
-  labelKey: 'home.takePayment',
+const REPAYMENT = {
+  labelKey: 'repayments.sides.receivable.title',
   icon: HandCoins,
-  routeName: 'Trade',
-  params: { direction: 'sale', status: 'unpaid' },
+  routeName: 'Repayment',
 };
 const RECORD_EXPENSE = {
   labelKey: 'finance.newExpense',
@@ -46,6 +46,14 @@ const ADD_CUSTOMERS = {
   routeName: 'Counterparties',
 };
 
+export const OPENING_BALANCES_LINK = {
+  labelKey: 'repayments.openingTitle',
+  hintKey: 'home.openingBalancesHint',
+  icon: NotebookPen,
+  tone: 'success',
+  routeName: 'OpeningBalances',
+};
+
 export const CLERK_LINKS = [RECORD_EXPENSE, RECORD_LOSS];
 
 const SELLER_LAYOUT = {
@@ -59,7 +67,7 @@ const LAYOUTS_BY_ROLE = {
     shortcuts: [
       NEW_SALE,
       { labelKey: 'home.addHarvest', icon: Sprout, routeName: 'ReceiveStock' },
-      TAKE_PAYMENT,
+      REPAYMENT,
     ],
   },
   distributor: {
@@ -67,7 +75,7 @@ const LAYOUTS_BY_ROLE = {
     shortcuts: [
       NEW_SALE,
       { labelKey: 'stock.receive', icon: Truck, routeName: 'ReceiveStock' },
-      TAKE_PAYMENT,
+      REPAYMENT,
     ],
   },
   buyer: {
@@ -76,10 +84,9 @@ const LAYOUTS_BY_ROLE = {
       { labelKey: 'home.newPurchase', icon: Plus, routeName: 'ReceiveStock' },
       { ...RECORD_EXPENSE, labelKey: 'home.addExpense' },
       {
-        labelKey: 'home.paySupplier',
+        labelKey: 'repayments.sides.payable.title',
         icon: Banknote,
-        routeName: 'Trade',
-        params: { direction: 'purchase', status: 'unpaid' },
+        routeName: 'Repayment',
       },
     ],
     setupLinks: [

@@ -3,9 +3,10 @@ import { countDaysBetween } from '@dawnstall/domain/dates';
 import { parseQty, serializeQty } from '@dawnstall/domain/quantity';
 import { deriveStockFlag } from '@dawnstall/domain/stock';
 import { useNavigation } from '@react-navigation/native';
-import { groupBy, sortBy } from 'es-toolkit';
+import { groupBy, keyBy, sortBy } from 'es-toolkit';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -18,7 +19,6 @@ import { useTradeActionItems } from '../../components/orders/useTradeActionItems
 import { usePlanActionItems } from '../../components/plan/usePlanActionItems';
 import { useQueueItems } from '../../store/offlineQueue';
 import { useSessionStore } from '../../store/session';
-import { formatCounterpartyName } from '../../utils/formatNames';
 import { formatQty } from '../../utils/formatNumbers';
 
 const MAX_ITEMS_PER_KIND = 3;
@@ -104,35 +104,38 @@ function useStockActionItems(today) {
   ];
 }
 
-function useOverdueActionItems({ overdueCustomers, businessDate }) {
+function useWalkInActionItems({ saleCount, dueCents }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const counterpartiesById = new Map(
-    useCounterpartiesQuery().data?.map(counterparty => [
-      counterparty.id,
-      counterparty,
-    ]),
-  );
-  const items = overdueCustomers
-    .filter(({ counterpartyId }) => counterpartiesById.has(counterpartyId))
-    .map(({ counterpartyId, oldestUnpaidDate }) => {
-      const counterparty = counterpartiesById.get(counterpartyId);
-      return {
-        id: `overdue/${counterpartyId}`,
-        icon: Clock,
-        tone: 'warning',
-        title: formatCounterpartyName(counterparty),
-        caption: t('home.actionItems.overdue', {
-          dayCount: countDaysBetween(oldestUnpaidDate, businessDate),
-        }),
-        cents: counterparty.receivableCents,
-        onPress: () =>
-          navigation.navigate('CounterpartyDetail', { counterpartyId }),
-      };
-    });
-  return useLimitedItems('overdue', items, () =>
-    navigation.navigate('Counterparties', { side: 'receivable' }),
-  );
+  const walkIn = useCounterpartiesQuery().data?.find(({ isWalkIn }) => isWalkIn);
+  const item = {
+    id: 'walkIn',
+    icon: HandCoins,
+    tone: 'success',
+    title: t('home.actionItems.toCollect'),
+    caption: t('home.actionItems.walkInSales', { count: saleCount }),
+    cents: dueCents,
+    onPress: () => navigation.navigate('Trade', { direction: 'sale', status: 'unpaid', counterpartyId: walkIn.id }),
+  };
+  return walkIn && saleCount > 0 ? [item] : [];
+}
+
+function useOverdueActionItems(side, debts) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const counterpartiesById = keyBy(useCounterpartiesQuery().data ?? [], ({ id }) => id);
+  const items = debts
+    .filter(({ counterpartyId }) => counterpartyId in counterpartiesById)
+    .map(({ counterpartyId, overdueDays, overdueCents }) => ({
+      id: `${side}/${counterpartyId}`,
+      icon: Clock,
+      tone: side === 'receivable' ? 'warning' : 'info',
+      title: counterpartiesById[counterpartyId].name,
+      caption: t(`home.actionItems.overdue.${side}`, { count: overdueDays }),
+      cents: overdueCents,
+      onPress: () => navigation.navigate('CounterpartyDetail', { counterpartyId }),
+    }));
+  return useLimitedItems(side, items, () => navigation.navigate('Counterparties', { side }));
 }
 
 /** Returns every action item, the most urgent kind first. */
@@ -140,9 +143,11 @@ export function useActionItems(summary) {
   return [
     ...useQueueActionItems(),
     ...usePlanActionItems(),
+    ...useWalkInActionItems(summary.unpaidWalkInSales),
     ...useTradeActionItems(),
     ...useInvitationActionItems(),
-    ...useOverdueActionItems(summary),
+    ...useOverdueActionItems('receivable', summary.overdueCustomers),
+    ...useOverdueActionItems('payable', summary.overdueSuppliers),
     ...useStockActionItems(summary.businessDate),
   ];
 }

@@ -1,11 +1,16 @@
-import { planRepayment } from '@dawnstall/domain/credit';
+import { randomUUID } from 'node:crypto';
+import { canWaiveRemainder, planRepayment } from '@dawnstall/domain/credit';
 import { sumBy } from '@dawnstall/domain/decimal';
 import { RuleError } from '@dawnstall/domain/errors';
 import { partition } from 'es-toolkit';
+import { assertCapability } from '../../authorization.js';
 import { createIdempotently } from '../../db/transactions.js';
 import { getCounterparty } from '../counterparties/service.js';
 import { findPaymentById } from '../payments/service.js';
 import { runCounterpartyTransaction } from '../trades/linked-transactions.js';
+import { postOpeningWaiver } from '../trades/opening-balances.js';
+import { getVerifiedOrder } from '../trades/order-revisions.js';
+import { postWaiver } from '../trades/post-credit-note.js';
 import { allocatePrepayment, postPayment } from '../trades/post-payment.js';
 import { listPrepayments } from '../trades/prepayments.js';
 import { listOpenItems } from './open-items.js';
@@ -61,16 +66,52 @@ async function applyPrepayments(transaction, party, plan) {
   }
 }
 
+function assertWaiverMatchesPlan(transaction, { side, waiverCents }, plan) {
+  assertCapability(transaction, 'manageRecords');
+  if (waiverCents !== plan.remainingCents) {
+    throw new RuleError(
+      'open_items_changed',
+      `waiverCents (${waiverCents}) differs from remainingCents (${plan.remainingCents})`,
+    );
+  }
+  if (!canWaiveRemainder(plan, side)) {
+    throw new RuleError(
+      'waiver_not_allowed',
+      `waiverCents (${waiverCents}) exceeds the maximum or credits the seller's ledger`,
+    );
+  }
+}
+
+async function waiveRemainder(transaction, { allocations }) {
+  for (const { item, remainingCents } of allocations) {
+    if (remainingCents === 0) {
+      continue;
+    }
+    await (item.number
+      ? postWaiver(transaction, await getVerifiedOrder(transaction, item.id), {
+          id: randomUUID(),
+          amountCents: remainingCents,
+        })
+      : postOpeningWaiver(transaction, item, remainingCents));
+  }
+}
+
 async function postRepayment(transaction, input) {
   const plan = planRepayment({
     ...input,
     items: await listPickedItems(transaction, input),
   });
+  if (input.waiverCents > 0) {
+    assertWaiverMatchesPlan(transaction, input, plan);
+  }
   if (plan.prepaidCents > 0) {
     await applyPrepayments(transaction, input, plan);
   }
   if (input.amountCents > 0) {
     await postPayment(transaction, { ...input, ...buildRequests(plan) });
+  }
+  if (input.waiverCents > 0) {
+    await waiveRemainder(transaction, plan);
   }
 }
 

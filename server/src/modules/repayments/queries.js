@@ -29,6 +29,6 @@ export function listOrderLabels({ db, businessId }, ids) {
 /** Finds the user's newest membership, removed or not. */
 export function findMember({ db, businessId }, userId) {
   return db.queryRow(sql`
-    SELECT name, phone, permission FROM members
+    SELECT name, permission FROM members
     WHERE business_id = ${businessId} AND user_id = ${userId} ORDER BY created_at DESC LIMIT 1`);
 }

@@ -114,7 +114,6 @@ export const paymentDetailSchema = paymentSchema
     member: z
       .object({
         name: z.string().nullable(),
-        phone: z.string().nullable(),
         permission: z.enum(PERMISSIONS),
       })
       .nullable()

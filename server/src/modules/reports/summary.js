@@ -4,11 +4,11 @@ import { redactFinanceFields } from '../../authorization.js';
 import { getBusinessDate } from '../../business-time.js';
 import { readSnapshot } from '../../db/transactions.js';
 import { getCurrentBusiness } from '../businesses/service.js';
-import { listDayTotals, listOverdueCustomers, sumBalances } from './queries.js';
+import { listOverdueDebtors } from '../repayments/ageing-queries.js';
+import { listDayTotals, sumBalances, sumUnpaidWalkInSales } from './queries.js';
 
 const SUMMARY_DAY_COUNT = 30;
-const OVERDUE_AGE_DAYS = 30;
-const MAX_OVERDUE_CUSTOMERS = 4;
+const MAX_OVERDUE_COUNTERPARTIES = 4;
 
 export function getSummary(context) {
   const dayCount = hasCapability(context.permission, 'viewFinance')
@@ -20,13 +20,13 @@ export function getSummary(context) {
       context.clock.getInstant(),
     );
     const startDate = addDays(endDate, 1 - dayCount);
-    const [days, balances, overdueCustomers] = await Promise.all([
+    const overdueQuery = { today: endDate, limit: MAX_OVERDUE_COUNTERPARTIES };
+    const [days, balances, overdueCustomers, overdueSuppliers, unpaidWalkInSales] = await Promise.all([
       listDayTotals(snapshot, { startDate, endDate }),
       sumBalances(snapshot),
-      listOverdueCustomers(snapshot, {
-        maxDate: addDays(endDate, -OVERDUE_AGE_DAYS),
-        limit: MAX_OVERDUE_CUSTOMERS,
-      }),
+      listOverdueDebtors(snapshot, { ...overdueQuery, side: 'receivable' }),
+      listOverdueDebtors(snapshot, { ...overdueQuery, side: 'payable' }),
+      sumUnpaidWalkInSales(snapshot),
     ]);
     return {
       businessDate: endDate,
@@ -38,6 +38,8 @@ export function getSummary(context) {
         redactFinanceFields(context, day, ['expenseCents', 'lossCents']),
       ),
       overdueCustomers,
+      overdueSuppliers,
+      unpaidWalkInSales,
     };
   });
 }

@@ -2,6 +2,7 @@ import { collectionNotificationTypes } from './collections';
 import { correctionNotificationTypes } from './corrections';
 import { marketNotificationTypes } from './market';
 import { onboardingNotificationTypes } from './onboarding';
+import { repaymentNotificationTypes } from './repayments';
 import { stockNotificationTypes } from './stock';
 import { tradeNotificationTypes } from './trade';
 
@@ -11,6 +12,7 @@ export const NOTIFICATION_TYPES = {
   ...correctionNotificationTypes,
   ...marketNotificationTypes,
   ...onboardingNotificationTypes,
+  ...repaymentNotificationTypes,
   ...stockNotificationTypes,
   ...tradeNotificationTypes,
 };

@@ -1,0 +1,8 @@
+import Clock from 'lucide-react-native/icons/clock';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../Badge';
+
+export function OverdueBadge({ dayCount }) {
+  const { t } = useTranslation();
+  return <Badge tone="error" icon={Clock} label={t('counterparties.overdueDays', { count: dayCount })} />;
+}

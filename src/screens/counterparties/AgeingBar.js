@@ -1,0 +1,51 @@
+import { AGEING_BOUNDS_DAYS } from '@dawnstall/domain/credit';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Amount } from '../../components/Amount';
+import { Column, Row } from '../../components/Stack';
+import { Caption } from '../../components/Text';
+import { colors, radii, spacing } from '../../theme';
+
+const BUCKETS = [colors.chartMuted, colors.secondary, colors.orange, colors.error].map((backgroundColor, index) => ({
+  backgroundColor,
+  minDays: index === 0 ? 0 : AGEING_BOUNDS_DAYS[index - 1] + 1,
+  maxDays: AGEING_BOUNDS_DAYS[index],
+}));
+
+/** A debt split by age, as one bar above the amount of each bucket that has any. */
+export function AgeingBar({ bucketCents }) {
+  const { t } = useTranslation();
+  const buckets = BUCKETS.map((bucket, index) => ({ ...bucket, cents: bucketCents[index] })).filter(
+    ({ cents }) => cents > 0,
+  );
+  return (
+    buckets.length > 0 && (
+      <Column gap="sm">
+        <Row gap="xxs" aria-hidden>
+          {buckets.map(({ minDays, cents, backgroundColor }) => (
+            <View key={minDays} style={[styles.swatch, { flexGrow: cents, backgroundColor }]} />
+          ))}
+        </Row>
+        <Row canWrap>
+          {buckets.map(({ cents, backgroundColor, ...range }) => (
+            <Column key={range.minDays} style={buckets.length === 3 ? styles.third : styles.half}>
+              <Row gap="xs">
+                <View style={[styles.swatch, { backgroundColor }]} />
+                <Caption>
+                  {range.maxDays ? t('counterparties.ageRange', range) : t('counterparties.ageFrom', range)}
+                </Caption>
+              </Row>
+              <Amount cents={cents} variant="label" />
+            </Column>
+          ))}
+        </Row>
+      </Column>
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  swatch: { width: spacing.sm, height: spacing.sm, borderRadius: radii.pill },
+  third: { flexGrow: 1, minWidth: '28%' },
+  half: { flexGrow: 1, minWidth: '45%' },
+});

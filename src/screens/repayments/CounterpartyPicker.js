@@ -1,0 +1,81 @@
+import { LEDGER_SIDES } from '@dawnstall/domain/payments';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { orderBy, partition } from 'es-toolkit';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCounterpartiesQuery } from '../../api/counterparties';
+import { useAgeing } from '../../api/repayments';
+import { CounterpartyRow } from '../../components/counterparties/CounterpartyRow';
+import { SyncBanner } from '../../components/layout/SyncBanner';
+import { CardList, ListToolbar } from '../../components/lists/CardList';
+import { NoResultsState, SearchField } from '../../components/lists/SearchField';
+import { useFuzzySearch } from '../../components/lists/useFuzzySearch';
+import { QueryView } from '../../components/QueryView';
+import { Tabs } from '../../components/Tabs';
+import { useBusiness } from '../../store/session';
+
+/** Returns the route's `side`, or else the side on which the business's role mostly trades. */
+export function useRouteSide() {
+  const { role } = useBusiness();
+  return useRoute().params?.side ?? (role === 'buyer' ? 'payable' : 'receivable');
+}
+
+/** Lists the counterparties with a balance on the route's side, largest first, and then the others. */
+export function CounterpartyPicker({ hasWalkIn, emptyState, onSelect, ...listProps }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const side = useRouteSide();
+  const fieldName = `${side}Cents`;
+  const query = useCounterpartiesQuery();
+  const ageingById = useAgeing(side);
+  const [searchText, setSearchText] = useState('');
+  const candidates = useMemo(
+    () =>
+      orderBy(query.data ?? [], [fieldName], ['desc']).filter(candidate =>
+        candidate.isWalkIn
+          ? hasWalkIn && candidate[fieldName] > 0
+          : !candidate.archived || candidate[fieldName] !== 0,
+      ),
+    [query.data, fieldName, hasWalkIn],
+  );
+  const [unsettled, settled] = partition(
+    useFuzzySearch(candidates, searchText),
+    candidate => candidate[fieldName] !== 0,
+  );
+  return (
+    <>
+      <Tabs
+        options={Object.values(LEDGER_SIDES).map(value => ({
+          value,
+          label: t(`counterparties.sides.${value}.title`),
+        }))}
+        onChange={value => navigation.setParams({ side: value })}
+        value={side}
+      />
+      <SyncBanner />
+      {candidates.length > 0 && (
+        <ListToolbar>
+          <SearchField label={t('counterparties.search')} value={searchText} onChange={setSearchText} />
+        </ListToolbar>
+      )}
+      <QueryView query={query}>
+        {() => (
+          <CardList
+            key={side}
+            sections={[{ items: unsettled }, { title: t('repayments.nothingOwed'), items: settled }]}
+            renderItem={candidate => (
+              <CounterpartyRow
+                counterparty={candidate}
+                side={side}
+                ageing={ageingById[candidate.id]}
+                onPress={() => onSelect(candidate)}
+              />
+            )}
+            emptyState={candidates.length > 0 ? <NoResultsState /> : emptyState}
+            {...listProps}
+          />
+        )}
+      </QueryView>
+    </>
+  );
+}
