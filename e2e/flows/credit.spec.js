@@ -1,8 +1,18 @@
 import { createDebtor } from '../../server/test/support/repayments.js';
-import { fillField, getControl, getText, openApp, pressButton, selectOption } from '../support/app.js';
+import {
+  fillField,
+  getControl,
+  getText,
+  openApp,
+  pressButton,
+  selectOption,
+} from '../support/app.js';
 import { expect, test } from '../support/fixtures.js';
 
-test('takes a lump repayment from Home, and reverses it', async ({ page, business }) => {
+test('takes a lump repayment from Home, and reverses it', async ({
+  page,
+  business,
+}) => {
   await createDebtor(business);
   await openApp(page, business);
   await pressButton(page, 'Repayment');
@@ -15,7 +25,9 @@ test('takes a lump repayment from Home, and reverses it', async ({ page, busines
 
   await pressButton(page, 'Save');
 
-  await expect(getControl(page, 'button', /Golden Wok/)).toContainText('¥105.50');
+  await expect(getControl(page, 'button', /Golden Wok/)).toContainText(
+    '¥105.50',
+  );
 
   await pressButton(page, 'View');
   await pressButton(page, 'Reverse payment');
@@ -24,5 +36,7 @@ test('takes a lump repayment from Home, and reverses it', async ({ page, busines
 
   await expect(getText(page, 'Reversed')).toBeVisible();
   await pressButton(page, 'Back');
-  await expect(getControl(page, 'button', /Golden Wok/)).toContainText('¥3,105.50');
+  await expect(getControl(page, 'button', /Golden Wok/)).toContainText(
+    '¥3,105.50',
+  );
 });

@@ -11,7 +11,9 @@ export const DEFAULT_ACCOUNTS = {
 };
 
 export const PAYMENT_METHODS = Object.keys(DEFAULT_ACCOUNTS);
-export const MANUAL_PAYMENT_METHODS = PAYMENT_METHODS.filter(method => method !== 'acquirer');
+export const MANUAL_PAYMENT_METHODS = PAYMENT_METHODS.filter(
+  method => method !== 'acquirer',
+);
 
 /** The side of a counterparty's ledger that each order direction posts to. */
 export const LEDGER_SIDES = { sale: 'receivable', purchase: 'payable' };

@@ -20,16 +20,22 @@ export function useAgeing(side) {
 
 /** @returns {{ data?: Schemas['OpenItems'] }} */
 export function useOpenItemsQuery(counterpartyId, side) {
-  return useResourceQuery(`/counterparties/${counterpartyId}/open-items`, { params: { side } });
+  return useResourceQuery(`/counterparties/${counterpartyId}/open-items`, {
+    params: { side },
+  });
 }
 
 /** @returns {Promise<Schemas['OpenItems']>} */
 export function fetchOpenItems(counterpartyId, side) {
-  return apiClient.get(`/counterparties/${counterpartyId}/open-items`, { params: { side } });
+  return apiClient.get(`/counterparties/${counterpartyId}/open-items`, {
+    params: { side },
+  });
 }
 
 function postToCounterparty(counterpartyId, resource, input) {
-  return refreshAfterWrite(apiClient.post(`/counterparties/${counterpartyId}/${resource}`, input));
+  return refreshAfterWrite(
+    apiClient.post(`/counterparties/${counterpartyId}/${resource}`, input),
+  );
 }
 
 /** @param {Schemas['OpeningBalanceInput']} input */
@@ -42,7 +48,11 @@ export function setOpeningBalance(counterpartyId, input) {
  * @returns {Promise<Schemas['Repayment']>}
  */
 export async function createRepayment(counterpartyId, input) {
-  const repayment = await postToCounterparty(counterpartyId, 'repayments', input);
+  const repayment = await postToCounterparty(
+    counterpartyId,
+    'repayments',
+    input,
+  );
   if (repayment.payment?.accountId === null) {
     await assignPaymentAccount(repayment.payment.id);
   }
@@ -60,5 +70,7 @@ export function usePaymentQuery(id) {
 }
 
 export function reversePayment(id, reason) {
-  return refreshAfterWrite(apiClient.post(`/payments/${id}/reverse`, { reason }));
+  return refreshAfterWrite(
+    apiClient.post(`/payments/${id}/reverse`, { reason }),
+  );
 }

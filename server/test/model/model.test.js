@@ -4,6 +4,7 @@ import { test } from 'vitest';
 import { assertLedgerInvariants } from '../support/invariants.js';
 import { createBusinessModel } from './business-model.js';
 import * as corrections from './operations/corrections.js';
+import * as credit from './operations/credit.js';
 import * as dayCloses from './operations/day-closes.js';
 import * as finance from './operations/finance.js';
 import * as stock from './operations/stock.js';
@@ -18,7 +19,7 @@ const RUN_TIMEOUT_MS = 30_000;
  * (arbitraries by name), an optional `weight`, and `run(model, parameters)`, which sends the
  * request and applies the same change to `model`.
  */
-const GROUPS = [stock, trades, corrections, finance, dayCloses];
+const GROUPS = [stock, trades, corrections, credit, finance, dayCloses];
 
 const operations = Object.assign({}, ...GROUPS.map(group => group.operations));
 

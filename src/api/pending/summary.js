@@ -11,7 +11,10 @@ function listPendingTotals(items) {
       businessDate: order.businessDate,
       saleCount: 1,
       saleCents: order.totalCents - order.depositCents,
-      salePaidCents: Math.min(order.paidCents, order.totalCents - order.depositCents),
+      salePaidCents: Math.min(
+        order.paidCents,
+        order.totalCents - order.depositCents,
+      ),
       saleDueCents: order.dueCents,
     })),
     ...listPendingLosses(items).map(loss => ({
@@ -30,8 +33,13 @@ function listPendingTotals(items) {
 }
 
 function addWalkInSales({ saleCount, dueCents }, orders) {
-  const sales = orders.filter(order => order.counterparty.isWalkIn && order.dueCents > 0);
-  return { saleCount: saleCount + sales.length, dueCents: dueCents + sumBy(sales, sale => sale.dueCents) };
+  const sales = orders.filter(
+    order => order.counterparty.isWalkIn && order.dueCents > 0,
+  );
+  return {
+    saleCount: saleCount + sales.length,
+    dueCents: dueCents + sumBy(sales, sale => sale.dueCents),
+  };
 }
 
 /**
@@ -65,7 +73,9 @@ export function applyQueueToSummary(summary, items, today) {
       receivableCents:
         summary.receivableCents + sumBy(orders, order => order.dueCents),
     }),
-    ...('unpaidWalkInSales' in summary && { unpaidWalkInSales: addWalkInSales(summary.unpaidWalkInSales, orders) }),
+    ...('unpaidWalkInSales' in summary && {
+      unpaidWalkInSales: addWalkInSales(summary.unpaidWalkInSales, orders),
+    }),
     days,
   };
 }

@@ -25,14 +25,23 @@ function selectBalanceCents(counterparty, side) {
   if (!side) {
     return counterparty.balanceCents;
   }
-  return side === 'receivable' ? counterparty.receivableCents : -counterparty.payableCents;
+  return side === 'receivable'
+    ? counterparty.receivableCents
+    : -counterparty.payableCents;
 }
 
-export function getBalanceLabelKey(balanceCents, { receivableCents, payableCents }) {
+export function getBalanceLabelKey(
+  balanceCents,
+  { receivableCents, payableCents },
+) {
   if (balanceCents > 0) {
-    return receivableCents > 0 ? 'counterparties.owesYou' : 'counterparties.sides.payable.prepayment';
+    return receivableCents > 0
+      ? 'counterparties.owesYou'
+      : 'counterparties.sides.payable.prepayment';
   }
-  return payableCents > 0 ? 'counterparties.youOwe' : 'counterparties.sides.receivable.prepayment';
+  return payableCents > 0
+    ? 'counterparties.youOwe'
+    : 'counterparties.sides.receivable.prepayment';
 }
 
 /** `side` limits the balance to one ledger side, and `ageing` adds the overdue flag. */
@@ -52,7 +61,15 @@ export function CounterpartyRow({ counterparty, side, ageing, onPress }) {
               counterparty.linkedBusinessId && t('linkedTrades.linked'),
             )
       }
-      badge={queueItem ? <SyncBadge queueItem={queueItem} /> : ageing?.overdueDays > 0 && <OverdueBadge dayCount={ageing.overdueDays} />}
+      badge={
+        queueItem ? (
+          <SyncBadge queueItem={queueItem} />
+        ) : (
+          ageing?.overdueDays > 0 && (
+            <OverdueBadge dayCount={ageing.overdueDays} />
+          )
+        )
+      }
       onPress={onPress}
     >
       {balanceCents !== 0 && (
@@ -61,9 +78,7 @@ export function CounterpartyRow({ counterparty, side, ageing, onPress }) {
             cents={Math.abs(balanceCents)}
             color={balanceCents > 0 ? 'warning' : 'text'}
           />
-          <Caption>
-            {t(getBalanceLabelKey(balanceCents, counterparty))}
-          </Caption>
+          <Caption>{t(getBalanceLabelKey(balanceCents, counterparty))}</Caption>
         </>
       )}
     </ListRow>

@@ -11,13 +11,18 @@ import { createAmountSchema } from '../forms/schemas';
 import { useForm, useRecordId } from '../forms/useForm';
 import { openOverlay } from '../overlays/overlayStore';
 import { showToast } from '../overlays/Toast';
-import { CounterpartyFields, useCounterpartySchema } from './CounterpartyFields';
+import {
+  CounterpartyFields,
+  useCounterpartySchema,
+} from './CounterpartyFields';
 
 function OpeningBalanceSheet({ counterparty, side, openingBalance, onClose }) {
   const today = useToday();
   const id = useRecordId(counterparty?.id);
   const counterpartySchema = useCounterpartySchema(id);
-  const settledCents = openingBalance ? openingBalance.amountCents - openingBalance.dueCents : 0;
+  const settledCents = openingBalance
+    ? openingBalance.amountCents - openingBalance.dueCents
+    : 0;
   const form = useForm({
     initialValues: {
       name: counterparty?.name ?? '',
@@ -52,18 +57,29 @@ function OpeningBalanceSheet({ counterparty, side, openingBalance, onClose }) {
         label={t(`repayments.sides.${side}.openingAmount`)}
         hint={
           settledCents > 0
-            ? t('repayments.openingSettledHint', { amount: formatAmount(settledCents) })
+            ? t('repayments.openingSettledHint', {
+                amount: formatAmount(settledCents),
+              })
             : t(`repayments.sides.${side}.openingHint`)
         }
         autoFocus={Boolean(counterparty)}
       />
-      <DateField name="businessDate" label={t('repayments.openingDate')} maxDate={today} />
+      <DateField
+        name="businessDate"
+        label={t('repayments.openingDate')}
+        maxDate={today}
+      />
     </FormSheet>
   );
 }
 
 /** Asks for the opening balance of `counterparty`, or adds a counterparty with one. */
 export async function promptForOpeningBalance(side, counterparty) {
-  const openItems = counterparty && (await fetchOpenItems(counterparty.id, side));
-  return openOverlay(OpeningBalanceSheet, { counterparty, side, openingBalance: openItems?.openingBalance });
+  const openItems =
+    counterparty && (await fetchOpenItems(counterparty.id, side));
+  return openOverlay(OpeningBalanceSheet, {
+    counterparty,
+    side,
+    openingBalance: openItems?.openingBalance,
+  });
 }

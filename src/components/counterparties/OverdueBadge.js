@@ -4,5 +4,11 @@ import { Badge } from '../Badge';
 
 export function OverdueBadge({ dayCount }) {
   const { t } = useTranslation();
-  return <Badge tone="error" icon={Clock} label={t('counterparties.overdueDays', { count: dayCount })} />;
+  return (
+    <Badge
+      tone="error"
+      icon={Clock}
+      label={t('counterparties.overdueDays', { count: dayCount })}
+    />
+  );
 }

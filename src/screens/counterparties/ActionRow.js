@@ -44,7 +44,9 @@ export function ActionRow({ counterparty }) {
     Linking.openURL(`tel:${phone}`).catch(() =>
       showMessage({
         title: t('counterparties.callFailedTitle'),
-        message: t('counterparties.callFailedMessage', { phone: formatPhone(phone) }),
+        message: t('counterparties.callFailedMessage', {
+          phone: formatPhone(phone),
+        }),
       }),
     );
   }
@@ -52,7 +54,10 @@ export function ActionRow({ counterparty }) {
   async function editOpeningBalance() {
     const option = await pickOption({
       title: t('repayments.openingBalance'),
-      options: SIDES.map(value => ({ value, label: t(`repayments.sides.${value}.openingAmount`) })),
+      options: SIDES.map(value => ({
+        value,
+        label: t(`repayments.sides.${value}.openingAmount`),
+      })),
     });
     if (option) {
       await promptForOpeningBalance(option.value, counterparty);
@@ -66,10 +71,26 @@ export function ActionRow({ counterparty }) {
         icon={FileText}
         onPress={() => navigation.navigate('Statement', { counterpartyId: id })}
       />
-      {Boolean(phone) && <Action label={t('counterparties.call')} icon={Phone} onPress={callCounterparty} />}
-      {canManage && <Action label={t('repayments.openingBalance')} icon={Flag} onPress={editOpeningBalance} />}
+      {Boolean(phone) && (
+        <Action
+          label={t('counterparties.call')}
+          icon={Phone}
+          onPress={callCounterparty}
+        />
+      )}
+      {canManage && (
+        <Action
+          label={t('repayments.openingBalance')}
+          icon={Flag}
+          onPress={editOpeningBalance}
+        />
+      )}
       {canManage && prepaidSide && (
-        <Action label={t('repayments.refund')} icon={Undo2} onPress={() => promptForRefund(id, prepaidSide)} />
+        <Action
+          label={t('repayments.refund')}
+          icon={Undo2}
+          onPress={() => promptForRefund(id, prepaidSide)}
+        />
       )}
     </Row>
   );

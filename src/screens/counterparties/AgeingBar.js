@@ -6,7 +6,12 @@ import { Column, Row } from '../../components/Stack';
 import { Caption } from '../../components/Text';
 import { colors, radii, spacing } from '../../theme';
 
-const BUCKETS = [colors.chartMuted, colors.secondary, colors.orange, colors.error].map((backgroundColor, index) => ({
+const BUCKETS = [
+  colors.chartMuted,
+  colors.secondary,
+  colors.orange,
+  colors.error,
+].map((backgroundColor, index) => ({
   backgroundColor,
   minDays: index === 0 ? 0 : AGEING_BOUNDS_DAYS[index - 1] + 1,
   maxDays: AGEING_BOUNDS_DAYS[index],
@@ -15,24 +20,33 @@ const BUCKETS = [colors.chartMuted, colors.secondary, colors.orange, colors.erro
 /** A debt split by age, as one bar above the amount of each bucket that has any. */
 export function AgeingBar({ bucketCents }) {
   const { t } = useTranslation();
-  const buckets = BUCKETS.map((bucket, index) => ({ ...bucket, cents: bucketCents[index] })).filter(
-    ({ cents }) => cents > 0,
-  );
+  const buckets = BUCKETS.map((bucket, index) => ({
+    ...bucket,
+    cents: bucketCents[index],
+  })).filter(({ cents }) => cents > 0);
   return (
     buckets.length > 0 && (
       <Column gap="sm">
         <Row gap="xxs" aria-hidden>
           {buckets.map(({ minDays, cents, backgroundColor }) => (
-            <View key={minDays} style={[styles.swatch, { flexGrow: cents, backgroundColor }]} />
+            <View
+              key={minDays}
+              style={[styles.swatch, { flexGrow: cents, backgroundColor }]}
+            />
           ))}
         </Row>
         <Row canWrap>
           {buckets.map(({ cents, backgroundColor, ...range }) => (
-            <Column key={range.minDays} style={buckets.length === 3 ? styles.third : styles.half}>
+            <Column
+              key={range.minDays}
+              style={buckets.length === 3 ? styles.third : styles.half}
+            >
               <Row gap="xs">
                 <View style={[styles.swatch, { backgroundColor }]} />
                 <Caption>
-                  {range.maxDays ? t('counterparties.ageRange', range) : t('counterparties.ageFrom', range)}
+                  {range.maxDays
+                    ? t('counterparties.ageRange', range)
+                    : t('counterparties.ageFrom', range)}
                 </Caption>
               </Row>
               <Amount cents={cents} variant="label" />

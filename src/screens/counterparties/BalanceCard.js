@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useAgeing } from '../../api/repayments';
 import { Badge } from '../../components/Badge';
 import { Card, Divider } from '../../components/Card';
-import { CounterpartyAvatar, getBalanceLabelKey } from '../../components/counterparties/CounterpartyRow';
+import {
+  CounterpartyAvatar,
+  getBalanceLabelKey,
+} from '../../components/counterparties/CounterpartyRow';
 import { FigureStrip } from '../../components/FigureStrip';
 import { KeyFigure } from '../../components/KeyFigure';
 import { ProgressPanel } from '../../components/ProgressPanel';
@@ -11,19 +14,31 @@ import { Column, Row } from '../../components/Stack';
 import { SyncBadge } from '../../components/SyncBadge';
 import { Caption, Text } from '../../components/Text';
 import { sizes } from '../../theme';
-import { formatCounterpartyName, formatPhone, joinCaption } from '../../utils/formatNames';
+import {
+  formatCounterpartyName,
+  formatPhone,
+  joinCaption,
+} from '../../utils/formatNames';
 import { formatAmount } from '../../utils/formatNumbers';
 import { ActionRow } from './ActionRow';
 import { AgeingBar } from './AgeingBar';
 
-function CreditLimitPanel({ counterparty: { creditLimitCents, receivableCents } }) {
+function CreditLimitPanel({
+  counterparty: { creditLimitCents, receivableCents },
+}) {
   const { t } = useTranslation();
   const availableCents = creditLimitCents - receivableCents;
   const amount = formatAmount(Math.abs(availableCents));
   return (
     <ProgressPanel
-      label={t('counterparties.creditLimitAmount', { amount: formatAmount(creditLimitCents) })}
-      valueLabel={availableCents < 0 ? t('counterparties.overLimit', { amount }) : t('counterparties.belowLimit', { amount })}
+      label={t('counterparties.creditLimitAmount', {
+        amount: formatAmount(creditLimitCents),
+      })}
+      valueLabel={
+        availableCents < 0
+          ? t('counterparties.overLimit', { amount })
+          : t('counterparties.belowLimit', { amount })
+      }
       fraction={receivableCents / Math.max(creditLimitCents, 1)}
       tone={availableCents < 0 ? 'error' : 'info'}
     />
@@ -32,12 +47,17 @@ function CreditLimitPanel({ counterparty: { creditLimitCents, receivableCents } 
 
 export function BalanceCard({ counterparty }) {
   const { t } = useTranslation();
-  const { phone, archived, queueItem, balanceCents, paymentTermDays } = counterparty;
-  const ageing = useAgeing(balanceCents < 0 ? 'payable' : 'receivable')[counterparty.id];
-  const hasBothSides = counterparty.receivableCents !== 0 && counterparty.payableCents !== 0;
+  const { phone, archived, queueItem, balanceCents, paymentTermDays } =
+    counterparty;
+  const ageing = useAgeing(balanceCents < 0 ? 'payable' : 'receivable')[
+    counterparty.id
+  ];
+  const hasBothSides =
+    counterparty.receivableCents !== 0 && counterparty.payableCents !== 0;
   const caption = joinCaption(
     phone && formatPhone(phone),
-    Number.isInteger(paymentTermDays) && t('counterparties.termDays', { count: paymentTermDays }),
+    Number.isInteger(paymentTermDays) &&
+      t('counterparties.termDays', { count: paymentTermDays }),
   );
 
   // A negative side is a prepayment.
@@ -63,23 +83,49 @@ export function BalanceCard({ counterparty }) {
       </Row>
       <Divider />
       <KeyFigure
-        label={balanceCents === 0 ? t('counterparties.settled') : t(getBalanceLabelKey(balanceCents, counterparty))}
+        label={
+          balanceCents === 0
+            ? t('counterparties.settled')
+            : t(getBalanceLabelKey(balanceCents, counterparty))
+        }
         badge={
           <SyncBadge queueItem={queueItem}>
-            {archived ? <Badge label={t('common.archived')} /> : ageing?.overdueCents > 0 && (
-<Badge tone="error" icon={Clock} label={t('counterparties.overdueAmount', { amount: formatAmount(ageing.overdueCents) })} />)}
+            {archived ? (
+              <Badge label={t('common.archived')} />
+            ) : (
+              ageing?.overdueCents > 0 && (
+                <Badge
+                  tone="error"
+                  icon={Clock}
+                  label={t('counterparties.overdueAmount', {
+                    amount: formatAmount(ageing.overdueCents),
+                  })}
+                />
+              )
+            )}
           </SyncBadge>
         }
         cents={Math.abs(balanceCents)}
         color={balanceCents > 0 ? 'warning' : 'primary'}
       />
-{hasBothSides && <FigureStrip figures={[
-          createFigure('receivable', counterparty.receivableCents),
-          createFigure('payable', counterparty.payableCents),
-        ]} />}
+      {hasBothSides && (
+        <FigureStrip
+          figures={[
+            createFigure('receivable', counterparty.receivableCents),
+            createFigure('payable', counterparty.payableCents),
+          ]}
+        />
+      )}
       {ageing && <AgeingBar bucketCents={ageing.bucketCents} />}
-      {Number.isInteger(counterparty.creditLimitCents) && <CreditLimitPanel counterparty={counterparty} />}
-      {!counterparty.isWalkIn && (<><Divider /><ActionRow counterparty={counterparty} /></>)}
+      {Number.isInteger(counterparty.creditLimitCents) && (
+        <CreditLimitPanel counterparty={counterparty} />
+      )}
+      {!counterparty.isWalkIn && (
+        <>
+          <Divider />
+          <ActionRow counterparty={counterparty} />
+        </>
+      )}
     </Card>
   );
 }

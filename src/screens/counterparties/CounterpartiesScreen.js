@@ -65,13 +65,19 @@ function TotalCard({ side, counterparties }) {
           counterparty => counterparty[`${side}Cents`],
         )}
       />
-      <AgeingBar bucketCents={unzip(ageings.map(ageing => ageing.bucketCents)).map(sum)} />
+      <AgeingBar
+        bucketCents={unzip(ageings.map(ageing => ageing.bucketCents)).map(sum)}
+      />
       {overdueAgeings.length > 0 && (
         <Notice
           tone="warning"
           message={t('counterparties.overdueTotal', {
-            amount: formatAmount(sumBy(overdueAgeings, ageing => ageing.overdueCents)),
-            parties: t(`counterparties.sides.${side}.count`, { count: overdueAgeings.length }),
+            amount: formatAmount(
+              sumBy(overdueAgeings, ageing => ageing.overdueCents),
+            ),
+            parties: t(`counterparties.sides.${side}.count`, {
+              count: overdueAgeings.length,
+            }),
           })}
         />
       )}
@@ -98,7 +104,10 @@ export function CounterpartiesScreen({ navigation, route }) {
   const canViewFinance = useCapability('viewFinance');
   const canManageRecords = useCapability('manageRecords');
   const query = useCounterpartiesQuery();
-  const ageingBySide = { receivable: useAgeing('receivable'), payable: useAgeing('payable') };
+  const ageingBySide = {
+    receivable: useAgeing('receivable'),
+    payable: useAgeing('payable'),
+  };
   const [searchText, setSearchText] = useState('');
   const counterparties = useMemo(
     () => selectCounterparties(query.data ?? [], side),
@@ -108,12 +117,13 @@ export function CounterpartiesScreen({ navigation, route }) {
   const hasTotal = Boolean(side) && canViewFinance && matches.length > 0;
 
   function renderCounterparty(counterparty) {
-    const ageingSide = side ?? (counterparty.balanceCents < 0 ? 'payable' : 'receivable');
+    const ageingSide =
+      side ?? (counterparty.balanceCents < 0 ? 'payable' : 'receivable');
     return (
       <CounterpartyRow
         counterparty={counterparty}
         side={side}
- ageing={ageingBySide[ageingSide][counterparty.id]}
+        ageing={ageingBySide[ageingSide][counterparty.id]}
         onPress={() =>
           navigation.navigate('CounterpartyDetail', {
             counterpartyId: counterparty.id,

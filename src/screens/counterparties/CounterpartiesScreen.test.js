@@ -107,7 +107,7 @@ test('lists debtors by amount under their total', async () => {
 
   await selectTab('Owe you');
 
-  await screen.findByText('¥120.00');
+  await screen.findAllByText('¥120.00');
   expect(
     screen.getAllByText(/ shop$/).map(text => text.props.children),
   ).toEqual(['Market shop', 'Corner shop']);
@@ -133,14 +133,18 @@ test('shows how far a debt is above a new credit limit', async () => {
 
 test('lists a refund of the prepayment in the history', async () => {
   const business = await createHttpBusiness();
-  await createRepayment(business, await createCounterparty(business), { amountCents: 5000 });
+  await createRepayment(business, await createCounterparty(business), {
+    amountCents: 5000,
+  });
   await openCounterparties(business);
   await pressButton(/Golden Wok/);
 
   await pressButton('Refund');
   await pressButton('Record refund');
 
-  expect(await screen.findByRole('button', { name: /Refund paid.*\+¥50\.00/ })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: /Refund paid.*\+¥50\.00/ }),
+  ).toBeOnTheScreen();
 });
 
 test("dials the counterparty's phone", async () => {

@@ -35,7 +35,7 @@ function History({ counterparty }) {
       header={
         <Column gap="md">
           <BalanceCard counterparty={counterparty} />
-<CounterpartyCrates counterpartyId={counterparty.id} />
+          <CounterpartyCrates counterpartyId={counterparty.id} />
           {Boolean(counterparty.linkedBusinessId) && (
             <LinkCard counterparty={counterparty} />
           )}
@@ -82,7 +82,9 @@ function Actions({ counterparty }) {
 
   async function openRepayment() {
     const option =
-      options.length > 1 ? await pickOption({ title: t('repayments.pickSide'), options }) : options[0];
+      options.length > 1
+        ? await pickOption({ title: t('repayments.pickSide'), options })
+        : options[0];
     if (option) {
       navigation.navigate('Repayment', { counterpartyId, side: option.value });
     }
@@ -98,7 +100,9 @@ function Actions({ counterparty }) {
             onPress={() => navigation.navigate('NewSale', { counterpartyId })}
           />
         )}
-        {!isWalkIn && <Button label={options[0].label} onPress={openRepayment} />}
+        {!isWalkIn && (
+          <Button label={options[0].label} onPress={openRepayment} />
+        )}
       </ButtonRow>
     </Footer>
   );

@@ -16,12 +16,20 @@ import { useCapability } from '../../store/session';
 import { formatPhone } from '../../utils/formatNames';
 import { CreditFields, creditFieldSchemas } from './CreditFields';
 
-function createFormValues({ name = '', phone, archived = false, creditLimitCents, paymentTermDays } = {}) {
+function createFormValues({
+  name = '',
+  phone,
+  archived = false,
+  creditLimitCents,
+  paymentTermDays,
+} = {}) {
   return {
     name,
     phone: phone ? formatPhone(phone) : '',
     archived,
-    creditLimitCents: Number.isInteger(creditLimitCents) ? serializeAmount(creditLimitCents) : '',
+    creditLimitCents: Number.isInteger(creditLimitCents)
+      ? serializeAmount(creditLimitCents)
+      : '',
     paymentTermDays: String(paymentTermDays ?? ''),
   };
 }

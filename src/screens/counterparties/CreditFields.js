@@ -1,15 +1,25 @@
-import { DEFAULT_PAYMENT_TERM_DAYS, MAX_PAYMENT_TERM_DAYS } from '@dawnstall/domain/credit';
+import {
+  DEFAULT_PAYMENT_TERM_DAYS,
+  MAX_PAYMENT_TERM_DAYS,
+} from '@dawnstall/domain/credit';
 import { RuleError } from '@dawnstall/domain/errors';
 import { useTranslation } from 'react-i18next';
 import { AmountField, NumberField } from '../../components/forms/fields';
-import { createAmountSchema, createFieldSchema } from '../../components/forms/schemas';
+import {
+  createAmountSchema,
+  createFieldSchema,
+} from '../../components/forms/schemas';
 
 function parseTermDays(typedText) {
   const text = typedText.normalize('NFKC');
   if (!/^\d+$/.test(text) || Number(text) > MAX_PAYMENT_TERM_DAYS) {
-    throw new RuleError('payment_terms_invalid', `text (${text}) is not a day count up to ${MAX_PAYMENT_TERM_DAYS}`, {
-      maxDays: MAX_PAYMENT_TERM_DAYS,
-    });
+    throw new RuleError(
+      'payment_terms_invalid',
+      `text (${text}) is not a day count up to ${MAX_PAYMENT_TERM_DAYS}`,
+      {
+        maxDays: MAX_PAYMENT_TERM_DAYS,
+      },
+    );
   }
   return Number(text);
 }

@@ -23,7 +23,12 @@ const ORDER_AVATARS = {
   payable: { icon: Truck, tone: 'warning' },
 };
 
-const ICONS_BY_KIND = { opening_balance: Flag, credit_note: BadgePercent, waiver: Eraser, crate_return: PackageOpen };
+const ICONS_BY_KIND = {
+  opening_balance: Flag,
+  credit_note: BadgePercent,
+  waiver: Eraser,
+  crate_return: PackageOpen,
+};
 
 function EntryAvatar({ entry: { kind, side, method } }) {
   if (kind === 'payment') {
@@ -60,12 +65,12 @@ export function EntryRow({ entry }) {
       ])}
       caption={joinCaption(
         method && t(`payments.methods.${method}`),
-        !method && orderId && formatOrderNumber({ number: orderNumber, reference }),
+        !method &&
+          orderId &&
+          formatOrderNumber({ number: orderNumber, reference }),
       )}
       badge={queueItem && <SyncBadge queueItem={queueItem} />}
-      onPress={
-        destination && (() => navigation.navigate(...destination))
-      }
+      onPress={destination && (() => navigation.navigate(...destination))}
     >
       <Amount
         cents={entry.amountCents}

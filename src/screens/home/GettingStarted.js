@@ -6,7 +6,11 @@ import { CardHeading } from '../../components/Tabs';
 import { useBusiness, useCapability } from '../../store/session';
 import { ActionItemList } from './ActionItemList';
 import { LinkCard } from './LinkCard';
-import { CLERK_LINKS, OPENING_BALANCES_LINK, useRoleLayout } from './roleLayouts';
+import {
+  CLERK_LINKS,
+  OPENING_BALANCES_LINK,
+  useRoleLayout,
+} from './roleLayouts';
 
 export function GettingStarted({ actionItems }) {
   const { t } = useTranslation();
@@ -40,7 +44,13 @@ export function GettingStarted({ actionItems }) {
           }}
         />
       </Card>
-      <LinkCard links={[productsLink, canManageRecords && OPENING_BALANCES_LINK, counterpartiesLink].filter(Boolean)} />
+      <LinkCard
+        links={[
+          productsLink,
+          canManageRecords && OPENING_BALANCES_LINK,
+          counterpartiesLink,
+        ].filter(Boolean)}
+      />
       {!canViewFinance && <LinkCard links={CLERK_LINKS} />}
     </>
   );

@@ -78,8 +78,7 @@ export function FinanceFigures({ summary, dayCount }) {
 export function ClerkFigures({ summary }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { direction, dueCents, openOrders } =
-    useTodayOrders(summary);
+  const { direction, dueCents, openOrders } = useTodayOrders(summary);
   const side = LEDGER_SIDES[direction];
   const counterparties = useCounterpartiesQuery().data?.filter(
     counterparty => counterparty[`${side}Cents`] > 0,

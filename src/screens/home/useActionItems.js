@@ -107,7 +107,9 @@ function useStockActionItems(today) {
 function useWalkInActionItems({ saleCount, dueCents }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const walkIn = useCounterpartiesQuery().data?.find(({ isWalkIn }) => isWalkIn);
+  const walkIn = useCounterpartiesQuery().data?.find(
+    ({ isWalkIn }) => isWalkIn,
+  );
   const item = {
     id: 'walkIn',
     icon: HandCoins,
@@ -115,7 +117,12 @@ function useWalkInActionItems({ saleCount, dueCents }) {
     title: t('home.actionItems.toCollect'),
     caption: t('home.actionItems.walkInSales', { count: saleCount }),
     cents: dueCents,
-    onPress: () => navigation.navigate('Trade', { direction: 'sale', status: 'unpaid', counterpartyId: walkIn.id }),
+    onPress: () =>
+      navigation.navigate('Trade', {
+        direction: 'sale',
+        status: 'unpaid',
+        counterpartyId: walkIn.id,
+      }),
   };
   return walkIn && saleCount > 0 ? [item] : [];
 }
@@ -123,7 +130,10 @@ function useWalkInActionItems({ saleCount, dueCents }) {
 function useOverdueActionItems(side, debts) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const counterpartiesById = keyBy(useCounterpartiesQuery().data ?? [], ({ id }) => id);
+  const counterpartiesById = keyBy(
+    useCounterpartiesQuery().data ?? [],
+    ({ id }) => id,
+  );
   const items = debts
     .filter(({ counterpartyId }) => counterpartyId in counterpartiesById)
     .map(({ counterpartyId, overdueDays, overdueCents }) => ({
@@ -133,9 +143,12 @@ function useOverdueActionItems(side, debts) {
       title: counterpartiesById[counterpartyId].name,
       caption: t(`home.actionItems.overdue.${side}`, { count: overdueDays }),
       cents: overdueCents,
-      onPress: () => navigation.navigate('CounterpartyDetail', { counterpartyId }),
+      onPress: () =>
+        navigation.navigate('CounterpartyDetail', { counterpartyId }),
     }));
-  return useLimitedItems(side, items, () => navigation.navigate('Counterparties', { side }));
+  return useLimitedItems(side, items, () =>
+    navigation.navigate('Counterparties', { side }),
+  );
 }
 
 /** Returns every action item, the most urgent kind first. */

@@ -10,7 +10,13 @@ export function CheckRow({ isChecked, ...rowProps }) {
       aria-checked={isChecked}
       leading={
         <View style={[styles.box, isChecked && styles.checked]}>
-          {isChecked && <Check size={sizes.iconSmall} color={colors.textInverse} strokeWidth={3} />}
+          {isChecked && (
+            <Check
+              size={sizes.iconSmall}
+              color={colors.textInverse}
+              strokeWidth={3}
+            />
+          )}
         </View>
       }
       {...rowProps}

@@ -8,7 +8,10 @@ import { useAgeing } from '../../api/repayments';
 import { CounterpartyRow } from '../../components/counterparties/CounterpartyRow';
 import { SyncBanner } from '../../components/layout/SyncBanner';
 import { CardList, ListToolbar } from '../../components/lists/CardList';
-import { NoResultsState, SearchField } from '../../components/lists/SearchField';
+import {
+  NoResultsState,
+  SearchField,
+} from '../../components/lists/SearchField';
 import { useFuzzySearch } from '../../components/lists/useFuzzySearch';
 import { QueryView } from '../../components/QueryView';
 import { Tabs } from '../../components/Tabs';
@@ -17,11 +20,18 @@ import { useBusiness } from '../../store/session';
 /** Returns the route's `side`, or else the side on which the business's role mostly trades. */
 export function useRouteSide() {
   const { role } = useBusiness();
-  return useRoute().params?.side ?? (role === 'buyer' ? 'payable' : 'receivable');
+  return (
+    useRoute().params?.side ?? (role === 'buyer' ? 'payable' : 'receivable')
+  );
 }
 
 /** Lists the counterparties with a balance on the route's side, largest first, and then the others. */
-export function CounterpartyPicker({ hasWalkIn, emptyState, onSelect, ...listProps }) {
+export function CounterpartyPicker({
+  hasWalkIn,
+  emptyState,
+  onSelect,
+  ...listProps
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const side = useRouteSide();
@@ -55,14 +65,21 @@ export function CounterpartyPicker({ hasWalkIn, emptyState, onSelect, ...listPro
       <SyncBanner />
       {candidates.length > 0 && (
         <ListToolbar>
-          <SearchField label={t('counterparties.search')} value={searchText} onChange={setSearchText} />
+          <SearchField
+            label={t('counterparties.search')}
+            value={searchText}
+            onChange={setSearchText}
+          />
         </ListToolbar>
       )}
       <QueryView query={query}>
         {() => (
           <CardList
             key={side}
-            sections={[{ items: unsettled }, { title: t('repayments.nothingOwed'), items: settled }]}
+            sections={[
+              { items: unsettled },
+              { title: t('repayments.nothingOwed'), items: settled },
+            ]}
             renderItem={candidate => (
               <CounterpartyRow
                 counterparty={candidate}

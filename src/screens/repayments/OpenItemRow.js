@@ -22,20 +22,36 @@ function AllocationCaption({ item, allocation, isWaived }) {
     return <Caption color="success">{t('repayments.itemSettled')}</Caption>;
   }
   if (isWaived) {
-    return <Caption color="success">{t('repayments.itemWaived', { amount })}</Caption>;
+    return (
+      <Caption color="success">
+        {t('repayments.itemWaived', { amount })}
+      </Caption>
+    );
   }
   return remainingCents < item.payableCents ? (
-    <Caption color="warning">{t('repayments.itemRemaining', { amount })}</Caption>
+    <Caption color="warning">
+      {t('repayments.itemRemaining', { amount })}
+    </Caption>
   ) : (
     <Caption>{t('repayments.itemUnpaid')}</Caption>
   );
 }
 
 /** `allocation` is the item's part of the plan, which an unselected item lacks. */
-export function OpenItemRow({ item, allocation, paymentTermDays, isWaived, onPress }) {
+export function OpenItemRow({
+  item,
+  allocation,
+  paymentTermDays,
+  isWaived,
+  onPress,
+}) {
   const { t } = useTranslation();
   const today = useToday();
-  const overdueDays = countOverdueDays(item.businessDate, today, paymentTermDays);
+  const overdueDays = countOverdueDays(
+    item.businessDate,
+    today,
+    paymentTermDays,
+  );
   return (
     <CheckRow
       isChecked={Boolean(allocation)}
@@ -44,8 +60,15 @@ export function OpenItemRow({ item, allocation, paymentTermDays, isWaived, onPre
       badge={overdueDays > 0 && <OverdueBadge dayCount={overdueDays} />}
       onPress={onPress}
     >
-      <Amount cents={item.payableCents || item.dueCents} color={allocation ? 'text' : 'textSecondary'} />
-      <AllocationCaption item={item} allocation={allocation} isWaived={isWaived} />
+      <Amount
+        cents={item.payableCents || item.dueCents}
+        color={allocation ? 'text' : 'textSecondary'}
+      />
+      <AllocationCaption
+        item={item}
+        allocation={allocation}
+        isWaived={isWaived}
+      />
     </CheckRow>
   );
 }

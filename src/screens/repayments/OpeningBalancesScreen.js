@@ -15,14 +15,19 @@ export function OpeningBalancesScreen() {
   const { t } = useTranslation();
   const side = useRouteSide();
   const canManageRecords = useCapability('manageRecords');
-  const prompt = useAsyncAction(counterparty => promptForOpeningBalance(side, counterparty), { onError: showError });
+  const prompt = useAsyncAction(
+    counterparty => promptForOpeningBalance(side, counterparty),
+    { onError: showError },
+  );
   return (
     <Screen>
       <StackHeader title={t('repayments.openingTitle')} />
       {canManageRecords ? (
         <>
           <CounterpartyPicker
-            header={<Notice message={t(`repayments.sides.${side}.openingIntro`)} />}
+            header={
+              <Notice message={t(`repayments.sides.${side}.openingIntro`)} />
+            }
             emptyState={
               <EmptyState
                 illustration="people"
@@ -33,7 +38,11 @@ export function OpeningBalancesScreen() {
             onSelect={prompt.run}
             hasFloatingButton
           />
-          <FloatingButton label={t(`repayments.sides.${side}.addCounterparty`)} icon={Plus} onPress={prompt.run} />
+          <FloatingButton
+            label={t(`repayments.sides.${side}.addCounterparty`)}
+            icon={Plus}
+            onPress={prompt.run}
+          />
         </>
       ) : (
         <NotPermittedState />

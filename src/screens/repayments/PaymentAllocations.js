@@ -37,18 +37,26 @@ export function PaymentAllocations({ payment }) {
     <>
       <SectionHeading title={t('repayments.allocations')} />
       <RowCard>
-        {openingCents > 0 && <AllocationRow icon={Flag} title={t('repayments.openingBalance')} cents={openingCents} />}
-        {allocations.map(({ orderId, orderNumber, businessDate, amountCents }) => (
+        {openingCents > 0 && (
           <AllocationRow
-            key={orderId}
-            icon={ReceiptText}
-            tone="info"
-            title={orderNumber}
-            caption={formatRelativeDate(businessDate, today)}
-            cents={amountCents}
-            route={['OrderDetail', { orderId }]}
+            icon={Flag}
+            title={t('repayments.openingBalance')}
+            cents={openingCents}
           />
-        ))}
+        )}
+        {allocations.map(
+          ({ orderId, orderNumber, businessDate, amountCents }) => (
+            <AllocationRow
+              key={orderId}
+              icon={ReceiptText}
+              tone="info"
+              title={orderNumber}
+              caption={formatRelativeDate(businessDate, today)}
+              cents={amountCents}
+              route={['OrderDetail', { orderId }]}
+            />
+          ),
+        )}
         {refunds.map(({ id, businessDate, amountCents }) => (
           <AllocationRow
             key={id}

@@ -11,7 +11,10 @@ import { Footer, Screen, ScreenContent } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { SyncBanner } from '../../components/layout/SyncBanner';
 import { DetailRow } from '../../components/lists/ListRow';
-import { AccountActions, ReportActions } from '../../components/orders/RowActions';
+import {
+  AccountActions,
+  ReportActions,
+} from '../../components/orders/RowActions';
 import { showMessage } from '../../components/overlays/Dialog';
 import { openOverlay } from '../../components/overlays/overlayStore';
 import { showToast } from '../../components/overlays/Toast';
@@ -19,11 +22,19 @@ import { QueryView } from '../../components/QueryView';
 import { useBusiness, useCapability } from '../../store/session';
 import { formatInstant } from '../../utils/formatDates';
 import { formatError } from '../../utils/formatError';
-import { formatAccountName, formatCounterpartyName } from '../../utils/formatNames';
+import {
+  formatAccountName,
+  formatCounterpartyName,
+} from '../../utils/formatNames';
 import { formatAmount } from '../../utils/formatNumbers';
 import { PaymentAllocations, RefundSource } from './PaymentAllocations';
 
-const STATUS_TONES = { pending: 'warning', succeeded: 'success', failed: 'error', reversed: 'neutral' };
+const STATUS_TONES = {
+  pending: 'warning',
+  succeeded: 'success',
+  failed: 'error',
+  reversed: 'neutral',
+};
 
 function getPaymentKind(payment) {
   return payment?.refundedPaymentId ? 'refund' : 'payment';
@@ -36,29 +47,54 @@ function isVoidPayment({ status }) {
 function PaymentCard({ payment }) {
   const { t } = useTranslation();
   const business = useBusiness();
-  const { side, status, source, accountName, member, statusChangedAt } = payment;
+  const { side, status, source, accountName, member, statusChangedAt } =
+    payment;
   const details = [
     [t('payments.method'), t(`payments.methods.${payment.method}`)],
     [t('repayments.account'), formatAccountName(accountName)],
     [t('common.date'), formatInstant(payment.occurredAt, business)],
-    [t('repayments.recordedBy'), member ? (member.name ?? t(`business.permissions.${member.permission}`)) : payment.counterparty.name],
-    [t('payments.statuses.reversed'), status === 'reversed' && formatInstant(statusChangedAt, business)],
+    [
+      t('repayments.recordedBy'),
+      member
+        ? (member.name ?? t(`business.permissions.${member.permission}`))
+        : payment.counterparty.name,
+    ],
+    [
+      t('payments.statuses.reversed'),
+      status === 'reversed' && formatInstant(statusChangedAt, business),
+    ],
     [t('linkedTrades.reason'), payment.statusReason],
   ];
   return (
     <Card isPadded={false}>
       <CardBody>
         <KeyFigure
-          label={t(`counterparties.sides.${side}.entries.${getPaymentKind(payment)}`)}
-          badge={<Badge tone={STATUS_TONES[status]} label={t(`payments.statuses.${status}`)} />}
+          label={t(
+            `counterparties.sides.${side}.entries.${getPaymentKind(payment)}`,
+          )}
+          badge={
+            <Badge
+              tone={STATUS_TONES[status]}
+              label={t(`payments.statuses.${status}`)}
+            />
+          }
           cents={Math.abs(payment.amountCents)}
           color={isVoidPayment(payment) ? 'textSecondary' : 'primary'}
         />
         <Divider />
-        {details.map(([label, value]) => Boolean(value) && <DetailRow key={label} label={label} value={value} />)}
+        {details.map(
+          ([label, value]) =>
+            Boolean(value) && (
+              <DetailRow key={label} label={label} value={value} />
+            ),
+        )}
       </CardBody>
-      {status === 'pending' && source === 'report' && <ReportActions payment={payment} />}
-      {status === 'succeeded' && !accountName && <AccountActions payment={payment} />}
+      {status === 'pending' && source === 'report' && (
+        <ReportActions payment={payment} />
+      )}
+      {status === 'succeeded' && !accountName && (
+        <AccountActions payment={payment} />
+      )}
     </Card>
   );
 }
@@ -77,14 +113,19 @@ function ReversalFooter({ payment }) {
   function explainRefund() {
     showMessage({
       title: t('repayments.refundedTitle'),
-      message: formatError({ code: 'payment_has_refund', details: { refundedCents } }),
+      message: formatError({
+        code: 'payment_has_refund',
+        details: { refundedCents },
+      }),
     });
   }
 
   function promptForReason() {
     openOverlay(TextPromptSheet, {
       title: label,
-      caption: t(`${keyPrefix}.reverseCaption`, { amount: formatAmount(Math.abs(payment.amountCents)) }),
+      caption: t(`${keyPrefix}.reverseCaption`, {
+        amount: formatAmount(Math.abs(payment.amountCents)),
+      }),
       label: t('linkedTrades.reason'),
       maxLength: MAX_NOTE_LENGTH,
       submitLabel: t('repayments.reverse'),
@@ -98,7 +139,11 @@ function ReversalFooter({ payment }) {
   return (
     canReverse && (
       <Footer>
-        <Button label={label} variant="secondary" onPress={refundedCents > 0 ? explainRefund : promptForReason} />
+        <Button
+          label={label}
+          variant="secondary"
+          onPress={refundedCents > 0 ? explainRefund : promptForReason}
+        />
       </Footer>
     )
   );
@@ -115,7 +160,9 @@ export function PaymentDetailScreen({ route }) {
       <QueryView query={query}>
         {payment => (
           <>
-            <CounterpartyBar name={formatCounterpartyName(payment.counterparty)} />
+            <CounterpartyBar
+              name={formatCounterpartyName(payment.counterparty)}
+            />
             <SyncBanner />
             <ScreenContent canRefresh>
               <PaymentCard payment={payment} />

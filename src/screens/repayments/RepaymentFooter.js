@@ -19,7 +19,10 @@ export function RepaymentFooter({ draft, balanceCents, submission }) {
       {amountCents > 0 && (
         <ChoiceChips
           label={t('payments.method')}
-          options={MANUAL_PAYMENT_METHODS.map(value => ({ value, label: t(`payments.methods.${value}`) }))}
+          options={MANUAL_PAYMENT_METHODS.map(value => ({
+            value,
+            label: t(`payments.methods.${value}`),
+          }))}
           value={draft.method}
           onChange={method => draft.update({ method })}
           isStretched
@@ -27,8 +30,17 @@ export function RepaymentFooter({ draft, balanceCents, submission }) {
       )}
       <Row gap="lg" isSpread canWrap>
         <Column>
-          <Caption>{newBalanceCents < 0 ? t('repayments.prepaidAfter') : t('repayments.owedAfter')}</Caption>
-          <Amount cents={Math.abs(newBalanceCents)} variant="total" color="primary" hasSmallCents />
+          <Caption>
+            {newBalanceCents < 0
+              ? t('repayments.prepaidAfter')
+              : t('repayments.owedAfter')}
+          </Caption>
+          <Amount
+            cents={Math.abs(newBalanceCents)}
+            variant="total"
+            color="primary"
+            hasSmallCents
+          />
         </Column>
         <Button
           label={draft.isReport ? t('linkedTrades.report') : t('common.save')}

@@ -37,10 +37,17 @@ function DateChip({ draft }) {
   const label = formatRelativeDate(value, today);
 
   async function changeDate() {
-    const businessDate = await pickDate({ title: t('common.date'), value, maxDate: today });
+    const businessDate = await pickDate({
+      title: t('common.date'),
+      value,
+      maxDate: today,
+    });
     if (businessDate) {
       const now = new Date().toISOString();
-      draft.update({ businessDate, occurredAt: moveInstantToDate(now, businessDate, business) });
+      draft.update({
+        businessDate,
+        occurredAt: moveInstantToDate(now, businessDate, business),
+      });
     }
   }
 
@@ -64,7 +71,8 @@ function OpenItemList({ counterparty, side, openItems, draft }) {
     !isOnline && t('repayments.offline'),
     draft.isReport && t('repayments.reportHint'),
     items.length === 0 && t('repayments.noOpenItems'),
-    items.length >= MAX_LISTED_OPEN_ORDERS && t('repayments.moreOpenItems', { orderCount: MAX_LISTED_OPEN_ORDERS }),
+    items.length >= MAX_LISTED_OPEN_ORDERS &&
+      t('repayments.moreOpenItems', { orderCount: MAX_LISTED_OPEN_ORDERS }),
   ].filter(Boolean);
   return (
     <CardList
@@ -73,7 +81,11 @@ function OpenItemList({ counterparty, side, openItems, draft }) {
           {notices.map(message => (
             <Notice key={message} message={message} />
           ))}
-          <RepaymentOptions draft={draft} side={side} prepaymentCents={prepaymentCents} />
+          <RepaymentOptions
+            draft={draft}
+            side={side}
+            prepaymentCents={prepaymentCents}
+          />
         </Column>
       }
       sections={[
@@ -81,8 +93,14 @@ function OpenItemList({ counterparty, side, openItems, draft }) {
           title: t('repayments.openItems'),
           accessory: (
             <TextButton
-              label={draft.itemIds ? t('repayments.selectAll') : t('repayments.pickItems')}
-              onPress={() => draft.update({ itemIds: draft.itemIds ? undefined : [] })}
+              label={
+                draft.itemIds
+                  ? t('repayments.selectAll')
+                  : t('repayments.pickItems')
+              }
+              onPress={() =>
+                draft.update({ itemIds: draft.itemIds ? undefined : [] })
+              }
             />
           ),
           items,
@@ -113,7 +131,11 @@ function AmountKeypad({ draft, onSubmit }) {
 
   return (
     <Footer>
-      <Keypad onKey={pressKey} submitLabel={t('common.next')} onSubmit={onSubmit} />
+      <Keypad
+        onKey={pressKey}
+        submitLabel={t('repayments.next')}
+        onSubmit={onSubmit}
+      />
     </Footer>
   );
 }
@@ -123,7 +145,9 @@ function formatResult(payment) {
     return t('repayments.settled');
   }
   const amount = formatAmount(payment.amountCents);
-  return payment.status === 'pending' ? t('linkedTrades.reported', { amount }) : t('payments.recorded', { amount });
+  return payment.status === 'pending'
+    ? t('linkedTrades.reported', { amount })
+    : t('payments.recorded', { amount });
 }
 
 export function RepaymentForm(props) {

@@ -13,7 +13,8 @@ export function RepaymentOptions({ draft, side, prepaymentCents }) {
   const { t } = useTranslation();
   const { plan, usesPrepayment, waiverCents, update } = draft;
   const canWaive = useCapability('manageRecords') && draft.canWaive;
-  const canUsePrepayment = prepaymentCents > 0 && draft.fullCents + plan.prepaidCents > 0;
+  const canUsePrepayment =
+    prepaymentCents > 0 && draft.fullCents + plan.prepaidCents > 0;
   return (
     (canUsePrepayment || canWaive || plan.excessCents > 0) && (
       <RowCard>
@@ -21,7 +22,9 @@ export function RepaymentOptions({ draft, side, prepaymentCents }) {
           <CheckRow
             isChecked={usesPrepayment}
             title={t('repayments.usePrepayment')}
-            caption={t('repayments.prepaidBalance', { amount: formatAmount(prepaymentCents) })}
+            caption={t('repayments.prepaidBalance', {
+              amount: formatAmount(prepaymentCents),
+            })}
             onPress={() => update({ usesPrepayment: !usesPrepayment })}
           >
             {usesPrepayment && <Amount cents={plan.prepaidCents} />}
@@ -32,7 +35,9 @@ export function RepaymentOptions({ draft, side, prepaymentCents }) {
             isChecked={waiverCents > 0}
             title={t('repayments.waive')}
             caption={t(`repayments.sides.${side}.waiveHint`)}
-            onPress={() => update({ waiverCents: waiverCents > 0 ? 0 : plan.remainingCents })}
+            onPress={() =>
+              update({ waiverCents: waiverCents > 0 ? 0 : plan.remainingCents })
+            }
           >
             <Amount cents={plan.remainingCents} />
           </CheckRow>

@@ -14,7 +14,10 @@ import { RepaymentForm } from './RepaymentForm';
 function CounterpartyRepayment({ counterparty, side }) {
   const { t } = useTranslation();
   const balanceCents = counterparty[`${side}Cents`];
-  const noteKey = balanceCents > 0 ? `repayments.sides.${side}.balance` : 'repayments.prepaidBalance';
+  const noteKey =
+    balanceCents > 0
+      ? `repayments.sides.${side}.balance`
+      : 'repayments.prepaidBalance';
   return (
     <>
       <CounterpartyBar
@@ -26,7 +29,13 @@ function CounterpartyRepayment({ counterparty, side }) {
         }
       />
       <QueryView query={useOpenItemsQuery(counterparty.id, side)}>
-        {openItems => <RepaymentForm counterparty={counterparty} side={side} openItems={openItems} />}
+        {openItems => (
+          <RepaymentForm
+            counterparty={counterparty}
+            side={side}
+            openItems={openItems}
+          />
+        )}
       </QueryView>
     </>
   );
@@ -36,12 +45,17 @@ function CounterpartyRepayment({ counterparty, side }) {
 export function RepaymentScreen({ navigation, route }) {
   const { t } = useTranslation();
   const side = useRouteSide();
-  const counterparty = useCounterpartiesQuery().data?.find(({ id }) => id === route.params?.counterpartyId);
+  const counterparty = useCounterpartiesQuery().data?.find(
+    ({ id }) => id === route.params?.counterpartyId,
+  );
 
   // Each walk-in sale has a different buyer, so it is collected on its own.
   function openCounterparty({ id: counterpartyId, isWalkIn }) {
     if (isWalkIn) {
-      navigation.popTo('Tabs', { screen: 'Trade', params: { direction: 'sale', status: 'unpaid', counterpartyId } });
+      navigation.popTo('Tabs', {
+        screen: 'Trade',
+        params: { direction: 'sale', status: 'unpaid', counterpartyId },
+      });
     } else {
       navigation.push('Repayment', { counterpartyId, side });
     }

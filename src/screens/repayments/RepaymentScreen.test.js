@@ -1,9 +1,22 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createHttpBusiness } from '../../../server/test/support/http-businesses';
-import { createDebtor, createRepayment, listDueCents } from '../../../server/test/support/repayments';
-import { createCounterparty, createSale, getBalanceCents } from '../../../server/test/support/trades';
+import {
+  createDebtor,
+  createRepayment,
+  listDueCents,
+} from '../../../server/test/support/repayments';
+import {
+  createCounterparty,
+  createSale,
+  getBalanceCents,
+} from '../../../server/test/support/trades';
 import { createFakeServices } from '../../../test/fakeServices';
-import { fillField, pressButton, pressKeys, renderApp } from '../../../test/renderApp';
+import {
+  fillField,
+  pressButton,
+  pressKeys,
+  renderApp,
+} from '../../../test/renderApp';
 
 let business;
 
@@ -20,7 +33,9 @@ async function openRepayment(digits = '') {
 }
 
 async function toggleRow(text) {
-  await fireEvent.press(await screen.findByRole('checkbox', { name: new RegExp(text) }));
+  await fireEvent.press(
+    await screen.findByRole('checkbox', { name: new RegExp(text) }),
+  );
 }
 
 test('pays only the picked order', async () => {
@@ -49,7 +64,9 @@ test('uses the prepayment and waives what remains', async () => {
 
 test('reports a lump to a linked seller', async () => {
   const buyer = await createHttpBusiness({ role: 'buyer' });
-  const counterparty = await createCounterparty(business, { phone: buyer.profile.user.phone });
+  const counterparty = await createCounterparty(business, {
+    phone: buyer.profile.user.phone,
+  });
   const { id } = await createSale(business, { counterparty });
   await buyer.post(`/orders/${id}/confirm`);
   await renderApp(createFakeServices(buyer));
@@ -59,7 +76,9 @@ test('reports a lump to a linked seller', async () => {
   await pressButton('Next');
   await pressButton('Report payment');
 
-  expect(await screen.findByText('¥2.00 sent to the seller to accept')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('¥2.00 sent to the seller to accept'),
+  ).toBeOnTheScreen();
 });
 
 test("adds a customer with an old debt from Home's empty state", async () => {
@@ -71,5 +90,7 @@ test("adds a customer with an old debt from Home's empty state", async () => {
   await fillField('They owed you', '1200');
   await pressButton('Save');
 
-  expect(await screen.findByRole('button', { name: /Golden Wok.*¥1,200\.00/ })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: /Golden Wok.*¥1,200\.00/ }),
+  ).toBeOnTheScreen();
 });

@@ -6,7 +6,9 @@ import { ageingSchema } from '../repayments/schemas.js';
 const dayTotalsSchema = z.object({
   businessDate: dateSchema,
   saleCount: z.int(),
-  saleCents: z.int().describe("Without deposits, and net of the date's credits"),
+  saleCents: z
+    .int()
+    .describe("Without deposits, and net of the date's credits"),
   salePaidCents: z.int().describe("Paid on the date's sales, without deposits"),
   saleDueCents: z.int().describe("Due on the date's sales, deposits included"),
   purchaseCount: z.int(),
@@ -17,7 +19,11 @@ const dayTotalsSchema = z.object({
   lossCents: restrictedCentsSchema,
 });
 
-const overdueListSchema = z.array(ageingSchema.omit({ bucketCents: true })).describe('Up to 4 debts beyond their payment terms, the longest overdue first');
+const overdueListSchema = z
+  .array(ageingSchema.omit({ bucketCents: true }))
+  .describe(
+    'Up to 4 debts beyond their payment terms, the longest overdue first',
+  );
 
 export const summarySchema = z
   .object({

@@ -21,7 +21,13 @@ export function getSummary(context) {
     );
     const startDate = addDays(endDate, 1 - dayCount);
     const overdueQuery = { today: endDate, limit: MAX_OVERDUE_COUNTERPARTIES };
-    const [days, balances, overdueCustomers, overdueSuppliers, unpaidWalkInSales] = await Promise.all([
+    const [
+      days,
+      balances,
+      overdueCustomers,
+      overdueSuppliers,
+      unpaidWalkInSales,
+    ] = await Promise.all([
       listDayTotals(snapshot, { startDate, endDate }),
       sumBalances(snapshot),
       listOverdueDebtors(snapshot, { ...overdueQuery, side: 'receivable' }),
