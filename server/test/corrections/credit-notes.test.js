@@ -160,21 +160,36 @@ test('turns a credit beyond the amount due into a prepayment', async ({
   });
 });
 
-test('refunds the credit on a paid sale', async ({ business, counterparty, issueOrder }) => {
+test('refunds the credit on a paid sale', async ({
+  business,
+  counterparty,
+  issueOrder,
+}) => {
   const order = await issueOrder({ payments: buildCashPayments(10000) });
   await createCredit(business, order, { qty: '4' });
 
-  const { body } = await postRefund(business, counterparty, { amountCents: 4000 });
+  const { body } = await postRefund(business, counterparty, {
+    amountCents: 4000,
+  });
 
   expect(body.balanceCents).toBe(0);
   expect((await getOrder(business, order.id)).isAltered).toBe(false);
 });
 
-test('limits a return to the value that a waiver left', async ({ business, counterparty, issueOrder }) => {
+test('limits a return to the value that a waiver left', async ({
+  business,
+  counterparty,
+  issueOrder,
+}) => {
   const order = await issueOrder();
-  await createRepayment(business, counterparty, { amountCents: 9950, waiverCents: 50 });
+  await createRepayment(business, counterparty, {
+    amountCents: 9950,
+    waiverCents: 50,
+  });
 
-  expect((await createCredit(business, order, { qty: '10' })).totalCents).toBe(9950);
+  expect((await createCredit(business, order, { qty: '10' })).totalCents).toBe(
+    9950,
+  );
 });
 
 test('posts a repeated credit note once', async ({ business, issueOrder }) => {

@@ -2,13 +2,26 @@
 import { sumBy } from 'es-toolkit';
 import { beforeAll, expect, test } from 'vitest';
 import { createTestBusiness } from '../support/businesses.js';
-import { createAllowance, createCredit, listCrateBalances } from '../support/corrections.js';
+import {
+  createAllowance,
+  createCredit,
+  listCrateBalances,
+} from '../support/corrections.js';
 import { createFinanceEntry, setOpeningCash } from '../support/finance.js';
 import { assertLedgerInvariants } from '../support/invariants.js';
 import { createDebtor, createRepayment } from '../support/repayments.js';
 import { listAllItems, readSuccessBody } from '../support/requests.js';
 import { createLoss } from '../support/stock.js';
-import { buildDeposit, buildLine, createCounterparty, createCrateType, createSale, createStockedProduct, getBalanceCents, getStock } from '../support/trades.js';
+import {
+  buildDeposit,
+  buildLine,
+  createCounterparty,
+  createCrateType,
+  createSale,
+  createStockedProduct,
+  getBalanceCents,
+  getStock,
+} from '../support/trades.js';
 
 // Crates, gross jin, net jin, price, round-off and payments by method.
 const SALES = [
@@ -27,14 +40,33 @@ let returnNote;
 
 async function issueSales(customers, crateType) {
   for (const [index, counterparty] of customers.entries()) {
-    const [packageCount, gross, qty, unitPriceCents, discountCents, paidCentsByMethod] = SALES[index];
+    const [
+      packageCount,
+      gross,
+      qty,
+      unitPriceCents,
+      discountCents,
+      paidCentsByMethod,
+    ] = SALES[index];
     sales.push(
       await createSale(business, {
         counterparty,
-        lines: [buildLine(tomato, { qty, packageCount, grossWeights: [gross], tare: '3', unitPriceCents })],
-        deposits: counterparty.isWalkIn ? [] : [buildDeposit(crateType, packageCount)],
+        lines: [
+          buildLine(tomato, {
+            qty,
+            packageCount,
+            grossWeights: [gross],
+            tare: '3',
+            unitPriceCents,
+          }),
+        ],
+        deposits: counterparty.isWalkIn
+          ? []
+          : [buildDeposit(crateType, packageCount)],
         discountCents,
-        payments: Object.entries(paidCentsByMethod).map(([method, amountCents]) => ({ method, amountCents })),
+        payments: Object.entries(paidCentsByMethod).map(
+          ([method, amountCents]) => ({ method, amountCents }),
+        ),
       }),
     );
   }
@@ -49,11 +81,17 @@ beforeAll(async () => {
   clock.setInstant(Date.parse(clock.getInstant()) + 24 * 3_600_000);
 
   const crateType = await createCrateType(business);
-  tomato = await createStockedProduct(business, { unit: 'jin', qty: '10000', costCents: 1_400_000 });
+  tomato = await createStockedProduct(business, {
+    unit: 'jin',
+    qty: '10000',
+    costCents: 1_400_000,
+  });
   for (const amountCents of [120_000, 10_000]) {
     await createFinanceEntry(business, { amountCents, accountId: drawer.id });
   }
-  const traders = await Promise.all(['Li', 'Wang', 'Zhao'].map(name => createCounterparty(business, { name })));
+  const traders = await Promise.all(
+    ['Li', 'Wang', 'Zhao'].map(name => createCounterparty(business, { name })),
+  );
   await issueSales([restaurant, ...traders, walkIn], crateType);
   await createLoss(business, tomato, { qty: '99' });
   returnNote = await createCredit(
@@ -62,7 +100,10 @@ beforeAll(async () => {
     { kind: 'return_as_waste', qty: '50.2' },
     { crateReturns: [{ crateTypeId: crateType.id, count: 1 }] },
   );
-  await createRepayment(business, restaurant, { amountCents: 300_000, method: 'wechat' });
+  await createRepayment(business, restaurant, {
+    amountCents: 300_000,
+    method: 'wechat',
+  });
   await createAllowance(business, sales[2], 34_800);
 });
 
@@ -77,7 +118,9 @@ test('prices each sale', () => {
 });
 
 test('credits 117.77 for the returned tomatoes and 20.00 for their crate', () => {
-  expect(returnNote.lines.map(line => line.amountCents)).toEqual([11_777, 2000]);
+  expect(returnNote.lines.map(line => line.amountCents)).toEqual([
+    11_777, 2000,
+  ]);
 });
 
 test('leaves the restaurant owing 657.73 and 4 crates', async () => {
