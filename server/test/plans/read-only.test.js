@@ -100,6 +100,12 @@ test('a read-only member can leave', async () => {
   expect(body.businesses).toEqual([]);
 });
 
+test('a read-only member can delete their account', async () => {
+  const { laterMember } = await createExpiredBusiness();
+
+  expect((await laterMember.delete('/profile')).status).toBe(200);
+});
+
 test('a sale from before the expiry is answered when it is repeated', async () => {
   const { owner, laterMember } = await createExpiredBusiness();
   const input = await buildSaleInput(owner);

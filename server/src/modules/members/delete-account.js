@@ -1,5 +1,4 @@
 // No hashed field changes here: revisions contain user and counterparty ids, never phones or names.
-import { runBusinessTransaction } from '../../db/transactions.js';
 import { eraseUser, lockCurrentUser } from '../auth/users.js';
 import { closeBusiness } from '../businesses/service.js';
 import { eraseCounterpartyPhones } from '../counterparties/erasure-queries.js';
@@ -8,7 +7,7 @@ import { eraseOnboarding } from '../onboarding/service.js';
 import { deleteBankLink } from '../payment-collections/bank-link-queries.js';
 import { unlinkCounterparty } from '../trades/manage-links.js';
 import { eraseMembers, listActiveMembers, listMemberships } from './queries.js';
-import { saveMember } from './service.js';
+import { runMembershipTransaction, saveMember } from './service.js';
 
 /**
  * Fails the pending payments in the linked ledgers, which nothing could complete afterwards. Each
@@ -47,8 +46,9 @@ export async function deleteAccount(context) {
     const userContext = { ...context, db };
     const user = await lockCurrentUser(userContext);
     for (const member of await listMemberships(userContext, user.phone)) {
-      await runBusinessTransaction(
-        { ...userContext, businessId: member.businessId },
+      await runMembershipTransaction(
+        userContext,
+        member.businessId,
         transaction =>
           member.permission === 'owner'
             ? closeOwnedBusiness(transaction)

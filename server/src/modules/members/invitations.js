@@ -1,10 +1,9 @@
 import { RuleError } from '@dawnstall/domain/errors';
-import { runBusinessTransaction } from '../../db/transactions.js';
 import { requireRecord } from '../../errors.js';
 import { lockCurrentUser } from '../auth/users.js';
 import { readProfile } from './profile.js';
 import { findMembership } from './queries.js';
-import { getMember, saveMember } from './service.js';
+import { getMember, runMembershipTransaction, saveMember } from './service.js';
 
 /** Moves an open invitation to `status`. Repeating the same answer changes nothing. */
 async function applyAnswer(transaction, id, { status, userId }) {
@@ -32,10 +31,8 @@ function answerInvitation(context, id, status) {
       'invitation',
       id,
     );
-    // The invitee is not a member yet, so the read-only check for `userId` must not apply.
-    await runBusinessTransaction(
-      { ...userContext, businessId, userId: null },
-      transaction => applyAnswer(transaction, id, { status, userId }),
+    await runMembershipTransaction(userContext, businessId, transaction =>
+      applyAnswer(transaction, id, { status, userId }),
     );
     return readProfile(userContext);
   });

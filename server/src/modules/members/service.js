@@ -10,6 +10,14 @@ import { assertBelowMemberLimit } from '../subscriptions/limits.js';
 import { readProfile } from './profile.js';
 import * as queries from './queries.js';
 
+/** Omits `userId`, so that an expired plan never stops a user from joining or deleting their account. */
+export function runMembershipTransaction(context, businessId, callback) {
+  return runBusinessTransaction(
+    { ...context, businessId, userId: null },
+    callback,
+  );
+}
+
 export async function getMember(context, id) {
   return requireRecord(await queries.findMemberById(context, id), 'member', id);
 }
