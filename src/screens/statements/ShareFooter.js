@@ -1,7 +1,9 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
-import { ButtonRow, Footer } from '../../components/layout/Screen';
+import { Footer } from '../../components/layout/Screen';
+import { Column, Row } from '../../components/Stack';
 import { useServices } from '../../services/ServicesContext';
 import { useBusiness } from '../../store/session';
 import { createStatementDocument } from './pdf/createStatementDocument';
@@ -19,16 +21,22 @@ export function ShareFooter({ request, statement, children }) {
   );
   return (
     <Footer>
-      <ButtonRow>
+      <Row>
         <Button
           label={t('statements.sharePdf')}
           icon={FileText}
           variant="secondary"
           isBusy={action.isRunning}
           onPress={action.run}
+ style={styles.button}
         />
-        {children}
-      </ButtonRow>
+<Column style={styles.button}>{children}</Column>
+      </Row>
     </Footer>
   );
 }
+
+// Equal widths would wrap the longer label on a small phone.
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import Share from 'react-native-share';
 import { sharing } from './sharing';
 
@@ -19,5 +20,19 @@ test('rejects when the share sheet cannot open', async () => {
 
   await expect(sharing.shareText({ message: 'Sale' })).rejects.toThrow(
     'not_available',
+  );
+});
+
+test('shares an image as a file that other apps can open', async () => {
+  const dataUri = 'data:image/png;base64,';
+  Share.open.mockResolvedValue({ success: true });
+
+  await sharing.shareImage({ title: 'Statement', dataUri });
+
+  expect(Share.open.mock.lastCall[0]).toMatchObject(
+    Platform.select({
+      ios: { url: dataUri, filename: 'Statement.png' },
+      android: { url: dataUri, useInternalStorage: true },
+    }),
   );
 });

@@ -156,9 +156,9 @@ const styles = StyleSheet.create({
     height: spacing.lg + spacing.xxs,
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
-    backgroundColor: colors.accent,
+    backgroundColor: colors.secondary,
   },
-  lightStripe: { backgroundColor: tones.warning.background },
+  lightStripe: { backgroundColor: colors.chartMuted },
   content: { paddingHorizontal: spacing.sm, paddingVertical: spacing.lg },
   summary: { paddingHorizontal: spacing.sm, paddingBottom: spacing.xs },
   closing: {
