@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@dawnstall/domain/dates';
+import { createCredit } from '../../server/test/support/corrections.js';
 import { createHttpBusiness } from '../../server/test/support/http-businesses.js';
 import { createRecipientCounterparty } from '../../server/test/support/http-linked-trades.js';
 import { readSuccessBody } from '../../server/test/support/requests.js';
@@ -48,13 +48,7 @@ export async function createSampleAccount(seller, language) {
   for (const { id } of sales) {
     await readSuccessBody(buyer.post(`/orders/${id}/confirm`));
   }
-  await readSuccessBody(
-    seller.post(`/orders/${sales[1].id}/credit-notes`, {
-      id: randomUUID(),
-      lines: [{ lineId: sales[1].lines[0].id, kind: 'return_as_waste', qty: '20' }],
-      crateReturns: [{ crateTypeId: crateType.id, count: 2 }],
-    }),
-  );
+  await createCredit(seller, sales[1], { kind: 'return_as_waste', qty: '20' }, { crateReturns: [{ crateTypeId: crateType.id, count: 2 }] });
   await postPayment(seller, sales[0], { amountCents: 120000, method: 'wechat' });
   await createDatedSale(0, ['96', '15']);
   return { buyer, names, createDatedSale };
