@@ -8,11 +8,13 @@ export function findCounterparty({ db, businessId }, id) {
 
 /**
  * Selects the entries that `clauses` (a condition, and any ORDER BY and LIMIT) pick. An entry's order
- * is its source, its credit note's order, or the order of its payment's newest allocation.
+ * is its source, its credit note's order, or the order of its payment's newest allocation. A credit
+ * note with only crate returns, or only a waiver, has the kind `crate_return` or `waiver`.
  */
 export function selectEntriesWithOrders(businessId, clauses) {
   return sql`
-    SELECT entry.*, payment.method, trade_order.id AS order_id, trade_order.number AS order_number
+    SELECT entry.id, side, coalesce(credit_note.kind, entry.kind) AS kind, source_id, amount_cents,
+      occurred_at, business_date, method, trade_order.id AS order_id, number AS order_number
     FROM (
       SELECT id, side, kind, source_id, amount_cents, occurred_at, business_date
       FROM counterparty_entries WHERE business_id = ${businessId} AND ${clauses}
@@ -26,8 +28,12 @@ export function selectEntriesWithOrders(businessId, clauses) {
       WHERE business_id = ${businessId} AND payment_id = payment.id ORDER BY id DESC LIMIT 1
     ) allocation ON true
     LEFT JOIN LATERAL (
-      SELECT order_id FROM credit_notes
-      WHERE business_id = ${businessId} AND id = entry.source_id LIMIT 1
+      SELECT order_id, (
+        SELECT min(kind) FROM credit_note_lines
+        WHERE credit_note_id = entry.source_id AND business_id = ${businessId}
+        HAVING bool_and(kind = 'crate_return') OR bool_and(kind = 'waiver')
+      ) AS kind
+      FROM credit_notes WHERE business_id = ${businessId} AND id = entry.source_id LIMIT 1
     ) credit_note ON true
     LEFT JOIN LATERAL (
       SELECT id, number FROM trade_orders WHERE business_id = ${businessId}

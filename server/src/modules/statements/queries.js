@@ -15,7 +15,8 @@ function selectCrateMovements(businessId) {
     JOIN credit_note_lines line ON line.credit_note_id = note.id AND line.business_id = ${businessId}
     JOIN trade_deposits deposit ON deposit.order_id = note.order_id
       AND deposit.business_id = ${businessId} AND deposit.id = line.line_id
-    WHERE entry.kind = 'credit_note' AND note.id = entry.source_id AND note.business_id = ${businessId}`;
+    WHERE entry.kind IN ('credit_note', 'crate_return') AND note.id = entry.source_id
+      AND note.business_id = ${businessId}`;
 }
 
 export function findIssuer({ db, businessId }) {

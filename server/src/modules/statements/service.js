@@ -41,14 +41,6 @@ async function readSummary(snapshot, counterparty, filter) {
   };
 }
 
-/** A credit note that credits no goods is a crate return or a waiver. */
-function deriveEntryKind({ kind, creditLines, crates }) {
-  if (kind !== 'credit_note' || creditLines.length > 0) {
-    return kind;
-  }
-  return crates.length > 0 ? 'crate_return' : 'waiver';
-}
-
 /** The cursor carries `maxEntryId`, so that later pages omit entries posted after the first. */
 async function readEntryPage(
   snapshot,
@@ -63,7 +55,7 @@ async function readEntryPage(
   let balanceCents = initialCents;
   const entries = rows.map(row => {
     balanceCents += row.amountCents;
-    return { ...row, kind: deriveEntryKind(row), balanceCents };
+    return { ...row, balanceCents };
   });
   return createPage(entries, filter.limit, entry => [
     entry.businessDate,

@@ -35,6 +35,6 @@ article thead { display: table-header-group; }
 article tbody tr { display: table-row; }
 
 .sign-off { margin-top: 1rem; break-inside: avoid; }
-.signatures { display: flex; justify-content: space-between; margin: 3.4rem 0 1.2rem; }
+.signatures { display: flex; justify-content: space-between; margin: 2.6rem 0 0.6rem; }
 .signatures small { width: 46%; padding-top: 0.3rem; border-top: 1px solid ${colors.fieldBorder}; }
 `;
