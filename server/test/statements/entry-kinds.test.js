@@ -1,9 +1,26 @@
 import { expect, test } from 'vitest';
-import { createCredit, createReplacement, postCrateReturn } from '../support/corrections.js';
-import { createRepayment, postOpeningBalance, postRefund, postReversal } from '../support/repayments.js';
+import {
+  createCredit,
+  createReplacement,
+  postCrateReturn,
+} from '../support/corrections.js';
+import {
+  createRepayment,
+  postOpeningBalance,
+  postRefund,
+  postReversal,
+} from '../support/repayments.js';
 import { readSuccessBody } from '../support/requests.js';
-import { buildDeposit, cancelOrder, createCrateType } from '../support/trades.js';
-import { createCustomerAccount, createDatedSale, getStatement } from './fixtures.js';
+import {
+  buildDeposit,
+  cancelOrder,
+  createCrateType,
+} from '../support/trades.js';
+import {
+  createCustomerAccount,
+  createDatedSale,
+  getStatement,
+} from './fixtures.js';
 
 /** Sells goods for 100.00 and lends 5 crates at 20.00, on 6 January. */
 async function createCrateAccount(saleOptions) {
@@ -19,16 +36,30 @@ async function createCrateAccount(saleOptions) {
 
 /** Credits 2 kg of the goods and 3 crates. */
 function createMixedCreditNote({ business, sale, crateType }) {
-  return createCredit(business, sale, { kind: 'return_as_waste', qty: '2' }, { crateReturns: [{ crateTypeId: crateType.id, count: 3 }] });
+  return createCredit(
+    business,
+    sale,
+    { kind: 'return_as_waste', qty: '2' },
+    { crateReturns: [{ crateTypeId: crateType.id, count: 3 }] },
+  );
 }
 
 test("itemises an order's goods, discount and deposits", async () => {
-  const { items } = await getStatement(await createCrateAccount({ discountCents: 500 }));
+  const { items } = await getStatement(
+    await createCrateAccount({ discountCents: 500 }),
+  );
 
   expect(items).toMatchObject([
     {
       amountCents: 19500,
-      lines: [{ productName: 'Tomato', qty: '10.000', unitPriceCents: 1000, lineCents: 10000 }],
+      lines: [
+        {
+          productName: 'Tomato',
+          qty: '10.000',
+          unitPriceCents: 1000,
+          lineCents: 10000,
+        },
+      ],
       discountCents: 500,
       crates: [{ name: 'Plastic crate', count: 5, depositCents: 10000 }],
     },
@@ -86,16 +117,22 @@ test.each([
 
 test('keeps a past period unchanged when its order is cancelled later', async () => {
   const account = await createCrateAccount();
-  const expectedStatement = await getStatement(account, { endDate: '2027-01-08' });
+  const expectedStatement = await getStatement(account, {
+    endDate: '2027-01-08',
+  });
 
   await readSuccessBody(cancelOrder(account.business, account.sale));
 
-  expect(await getStatement(account, { endDate: '2027-01-08' })).toEqual(expectedStatement);
+  expect(await getStatement(account, { endDate: '2027-01-08' })).toEqual(
+    expectedStatement,
+  );
 });
 
 test('marks both entries of a correction', async () => {
   const account = await createCustomerAccount();
-  await createReplacement(account.business, await createDatedSale(account), { line: { qty: '9' } });
+  await createReplacement(account.business, await createDatedSale(account), {
+    line: { qty: '9' },
+  });
 
   const { items } = await getStatement(account);
 
@@ -108,27 +145,42 @@ test('marks both entries of a correction', async () => {
 
 test('keeps an opening balance out of the orders', async () => {
   const account = await createCustomerAccount();
-  await postOpeningBalance(account.business, account.counterparty, { amountCents: 120000 });
+  await postOpeningBalance(account.business, account.counterparty, {
+    amountCents: 120000,
+  });
 
   const { summary } = await getStatement(account);
 
-  expect(summary.totals).toEqual([{ category: 'opening_balances', amountCents: 120000 }]);
+  expect(summary.totals).toEqual([
+    { category: 'opening_balances', amountCents: 120000 },
+  ]);
 });
 
 test('lists a waived remainder', async () => {
   const account = await createCustomerAccount();
   await createDatedSale(account);
-  await createRepayment(account.business, account.counterparty, { amountCents: 9950, waiverCents: 50 });
+  await createRepayment(account.business, account.counterparty, {
+    amountCents: 9950,
+    waiverCents: 50,
+  });
 
   const { items } = await getStatement(account);
 
-  expect(items.at(-1)).toMatchObject({ kind: 'waiver', amountCents: -50, balanceCents: 0 });
+  expect(items.at(-1)).toMatchObject({
+    kind: 'waiver',
+    amountCents: -50,
+    balanceCents: 0,
+  });
 });
 
 test('totals a refund apart from the payments', async () => {
   const account = await createCustomerAccount();
-  await createRepayment(account.business, account.counterparty, { amountCents: 5000 });
-  await postRefund(account.business, account.counterparty, { amountCents: 2000 });
+  await createRepayment(account.business, account.counterparty, {
+    amountCents: 5000,
+  });
+  await postRefund(account.business, account.counterparty, {
+    amountCents: 2000,
+  });
 
   const { summary } = await getStatement(account);
 
@@ -140,7 +192,11 @@ test('totals a refund apart from the payments', async () => {
 
 test('lists a reversal beside its payment', async () => {
   const account = await createCustomerAccount();
-  const payment = await createRepayment(account.business, account.counterparty, { amountCents: 5000 });
+  const payment = await createRepayment(
+    account.business,
+    account.counterparty,
+    { amountCents: 5000 },
+  );
   await postReversal(account.business, payment);
 
   const { items } = await getStatement(account);

@@ -28,9 +28,9 @@ export function ShareFooter({ request, statement, children }) {
           variant="secondary"
           isBusy={action.isRunning}
           onPress={action.run}
- style={styles.button}
+          style={styles.button}
         />
-<Column style={styles.button}>{children}</Column>
+        <Column style={styles.button}>{children}</Column>
       </Row>
     </Footer>
   );

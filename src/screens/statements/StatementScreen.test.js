@@ -2,7 +2,12 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { createHttpBusiness } from '../../../server/test/support/http-businesses';
 import { createConfirmedSale } from '../../../server/test/support/http-linked-trades';
-import { buildLine, createCounterparty, createProduct, createSale } from '../../../server/test/support/trades';
+import {
+  buildLine,
+  createCounterparty,
+  createProduct,
+  createSale,
+} from '../../../server/test/support/trades';
 import { CAPTURED_IMAGE_URI } from '../../../test/fakeScreenCapture';
 import { openProfileMenuItem } from '../../../test/openProfileMenuItem';
 import { buildSaleRequest } from '../../../test/queuedRecords';
@@ -10,18 +15,32 @@ import { pressButton, selectOption } from '../../../test/renderApp';
 import { submitRecord } from '../../sync/submitRecord';
 
 /** Creates a counterparty with `orderCount` orders of 10 kg of Tomato for 20.00. */
-async function createAccount({ name = 'Golden Wok', orderCount = 1, ...orderOptions } = {}) {
+async function createAccount({
+  name = 'Golden Wok',
+  orderCount = 1,
+  ...orderOptions
+} = {}) {
   const business = await createHttpBusiness();
   const counterparty = await createCounterparty(business, { name });
   const product = await createProduct(business, { offInventory: true });
   await Promise.all(
-    range(orderCount).map(() => createSale(business, { counterparty, product, qty: '10', ...orderOptions })),
+    range(orderCount).map(() =>
+      createSale(business, {
+        counterparty,
+        product,
+        qty: '10',
+        ...orderOptions,
+      }),
+    ),
   );
   return { business, counterparty, product };
 }
 
 async function openStatement({ business }, namePattern = /Golden Wok/) {
-  const services = await openProfileMenuItem(business, 'Customers and suppliers');
+  const services = await openProfileMenuItem(
+    business,
+    'Customers and suppliers',
+  );
   await pressButton(namePattern);
   await pressButton('Statement');
   await screen.findByText('Brought forward');
@@ -68,7 +87,9 @@ test('says when the chosen period has no entries', async () => {
 test('warns of a sale that has not synced', async () => {
   await openStatementWithUnsyncedSale();
 
-  expect(await screen.findByText(/1 sale on this phone has not synced/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/1 sale on this phone has not synced/),
+  ).toBeOnTheScreen();
 });
 
 test('tells the recipient of a sale that has not synced', async () => {
@@ -84,7 +105,10 @@ test('shares the captured image', async () => {
   await pressButton('Send image');
 
   await waitFor(() =>
-    expect(sharing.shareImage).toHaveBeenCalledWith({ title: 'Statement', dataUri: CAPTURED_IMAGE_URI }),
+    expect(sharing.shareImage).toHaveBeenCalledWith({
+      title: 'Statement',
+      dataUri: CAPTURED_IMAGE_URI,
+    }),
   );
 });
 
@@ -95,13 +119,18 @@ test('reports a failed capture', async () => {
   await pressButton('Share image');
   await pressButton('Send image');
 
-  expect(await screen.findByText('The statement was not shared')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('The statement was not shared'),
+  ).toBeOnTheScreen();
 });
 
 test('summarises a period that is too long for one image', async () => {
   const account = await createAccount({ orderCount: 0 });
   const { business, counterparty, product } = account;
-  await createSale(business, { counterparty, lines: range(100).map(() => buildLine(product)) });
+  await createSale(business, {
+    counterparty,
+    lines: range(100).map(() => buildLine(product)),
+  });
   await openStatement(account);
 
   await pressButton('Share image');
@@ -113,7 +142,10 @@ test('puts every page of entries in the PDF', async () => {
   // 105 entries, which is more than one page.
   const account = await createAccount({
     orderCount: 21,
-    payments: ['cash', 'wechat', 'alipay', 'bank'].map(method => ({ amountCents: 100, method })),
+    payments: ['cash', 'wechat', 'alipay', 'bank'].map(method => ({
+      amountCents: 100,
+      method,
+    })),
   });
 
   const { html } = await sharePdf(await openStatement(account));
@@ -144,5 +176,7 @@ test("explains to a linked buyer why the seller's balance differs", async () => 
 
   await pressButton('See why');
 
-  expect(await screen.findByRole('button', { name: /1 order to confirm.*\+¥2\.00/ })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: /1 order to confirm.*\+¥2\.00/ }),
+  ).toBeOnTheScreen();
 });

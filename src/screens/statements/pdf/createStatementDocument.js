@@ -3,6 +3,7 @@ import { renderDocument } from '@dawnstall/domain/receipt-html';
 import i18next, { t } from 'i18next';
 import { fetchAllStatementEntries } from '../../../api/statements';
 import { formatDate } from '../../../utils/formatDates';
+import { joinCaption } from '../../../utils/formatNames';
 import { formatAmount } from '../../../utils/formatNumbers';
 import {
   formatEntryReference,
@@ -47,16 +48,16 @@ function renderSummary(statement, texts) {
         ${texts.closingLabel}<b>${texts.closingAmount}</b>
         <small>${texts.closingInCapitals}</small>
       </p>
-    </div>
-    <div>
-      ${renderAmounts(listTotalRows(statement))}
-      ${renderAmounts([{ label: t('statements.closingBalance'), value: texts.closingBalance }], 'balance')}
       ${
         statement.crates.length > 0 && [
           html`<h3>${t('statements.cratesOut')}</h3>`,
           renderAmounts(listCrateRows(statement)),
         ]
       }
+    </div>
+    <div>
+      ${renderAmounts(listTotalRows(statement))}
+      ${renderAmounts([{ label: t('statements.closingBalance'), value: texts.closingBalance }], 'balance')}
     </div>
   </section>`;
 }
@@ -128,6 +129,7 @@ function renderSubtotals(statement) {
   ]);
 }
 
+/** The signatures may fall on a page of their own, so the amount is repeated above them. */
 function renderStatement(statement, texts, table) {
   return html`${trustMarkup(`<style>${STATEMENT_STYLESHEET}</style>`)}
     <article>
@@ -144,6 +146,10 @@ function renderStatement(statement, texts, table) {
         </header>
         ${renderSummary(statement, texts)} ${table}
         <section class="sign-off">
+          <small
+            >${joinCaption(statement.counterpartyName, texts.period)}</small
+          >
+          <h3>${texts.closingLabel} ${texts.closingAmount}</h3>
           ${texts.notes.map(note => html`<p>${note}</p>`)}
           <div class="signatures">
             ${[statement.issuer.name, statement.counterpartyName].map(
