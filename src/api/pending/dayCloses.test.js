@@ -2,6 +2,7 @@ import { applyQueueToDayClose, applyQueueToPreview } from './dayCloses';
 
 const TODAY = '2027-01-09';
 const DAY_CLOSE = {
+  businessDate: TODAY,
   accountId: 'drawer',
   expectedCents: 20000,
   countedCents: 14000,
