@@ -2,6 +2,8 @@
 ALTER TABLE counterparties
   ADD credit_limit_cents bigint CHECK (credit_limit_cents >= 0),
   ADD payment_term_days integer CHECK (payment_term_days >= 0);
+CREATE INDEX counterparties_terms_idx ON counterparties (business_id)
+  WHERE payment_term_days IS NOT NULL;
 
 -- amount_cents is the sum of the side's opening_balance entries.
 CREATE TABLE opening_balances (

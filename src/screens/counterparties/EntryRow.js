@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Flag from 'lucide-react-native/icons/flag';
-import PackageOpen from 'lucide-react-native/icons/package-open';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Truck from 'lucide-react-native/icons/truck';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -27,7 +26,6 @@ const ICONS_BY_KIND = {
   opening_balance: Flag,
   credit_note: BadgePercent,
   waiver: Eraser,
-  crate_return: PackageOpen,
 };
 
 function EntryAvatar({ entry: { kind, side, method } }) {

@@ -81,6 +81,19 @@ test('reports a lump to a linked seller', async () => {
   ).toBeOnTheScreen();
 });
 
+test('lists the unpaid walk-in sales instead of taking a lump for them', async () => {
+  const [counterparty] = (await business.get('/counterparties')).body.items;
+  await createSale(business, { counterparty });
+  await renderApp(createFakeServices(business));
+
+  await pressButton('Repayment');
+  await pressButton(/Walk-in customer.*Owes you/);
+
+  expect(
+    await screen.findByRole('button', { name: /: Walk-in customer$/ }),
+  ).toBeOnTheScreen();
+});
+
 test("adds a customer with an old debt from Home's empty state", async () => {
   await renderApp(createFakeServices(business));
 

@@ -4,6 +4,9 @@ import {
   AGEING_BOUNDS_DAYS,
   DEFAULT_PAYMENT_TERM_DAYS,
 } from '@dawnstall/domain/credit';
+import { ORDER_STATUSES } from '@dawnstall/domain/orders';
+import { DIRECTIONS_BY_SIDE } from '@dawnstall/domain/payments';
+import { without } from 'es-toolkit';
 import sql, { empty, join } from 'sql-template-tag';
 import {
   BALANCE_COLUMNS,
@@ -11,6 +14,8 @@ import {
   selectOpenOpeningBalance,
   selectOpenOrders,
 } from '../trades/open-item-queries.js';
+
+const UNPAID_STATUSES = without(ORDER_STATUSES, 'paid', 'cancelled');
 
 /** Selects the counterparties whose `side` is positive. */
 function selectDebtors(businessId, { side, today }) {
@@ -53,14 +58,55 @@ export function listDebtors({ db, businessId }, query) {
     ) debtor ORDER BY counterparty_id`);
 }
 
+/**
+ * Selects the ids of the `limit` overdue counterparties on the default terms whose unpaid orders are
+ * oldest. Each step reads the status index up to the next one, so the cost does not follow the number
+ * of debtors.
+ */
+function selectOldestDebtorIds(businessId, query) {
+  const { side, today, limit } = query;
+  const selectNextOrder = sql`
+    SELECT counterparty_id, business_date FROM trade_orders trade_order
+    WHERE status = unpaid_status AND direction = ${DIRECTIONS_BY_SIDE[side]}
+      AND business_id = ${businessId} AND business_date >= previous_date
+      AND business_date < ${today}::date - ${DEFAULT_PAYMENT_TERM_DAYS}::integer
+      AND counterparty_id <> ALL (listed_ids)
+      AND (
+        SELECT ${selectCentsOlderThan(businessId, query, DEFAULT_PAYMENT_TERM_DAYS)} > 0
+        FROM (${selectDebtors(businessId, query)}) debtor
+        WHERE counterparty_id = trade_order.counterparty_id AND NOT is_walk_in
+          AND term_days = ${DEFAULT_PAYMENT_TERM_DAYS})
+    ORDER BY business_date LIMIT 1`;
+  return sql`
+    WITH RECURSIVE step (counterparty_id, previous_date, listed_ids) AS (
+      SELECT NULL::uuid, '-infinity'::date, '{}'::uuid[]
+      UNION ALL
+      SELECT next_order.*, listed_ids || next_order.counterparty_id
+      FROM step, LATERAL (
+        SELECT unpaid_order.* FROM unnest(${UNPAID_STATUSES}::text[]) AS unpaid_status,
+          LATERAL (${selectNextOrder}) unpaid_order
+        ORDER BY business_date LIMIT 1
+      ) next_order
+      WHERE cardinality(listed_ids) < ${limit}
+    )
+    SELECT counterparty_id FROM step`;
+}
+
 /** Lists up to `limit` counterparties with a debt beyond their terms, the longest overdue first. */
 export function listOverdueDebtors({ db, businessId }, query) {
+  const selectCandidateIds = sql`
+    (${selectOldestDebtorIds(businessId, query)})
+    UNION ALL
+    SELECT id FROM counterparties WHERE business_id = ${businessId} AND payment_term_days IS NOT NULL
+    UNION ALL
+    SELECT counterparty_id FROM opening_balances WHERE business_id = ${businessId} AND side = ${query.side}`;
   // OFFSET makes the sort precede the sums, so that they run only until `limit` rows are found.
   return db.queryRows(sql`
     SELECT counterparty_id, oldest_unpaid_date, overdue_days, overdue_cents
     FROM (
       SELECT * FROM (${selectDebtors(businessId, query)}) debtor
-      WHERE overdue_days > 0 AND NOT is_walk_in ORDER BY overdue_days DESC, counterparty_id OFFSET 0
+      WHERE counterparty_id = ANY (ARRAY(${selectCandidateIds})) AND overdue_days > 0 AND NOT is_walk_in
+      ORDER BY overdue_days DESC, counterparty_id OFFSET 0
     ) debtor,
       LATERAL ${selectCentsOlderThan(businessId, query, sql`term_days`)} overdue (overdue_cents)
     WHERE overdue_cents > 0 ORDER BY overdue_days DESC, counterparty_id LIMIT ${query.limit}`);
