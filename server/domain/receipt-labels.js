@@ -38,6 +38,7 @@ export const RECEIPT_LABELS = {
     netTotal: 'Total after credits',
     totalInCapitals: 'In capitals',
     paid: 'Paid',
+    paidFromPrepayment: 'Paid · Prepayment',
     due: 'Due',
     receivable: 'Total owed',
     prepayment: 'Prepaid balance',
@@ -117,6 +118,7 @@ export const RECEIPT_LABELS = {
     netTotal: '扣减后合计',
     totalInCapitals: '人民币（大写）',
     paid: '已付',
+    paidFromPrepayment: '已付 · 预存款',
     due: '本单欠款',
     receivable: '累计欠款',
     prepayment: '预存余额',
@@ -130,9 +132,9 @@ export const RECEIPT_LABELS = {
     credits: {
       return_to_stock: '退货',
       return_as_waste: '退货',
-      allowance: '让价',
+      allowance: '折让',
       crate_return: '退筐',
-      waiver: '减免',
+      waiver: '免除欠款',
     },
     methods: {
       cash: '现金',

@@ -21,6 +21,7 @@ function formatReference(orderId) {
 }
 
 function createPaymentRows(order, labels) {
+  const { prepaymentCents } = order;
   const dueCents = calculateDueCents(order);
   return [
     ...order.payments
@@ -33,7 +34,10 @@ function createPaymentRows(order, labels) {
         label: `${labels.paid} · ${labels.methods[method]}`,
         value: formatCents(allocatedCents),
       })),
-    ...createRows({ due: dueCents > 0 && formatCents(dueCents) }, labels),
+    ...createRows({
+ // Only a queued sale has it; the server allocates the earlier payments instead.
+ paidFromPrepayment: prepaymentCents > 0 && formatCents(prepaymentCents),
+ due: dueCents > 0 && formatCents(dueCents) }, labels),
   ];
 }
 

@@ -210,3 +210,12 @@ test.each([
 ])('gives the customer %j the balance %j', (customer, expectedRows) => {
   expect(buildReceipt({ customer }).balanceRows).toEqual(expectedRows);
 });
+
+test('shows the prepayment that a queued sale uses', () => {
+  expect(
+    buildReceipt({ prepaymentCents: 150, paidCents: 150 }).paymentRows,
+  ).toEqual([
+    { label: 'Paid · Prepayment', value: '¥1.50' },
+    { label: 'Due', value: '¥0.50' },
+  ]);
+});
