@@ -30,8 +30,10 @@ defineTour(
 
     await openPublicPage(order.id);
     await captureScreen('public');
+    await page.locator('.totals').scrollIntoViewIfNeeded();
+    await captureScreen('public-totals');
     await page.locator('summary').click();
-    await page.locator('details code').scrollIntoViewIfNeeded();
+    await page.locator('details code').last().scrollIntoViewIfNeeded();
     await captureScreen('public-hashes');
     await queryDatabase(
       'UPDATE trade_orders SET total_cents = 1 WHERE id = $1',

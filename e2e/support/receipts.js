@@ -1,5 +1,8 @@
+import { createCredit, createReplacement } from '../../server/test/support/corrections.js';
 import {
+  buildDeposit,
   buildLine,
+  createCrateType,
   createSale,
   postPayment,
 } from '../../server/test/support/trades.js';
@@ -21,15 +24,28 @@ export async function createSampleReceiptOrder(business, language) {
       address: '北京市丰台区市场路8号',
     }),
   });
-  const order = await createSale(business, {
+  const crateType = await createCrateType(business, {
+    name: language === 'en' ? 'Plastic crate' : '大塑料筐',
+  });
+  const mistypedOrder = await createSale(business, {
+    product: products[0],
     counterparty: counterparties[0],
+  });
+  const order = await createReplacement(business, mistypedOrder, {
     lines: [
-      buildLine(products[0], { qty: '251.5' }),
+      buildLine(products[0], {
+        qty: '251.5',
+        packageCount: 5,
+        grossWeights: ['53.2', '54.1', '52.8', '53.4', '53'],
+        tare: '3',
+      }),
       buildLine(products[1], { qty: '10' }),
       buildLine(products[4], { qty: '3' }),
     ],
+    deposits: [buildDeposit(crateType, 5)],
     discountCents: 3,
   });
+  await createCredit(business, order, { qty: '10' }, { crateReturns: [{ crateTypeId: crateType.id, count: 2 }] });
   await postPayment(business, order, { amountCents: 20000 });
   return order;
 }

@@ -1,5 +1,6 @@
 import { beforeEach, expect, inject, test } from 'vitest';
 import { createTestBusiness, createTestMember } from '../support/businesses.js';
+import { createAllowance, createReplacement } from '../support/corrections.js';
 import { createLinkedPair } from '../support/linked-trades.js';
 import { readSuccessBody } from '../support/requests.js';
 import { tamperWithDatabase } from '../support/tampering.js';
@@ -103,4 +104,20 @@ test("hides another business's order", async () => {
   expect((await otherBusiness.get(`/orders/${order.id}/history`)).status).toBe(
     404,
   );
+});
+
+test('lists only the credits that a revision added', async () => {
+  await createAllowance(business, order, 10);
+  await createAllowance(business, order, 20);
+
+  expect((await listChanges())[0]).toMatchObject({
+    action: 'credit',
+    credits: [{ kind: 'allowance', amountCents: 20 }],
+  });
+});
+
+test('names a correction', async () => {
+  await createReplacement(business, order);
+
+  expect((await listChanges())[0].action).toBe('replace');
 });

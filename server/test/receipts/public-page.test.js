@@ -4,6 +4,7 @@ import { beforeEach, expect, inject, test } from 'vitest';
 import { createLogger } from '../../src/logger.js';
 import { createTestApp } from '../support/app.js';
 import { createTestBusiness } from '../support/businesses.js';
+import { createAllowance, createReplacement } from '../support/corrections.js';
 import {
   listOrderDeletions,
   tamperWithDatabase,
@@ -198,4 +199,36 @@ test('logs neither the token nor the order id in it', async () => {
 
   expect(logLines.join()).toContain('/r/:token');
   expect(logLines.join().toLowerCase()).not.toContain(order.id.slice(-12));
+});
+
+test('shows a credit and the total after it', async () => {
+  await createAllowance(business, order, 150);
+
+  expect(await listAmounts()).toEqual(['¥2.00', '¥20.00', '¥1.50', '¥18.50']);
+});
+
+test('shows the signed credit of an altered credit note', async () => {
+  await createAllowance(business, order, 150);
+  await tamperWithDatabase(inject('databaseUrl'), [
+    'UPDATE credit_note_lines SET amount_cents = 1 WHERE business_id = $1',
+    business.id,
+  ]);
+
+  expect(await listAmounts()).toContain('¥18.50');
+});
+
+test("a corrected sale gives its replacement's reference", async () => {
+  const { reference } = await createReplacement(business, order);
+
+  expect((await fetchPage()).text).toMatch(
+    new RegExp(`This sale was corrected.*New order.*#${reference}`, 's'),
+  );
+});
+
+test("a replacement gives the corrected sale's reference", async () => {
+  const { id } = await createReplacement(business, order);
+
+  expect((await fetchPage({ orderId: id })).text).toMatch(
+    new RegExp(`Replaces.*#${order.reference}`, 's'),
+  );
 });
