@@ -4,7 +4,12 @@ import {
   createProduct,
   createSale,
 } from '../../server/test/support/trades.js';
-import { openApp, pressButton, selectOption, selectTab } from '../support/app.js';
+import {
+  openApp,
+  pressButton,
+  selectOption,
+  selectTab,
+} from '../support/app.js';
 import { expect, test } from '../support/fixtures.js';
 import { getNewestPaper, selectPrinter } from '../support/printer.js';
 import { createTranslator } from '../support/screenshots.js';

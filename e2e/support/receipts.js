@@ -1,4 +1,7 @@
-import { createCredit, createReplacement } from '../../server/test/support/corrections.js';
+import {
+  createCredit,
+  createReplacement,
+} from '../../server/test/support/corrections.js';
 import {
   buildDeposit,
   buildLine,
@@ -45,7 +48,12 @@ export async function createSampleReceiptOrder(business, language) {
     deposits: [buildDeposit(crateType, 5)],
     discountCents: 3,
   });
-  await createCredit(business, order, { qty: '10' }, { crateReturns: [{ crateTypeId: crateType.id, count: 2 }] });
+  await createCredit(
+    business,
+    order,
+    { qty: '10' },
+    { crateReturns: [{ crateTypeId: crateType.id, count: 2 }] },
+  );
   await postPayment(business, order, { amountCents: 20000 });
   return order;
 }

@@ -115,7 +115,7 @@ export const RECEIPT_LABELS = {
     discount: '优惠',
     deposit: '押筐',
     total: '合计',
-    netTotal: '扣减后合计',
+    netTotal: '冲减后合计',
     totalInCapitals: '人民币（大写）',
     paid: '已付',
     paidFromPrepayment: '已付 · 预存款',

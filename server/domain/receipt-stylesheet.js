@@ -24,7 +24,7 @@ header p { margin-top: 0.2rem; color: #4A6276; font-weight: 500; letter-spacing:
 .reference b { display: block; color: #233E55; font-size: 1.45rem; line-height: 1.15; letter-spacing: 0.06em; }
 
 .fields div { display: flex; margin-top: 0.2rem; }
-.fields dt { flex: none; width: 4.5rem; }
+.fields dt { flex: none; width: 5rem; }
 .order { display: flex; justify-content: space-between; align-items: center; margin: 0.8rem 0 1rem; }
 .order dd { font-weight: 500; }
 .stamp {
@@ -40,7 +40,8 @@ th, td { padding: 0.5rem 0 0.5rem 0.9rem; text-align: right; vertical-align: top
 th { padding-top: 0; border-bottom: 1.5px solid #233E55; }
 tbody tr { border-bottom: 1px solid #D9E4EE; }
 th:first-child, td:first-child { padding-left: 0; text-align: left; white-space: normal; }
-td b { font-size: 1.07rem; font-weight: 600; }
+td b { display: block; font-size: 1.07rem; font-weight: 600; }
+td:first-child small { display: inline-block; margin-right: 0.9rem; }
 
 .totals { padding: 0.5rem 0 1rem; }
 .amounts div, .total div { display: flex; flex-wrap: wrap; justify-content: space-between; align-items: baseline; }
@@ -60,6 +61,9 @@ figure { flex: none; width: 13rem; margin-left: 1.2rem; text-align: center; }
 figure svg { width: 9rem; height: 9rem; margin: 0.3rem auto 1rem; }
 figure b { color: #233E55; }
 
+@media print {
+  dt small { display: inline; margin-left: 0.6rem; }
+}
 @media screen {
   html { font-size: 15px; }
   body { padding: 0 12px 24px; background: linear-gradient(#233E55, #233E55) top / 100% 104px no-repeat #F6F8FA; }

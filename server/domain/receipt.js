@@ -34,10 +34,14 @@ function createPaymentRows(order, labels) {
         label: `${labels.paid} · ${labels.methods[method]}`,
         value: formatCents(allocatedCents),
       })),
-    ...createRows({
- // Only a queued sale has it; the server allocates the earlier payments instead.
- paidFromPrepayment: prepaymentCents > 0 && formatCents(prepaymentCents),
- due: dueCents > 0 && formatCents(dueCents) }, labels),
+    ...createRows(
+      {
+        // Only a queued sale has it; the server allocates the earlier payments instead.
+        paidFromPrepayment: prepaymentCents > 0 && formatCents(prepaymentCents),
+        due: dueCents > 0 && formatCents(dueCents),
+      },
+      labels,
+    ),
   ];
 }
 

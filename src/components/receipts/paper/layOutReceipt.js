@@ -115,20 +115,27 @@ function layOutTotals({ labels, stamp, balanceRows, ...receipt }, layout) {
       ...layout.justifyRow(row, style),
       ...(row.note ? layout.indentText(row.note) : []),
     ]);
-  return [
+  const groups = [
     justifyRows(receipt.adjustmentRows),
-    layOutTotalRow({ label: labels.total, value: receipt.total }, layout),
-    justifyRows([
-      { label: labels.totalInCapitals, value: receipt.totalInCapitals },
-      ...receipt.creditRows,
-      ...receipt.paymentRows,
-    ]),
-    stamp?.kind === 'paid'
-      ? layout.centerText(`*** ${stamp.text.toUpperCase()} ***`, BOLD)
-      : [],
-    balanceRows.length > 0 ? layout.createRule('-') : [],
+    [
+      ...layOutTotalRow({ label: labels.total, value: receipt.total }, layout),
+      ...layout.justifyRow({
+        label: labels.totalInCapitals,
+        value: receipt.totalInCapitals,
+      }),
+    ],
+    [
+      ...justifyRows([...receipt.creditRows, ...receipt.paymentRows]),
+      ...(stamp?.kind === 'paid'
+        ? layout.centerText(`*** ${stamp.text.toUpperCase()} ***`, BOLD)
+        : []),
+    ],
     justifyRows(balanceRows, BOLD),
   ];
+  return groups
+    .filter(lines => lines.length > 0)
+    .flatMap(lines => [layout.createRule('-'), lines])
+    .slice(1);
 }
 
 function layOutFooter({ labels, url, hash, ...receipt }, layout) {
