@@ -66,6 +66,13 @@ export function issuePurchase(input) {
   return refreshAfterWrite(issueOrder(input));
 }
 
+/** @param {Schemas['OrderInput']} input */
+export function replaceOrder(orderId, input) {
+  return refreshAfterWrite(
+    apiClient.post(`/orders/${orderId}/replacement`, input),
+  );
+}
+
 /**
  * @param {Schemas['PaymentInput']} input
  * @returns {Promise<Schemas['Payment']>}

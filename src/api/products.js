@@ -1,20 +1,28 @@
+import { useMemo } from 'react';
 import { apiClient } from './client';
 import { applyQueueToProducts } from './pending/products';
 import { refreshAfterWrite } from './queryClient';
 import { useCollectionQuery, useQueryWithQueue } from './queryHooks';
+import { sortByRank, useSaleRankingsQuery } from './suggestions';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 /**
  * The stock leaves out the queued record `excludedRecordId`, for the form that writes that record.
+ * With `isRanked`, frequently sold products come first.
  * @returns {{ data?: Schemas['Product'][] }} All products, archived ones included.
  */
-export function useProductsQuery({ excludedRecordId } = {}) {
-  return useQueryWithQueue(
-    useCollectionQuery('/products'),
-    applyQueueToProducts,
-    { excludedRecordId },
+export function useProductsQuery({ excludedRecordId, isRanked } = {}) {
+  const query = useCollectionQuery('/products');
+  const rankedIds = useSaleRankingsQuery().data?.productIds;
+  const data = useMemo(
+    () =>
+      isRanked && query.data ? sortByRank(query.data, rankedIds) : query.data,
+    [query.data, rankedIds, isRanked],
   );
+  return useQueryWithQueue({ ...query, data }, applyQueueToProducts, {
+    excludedRecordId,
+  });
 }
 
 /** @param {Schemas['ProductInput']} input */
@@ -25,6 +33,11 @@ export function createProduct(input, config) {
 /** @param {Schemas['ProductChanges']} changes */
 export function updateProduct(id, changes) {
   return refreshAfterWrite(apiClient.patch(`/products/${id}`, changes));
+}
+
+/** @param {Schemas['PriceList']['prices']} prices */
+export function updatePrices(prices) {
+  return refreshAfterWrite(apiClient.patch('/product-prices', { prices }));
 }
 
 /** @returns {Promise<Schemas['Removal']>} */

@@ -16,10 +16,12 @@ const SENDERS_BY_TYPE = {
       { ...body, imageUrls: images.map(image => image.url) },
       config,
     ),
-  // Once the form has closed the goods have left, so a shortage must not refuse the sale.
+  // Once the form has closed the goods have left, so no shortage or credit limit may refuse the sale.
   sale: ({ body }, config, { isFormOpen }) =>
     issueOrder(
-      isFormOpen ? body : { ...body, allowNegativeStock: true },
+      isFormOpen
+        ? body
+        : { ...body, allowNegativeStock: true, allowOverCreditLimit: true },
       config,
     ),
 };

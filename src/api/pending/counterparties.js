@@ -1,6 +1,6 @@
 import { sumBy } from '@dawnstall/domain/decimal';
 import { groupBy } from 'es-toolkit';
-import { listPendingOrders } from './orders';
+import { calculateAddedDebtCents, listPendingOrders } from './orders';
 import { appendPendingRecords } from './records';
 
 const NO_BALANCE = {
@@ -11,11 +11,11 @@ const NO_BALANCE = {
 };
 
 function addReceivable(counterparty, orders) {
-  const dueCents = sumBy(orders, order => order.dueCents);
+  const addedCents = sumBy(orders, calculateAddedDebtCents);
   return {
     ...counterparty,
-    receivableCents: counterparty.receivableCents + dueCents,
-    balanceCents: counterparty.balanceCents + dueCents,
+    receivableCents: counterparty.receivableCents + addedCents,
+    balanceCents: counterparty.balanceCents + addedCents,
   };
 }
 

@@ -16,9 +16,24 @@ export const createPendingOrder = memoize(
       ...labels.lines[index],
       id: index,
     }));
+    const deposits = body.deposits?.map((deposit, index) => ({
+      ...deposit,
+      ...labels.deposits[index],
+      id: deposit.crateTypeId,
+    }));
+    const payments = body.payments.map((payment, index) => ({
+      ...payment,
+      id: index,
+      allocatedCents: payment.amountCents,
+      occurredAt: body.occurredAt,
+    }));
     const order = {
       ...body,
-      ...calculateOrderTotals({ lines, discountCents: body.discountCents }),
+      ...calculateOrderTotals({
+        lines,
+        deposits,
+        discountCents: body.discountCents,
+      }),
       queueItem,
       businessDate,
       createdBy: userId,
@@ -26,13 +41,12 @@ export const createPendingOrder = memoize(
       counterparty: labels.counterparty,
       lineCount: lines.length,
       leadingLines: lines.slice(0, 2),
-      paidCents: sumBy(body.payments, payment => payment.amountCents),
-      payments: body.payments.map((payment, index) => ({
-        ...payment,
-        id: index,
-        allocatedCents: payment.amountCents,
-        occurredAt: body.occurredAt,
-      })),
+      paidCents:
+        sumBy(payments, payment => payment.amountCents) +
+        (body.prepaymentCents ?? 0),
+      payments,
+      creditedCents: 0,
+      creditNotes: [],
     };
     return {
       ...order,
@@ -42,6 +56,11 @@ export const createPendingOrder = memoize(
   },
   { cache: new WeakMap() },
 );
+
+/** A prepayment is already in the balance, so the part of an order that it pays still raises that. */
+export function calculateAddedDebtCents({ dueCents, prepaymentCents = 0 }) {
+  return dueCents + prepaymentCents;
+}
 
 /** A rejected sale counts too: its goods have left, until the user discards it. */
 export function listPendingOrders(items) {

@@ -29,8 +29,25 @@ function Key({ label, width, rowSpan = 1, style, children, ...props }) {
   );
 }
 
-/** Calls `onKey` with a digit, `.`, `backspace` or `clear`. */
-export function Keypad({ onKey, submitLabel, onSubmit, isBusy }) {
+function CommandKey({ icon: Icon, ...props }) {
+  return (
+    <Key style={styles.commandKey} {...props}>
+      {Icon ? (
+        <Icon size={sizes.iconLarge} color={colors.primary} />
+      ) : (
+        <Text variant="name" color="primary" align="center">
+          {props.label}
+        </Text>
+      )}
+    </Key>
+  );
+}
+
+/**
+ * Calls `onKey` with a digit, `.`, `backspace` or `clear`. `command` (`{ label, icon, onPress }`)
+ * replaces the Clear key; a long press on Backspace clears too.
+ */
+export function Keypad({ onKey, command, submitLabel, onSubmit, isBusy }) {
   const { t } = useTranslation();
   return (
     <View style={styles.keypad}>
@@ -49,22 +66,17 @@ export function Keypad({ onKey, submitLabel, onSubmit, isBusy }) {
         ))}
       </View>
       <View style={styles.commands}>
-        <Key
+        <CommandKey
           label={t('common.backspace')}
+          icon={Delete}
           onPress={() => onKey('backspace')}
-          style={styles.commandKey}
-        >
-          <Delete size={sizes.iconLarge} color={colors.primary} />
-        </Key>
-        <Key
+          onLongPress={() => onKey('clear')}
+        />
+        <CommandKey
           label={t('common.clear')}
           onPress={() => onKey('clear')}
-          style={styles.commandKey}
-        >
-          <Text variant="name" color="primary">
-            {t('common.clear')}
-          </Text>
-        </Key>
+          {...command}
+        />
         <Key
           label={submitLabel}
           rowSpan={2}
@@ -108,5 +120,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.controlBorder,
     borderColor: colors.controlBorder,
   },
-  submitKey: { backgroundColor: colors.primary, borderColor: colors.primary },
+  submitKey: { paddingHorizontal: spacing.sm, backgroundColor: colors.primary, borderColor: colors.primary },
 });

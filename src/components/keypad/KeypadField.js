@@ -4,16 +4,38 @@ import { Caption, Text } from '../Text';
 import { Touchable } from '../Touchable';
 
 const MAX_LARGE_TEXT_LENGTH = 8;
+const MAX_COMPACT_TEXT_LENGTH = 5;
+
+function selectTextVariant(text, isCompact) {
+  const excessLength =
+    text.length - (isCompact ? MAX_COMPACT_TEXT_LENGTH : MAX_LARGE_TEXT_LENGTH);
+  if (excessLength <= 0) {
+    return 'heading';
+  }
+  return isCompact && excessLength > 1 ? 'label' : 'title';
+}
 
 /** Shows one number that the keypad edits. It belongs in a `Row`, whose width the fields share. */
-export function KeypadField({ label, text, isActive, onPress }) {
+export function KeypadField({
+  label,
+  text,
+  isActive,
+  isCompact,
+  flex = 1,
+  onPress,
+}) {
   return (
     <Touchable
       role="radio"
       aria-checked={isActive}
       aria-label={`${label}: ${text || 0}`}
       onPress={onPress}
-      style={[styles.field, isActive && styles.active]}
+      style={[
+        styles.field,
+        { flex },
+        isCompact && styles.compact,
+        isActive && styles.active,
+      ]}
     >
       <Caption
         color={isActive ? 'textInverse' : 'textSecondary'}
@@ -22,7 +44,7 @@ export function KeypadField({ label, text, isActive, onPress }) {
         {label}
       </Caption>
       <Text
-        variant={text.length > MAX_LARGE_TEXT_LENGTH ? 'title' : 'heading'}
+        variant={selectTextVariant(text, isCompact)}
         color={isActive ? 'textInverse' : 'text'}
       >
         {text || '0'}
@@ -33,7 +55,6 @@ export function KeypadField({ label, text, isActive, onPress }) {
 
 const styles = StyleSheet.create({
   field: {
-    flex: 1,
     alignSelf: 'stretch',
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
@@ -41,5 +62,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.fieldBorder,
   },
+  compact: { paddingLeft: spacing.sm - spacing.xxs, paddingRight: 0 },
   active: { backgroundColor: colors.secondary, borderColor: colors.secondary },
 });

@@ -3,11 +3,7 @@ import { Keyboard } from 'react-native';
 
 const MAX_WHOLE_DIGITS = 8;
 
-/** Returns `text` after a key press. A key that would make it an invalid number is ignored. */
-export function applyKey(text, key, decimalPlaces) {
-  if (key === 'clear' || key === 'backspace') {
-    return key === 'clear' ? '' : text.slice(0, -1);
-  }
+function appendCharacter(text, key, decimalPlaces) {
   const nextText = `${text}${key}`.replace(/^\./, '0.').replace(/^0(?=\d)/, '');
   const [whole, fraction, ...extraParts] = nextText.split('.');
   const isValidFraction =
@@ -20,18 +16,36 @@ export function applyKey(text, key, decimalPlaces) {
     : text;
 }
 
-/** The texts that a keypad edits. The first digit after focusing a field replaces its text. */
-export function useKeypadFields(initialTexts) {
+/** Returns `text`, a number or a sum of numbers, after a key press. An invalid key is ignored. */
+export function applyKey(text, key, decimalPlaces) {
+  if (key === 'clear' || key === 'backspace') {
+    return key === 'clear' ? '' : text.slice(0, -1);
+  }
+  const termIndex = text.lastIndexOf('+') + 1;
+  const term = text.slice(termIndex);
+  if (key === '+') {
+    return Number(term) > 0 ? `${text}+` : text;
+  }
+  return text.slice(0, termIndex) + appendCharacter(term, key, decimalPlaces);
+}
+
+/** The texts that a keypad edits. The first digit after focusing a field replaces its last number. */
+export function useKeypadFields(
+  initialTexts,
+  initialName = Object.keys(initialTexts)[0],
+) {
   const [state, setState] = useState({
     texts: initialTexts,
-    activeName: Object.keys(initialTexts)[0],
+    activeName: initialName,
     isTextSelected: true,
   });
 
   function pressKey(key, decimalPlaces) {
     setState(({ texts, activeName, isTextSelected }) => {
       const text =
-        isTextSelected && key !== 'backspace' ? '' : texts[activeName];
+        isTextSelected && /[\d.]/.test(key)
+          ? texts[activeName].replace(/[^+]*$/, '')
+          : texts[activeName];
       return {
         texts: { ...texts, [activeName]: applyKey(text, key, decimalPlaces) },
         activeName,

@@ -1,3 +1,4 @@
+import { parseTypedQty, serializeQty } from '@dawnstall/domain/quantity';
 import { UNITS } from '@dawnstall/domain/units';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -9,16 +10,30 @@ import {
   TextField,
   useFormField,
 } from '../forms/fields';
-import { createAmountSchema, createUniqueNameSchema } from '../forms/schemas';
+import {
+  createAmountSchema,
+  createUniqueNameSchema,
+  tryParse,
+} from '../forms/schemas';
+import { isWeightUnit } from './PackagingFields';
 
 export const EMPTY_PRODUCT_VALUES = {
   name: '',
   category: null,
   unit: 'kg',
   defaultPrice: '',
+  tare: '',
+  crateTypeId: null,
   offInventory: false,
   archived: false,
 };
+
+function parseTare({ tare, unit }) {
+  const tareMilli = isWeightUnit(unit)
+    ? parseTypedQty(tare.trim() || '0', unit)
+    : 0;
+  return tareMilli > 0 ? serializeQty(tareMilli) : null;
+}
 
 export function useProductSchema(productId) {
   const products = useProductsQuery().data ?? [];
@@ -27,10 +42,17 @@ export function useProductSchema(productId) {
       name: createUniqueNameSchema(products, productId),
       defaultPrice: createAmountSchema({ emptyValue: 0 }),
     })
-    .transform(({ defaultPrice, ...fields }) => ({
-      ...fields,
-      defaultPriceCents: defaultPrice,
-    }));
+    .transform(({ defaultPrice, ...fields }, refinement) => {
+      const { value: tare, errorText } = tryParse(() => parseTare(fields));
+      if (errorText) {
+        refinement.addIssue({
+          code: 'custom',
+          path: ['tare'],
+          message: errorText,
+        });
+      }
+      return { ...fields, tare, defaultPriceCents: defaultPrice };
+    });
 }
 
 /** The fields that every product form has: name, unit and price. */

@@ -30,7 +30,7 @@ export function ProductPickerSheet({ offInventory, onClose }) {
     <PickerSheet
       title={t('products.choose')}
       searchLabel={t('products.search')}
-      query={useProductsQuery()}
+      query={useProductsQuery({ isRanked: true })}
       selectRecords={selectActiveProducts}
       action={{
         label: offInventory ? t('products.addOffInventory') : t('products.add'),

@@ -10,7 +10,7 @@ import {
   BusinessFields,
   businessSchema,
 } from '../../components/forms/BusinessFields';
-import { TextField } from '../../components/forms/fields';
+import { SwitchField, TextField } from '../../components/forms/fields';
 import { FormScreen } from '../../components/forms/FormLayouts';
 import { createTextSchema } from '../../components/forms/schemas';
 import { useForm } from '../../components/forms/useForm';
@@ -37,6 +37,7 @@ const profileSchema = businessSchema.extend({
   contactPhone: createTextSchema({ emptyValue: null }),
   timeZone: z.string(),
   dayCutoffMinutes: z.int(),
+  usesWeighing: z.boolean(),
 });
 
 function createFormValues(business) {
@@ -48,6 +49,7 @@ function createFormValues(business) {
       'timeZone',
       'dayCutoffMinutes',
     ]),
+    usesWeighing: Boolean(business.usesWeighing),
     stallNumber: business.stallNumber ?? '',
     address: business.address ?? '',
     contactPhone: business.contactPhone
@@ -96,6 +98,11 @@ function ProfileForm({ onSaved }) {
       submitLabel={t('common.save')}
     >
       <BusinessFields />
+      <SwitchField
+        name="usesWeighing"
+        label={t('business.weighing')}
+        hint={t('business.weighingHint')}
+      />
       <FormSection
         title={t('business.contactTitle')}
         caption={t('business.contactHint')}

@@ -10,18 +10,21 @@ import { SwitchField } from '../../components/forms/fields';
 import { RecordFormScreen } from '../../components/forms/RecordFormScreen';
 import { useForm } from '../../components/forms/useForm';
 import { useRecordForm } from '../../components/forms/useRecordForm';
+import { PackagingFields } from '../../components/products/PackagingFields';
 import {
   EMPTY_PRODUCT_VALUES,
   ProductFields,
   useProductSchema,
 } from '../../components/products/ProductFields';
-import { formatAmountInput } from '../../utils/formatNumbers';
+import { formatAmountInput, trimDecimal } from '../../utils/formatNumbers';
 import { CategoryField } from './CategoryField';
 
 function createFormValues(product) {
   return {
+    ...EMPTY_PRODUCT_VALUES,
     ...pick(product, Object.keys(EMPTY_PRODUCT_VALUES)),
     defaultPrice: formatAmountInput(product.defaultPriceCents),
+    tare: trimDecimal(product.tare ?? ''),
   };
 }
 
@@ -54,6 +57,7 @@ export function ProductFormScreen({ navigation }) {
         isUnitFixed={product?.hasMovements}
         shouldFocus={!product}
       />
+      <PackagingFields />
       <CategoryField />
       <SwitchField
         name="offInventory"

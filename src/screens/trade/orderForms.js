@@ -6,3 +6,13 @@ export function getOrderForm(direction) {
     ? { label: t('sale.title'), routeName: 'NewSale' }
     : { label: t('purchases.title'), routeName: 'ReceiveStock' };
 }
+
+/** Resetting keeps a run of orders from stacking one detail screen on another. */
+export function showSavedOrder(navigation, orderId) {
+  navigation.reset({
+    routes: [
+      navigation.getState().routes[0],
+      { name: 'OrderDetail', params: { orderId } },
+    ],
+  });
+}

@@ -6,7 +6,8 @@ import { Input } from '../../../components/forms/Input';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { fontWeights, sizes } from '../../../theme';
-import { calculateDraftFigures } from './orderDraft';
+import { formatAmountInput } from '../../../utils/formatNumbers';
+import { calculateDraftFigures, calculateRoundingCents } from './orderDraft';
 
 export function DiscountCard({ editor: { draft, updateDraft } }) {
   const { t } = useTranslation();
@@ -20,7 +21,7 @@ export function DiscountCard({ editor: { draft, updateDraft } }) {
             aria-label={t('orders.discount')}
             inputMode="decimal"
             placeholder="0.00"
-            value={draft.discountText}
+            value={draft.roundingStepCents ? formatAmountInput(calculateRoundingCents(draft)) : draft.discountText}
             onChangeText={discountText => updateDraft({ discountText })}
             isInvalid={Boolean(errorText)}
             leading={<Text variant="name">¥</Text>}

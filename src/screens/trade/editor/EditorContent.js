@@ -35,10 +35,8 @@ export function EditorContent({ editor, notice, children, ...lineProps }) {
       ) : (
         <>
           <LineEditor
-            direction={editor.direction}
+            editor={editor}
             products={productsQuery.data}
-            lines={lines}
-            onChange={nextLines => editor.updateDraft({ lines: nextLines })}
             {...lineProps}
           />
           {lines.length > 0 && children}

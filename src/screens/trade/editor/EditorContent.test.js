@@ -74,7 +74,7 @@ test('refuses a line beyond the 200th', async () => {
   await renderApp(services);
   await screen.findAllByRole('tab');
   const line = { ...buildLine(product), productName: 'Line', lineCents: 200 };
-  await createDraftStorage('sale').writeDraft({
+  await createDraftStorage('sale').writeDrafts({
     ...createEmptyDraft(),
     lines: range(200).map(id => ({ ...line, id })),
   });

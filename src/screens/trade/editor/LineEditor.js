@@ -1,19 +1,23 @@
 import { MAX_ORDER_LINES } from '@dawnstall/domain/limits';
-import { useEffect, useEffectEvent } from 'react';
+import { memo, useCallback, useEffect, useEffectEvent, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
+import { updateProduct } from '../../../api/products';
 import { RowCard } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { OrderLineRow } from '../../../components/orders/OrderLineRow';
 import { showMessage } from '../../../components/overlays/Dialog';
 import { openOverlay } from '../../../components/overlays/overlayStore';
+import { adjustDeposits } from './draftDeposits';
+import { useActiveCrateTypes } from './editorQueries';
+import { convertTareText } from './lineInput';
 import { LineKeypadSheet } from './LineKeypadSheet';
 import { ProductTiles } from './ProductTiles';
 
 /** A line can outlive its product when another member deletes it; it must stay removable. */
-function findLineProduct(products, line) {
+function getLineProduct(productsById, line) {
   return (
-    products.find(({ id }) => id === line.productId) ?? {
+    productsById.get(line.productId) ?? {
       id: line.productId,
       name: line.productName,
       unit: line.unit,
@@ -23,55 +27,96 @@ function findLineProduct(products, line) {
   );
 }
 
+/** Stores a product's first tare. A failure must not interrupt the sale; the next line retries. */
+function storeFirstTare(product, line) {
+  if (line?.tare && !product.tare) {
+    Promise.allSettled([
+      updateProduct(product.id, {
+        tare: convertTareText(line.tare, line.unit, product.unit),
+      }),
+    ]);
+  }
+}
+
+/** Appends `line`, or puts it in place of `previousLine`. A null `line` removes that. */
+function replaceLine(lines, { previousLine, line }) {
+  const nextLines = line
+    ? [{ ...line, id: previousLine?.id ?? createUuid() }]
+    : [];
+  return previousLine
+    ? lines.flatMap(other => (other === previousLine ? nextLines : [other]))
+    : [...lines, ...nextLines];
+}
+
+const LineRow = memo(function LineRowContent({
+  line,
+  product,
+  startsTracking,
+  onEdit,
+}) {
+  return (
+    <OrderLineRow
+      line={startsTracking ? { ...line, offInventory: false } : line}
+      category={product.category}
+      onPress={() => onEdit(product, line)}
+    />
+  );
+});
+
 /**
  * Opens the keypad of `initialProductId` on mount. With `startsTracking`, saving will make every
  * product a stocked one.
  */
 export function LineEditor({
-  direction,
+  editor: {
+    direction,
+    draft: { counterparty, lines },
+    updateDraft,
+  },
   products,
-  lines,
   initialProductId,
   startsTracking,
-  onChange,
 }) {
   const { t } = useTranslation();
+  const crateTypes = useActiveCrateTypes(direction);
+  const productsById = useMemo(
+    () => new Map(products.map(product => [product.id, product])),
+    [products],
+  );
 
-  async function addLine(product) {
-    if (lines.length >= MAX_ORDER_LINES) {
-      await showMessage({
-        title: t('sale.lineLimitTitle'),
-        message: t('sale.lineLimitMessage', { maxCount: MAX_ORDER_LINES }),
+  const editLine = useCallback(
+    async (product, previousLine) => {
+      const crateType = crateTypes.find(({ id }) => id === product.crateTypeId);
+      const line = await openOverlay(LineKeypadSheet, {
+        direction,
+        counterparty,
+        product,
+        crateType,
+        initialLine: previousLine,
       });
-      return;
-    }
-    const line = await openOverlay(LineKeypadSheet, { direction, product });
-    if (line) {
-      onChange([...lines, { ...line, id: createUuid() }]);
-    }
-  }
+      if (line !== undefined) {
+        updateDraft(draft => ({
+          lines: replaceLine(draft.lines, { previousLine, line }),
+          deposits: adjustDeposits(draft, crateType, { previousLine, line }),
+        }));
+        storeFirstTare(product, line);
+      }
+    },
+    [direction, counterparty, crateTypes, updateDraft],
+  );
 
-  async function editLine(initialLine) {
-    const result = await openOverlay(LineKeypadSheet, {
-      direction,
-      product: findLineProduct(products, initialLine),
-      initialLine,
-    });
-    if (result === null) {
-      onChange(lines.filter(line => line !== initialLine));
-    } else if (result) {
-      onChange(
-        lines.map(line =>
-          line === initialLine ? { ...line, ...result } : line,
-        ),
-      );
-    }
+  function addLine(product) {
+    return lines.length < MAX_ORDER_LINES
+      ? editLine(product)
+      : showMessage({
+          title: t('sale.lineLimitTitle'),
+          message: t('sale.lineLimitMessage', { maxCount: MAX_ORDER_LINES }),
+        });
   }
 
   const addInitialLine = useEffectEvent(() => {
-    const product = products.find(({ id }) => id === initialProductId);
-    if (product) {
-      addLine(product);
+    if (productsById.has(initialProductId)) {
+      addLine(productsById.get(initialProductId));
     }
   });
   useEffect(() => addInitialLine(), []);
@@ -99,11 +144,12 @@ export function LineEditor({
       ) : (
         <RowCard>
           {lines.map(line => (
-            <OrderLineRow
+            <LineRow
               key={line.id}
-              line={startsTracking ? { ...line, offInventory: false } : line}
-              category={findLineProduct(products, line).category}
-              onPress={() => editLine(line)}
+              line={line}
+              product={getLineProduct(productsById, line)}
+              startsTracking={startsTracking}
+              onEdit={editLine}
             />
           ))}
         </RowCard>

@@ -1,62 +1,49 @@
 import { MAX_NAME_LENGTH } from '@dawnstall/domain/limits';
-import {
-  assertAmountInRange,
-  MONEY_DECIMAL_PLACES,
-  parseTypedAmount,
-  serializeAmount,
-} from '@dawnstall/domain/money';
-import { calculateLineCents } from '@dawnstall/domain/orders';
-import {
-  getQtyDecimalPlaces,
-  parseQty,
-  parseTypedQty,
-  serializeQty,
-} from '@dawnstall/domain/quantity';
+import { parseQty, serializeQty } from '@dawnstall/domain/quantity';
 import {
   convertQty,
   convertUnitPrice,
   listCompatibleUnits,
 } from '@dawnstall/domain/units';
+import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useLastPrice } from '../../../api/suggestions';
 import { AmountPanel } from '../../../components/AmountPanel';
-import { IconButton } from '../../../components/Button';
+import { IconButton, TextButton } from '../../../components/Button';
 import { Input } from '../../../components/forms/Input';
-import { createTextSchema, tryParse } from '../../../components/forms/schemas';
+import { createTextSchema } from '../../../components/forms/schemas';
 import { Keypad } from '../../../components/keypad/Keypad';
-import { KeypadField } from '../../../components/keypad/KeypadField';
-import { useKeypadFields } from '../../../components/keypad/useKeypadFields';
 import { useKeyboardVisible } from '../../../components/layout/useKeyboardVisible';
 import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/overlays/Sheet';
+import {
+  PriceWarning,
+  suggestPriceCents,
+} from '../../../components/products/PriceWarning';
 import { ProductAvatar } from '../../../components/products/ProductAvatar';
 import { formatAvailability } from '../../../components/products/ProductPickerSheet';
 import { SegmentedControl } from '../../../components/SegmentedControl';
-import { Row } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
+import { Column, Row } from '../../../components/Stack';
+import { Caption, Text } from '../../../components/Text';
+import { sizes, spacing } from '../../../theme';
 import {
+  formatAmount,
   formatAmountInput,
   formatQty,
   formatUnit,
-  trimDecimal,
 } from '../../../utils/formatNumbers';
+import { LineFields } from './LineFields';
+import { listTerms } from './lineInput';
+import { useLineKeypad } from './useLineKeypad';
 
+const MAX_VISIBLE_TERMS = 6;
 const originSchema = createTextSchema({ emptyValue: undefined });
 
-function parseLine(texts, unit) {
-  const line = {
-    qty: serializeQty(parseTypedQty(texts.qty || '0', unit)),
-    unit,
-    unitPriceCents: parseTypedAmount(texts.price || '0'),
-  };
-  const lineCents = calculateLineCents(line);
-  assertAmountInRange('lineCents', lineCents);
-  return { ...line, lineCents };
-}
-
 /** Formats a weight in both units, such as `251.5 jin (125.75 kg)`. */
-function formatEquivalentQty({ qty, unit }) {
+function formatEquivalentQty(qty, unit) {
   const otherUnit = listCompatibleUnits(unit).find(
     candidate => candidate !== unit,
   );
@@ -65,56 +52,77 @@ function formatEquivalentQty({ qty, unit }) {
     : formatQty(qty, unit);
 }
 
-/** Edits `initialLine`, or a new line of `product`. Closes with the line, or null to remove it. */
-export function LineKeypadSheet({ direction, product, initialLine, onClose }) {
-  const { t } = useTranslation();
-  const isKeyboardVisible = useKeyboardVisible();
-  // The product's default price is its selling price, so a purchase starts without one.
-  const defaultPriceCents =
-    direction === 'sale' ? product.defaultPriceCents : 0;
-  const [originText, setOriginText] = useState(initialLine?.origin ?? '');
-  const [unit, setUnit] = useState(initialLine?.unit ?? product.unit);
-  const [wasSubmitted, setWasSubmitted] = useState(false);
-  const keypad = useKeypadFields(
-    initialLine
-      ? {
-          qty: trimDecimal(initialLine.qty),
-          price: serializeAmount(initialLine.unitPriceCents),
-        }
-      : { qty: '', price: formatAmountInput(defaultPriceCents) },
-  );
-  const { value: line, errorText } = tryParse(() =>
-    parseLine(keypad.texts, unit),
-  );
-  const isQtyMissing = Number(keypad.texts.qty) === 0;
-  const isPriceMissing = keypad.texts.price === '';
-  const isPriceNext = isPriceMissing && keypad.activeName === 'qty';
-  const missingText =
-    wasSubmitted &&
-    (isQtyMissing
-      ? t('sale.enterQty')
-      : isPriceMissing && t('sale.enterPrice', { context: direction }));
-  const units = listCompatibleUnits(unit);
+/** Formats the latest weighings, so that the one being typed is always visible. */
+function formatTerms(qtyText) {
+  const terms = qtyText.split('+');
+  const prefix = terms.length > MAX_VISIBLE_TERMS ? '… ' : '';
+  return terms.length > 1
+    ? prefix + terms.slice(-MAX_VISIBLE_TERMS).join(' + ')
+    : '';
+}
 
-  function changeUnit(nextUnit) {
-    const priceCents = parseTypedAmount(keypad.texts.price || '0');
-    // Halving an odd price rounds it, so converting back must restore the original.
-    const isDefaultPrice =
-      priceCents === convertUnitPrice(defaultPriceCents, product.unit, unit);
-    const nextPriceCents = isDefaultPrice
-      ? convertUnitPrice(defaultPriceCents, product.unit, nextUnit)
-      : convertUnitPrice(priceCents, unit, nextUnit);
-    keypad.setText('price', formatAmountInput(nextPriceCents));
-    setUnit(nextUnit);
+/** Returns the counterparty's last price for each `unit`. Walk-in customers have none. */
+function useLastPriceCents({ direction, counterparty, product }, unit) {
+  const lastPrice = useLastPrice({
+    direction,
+    counterpartyId:
+      counterparty?.isWalkIn === false ? counterparty.id : undefined,
+    productId: product.id,
+  });
+  return listCompatibleUnits(unit).includes(lastPrice?.unit)
+    ? convertUnitPrice(lastPrice.unitPriceCents, lastPrice.unit, unit)
+    : undefined;
+}
+
+/** Edits `initialLine`, or a new line of `product`. Closes with the line, or null to remove it. */
+export function LineKeypadSheet({ onClose, ...props }) {
+  const { t } = useTranslation();
+  const { direction, product, crateType, initialLine } = props;
+  const isKeyboardVisible = useKeyboardVisible();
+  const keypad = useLineKeypad(props);
+  const { texts, activeName, unit, line, isWeighed } = keypad;
+  const lastPriceCents = useLastPriceCents(props, unit);
+  const [originText, setOriginText] = useState(initialLine?.origin ?? '');
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const [warnedPriceCents, setWarnedPriceCents] = useState(
+    initialLine?.unitPriceCents,
+  );
+  const usualCents = keypad.defaultPriceCents || lastPriceCents;
+  const isPriceSuspicious = Boolean(
+    suggestPriceCents(line?.unitPriceCents, usualCents),
+  );
+  const isWarningShown =
+    isPriceSuspicious && warnedPriceCents === line.unitPriceCents;
+  const isQtyMissing = listTerms(texts.qty).length === 0;
+  const isPriceMissing = texts.price === '';
+  const nextName =
+    activeName === 'qty' ? isPriceMissing && 'price' : isQtyMissing && 'qty';
+  const missingText = isQtyMissing
+    ? t('sale.enterQty')
+    : isPriceMissing && t('sale.enterPrice', { context: direction });
+  // A gross weight is below the tare until enough of its digits are typed.
+  const isTypingGross = isWeighed && activeName === 'qty' && !wasSubmitted;
+  const errorText =
+    (!isTypingGross && keypad.errorText) || (wasSubmitted && missingText);
+  const units = listCompatibleUnits(unit);
+  const qtyLabel = formatEquivalentQty(line?.qty ?? '0', unit);
+  const setPrice = cents => keypad.setText('price', formatAmountInput(cents));
+
+  function pressKey(key) {
+    setWasSubmitted(false);
+    keypad.pressKey(key);
   }
 
   function submitLine() {
-    if (isPriceNext) {
-      keypad.focusField('price');
-    } else if (isQtyMissing || isPriceMissing) {
+    if (nextName) {
+      keypad.focusField(nextName);
+    } else if (missingText || !line) {
       setWasSubmitted(true);
-      keypad.focusField(isQtyMissing ? 'qty' : 'price');
-    } else if (line) {
+      keypad.focusField(isPriceMissing ? 'price' : activeName);
+    } else if (isPriceSuspicious && !isWarningShown) {
+      setWarnedPriceCents(line.unitPriceCents);
+      keypad.focusField('price');
+    } else {
       onClose({
         ...line,
         productId: product.id,
@@ -125,10 +133,25 @@ export function LineKeypadSheet({ direction, product, initialLine, onClose }) {
     }
   }
 
-  const decimalPlaces =
-    keypad.activeName === 'qty'
-      ? getQtyDecimalPlaces(unit)
-      : MONEY_DECIMAL_PLACES;
+  function renderResult() {
+    if (errorText) {
+      return <Notice tone="error" message={errorText} />;
+    }
+    return isWarningShown ? (
+      <PriceWarning
+        priceCents={line.unitPriceCents}
+        usualCents={usualCents}
+        onChange={setPrice}
+      />
+    ) : (
+      <AmountPanel
+        label={isWeighed ? t('sale.net', { qty: qtyLabel }) : qtyLabel}
+        cents={line?.lineCents ?? 0}
+      />
+    );
+  }
+
+  const doneLabel = isWarningShown ? t('prices.keep') : t('common.done');
   return (
     <Sheet
       title={product.name}
@@ -140,7 +163,7 @@ export function LineKeypadSheet({ direction, product, initialLine, onClose }) {
             label={t('products.unit')}
             options={units.map(value => ({ value, label: formatUnit(value) }))}
             value={unit}
-            onChange={changeUnit}
+            onChange={keypad.changeUnit}
           />
         )
       }
@@ -148,34 +171,43 @@ export function LineKeypadSheet({ direction, product, initialLine, onClose }) {
       footer={
         !isKeyboardVisible && (
           <Keypad
-            onKey={key => keypad.pressKey(key, decimalPlaces)}
-            submitLabel={isPriceNext ? t('common.next') : t('common.done')}
+            onKey={pressKey}
+            command={
+              isWeighed && activeName === 'qty'
+                ? {
+                    label: t('sale.addWeighing'),
+                    icon: Plus,
+                    onPress: () => pressKey('+'),
+                  }
+                : undefined
+            }
+            submitLabel={nextName ? t('common.next') : doneLabel}
             onSubmit={submitLine}
           />
         )
       }
     >
-      <Row>
-        <KeypadField
-          label={t('products.qty')}
-          {...keypad.getFieldProps('qty')}
-        />
-        <KeypadField
-          label={t('sale.pricePerUnit', {
-            context: direction,
-            unit: formatUnit(unit),
-          })}
-          {...keypad.getFieldProps('price')}
-        />
-        {initialLine && (
-          <IconButton
-            label={t('sale.removeLine')}
-            icon={Trash}
-            color="error"
-            onPress={() => onClose(null)}
-          />
-        )}
-      </Row>
+      <LineFields
+        keypad={keypad}
+        direction={direction}
+        hasCrateType={Boolean(crateType)}
+      />
+      {(texts.qty.includes('+') || lastPriceCents > 0) && (
+        <Row isSpread style={styles.hints}>
+          <Column isFlexible>
+            <Caption>{formatTerms(texts.qty)}</Caption>
+          </Column>
+          {lastPriceCents > 0 && (
+            <TextButton
+              label={t('sale.lastPrice', {
+                context: direction,
+                amount: formatAmount(lastPriceCents),
+              })}
+              onPress={() => setPrice(lastPriceCents)}
+            />
+          )}
+        </Row>
+      )}
       {direction === 'purchase' && (
         <Input
           aria-label={t('purchases.origin')}
@@ -187,11 +219,21 @@ export function LineKeypadSheet({ direction, product, initialLine, onClose }) {
           onChangeText={setOriginText}
         />
       )}
-      {errorText || missingText ? (
-        <Notice tone="error" message={errorText || missingText} />
-      ) : (
-        <AmountPanel label={formatEquivalentQty(line)} cents={line.lineCents} />
-      )}
+      <Row>
+        <Column isFlexible>{renderResult()}</Column>
+        {initialLine && (
+          <IconButton
+            label={t('sale.removeLine')}
+            icon={Trash}
+            color="error"
+            onPress={() => onClose(null)}
+          />
+        )}
+      </Row>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  hints: { minHeight: sizes.target, marginVertical: -spacing.md },
+});

@@ -1,6 +1,8 @@
 import { orderBy, partition } from 'es-toolkit';
 import Sprout from 'lucide-react-native/icons/sprout';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { sortByRank, useSaleRankingsQuery } from '../../../api/suggestions';
 import { IconAvatar } from '../../../components/Avatar';
 import {
   CounterpartyFields,
@@ -25,7 +27,8 @@ function listChoices(counterparties, firstChoices) {
 }
 
 const SELECTORS_BY_DIRECTION = {
-  sale: counterparties => listChoices(counterparties),
+  sale: (counterparties, rankedIds) =>
+    listChoices(sortByRank(counterparties, rankedIds)),
   purchase: counterparties =>
     listChoices(orderBy(counterparties, ['payableCents'], ['desc']), [
       NO_SUPPLIER,
@@ -50,12 +53,20 @@ function NewCounterpartySheet({ name, ...sheetProps }) {
   );
 }
 
-function OrderCounterpartySheet({ direction, onClose }) {
+function OrderCounterpartySheet({ direction, requiresSupplier, onClose }) {
   const { t } = useTranslation();
   const [title, addLabel] =
     direction === 'sale'
       ? [t('sale.chooseCustomer'), t('sale.addCustomer')]
       : [t('purchases.chooseSupplier'), t('purchases.addSupplier')];
+  const rankedIds = useSaleRankingsQuery().data?.counterpartyIds;
+  const selectRecords = useCallback(
+    counterparties =>
+      SELECTORS_BY_DIRECTION[direction](counterparties, rankedIds).filter(
+        choice => !requiresSupplier || choice !== NO_SUPPLIER,
+      ),
+    [direction, rankedIds, requiresSupplier],
+  );
 
   async function addCounterparty(name) {
     const counterparty = await openOverlay(NewCounterpartySheet, {
@@ -85,7 +96,7 @@ function OrderCounterpartySheet({ direction, onClose }) {
       title={title}
       searchLabel={t('counterparties.search')}
       query={useEditorCounterpartiesQuery()}
-      selectRecords={SELECTORS_BY_DIRECTION[direction]}
+      selectRecords={selectRecords}
       renderRecord={renderChoice}
       action={{ label: addLabel, onPress: addCounterparty }}
       onClose={onClose}
@@ -93,9 +104,15 @@ function OrderCounterpartySheet({ direction, onClose }) {
   );
 }
 
-/** Sets the draft's counterparty to a chosen or added one. A purchase may choose `NO_SUPPLIER`. */
-export async function pickCounterparty({ direction, updateDraft }) {
-  const selection = await openOverlay(OrderCounterpartySheet, { direction });
+/**
+ * Sets the draft's counterparty to a chosen or added one. A purchase may choose `NO_SUPPLIER`,
+ * unless `options.requiresSupplier`.
+ */
+export async function pickCounterparty({ direction, updateDraft }, options) {
+  const selection = await openOverlay(OrderCounterpartySheet, {
+    direction,
+    ...options,
+  });
   if (selection) {
     updateDraft({ counterparty: pickCounterpartyFields(selection) });
   }

@@ -1,11 +1,11 @@
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Chip } from '../../../components/Chips';
 import { SearchField } from '../../../components/lists/SearchField';
-import { useFuzzySearch } from '../../../components/lists/useFuzzySearch';
+import { useRankedSearch } from '../../../components/lists/useRankedSearch';
 import { openOverlay } from '../../../components/overlays/overlayStore';
 import { NewProductSheet } from '../../../components/products/NewProductSheet';
 import { ProductAvatar } from '../../../components/products/ProductAvatar';
@@ -35,7 +35,7 @@ function formatTileCaption(
 
 function ProductTile({ product, caption, isSelected, onPress }) {
   return (
-    <Tile onPress={onPress} style={isSelected && styles.selected}>
+    <Tile onPress={onPress} isSelected={isSelected}>
       <ProductAvatar product={product} size={sizes.avatarSmall} />
       <Text weight="medium" align="center" numberOfLines={2}>
         {product.name}
@@ -60,7 +60,7 @@ export function ProductTiles({
     () => selectActiveProducts(products),
     [products],
   );
-  const matches = useFuzzySearch(activeProducts, searchText);
+  const matches = useRankedSearch(activeProducts, useDeferredValue(searchText));
 
   function selectProduct(product) {
     if (product) {
@@ -133,10 +133,6 @@ export function ProductTiles({
 
 const styles = StyleSheet.create({
   search: { flex: 1 },
-  selected: {
-    borderColor: colors.primary,
-    boxShadow: `inset 0 0 0 1px ${colors.primary}`,
-  },
   addTile: {
     justifyContent: 'center',
     paddingVertical: spacing.md,

@@ -1,5 +1,7 @@
 // An order form stays usable on a device that has never fetched its products or counterparties.
+import { useMemo } from 'react';
 import { useCounterpartiesQuery } from '../../../api/counterparties';
+import { useCrateTypesQuery } from '../../../api/crates';
 import { applyQueueToCounterparties } from '../../../api/pending/counterparties';
 import { applyQueueToProducts } from '../../../api/pending/products';
 import { useProductsQuery } from '../../../api/products';
@@ -24,8 +26,17 @@ function useQueueFallback(query, applyItems) {
 /** The stock leaves out `draft`, which is in the queue while a rejected sale is being edited. */
 export function useEditorProductsQuery(draft) {
   return useQueueFallback(
-    useProductsQuery({ excludedRecordId: draft.id }),
+    useProductsQuery({ excludedRecordId: draft.id, isRanked: true }),
     applyQueueToProducts,
+  );
+}
+
+/** Returns the crate types that a new line can lend, of which a purchase has none. */
+export function useActiveCrateTypes(direction) {
+  const { data = NO_RECORDS } = useCrateTypesQuery();
+  return useMemo(
+    () => data.filter(({ archived }) => direction === 'sale' && !archived),
+    [data, direction],
   );
 }
 

@@ -6,12 +6,23 @@ import {
   calculateLineCents,
   calculateOrderTotals,
 } from '@dawnstall/domain/orders';
-import { pick } from 'es-toolkit';
+import { clamp, isNil, omitBy, partition, pick } from 'es-toolkit';
 import { v4 as createUuid } from 'uuid';
 import { tryParse } from '../../../components/forms/schemas';
 
 /** The `counterparty` of a receipt of own harvest or opening stock. */
 export const NO_SUPPLIER = { id: 'none' };
+
+const LINE_INPUT_FIELDS = [
+  'productId',
+  'qty',
+  'unit',
+  'unitPriceCents',
+  'origin',
+  'packageCount',
+  'grossWeights',
+  'tare',
+];
 
 /** Returns the fields of a counterparty that a draft stores. */
 export function pickCounterpartyFields(counterparty) {
@@ -19,8 +30,16 @@ export function pickCounterpartyFields(counterparty) {
 }
 
 /**
- * `paymentMode` is `credit`, `part` (see `partTender`) or the method that pays in full. A backdated
- * draft also has `occurredAt`, and a purchase may have `startTracking`.
+ * `paymentMode` is `credit`, `part` or the method that pays in full. The optional fields are:
+ * - `deposits`: the order's crate deposits, each with its `crateTypeName`
+ * - `roundingStepCents`: replaces `discountText` with the discount that rounds the total down
+ * - `tenders`: the amounts handed over, of which cash may exceed what is due. An older draft has
+ *   one `partTender` instead.
+ * - `skipsPrepayment`: leaves the counterparty's prepayment unused
+ * - `replacedOrder`: its `counterpartyId` and the `paidCents` that a correction carries over
+ * - `occurredAt` when backdated, `heldAt` when held, and a purchase's `startTracking`
+ *
+ * The form adds `prepaymentBalanceCents` from the counterparty's current balance.
  */
 export function createEmptyDraft() {
   return {
@@ -29,7 +48,6 @@ export function createEmptyDraft() {
     lines: [],
     discountText: '',
     paymentMode: null,
-    partTender: null,
   };
 }
 
@@ -38,53 +56,116 @@ export function getPaymentMode({ paymentMode, counterparty }) {
   return paymentMode ?? (counterparty?.isWalkIn ? 'cash' : 'credit');
 }
 
-function calculateTotals({ lines, discountText }) {
-  return calculateOrderTotals({
-    lines,
-    discountCents: parseTypedAmount(discountText.trim() || '0'),
-  });
+export function getTenders({ paymentMode, tenders, partTender }) {
+  return tenders ?? (paymentMode === 'part' ? [partTender] : []);
 }
 
-function listTenders(draft, totalCents) {
+export function calculateUndiscountedCents({ lines, deposits = [] }) {
+  return (
+    sumBy(lines, calculateLineCents) +
+    sumBy(deposits, deposit => deposit.count * deposit.unitPriceCents)
+  );
+}
+
+/** Returns the discount that makes the total a multiple of `stepCents`, unless the goods become free. */
+export function calculateRoundingCents(draft, stepCents = draft.roundingStepCents) {
+  const discountCents = calculateUndiscountedCents(draft) % stepCents;
+  return discountCents < sumBy(draft.lines, calculateLineCents)
+    ? discountCents
+    : 0;
+}
+
+function calculateTotals(draft) {
+  const discountCents = draft.roundingStepCents
+    ? calculateRoundingCents(draft)
+    : parseTypedAmount(draft.discountText.trim() || '0');
+  return calculateOrderTotals({ ...draft, discountCents });
+}
+
+/** Splits `tenders` into `payments` and `changeCents`. Only cash gives change. */
+export function applyTenders(tenders, payableCents) {
+  const [[cashTender], otherTenders] = partition(
+    tenders,
+    ({ method }) => method === 'cash',
+  );
+  const receivedCents = cashTender?.amountCents ?? 0;
+  const otherCents = sumBy(otherTenders, tender => tender.amountCents);
+  const cashCents = clamp(payableCents - otherCents, 0, receivedCents);
+  return {
+    payments: [
+      { method: 'cash', amountCents: cashCents },
+      ...otherTenders,
+    ].filter(payment => payment.amountCents > 0),
+    paidCents: cashCents + otherCents,
+    changeCents: receivedCents - cashCents,
+  };
+}
+
+function listTenders(draft, payableCents) {
   const paymentMode = getPaymentMode(draft);
-  if (paymentMode === 'credit' || totalCents === 0) {
-    return [];
+  const tenders = getTenders(draft);
+  if (paymentMode === 'credit' || paymentMode === 'part') {
+    return paymentMode === 'part' ? tenders : [];
   }
+  const receivedCents = sumBy(tenders, tender => tender.amountCents);
   return [
-    paymentMode === 'part'
-      ? draft.partTender
-      : { method: paymentMode, amountCents: totalCents },
+    { method: paymentMode, amountCents: Math.max(payableCents, receivedCents) },
   ];
+}
+
+/** `payableCents` is what carried payments and the prepayment leave for the tenders. */
+function calculatePayment(draft, totalCents) {
+  const { counterparty, replacedOrder, prepaymentBalanceCents = 0 } = draft;
+  const carriedCents =
+    replacedOrder && replacedOrder.counterpartyId === counterparty.id
+      ? replacedOrder.paidCents
+      : 0;
+  const openCents = Math.max(totalCents - carriedCents, 0);
+  const prepaymentCents = draft.skipsPrepayment
+    ? 0
+    : Math.min(prepaymentBalanceCents, openCents);
+  const payableCents = openCents - prepaymentCents;
+  return {
+    carriedCents,
+    prepaymentCents,
+    payableCents,
+    ...applyTenders(listTenders(draft, payableCents), payableCents),
+  };
 }
 
 /** Returns the live figures. While the totals have an `errorText`, the discount is left out. */
 export function calculateDraftFigures(draft) {
   const { value: totals, errorText } = tryParse(() => calculateTotals(draft));
-  const totalCents =
-    totals?.totalCents ?? sumBy(draft.lines, calculateLineCents);
-  const paidCents = sumBy(
-    listTenders(draft, totalCents),
-    tender => tender.amountCents,
-  );
-  return { totalCents, paidCents, errorText };
+  const totalCents = totals?.totalCents ?? calculateUndiscountedCents(draft);
+  return { totalCents, errorText, ...calculatePayment(draft, totalCents) };
 }
 
-/** Builds an `OrderInput` without `direction`. Throws `RuleError` when the draft breaks a rule. */
+/**
+ * Builds an `OrderInput` without `direction`. Throws `RuleError` when the draft breaks a rule.
+ * Unused optional fields are omitted, so that a resent order keeps its idempotency hash.
+ */
 export function buildOrderInput(draft) {
-  const { discountCents, totalCents } = calculateTotals(draft);
-  const payments = listTenders(draft, totalCents);
+  const { deposits, discountCents, totalCents } = calculateTotals(draft);
+  const { payments, paidCents, payableCents, prepaymentCents } =
+    calculatePayment(draft, totalCents);
   assertOrderAcceptsPayment(
-    { totalCents, paidCents: 0 },
-    sumBy(payments, payment => payment.amountCents),
+    { totalCents: payableCents, paidCents: 0 },
+    paidCents,
   );
   return {
     id: draft.id,
     counterpartyId: draft.counterparty.id,
     lines: draft.lines.map(line =>
-      pick(line, ['productId', 'qty', 'unit', 'unitPriceCents', 'origin']),
+      omitBy(pick(line, LINE_INPUT_FIELDS), isNil),
     ),
+    ...(deposits.length > 0 && {
+      deposits: deposits.map(deposit =>
+        pick(deposit, ['crateTypeId', 'count', 'unitPriceCents']),
+      ),
+    }),
     discountCents,
     payments,
+    ...(prepaymentCents > 0 && { prepaymentCents }),
     occurredAt: draft.occurredAt,
   };
 }

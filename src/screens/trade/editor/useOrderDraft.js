@@ -1,32 +1,36 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { confirmDiscard } from '../../../components/forms/useDiscardGuard';
 import { useQueueItems } from '../../../store/offlineQueue';
 import { createDraftStorage } from '../../../store/orderDrafts';
-import { createEmptyDraft, pickCounterpartyFields } from './orderDraft';
+import { createEmptyDraft } from './orderDraft';
+
+/** Makes `nextDraft` the open draft, and holds the one that was open if it has lines. */
+function switchDraft({ draft, heldDrafts }, nextDraft) {
+  const otherDrafts = heldDrafts.filter(({ id }) => id !== nextDraft.id);
+  return {
+    status: 'new',
+    draft: nextDraft,
+    heldDrafts:
+      draft?.lines.length > 0 && draft.id !== nextDraft.id
+        ? [...otherDrafts, { heldAt: new Date().toISOString(), ...draft }]
+        : otherDrafts,
+  };
+}
 
 /**
- * The state of an order form, restored from the device and stored on every change. `queuedDraft`
- * is a sale from the offline queue; editing it leaves the stored draft as it is. A restored draft
- * keeps its own counterparty instead of `initialCounterparty`.
+ * The state of an order form. With `isStored` it is restored from the device and stored on every
+ * change. With an `initialDraft`, which has a counterparty, the restored draft is held instead.
  */
-export function useOrderDraft(
-  direction,
-  queuedDraft,
-  initialCounterparty = null,
-) {
+export function useOrderDraft(direction, { initialDraft, isStored }) {
   const [storage] = useState(() =>
-    queuedDraft ? null : createDraftStorage(direction),
+    isStored ? createDraftStorage(direction) : null,
   );
-  const [draft, setDraft] = useState(
-    () =>
-      queuedDraft ?? {
-        ...createEmptyDraft(),
-        counterparty:
-          initialCounterparty && pickCounterpartyFields(initialCounterparty),
-      },
-  );
-  const [status, setStatus] = useState(storage ? 'loading' : 'new');
+  const [{ status, draft, heldDrafts }, setState] = useState(() => ({
+    status: storage ? 'loading' : 'new',
+    draft: initialDraft ?? createEmptyDraft(),
+    heldDrafts: [],
+  }));
   const [storageError, setStorageError] = useState(null);
   const isClosedRef = useRef(false);
   const isQueued = useQueueItems(item => item.id === draft.id).length > 0;
@@ -34,41 +38,62 @@ export function useOrderDraft(
 
   useEffect(() => {
     storage
-      ?.readDraft()
+      ?.readDrafts()
       .catch(setStorageError)
-      .then(storedDraft => {
-        setDraft(current => storedDraft ?? current);
-        setStatus(storedDraft ? 'restored' : 'new');
-      });
+      .then((stored = { heldDrafts: [] }) =>
+        setState(current =>
+          stored.draft && !current.draft.counterparty
+            ? { ...stored, status: 'restored' }
+            : switchDraft(stored, current.draft),
+        ),
+      );
   }, [storage]);
 
   useEffect(() => {
     if (storage && !isLoading && !isClosedRef.current) {
-      const write =
-        draft.lines.length > 0 && !isQueued
-          ? storage.writeDraft(draft)
-          : storage.removeDraft();
-      write.then(() => setStorageError(null), setStorageError);
+      storage
+        .writeDrafts(
+          draft.lines.length > 0 && !isQueued ? draft : null,
+          heldDrafts,
+        )
+        .then(() => setStorageError(null), setStorageError);
     }
-  }, [storage, draft, isLoading, isQueued]);
+  }, [storage, draft, heldDrafts, isLoading, isQueued]);
+
+  /** `changes` is an object, or a function that creates one from the current draft. */
+  const updateDraft = useCallback(
+    changes =>
+      setState(current => ({
+        ...current,
+        draft: {
+          ...current.draft,
+          ...(typeof changes === 'function' ? changes(current.draft) : changes),
+        },
+      })),
+    [],
+  );
 
   return {
     direction,
     draft,
+    heldDrafts,
+    canHold: Boolean(storage) && !isLoading && draft.lines.length > 0,
     isLoading,
     wasRestored: status === 'restored',
     storageError,
-    updateDraft: changes => setDraft(current => ({ ...current, ...changes })),
+    updateDraft,
+    /** Holds the open draft, and opens `nextDraft` or an empty one. */
+    openDraft: (nextDraft = createEmptyDraft()) =>
+      setState(current => switchDraft(current, nextDraft)),
     async resetDraft() {
       if (await confirmDiscard()) {
-        setDraft(createEmptyDraft());
-        setStatus('new');
+        setState({ status: 'new', draft: createEmptyDraft(), heldDrafts });
       }
     },
     /** Removes the stored draft, once it has been saved or discarded. */
     closeDraft() {
       isClosedRef.current = true;
-      storage?.removeDraft().catch(setStorageError);
+      storage?.writeDrafts(null, heldDrafts).catch(setStorageError);
     },
   };
 }

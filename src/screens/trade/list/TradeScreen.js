@@ -22,10 +22,11 @@ import { useTradeActionItems } from '../../../components/orders/useTradeActionIt
 import { Tabs } from '../../../components/Tabs';
 import { getOrderForm } from '../orderForms';
 import { OrderFilters } from './OrderFilters';
+import { useUncollectedItem } from './useUncollectedItem';
 
 const SEARCH_DEBOUNCE_MS = 250;
 
-function IncomingOrdersCard({
+function ActionItemCard({
   item: { icon, tone, title, caption, cents, onPress },
 }) {
   return (
@@ -71,8 +72,11 @@ export function TradeScreen({ navigation, route }) {
 
   const orderForm = getOrderForm(direction);
   const incomingItem = useTradeActionItems().find(
-    ({ id }) => id === 'order_to_confirm' && direction === 'purchase',
+    ({ id }) => id === 'order_to_confirm',
   );
+  const uncollectedItem = useUncollectedItem();
+  const actionItem =
+    direction === 'sale' ? !counterpartyId && uncollectedItem : incomingItem;
 
   function clearFilters() {
     setSearchText(null);
@@ -130,7 +134,7 @@ export function TradeScreen({ navigation, route }) {
         />
       </ListToolbar>
       <OrderList
-        header={incomingItem && <IncomingOrdersCard item={incomingItem} />}
+        header={actionItem && <ActionItemCard item={actionItem} />}
         filter={filter}
         emptyState={emptyState}
         hasFloatingButton

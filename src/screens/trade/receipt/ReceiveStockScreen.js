@@ -1,3 +1,4 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useCounterpartiesQuery } from '../../../api/counterparties';
 import { CounterpartyBar } from '../../../components/counterparties/CounterpartyBar';
@@ -10,12 +11,15 @@ import { useIsOnline } from '../../../store/connection';
 import { useBusiness } from '../../../store/session';
 import { formatAmount } from '../../../utils/formatNumbers';
 import { DateButton } from '../editor/DateButton';
+import { DepositCard } from '../editor/DepositCard';
 import { DiscountCard } from '../editor/DiscountCard';
 import { EditorContent } from '../editor/EditorContent';
 import { EditorFooter } from '../editor/EditorFooter';
 import { pickCounterparty } from '../editor/OrderCounterpartySheet';
 import { NO_SUPPLIER } from '../editor/orderDraft';
+import { SourceOrderLoader } from '../editor/SourceOrderLoader';
 import { useDraftDiscardGuard, useOrderDraft } from '../editor/useOrderDraft';
+import { showSavedOrder } from '../orderForms';
 import { submitOwnStock, submitPurchase } from './submitReceipt';
 import { TrackingCard } from './TrackingCard';
 
@@ -24,39 +28,48 @@ const PAID_NOW_METHODS = ['cash', 'wechat', 'bank', 'alipay'];
 /** Stock without a supplier has no discount or payment, and is always tracked. */
 const OWN_STOCK_FIELDS = {
   discountText: '',
+  roundingStepCents: undefined,
+  deposits: [],
   paymentMode: 'credit',
   startTracking: true,
 };
 
 /** `useOrderDraft` with the defaults of the business's role. */
-function useReceiptDraft() {
+function useReceiptDraft(initialDraft) {
   const { role } = useBusiness();
-  const editor = useOrderDraft('purchase');
+  const editor = useOrderDraft('purchase', {
+    initialDraft,
+    isStored: !initialDraft,
+  });
   const counterparty =
     editor.draft.counterparty ?? (role === 'supplier' ? NO_SUPPLIER : null);
   const isOwnStock = counterparty?.id === NO_SUPPLIER.id;
+  const { payableCents = 0 } =
+    useCounterpartiesQuery().data?.find(({ id }) => id === counterparty?.id) ??
+    {};
   return {
     ...editor,
+    payableCents,
     isOwnStock,
     draft: {
       startTracking: role !== 'buyer',
       ...editor.draft,
       counterparty,
+      prepaymentBalanceCents: Math.max(-payableCents, 0),
       ...(isOwnStock && OWN_STOCK_FIELDS),
     },
   };
 }
 
-/** With a `productId` param, it opens that product's keypad. */
-export function ReceiveStockScreen({ navigation, route }) {
+function ReceiptForm({ title, initialDraft, replacedOrder, sourceNotice }) {
+  const navigation = useNavigation();
+  const route = useRoute();
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const editor = useReceiptDraft();
-  const { draft, isOwnStock } = editor;
-  const payableCents = useCounterpartiesQuery().data?.find(
-    ({ id }) => id === draft.counterparty?.id,
-  )?.payableCents;
-  const pickSupplier = () => pickCounterparty(editor);
+  const editor = useReceiptDraft(initialDraft);
+  const { draft, isOwnStock, payableCents } = editor;
+  const pickSupplier = () =>
+    pickCounterparty(editor, { requiresSupplier: Boolean(replacedOrder) });
 
   async function saveOwnStock() {
     await submitOwnStock(draft);
@@ -66,12 +79,20 @@ export function ReceiveStockScreen({ navigation, route }) {
   }
 
   async function savePurchase() {
-    await submitPurchase(draft);
+    await submitPurchase(draft, replacedOrder);
     editor.closeDraft();
-    showToast(t('purchases.saved'));
-    navigation.replace('OrderDetail', { orderId: draft.id });
+    if (replacedOrder) {
+      showToast(t('sale.corrected'));
+      showSavedOrder(navigation, draft.id);
+    } else {
+      showToast(t('purchases.saved'));
+      navigation.replace('OrderDetail', { orderId: draft.id });
+    }
   }
 
+  const saveLabel = replacedOrder
+    ? t('sale.saveCorrection')
+    : t('purchases.save');
   const saveDraft = isOwnStock ? saveOwnStock : savePurchase;
   const submission = useAsyncAction(
     draft.counterparty ? saveDraft : pickSupplier,
@@ -80,7 +101,7 @@ export function ReceiveStockScreen({ navigation, route }) {
 
   return (
     <Screen>
-      <StackHeader title={t('purchases.title')}>
+      <StackHeader title={title}>
         <DateButton editor={editor} />
       </StackHeader>
       <CounterpartyBar
@@ -98,13 +119,16 @@ export function ReceiveStockScreen({ navigation, route }) {
       <EditorContent
         editor={editor}
         notice={
-          !isOnline && (
+          isOnline || replacedOrder ? (
+            sourceNotice
+          ) : (
             <Notice tone="warning" message={t('purchases.needsConnection')} />
           )
         }
         initialProductId={route.params?.productId}
         startsTracking={draft.startTracking}
       >
+        <DepositCard editor={editor} />
         {!isOwnStock && <DiscountCard editor={editor} />}
         {draft.lines.some(line => line.offInventory) &&
           (isOwnStock ? (
@@ -119,11 +143,15 @@ export function ReceiveStockScreen({ navigation, route }) {
       <EditorFooter
         editor={editor}
         methods={isOwnStock ? [] : PAID_NOW_METHODS}
-        submitLabel={
-          isOwnStock ? t('purchases.addToStock') : t('purchases.save')
-        }
+        submitLabel={isOwnStock ? t('purchases.addToStock') : saveLabel}
         submission={submission}
       />
     </Screen>
   );
+}
+
+/** With a `productId` param, it opens that product's keypad. See `SourceOrderLoader` for the others. */
+export function ReceiveStockScreen() {
+  const { t } = useTranslation();
+  return <SourceOrderLoader Form={ReceiptForm} title={t('purchases.title')} />;
 }

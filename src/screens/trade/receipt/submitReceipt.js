@@ -1,30 +1,19 @@
-import { RuleError } from '@dawnstall/domain/errors';
 import { pick } from 'es-toolkit';
 import { createReceipt } from '../../../api/lots';
-import { issuePurchase } from '../../../api/orders';
-import { findQueueItem, isUnsynced } from '../../../store/offlineQueue';
-import { buildOrderInput, listDependencyIds } from '../editor/orderDraft';
+import { issuePurchase, replaceOrder } from '../../../api/orders';
+import { assertDependenciesSynced } from '../editor/assertDependenciesSynced';
+import { buildOrderInput } from '../editor/orderDraft';
 
-/** A receipt bypasses the offline queue, so the server must already have the records it names. */
-function assertDependenciesSynced(draft) {
-  const queueItem = listDependencyIds(draft)
-    .map(findQueueItem)
-    .find(item => item && isUnsynced(item));
-  if (queueItem) {
-    throw new RuleError(
-      'receipt_dependency_unsynced',
-      `${queueItem.type} (${queueItem.id}) is still queued`,
-    );
-  }
-}
-
-export function submitPurchase(draft) {
+export function submitPurchase(draft, replacedOrder) {
   assertDependenciesSynced(draft);
-  return issuePurchase({
+  const input = {
     ...buildOrderInput(draft),
     direction: 'purchase',
     startTracking: draft.startTracking,
-  });
+  };
+  return replacedOrder
+    ? replaceOrder(replacedOrder.id, input)
+    : issuePurchase(input);
 }
 
 export function submitOwnStock(draft) {

@@ -1,104 +1,131 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { TextButton } from '../../../components/Button';
 import { CounterpartyBar } from '../../../components/counterparties/CounterpartyBar';
 import { Screen } from '../../../components/layout/Screen';
 import { StackHeader } from '../../../components/layout/StackHeader';
-import { showToast } from '../../../components/overlays/Toast';
+import { hideToast, showToast } from '../../../components/overlays/Toast';
+import { usePrintOnSave } from '../../../components/receipts/printOnSave';
 import { useAsyncAction } from '../../../components/useAsyncAction';
-import { findQueueItem } from '../../../store/offlineQueue';
-import { formatCounterpartyName } from '../../../utils/formatNames';
+import {
+  formatCounterpartyName,
+  joinCaption,
+} from '../../../utils/formatNames';
 import { formatAmount } from '../../../utils/formatNumbers';
 import { DateButton } from '../editor/DateButton';
+import { DepositCard } from '../editor/DepositCard';
 import { DiscountCard } from '../editor/DiscountCard';
 import { EditorContent } from '../editor/EditorContent';
 import { EditorFooter } from '../editor/EditorFooter';
-import {
-  useEditorCounterpartiesQuery,
-  useEditorProductsQuery,
-} from '../editor/editorQueries';
+import { useEditorProductsQuery } from '../editor/editorQueries';
 import { pickCounterparty } from '../editor/OrderCounterpartySheet';
-import { useDraftDiscardGuard, useOrderDraft } from '../editor/useOrderDraft';
-import { buildSaleRequest, createDraftFromQueueItem } from './saleRequest';
-import { submitSale } from './submitSale';
+import { calculateDraftFigures } from '../editor/orderDraft';
+import { SourceOrderLoader } from '../editor/SourceOrderLoader';
+import { useDraftDiscardGuard } from '../editor/useOrderDraft';
+import { showSavedOrder } from '../orderForms';
+import { HeldDrafts } from './HeldDrafts';
+import { SaleMenu } from './SaleMenu';
+import { submitSale, submitSaleReplacement } from './submitSale';
+import { useSaleDraft } from './useSaleDraft';
 
 /** The methods whose payments travel with a queued sale. */
 const PAID_NOW_METHODS = ['cash', 'wechat', 'alipay'];
 
-/**
- * A `counterpartyId` param preselects the customer. With a `recordId` param, it edits that rejected
- * sale from the offline queue.
- */
-export function NewSaleScreen({ navigation, route }) {
+function SaleForm({ title, initialDraft, replacedOrder, sourceNotice }) {
   const { t } = useTranslation();
-  const counterparties = useEditorCounterpartiesQuery().data ?? [];
-  const queueItem = findQueueItem(route.params?.recordId);
-  const editor = useOrderDraft(
-    'sale',
-    queueItem && createDraftFromQueueItem(queueItem),
-    counterparties.find(({ id }) => id === route.params?.counterpartyId),
-  );
-  const { draft } = editor;
+  const navigation = useNavigation();
+  const printSavedSale = usePrintOnSave();
+  const editor = useSaleDraft({ initialDraft, replacedOrder });
+  const { draft, customer } = editor;
   const products = useEditorProductsQuery(draft).data ?? [];
-  // A sale that is paid in full needs no named customer.
-  const counterparty =
-    draft.counterparty ??
-    (PAID_NOW_METHODS.includes(draft.paymentMode)
-      ? counterparties.find(({ isWalkIn }) => isWalkIn)
-      : null);
-  const receivableCents = counterparties.find(
-    ({ id, isWalkIn }) => id === counterparty?.id && !isWalkIn,
-  )?.receivableCents;
   const pickCustomer = () => pickCounterparty(editor);
 
-  async function saveSale() {
-    const result = await submitSale(
-      buildSaleRequest({ ...draft, counterparty }),
-      new Map(products.map(product => [product.id, product])),
+  function announceSale({ isSynced }) {
+    const { changeCents } = calculateDraftFigures(draft);
+    const savedText = isSynced ? t('sale.saved') : t('sync.savedOnPhone');
+    showToast(
+      joinCaption(
+        replacedOrder ? t('sale.corrected') : savedText,
+        changeCents > 0 &&
+          t('sale.changeAmount', { amount: formatAmount(changeCents) }),
+      ),
+      { label: t('sale.next'), onPress: () => navigation.navigate('NewSale') },
     );
+  }
+
+  async function saveSale() {
+    const result = await (replacedOrder
+      ? submitSaleReplacement(draft, replacedOrder)
+      : submitSale(draft, { products, customer }));
     if (result) {
       editor.closeDraft();
-      showToast(result.isSynced ? t('sale.saved') : t('sync.savedOnPhone'), {
-        label: t('sale.next'),
-        onPress: () => navigation.navigate('NewSale'),
-      });
-      // Resetting keeps a run of sales from stacking one detail screen on another.
-      navigation.reset({
-        routes: [
-          navigation.getState().routes[0],
-          { name: 'OrderDetail', params: { orderId: draft.id } },
-        ],
-      });
+      announceSale(result);
+      showSavedOrder(navigation, draft.id);
+      printSavedSale(draft.id);
     }
   }
 
-  const submission = useAsyncAction(counterparty ? saveSale : pickCustomer);
+  const submission = useAsyncAction(
+    draft.counterparty ? saveSale : pickCustomer,
+  );
   useDraftDiscardGuard(editor, submission);
 
   return (
     <Screen>
-      <StackHeader title={t('sale.title')}>
+      <StackHeader title={title}>
         <DateButton editor={editor} />
+        {editor.canHold && (
+          <TextButton
+            label={t('sale.hold')}
+            color="textInverse"
+            isDisabled={submission.isRunning}
+            onPress={editor.openDraft}
+          />
+        )}
+        {!replacedOrder && <SaleMenu editor={editor} />}
       </StackHeader>
       <CounterpartyBar
         name={
-          counterparty
-            ? formatCounterpartyName(counterparty)
+          draft.counterparty
+            ? formatCounterpartyName(draft.counterparty)
             : t('sale.chooseCustomer')
         }
         note={
-          receivableCents > 0 &&
-          t('sale.owes', { amount: formatAmount(receivableCents) })
+          customer.receivableCents > 0 &&
+          t('sale.owes', { amount: formatAmount(customer.receivableCents) })
         }
         onChange={pickCustomer}
       />
-      <EditorContent editor={editor}>
+      <EditorContent
+        editor={editor}
+        notice={
+          <>
+            <HeldDrafts editor={editor} isDisabled={submission.isRunning} />
+            {draft.id === initialDraft?.id && sourceNotice}
+          </>
+        }
+      >
+        <DepositCard editor={editor} />
         <DiscountCard editor={editor} />
       </EditorContent>
       <EditorFooter
         editor={editor}
         methods={PAID_NOW_METHODS}
-        submitLabel={t('sale.save')}
+        submitLabel={replacedOrder ? t('sale.saveCorrection') : t('sale.save')}
         submission={submission}
       />
     </Screen>
   );
+}
+
+/**
+ * A `counterpartyId` param preselects the customer. With a `recordId` param, it edits that rejected
+ * sale from the offline queue. See `SourceOrderLoader` for the other params.
+ */
+export function NewSaleScreen() {
+  const { t } = useTranslation();
+  // The previous sale's "Next sale" action would replace this screen's params.
+  useEffect(() => hideToast(), []);
+  return <SourceOrderLoader Form={SaleForm} title={t('sale.title')} />;
 }

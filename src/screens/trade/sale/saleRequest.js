@@ -1,7 +1,7 @@
 // Converts a sale's draft to and from a queue item.
 import { pick } from 'es-toolkit';
 import { createPendingOrder } from '../../../api/pending/orders';
-import { formatAmountInput } from '../../../utils/formatNumbers';
+import { createDraftFromOrder } from '../editor/draftSources';
 import { buildOrderInput, listDependencyIds } from '../editor/orderDraft';
 
 /** Builds the argument of `submitRecord`. Throws `RuleError` when the draft breaks a rule. */
@@ -18,6 +18,9 @@ export function buildSaleRequest(draft) {
       lines: draft.lines.map(line =>
         pick(line, ['productName', 'offInventory']),
       ),
+      deposits: draft.deposits?.map(deposit =>
+        pick(deposit, ['crateTypeName']),
+      ),
     },
     dependencyIds: listDependencyIds(draft),
   };
@@ -25,15 +28,16 @@ export function buildSaleRequest(draft) {
 
 export function createDraftFromQueueItem(queueItem) {
   const order = createPendingOrder(queueItem);
-  const [tender = null] = queueItem.body.payments;
-  const paidMode = order.dueCents === 0 ? tender?.method : 'part';
-  return {
+  const { payments, prepaymentCents } = queueItem.body;
+  const draft = {
+    ...createDraftFromOrder(order),
     id: order.id,
-    counterparty: { id: order.counterpartyId, ...order.counterparty },
-    lines: order.lines,
-    discountText: formatAmountInput(order.discountCents),
-    paymentMode: tender ? paidMode : 'credit',
-    partTender: tender,
-    occurredAt: order.occurredAt,
+    skipsPrepayment: !prepaymentCents,
   };
+  if (payments.length === 1 && order.dueCents === 0) {
+    return { ...draft, paymentMode: payments[0].method };
+  }
+  return payments.length > 0
+    ? { ...draft, paymentMode: 'part', tenders: payments }
+    : draft;
 }

@@ -1,0 +1,101 @@
+import {
+  disconnectServer,
+  getText,
+  openApp,
+  pressButton,
+  pressKeys,
+  reconnectServer,
+  selectOption,
+  waitForOfflineData,
+} from '../support/app.js';
+import { createWeighingStall, startTapCounter } from '../support/counter.js';
+import { expect, test } from '../support/fixtures.js';
+import { createSampleStall } from '../support/sample-stall.js';
+
+async function addPlainLine(page) {
+  await pressButton(page, /^Tomato/);
+  await pressKeys(page, '10');
+  await pressButton(page, 'Done');
+}
+
+async function addWeighedLine(page) {
+  await pressButton(page, /^Tomato/);
+  await pressKeys(page, '5');
+  await pressButton(page, 'Next');
+  await pressKeys(page, '266.5');
+  await pressButton(page, 'Done');
+}
+
+const SCENARIOS = [
+  {
+    name: 'a cash sale',
+    createStall: createSampleStall,
+    async fillSale(page) {
+      await addPlainLine(page);
+      await selectOption(page, 'Cash');
+    },
+    expectedTapCount: 5,
+    expectedOrder: { totalCents: 2350, paidCents: 2350 },
+  },
+  {
+    name: 'a weighed cash sale',
+    createStall: createWeighingStall,
+    fillSale: addWeighedLine,
+    expectedTapCount: 5,
+    expectedOrder: { totalCents: 69103, paidCents: 69103 },
+  },
+  {
+    name: 'a weighed credit sale to a frequent customer',
+    createStall: createWeighingStall,
+    async fillSale(page) {
+      await pressButton(page, /^Walk-in/);
+      await pressButton(page, /Golden Wok/);
+      await addWeighedLine(page);
+    },
+    expectedTapCount: 7,
+    expectedOrder: { dueCents: 69103, counterparty: { name: 'Golden Wok' } },
+  },
+];
+
+async function restartOffline(page) {
+  await waitForOfflineData(page);
+  await page.waitForLoadState('networkidle');
+  await disconnectServer(page);
+  await page.reload();
+}
+
+for (const isOffline of [false, true]) {
+  for (const {
+    name,
+    createStall,
+    fillSale,
+    expectedTapCount,
+    expectedOrder,
+  } of SCENARIOS) {
+    test(`${name} takes ${expectedTapCount} taps ${isOffline ? 'offline' : 'online'}`, async ({
+      page,
+      business,
+    }) => {
+      await createStall(business, 'en');
+      await openApp(page, business);
+      if (isOffline) {
+        await restartOffline(page);
+      }
+      const getTapCount = await startTapCounter(page);
+
+      await pressButton(page, 'New sale');
+      await fillSale(page);
+      await pressButton(page, 'Save sale');
+
+      expect(await getTapCount()).toBe(expectedTapCount);
+      if (isOffline) {
+        await expect(getText(page, 'Pending sync')).toBeVisible();
+        await reconnectServer(page);
+      }
+      await expect(getText(page, 'Record verified')).toBeVisible();
+      expect((await business.get('/orders')).body.items[0]).toMatchObject(
+        expectedOrder,
+      );
+    });
+  }
+}

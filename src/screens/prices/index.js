@@ -1,0 +1,3 @@
+import { PriceListScreen } from './PriceListScreen';
+
+export const priceScreens = { PriceList: PriceListScreen };

@@ -1,0 +1,84 @@
+import { useRoute } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOrderQuery } from '../../../api/orders';
+import { useProductsQuery } from '../../../api/products';
+import { Screen } from '../../../components/layout/Screen';
+import { StackHeader } from '../../../components/layout/StackHeader';
+import { Notice } from '../../../components/Notice';
+import { QueryView } from '../../../components/QueryView';
+import { useIsOnline } from '../../../store/connection';
+import { formatOrderNumber } from '../../../utils/formatOrders';
+import { createRepeatDraft, createReplacementDraft } from './draftSources';
+
+function PrefilledForm({ Form, title, order, isReplacement }) {
+  const { t } = useTranslation();
+  const isBlocked = !useIsOnline() && isReplacement;
+  const products = useProductsQuery().data ?? [];
+  const [initialDraft] = useState(() =>
+    isReplacement
+      ? createReplacementDraft(order)
+      : createRepeatDraft(order, products),
+  );
+  const options = {
+    number: formatOrderNumber(order),
+    context: order.direction,
+  };
+  const message = isReplacement
+    ? t('sale.correctionHint', options)
+    : t('sale.repeatHint', options);
+  return (
+    <Form
+      title={title}
+      initialDraft={initialDraft}
+      replacedOrder={isReplacement ? order : undefined}
+      sourceNotice={
+        isBlocked ? (
+          <Notice
+            tone="warning"
+            message={t('sale.correctionNeedsConnection')}
+          />
+        ) : (
+          <Notice message={message} />
+        )
+      }
+    />
+  );
+}
+
+function OrderLoader({ orderId, ...props }) {
+  const query = useOrderQuery(orderId);
+  // An order has no data between leaving the queue and its first fetch, and the form must stay open.
+  const [order, setOrder] = useState(query.data);
+  if (query.data && !order) {
+    setOrder(query.data);
+  }
+  return order ? (
+    <PrefilledForm order={order} {...props} />
+  ) : (
+    <Screen>
+      <StackHeader title={props.title} />
+      <QueryView query={query}>{() => null}</QueryView>
+    </Screen>
+  );
+}
+
+/**
+ * Renders `Form` with `title`. When the route has `copyOrderId` or `replacesOrderId`, it also gets
+ * `initialDraft` and `sourceNotice`, and for the latter `replacedOrder`.
+ */
+export function SourceOrderLoader({ Form, title }) {
+  const { t } = useTranslation();
+  const { replacesOrderId, copyOrderId } = useRoute().params ?? {};
+  const orderId = replacesOrderId ?? copyOrderId;
+  return orderId ? (
+    <OrderLoader
+      Form={Form}
+      title={replacesOrderId ? t('sale.correctionTitle') : title}
+      orderId={orderId}
+      isReplacement={Boolean(replacesOrderId)}
+    />
+  ) : (
+    <Form title={title} />
+  );
+}

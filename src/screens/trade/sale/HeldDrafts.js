@@ -1,0 +1,81 @@
+import Pause from 'lucide-react-native/icons/pause';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Amount } from '../../../components/Amount';
+import { ChipScroller } from '../../../components/Chips';
+import { Column, Row } from '../../../components/Stack';
+import { Caption, Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { useBusiness } from '../../../store/session';
+import { colors, radii, sizes, spacing, tones } from '../../../theme';
+import { formatInstant } from '../../../utils/formatDates';
+import {
+  formatCounterpartyName,
+  joinCaption,
+} from '../../../utils/formatNames';
+import { formatAmount } from '../../../utils/formatNumbers';
+import { calculateDraftFigures } from '../editor/orderDraft';
+
+function HeldDraft({ draft, ...props }) {
+  const { t } = useTranslation();
+  const business = useBusiness();
+  const name = formatCounterpartyName(draft.counterparty ?? { isWalkIn: true });
+  const { totalCents } = calculateDraftFigures(draft);
+  return (
+    <Touchable
+      aria-label={t('sale.resume', { name, amount: formatAmount(totalCents) })}
+      style={styles.draft}
+      {...props}
+    >
+      <Pause size={sizes.icon} color={colors.warning} />
+      <Column style={styles.text}>
+        <Row isSpread>
+          <Text variant="label" numberOfLines={1}>
+            {name}
+          </Text>
+          <Amount cents={totalCents} variant="label" />
+        </Row>
+        <Caption numberOfLines={1}>
+          {joinCaption(
+            t('sale.heldAt', {
+              time: formatInstant(draft.heldAt, business, 'time'),
+            }),
+            draft.lines[0].productName,
+          )}
+        </Caption>
+      </Column>
+    </Touchable>
+  );
+}
+
+/** The held sales, oldest first. Resuming one holds the open sale. */
+export function HeldDrafts({ editor: { heldDrafts, openDraft }, isDisabled }) {
+  return (
+    heldDrafts.length > 0 && (
+      <ChipScroller>
+        {heldDrafts.map(draft => (
+          <HeldDraft
+            key={draft.id}
+            draft={draft}
+            isDisabled={isDisabled}
+            onPress={() => openDraft(draft)}
+          />
+        ))}
+      </ChipScroller>
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  draft: {
+    maxWidth: sizes.chipWidth,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.sm,
+    paddingRight: spacing.md,
+    backgroundColor: tones.warning.background,
+    borderRadius: radii.control,
+  },
+  text: { flexShrink: 1 },
+});
