@@ -22,7 +22,7 @@ export function DiscountCard({ editor: { draft, updateDraft } }) {
             inputMode="decimal"
             placeholder="0.00"
             value={draft.roundingStepCents ? formatAmountInput(calculateRoundingCents(draft)) : draft.discountText}
-            onChangeText={discountText => updateDraft({ discountText })}
+            onChangeText={discountText => updateDraft({ discountText, roundingStepCents: undefined })}
             isInvalid={Boolean(errorText)}
             leading={<Text variant="name">¥</Text>}
             style={styles.field}

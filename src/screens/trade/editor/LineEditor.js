@@ -65,7 +65,7 @@ const LineRow = memo(function LineRowContent({
 
 /**
  * Opens the keypad of `initialProductId` on mount. With `startsTracking`, saving will make every
- * product a stocked one.
+ * product a stocked one. With `isPrefilled`, the lines to check come before the tiles.
  */
 export function LineEditor({
   editor: {
@@ -75,6 +75,7 @@ export function LineEditor({
   },
   products,
   initialProductId,
+  isPrefilled,
   startsTracking,
 }) {
   const { t } = useTranslation();
@@ -121,8 +122,20 @@ export function LineEditor({
   });
   useEffect(() => addInitialLine(), []);
 
+  const lineCard = lines.length > 0 && (        <RowCard>
+          {lines.map(line => (
+            <LineRow
+              key={line.id}
+              line={line}
+              product={getLineProduct(productsById, line)}
+              startsTracking={startsTracking}
+              onEdit={editLine}
+            />
+          ))}
+        </RowCard>);
   return (
     <>
+{isPrefilled && lineCard}
       <ProductTiles
         direction={direction}
         products={products}
@@ -141,18 +154,7 @@ export function LineEditor({
           }
           isCompact
         />
-      ) : (
-        <RowCard>
-          {lines.map(line => (
-            <LineRow
-              key={line.id}
-              line={line}
-              product={getLineProduct(productsById, line)}
-              startsTracking={startsTracking}
-              onEdit={editLine}
-            />
-          ))}
-        </RowCard>
+) : ( !isPrefilled && lineCard
       )}
     </>
   );

@@ -26,7 +26,7 @@ export function createDraftFromOrder(order) {
 export function createReplacementDraft(order) {
   return {
     ...createDraftFromOrder(order),
-    replacedOrder: pick(order, ['counterpartyId', 'paidCents']),
+    replacedOrder: pick(order, ['counterpartyId', 'payments']),
     startTracking: false,
   };
 }

@@ -36,7 +36,7 @@ export function pickCounterpartyFields(counterparty) {
  * - `tenders`: the amounts handed over, of which cash may exceed what is due. An older draft has
  *   one `partTender` instead.
  * - `skipsPrepayment`: leaves the counterparty's prepayment unused
- * - `replacedOrder`: its `counterpartyId` and the `paidCents` that a correction carries over
+ * - `replacedOrder`: the `counterpartyId` and `payments` of the order being corrected
  * - `occurredAt` when backdated, `heldAt` when held, and a purchase's `startTracking`
  *
  * The form adds `prepaymentBalanceCents` from the counterparty's current balance.
@@ -113,13 +113,19 @@ function listTenders(draft, payableCents) {
   ];
 }
 
+/** Another counterparty takes only the payments that were recorded by hand for this order alone. */
+function calculateCarriedCents(replacedOrder, counterpartyId) {
+  const payments = replacedOrder.payments.filter(
+    ({ source, amountCents, allocatedCents }) =>
+      counterpartyId === replacedOrder.counterpartyId || (source === 'manual' && allocatedCents === amountCents),
+  );
+  return sumBy(payments, payment => payment.allocatedCents);
+}
+
 /** `payableCents` is what carried payments and the prepayment leave for the tenders. */
 function calculatePayment(draft, totalCents) {
   const { counterparty, replacedOrder, prepaymentBalanceCents = 0 } = draft;
-  const carriedCents =
-    replacedOrder && replacedOrder.counterpartyId === counterparty.id
-      ? replacedOrder.paidCents
-      : 0;
+  const carriedCents = replacedOrder ? calculateCarriedCents(replacedOrder, counterparty.id) : 0;
   const openCents = Math.max(totalCents - carriedCents, 0);
   const prepaymentCents = draft.skipsPrepayment
     ? 0

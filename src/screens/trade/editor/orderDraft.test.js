@@ -20,7 +20,7 @@ const ORDER = {
   counterpartyId: 'customer',
   lines: [LINE],
   discountCents: 800,
-  paidCents: 700000,
+  payments: [{ source: 'manual', amountCents: 900000, allocatedCents: 700000 }],
 };
 
 /** The undiscounted total is 7,308.00. */
@@ -109,6 +109,12 @@ test("collects only what a replaced order's payments leave", () => {
   expect(buildOrderInput(draft).payments).toEqual([
     { method: 'cash', amountCents: 30000 },
   ]);
+});
+
+test('carries no lump payment over to another customer', () => {
+  const draft = { ...createReplacementDraft(ORDER), counterparty: { id: 'other' } };
+
+  expect(calculateDraftFigures(draft).carriedCents).toBe(0);
 });
 
 test('repeats a sale at the current price, without its discount', () => {

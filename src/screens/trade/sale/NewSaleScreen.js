@@ -39,6 +39,7 @@ function SaleForm({ title, initialDraft, replacedOrder, sourceNotice }) {
   const editor = useSaleDraft({ initialDraft, replacedOrder });
   const { draft, customer } = editor;
   const products = useEditorProductsQuery(draft).data ?? [];
+  const isPrefilled = draft.id === initialDraft?.id;
   const pickCustomer = () => pickCounterparty(editor);
 
   function announceSale({ isSynced }) {
@@ -99,10 +100,11 @@ function SaleForm({ title, initialDraft, replacedOrder, sourceNotice }) {
       />
       <EditorContent
         editor={editor}
+isPrefilled={isPrefilled}
         notice={
           <>
             <HeldDrafts editor={editor} isDisabled={submission.isRunning} />
-            {draft.id === initialDraft?.id && sourceNotice}
+            {isPrefilled && sourceNotice}
           </>
         }
       >

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { v4 as createUuid } from 'uuid';
 import { createSale, getBalanceCents } from '../../../../server/test/support/trades';
 import { addSaleLine, createStall, getTotal, listOrders, openNewSale } from '../../../../test/orderForms';
-import { pressButton, pressKeys, renderApp, restartApp, selectOption, selectTab } from '../../../../test/renderApp';
+import { fillField, pressButton, pressKeys, renderApp, restartApp, selectOption, selectTab } from '../../../../test/renderApp';
 
 async function chooseCustomer() {
   await pressButton('Choose customer');
@@ -154,6 +154,16 @@ test('rounds off in one tap', async () => {
   await fireEvent.press(screen.getByRole('checkbox', { name: 'Round off to ¥15' }));
 
   expect(getTotal()).toHaveTextContent('¥15.00');
+});
+
+test('replaces the round-off with a typed discount', async () => {
+  await openNewSale();
+  await addSaleLine('8.2');
+  await fireEvent.press(screen.getByRole('checkbox', { name: 'Round off to ¥10' }));
+
+  await fillField('Discount', '2');
+
+  expect(getTotal()).toHaveTextContent('¥14.40');
 });
 
 test("sells again at today's price", async () => {
