@@ -1,4 +1,9 @@
 import {
+  createCounterparty,
+  createProduct,
+  createSale,
+} from '../../server/test/support/trades.js';
+import {
   disconnectServer,
   getText,
   openApp,
@@ -9,7 +14,7 @@ import {
   waitForOfflineData,
 } from '../support/app.js';
 import { createWeighingStall, startTapCounter } from '../support/counter.js';
-import { expect, test } from '../support/fixtures.js';
+import { expect, queryDatabase, test } from '../support/fixtures.js';
 import { createSampleStall } from '../support/sample-stall.js';
 
 async function addPlainLine(page) {
@@ -99,3 +104,49 @@ for (const isOffline of [false, true]) {
     });
   }
 }
+
+test.describe('offline, after a night of selling Zucchini to Zhao', () => {
+  test.beforeEach(async ({ page, business }) => {
+    await createProduct(business, { name: '西红柿' });
+    await createCounterparty(business, { name: 'Golden Wok' });
+    const order = await createSale(business, {
+      product: await createProduct(business, {
+        name: 'Zucchini',
+        offInventory: true,
+      }),
+      counterparty: await createCounterparty(business, { name: 'Zhao' }),
+      unitPriceCents: 240,
+      occurredAt: '2026-01-01T00:00:00Z',
+    });
+    await queryDatabase(
+      'UPDATE trade_orders SET created_at = occurred_at WHERE id = $1',
+      [order.id],
+    );
+    await openApp(page, business);
+    await restartOffline(page);
+    await pressButton(page, 'New sale');
+  });
+
+  test('shows the frequent product first', async ({ page }) => {
+    await expect(page.getByRole('button', { name: /\/kg$/ })).toHaveText([
+      /^Zucchini/,
+      /^西红柿/,
+    ]);
+  });
+
+  test('finds a product by its pinyin initials', async ({ page }) => {
+    await page.getByRole('searchbox').fill('xhs');
+
+    await expect(page.getByRole('button', { name: /\/kg$/ })).toHaveText([
+      /^西红柿/,
+    ]);
+  });
+
+  test("offers the first listed customer's last price", async ({ page }) => {
+    await pressButton(page, 'Choose customer');
+    await pressButton(page, /Zhao|Golden Wok/);
+    await pressButton(page, /^Zucchini/);
+
+    await expect(getText(page, 'They last paid ¥2.40')).toBeVisible();
+  });
+});

@@ -40,7 +40,11 @@ defineTour(
     await captureScreen('2-decimal-warning');
     await pressButton(page, t('prices.use', { amount: '¥2.35' }));
     await pressButton(page, t('common.done'));
-    await pressButton(page, t('sale.roundOffTo', { amount: '¥690' }));
+    await getControl(
+      page,
+      'checkbox',
+      t('sale.roundOffTo', { amount: '¥690' }),
+    ).click();
     await selectOption(page, t('sale.part'));
     await pressKeys(page, '200');
     await captureScreen('3-split');
@@ -83,27 +87,36 @@ defineTour('prices', async ({ page, business, language, t, captureScreen }) => {
   await captureScreen('3-changed');
 });
 
-defineTour('prefilled-sale', async ({ page, business, language, t, captureScreen }) => {
-  const { orders, products } = await createWeighingStall(business, language);
-  await openApp(page, business);
-  await selectTab(page, t('common.tabs.Trade'));
-  await pressButton(page, new RegExp(orders[0].number));
-  await pressButton(page, t('orderDetail.moreActions'));
-  await pressButton(page, t('sale.correctionTitle'));
-  await getText(page, t('sale.saveCorrection')).waitFor();
-  await captureScreen('1-correction');
-  await business.post('/payments', { id: randomUUID(), counterpartyId: orders[0].counterpartyId, side: 'receivable', method: 'cash', amountCents: 1120000 });
-  await openApp(page, business);
-  await selectTab(page, t('common.tabs.Trade'));
-  await pressButton(page, new RegExp(orders[0].number));
-  await pressButton(page, t('orderDetail.moreActions'));
-  await pressButton(page, t('orderDetail.copy'));
-  await selectOption(page, t('payments.methods.cash'));
-  await captureScreen('2-repeat-with-prepayment');
-  await openApp(page, business);
-  await selectTab(page, t('common.tabs.Stock'));
-  await pressButton(page, new RegExp(products[0].name));
-  await pressButton(page, t('products.edit'));
-  await getText(page, t('products.crateType')).waitFor();
-  await captureScreen('3-product-form');
-});
+defineTour(
+  'prefilled-sale',
+  async ({ page, business, language, t, captureScreen }) => {
+    const { orders, products } = await createWeighingStall(business, language);
+    await openApp(page, business);
+    await selectTab(page, t('common.tabs.Trade'));
+    await pressButton(page, new RegExp(orders[0].number));
+    await pressButton(page, t('orderDetail.moreActions'));
+    await pressButton(page, t('sale.correctionTitle'));
+    await getText(page, t('sale.saveCorrection')).waitFor();
+    await captureScreen('1-correction');
+    await business.post('/payments', {
+      id: randomUUID(),
+      counterpartyId: orders[0].counterpartyId,
+      side: 'receivable',
+      method: 'cash',
+      amountCents: 1120000,
+    });
+    await openApp(page, business);
+    await selectTab(page, t('common.tabs.Trade'));
+    await pressButton(page, new RegExp(orders[0].number));
+    await pressButton(page, t('orderDetail.moreActions'));
+    await pressButton(page, t('orderDetail.copy'));
+    await selectOption(page, t('payments.methods.cash'));
+    await captureScreen('2-repeat-with-prepayment');
+    await openApp(page, business);
+    await selectTab(page, t('common.tabs.Stock'));
+    await pressButton(page, new RegExp(products[0].name));
+    await pressButton(page, t('products.edit'));
+    await getText(page, t('products.crateType')).waitFor();
+    await captureScreen('3-product-form');
+  },
+);

@@ -1,20 +1,33 @@
+import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
+import { useSessionStore } from '../store/session';
+import { apiClient } from './client';
 import { listPendingOrders } from './pending/orders';
-import { useQueryWithQueue, useResourceQuery } from './queryHooks';
+import {
+  createBusinessConfig,
+  useQueryWithQueue,
+  useResourceQuery,
+} from './queryHooks';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 const NO_PRICES = { lastPrices: [] };
 
-/** A static query is exempt from the refetch that follows each write. */
-function getRankingsStaleTime({ state: { data } }) {
-  return data && Date.now() < Date.parse(data.expiresAt) ? 'static' : 0;
+function calculateRankingsStaleTime({ state: { data, dataUpdatedAt } }) {
+  return data ? Math.max(Date.parse(data.expiresAt) - dataUpdatedAt, 0) : 0;
 }
 
-/** @returns {{ data?: Schemas['SaleRankings'] }} */
+/**
+ * No write changes the rankings, so their key is outside the prefix that `refreshQueries` refetches.
+ * @returns {{ data?: Schemas['SaleRankings'] }}
+ */
 export function useSaleRankingsQuery() {
-  return useResourceQuery('/sale-rankings', {
-    staleTime: getRankingsStaleTime,
+  const businessId = useSessionStore(state => state.businessId);
+  return useQuery({
+    queryKey: ['saleRankings', businessId],
+    queryFn: () =>
+      apiClient.get('/sale-rankings', createBusinessConfig(businessId)),
+    staleTime: calculateRankingsStaleTime,
   });
 }
 

@@ -9,6 +9,7 @@ import { marketScreens } from '../screens/market';
 import { notificationScreens } from '../screens/notifications';
 import { onboardingScreens } from '../screens/onboarding';
 import { planScreens } from '../screens/plan';
+import { priceScreens } from '../screens/prices';
 import { printerScreens } from '../screens/printer';
 import { profileScreens } from '../screens/profile';
 import { repaymentScreens } from '../screens/repayments';
@@ -34,6 +35,7 @@ export const businessScreens = {
   ...notificationScreens,
   ...onboardingScreens,
   ...planScreens,
+  ...priceScreens,
   ...printerScreens,
   ...profileScreens,
   ...repaymentScreens,

@@ -120,5 +120,9 @@ const styles = StyleSheet.create({
     backgroundColor: colors.controlBorder,
     borderColor: colors.controlBorder,
   },
-  submitKey: { paddingHorizontal: spacing.sm, backgroundColor: colors.primary, borderColor: colors.primary },
+  submitKey: {
+    paddingHorizontal: spacing.sm,
+    backgroundColor: colors.primary,
+    borderColor: colors.primary,
+  },
 });

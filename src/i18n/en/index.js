@@ -23,6 +23,7 @@ export { default as orders } from './orders.json';
 export { default as payments } from './payments.json';
 export { default as periods } from './periods.json';
 export { default as plan } from './plan.json';
+export { default as prices } from './prices.json';
 export { default as printer } from './printer.json';
 export { default as products } from './products.json';
 export { default as profile } from './profile.json';

@@ -19,5 +19,8 @@ test('saves the prices typed in one pass through the list', async () => {
   await pressButton('Save 2 prices');
 
   await screen.findByText('2 prices updated');
-  expect((await business.get('/products')).body.items).toMatchObject([{ defaultPriceCents: 140 }, { defaultPriceCents: 235 }]);
+  expect((await business.get('/products')).body.items).toMatchObject([
+    { defaultPriceCents: 140 },
+    { defaultPriceCents: 235 },
+  ]);
 });

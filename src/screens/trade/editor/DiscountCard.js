@@ -21,8 +21,14 @@ export function DiscountCard({ editor: { draft, updateDraft } }) {
             aria-label={t('orders.discount')}
             inputMode="decimal"
             placeholder="0.00"
-            value={draft.roundingStepCents ? formatAmountInput(calculateRoundingCents(draft)) : draft.discountText}
-            onChangeText={discountText => updateDraft({ discountText, roundingStepCents: undefined })}
+            value={
+              draft.roundingStepCents
+                ? formatAmountInput(calculateRoundingCents(draft))
+                : draft.discountText
+            }
+            onChangeText={discountText =>
+              updateDraft({ discountText, roundingStepCents: undefined })
+            }
             isInvalid={Boolean(errorText)}
             leading={<Text variant="name">¥</Text>}
             style={styles.field}

@@ -122,20 +122,22 @@ export function LineEditor({
   });
   useEffect(() => addInitialLine(), []);
 
-  const lineCard = lines.length > 0 && (        <RowCard>
-          {lines.map(line => (
-            <LineRow
-              key={line.id}
-              line={line}
-              product={getLineProduct(productsById, line)}
-              startsTracking={startsTracking}
-              onEdit={editLine}
-            />
-          ))}
-        </RowCard>);
+  const lineCard = lines.length > 0 && (
+    <RowCard>
+      {lines.map(line => (
+        <LineRow
+          key={line.id}
+          line={line}
+          product={getLineProduct(productsById, line)}
+          startsTracking={startsTracking}
+          onEdit={editLine}
+        />
+      ))}
+    </RowCard>
+  );
   return (
     <>
-{isPrefilled && lineCard}
+      {isPrefilled && lineCard}
       <ProductTiles
         direction={direction}
         products={products}
@@ -154,7 +156,8 @@ export function LineEditor({
           }
           isCompact
         />
-) : ( !isPrefilled && lineCard
+      ) : (
+        !isPrefilled && lineCard
       )}
     </>
   );

@@ -100,7 +100,12 @@ export function PaymentChoice({
     <>
       {(roundingOptions.length > 0 || hasPrepayment || offersChange) && (
         <Row isSpread canWrap style={styles.shortcuts}>
-{roundingOptions.length > 0 && <RoundingChips options={roundingOptions} updateDraft={updateDraft} />}
+          {roundingOptions.length > 0 && (
+            <RoundingChips
+              options={roundingOptions}
+              updateDraft={updateDraft}
+            />
+          )}
           {hasPrepayment && (
             <TextButton
               role="checkbox"

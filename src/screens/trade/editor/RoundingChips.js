@@ -6,14 +6,18 @@ import { Row } from '../../../components/Stack';
 import { Caption } from '../../../components/Text';
 import { spacing } from '../../../theme';
 import { formatAmount, trimDecimal } from '../../../utils/formatNumbers';
-import { calculateRoundingCents, calculateUndiscountedCents } from './orderDraft';
+import {
+  calculateRoundingCents,
+  calculateUndiscountedCents,
+} from './orderDraft';
 
 const ROUNDING_STEPS_CENTS = [100, 500, 1000];
 
 /** Lists the steps that give a discount, without those that repeat a smaller step's total. */
 export function listRoundingOptions(draft) {
   const undiscountedCents = calculateUndiscountedCents(draft);
-  const selectedCents = draft.roundingStepCents && calculateRoundingCents(draft);
+  const selectedCents =
+    draft.roundingStepCents && calculateRoundingCents(draft);
   const options = ROUNDING_STEPS_CENTS.map(stepCents => {
     const discountCents = calculateRoundingCents(draft, stepCents);
     return {
@@ -23,7 +27,9 @@ export function listRoundingOptions(draft) {
       isSelected: discountCents === selectedCents,
     };
   });
-  return uniqBy(options, option => option.discountCents).filter(option => option.discountCents > 0);
+  return uniqBy(options, option => option.discountCents).filter(
+    option => option.discountCents > 0,
+  );
 }
 
 export function RoundingChips({ options, updateDraft }) {
@@ -39,7 +45,12 @@ export function RoundingChips({ options, updateDraft }) {
           aria-label={t('sale.roundOffTo', { amount: totalText })}
           label={totalText}
           isSelected={isSelected}
-          onPress={() => updateDraft({ discountText: '', roundingStepCents: isSelected ? undefined : stepCents })}
+          onPress={() =>
+            updateDraft({
+              discountText: '',
+              roundingStepCents: isSelected ? undefined : stepCents,
+            })
+          }
           style={styles.chip}
         />
       ))}

@@ -68,7 +68,10 @@ export function calculateUndiscountedCents({ lines, deposits = [] }) {
 }
 
 /** Returns the discount that makes the total a multiple of `stepCents`, unless the goods become free. */
-export function calculateRoundingCents(draft, stepCents = draft.roundingStepCents) {
+export function calculateRoundingCents(
+  draft,
+  stepCents = draft.roundingStepCents,
+) {
   const discountCents = calculateUndiscountedCents(draft) % stepCents;
   return discountCents < sumBy(draft.lines, calculateLineCents)
     ? discountCents
@@ -117,7 +120,8 @@ function listTenders(draft, payableCents) {
 function calculateCarriedCents(replacedOrder, counterpartyId) {
   const payments = replacedOrder.payments.filter(
     ({ source, amountCents, allocatedCents }) =>
-      counterpartyId === replacedOrder.counterpartyId || (source === 'manual' && allocatedCents === amountCents),
+      counterpartyId === replacedOrder.counterpartyId ||
+      (source === 'manual' && allocatedCents === amountCents),
   );
   return sumBy(payments, payment => payment.allocatedCents);
 }
@@ -125,7 +129,9 @@ function calculateCarriedCents(replacedOrder, counterpartyId) {
 /** `payableCents` is what carried payments and the prepayment leave for the tenders. */
 function calculatePayment(draft, totalCents) {
   const { counterparty, replacedOrder, prepaymentBalanceCents = 0 } = draft;
-  const carriedCents = replacedOrder ? calculateCarriedCents(replacedOrder, counterparty.id) : 0;
+  const carriedCents = replacedOrder
+    ? calculateCarriedCents(replacedOrder, counterparty.id)
+    : 0;
   const openCents = Math.max(totalCents - carriedCents, 0);
   const prepaymentCents = draft.skipsPrepayment
     ? 0

@@ -112,7 +112,10 @@ test("collects only what a replaced order's payments leave", () => {
 });
 
 test('carries no lump payment over to another customer', () => {
-  const draft = { ...createReplacementDraft(ORDER), counterparty: { id: 'other' } };
+  const draft = {
+    ...createReplacementDraft(ORDER),
+    counterparty: { id: 'other' },
+  };
 
   expect(calculateDraftFigures(draft).carriedCents).toBe(0);
 });

@@ -125,7 +125,7 @@ function ReceiptForm({ title, initialDraft, replacedOrder, sourceNotice }) {
             <Notice tone="warning" message={t('purchases.needsConnection')} />
           )
         }
-isPrefilled={Boolean(initialDraft)}
+        isPrefilled={Boolean(initialDraft)}
         initialProductId={route.params?.productId}
         startsTracking={draft.startTracking}
       >

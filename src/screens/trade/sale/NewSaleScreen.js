@@ -100,7 +100,7 @@ function SaleForm({ title, initialDraft, replacedOrder, sourceNotice }) {
       />
       <EditorContent
         editor={editor}
-isPrefilled={isPrefilled}
+        isPrefilled={isPrefilled}
         notice={
           <>
             <HeldDrafts editor={editor} isDisabled={submission.isRunning} />
