@@ -101,3 +101,13 @@ test('shows the recorded total of an altered order', async () => {
   expect(await screen.findByText('Record altered')).toBeOnTheScreen();
   expect(screen.getByText('¥199.00')).toBeOnTheScreen();
 });
+
+test('opens the detail of a payment', async () => {
+  await openOrder(
+    await createOrder({ payments: [{ amountCents: 5000, method: 'cash' }] }),
+  );
+
+  await pressButton(/^Cash/);
+
+  expect(await screen.findByText('Recorded by')).toBeOnTheScreen();
+});
