@@ -41,6 +41,9 @@ defineTour(
     const order = await createSampleReceiptOrder(business, language);
     await page.clock.install();
     await openApp(page, business);
+    await selectTab(page, t('common.tabs.Profile'));
+    await getText(page, t('printer.title')).scrollIntoViewIfNeeded();
+    await captureScreen('tile');
     await selectTab(page, t('common.tabs.Trade'));
     await pressButton(page, new RegExp(order.number));
     await pressButton(page, t('receipts.print'));

@@ -6,7 +6,7 @@ import {
   listPrintedTexts,
   storePrinterSettings,
 } from '../../../test/fakePrinter';
-import { createStall } from '../../../test/orderForms';
+import { addSaleLine, createStall, listOrders } from '../../../test/orderForms';
 import {
   pressButton,
   renderApp,
@@ -84,5 +84,78 @@ describe('Print on Trade detail', () => {
 
     const text = await waitForPrintedText(stall.printer, 1);
     expect(text.includes('REPRINT')).toBe(isReprint);
+  });
+});
+
+describe('print on save', () => {
+  async function enterCreditSale(qty) {
+    await pressButton('New sale');
+    await pressButton('Choose customer');
+    await pressButton(/Golden Wok/);
+    await addSaleLine(qty);
+  }
+
+  async function saveCreditSale({ services }) {
+    await renderApp(services);
+    await enterCreditSale('10');
+    await pressButton('Save sale');
+  }
+
+  test('prints a synced sale with its number', async () => {
+    const stall = await createStallWithPrinter();
+
+    await saveCreditSale(stall);
+
+    const text = await waitForPrintedText(stall.printer);
+    const [order] = await listOrders(stall.business);
+    expect(text).toContain(order.number);
+  });
+
+  test('prints offline, with queued sales in the running debt', async () => {
+    const { business, product, counterparty, services, printer } =
+      await createStallWithPrinter();
+    await createSale(business, { product, counterparty, qty: '50' });
+    await renderApp(services);
+    await enterCreditSale('10');
+    services.network.setConnected(false);
+    await pressButton('Save sale');
+    await waitForPrintedText(printer);
+
+    await enterCreditSale('3');
+    await pressButton('Save sale');
+
+    expect(await waitForPrintedText(printer, 1)).toMatch(
+      /Total owed +￥126\.00/,
+    );
+  });
+
+  test('does not wait for the printer', async () => {
+    const stall = await createStallWithPrinter();
+    stall.printer.printLines.mockReturnValue(new Promise(() => {}));
+
+    await saveCreditSale(stall);
+
+    expect(await screen.findByText('Record verified')).toBeOnTheScreen();
+  });
+
+  test('keeps the sale after a fault', async () => {
+    const stall = await createStallWithPrinter();
+    stall.printer.printLines.mockRejectedValue(
+      createPrinterFault('printer_unreachable'),
+    );
+
+    await saveCreditSale(stall);
+
+    await screen.findByText("Can't reach the printer");
+    expect(await listOrders(stall.business)).toHaveLength(1);
+  });
+
+  test('prints nothing when it is switched off', async () => {
+    const stall = await createStallWithPrinter({ shouldPrintOnSave: false });
+
+    await saveCreditSale(stall);
+
+    await screen.findByText('Record verified');
+    expect(stall.printer.printLines).not.toHaveBeenCalled();
   });
 });

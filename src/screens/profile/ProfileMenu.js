@@ -12,6 +12,7 @@ import Printer from 'lucide-react-native/icons/printer';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Store from 'lucide-react-native/icons/store';
+import Tags from 'lucide-react-native/icons/tags';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -33,6 +34,13 @@ const DAILY_ITEMS = [
     labelKey: 'counterparties.title',
     icon: Contact,
     tone: 'info',
+    capability: 'trade',
+  },
+  {
+    routeName: 'PriceList',
+    labelKey: 'prices.title',
+    icon: Tags,
+    tone: 'warning',
     capability: 'trade',
   },
   {
