@@ -11,11 +11,14 @@ import {
   pressKeys,
   reconnectServer,
   selectOption,
+  selectTab,
   waitForOfflineData,
 } from '../support/app.js';
 import { createWeighingStall, startTapCounter } from '../support/counter.js';
 import { expect, queryDatabase, test } from '../support/fixtures.js';
+import { getNewestPaper, selectPrinter } from '../support/printer.js';
 import { createSampleStall } from '../support/sample-stall.js';
+import { createTranslator } from '../support/screenshots.js';
 
 async function addPlainLine(page) {
   await pressButton(page, /^Tomato/);
@@ -149,4 +152,24 @@ test.describe('offline, after a night of selling Zucchini to Zhao', () => {
 
     await expect(getText(page, 'They last paid ¥2.40')).toBeVisible();
   });
+});
+
+test('prints a weighed sale on Save while offline', async ({
+  page,
+  business,
+}) => {
+  await createWeighingStall(business);
+  await openApp(page, business);
+  await restartOffline(page);
+  await selectTab(page, 'Me');
+  await pressButton(page, 'Printer');
+  await pressButton(page, 'Find printer');
+  await selectPrinter(page, await createTranslator('en'), /-58 /);
+  await page.reload();
+  await pressButton(page, 'New sale');
+  await addWeighedLine(page);
+
+  await pressButton(page, 'Save sale');
+
+  await expect(getNewestPaper(page)).toContainText('691.03');
 });
