@@ -27,6 +27,7 @@ export function PaymentChoice({
   methods,
 }) {
   const { t } = useTranslation();
+  const title = t('sale.paidNow', { context: direction });
   const paymentMode = getPaymentMode(draft);
   const chipMethods =
     useWindowDimensions().width < MIN_WIDTH_FOR_ALL_METHODS
@@ -62,6 +63,7 @@ export function PaymentChoice({
       skipsPrepayment,
     });
     const tenders = await openOverlay(TenderSheet, {
+      title,
       payableCents,
       methods,
       initialTenders: getTenders(draft),
@@ -137,7 +139,7 @@ export function PaymentChoice({
         </Row>
       )}
       <ChoiceChips
-        label={t('sale.paidNow')}
+        label={title}
         options={options}
         value={paymentMode}
         onChange={selectPaymentMode}

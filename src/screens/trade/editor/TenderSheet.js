@@ -21,6 +21,7 @@ const formatTenderText = cents => trimDecimal(formatAmountInput(cents));
 
 /** Asks how much is handed over by each of `methods`. Closes with the non-zero tenders. */
 export function TenderSheet({
+  title,
   payableCents,
   methods,
   initialTenders,
@@ -59,7 +60,7 @@ export function TenderSheet({
 
   return (
     <Sheet
-      title={t('sale.paidNow')}
+      title={title}
       caption={t('orders.amountDue', { amount: formatAmount(payableCents) })}
       onDismiss={onClose}
       footer={
