@@ -30,6 +30,7 @@ const FINANCE_FIELD =
 const BALANCE_FIELD = /(balance|receivable|payable)Cents$/i;
 /** A clerk may see what is owed by one counterparty or on one order, but no account and no total. */
 const BALANCE_PATH = /^\/counterparties|\/collection-options$/;
+const COUNTERPARTY_FIELD = /^counterparty\./;
 
 let members;
 let otherBusiness;
@@ -73,7 +74,9 @@ function listFinanceFields({ path }, body) {
   return Object.keys(flattenObject(body)).filter(
     fieldPath =>
       FINANCE_FIELD.test(fieldPath) ||
-      (BALANCE_FIELD.test(fieldPath) && !BALANCE_PATH.test(path)),
+      (BALANCE_FIELD.test(fieldPath) &&
+        !BALANCE_PATH.test(path) &&
+        !COUNTERPARTY_FIELD.test(fieldPath)),
   );
 }
 
