@@ -90,7 +90,7 @@ export function DeleteAccountScreen() {
     keyPrefix: 'profile.deletion',
   });
   const user = useSessionStore(state => state.user);
-  const name = useSessionStore(selectOwnedBusiness)?.name;
+  const { name, planTier } = useSessionStore(selectOwnedBusiness) ?? {};
   const count = useOfflineQueueStore(
     state => state.items.filter(isUnsynced).length,
   );
@@ -102,6 +102,9 @@ export function DeleteAccountScreen() {
           tone="error"
           message={name ? t('ownerWarning', { name }) : t('warning')}
         />
+        {planTier === 'pro' && (
+          <Notice tone="warning" message={t('subscription')} />
+        )}
         {count > 0 && (
           <Notice tone="warning" message={t('unsynced', { count })} />
         )}
@@ -112,6 +115,7 @@ export function DeleteAccountScreen() {
           messages={[
             t('erasedIdentity'),
             name && t('erasedContacts', { name }),
+            name && t('erasedPaymentDetails'),
             t('erasedDevice'),
           ]}
         />
