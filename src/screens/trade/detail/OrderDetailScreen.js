@@ -140,9 +140,7 @@ export function OrderDetailScreen({ navigation, route }) {
               <LinesCard order={order} />
               <CreditNoteCards order={order} />
               <PaymentsCard order={order} />
-              {order.isAltered === false && !isIncomingOrder(order) && (
-                <VerificationCard order={order} />
-              )}
+              {order.isAltered === false && <VerificationCard order={order} />}
               {order.queueItem?.syncStatus === 'pending' && (
                 <Notice tone="neutral" message={t('orderDetail.pendingSync')} />
               )}

@@ -1,3 +1,4 @@
+import { isIncomingOrder } from '@dawnstall/domain/orders';
 import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
@@ -86,7 +87,7 @@ export function VerificationCard({ order }) {
           <DifferenceTable differences={differences} />
         </CardBody>
       )}
-      {sequenceNumber !== null && (
+      {sequenceNumber !== null && !isIncomingOrder(order) && (
         <ListRow
           leading={<IconAvatar icon={Clock} />}
           title={t('verification.history.title')}

@@ -35,6 +35,15 @@ async function openCounterparty(business, tabName) {
   await pressButton('Balance and history');
 }
 
+test("shows an incoming order's chain hash without its history", async () => {
+  const { recipient } = await createIncomingSale();
+
+  await openOrder(recipient, 'Purchases');
+
+  expect(await screen.findByText('Record verified')).toBeOnTheScreen();
+  expect(screen.queryByText('Order history')).toBeNull();
+});
+
 test('disputes an incoming order with a reason', async () => {
   const { recipient } = await createIncomingSale();
   await openOrder(recipient, 'Purchases');
