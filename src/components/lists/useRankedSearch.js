@@ -1,5 +1,12 @@
+import Fuse from 'fuse.js';
 import { useMemo } from 'react';
-import { useFuzzySearch } from './useFuzzySearch';
+
+// A phone number that is only similar belongs to someone else, so `phone` is not a fuzzy key.
+const FUSE_OPTIONS = {
+  keys: ['record.name', 'record.searchKey'],
+  threshold: 0.3,
+  ignoreLocation: true,
+};
 
 /** From the best kind of match to the worst. */
 const MATCHERS = [
@@ -7,51 +14,52 @@ const MATCHERS = [
   ({ keys }, pattern) => keys.some(key => key.startsWith(pattern)),
   ({ words }, pattern) => words.some(word => word.startsWith(pattern)),
   ({ keys }, pattern) => keys.some(key => key.includes(pattern)),
+  ({ record }, pattern) => record.phone?.includes(pattern),
 ];
 
 /** A pinyin keyboard separates the syllables being composed with spaces or apostrophes. */
 function normalizeText(text) {
-  return text.toLowerCase().replace(/[\s'’]/g, '');
+  return text.normalize('NFKC').toLowerCase().replace(/[\s'’]/g, '');
 }
 
 export function createSearchIndex(records) {
   return records.map(record => ({
     record,
-    keys: [normalizeText(record.name), ...record.searchKey.split(' ')],
+    keys: [normalizeText(record.name), ...(record.searchKey?.split(' ') ?? [])],
     words: record.name.toLowerCase().split(' '),
   }));
 }
 
-/** Lists the records whose name, pinyin or initials contain `searchText`. Ties keep their order. */
+/**
+ * Lists the records whose name, pinyin, initials or phone contain `searchText`, best first. Ties
+ * keep their order. Without such a record, it lists the fuzzy matches.
+ */
 export function searchIndex(index, searchText) {
-  const pattern = normalizeText(searchText.normalize('NFKC'));
+  const pattern = normalizeText(searchText);
   // One letter is the initials of every one-word name, which is no exact match.
   const matchers = /^[a-z]$/.test(pattern) ? MATCHERS.slice(1) : MATCHERS;
   const tiers = matchers.map(() => []);
   for (const entry of index) {
-    if (MATCHERS.at(-1)(entry, pattern)) {
-      tiers[matchers.findIndex(isMatch => isMatch(entry, pattern))].push(
-        entry.record,
-      );
-    }
+    const tierIndex = matchers.findIndex(isMatch => isMatch(entry, pattern));
+    tiers[tierIndex]?.push(entry.record);
   }
-  return tiers.flat();
+  const matches = tiers.flat();
+  return matches.length > 0
+    ? matches
+    : new Fuse(index, FUSE_OPTIONS)
+        .search(pattern)
+        .map(({ item }) => item.record);
 }
 
-/** Returns the literal matches of `searchText`, best first, or the fuzzy ones when there are none. */
+/** Returns the `records` that match `searchText`, or all of them when it is blank or null. */
 export function useRankedSearch(records, searchText) {
-  const isSearching = searchText.trim() !== '';
+  const isSearching = Boolean(searchText?.trim());
   const index = useMemo(
     () => isSearching && createSearchIndex(records),
     [records, isSearching],
   );
-  const matches = useMemo(
+  return useMemo(
     () => (index ? searchIndex(index, searchText) : records),
     [index, searchText, records],
   );
-  const fuzzyMatches = useFuzzySearch(
-    records,
-    matches.length > 0 ? '' : searchText,
-  );
-  return matches.length > 0 ? matches : fuzzyMatches;
 }

@@ -8,6 +8,8 @@ const INDEX = createSearchIndex([
   { name: '西红柿', searchKey: 'xihongshi xhs' },
   { name: 'Green beans', searchKey: 'greenbeans gb' },
   { name: 'Garlic', searchKey: 'garlic g' },
+  { name: '老周', phone: '+8613900001000' },
+  { name: '老李', phone: '+8613900001001' },
 ]);
 
 test.each([
@@ -16,6 +18,9 @@ test.each([
   ['ＢＣ', ['白菜', '白菜苔', '大白菜']],
   ['白菜', ['白菜', '白菜苔', '大白菜']],
   ['g', ['Green beans', 'Garlic', '小西红柿', '西红柿']],
+  ['139 0000 1000', ['老周']],
+  ['1001', ['老李']],
+  ['garlik', ['Garlic']],
 ])('ranks the matches of %s', (searchText, expectedNames) => {
   expect(searchIndex(INDEX, searchText).map(({ name }) => name)).toEqual(
     expectedNames,

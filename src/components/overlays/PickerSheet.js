@@ -7,7 +7,7 @@ import { RowCard } from '../Card';
 import { CardList } from '../lists/CardList';
 import { ListRow } from '../lists/ListRow';
 import { NoResultsState, SearchField } from '../lists/SearchField';
-import { useFuzzySearch } from '../lists/useFuzzySearch';
+import { useRankedSearch } from '../lists/useRankedSearch';
 import { QueryView } from '../QueryView';
 import { Sheet } from './Sheet';
 
@@ -29,7 +29,7 @@ export function PickerSheet({
     () => selectRecords(query.data ?? []),
     [query.data, selectRecords],
   );
-  const matches = useFuzzySearch(records, searchText);
+  const matches = useRankedSearch(records, searchText);
   const actionCard = action && (
     <RowCard>
       <ListRow

@@ -23,7 +23,7 @@ import {
   NoResultsState,
   SearchField,
 } from '../../components/lists/SearchField';
-import { useFuzzySearch } from '../../components/lists/useFuzzySearch';
+import { useRankedSearch } from '../../components/lists/useRankedSearch';
 import { Notice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
 import { Tabs } from '../../components/Tabs';
@@ -113,7 +113,7 @@ export function CounterpartiesScreen({ navigation, route }) {
     () => selectCounterparties(query.data ?? [], side),
     [query.data, side],
   );
-  const matches = useFuzzySearch(counterparties, searchText);
+  const matches = useRankedSearch(counterparties, searchText);
   const hasTotal = Boolean(side) && canViewFinance && matches.length > 0;
 
   function renderCounterparty(counterparty) {

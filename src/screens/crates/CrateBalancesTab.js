@@ -15,7 +15,7 @@ import {
   NoResultsState,
   SearchField,
 } from '../../components/lists/SearchField';
-import { useFuzzySearch } from '../../components/lists/useFuzzySearch';
+import { useRankedSearch } from '../../components/lists/useRankedSearch';
 import { QueryView } from '../../components/QueryView';
 import { formatCounterpartyName } from '../../utils/formatNames';
 
@@ -59,7 +59,7 @@ function useBalanceSearch(balances, searchText) {
       searchKey: counterpartiesById[balance.counterpartyId]?.searchKey,
     }));
   }, [balances, counterparties]);
-  return useFuzzySearch(searchableBalances, searchText);
+  return useRankedSearch(searchableBalances, searchText);
 }
 
 function BalanceList({ balances }) {

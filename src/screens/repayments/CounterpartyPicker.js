@@ -12,7 +12,7 @@ import {
   NoResultsState,
   SearchField,
 } from '../../components/lists/SearchField';
-import { useFuzzySearch } from '../../components/lists/useFuzzySearch';
+import { useRankedSearch } from '../../components/lists/useRankedSearch';
 import { QueryView } from '../../components/QueryView';
 import { Tabs } from '../../components/Tabs';
 import { useBusiness } from '../../store/session';
@@ -49,7 +49,7 @@ export function CounterpartyPicker({
     [query.data, fieldName, hasWalkIn],
   );
   const [unsettled, settled] = partition(
-    useFuzzySearch(candidates, searchText),
+    useRankedSearch(candidates, searchText),
     candidate => candidate[fieldName] !== 0,
   );
   return (

@@ -4,7 +4,7 @@ import { t } from 'i18next';
 import { useState } from 'react';
 import { ListToolbar } from '../../components/lists/CardList';
 import { SearchField } from '../../components/lists/SearchField';
-import { useFuzzySearch } from '../../components/lists/useFuzzySearch';
+import { useRankedSearch } from '../../components/lists/useRankedSearch';
 import {
   BUILT_IN_CATEGORIES,
   formatCategory,
@@ -43,7 +43,7 @@ function listFilterOptions(products, today) {
 export function useProductFilter(products, searchText) {
   const [value, setValue] = useState();
   const options = listFilterOptions(products, useToday());
-  const searchMatches = useFuzzySearch(products, searchText);
+  const searchMatches = useRankedSearch(products, searchText);
   if (searchText || options.length === 0) {
     return { matches: searchMatches, chips: null };
   }
