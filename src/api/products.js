@@ -36,8 +36,8 @@ export function updateProduct(id, changes) {
 }
 
 /** @param {Schemas['PriceList']['prices']} prices */
-export function updatePrices(prices) {
-  return refreshAfterWrite(apiClient.patch('/product-prices', { prices }));
+export function updatePrices(prices, config) {
+  return apiClient.patch('/product-prices', { prices }, config);
 }
 
 /** @returns {Promise<Schemas['Removal']>} */

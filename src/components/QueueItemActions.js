@@ -22,6 +22,7 @@ const FORM_SCREENS = {
   loss: 'LossForm',
   financeEntry: 'FinanceEntryForm',
   product: 'ProductForm',
+  priceList: 'PriceList',
   counterparty: 'CounterpartyForm',
 };
 

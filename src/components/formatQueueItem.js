@@ -33,7 +33,17 @@ function formatSale(queueItem) {
   ].join('\n');
 }
 
+/** Returns one text for each price in a queued price list. */
+export function formatQueuedPrices({ body, labels }) {
+  return body.prices.map(({ productId, defaultPriceCents }) => {
+    const { name, unit } = labels.productsById[productId];
+    return `${name} ${formatUnitPrice(defaultPriceCents, unit)}`;
+  });
+}
+
 const FORMATTERS_BY_TYPE = {
+  priceList: queueItem =>
+    [t('prices.title'), ...formatQueuedPrices(queueItem)].join('\n'),
   sale: formatSale,
   loss: ({ body, labels }) =>
     joinCaption(

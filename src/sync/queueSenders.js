@@ -3,11 +3,12 @@ import { createCounterparty } from '../api/counterparties';
 import { createFinanceEntry } from '../api/financeEntries';
 import { createLoss } from '../api/losses';
 import { issueOrder } from '../api/orders';
-import { createProduct } from '../api/products';
+import { createProduct, updatePrices } from '../api/products';
 import { createBusinessConfig } from '../api/queryHooks';
 
 const SENDERS_BY_TYPE = {
   product: ({ body }, config) => createProduct(body, config),
+  priceList: ({ body }, config) => updatePrices(body.prices, config),
   counterparty: ({ body }, config) => createCounterparty(body, config),
   loss: ({ body, images }, config) =>
     createLoss({ ...body, photoUrl: images[0]?.url }, config),
@@ -39,6 +40,10 @@ const PATHS_BY_TYPE = {
  * no business, because it would then wait for the queue that is making it.
  */
 export async function isRecordOnServer({ type, id }) {
+  // The server stores no record under a price list's id.
+  if (type === 'priceList') {
+    return false;
+  }
   const [{ status }] = await Promise.allSettled([
     apiClient.get(`${PATHS_BY_TYPE[type]}/${id}`),
   ]);

@@ -29,11 +29,35 @@ function subtractStock(product, qtyMilli) {
   };
 }
 
+/** Sets each product's newest queued price, and `priceQueueItem` to the item that holds it. */
+function applyPendingPrices(products, items) {
+  const changesById = new Map(
+    items
+      .filter(
+        item => item.type === 'priceList' && item.syncStatus !== 'rejected',
+      )
+      .flatMap(item =>
+        item.body.prices.map(({ productId, defaultPriceCents }) => [
+          productId,
+          { defaultPriceCents, priceQueueItem: item },
+        ]),
+      ),
+  );
+  return products.map(product =>
+    changesById.has(product.id)
+      ? { ...product, ...changesById.get(product.id) }
+      : product,
+  );
+}
+
 export function applyQueueToProducts(storedProducts, items) {
-  const products = appendPendingRecords(storedProducts, items, {
-    type: 'product',
-    defaults: NO_STOCK,
-  });
+  const products = applyPendingPrices(
+    appendPendingRecords(storedProducts, items, {
+      type: 'product',
+      defaults: NO_STOCK,
+    }),
+    items,
+  );
   const drawnQtyById = sumStockedQtyByProduct(
     [
       ...listPendingOrders(items).flatMap(order => order.lines),

@@ -4,12 +4,14 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { updatePrices, useProductsQuery } from '../../api/products';
+import { useProductsQuery } from '../../api/products';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
+import { useRecordId } from '../../components/forms/useForm';
 import { Footer, Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
+import { SyncBanner } from '../../components/layout/SyncBanner';
 import { CardList, ListToolbar } from '../../components/lists/CardList';
 import { ListRow } from '../../components/lists/ListRow';
 import {
@@ -17,7 +19,7 @@ import {
   SearchField,
 } from '../../components/lists/SearchField';
 import { useRankedSearch } from '../../components/lists/useRankedSearch';
-import { ErrorNotice, Notice } from '../../components/Notice';
+import { ErrorNotice } from '../../components/Notice';
 import { openOverlay } from '../../components/overlays/overlayStore';
 import { showToast } from '../../components/overlays/Toast';
 import { ProductAvatar } from '../../components/products/ProductAvatar';
@@ -27,9 +29,11 @@ import {
 } from '../../components/products/ProductPickerSheet';
 import { QueryView } from '../../components/QueryView';
 import { Row } from '../../components/Stack';
+import { SyncBadge } from '../../components/SyncBadge';
 import { Text } from '../../components/Text';
 import { useAsyncAction } from '../../components/useAsyncAction';
-import { useIsOnline } from '../../store/connection';
+import { findQueueItem } from '../../store/offlineQueue';
+import { submitRecord } from '../../sync/submitRecord';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { formatAmount, formatUnitPrice } from '../../utils/formatNumbers';
 import { PriceKeypadSheet } from './PriceKeypadSheet';
@@ -50,6 +54,7 @@ function PriceRow({ product, priceCents, onPress }) {
             })
           : formatAvailability(product)
       }
+      badge={!isChanged && product.priceQueueItem && <SyncBadge queueItem={product.priceQueueItem} />}
       onPress={onPress}
     >
       <Row gap="xs" style={[styles.price, isChanged && styles.changedPrice]}>
@@ -66,9 +71,36 @@ function PriceRow({ product, priceCents, onPress }) {
   );
 }
 
-export function PriceListScreen({ navigation }) {
+function getQueuedCentsById(recordId) {
+  const prices = findQueueItem(recordId)?.body.prices ?? [];
+  return Object.fromEntries(
+    prices.map(price => [price.productId, price.defaultPriceCents]),
+  );
+}
+
+function submitPriceList(recordId, products, centsById) {
+  return submitRecord({
+    type: 'priceList',
+    body: {
+      id: recordId,
+      prices: products.map(({ id }) => ({
+        productId: id,
+        defaultPriceCents: centsById[id],
+      })),
+    },
+    labels: {
+      productsById: Object.fromEntries(
+        products.map(({ id, name, unit }) => [id, { name, unit }]),
+      ),
+    },
+    dependencyIds: products.map(({ id }) => id),
+  });
+}
+
+/** With a `recordId` param, it edits that rejected price list from the offline queue. */
+export function PriceListScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
+  const recordId = useRecordId(route.params?.recordId);
   const query = useProductsQuery({ isRanked: true });
   const products = useMemo(
     () => selectActiveProducts(query.data ?? []),
@@ -76,21 +108,17 @@ export function PriceListScreen({ navigation }) {
   );
   const [searchText, setSearchText] = useState('');
   const matches = useRankedSearch(products, searchText);
-  const [changedCentsById, setChangedCentsById] = useState({});
-  const prices = products
-    .filter(({ id }) => id in changedCentsById)
-    .map(({ id }) => ({
-      productId: id,
-      defaultPriceCents: changedCentsById[id],
-    }));
+  const [changedCentsById, setChangedCentsById] = useState(() => getQueuedCentsById(recordId));
+  const changedProducts = products.filter(({ id }) => id in changedCentsById);
+  const changeCount = changedProducts.length;
   const getPriceCents = product =>
     changedCentsById[product.id] ?? product.defaultPriceCents;
   const submission = useAsyncAction(async () => {
-    await updatePrices(prices);
-    showToast(t('prices.saved', { count: prices.length }));
+    const { isSynced } = await submitPriceList(recordId, changedProducts, changedCentsById);
+    showToast(isSynced ? t('prices.saved', { count: changeCount }) : t('sync.savedOnPhone'));
     navigation.goBack();
   });
-  useDiscardGuard(prices.length > 0 && !submission.isRunning);
+  useDiscardGuard(changeCount > 0 && !submission.isRunning);
 
   function changePrice({ id, defaultPriceCents }, cents) {
     setChangedCentsById(current =>
@@ -124,11 +152,9 @@ export function PriceListScreen({ navigation }) {
   return (
     <Screen>
       <StackHeader title={t('prices.title')} />
+      <SyncBanner />
       {products.length > 0 && (
         <ListToolbar>
-          {!isOnline && (
-            <Notice tone="warning" message={t('prices.needsConnection')} />
-          )}
           <SearchField
             label={t('products.search')}
             value={searchText}
@@ -151,11 +177,11 @@ export function PriceListScreen({ navigation }) {
           />
         )}
       </QueryView>
-      {prices.length > 0 && (
+      {changeCount > 0 && (
         <Footer>
           <ErrorNotice error={submission.error} />
           <Button
-            label={t('prices.save', { count: prices.length })}
+            label={t('prices.save', { count: changeCount })}
             isBusy={submission.isRunning}
             onPress={submission.run}
           />

@@ -1,15 +1,19 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createProduct } from '../../../server/test/support/trades';
 import { createStall } from '../../../test/orderForms';
 import { pressButton, pressKeys, renderApp } from '../../../test/renderApp';
+
+async function openPriceList() {
+  await pressButton('Sale options');
+  await pressButton("Today's prices");
+}
 
 test('saves the prices typed in one pass through the list', async () => {
   const { business, services } = await createStall();
   await createProduct(business, { name: 'Carrot' });
   await renderApp(services);
   await pressButton('New sale');
-  await pressButton('Sale options');
-  await pressButton("Today's prices");
+  await openPriceList();
   await pressButton(/^Carrot/);
   await pressKeys('1.4');
   await pressButton('Next');
@@ -23,4 +27,41 @@ test('saves the prices typed in one pass through the list', async () => {
     { defaultPriceCents: 140 },
     { defaultPriceCents: 235 },
   ]);
+});
+
+async function savePriceOffline() {
+  const stall = await createStall();
+  await renderApp(stall.services);
+  await pressButton('New sale');
+  await screen.findByRole('button', { name: /^Tomato/ });
+  await act(() => stall.services.network.setConnected(false));
+  await openPriceList();
+  await pressButton(/^Tomato/);
+  await pressKeys('2.6');
+  await pressButton('Done');
+  await pressButton('Save 1 price');
+  await screen.findByText('Saved on this phone');
+  return stall;
+}
+
+test('shows a price saved offline as pending', async () => {
+  await savePriceOffline();
+
+  await openPriceList();
+
+  expect(
+    await screen.findByRole('button', { name: /Pending sync/ }),
+  ).toHaveTextContent(/¥2\.60/);
+});
+
+test('sends a price saved offline when the connection returns', async () => {
+  const { business, services } = await savePriceOffline();
+
+  await act(() => services.network.setConnected(true));
+
+  await waitFor(async () =>
+    expect((await business.get('/products')).body.items).toMatchObject([
+      { defaultPriceCents: 260 },
+    ]),
+  );
 });

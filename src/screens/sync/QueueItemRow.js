@@ -1,9 +1,11 @@
+import Tags from 'lucide-react-native/icons/tags';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
 import { createPendingOrder } from '../../api/pending/orders';
 import { IconAvatar } from '../../components/Avatar';
 import { CardBody } from '../../components/Card';
 import { QueuedFinanceEntryRow } from '../../components/finance/FinanceEntryRow';
+import { formatQueuedPrices } from '../../components/formatQueueItem';
 import { ImageGallery } from '../../components/images/ImageGallery';
 import { ListRow } from '../../components/lists/ListRow';
 import { QueuedLossRow } from '../../components/losses/LossRow';
@@ -13,6 +15,7 @@ import { ProductAvatar } from '../../components/products/ProductAvatar';
 import { QueueItemActions } from '../../components/QueueItemActions';
 import { SyncBadge } from '../../components/SyncBadge';
 import { useFailedDependency } from '../../store/offlineQueue';
+import { joinCaption } from '../../utils/formatNames';
 
 function SaleRow({ queueItem }) {
   return <OrderRow order={createPendingOrder(queueItem)} />;
@@ -36,7 +39,20 @@ function NamedRecordRow({ queueItem }) {
   );
 }
 
+function PriceListRow({ queueItem }) {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      leading={<IconAvatar icon={Tags} />}
+      title={t('prices.title')}
+      caption={joinCaption(...formatQueuedPrices(queueItem))}
+      badge={<SyncBadge queueItem={queueItem} />}
+    />
+  );
+}
+
 const ROWS_BY_TYPE = {
+  priceList: PriceListRow,
   sale: SaleRow,
   loss: QueuedLossRow,
   financeEntry: QueuedFinanceEntryRow,
