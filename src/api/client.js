@@ -1,7 +1,7 @@
 import axios from 'axios';
 import { useConnectionStore } from '../store/connection';
 import { clearSession, useSessionStore } from '../store/session';
-import { getWriteCount, waitForQueuedWrites } from './readBarrier';
+import { getWriteCount, ReadBarrierError, waitForQueuedWrites } from './readBarrier';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -64,7 +64,12 @@ function readResponseBody({ config, data, status }) {
   return overlapsWrite ? apiClient.request(config) : data;
 }
 
-async function throwApiError({ response, message }) {
+async function throwApiError(error) {
+  const { response, message } = error;
+  // No request was sent, so this says nothing about `isServerReachable`.
+  if (error instanceof ReadBarrierError) {
+    throw new ApiError(0, { code: 'connection_failed', message });
+  }
   if (typeof response?.data?.code !== 'string') {
     throw createConnectionError(message);
   }

@@ -6,6 +6,8 @@ let writeCount = 0;
 let isBlocked = false;
 const waitingReaders = [];
 
+export class ReadBarrierError extends Error {}
+
 /** Call before sending a queued record. New reads wait, and those in flight are repeated. */
 export function blockReads() {
   writeCount += 1;
@@ -32,7 +34,7 @@ export async function waitForQueuedWrites(businessId) {
       item => item.businessId === businessId && item.isUnacknowledged,
     );
   if (unacknowledgedItem) {
-    throw new Error(
+    throw new ReadBarrierError(
       `queue item (${unacknowledgedItem.id}) was sent without a response`,
     );
   }

@@ -82,6 +82,10 @@ async function sendItems(firstItem) {
         retryTimer.cancelRetry();
       }
     }
+    // Repeats the reads that the barrier refused. After a success, `removeSyncedItems` does that.
+    if (firstItem.isUnacknowledged && listItems('synced').length === 0) {
+      refreshQueries();
+    }
   } catch (error) {
     retryTimer.scheduleRetry();
     return error;
