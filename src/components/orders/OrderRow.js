@@ -9,12 +9,14 @@ import { formatCounterpartyName, joinCaption } from '../../utils/formatNames';
 import { formatAmount } from '../../utils/formatNumbers';
 import { formatLineSummary, formatOrderNumber } from '../../utils/formatOrders';
 import { Amount } from '../Amount';
+import { Badge } from '../Badge';
 import { Row } from '../Stack';
 import { Caption, Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { OrderStatusBadge } from './OrderStatusBadge';
 
-export function OrderRow({ order }) {
+/** `shouldMarkPurchase` is for a list that mixes sales and purchases. */
+export function OrderRow({ order, shouldMarkPurchase }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const business = useBusiness();
@@ -25,9 +27,11 @@ export function OrderRow({ order }) {
       style={styles.row}
     >
       <Row isSpread>
-        <Text variant="name" color={color} numberOfLines={1}>
+        <Row style={styles.name}>
+{shouldMarkPurchase && order.direction === 'purchase' && <Badge tone="info" label={t('orders.purchaseBadge')} />}
+<Text variant="name" color={color} numberOfLines={1}>
           {formatCounterpartyName(order.counterparty)}
-        </Text>
+        </Text></Row>
         <Amount cents={order.totalCents} variant="title" color={color} />
       </Row>
       <Row isSpread>
@@ -59,5 +63,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm + spacing.xxs,
   },
+  name: { flexShrink: 1 },
   due: { flexShrink: 0 },
 });

@@ -1,5 +1,6 @@
 import { MAX_NOTE_LENGTH } from '@dawnstall/domain/limits';
 import { calculatePayableCents } from '@dawnstall/domain/orders';
+import { MANUAL_PAYMENT_METHODS } from '@dawnstall/domain/payments';
 import { t } from 'i18next';
 import { v4 as createUuid } from 'uuid';
 import {
@@ -16,8 +17,6 @@ import { pickOption } from '../overlays/OptionSheet';
 import { openOverlay } from '../overlays/overlayStore';
 import { showToast } from '../overlays/Toast';
 import { PaymentSheet } from './PaymentSheet';
-
-const MANUAL_PAYMENT_METHODS = ['cash', 'wechat', 'alipay', 'bank', 'other'];
 
 function formatPaymentResult(
   { status, amountCents, allocatedCents },

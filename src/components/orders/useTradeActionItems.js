@@ -28,10 +28,7 @@ export function useTradeActionItems() {
   return groups.map(({ kind, itemCount, totalCents, items }) => ({
     id: kind,
     ...TRADE_ACTION_AVATARS[kind],
-    title:
-      kind === 'stock_to_remove'
-        ? t('orders.stockToRemove', { count: itemCount })
-        : t(`linkedTrades.actionItems.${kind}`, { count: itemCount }),
+    title: t(`linkedTrades.actionItems.${kind}`, { count: itemCount }),
     caption: formatNames(uniq(items.map(item => item.counterpartyName))),
     cents: totalCents,
     onPress: () =>

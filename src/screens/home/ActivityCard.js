@@ -33,7 +33,7 @@ function RecentOrders({ orders }) {
     <>
       {orders.slice(0, RECENT_ORDERS_FILTER.limit).map(order => (
         <Fragment key={order.id}>
-          <OrderRow order={order} />
+          <OrderRow order={order} shouldMarkPurchase />
           <Divider isInset />
         </Fragment>
       ))}

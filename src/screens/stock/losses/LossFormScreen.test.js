@@ -57,7 +57,7 @@ test('says beside the button that a field is invalid', async () => {
   await pressButton('Save loss');
 
   expect(
-    await screen.findByText('1 field above needs correcting'),
+    await screen.findByText('1 field needs correcting'),
   ).toBeOnTheScreen();
 });
 

@@ -1,9 +1,4 @@
-import {
-  addMilliseconds,
-  calculateBusinessDate,
-  countDaysBetween,
-  DAY_MS,
-} from '@dawnstall/domain/dates';
+import { calculateBusinessDate, moveInstantToDate } from '@dawnstall/domain/dates';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,16 +7,6 @@ import { pickDate } from '../../../components/forms/DateField';
 import { useBusiness, useCapability, useToday } from '../../../store/session';
 import { spacing } from '../../../theme';
 import { formatRelativeDate } from '../../../utils/formatDates';
-
-/** Returns the current time of day on `businessDate`, or undefined when that is today. */
-function calculateBackdatedInstant(businessDate, business) {
-  const now = new Date().toISOString();
-  const ageDays = countDaysBetween(
-    businessDate,
-    calculateBusinessDate(now, business),
-  );
-  return ageDays > 0 ? addMilliseconds(now, -ageDays * DAY_MS) : undefined;
-}
 
 /** The header action with which an owner or manager backdates the draft. */
 export function DateButton({ editor: { draft, updateDraft } }) {
@@ -42,7 +27,7 @@ export function DateButton({ editor: { draft, updateDraft } }) {
     });
     if (selectedDate && selectedDate !== date) {
       updateDraft({
-        occurredAt: calculateBackdatedInstant(selectedDate, business),
+        occurredAt: selectedDate < today ? moveInstantToDate(new Date().toISOString(), selectedDate, business) : undefined,
       });
     }
   }

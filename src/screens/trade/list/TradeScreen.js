@@ -2,6 +2,7 @@ import { ORDER_DIRECTIONS } from '@dawnstall/domain/orders';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { Amount } from '../../../components/Amount';
 import { IconAvatar } from '../../../components/Avatar';
@@ -25,6 +26,8 @@ import { OrderFilters } from './OrderFilters';
 import { useUncollectedItem } from './useUncollectedItem';
 
 const SEARCH_DEBOUNCE_MS = 250;
+// In a shorter window, the floating button would cover the full-size empty state.
+const MIN_HEIGHT_FOR_FULL_EMPTY_STATE = 740;
 
 function ActionItemCard({
   item: { icon, tone, title, caption, cents, onPress },
@@ -70,6 +73,7 @@ export function TradeScreen({ navigation, route }) {
     [direction, status, counterpartyId, search, startDate, endDate],
   );
 
+  const { height } = useWindowDimensions();
   const orderForm = getOrderForm(direction);
   const incomingItem = useTradeActionItems().find(
     ({ id }) => id === 'order_to_confirm',
@@ -97,6 +101,7 @@ export function TradeScreen({ navigation, route }) {
         illustration="receipt"
         title={t(`orders.emptyTitles.${direction}`)}
         message={t(`orders.emptyMessages.${direction}`)}
+        isCompact={height < MIN_HEIGHT_FOR_FULL_EMPTY_STATE}
       />
     );
 
