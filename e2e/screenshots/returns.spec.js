@@ -157,7 +157,10 @@ defineTour(
       line: { unitPriceCents: 215 },
     });
     await openApp(page, business);
-    await getText(page, t('linkedTrades.actionItems.stock_to_remove', { count: 1 })).click();
+    await getText(
+      page,
+      t('linkedTrades.actionItems.stock_to_remove', { count: 1 }),
+    ).click();
     await getText(page, t('orderDetail.replacement')).waitFor();
     await captureScreen('1-original');
     await getText(page, t('orderDetail.replacement')).click();

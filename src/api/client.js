@@ -1,7 +1,11 @@
 import axios from 'axios';
 import { useConnectionStore } from '../store/connection';
 import { clearSession, useSessionStore } from '../store/session';
-import { getWriteCount, ReadBarrierError, waitForQueuedWrites } from './readBarrier';
+import {
+  getWriteCount,
+  ReadBarrierError,
+  waitForQueuedWrites,
+} from './readBarrier';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 

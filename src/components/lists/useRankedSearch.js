@@ -19,7 +19,10 @@ const MATCHERS = [
 
 /** A pinyin keyboard separates the syllables being composed with spaces or apostrophes. */
 function normalizeText(text) {
-  return text.normalize('NFKC').toLowerCase().replace(/[\s'’]/g, '');
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\s'’]/g, '');
 }
 
 export function createSearchIndex(records) {

@@ -1,7 +1,7 @@
 import { isIncomingOrder } from '@dawnstall/domain/orders';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useBusiness } from '../../store/session';
 import { spacing } from '../../theme';
 import { formatInstant } from '../../utils/formatDates';
@@ -28,10 +28,15 @@ export function OrderRow({ order, shouldMarkPurchase }) {
     >
       <Row isSpread>
         <Row style={styles.name}>
-{shouldMarkPurchase && order.direction === 'purchase' && <Badge tone="info" label={t('orders.purchaseBadge')} />}
-<Text variant="name" color={color} numberOfLines={1}>
-          {formatCounterpartyName(order.counterparty)}
-        </Text></Row>
+          {shouldMarkPurchase && order.direction === 'purchase' && (
+            <View>
+              <Badge tone="info" label={t('orders.purchaseBadge')} />
+            </View>
+          )}
+          <Text variant="name" color={color} numberOfLines={1}>
+            {formatCounterpartyName(order.counterparty)}
+          </Text>
+        </Row>
         <Amount cents={order.totalCents} variant="title" color={color} />
       </Row>
       <Row isSpread>

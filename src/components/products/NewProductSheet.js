@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { submitRecord } from '../../sync/submitRecord';
 import { FormSheet } from '../forms/FormLayouts';
 import { useForm, useRecordId } from '../forms/useForm';
+import { PackagingFields } from './PackagingFields';
 import {
   EMPTY_PRODUCT_VALUES,
   ProductFields,
@@ -29,6 +30,7 @@ export function NewProductSheet({ name, offInventory = false, onClose }) {
       onClose={onClose}
     >
       <ProductFields shouldFocus />
+      <PackagingFields />
     </FormSheet>
   );
 }

@@ -54,7 +54,12 @@ function PriceRow({ product, priceCents, onPress }) {
             })
           : formatAvailability(product)
       }
-      badge={!isChanged && product.priceQueueItem && <SyncBadge queueItem={product.priceQueueItem} />}
+      badge={
+        !isChanged &&
+        product.priceQueueItem && (
+          <SyncBadge queueItem={product.priceQueueItem} />
+        )
+      }
       onPress={onPress}
     >
       <Row gap="xs" style={[styles.price, isChanged && styles.changedPrice]}>
@@ -108,14 +113,24 @@ export function PriceListScreen({ navigation, route }) {
   );
   const [searchText, setSearchText] = useState('');
   const matches = useRankedSearch(products, searchText);
-  const [changedCentsById, setChangedCentsById] = useState(() => getQueuedCentsById(recordId));
+  const [changedCentsById, setChangedCentsById] = useState(() =>
+    getQueuedCentsById(recordId),
+  );
   const changedProducts = products.filter(({ id }) => id in changedCentsById);
   const changeCount = changedProducts.length;
   const getPriceCents = product =>
     changedCentsById[product.id] ?? product.defaultPriceCents;
   const submission = useAsyncAction(async () => {
-    const { isSynced } = await submitPriceList(recordId, changedProducts, changedCentsById);
-    showToast(isSynced ? t('prices.saved', { count: changeCount }) : t('sync.savedOnPhone'));
+    const { isSynced } = await submitPriceList(
+      recordId,
+      changedProducts,
+      changedCentsById,
+    );
+    showToast(
+      isSynced
+        ? t('prices.saved', { count: changeCount })
+        : t('sync.savedOnPhone'),
+    );
     navigation.goBack();
   });
   useDiscardGuard(changeCount > 0 && !submission.isRunning);

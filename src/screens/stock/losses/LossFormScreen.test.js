@@ -56,9 +56,7 @@ test('says beside the button that a field is invalid', async () => {
 
   await pressButton('Save loss');
 
-  expect(
-    await screen.findByText('1 field needs correcting'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('1 field needs correcting')).toBeOnTheScreen();
 });
 
 test('marks a loss history that has only queued losses as incomplete', async () => {

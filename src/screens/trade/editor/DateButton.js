@@ -1,4 +1,7 @@
-import { calculateBusinessDate, moveInstantToDate } from '@dawnstall/domain/dates';
+import {
+  calculateBusinessDate,
+  moveInstantToDate,
+} from '@dawnstall/domain/dates';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -27,7 +30,14 @@ export function DateButton({ editor: { draft, updateDraft } }) {
     });
     if (selectedDate && selectedDate !== date) {
       updateDraft({
-        occurredAt: selectedDate < today ? moveInstantToDate(new Date().toISOString(), selectedDate, business) : undefined,
+        occurredAt:
+          selectedDate < today
+            ? moveInstantToDate(
+                new Date().toISOString(),
+                selectedDate,
+                business,
+              )
+            : undefined,
       });
     }
   }
