@@ -26,9 +26,16 @@ function applyCredit(order, amountCents) {
   addToBalance(order, -amountCents);
 }
 
+/** A waiver uses up the value of the goods first, and then the deposit. */
+function calculateCreditableCents(order) {
+  const uncreditedCents = order.totalCents - order.creditedCents;
+  const depositCents = Math.min(uncreditedCents, order.crateCount * order.crateCents);
+  return { depositCents, goodsCents: uncreditedCents - depositCents };
+}
+
 /** Returns the `input`, `qty` and `amountCents` of a credit for `percent` of `line`. */
-function buildCredit(line, kind, percent) {
-  const remainingCents = line.netCents - line.creditedCents;
+function buildCredit(order, line, kind, percent) {
+  const remainingCents = Math.min(line.netCents - line.creditedCents, calculateCreditableCents(order).goodsCents);
   if (kind === 'allowance') {
     const amountCents = Math.max(1, scaleValue(line.netCents, percent, 100));
     return {
@@ -77,6 +84,7 @@ export const operations = {
       const index = lineIndex % order.lines.length;
       const line = order.lines[index];
       const { input, qty, amountCents, isValid } = buildCredit(
+        order,
         line,
         kind,
         percent,
@@ -123,7 +131,7 @@ export const operations = {
       let unassignedCount = status === 201 ? count : 0;
       while (unassignedCount > 0) {
         const sale = sales.find(({ crateCount }) => crateCount > 0);
-        applyCredit(sale, sale.crateCents);
+        applyCredit(sale, Math.min(sale.crateCents, calculateCreditableCents(sale).depositCents));
         sale.crateCount--;
         unassignedCount--;
       }
@@ -174,7 +182,7 @@ export async function assertMatchesModel(model) {
     );
     expect(balance ?? { count: 0, depositCents: 0 }).toMatchObject({
       count: sumBy(sales, sale => sale.crateCount),
-      depositCents: sumBy(sales, sale => sale.crateCount * sale.crateCents),
+      depositCents: sumBy(sales, sale => calculateCreditableCents(sale).depositCents),
     });
   }
 }
