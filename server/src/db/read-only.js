@@ -7,6 +7,7 @@ import { listMembersBeyondFreeLimit } from './queries.js';
 const PAYMENT_OPERATIONS = [
   'payOrder',
   'createPayment',
+  'createRepayment',
   'createAllocations',
   'reversePayment',
   'acceptReportedPayment',

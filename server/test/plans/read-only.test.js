@@ -5,6 +5,7 @@ import {
   postCollection,
 } from '../support/collections.js';
 import { setPlanStatus, upgradeBusiness } from '../support/plans.js';
+import { postRepayment } from '../support/repayments.js';
 import { describeRefusal } from '../support/requests.js';
 import {
   buildSaleInput,
@@ -68,6 +69,15 @@ test('a read-only member records a payment', async () => {
   await postPayment(laterMember, order, { amountCents: 200 });
 
   expect((await getOrder(laterMember, order.id)).status).toBe('paid');
+});
+
+test('a read-only member records a repayment', async () => {
+  const { owner, laterMember } = await createExpiredBusiness();
+  const order = await createSale(owner);
+
+  await postRepayment(laterMember, { id: order.counterpartyId }, { amountCents: 200 });
+
+  expect((await getOrder(owner, order.id)).status).toBe('paid');
 });
 
 test('a read-only manager reverses a payment', async () => {

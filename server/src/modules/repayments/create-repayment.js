@@ -126,7 +126,7 @@ export function createRepayment(context, input) {
   }
   return runCounterpartyTransaction(context, counterpartyId, lockedContext =>
     createIdempotently(lockedContext, {
-      operation: 'createPayment',
+      operation: 'createRepayment',
       content: input,
       async create(transaction) {
         await getCounterparty(transaction, counterpartyId);
