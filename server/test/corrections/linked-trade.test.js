@@ -20,6 +20,7 @@ import { readSuccessBody } from '../support/requests.js';
 import {
   buildDeposit,
   buildLine,
+  cancelOrder,
   createCounterparty,
   createCrateType,
   createStockedProduct,
@@ -101,6 +102,27 @@ test("mirrors a return, and leaves the recipient's stock to an action item", asy
   expect(await listNotificationTypes(pair.recipient)).toContain(
     'order_credited',
   );
+});
+
+test('values the action item at the returns that are still in stock', async () => {
+  const { seller, recipient, sale } = await createPairWithSale();
+  await createCredit(seller, sale, { qty: '1' });
+  await recipient.post(`/orders/${sale.id}/remove-stock`);
+  await createAllowance(seller, sale, 500);
+
+  await createCredit(seller, sale, { qty: '3' });
+
+  expect((await recipient.get('/trade-action-items')).body.groups).toMatchObject([{ totalCents: 3000 }]);
+});
+
+test("values a cancelled purchase's action item without its deposit", async () => {
+  const pair = await createTradingPair();
+  const sale = await sendSaleWithCrates(pair);
+  await confirmSale(pair, sale);
+
+  await cancelOrder(pair.seller, sale);
+
+  expect((await pair.recipient.get('/trade-action-items')).body.groups).toMatchObject([{ totalCents: 10000 }]);
 });
 
 test('removes each mirrored return from stock once', async () => {

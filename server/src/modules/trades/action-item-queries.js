@@ -1,3 +1,4 @@
+import { RETURN_KINDS } from '@dawnstall/domain/credit-notes';
 import sql from 'sql-template-tag';
 
 export const MAX_ITEMS_PER_KIND = 50;
@@ -7,10 +8,23 @@ function selectCounterparty(businessId) {
     WHERE business_id = ${businessId} AND id = record.counterparty_id)`;
 }
 
-function selectOrders(orderKeys, ownerBusinessId, name) {
+// The stocked lines of a cancelled purchase, or else its returns that are not yet applied to a lot.
+const REMOVABLE_CENTS = sql`(
+  SELECT coalesce(sum(CASE WHEN record.cancelled_at IS NULL THEN (
+    SELECT sum(credit.amount_cents) FROM credit_notes note
+    JOIN credit_note_lines credit ON (credit_note_id, credit.business_id) = (note.id, note.business_id)
+    WHERE note.order_id = record.id AND note.business_id = record.business_id
+      AND credit.line_id = line.id AND credit.kind = ANY(${RETURN_KINDS}) AND NOT EXISTS (
+        SELECT FROM stock_lot_credits
+        WHERE (source_id, business_id, line_index) = (note.id, note.business_id, credit.line_index))
+  ) ELSE line.line_cents - line.discount_cents END), 0)::bigint
+  FROM trade_lines line
+  WHERE line.order_id = record.id AND line.business_id = record.business_id AND NOT off_inventory)`;
+
+function selectOrders(orderKeys, ownerBusinessId, name, amountCents = sql`total_cents`) {
   return sql`
     SELECT record.id, ${name} AS counterparty_name, number AS order_number, NULL AS method, reason,
-      total_cents AS amount_cents, occurred_at
+      ${amountCents} AS amount_cents, occurred_at
     FROM (${orderKeys}) order_key, LATERAL (
       SELECT * FROM trade_orders WHERE business_id = ${ownerBusinessId} AND id = order_id LIMIT 1
     ) record`;
@@ -48,6 +62,7 @@ const SELECTORS_BY_KIND = {
       sql`SELECT order_id, NULL AS reason FROM pending_stock_removals WHERE business_id = ${businessId}`,
       businessId,
       selectCounterparty(businessId),
+      REMOVABLE_CENTS,
     ),
   payment_without_account: businessId =>
     selectPayments(
