@@ -18,6 +18,21 @@ describe.each([
     return { business, record, path: `${listPath}/${record.id}` };
   }
 
+  test('is restored archived when its creation is repeated after deletion', async () => {
+    const { business, record, path } = await createFixture();
+    await business.delete(path);
+
+    expect(await createRecord(business, { id: record.id })).toEqual({ ...record, archived: true });
+  });
+
+  test('takes a queued sale after it is restored', async () => {
+    const { business, record, path } = await createFixture();
+    await business.delete(path);
+    await createRecord(business, { id: record.id });
+
+    expect((await createSale(business, { [recordType]: record, allowNegativeStock: true })).status).toBe('issued');
+  });
+
   test('keeps its other fields and gets a new search key when renamed', async () => {
     const { business, record, path } = await createFixture();
 

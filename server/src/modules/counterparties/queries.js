@@ -30,13 +30,13 @@ export function listCounterparties({ db, businessId }, { limit, cursor }) {
 
 export async function insertCounterparty(
   { db, businessId, now },
-  { id, name, phone, creditLimitCents, paymentTermDays, isWalkIn = false },
+  { id, name, phone, creditLimitCents, paymentTermDays, isWalkIn = false, archived = false },
 ) {
   await db.queryRows(sql`
     INSERT INTO counterparties (business_id, id, name, search_key, phone, is_walk_in,
-      credit_limit_cents, payment_term_days, created_at)
+      credit_limit_cents, payment_term_days, archived, created_at)
     VALUES (${businessId}, ${id}, ${name}, ${createSearchKey(name)}, ${phone}, ${isWalkIn},
-      ${creditLimitCents}, ${paymentTermDays}, ${now})`);
+      ${creditLimitCents}, ${paymentTermDays}, ${archived}, ${now})`);
 }
 
 export async function updateCounterparty(

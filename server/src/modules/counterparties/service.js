@@ -36,6 +36,14 @@ export async function listCounterparties(context, query) {
   ]);
 }
 
+/** A counterparty deleted since its creation is restored archived, because a queued sale may refer to it. */
+async function getOrRestoreCounterparty(transaction, input) {
+  if (!(await queries.findCounterpartyById(transaction, input.id))) {
+    await queries.insertCounterparty(transaction, { ...input, archived: true });
+  }
+  return getCounterparty(transaction, input.id);
+}
+
 export function createCounterparty(context, input) {
   assertChangesPermitted(context, input);
   return createIdempotently(context, {
@@ -45,7 +53,7 @@ export function createCounterparty(context, input) {
       await queries.insertCounterparty(transaction, input);
       return getCounterparty(transaction, input.id);
     },
-    load: getCounterparty,
+    load: transaction => getOrRestoreCounterparty(transaction, input),
   });
 }
 

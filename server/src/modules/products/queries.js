@@ -50,10 +50,10 @@ export function listProductsByIds({ db, businessId }, ids) {
 export async function insertProduct({ db, businessId, now }, product) {
   await db.queryRows(sql`
     INSERT INTO products (business_id, id, name, search_key, category, unit, default_price_cents,
-      off_inventory, tare, crate_type_id, created_at)
+      off_inventory, tare, crate_type_id, archived, created_at)
     VALUES (${businessId}, ${product.id}, ${product.name}, ${createSearchKey(product.name)},
       ${product.category}, ${product.unit}, ${product.defaultPriceCents}, ${product.offInventory},
-      ${product.tare ?? null}, ${product.crateTypeId ?? null}, ${now})`);
+      ${product.tare ?? null}, ${product.crateTypeId ?? null}, ${product.archived ?? false}, ${now})`);
 }
 
 export async function updateProduct({ db, businessId }, product) {

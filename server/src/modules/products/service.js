@@ -48,6 +48,14 @@ async function assertPackagingValid(context, { unit, tare, crateTypeId }) {
   }
 }
 
+/** A product deleted since its creation is restored archived, because a queued sale may refer to it. */
+async function getOrRestoreProduct(transaction, input) {
+  if (!(await queries.findProductById(transaction, input.id))) {
+    await queries.insertProduct(transaction, { ...input, crateTypeId: null, archived: true });
+  }
+  return getProduct(transaction, input.id);
+}
+
 export function createProduct(context, input) {
   return createIdempotently(context, {
     operation: 'createProduct',
@@ -57,7 +65,7 @@ export function createProduct(context, input) {
       await queries.insertProduct(transaction, input);
       return getProduct(transaction, input.id);
     },
-    load: getProduct,
+    load: transaction => getOrRestoreProduct(transaction, input),
   });
 }
 
