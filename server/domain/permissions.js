@@ -14,8 +14,9 @@ export function hasCapability(permission, capability) {
   return PERMISSIONS_BY_CAPABILITY[capability].includes(permission);
 }
 
+/** A clerk may cancel or correct only their own order, and only if it has never had a payment. */
 export function canCancelOrder({ permission, userId }, order) {
   return (
-    hasCapability(permission, 'manageRecords') || order.createdBy === userId
+    hasCapability(permission, 'manageRecords') || (order.createdBy === userId && order.payments.length === 0)
   );
 }

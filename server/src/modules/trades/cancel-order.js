@@ -4,7 +4,6 @@ import {
   isSharedOrder,
 } from '@dawnstall/domain/orders';
 import { canCancelOrder } from '@dawnstall/domain/permissions';
-import { assertCapability } from '../../authorization.js';
 import { createRecordMetadata } from '../../business-time.js';
 import { runBusinessTransaction } from '../../db/transactions.js';
 import { ApiError } from '../../errors.js';
@@ -101,17 +100,13 @@ export async function postCancellation(transaction, order) {
   return cancelledOrder;
 }
 
-/** A clerk may cancel or correct only their own order, and only if it has never had a payment. */
 export function assertCancellationPermitted(transaction, order) {
   if (isReceivedOrder(order) || !canCancelOrder(transaction, order)) {
     throw new ApiError(
       403,
       'not_permitted',
-      `order (${order.id}) was issued by another member or business`,
+      `user (${transaction.userId}) may not cancel order (${order.id})`,
     );
-  }
-  if (order.payments.length > 0) {
-    assertCapability(transaction, 'manageRecords');
   }
 }
 

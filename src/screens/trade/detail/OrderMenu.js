@@ -24,7 +24,6 @@ export function OrderMenu({ order }) {
   const canManage = useCapability('manageRecords');
   const canBlock = canManage && isIncomingOrder(order);
   const canAmend = canCancel && !order.isAltered;
-  const canCorrect = canAmend && (canManage || order.payments.length === 0);
   const { id, counterpartyId, direction } = order;
   const actions = [
     canAmend &&
@@ -35,7 +34,7 @@ export function OrderMenu({ order }) {
         tone: 'warning',
         onPress: () => navigation.navigate('CreditNoteForm', { orderId: id }),
       },
-    canCorrect && {
+    canAmend && {
       label: t('orderDetail.correct'),
       caption: t('orderDetail.correctHint'),
       icon: Pencil,
