@@ -17,6 +17,7 @@ export function hasCapability(permission, capability) {
 /** A clerk may cancel or correct only their own order, and only if it has never had a payment. */
 export function canCancelOrder({ permission, userId }, order) {
   return (
-    hasCapability(permission, 'manageRecords') || (order.createdBy === userId && order.payments.length === 0)
+    hasCapability(permission, 'manageRecords') ||
+    (order.createdBy === userId && order.payments.length === 0)
   );
 }

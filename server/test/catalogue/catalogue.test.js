@@ -22,7 +22,10 @@ describe.each([
     const { business, record, path } = await createFixture();
     await business.delete(path);
 
-    expect(await createRecord(business, { id: record.id })).toEqual({ ...record, archived: true });
+    expect(await createRecord(business, { id: record.id })).toEqual({
+      ...record,
+      archived: true,
+    });
   });
 
   test('takes a queued sale after it is restored', async () => {
@@ -30,7 +33,14 @@ describe.each([
     await business.delete(path);
     await createRecord(business, { id: record.id });
 
-    expect((await createSale(business, { [recordType]: record, allowNegativeStock: true })).status).toBe('issued');
+    expect(
+      (
+        await createSale(business, {
+          [recordType]: record,
+          allowNegativeStock: true,
+        })
+      ).status,
+    ).toBe('issued');
   });
 
   test('keeps its other fields and gets a new search key when renamed', async () => {

@@ -5,6 +5,7 @@ import {
   listCrateBalances,
   postCrateReturn,
 } from '../support/corrections.js';
+import { createRepayment } from '../support/repayments.js';
 import { describeRefusal } from '../support/requests.js';
 import {
   buildDeposit,
@@ -49,6 +50,27 @@ test("takes a credit note's crates from its own order", async ({
   );
 
   expect(creditNote).toMatchObject({ totalCents: 3000, depositCents: 2000 });
+});
+
+test('leaves a waived deposit out of the crate balance', async ({
+  business,
+  counterparty,
+  crateType,
+  issueOrder,
+}) => {
+  await issueOrder({ qty: '1', deposits: [buildDeposit(crateType, 2)] });
+
+  await createRepayment(business, counterparty, {
+    amountCents: 3500,
+    waiverCents: 1500,
+  });
+
+  expect(await listCrateBalances(business)).toMatchObject([
+    {
+      depositCents: 3500,
+      rates: [{ count: 2, unitPriceCents: 2000, depositCents: 3500 }],
+    },
+  ]);
 });
 
 test('refuses to take back more crates than are out', async ({

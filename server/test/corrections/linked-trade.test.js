@@ -112,7 +112,9 @@ test('values the action item at the returns that are still in stock', async () =
 
   await createCredit(seller, sale, { qty: '3' });
 
-  expect((await recipient.get('/trade-action-items')).body.groups).toMatchObject([{ totalCents: 3000 }]);
+  expect(
+    (await recipient.get('/trade-action-items')).body.groups,
+  ).toMatchObject([{ totalCents: 3000 }]);
 });
 
 test("values a cancelled purchase's action item without its deposit", async () => {
@@ -122,7 +124,9 @@ test("values a cancelled purchase's action item without its deposit", async () =
 
   await cancelOrder(pair.seller, sale);
 
-  expect((await pair.recipient.get('/trade-action-items')).body.groups).toMatchObject([{ totalCents: 10000 }]);
+  expect(
+    (await pair.recipient.get('/trade-action-items')).body.groups,
+  ).toMatchObject([{ totalCents: 10000 }]);
 });
 
 test('removes each mirrored return from stock once', async () => {

@@ -31,8 +31,8 @@ const ACCESS_RULES = [
   // Delete, archive, void, reverse, credit notes, settlements and import.
   [/^DELETE |\/(archive|void|reverse|refund)$/, OWNER_AND_MANAGER],
   [/\/(credit-notes|settlements|imports?)\b/, OWNER_AND_MANAGER],
-  // Crate types set deposit rates, and a crate return is a credit note.
-  [/^(POST|PATCH) \/crate-(types|returns)\b/, OWNER_AND_MANAGER],
+  // Crate types set deposit rates.
+  [/^(POST|PATCH) \/crate-types\b/, OWNER_AND_MANAGER],
   // Refunds pay money out, and an opening balance is a debt without a sale.
   [/\/(refunds|opening-balance)$/, OWNER_AND_MANAGER],
   // Blocking a sender, which hides its orders as archiving would.
@@ -42,7 +42,7 @@ const ACCESS_RULES = [
     / \/(accounts|ledger|finance|day-closes|reports|exports?)\b/,
     OWNER_AND_MANAGER,
   ],
-  // Sales, payments, stock, losses, products, counterparties and appointments.
+  // Sales, payments, crate returns, stock, losses, products, counterparties and appointments.
   [/./, EVERY_MEMBER],
 ];
 

@@ -75,7 +75,11 @@ test('a read-only member records a repayment', async () => {
   const { owner, laterMember } = await createExpiredBusiness();
   const order = await createSale(owner);
 
-  await postRepayment(laterMember, { id: order.counterpartyId }, { amountCents: 200 });
+  await postRepayment(
+    laterMember,
+    { id: order.counterpartyId },
+    { amountCents: 200 },
+  );
 
   expect((await getOrder(owner, order.id)).status).toBe('paid');
 });

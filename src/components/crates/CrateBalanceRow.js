@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { useCounterpartiesQuery } from '../../api/counterparties';
-import { useCapability } from '../../store/session';
 import { formatAmount } from '../../utils/formatNumbers';
 import { Chip } from '../Chips';
 import { ListRow } from '../lists/ListRow';
@@ -11,7 +10,6 @@ import { promptForCrateReturn } from './crateActions';
 /** A `ListRow` with the deposit of `balance` and the button that returns its crates. */
 export function CrateBalanceRow({ balance, ...rowProps }) {
   const { t } = useTranslation();
-  const canReturn = useCapability('manageRecords');
   const counterparties = useCounterpartiesQuery().data;
 
   function startReturn() {
@@ -40,12 +38,10 @@ export function CrateBalanceRow({ balance, ...rowProps }) {
       }
       {...rowProps}
     >
-      {canReturn && (
-        <Chip
-          label={t('crates.return', { context: balance.direction })}
-          onPress={startReturn}
-        />
-      )}
+      <Chip
+        label={t('crates.return', { context: balance.direction })}
+        onPress={startReturn}
+      />
     </ListRow>
   );
 }

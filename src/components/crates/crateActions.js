@@ -14,7 +14,7 @@ function calculateReturnCents(rates, count) {
   return sumBy(rates, rate => {
     const matchedCount = Math.min(unmatchedCount, rate.count);
     unmatchedCount -= matchedCount;
-    return matchedCount * rate.unitPriceCents;
+    return Math.min(matchedCount * rate.unitPriceCents, rate.depositCents);
   });
 }
 

@@ -82,13 +82,14 @@ test("gives a supplier's crates back", async () => {
   expect(await getBalanceCents(business, purchase.counterpartyId)).toBe(-59000);
 });
 
-test('shows a clerk the balances without the return button', async () => {
+test('lets a clerk take crates back', async () => {
   const clerk = await createHttpMember(await createLendingBusiness(), 'clerk');
-
   await openProfileMenuItem(clerk, 'Crates');
+  await pressButton('Take back');
 
-  await screen.findByText('Plastic crate × 6');
-  expect(screen.queryByRole('button', { name: 'Take back' })).toBeNull();
+  await pressButton('Save');
+
+  expect(await screen.findByText('No crates out')).toBeOnTheScreen();
 });
 
 test('leaves the return of its crates to a linked seller', async () => {

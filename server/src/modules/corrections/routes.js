@@ -41,7 +41,7 @@ export const correctionRoutes = [
     path: '/crate-returns',
     operationId: 'createCrateReturn',
     summary: "Credit returned crates to a counterparty's oldest deposits",
-    access: 'manageRecords',
+    access: 'trade',
     body: crateReturnInputSchema,
     response: crateReturnSchema,
     status: 201,

@@ -30,7 +30,15 @@ export function listCounterparties({ db, businessId }, { limit, cursor }) {
 
 export async function insertCounterparty(
   { db, businessId, now },
-  { id, name, phone, creditLimitCents, paymentTermDays, isWalkIn = false, archived = false },
+  {
+    id,
+    name,
+    phone,
+    creditLimitCents,
+    paymentTermDays,
+    isWalkIn = false,
+    archived = false,
+  },
 ) {
   await db.queryRows(sql`
     INSERT INTO counterparties (business_id, id, name, search_key, phone, is_walk_in,

@@ -33,8 +33,8 @@ export function decreaseOutstandingCount(
 function buildOpenDepositSource(businessId, { direction, counterpartyId }) {
   return sql`
     trade_deposits, LATERAL (
-      SELECT occurred_at, sequence_number FROM trade_orders
-      WHERE business_id = ${businessId} AND id = order_id LIMIT 1
+      SELECT occurred_at, sequence_number, total_cents - credited_cents AS uncredited_cents
+      FROM trade_orders WHERE business_id = ${businessId} AND id = order_id LIMIT 1
     ) trade_order
     WHERE business_id = ${businessId} AND direction = ${direction} AND outstanding_count > 0
       ${counterpartyId ? sql`AND counterparty_id = ${counterpartyId}` : empty}`;
@@ -48,21 +48,28 @@ export function listOpenDeposits({ db, businessId }, filter) {
     ${RETURN_ORDER}`);
 }
 
+/** An order's deposits are worth at most its uncredited total, which a waiver lowers. */
 export function listCrateBalanceRows(
   { db, businessId },
   { limit, cursor, ...filter },
 ) {
   return db.queryRows(sql`
     SELECT counterparty_id, crate_type_id, sum(outstanding_count) AS count,
-      sum(outstanding_count * unit_price_cents)::bigint AS deposit_cents,
-      json_agg(json_build_object('count', outstanding_count, 'unitPriceCents', unit_price_cents)
-        ${RETURN_ORDER}) AS rates,
+      sum(deposit_cents)::bigint AS deposit_cents,
+      json_agg(json_build_object('count', outstanding_count, 'unitPriceCents', unit_price_cents,
+        'depositCents', deposit_cents) ${RETURN_ORDER}) AS rates,
       (SELECT json_build_object('name', name, 'isWalkIn', is_walk_in) FROM counterparties
        WHERE business_id = ${businessId} AND id = counterparty_id) AS counterparty,
       (SELECT name FROM crate_types WHERE business_id = ${businessId} AND id = crate_type_id)
         AS crate_type_name
-    FROM ${buildOpenDepositSource(businessId, filter)}
-      ${cursor ? sql`AND (counterparty_id, crate_type_id) > (${join(cursor)})` : empty}
+    FROM (
+      SELECT *, greatest(0, outstanding_count * unit_price_cents
+        - greatest(0, sum(outstanding_count * unit_price_cents) OVER order_deposits - uncredited_cents)
+      ) AS deposit_cents
+      FROM ${buildOpenDepositSource(businessId, filter)}
+        ${cursor ? sql`AND (counterparty_id, crate_type_id) > (${join(cursor)})` : empty}
+      WINDOW order_deposits AS (PARTITION BY counterparty_id, crate_type_id, order_id ORDER BY line_index)
+    ) deposit
     GROUP BY counterparty_id, crate_type_id
     ORDER BY counterparty_id, crate_type_id LIMIT ${limit + 1}`);
 }

@@ -74,9 +74,17 @@ export const crateBalanceSchema = z
     crateTypeId: idSchema,
     crateTypeName: z.string(),
     count: z.int(),
-    depositCents: z.int().describe('The total, at the rates charged'),
+    depositCents: z
+      .int()
+      .describe('The total at the rates charged, less any waived part'),
     rates: z
-      .array(z.object({ count: z.int(), unitPriceCents: z.int() }))
+      .array(
+        z.object({
+          count: z.int(),
+          unitPriceCents: z.int(),
+          depositCents: z.int().describe('The maximum credit for these crates'),
+        }),
+      )
       .describe('The open deposits, in the order in which returns take them'),
   })
   .openapi('CrateBalance');

@@ -51,7 +51,11 @@ async function assertPackagingValid(context, { unit, tare, crateTypeId }) {
 /** A product deleted since its creation is restored archived, because a queued sale may refer to it. */
 async function getOrRestoreProduct(transaction, input) {
   if (!(await queries.findProductById(transaction, input.id))) {
-    await queries.insertProduct(transaction, { ...input, crateTypeId: null, archived: true });
+    await queries.insertProduct(transaction, {
+      ...input,
+      crateTypeId: null,
+      archived: true,
+    });
   }
   return getProduct(transaction, input.id);
 }

@@ -21,7 +21,12 @@ const REMOVABLE_CENTS = sql`(
   FROM trade_lines line
   WHERE line.order_id = record.id AND line.business_id = record.business_id AND NOT off_inventory)`;
 
-function selectOrders(orderKeys, ownerBusinessId, name, amountCents = sql`total_cents`) {
+function selectOrders(
+  orderKeys,
+  ownerBusinessId,
+  name,
+  amountCents = sql`total_cents`,
+) {
   return sql`
     SELECT record.id, ${name} AS counterparty_name, number AS order_number, NULL AS method, reason,
       ${amountCents} AS amount_cents, occurred_at

@@ -29,13 +29,19 @@ function applyCredit(order, amountCents) {
 /** A waiver uses up the value of the goods first, and then the deposit. */
 function calculateCreditableCents(order) {
   const uncreditedCents = order.totalCents - order.creditedCents;
-  const depositCents = Math.min(uncreditedCents, order.crateCount * order.crateCents);
+  const depositCents = Math.min(
+    uncreditedCents,
+    order.crateCount * order.crateCents,
+  );
   return { depositCents, goodsCents: uncreditedCents - depositCents };
 }
 
 /** Returns the `input`, `qty` and `amountCents` of a credit for `percent` of `line`. */
 function buildCredit(order, line, kind, percent) {
-  const remainingCents = Math.min(line.netCents - line.creditedCents, calculateCreditableCents(order).goodsCents);
+  const remainingCents = Math.min(
+    line.netCents - line.creditedCents,
+    calculateCreditableCents(order).goodsCents,
+  );
   if (kind === 'allowance') {
     const amountCents = Math.max(1, scaleValue(line.netCents, percent, 100));
     return {
@@ -131,7 +137,13 @@ export const operations = {
       let unassignedCount = status === 201 ? count : 0;
       while (unassignedCount > 0) {
         const sale = sales.find(({ crateCount }) => crateCount > 0);
-        applyCredit(sale, Math.min(sale.crateCents, calculateCreditableCents(sale).depositCents));
+        applyCredit(
+          sale,
+          Math.min(
+            sale.crateCents,
+            calculateCreditableCents(sale).depositCents,
+          ),
+        );
         sale.crateCount--;
         unassignedCount--;
       }
@@ -182,7 +194,10 @@ export async function assertMatchesModel(model) {
     );
     expect(balance ?? { count: 0, depositCents: 0 }).toMatchObject({
       count: sumBy(sales, sale => sale.crateCount),
-      depositCents: sumBy(sales, sale => calculateCreditableCents(sale).depositCents),
+      depositCents: sumBy(
+        sales,
+        sale => calculateCreditableCents(sale).depositCents,
+      ),
     });
   }
 }
