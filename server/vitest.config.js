@@ -1,8 +1,9 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    maxWorkers: 2,
+    maxWorkers: Math.min(availableParallelism(), 3),
     include: ['test/**/*.test.js'],
     globalSetup: 'test/support/global-setup.js',
     testTimeout: 30_000,

@@ -41,14 +41,18 @@ export function createPool({ DATABASE_URL, DATABASE_POOL_SIZE }, logger) {
   return pool;
 }
 
+function createQuery({ text, values }, { prepare = true } = {}) {
+  const name = prepare ? getStatementName(text) : undefined;
+  return { name, text, values, rowMode: 'array' };
+}
+
 function createQueryMethods(sendQuery) {
   /**
    * Runs an `sql` statement and returns its rows with camelCase keys. Pass `prepare: false` for a
    * statement with optional filters, so that PostgreSQL plans it for the actual values.
    */
-  async function queryRows({ text, values }, { prepare = true } = {}) {
-    const name = prepare ? getStatementName(text) : undefined;
-    const result = await sendQuery({ name, text, values, rowMode: 'array' });
+  async function queryRows(statement, options) {
+    const result = await sendQuery(createQuery(statement, options));
     const fieldNames = result.fields.map(field => getFieldName(field.name));
     return result.rows.map(columns => {
       const row = {};
@@ -67,12 +71,12 @@ function createQueryMethods(sendQuery) {
   return { queryRows, queryRow };
 }
 
-/** Sends `query` in one socket write with the others that are issued before the next tick. */
+/** Sends `query` in one socket write with the others that are issued in this turn of the event loop. */
 function sendBatchedQuery(client, query) {
   const { stream } = client.connection;
   if (!stream.writableCorked) {
     stream.cork();
-    process.nextTick(() => stream.uncork());
+    setImmediate(() => stream.uncork());
   }
   return client.query(query);
 }
@@ -80,21 +84,20 @@ function sendBatchedQuery(client, query) {
 async function runOnConnection(pool, beginStatement, callback) {
   const client = await pool.connect();
   let isOpen = true;
-  let lastEnqueuedWrite;
   let enqueuedWriteError;
+  // A branch of a rejected Promise.all may still be running; it must not write after ROLLBACK.
+  const sendQuery = query =>
+    isOpen && !enqueuedWriteError
+      ? sendBatchedQuery(client, query)
+      : Promise.reject(new Error('transaction has ended'));
   const transaction = {
-    // A branch of a rejected Promise.all may still be running; it must not write after ROLLBACK.
-    ...createQueryMethods(query =>
-      isOpen && !enqueuedWriteError
-        ? sendBatchedQuery(client, query)
-        : Promise.reject(new Error('transaction has ended')),
-    ),
+    ...createQueryMethods(sendQuery),
     /**
      * Runs a statement whose result is not needed, without waiting for it. Later statements see its
      * effect, and its failure fails the transaction.
      */
     enqueueWrite(statement) {
-      lastEnqueuedWrite = transaction.queryRows(statement).catch(error => {
+      sendQuery(createQuery(statement)).catch(error => {
         enqueuedWriteError ??= error;
       });
     },
@@ -106,12 +109,13 @@ async function runOnConnection(pool, beginStatement, callback) {
     transaction.enqueueWrite({ text: beginStatement });
     const result = await callback(transaction);
     isOpen = false;
-    await lastEnqueuedWrite;
+    // COMMIT travels with the last writes. One that pg could not serialise has failed by the next
+    // tick; one that PostgreSQL refuses turns COMMIT into ROLLBACK.
+    await new Promise(resolve => process.nextTick(resolve));
     if (enqueuedWriteError) {
       throw enqueuedWriteError;
     }
-    const { command } = await client.query('COMMIT');
-    // After a failed statement, PostgreSQL answers COMMIT with ROLLBACK instead of an error.
+    const { command } = await sendBatchedQuery(client, 'COMMIT');
     if (command !== 'COMMIT') {
       throw new Error('transaction was rolled back after a failed statement');
     }

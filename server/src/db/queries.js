@@ -40,3 +40,8 @@ export async function deleteIfUnreferenced(db, deleteStatement) {
     return false;
   }
 }
+
+/** Yields each of `ids` as a row. The subquery hides their count, so that the plan is cached. */
+export function selectIds(ids) {
+  return sql`unnest((SELECT ${[...new Set(ids)]}::uuid[]))`;
+}

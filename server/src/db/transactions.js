@@ -10,16 +10,9 @@ export function readSnapshot(context, callback) {
   return context.db.readSnapshot(db => callback({ ...context, db }));
 }
 
-function runWithBusinessLock(context, callback) {
-  return context.db.runTransaction(async db => {
-    const business = await lockBusiness({ db, businessId: context.businessId });
-    return callback({
-      ...context,
-      db,
-      business,
-      now: context.clock.getInstant(),
-    });
-  });
+async function createLockedContext(context, db) {
+  const business = await lockBusiness({ db, businessId: context.businessId });
+  return { ...context, db, business, now: context.clock.getInstant() };
 }
 
 /**
@@ -29,7 +22,8 @@ function runWithBusinessLock(context, callback) {
  * devices refetch, so a read uses `readSnapshot` instead.
  */
 export function runBusinessTransaction(context, callback) {
-  return runWithBusinessLock(context, async transaction => {
+  return context.db.runTransaction(async db => {
+    const transaction = await createLockedContext(context, db);
     await assertWriteAllowed(transaction);
     markBusinessChanged(transaction);
     return callback(transaction);
@@ -95,8 +89,10 @@ export function createIdempotently(
   context,
   { operation, content, create, load },
 ) {
-  return runWithBusinessLock(context, async transaction => {
-    if (await isRepeatedRequest(transaction, operation, content)) {
+  return context.db.runTransaction(async db => {
+    // The connection runs these in order, so the id is claimed under the lock.
+    const [transaction, isRepeat] = await Promise.all([createLockedContext(context, db), isRepeatedRequest({ ...context, db }, operation, content)]);
+    if (isRepeat) {
       return load(transaction, content.id);
     }
     await assertWriteAllowed(transaction);

@@ -71,6 +71,20 @@ test('reports a failed enqueued write instead of the statement behind it', async
   await expect(result).rejects.toThrow('division by zero');
 });
 
+test('commits nothing when an enqueued write cannot be serialised', async () => {
+  const db = connectDatabase();
+  const phone = generatePhone();
+
+  await db
+    .runTransaction(async transaction => {
+      await insertUser(transaction, phone);
+      transaction.enqueueWrite(sql`SELECT ${{ value: 1n }}::json`);
+    })
+    .catch(() => {});
+
+  expect(await db.queryRows(sql`SELECT FROM users WHERE phone = ${phone}`)).toEqual([]);
+});
+
 test('refuses a statement after its transaction has ended', async () => {
   const endedTransaction = await connectDatabase().runTransaction(
     transaction => transaction,

@@ -1,5 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
-import { deleteIfUnreferenced } from '../../db/queries.js';
+import { deleteIfUnreferenced, selectIds } from '../../db/queries.js';
 import { createSearchKey } from '../../search-key.js';
 
 const SELECT_PRODUCTS_WITH_STOCK = sql`
@@ -41,7 +41,7 @@ export function listProducts({ db, businessId }, { limit, cursor }) {
 /** Reads each product by key: a generic plan for `id = ANY` may scan the whole catalogue. */
 export function listProductsByIds({ db, businessId }, ids) {
   return db.queryRows(sql`
-    SELECT product.* FROM unnest(${ids}::uuid[]) AS listed_id, LATERAL (
+    SELECT product.* FROM ${selectIds(ids)} AS listed_id, LATERAL (
       SELECT id, name, unit, off_inventory FROM products
       WHERE business_id = ${businessId} AND id = listed_id LIMIT 1
     ) product`);

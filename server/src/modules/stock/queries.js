@@ -1,9 +1,10 @@
 import sql from 'sql-template-tag';
+import { selectIds } from '../../db/queries.js';
 
 /** Reads `table` once for each product: a generic plan for `= ANY` may scan all the business's rows. */
 function selectProductRows(table, productIds, condition) {
   return sql`
-    unnest(${[...new Set(productIds)]}::uuid[]) AS listed_id, LATERAL (
+    ${selectIds(productIds)} AS listed_id, LATERAL (
       SELECT * FROM ${table} WHERE product_id = listed_id AND ${condition} OFFSET 0
     ) product_row`;
 }
