@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const ES_MODULE_PACKAGES = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
@@ -32,6 +34,8 @@ module.exports = {
   projects: ['ios', 'android'].map(createProject),
   globalSetup: '<rootDir>/test/globalSetup.js',
   globalTeardown: '<rootDir>/test/globalTeardown.js',
-  maxWorkers: 2,
+  maxWorkers: Math.min(availableParallelism(), 4),
+  // Every test file loads the whole app, and a worker keeps part of each copy.
+  workerIdleMemoryLimit: '1500MB',
   testTimeout: 90_000,
 };

@@ -38,6 +38,8 @@ for (const platform of ['android', 'ios']) {
       '-O',
       '-w',
       '-emit-binary',
+      // As in a release build, debug information goes to a source map instead of the bytecode.
+      '-output-source-map',
       '-out',
       `${outputPath}.hbc`,
       `${outputPath}.js`,
