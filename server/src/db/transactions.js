@@ -91,7 +91,10 @@ export function createIdempotently(
 ) {
   return context.db.runTransaction(async db => {
     // The connection runs these in order, so the id is claimed under the lock.
-    const [transaction, isRepeat] = await Promise.all([createLockedContext(context, db), isRepeatedRequest({ ...context, db }, operation, content)]);
+    const [transaction, isRepeat] = await Promise.all([
+      createLockedContext(context, db),
+      isRepeatedRequest({ ...context, db }, operation, content),
+    ]);
     if (isRepeat) {
       return load(transaction, content.id);
     }

@@ -82,7 +82,9 @@ test('commits nothing when an enqueued write cannot be serialised', async () => 
     })
     .catch(() => {});
 
-  expect(await db.queryRows(sql`SELECT FROM users WHERE phone = ${phone}`)).toEqual([]);
+  expect(
+    await db.queryRows(sql`SELECT FROM users WHERE phone = ${phone}`),
+  ).toEqual([]);
 });
 
 test('refuses a statement after its transaction has ended', async () => {
