@@ -5,6 +5,7 @@ import {
   isSharedOrder,
 } from '@dawnstall/domain/orders';
 import { omit } from 'es-toolkit';
+import { createRecordMetadata } from '../../business-time.js';
 import { createIdempotently } from '../../db/transactions.js';
 import { getCounterparty } from '../counterparties/service.js';
 import { resolvePaymentAccount } from '../ledger/accounts.js';
@@ -41,13 +42,16 @@ function assertOrderReplaceable(transaction, order, { direction }) {
  */
 async function transferPayments(transaction, order, counterpartyId) {
   await getCounterparty(transaction, counterpartyId);
+  const { businessDate: today } = createRecordMetadata(transaction);
   const payments = [];
   for (const payment of order.payments) {
     const { source, side, method, amountCents, allocatedCents } = payment;
     if (source === 'manual' && allocatedCents === amountCents) {
       await reversePayment(transaction, payment.id, null);
+      // Today's money stays in its taker's takings. An earlier date's offsets the caller's reversal.
+      const userId = payment.businessDate === today ? payment.createdBy : transaction.userId;
       const newPayment = await storePayment(
-        transaction,
+        { ...transaction, userId },
         { id: randomUUID(), counterpartyId, side, method, amountCents },
         await resolvePaymentAccount(transaction, payment),
       );
