@@ -107,6 +107,19 @@ async function mirrorSalePayments(sellerTransaction, sale) {
   }
 }
 
+/** Mirrors the prepayments that corrections released from the unconfirmed predecessors of `sale`. */
+async function mirrorReleasedPayments(sellerTransaction, sale) {
+  const original = sale.replacesOrderId && (await getVerifiedOrder(sellerTransaction, sale.replacesOrderId));
+  if (original?.counterpartyId === sale.counterpartyId && !original.confirmedAt && !original.isAltered) {
+    for (const payment of original.payments) {
+      if (payment.status === 'succeeded') {
+        await mirrorPayment(sellerTransaction, payment, []);
+      }
+    }
+    await mirrorReleasedPayments(sellerTransaction, original);
+  }
+}
+
 async function postConfirmation(
   transaction,
   sellerTransaction,
@@ -156,6 +169,7 @@ async function postConfirmation(
     );
   }
   await mirrorSalePayments(seller, sale);
+  await mirrorReleasedPayments(seller, sale);
   if (correctedPurchase) {
     await removePendingStock(recipient, correctedPurchase.id);
   }
