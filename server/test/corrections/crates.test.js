@@ -12,7 +12,7 @@ import {
   cancelOrder,
   getBalanceCents,
 } from '../support/trades.js';
-import { test } from './fixtures.js';
+import { buildCashPayments, test } from './fixtures.js';
 
 test('credits returned crates at the rates charged, oldest first', async ({
   business,
@@ -147,4 +147,12 @@ test('archives a crate type that an order uses', async ({
   expect((await business.get('/crate-types')).body.items).toMatchObject([
     { archived: true },
   ]);
+});
+
+test("leaves the deposit out of Home's collected amount after a return of goods", async ({ business, crateType, issueOrder }) => {
+  const order = await issueOrder({ deposits: [buildDeposit(crateType, 2)], payments: buildCashPayments(14000) });
+
+  await createCredit(business, order, { qty: '5' });
+
+  expect((await business.get('/reports/summary')).body.days.at(-1)).toMatchObject({ saleCents: 5000, salePaidCents: 5000 });
 });

@@ -11,7 +11,7 @@ export function listDayTotals({ db, businessId }, { startDate, endDate }) {
         SELECT coalesce(sum(total_cents - deposit_cents), 0) FROM credit_notes
         WHERE direction = ${direction} AND ${isOnDay}
       ))::bigint AS net_cents,
-      coalesce(sum(least(paid_cents, total_cents - deposit_cents)), 0)::bigint AS paid_cents,
+      coalesce(sum(least(paid_cents, goods_cents)), 0)::bigint AS paid_cents,
       coalesce(sum(total_cents - paid_cents - credited_cents), 0)::bigint AS due_cents
     FROM day_order WHERE direction = ${direction}`;
   return db.queryRows(sql`
@@ -20,8 +20,12 @@ export function listDayTotals({ db, businessId }, { startDate, endDate }) {
     CROSS JOIN LATERAL (SELECT ${startDate}::date + day_offset AS business_date) day
     CROSS JOIN LATERAL (
       WITH day_order AS (
-        SELECT direction, total_cents, deposit_cents, paid_cents, credited_cents
-        FROM trade_orders WHERE ${isOnDay} AND status <> 'cancelled'
+        SELECT direction, total_cents, deposit_cents, paid_cents, credited_cents,
+          total_cents - deposit_cents - (
+            SELECT coalesce(sum(note.total_cents - note.deposit_cents), 0) FROM credit_notes note
+            WHERE credited_cents > 0 AND order_id = trade_order.id AND note.business_id = ${businessId}
+          ) AS goods_cents
+        FROM trade_orders trade_order WHERE ${isOnDay} AND status <> 'cancelled'
       )
       SELECT * FROM
         (${selectTradeTotals('sale')}) sales (sale_count, sale_cents, sale_paid_cents, sale_due_cents),
