@@ -30,25 +30,32 @@ export function decreaseOutstandingCount(
     WHERE order_id = ${orderId} AND business_id = ${businessId} AND id = ${id}`);
 }
 
-function buildOpenDepositSource(businessId, { direction, counterpartyId }) {
+/**
+ * Selects the deposits that have crates out. `deposit_cents` is the credit for returning them all,
+ * which a waiver lowers: credits never exceed the order's total.
+ */
+export function selectOpenDeposits(businessId, { direction, counterpartyId }) {
   return sql`
-    trade_deposits, LATERAL (
+    SELECT *, greatest(0, outstanding_count * unit_price_cents
+      - greatest(0, sum(outstanding_count * unit_price_cents) OVER order_deposits - uncredited_cents)
+    ) AS deposit_cents
+    FROM trade_deposits, LATERAL (
       SELECT occurred_at, sequence_number, total_cents - credited_cents AS uncredited_cents
       FROM trade_orders WHERE business_id = ${businessId} AND id = order_id LIMIT 1
     ) trade_order
     WHERE business_id = ${businessId} AND direction = ${direction} AND outstanding_count > 0
-      ${counterpartyId ? sql`AND counterparty_id = ${counterpartyId}` : empty}`;
+      ${counterpartyId ? sql`AND counterparty_id = ${counterpartyId}` : empty}
+    WINDOW order_deposits AS (PARTITION BY counterparty_id, crate_type_id, order_id ORDER BY line_index)`;
 }
 
 /** Lists one counterparty's deposits for a crate type that have crates out, oldest first. */
 export function listOpenDeposits({ db, businessId }, filter) {
   return db.queryRows(sql`
-    SELECT order_id, outstanding_count FROM ${buildOpenDepositSource(businessId, filter)}
-      AND crate_type_id = ${filter.crateTypeId}
+    SELECT order_id, outstanding_count FROM (${selectOpenDeposits(businessId, filter)}) deposit
+    WHERE crate_type_id = ${filter.crateTypeId}
     ${RETURN_ORDER}`);
 }
 
-/** An order's deposits are worth at most its uncredited total, which a waiver lowers. */
 export function listCrateBalanceRows(
   { db, businessId },
   { limit, cursor, ...filter },
@@ -62,14 +69,8 @@ export function listCrateBalanceRows(
        WHERE business_id = ${businessId} AND id = counterparty_id) AS counterparty,
       (SELECT name FROM crate_types WHERE business_id = ${businessId} AND id = crate_type_id)
         AS crate_type_name
-    FROM (
-      SELECT *, greatest(0, outstanding_count * unit_price_cents
-        - greatest(0, sum(outstanding_count * unit_price_cents) OVER order_deposits - uncredited_cents)
-      ) AS deposit_cents
-      FROM ${buildOpenDepositSource(businessId, filter)}
-        ${cursor ? sql`AND (counterparty_id, crate_type_id) > (${join(cursor)})` : empty}
-      WINDOW order_deposits AS (PARTITION BY counterparty_id, crate_type_id, order_id ORDER BY line_index)
-    ) deposit
+    FROM (${selectOpenDeposits(businessId, filter)}) deposit
+    ${cursor ? sql`WHERE (counterparty_id, crate_type_id) > (${join(cursor)})` : empty}
     GROUP BY counterparty_id, crate_type_id
     ORDER BY counterparty_id, crate_type_id LIMIT ${limit + 1}`);
 }

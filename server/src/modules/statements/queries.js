@@ -1,16 +1,18 @@
 // A linked buyer reads these rows too, so they hold no cost, lot, account, member or note.
+import { DIRECTIONS_BY_SIDE } from '@dawnstall/domain/payments';
 import sql, { join } from 'sql-template-tag';
 import { selectEntriesWithOrders } from '../counterparty-history/queries.js';
+import { selectOpenDeposits } from '../crates/deposit-queries.js';
 
 /** Selects the crates that the outer query's `entry` lent or took back. */
 function selectCrateMovements(businessId) {
   return sql`
-    SELECT line_index, crate_type_id, crate_type_name, sign * count AS count,
+    SELECT order_id, line_index, crate_type_id, crate_type_name, sign * count AS count,
       sign * line_cents AS deposit_cents
     FROM trade_deposits, (VALUES ('order', 1), ('order_cancellation', -1)) movement (kind, sign)
     WHERE movement.kind = entry.kind AND business_id = ${businessId} AND order_id = entry.source_id
     UNION ALL
-    SELECT line.line_index, crate_type_id, crate_type_name, -line.count, -line.amount_cents
+    SELECT note.order_id, line.line_index, crate_type_id, crate_type_name, -line.count, -line.amount_cents
     FROM credit_notes note
     JOIN credit_note_lines line ON line.credit_note_id = note.id AND line.business_id = ${businessId}
     JOIN trade_deposits deposit ON deposit.order_id = note.order_id
@@ -56,17 +58,16 @@ export function listClosingCrates(
     SELECT (SELECT name FROM crate_types WHERE business_id = ${businessId} AND id = crate_type_id),
       sum(count) AS count, sum(deposit_cents)::bigint AS deposit_cents
     FROM (
-      SELECT crate_type_id, outstanding_count AS count,
-        outstanding_count * unit_price_cents AS deposit_cents
-      FROM trade_deposits
-      WHERE business_id = ${businessId} AND counterparty_id = ${counterpartyId}
-        AND direction = ${side === 'receivable' ? 'sale' : 'purchase'} AND outstanding_count > 0
+      SELECT order_id, crate_type_id, outstanding_count AS count, deposit_cents
+      FROM (${selectOpenDeposits(businessId, { counterpartyId, direction: DIRECTIONS_BY_SIDE[side] })}) deposit
       UNION ALL
-      SELECT crate_type_id, -count, -deposit_cents
+      SELECT order_id, crate_type_id, -count, -deposit_cents
       FROM counterparty_entries entry, LATERAL (${selectCrateMovements(businessId)} OFFSET 0) movement
       WHERE business_id = ${businessId} AND counterparty_id = ${counterpartyId} AND side = ${side}
         AND business_date > ${endDate}
     ) crate
+    WHERE (SELECT business_date FROM trade_orders WHERE business_id = ${businessId} AND id = order_id)
+      <= ${endDate}
     GROUP BY crate_type_id HAVING sum(count) <> 0 ORDER BY name`);
 }
 
