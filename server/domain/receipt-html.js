@@ -1,9 +1,9 @@
-// The HTML of a receipt model, for both the PDF and the public page.
+// The HTML of a receipt model, for the PDF and the public page, and the parts that a statement shares.
 import { html, trustMarkup } from './html.js';
 import { RECEIPT_STYLESHEET } from './receipt-stylesheet.js';
 
 const AWNING_STRIPES = 'h20v7a10 7 0 0 1-20 0zm40 0'.repeat(11);
-const AWNING = html`<svg viewBox="0 0 420 14" aria-hidden="true">
+export const AWNING = html`<svg viewBox="0 0 420 14" aria-hidden="true">
   <path fill="#233E55" d="M0 0${AWNING_STRIPES}" />
   <path fill="#9DB7CC" d="M20 0${AWNING_STRIPES}" />
 </svg>`;
@@ -11,7 +11,7 @@ const AWNING = html`<svg viewBox="0 0 420 14" aria-hidden="true">
 // A content security policy allows the stylesheet by its hash, so no whitespace may surround it.
 const STYLE_ELEMENT = trustMarkup(`<style>${RECEIPT_STYLESHEET}</style>`);
 
-function renderRows(className, rows) {
+export function renderRows(className, rows) {
   return html`<dl class="${className}">
     ${rows.map(
       ({ label, note, value }) =>
@@ -21,6 +21,18 @@ function renderRows(className, rows) {
         </div>`,
     )}
   </dl>`;
+}
+
+/** Each item of `bodies` holds the rows of one `tbody`. */
+export function renderTable(className, headings, bodies) {
+  return html`<table class="${className}">
+    <thead>
+      <tr>
+        ${headings.map(heading => html`<th>${heading}</th>`)}
+      </tr>
+    </thead>
+    ${bodies.map(rows => html`<tbody>${rows}</tbody>`)}
+  </table>`;
 }
 
 function renderCell([text, ...secondaryTexts]) {
@@ -51,16 +63,7 @@ function renderLines({ lines, labels }) {
     labels.unitPrice,
     labels.amount,
   ];
-  return html`<table>
-    <thead>
-      <tr>
-        ${headings.map(heading => html`<th>${heading}</th>`)}
-      </tr>
-    </thead>
-    <tbody>
-      ${lines.map(renderLine)}
-    </tbody>
-  </table>`;
+  return renderTable('lines', headings, [lines.map(renderLine)]);
 }
 
 function renderTotals({ labels, ...receipt }) {

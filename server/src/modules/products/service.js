@@ -7,6 +7,7 @@ import {
 } from '../../db/transactions.js';
 import { requireRecord } from '../../errors.js';
 import { createPage } from '../../http/pagination.js';
+import { getCrateType } from '../crates/service.js';
 import * as queries from './queries.js';
 
 function redactProduct(context, product) {
@@ -40,11 +41,7 @@ async function assertPackagingValid(context, { unit, tare, crateTypeId }) {
     parseTypedQty(tare, unit);
   }
   if (crateTypeId) {
-    requireRecord(
-      await queries.findCrateType(context, crateTypeId),
-      'crateType',
-      crateTypeId,
-    );
+    await getCrateType(context, crateTypeId);
   }
 }
 

@@ -1,5 +1,6 @@
 import { keyBy } from 'es-toolkit';
 import { readSnapshot } from '../../db/transactions.js';
+import { listMembersByUserIds } from '../audit/queries.js';
 import { getCounterparty } from '../counterparties/service.js';
 import { findLink } from '../links/counterparty-queries.js';
 import {
@@ -8,7 +9,7 @@ import {
   listPaymentReservations,
   listRefunds,
 } from '../payments/service.js';
-import { findMember, listOrderLabels } from './queries.js';
+import { listOrderLabels } from './queries.js';
 
 async function listOrderAllocations(context, { id, status }) {
   const listAllocations =
@@ -30,11 +31,11 @@ async function listOrderAllocations(context, { id, status }) {
 export function getPaymentDetail(context, id) {
   return readSnapshot(context, async snapshot => {
     const payment = await getPayment(snapshot, id);
-    const [counterparty, link, member, allocations, refunds] =
+    const [counterparty, link, [member], allocations, refunds] =
       await Promise.all([
         getCounterparty(snapshot, payment.counterpartyId),
         findLink(snapshot, payment.counterpartyId),
-        findMember(snapshot, payment.createdBy),
+        listMembersByUserIds(snapshot, [payment.createdBy]),
         listOrderAllocations(snapshot, payment),
         listRefunds(snapshot, id),
       ]);

@@ -25,10 +25,3 @@ export function listOrderLabels({ db, businessId }, ids) {
     SELECT id AS order_id, number AS order_number, business_date FROM trade_orders
     WHERE business_id = ${businessId} AND id = ANY(${ids})`);
 }
-
-/** Finds the user's newest membership, removed or not. */
-export function findMember({ db, businessId }, userId) {
-  return db.queryRow(sql`
-    SELECT name, permission FROM members
-    WHERE business_id = ${businessId} AND user_id = ${userId} ORDER BY created_at DESC LIMIT 1`);
-}

@@ -5,7 +5,7 @@ import {
   assertOrderAcceptsPayment,
   calculatePayableCents,
 } from '@dawnstall/domain/orders';
-import { DIRECTIONS_BY_SIDE, LEDGER_SIDES } from '@dawnstall/domain/payments';
+import { LEDGER_SIDES } from '@dawnstall/domain/payments';
 import { uniqBy } from 'es-toolkit';
 import {
   findOpeningBalance,
@@ -14,8 +14,8 @@ import {
   listOrderPayments,
   updatePaymentOpeningCents,
 } from '../payments/service.js';
+import { listOpenOrders } from './open-item-queries.js';
 import { getVerifiedOrder, reviseOrder } from './order-revisions.js';
-import { listOpenOrders } from './queries.js';
 
 function assertOrderMatchesPayment(order, { counterpartyId, side }) {
   if (
@@ -38,11 +38,7 @@ function assertOrderMatchesPayment(order, { counterpartyId, side }) {
 export async function planAllocations(transaction, payment, requests) {
   const orderRequests =
     requests ??
-    (await listOpenOrders(
-      transaction,
-      payment.counterpartyId,
-      DIRECTIONS_BY_SIDE[payment.side],
-    ));
+    (await listOpenOrders(transaction, payment));
   const plan = [];
   let unallocatedCents = payment.amountCents - (payment.allocatedCents ?? 0);
   for (const request of uniqBy(orderRequests, ({ orderId }) => orderId)) {

@@ -15,6 +15,13 @@ export function selectOpenOrders(businessId, { counterpartyId, side }) {
       AND direction = ${DIRECTIONS_BY_SIDE[side]} AND status <> 'paid' AND status <> 'cancelled'`;
 }
 
+/** Lists the party's orders that have an amount due, oldest first. */
+export function listOpenOrders({ db, businessId }, party) {
+  return db.queryRows(sql`
+    SELECT id AS order_id FROM (${selectOpenOrders(businessId, party)}) open_order
+    ORDER BY business_date, occurred_at, sequence_number`);
+}
+
 export function selectOpenOpeningBalance(businessId, { counterpartyId, side }) {
   return sql`
     SELECT * FROM (${selectOpeningBalances(businessId)}) opening

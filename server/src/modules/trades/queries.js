@@ -9,15 +9,6 @@ export function findOrderParty({ db, businessId }, id) {
     WHERE business_id = ${businessId} AND id = ${id}`);
 }
 
-/** Lists the counterparty's orders that have an amount due, oldest first. */
-export function listOpenOrders({ db, businessId }, counterpartyId, direction) {
-  return db.queryRows(sql`
-    SELECT id AS order_id FROM trade_orders
-    WHERE counterparty_id = ${counterpartyId} AND business_id = ${businessId}
-      AND direction = ${direction} AND status <> 'paid' AND status <> 'cancelled'
-    ORDER BY business_date, occurred_at, sequence_number`);
-}
-
 /** Finds this business's purchase that the seller's `sale` corrects, directly or through others. */
 export function findCorrectedPurchase(
   { db, businessId },

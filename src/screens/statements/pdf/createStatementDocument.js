@@ -1,5 +1,5 @@
 import { html, trustMarkup } from '@dawnstall/domain/html';
-import { renderDocument } from '@dawnstall/domain/receipt-html';
+import { AWNING, renderDocument, renderRows, renderTable } from '@dawnstall/domain/receipt-html';
 import i18next, { t } from 'i18next';
 import { fetchAllStatementEntries } from '../../../api/statements';
 import { formatDate } from '../../../utils/formatDates';
@@ -24,20 +24,7 @@ import { STATEMENT_STYLESHEET } from './stylesheet';
 
 // About 150 pages. A longer statement has subtotals instead.
 const MAX_ITEMISED_ENTRY_COUNT = 2000;
-const AWNING_STRIPE_COUNT = 21;
 const UNSAFE_FILE_NAME_CHARACTERS = /[^\w\u4e00-\u9fff]+/g;
-
-function renderAmounts(rows, className) {
-  return html`<dl class="amounts ${className}">
-    ${rows.map(
-      ({ label, value }) =>
-        html`<div>
-          <dt>${label}</dt>
-          <dd>${value}</dd>
-        </div>`,
-    )}
-  </dl>`;
-}
 
 function renderSummary(statement, texts) {
   return html`<section class="summary">
@@ -51,13 +38,13 @@ function renderSummary(statement, texts) {
       ${
         statement.crates.length > 0 && [
           html`<h3>${t('statements.cratesOut')}</h3>`,
-          renderAmounts(listCrateRows(statement)),
+          renderRows('amounts', listCrateRows(statement)),
         ]
       }
     </div>
     <div>
-      ${renderAmounts(listTotalRows(statement))}
-      ${renderAmounts([{ label: t('statements.closingBalance'), value: texts.closingBalance }], 'balance')}
+      ${renderRows('amounts', listTotalRows(statement))}
+      ${renderRows('amounts balance', [{ label: t('statements.closingBalance'), value: texts.closingBalance }])}
     </div>
   </section>`;
 }
@@ -66,22 +53,6 @@ function renderRow(cells, className) {
   return html`<tr class="${className}">
     ${cells.map(cell => html`<td>${cell}</td>`)}
   </tr>`;
-}
-
-function renderTable(className, headings, bodies) {
-  return html`<table class="${className}">
-    <thead>
-      <tr>
-        ${headings.map(heading => html`<th>${heading}</th>`)}
-      </tr>
-    </thead>
-    ${bodies.map(
-      rows =>
-        html`<tbody>
-          ${rows}
-        </tbody>`,
-    )}
-  </table>`;
 }
 
 function renderEntryRows(entry, dateFormatName) {
@@ -133,9 +104,7 @@ function renderSubtotals(statement) {
 function renderStatement(statement, texts, table) {
   return html`${trustMarkup(`<style>${STATEMENT_STYLESHEET}</style>`)}
     <article>
-      <div class="awning">
-        ${trustMarkup('<i></i>'.repeat(AWNING_STRIPE_COUNT))}
-      </div>
+      ${AWNING}
       <div class="content">
         <header>
           <div>

@@ -2,9 +2,6 @@ import { colors, tones } from '../../../theme';
 
 /** Extends the receipt's stylesheet. No text depends on a background colour. */
 export const STATEMENT_STYLESHEET = `
-.awning { display: flex; }
-.awning i { flex: 1; height: 1.4rem; border-radius: 0 0 50% 50%; background: ${colors.primary}; }
-.awning i:nth-child(even) { background: ${colors.chartMuted}; }
 h2, h3 { color: ${colors.primary}; }
 h2 { font-size: 1.35rem; line-height: 1.3; }
 h3 { font-size: 1rem; }
