@@ -31,7 +31,12 @@ export function renderTable(className, headings, bodies) {
         ${headings.map(heading => html`<th>${heading}</th>`)}
       </tr>
     </thead>
-    ${bodies.map(rows => html`<tbody>${rows}</tbody>`)}
+    ${bodies.map(
+      rows =>
+        html`<tbody>
+          ${rows}
+        </tbody>`,
+    )}
   </table>`;
 }
 

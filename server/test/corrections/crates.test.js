@@ -149,10 +149,19 @@ test('archives a crate type that an order uses', async ({
   ]);
 });
 
-test("leaves the deposit out of Home's collected amount after a return of goods", async ({ business, crateType, issueOrder }) => {
-  const order = await issueOrder({ deposits: [buildDeposit(crateType, 2)], payments: buildCashPayments(14000) });
+test("leaves the deposit out of Home's collected amount after a return of goods", async ({
+  business,
+  crateType,
+  issueOrder,
+}) => {
+  const order = await issueOrder({
+    deposits: [buildDeposit(crateType, 2)],
+    payments: buildCashPayments(14000),
+  });
 
   await createCredit(business, order, { qty: '5' });
 
-  expect((await business.get('/reports/summary')).body.days.at(-1)).toMatchObject({ saleCents: 5000, salePaidCents: 5000 });
+  expect(
+    (await business.get('/reports/summary')).body.days.at(-1),
+  ).toMatchObject({ saleCents: 5000, salePaidCents: 5000 });
 });

@@ -231,11 +231,19 @@ test('reverses the mirrored payment of a sale that is corrected to another custo
 test('mirrors a payment that a correction released before the confirmation', async () => {
   const pair = await createTradingPair();
   const sale = await sendSale(pair, {
-    payments: [...buildCashPayments(6000), { amountCents: 4000, method: 'wechat' }],
+    payments: [
+      ...buildCashPayments(6000),
+      { amountCents: 4000, method: 'wechat' },
+    ],
   });
-  const replacement = await createReplacement(pair.seller, sale, { line: { qty: '5' } });
+  const replacement = await createReplacement(pair.seller, sale, {
+    line: { qty: '5' },
+  });
 
-  const order = await confirmSale(pair, await createReplacement(pair.seller, replacement));
+  const order = await confirmSale(
+    pair,
+    await createReplacement(pair.seller, replacement),
+  );
 
   expect(await getPairBalances({ ...pair, order })).toEqual([-5000, 5000]);
 });

@@ -32,7 +32,10 @@ export const operations = Object.entries(openApi.paths).flatMap(
 const FIELD_FACTORIES = [
   [/^productId$/, async member => (await createStockedProduct(member)).id],
   [/^counterpartyId$/, async member => (await createCounterparty(member)).id],
-  [/^crateTypeId$/, async member => (await createCrateType(member)).id],
+  [
+    /^crateTypeId$/,
+    async member => (await createCrateType(member.owner ?? member)).id,
+  ],
   [/^orderId$/, async member => (await createSale(member)).id],
   [/^slot$/, () => '22:00-24:00'],
   [/Url$/, async member => (await createUpload(member)).url],

@@ -40,7 +40,8 @@ async function createMembers() {
   return {
     owner,
     manager: await createTestMember(owner, 'manager'),
-    clerk: await createTestMember(owner, 'clerk'),
+    // `owner` creates the records that a clerk may refer to but not create.
+    clerk: { ...(await createTestMember(owner, 'clerk')), owner },
   };
 }
 

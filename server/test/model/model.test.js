@@ -7,7 +7,10 @@ import * as dayCloses from './operations/day-closes.js';
 import * as finance from './operations/finance.js';
 import * as stock from './operations/stock.js';
 import * as trades from './operations/trades.js';
-import { assertRandomSequences, PROPERTY_TIMEOUT_MS } from './random-sequences.js';
+import {
+  assertRandomSequences,
+  PROPERTY_TIMEOUT_MS,
+} from './random-sequences.js';
 
 /**
  * A group exports `assertMatchesModel(model)` and `operations`, each of which sends a request and
@@ -23,7 +26,8 @@ test(
       operations: Object.assign({}, ...GROUPS.map(group => group.operations)),
       maxStepCount: 80,
       createState: createBusinessModel,
-      assertAfterStep: model => Promise.all(GROUPS.map(group => group.assertMatchesModel(model))),
+      assertAfterStep: model =>
+        Promise.all(GROUPS.map(group => group.assertMatchesModel(model))),
       assertAfterSequence: model => assertLedgerInvariants(model.business),
     }),
 );

@@ -7,7 +7,10 @@ const RUN_TIMEOUT_MS = 30_000;
 
 export const PROPERTY_TIMEOUT_MS = RUN_COUNT * RUN_TIMEOUT_MS;
 
-async function runSteps(steps, { operations, createState, assertAfterStep, assertAfterSequence }) {
+async function runSteps(
+  steps,
+  { operations, createState, assertAfterStep, assertAfterSequence },
+) {
   const state = await createState();
   const { clock } = state.business.app;
   for (const [index, [name, parameters]] of steps.entries()) {
@@ -31,14 +34,19 @@ async function runSteps(steps, { operations, createState, assertAfterStep, asser
  */
 export function assertRandomSequences(property) {
   const stepArbitrary = fc.oneof(
-    ...Object.entries(property.operations).map(([name, { parameters, weight = 1 }]) => ({
-      weight,
-      arbitrary: fc.tuple(fc.constant(name), fc.record(parameters)),
-    })),
+    ...Object.entries(property.operations).map(
+      ([name, { parameters, weight = 1 }]) => ({
+        weight,
+        arbitrary: fc.tuple(fc.constant(name), fc.record(parameters)),
+      }),
+    ),
   );
   return fc.assert(
     fc.asyncProperty(
-      fc.array(stepArbitrary, { maxLength: property.maxStepCount, size: 'max' }),
+      fc.array(stepArbitrary, {
+        maxLength: property.maxStepCount,
+        size: 'max',
+      }),
       steps => runSteps(steps, property),
     ),
     // Shrinking would replay hundreds of sequences, and time out before it reported one.

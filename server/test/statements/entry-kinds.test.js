@@ -118,15 +118,25 @@ test.each([
 test.each([
   ['2027-01-08', [{ count: 5, depositCents: 10000 }]],
   ['2027-01-09', [{ count: 7, depositCents: 13500 }]],
-])('values the crates out on %s without a waived deposit', async (endDate, expectedCrates) => {
-  const account = await createCrateAccount();
-  const sale = await createDatedSale(account, { qty: '1', deposits: [buildDeposit(account.crateType, 2)] });
-  await createRepayment(account.business, account.counterparty, { itemIds: [sale.id], amountCents: 3500, waiverCents: 1500 });
+])(
+  'values the crates out on %s without a waived deposit',
+  async (endDate, expectedCrates) => {
+    const account = await createCrateAccount();
+    const sale = await createDatedSale(account, {
+      qty: '1',
+      deposits: [buildDeposit(account.crateType, 2)],
+    });
+    await createRepayment(account.business, account.counterparty, {
+      itemIds: [sale.id],
+      amountCents: 3500,
+      waiverCents: 1500,
+    });
 
-  const { summary } = await getStatement(account, { endDate });
+    const { summary } = await getStatement(account, { endDate });
 
-  expect(summary.crates).toMatchObject(expectedCrates);
-});
+    expect(summary.crates).toMatchObject(expectedCrates);
+  },
+);
 
 test('keeps a past period unchanged when its order is cancelled later', async () => {
   const account = await createCrateAccount();

@@ -1,10 +1,10 @@
 import { isEqual, keyBy, pick } from 'es-toolkit';
 import { readSnapshot } from '../../db/transactions.js';
 import { createPage } from '../../http/pagination.js';
+import { listMembersByUserIds } from '../businesses/queries.js';
 import { listRecordRevisions } from '../hash-chain/queries.js';
 import { readSignedPayload } from '../hash-chain/signed-payload.js';
 import { getOrderWithLines } from '../orders/service.js';
-import { listMembersByUserIds } from './queries.js';
 
 /** Lists the payments that differ between two states, which tells what any action did to them. */
 function listChangedPayments(record, previousRecord) {

@@ -11,11 +11,3 @@ export function listOrderKeys({ db, businessId }, { startId, limit }) {
     FROM trade_orders trade_order
     WHERE business_id = ${businessId} AND id >= ${startId} ORDER BY id LIMIT ${limit}`);
 }
-
-/** Returns each user's newest membership, which may be a removed one. */
-export function listMembersByUserIds({ db, businessId }, userIds) {
-  return db.queryRows(sql`
-    SELECT DISTINCT ON (user_id) user_id, name, permission FROM members
-    WHERE business_id = ${businessId} AND user_id = ANY (${userIds}::uuid[])
-    ORDER BY user_id, created_at DESC`);
-}

@@ -42,3 +42,11 @@ export async function closeBusiness({ db, businessId, now }) {
     UPDATE businesses SET closed_at = ${now}, address = NULL, contact_phone = NULL
     WHERE id = ${businessId}`);
 }
+
+/** Returns each user's newest membership, which may be a removed one. */
+export function listMembersByUserIds({ db, businessId }, userIds) {
+  return db.queryRows(sql`
+    SELECT DISTINCT ON (user_id) user_id, name, permission FROM members
+    WHERE business_id = ${businessId} AND user_id = ANY (${userIds}::uuid[])
+    ORDER BY user_id, created_at DESC`);
+}

@@ -49,7 +49,8 @@ async function transferPayments(transaction, order, counterpartyId) {
     if (source === 'manual' && allocatedCents === amountCents) {
       await reversePayment(transaction, payment.id, null);
       // Today's money stays in its taker's takings. An earlier date's offsets the caller's reversal.
-      const userId = payment.businessDate === today ? payment.createdBy : transaction.userId;
+      const userId =
+        payment.businessDate === today ? payment.createdBy : transaction.userId;
       const newPayment = await storePayment(
         { ...transaction, userId },
         { id: randomUUID(), counterpartyId, side, method, amountCents },

@@ -74,6 +74,12 @@ export async function updatePrices({ db, businessId }, prices) {
     WHERE business_id = ${businessId} AND id = price.product_id`);
 }
 
+export function findCrateType({ db, businessId }, id) {
+  return db.queryRow(
+    sql`SELECT id FROM crate_types WHERE business_id = ${businessId} AND id = ${id}`,
+  );
+}
+
 export function deleteUnreferencedProduct({ db, businessId }, id) {
   return deleteIfUnreferenced(
     db,

@@ -7,7 +7,6 @@ import {
 } from '../../db/transactions.js';
 import { requireRecord } from '../../errors.js';
 import { createPage } from '../../http/pagination.js';
-import { getCrateType } from '../crates/service.js';
 import * as queries from './queries.js';
 
 function redactProduct(context, product) {
@@ -41,7 +40,11 @@ async function assertPackagingValid(context, { unit, tare, crateTypeId }) {
     parseTypedQty(tare, unit);
   }
   if (crateTypeId) {
-    await getCrateType(context, crateTypeId);
+    requireRecord(
+      await queries.findCrateType(context, crateTypeId),
+      'crateType',
+      crateTypeId,
+    );
   }
 }
 

@@ -1,6 +1,6 @@
-import { keyBy } from 'es-toolkit';
+import { keyBy, omit } from 'es-toolkit';
 import { readSnapshot } from '../../db/transactions.js';
-import { listMembersByUserIds } from '../audit/queries.js';
+import { listMembersByUserIds } from '../businesses/queries.js';
 import { getCounterparty } from '../counterparties/service.js';
 import { findLink } from '../links/counterparty-queries.js';
 import {
@@ -43,7 +43,7 @@ export function getPaymentDetail(context, id) {
       ...payment,
       counterparty,
       isMirrored: Boolean(link) && link.id === payment.linkId,
-      member: member ?? null,
+      member: member ? omit(member, ['userId']) : null,
       allocations,
       refunds,
     };

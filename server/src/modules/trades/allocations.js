@@ -37,8 +37,7 @@ function assertOrderMatchesPayment(order, { counterpartyId, side }) {
  */
 export async function planAllocations(transaction, payment, requests) {
   const orderRequests =
-    requests ??
-    (await listOpenOrders(transaction, payment));
+    requests ?? (await listOpenOrders(transaction, payment));
   const plan = [];
   let unallocatedCents = payment.amountCents - (payment.allocatedCents ?? 0);
   for (const request of uniqBy(orderRequests, ({ orderId }) => orderId)) {

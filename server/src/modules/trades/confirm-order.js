@@ -109,8 +109,14 @@ async function mirrorSalePayments(sellerTransaction, sale) {
 
 /** Mirrors the prepayments that corrections released from the unconfirmed predecessors of `sale`. */
 async function mirrorReleasedPayments(sellerTransaction, sale) {
-  const original = sale.replacesOrderId && (await getVerifiedOrder(sellerTransaction, sale.replacesOrderId));
-  if (original?.counterpartyId === sale.counterpartyId && !original.confirmedAt && !original.isAltered) {
+  const original =
+    sale.replacesOrderId &&
+    (await getVerifiedOrder(sellerTransaction, sale.replacesOrderId));
+  if (
+    original?.counterpartyId === sale.counterpartyId &&
+    !original.confirmedAt &&
+    !original.isAltered
+  ) {
     for (const payment of original.payments) {
       if (payment.status === 'succeeded') {
         await mirrorPayment(sellerTransaction, payment, []);

@@ -2,10 +2,17 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { expect } from 'vitest';
-import { postCollection, sendCollectionResult } from '../../support/collections.js';
+import {
+  postCollection,
+  sendCollectionResult,
+} from '../../support/collections.js';
 import { postCredit, postReplacement } from '../../support/corrections.js';
 import { confirmOrder, sendSale } from '../../support/linked-trades.js';
-import { postRefund, postRepayment, postReversal } from '../../support/repayments.js';
+import {
+  postRefund,
+  postRepayment,
+  postReversal,
+} from '../../support/repayments.js';
 import { readSuccessBody } from '../../support/requests.js';
 import { buildDeposit, cancelOrder, getOrder } from '../../support/trades.js';
 import { indexArbitrary, selectItem } from '../arbitraries.js';
@@ -37,7 +44,10 @@ function selectPaymentId({ paymentIds }, paymentIndex) {
 export const operations = {
   issueSale: {
     weight: 2,
-    parameters: { paidCents: fc.constantFrom(0, 4000), prepaymentCents: fc.constantFrom(0, 5000) },
+    parameters: {
+      paidCents: fc.constantFrom(0, 4000),
+      prepaymentCents: fc.constantFrom(0, 5000),
+    },
     async run(pair, { paidCents, prepaymentCents }) {
       const sale = await sendSale(pair, {
         deposits: [buildDeposit(pair.crateType, 2)],
@@ -52,12 +62,18 @@ export const operations = {
   confirmOrder: {
     weight: 3,
     parameters: orderParameters,
-    run: async (pair, { orderIndex }) => readOptionalBody(confirmOrder(pair.recipient, await selectSale(pair, orderIndex))),
+    run: async (pair, { orderIndex }) =>
+      readOptionalBody(
+        confirmOrder(pair.recipient, await selectSale(pair, orderIndex)),
+      ),
   },
 
   cancelOrder: {
     parameters: orderParameters,
-    run: async (pair, { orderIndex }) => readOptionalBody(cancelOrder(pair.seller, await selectSale(pair, orderIndex))),
+    run: async (pair, { orderIndex }) =>
+      readOptionalBody(
+        cancelOrder(pair.seller, await selectSale(pair, orderIndex)),
+      ),
   },
 
   replaceOrder: {
@@ -65,7 +81,9 @@ export const operations = {
     parameters: { ...orderParameters, qty: fc.constantFrom('2', '12') },
     async run(pair, { orderIndex, qty }) {
       const sale = await selectSale(pair, orderIndex);
-      const replacement = await readOptionalBody(postReplacement(pair.seller, sale, { line: { qty } }));
+      const replacement = await readOptionalBody(
+        postReplacement(pair.seller, sale, { line: { qty } }),
+      );
       if (replacement) {
         pair.orderIds[pair.orderIds.indexOf(sale.id)] = replacement.id;
       }
@@ -75,46 +93,87 @@ export const operations = {
   returnGoods: {
     weight: 2,
     parameters: { ...orderParameters, qty: fc.constantFrom('2', '7') },
-    run: async (pair, { orderIndex, qty }) => readOptionalBody(postCredit(pair.seller, await selectSale(pair, orderIndex), { qty })),
+    run: async (pair, { orderIndex, qty }) =>
+      readOptionalBody(
+        postCredit(pair.seller, await selectSale(pair, orderIndex), { qty }),
+      ),
   },
 
   returnCrates: {
     parameters: { count: fc.constantFrom(1, 3) },
     run: ({ seller, counterparty, crateType }, { count }) =>
-      readOptionalBody(seller.post('/crate-returns', { id: randomUUID(), counterpartyId: counterparty.id, crateTypeId: crateType.id, count })),
+      readOptionalBody(
+        seller.post('/crate-returns', {
+          id: randomUUID(),
+          counterpartyId: counterparty.id,
+          crateTypeId: crateType.id,
+          count,
+        }),
+      ),
   },
 
   waiveOrder: {
     parameters: orderParameters,
     async run(pair, { orderIndex }) {
       const { id, dueCents } = await selectSale(pair, orderIndex);
-      await readOptionalBody(postRepayment(pair.seller, pair.counterparty, { itemIds: [id], waiverCents: Math.max(1, dueCents) }));
+      await readOptionalBody(
+        postRepayment(pair.seller, pair.counterparty, {
+          itemIds: [id],
+          waiverCents: Math.max(1, dueCents),
+        }),
+      );
     },
   },
 
   recordRepayment: {
     weight: 3,
-    parameters: { amountCents: amountArbitrary, prepaymentCents: fc.constantFrom(0, 0, 700) },
-    run: (pair, tender) => readOptionalBody(postRepayment(pair.seller, pair.counterparty, { ...tender, id: createPaymentId(pair) })),
+    parameters: {
+      amountCents: amountArbitrary,
+      prepaymentCents: fc.constantFrom(0, 0, 700),
+    },
+    run: (pair, tender) =>
+      readOptionalBody(
+        postRepayment(pair.seller, pair.counterparty, {
+          ...tender,
+          id: createPaymentId(pair),
+        }),
+      ),
   },
 
   reportRepayment: {
     weight: 2,
-    parameters: { amountCents: amountArbitrary, prepaymentCents: fc.constantFrom(0, 0, 700) },
+    parameters: {
+      amountCents: amountArbitrary,
+      prepaymentCents: fc.constantFrom(0, 0, 700),
+    },
     run: (pair, tender) =>
-      readOptionalBody(postRepayment(pair.recipient, { id: pair.order.counterpartyId }, { ...tender, side: 'payable', id: createPaymentId(pair) })),
+      readOptionalBody(
+        postRepayment(
+          pair.recipient,
+          { id: pair.order.counterpartyId },
+          { ...tender, side: 'payable', id: createPaymentId(pair) },
+        ),
+      ),
   },
 
   acceptReport: {
     weight: 3,
     parameters: paymentParameters,
-    run: (pair, { paymentIndex }) => readOptionalBody(pair.seller.post(`/payments/${selectPaymentId(pair, paymentIndex)}/accept`, {})),
+    run: (pair, { paymentIndex }) =>
+      readOptionalBody(
+        pair.seller.post(
+          `/payments/${selectPaymentId(pair, paymentIndex)}/accept`,
+          {},
+        ),
+      ),
   },
 
   requestCollection: {
     parameters: orderParameters,
     async run(pair, { orderIndex }) {
-      const collection = await readOptionalBody(postCollection(pair.seller, await selectSale(pair, orderIndex)));
+      const collection = await readOptionalBody(
+        postCollection(pair.seller, await selectSale(pair, orderIndex)),
+      );
       if (collection) {
         pair.collections.push(collection);
       }
@@ -133,12 +192,21 @@ export const operations = {
   refundPrepayment: {
     weight: 3,
     parameters: { amountCents: fc.constantFrom(700, 3000) },
-    run: (pair, tender) => readOptionalBody(postRefund(pair.seller, pair.counterparty, { ...tender, id: createPaymentId(pair) })),
+    run: (pair, tender) =>
+      readOptionalBody(
+        postRefund(pair.seller, pair.counterparty, {
+          ...tender,
+          id: createPaymentId(pair),
+        }),
+      ),
   },
 
   reversePayment: {
     weight: 2,
     parameters: paymentParameters,
-    run: (pair, { paymentIndex }) => readOptionalBody(postReversal(pair.seller, { id: selectPaymentId(pair, paymentIndex) })),
+    run: (pair, { paymentIndex }) =>
+      readOptionalBody(
+        postReversal(pair.seller, { id: selectPaymentId(pair, paymentIndex) }),
+      ),
   },
 };

@@ -1,5 +1,10 @@
 import { html, trustMarkup } from '@dawnstall/domain/html';
-import { AWNING, renderDocument, renderRows, renderTable } from '@dawnstall/domain/receipt-html';
+import {
+  AWNING,
+  renderDocument,
+  renderRows,
+  renderTable,
+} from '@dawnstall/domain/receipt-html';
 import i18next, { t } from 'i18next';
 import { fetchAllStatementEntries } from '../../../api/statements';
 import { formatDate } from '../../../utils/formatDates';
