@@ -15,6 +15,7 @@ import {
 import { apiClient } from '../api/client';
 import { clearQueries } from '../api/queryClient';
 import { createBusinessConfig } from '../api/queryHooks';
+import { useConnectionStore } from '../store/connection';
 import {
   findQueueItem,
   isUnsynced,
@@ -22,7 +23,7 @@ import {
   removeUnreferencedImages,
   useOfflineQueueStore,
 } from '../store/offlineQueue';
-import { startSession } from '../store/session';
+import { startSession, useSessionStore } from '../store/session';
 import { syncNow } from './queueSync';
 import { resendQueueItem, submitRecord } from './submitRecord';
 
@@ -387,4 +388,15 @@ describe('photos', () => {
       expense.images.map(({ id }) => id),
     );
   });
+});
+
+test('keeps the server reachable when a lost response makes a read fail', async () => {
+  proxy.setFaults({ 'POST /orders': 'dropResponse' });
+  await submitRecord(buildSale());
+
+  await expect(
+    apiClient.get('/products', createBusinessConfig(useSessionStore.getState().businessId)),
+  ).rejects.toMatchObject({ code: 'connection_failed' });
+
+  expect(useConnectionStore.getState().isServerReachable).toBe(true);
 });

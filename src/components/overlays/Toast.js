@@ -8,7 +8,7 @@ import { Row } from '../Stack';
 import { Text } from '../Text';
 
 // Clears the tallest footer, so that a toast never covers a screen's main button.
-const BOTTOM_OFFSET = 144;
+const BOTTOM_OFFSET = 152;
 
 /** Confirms a success. `action` (`{ label, onPress }`) offers the next step. */
 export function showToast(message, action) {

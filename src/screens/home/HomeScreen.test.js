@@ -155,3 +155,15 @@ test('an invitation opens where it can be accepted', async () => {
 
   expect(await findButton('Decline')).toBeOnTheScreen();
 });
+
+test('marks only the purchase in Recent trades', async () => {
+  const business = await createHttpBusiness();
+  const sale = await createSale(business);
+  const purchase = await createPurchase(business);
+  await renderApp(createFakeServices(business));
+
+  await selectTab('Recent trades');
+
+  expect(await findButton(new RegExp(purchase.number))).toHaveTextContent(/^Purchase/);
+  expect(await findButton(new RegExp(sale.number))).not.toHaveTextContent(/Purchase/);
+});

@@ -65,3 +65,28 @@ test('sends a price saved offline when the connection returns', async () => {
     ]),
   );
 });
+
+test('fixes a rejected price list by dropping its deleted product', async () => {
+  const { business, services } = await createStall();
+  const carrot = await createProduct(business, { name: 'Carrot' });
+  await renderApp(services);
+  await pressButton('New sale');
+  await openPriceList();
+  await pressButton(/^Carrot/);
+  await act(() => services.network.setConnected(false));
+  await pressKeys('1.4');
+  await pressButton('Next');
+  await pressKeys('2.6');
+  await pressButton('Done');
+  await pressButton('Save 2 prices');
+  await screen.findByText('Saved on this phone');
+  await business.delete(`/products/${carrot.id}`);
+  await act(() => services.network.setConnected(true));
+  await pressButton('Back');
+  await pressButton(/^Prices not synced/);
+
+  await pressButton('Fix');
+  await pressButton('Save 1 price');
+
+  expect(await screen.findByText('1 price updated')).toBeOnTheScreen();
+});

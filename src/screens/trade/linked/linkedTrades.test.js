@@ -120,8 +120,9 @@ test("reports a lump payment from the supplier's balance", async () => {
   const { recipient } = await createConfirmedSale();
   await openCounterparty(recipient, 'Purchases');
 
-  await pressButton(/oldest orders first/);
-  await pressButton('Done');
+  await pressButton('Pay supplier');
+  await pressButton('Next');
+  await pressButton('Report payment');
 
   expect(await screen.findByText('Waiting for the seller')).toBeOnTheScreen();
 });
