@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  disconnectServer,
   getControl,
   getText,
   openApp,
@@ -85,6 +86,15 @@ defineTour('prices', async ({ page, business, language, t, captureScreen }) => {
   await captureScreen('2-keypad');
   await pressButton(page, t('common.done'));
   await captureScreen('3-changed');
+  await disconnectServer(page);
+  await pressButton(page, t('prices.save', { count: 1 }));
+  await pressButton(page, t('sale.options'));
+  await pressButton(page, t('prices.title'));
+  await getText(page, t('sync.statuses.pending')).waitFor();
+  await captureScreen('4-pending');
+  await getText(page, t('common.view')).click();
+  await getText(page, t('sync.syncNow')).waitFor();
+  await captureScreen('5-queued');
 });
 
 defineTour(

@@ -395,7 +395,10 @@ test('keeps the server reachable when a lost response makes a read fail', async 
   await submitRecord(buildSale());
 
   await expect(
-    apiClient.get('/products', createBusinessConfig(useSessionStore.getState().businessId)),
+    apiClient.get(
+      '/products',
+      createBusinessConfig(useSessionStore.getState().businessId),
+    ),
   ).rejects.toMatchObject({ code: 'connection_failed' });
 
   expect(useConnectionStore.getState().isServerReachable).toBe(true);

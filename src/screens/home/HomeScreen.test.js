@@ -164,6 +164,10 @@ test('marks only the purchase in Recent trades', async () => {
 
   await selectTab('Recent trades');
 
-  expect(await findButton(new RegExp(purchase.number))).toHaveTextContent(/^Purchase/);
-  expect(await findButton(new RegExp(sale.number))).not.toHaveTextContent(/Purchase/);
+  expect(await findButton(new RegExp(purchase.number))).toHaveTextContent(
+    /^Purchase/,
+  );
+  expect(await findButton(new RegExp(sale.number))).not.toHaveTextContent(
+    /Purchase/,
+  );
 });
