@@ -20,7 +20,7 @@ header h2 { flex: none; margin-left: 1rem; font-size: 1.65rem; line-height: 1.25
 .entries tr > :nth-child(2) { width: 100%; text-align: left; white-space: normal; }
 .entries td { padding-top: 0.4rem; padding-bottom: 0; vertical-align: baseline; }
 .entries td:last-child { padding-left: 1.8rem; }
-.entries td b { font-size: 1rem; }
+.entries td b { display: inline; font-size: 1rem; }
 .entries .detail td { padding-top: 0.1rem; font-size: 0.9rem; }
 .entries tr:last-child td { padding-bottom: 0.4rem; }
 .entries span { margin-left: 0.3rem; white-space: nowrap; }
