@@ -1,10 +1,13 @@
 // Starts the development server, Metro and the browser preview, and stops them together.
 import { concurrently } from 'concurrently';
 import { createDevConfig } from '../server/dev/config.js';
-import { createDatabaseIfMissing } from '../server/dev/databases.js';
+import { startDevServer } from '../server/dev/server.js';
 
+// One start creates and seeds the database, so the preview opens on a server that answers.
+console.log('Preparing the database. The first run also writes the sample data.');
 try {
-  await createDatabaseIfMissing(createDevConfig().DATABASE_URL);
+  const { stopServer } = await startDevServer(createDevConfig());
+  await stopServer();
 } catch (error) {
   console.error(error.message);
   process.exit(1);
