@@ -4,7 +4,9 @@ import { createDevConfig } from '../server/dev/config.js';
 import { startDevServer } from '../server/dev/server.js';
 
 // One start creates and seeds the database, so the preview opens on a server that answers.
-console.log('Preparing the database. The first run also writes the sample data.');
+console.log(
+  'Preparing the database. The first run also writes the sample data.',
+);
 try {
   const { stopServer } = await startDevServer(createDevConfig());
   await stopServer();
