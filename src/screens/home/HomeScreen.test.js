@@ -70,7 +70,7 @@ test("the loss figure opens the losses of the chart's period", async () => {
   await selectOption('30 d');
   await pressButton(/^Loss, 30 days.*¥5/);
 
-  expect(await screen.findByText(/Spoilage/)).toBeOnTheScreen();
+  expect(await findButton(/^Tomato.*Spoilage/)).toBeOnTheScreen();
 });
 
 test('the payable opens the suppliers who are owed', async () => {
