@@ -14,6 +14,7 @@ export async function startTemporaryServer(options) {
     DATABASE_URL: databaseUrl,
     HOST: '127.0.0.1',
     PORT: '0',
+    LOG_LEVEL: 'error',
   });
   const server = await startDevServer(config, {
     shouldSeed: false,
