@@ -1,15 +1,8 @@
-import { isStandardPlate } from '@dawnstall/domain/appointments';
 import { addDays } from '@dawnstall/domain/dates';
 import { t } from 'i18next';
 import { formatRelativeDate } from '../../utils/formatDates';
 import { joinCaption } from '../../utils/formatNames';
 import { formatQty } from '../../utils/formatNumbers';
-
-export function formatPlate(plate) {
-  return isStandardPlate(plate)
-    ? `${plate.slice(0, 2)}·${plate.slice(2)}`
-    : plate;
-}
 
 export function formatSlot(slot) {
   return slot.replace('-', '–');

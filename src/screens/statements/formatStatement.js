@@ -1,10 +1,12 @@
 // A statement's summary as translated text, for the screen, the image and the PDF.
 import { calculateBusinessDate } from '@dawnstall/domain/dates';
-import { serializeAmount } from '@dawnstall/domain/money';
 import dayjs from 'dayjs';
 import { uniq } from 'es-toolkit';
-import i18next, { t } from 'i18next';
-import chineseNumerals from 'nzh/cn';
+import { t } from 'i18next';
+import {
+  formatAmountInCapitals,
+  formatIssuerLocation,
+} from '../../components/sharing/formatDocument';
 import { formatDate, formatInstant } from '../../utils/formatDates';
 import { formatPhone, joinCaption } from '../../utils/formatNames';
 import { formatAmount } from '../../utils/formatNumbers';
@@ -90,22 +92,13 @@ export function formatDocumentTexts(statement, business) {
     period: uniq([startDate, getClosingDate(statement, business)])
       .map(date => formatDate(date))
       .join(' – '),
-    issuerLocation: joinCaption(
-      issuer.market,
-      issuer.stallNumber &&
-        t('statements.stall', { number: issuer.stallNumber }),
-    ),
+    issuerLocation: formatIssuerLocation(issuer),
     closingLabel: t(`statements.closing.${getBalanceState(statement)}`, {
       context: side,
     }),
     closingAmount: formatAmount(Math.abs(closingCents)),
     closingBalance: formatAmount(closingCents),
-    closingInCapitals:
-      i18next.language === 'zh-CN' && closingCents !== 0
-        ? chineseNumerals.toMoney(serializeAmount(Math.abs(closingCents)), {
-            forceZheng: true,
-          })
-        : null,
+    closingInCapitals: formatAmountInCapitals(closingCents),
     notes: [
       unsyncedSaleCount > 0 &&
         t('statements.unsyncedNote', { count: unsyncedSaleCount }),

@@ -1,12 +1,11 @@
-import { html, trustMarkup } from '@dawnstall/domain/html';
-import {
-  AWNING,
-  renderDocument,
-  renderRows,
-  renderTable,
-} from '@dawnstall/domain/receipt-html';
-import i18next, { t } from 'i18next';
+import { html } from '@dawnstall/domain/html';
+import { renderRows, renderTable } from '@dawnstall/domain/receipt-html';
+import { t } from 'i18next';
 import { fetchAllStatementEntries } from '../../../api/statements';
+import {
+  createPdfDocument,
+  renderTableRow,
+} from '../../../components/sharing/createPdfDocument';
 import { formatDate } from '../../../utils/formatDates';
 import { joinCaption } from '../../../utils/formatNames';
 import { formatAmount } from '../../../utils/formatNumbers';
@@ -25,11 +24,9 @@ import {
   listCrateRows,
   listTotalRows,
 } from '../formatStatement';
-import { STATEMENT_STYLESHEET } from './stylesheet';
 
 // About 150 pages. A longer statement has subtotals instead.
 const MAX_ITEMISED_ENTRY_COUNT = 2000;
-const UNSAFE_FILE_NAME_CHARACTERS = /[^\w\u4e00-\u9fff]+/g;
 
 function renderSummary(statement, texts) {
   return html`<section class="summary">
@@ -54,12 +51,6 @@ function renderSummary(statement, texts) {
   </section>`;
 }
 
-function renderRow(cells, className) {
-  return html`<tr class="${className}">
-    ${cells.map(cell => html`<td>${cell}</td>`)}
-  </tr>`;
-}
-
 function renderEntryRows(entry, dateFormatName) {
   const cells = [
     formatDate(entry.businessDate, dateFormatName),
@@ -69,9 +60,9 @@ function renderEntryRows(entry, dateFormatName) {
     formatAmount(entry.balanceCents),
   ];
   return [
-    renderRow(cells, entry.amountCents < 0 && 'deduction'),
+    renderTableRow(cells, entry.amountCents < 0 && 'deduction'),
     listEntryDetails(entry).map(({ name, description, amount }) =>
-      renderRow(
+      renderTableRow(
         ['', html`${name} <span>${description}</span>`, amount, ''],
         'detail',
       ),
@@ -87,7 +78,7 @@ function renderEntries(statement, entries) {
       t(`statements.columns.${name}`),
     ),
     [
-      renderRow([
+      renderTableRow([
         formatDate(statement.startDate, dateFormatName),
         t('statements.broughtForward'),
         '',
@@ -101,40 +92,24 @@ function renderEntries(statement, entries) {
 function renderSubtotals(statement) {
   const { headings, rows } = createSubtotalTable(statement);
   return renderTable('subtotals', headings, [
-    rows.map(cells => renderRow(cells)),
+    rows.map(cells => renderTableRow(cells)),
   ]);
 }
 
 /** The signatures may fall on a page of their own, so the amount is repeated above them. */
 function renderStatement(statement, texts, table) {
-  return html`${trustMarkup(`<style>${STATEMENT_STYLESHEET}</style>`)}
-    <article>
-      ${AWNING}
-      <div class="content">
-        <header>
-          <div>
-            <h1>${statement.issuer.name}</h1>
-            <p>${texts.issuerLocation}</p>
-          </div>
-          <h2>${t('statements.title')}</h2>
-        </header>
-        ${renderSummary(statement, texts)} ${table}
-        <section class="sign-off">
-          <small
-            >${joinCaption(statement.counterpartyName, texts.period)}</small
-          >
-          <h3>${texts.closingLabel} ${texts.closingAmount}</h3>
-          ${texts.notes.map(note => html`<p>${note}</p>`)}
-          <div class="signatures">
-            ${[statement.issuer.name, statement.counterpartyName].map(
-              name =>
-                html`<small>${t('statements.signature', { name })}</small>`,
-            )}
-          </div>
-          <small>${texts.generatedNote}</small>
-        </section>
+  return html`${renderSummary(statement, texts)} ${table}
+    <section class="sign-off">
+      <small>${joinCaption(statement.counterpartyName, texts.period)}</small>
+      <h3>${texts.closingLabel} ${texts.closingAmount}</h3>
+      ${texts.notes.map(note => html`<p>${note}</p>`)}
+      <div class="signatures">
+        ${[statement.issuer.name, statement.counterpartyName].map(
+          name => html`<small>${t('statements.signature', { name })}</small>`,
+        )}
       </div>
-    </article>`;
+      <small>${texts.generatedNote}</small>
+    </section>`;
 }
 
 /** Resolves to the `{ html, fileName, title }` of the PDF service. It fetches any entries not loaded. */
@@ -146,18 +121,12 @@ export async function createStatementDocument(business, request, statement) {
           statement,
           await fetchAllStatementEntries(business.id, request, statement),
         );
-  const title = `${t('statements.title')} ${statement.counterpartyName} ${getClosingDate(statement, business)}`;
-  return {
-    title,
-    fileName: title.replace(UNSAFE_FILE_NAME_CHARACTERS, '-'),
-    html: renderDocument({
-      language: i18next.language,
-      title,
-      body: renderStatement(
-        statement,
-        formatDocumentTexts(statement, business),
-        table,
-      ),
-    }),
-  };
+  const texts = formatDocumentTexts(statement, business);
+  return createPdfDocument({
+    heading: t('statements.title'),
+    subject: `${statement.counterpartyName} ${getClosingDate(statement, business)}`,
+    issuerName: statement.issuer.name,
+    issuerLocation: texts.issuerLocation,
+    content: renderStatement(statement, texts, table),
+  });
 }

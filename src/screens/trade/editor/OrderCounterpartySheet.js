@@ -4,17 +4,11 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sortByRank, useSaleRankingsQuery } from '../../../api/suggestions';
 import { IconAvatar } from '../../../components/Avatar';
-import {
-  CounterpartyFields,
-  useCounterpartySchema,
-} from '../../../components/counterparties/CounterpartyFields';
 import { CounterpartyRow } from '../../../components/counterparties/CounterpartyRow';
-import { FormSheet } from '../../../components/forms/FormLayouts';
-import { useForm, useRecordId } from '../../../components/forms/useForm';
+import { NewCounterpartySheet } from '../../../components/counterparties/NewCounterpartySheet';
 import { ListRow } from '../../../components/lists/ListRow';
 import { openOverlay } from '../../../components/overlays/overlayStore';
 import { PickerSheet } from '../../../components/overlays/PickerSheet';
-import { submitRecord } from '../../../sync/submitRecord';
 import { useEditorCounterpartiesQuery } from './editorQueries';
 import { NO_SUPPLIER, pickCounterpartyFields } from './orderDraft';
 
@@ -34,24 +28,6 @@ const SELECTORS_BY_DIRECTION = {
       NO_SUPPLIER,
     ]),
 };
-
-function NewCounterpartySheet({ name, ...sheetProps }) {
-  const { t } = useTranslation();
-  const id = useRecordId();
-  const form = useForm({
-    initialValues: { id, name, phone: '' },
-    schema: useCounterpartySchema(id),
-    async onSubmit(body) {
-      await submitRecord({ type: 'counterparty', body });
-      sheetProps.onClose({ ...body, isWalkIn: false });
-    },
-  });
-  return (
-    <FormSheet form={form} submitLabel={t('common.add')} {...sheetProps}>
-      <CounterpartyFields shouldFocus />
-    </FormSheet>
-  );
-}
 
 function OrderCounterpartySheet({ direction, requiresSupplier, onClose }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { colors, radii, spacing } from '../../theme';
-import { formatPlate } from './formatAppointments';
+import { formatPlate } from './formatPlate';
 
 /** Draws `plate` like a truck's yellow number plate. `variant` is a text variant. */
 export function VehiclePlate({ plate, variant }) {

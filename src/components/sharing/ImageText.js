@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Text } from '../../../components/Text';
+import { Text } from '../Text';
 
 /** Text that ignores the sender's font scale, because the image is read on another phone. */
 export function ImageText({ isFixedWidth, ...props }) {

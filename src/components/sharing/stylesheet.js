@@ -1,4 +1,4 @@
-import { colors, tones } from '../../../theme';
+import { colors, tones } from '../../theme';
 
 /** Extends the receipt's stylesheet. No text depends on a background colour. */
 export const STATEMENT_STYLESHEET = `

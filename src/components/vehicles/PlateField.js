@@ -10,7 +10,7 @@ import { Chip, ChipScroller } from '../../components/Chips';
 import { TextField, useFormField } from '../../components/forms/fields';
 import { Column } from '../../components/Stack';
 import { Caption } from '../../components/Text';
-import { formatPlate } from './formatAppointments';
+import { formatPlate } from './formatPlate';
 
 const MAX_RECENT_PLATE_COUNT = 6;
 
