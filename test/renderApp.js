@@ -22,18 +22,22 @@ export async function restartApp(services) {
   await renderApp(services);
 }
 
-async function pressControl(role, name) {
-  const [control] = await screen.findAllByRole(role, { name, disabled: false });
-  await fireEvent.press(control);
+// An element can unmount before its `find` query resolves, and would then ignore the event. So
+// these helpers query it again in the tick that fires the event.
+export async function pressControl(role, name) {
+  const options = { name, disabled: false };
+  await screen.findAllByRole(role, options);
+  await fireEvent.press(screen.getAllByRole(role, options)[0]);
+}
+
+export async function fillField(label, text) {
+  await screen.findByLabelText(label);
+  await fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
 export const pressButton = name => pressControl('button', name);
 export const selectOption = name => pressControl('radio', name);
 export const selectTab = name => pressControl('tab', name);
-
-export async function fillField(label, text) {
-  await fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 export async function pressKeys(digits) {
   for (const digit of digits) {

@@ -1,8 +1,13 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createHttpBusiness } from '../../../server/test/support/http-businesses';
 import { createProduct } from '../../../server/test/support/trades';
 import { createFakeServices } from '../../../test/fakeServices';
-import { fillField, pressButton, renderApp } from '../../../test/renderApp';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../../test/renderApp';
 
 async function openCatalogue(business) {
   const services = createFakeServices(business);
@@ -13,7 +18,7 @@ async function openCatalogue(business) {
 }
 
 async function toggleProduct(name) {
-  await fireEvent.press(await screen.findByRole('checkbox', { name }));
+  await pressControl('checkbox', name);
 }
 
 async function listProducts(business) {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createHttpBusiness } from '../../../server/test/support/http-businesses';
 import {
   createDebtor,
@@ -14,6 +14,7 @@ import { createFakeServices } from '../../../test/fakeServices';
 import {
   fillField,
   pressButton,
+  pressControl,
   pressKeys,
   renderApp,
 } from '../../../test/renderApp';
@@ -33,9 +34,7 @@ async function openRepayment(digits = '') {
 }
 
 async function toggleRow(text) {
-  await fireEvent.press(
-    await screen.findByRole('checkbox', { name: new RegExp(text) }),
-  );
+  await pressControl('checkbox', new RegExp(text));
 }
 
 test('pays only the picked order', async () => {

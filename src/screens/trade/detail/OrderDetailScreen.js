@@ -32,6 +32,9 @@ const MIN_FULL_TITLE_WIDTHS = { sale: 390, purchase: 430 };
 function OrderHeader({ order }) {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
+  if (!order) {
+    return <StackHeader title={t('orderDetail.title')} />;
+  }
   const title =
     order.number && width / fontScale < MIN_FULL_TITLE_WIDTHS[order.direction]
       ? order.number
@@ -116,11 +119,7 @@ export function OrderDetailScreen({ navigation, route }) {
   const query = useOrderQuery(route.params.orderId);
   return (
     <Screen>
-      {query.data ? (
-        <OrderHeader order={query.data} />
-      ) : (
-        <StackHeader title={t('orderDetail.title')} />
-      )}
+      <OrderHeader order={query.data} />
       <QueryView query={query}>
         {order => (
           <>
