@@ -10,6 +10,7 @@ import { config } from './src/config';
 import { billing } from './src/services/native/billing';
 import { datePicker } from './src/services/native/datePicker';
 import { documents } from './src/services/native/documents';
+import { files } from './src/services/native/files';
 import { imagePicker } from './src/services/native/imagePicker';
 import { imageStorage } from './src/services/native/imageStorage';
 import { locale } from './src/services/native/locale';
@@ -35,6 +36,7 @@ const services = {
   documents,
   printer,
   screenCapture,
+  files,
   secureStorage,
   sharing,
   storage,

@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { createFakeBilling } from './fakeBilling';
 import { createFakeDocuments } from './fakeDocuments';
+import { createFakeFiles } from './fakeFiles';
 import { createFakePdf } from './fakePdf';
 import { createFakePrinter } from './fakePrinter';
 import { createFakeScreenCapture } from './fakeScreenCapture';
@@ -78,6 +79,7 @@ export function createFakeServices(business) {
     documents: createFakeDocuments(),
     printer: createFakePrinter(),
     screenCapture: createFakeScreenCapture(),
+    files: createFakeFiles(),
     secureStorage: createFakeStorage(
       business && { sessionToken: business.token },
     ),

@@ -1,6 +1,7 @@
 import { billing } from './billing';
 import { datePicker } from './datePicker';
 import { documents } from './documents';
+import { files } from './files';
 import { imagePicker, imageStorage } from './images';
 import { network } from './network';
 import { pdf } from './pdf';
@@ -26,6 +27,7 @@ export const services = {
   documents,
   printer,
   screenCapture,
+  files,
   secureStorage: createBrowserStorage('secure:'),
   sharing,
   storage: createBrowserStorage('storage:'),

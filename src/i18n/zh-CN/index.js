@@ -9,6 +9,7 @@ export { default as crates } from './crates.json';
 export { default as creditNotes } from './creditNotes.json';
 export { default as dayClose } from './dayClose.json';
 export { default as errors } from './errors.json';
+export { default as exports } from './exports.json';
 export { default as finance } from './finance.json';
 export { default as formats } from './formats.json';
 export { default as home } from './home.json';

@@ -1,0 +1,23 @@
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { IconButton } from '../Button';
+import { useShareDownload } from './useShareDownload';
+
+function Spinner({ color }) {
+  return <ActivityIndicator color={color} aria-hidden />;
+}
+
+/** A header action that shares the spreadsheet at `request`, which comes from `api/exports`. */
+export function ExportButton({ request }) {
+  const { t } = useTranslation();
+  const download = useShareDownload();
+  return (
+    <IconButton
+      label={t('exports.exportToExcel')}
+      icon={download.isRunning ? Spinner : FileSpreadsheet}
+      aria-busy={download.isRunning}
+      onPress={() => download.run(request)}
+    />
+  );
+}
