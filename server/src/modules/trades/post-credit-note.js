@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { calculateWaiver, RETURN_KINDS } from '@dawnstall/domain/credit-notes';
 import { isReceivedOrder, isSharedOrder } from '@dawnstall/domain/orders';
 import { LEDGER_SIDES } from '@dawnstall/domain/payments';
+import { sortBy } from 'es-toolkit';
 import { createRecordMetadata } from '../../business-time.js';
 import { ApiError } from '../../errors.js';
 import { decreaseOutstandingCount } from '../crates/deposit-queries.js';
@@ -20,10 +21,15 @@ import { getLinkedLedger } from './linked-transactions.js';
 import { getVerifiedOrder, reviseOrder } from './order-revisions.js';
 import { notifyAboutOrder } from './trade-notifications.js';
 
-/** Releases payments, latest first, until `creditCents` is due. Returns the order. */
-async function releaseExcessPayments(transaction, paidOrder, creditCents) {
+/** Releases `payments`, last first, until `creditCents` is due. Returns the order. */
+async function releaseExcessPayments(
+  transaction,
+  paidOrder,
+  creditCents,
+  payments = paidOrder.payments,
+) {
   let order = paidOrder;
-  for (const { id, allocatedCents } of paidOrder.payments.toReversed()) {
+  for (const { id, allocatedCents } of payments.toReversed()) {
     const releasedCents = Math.min(
       allocatedCents,
       creditCents - order.dueCents,
@@ -50,6 +56,7 @@ async function creditInLedger(transaction, uncreditedOrder, input) {
     transaction,
     uncreditedOrder,
     totalCents,
+    input.sortedPayments,
   );
   const metadata = createRecordMetadata(transaction, input.occurredAt);
   const creditNote = {
@@ -91,6 +98,15 @@ function listLineIds({ lines, deposits }) {
 }
 
 /**
+ * A payment that was released before confirmation and allocated again after it has another index in
+ * `purchase`. The order of `sale` makes a credit release the same payments in both ledgers.
+ */
+function sortPaymentsBySale(purchase, sale) {
+  const paymentIds = sale.payments.map(payment => payment.id);
+  return sortBy(purchase.payments, [({ id }) => paymentIds.indexOf(id)]);
+}
+
+/**
  * Copies `creditNotes` of `sale` to the recipient's purchase, whose lines have the same indexes.
  * Takes the recipient's transaction, moves no stock, and returns the purchase.
  */
@@ -102,6 +118,7 @@ export async function copyCreditNotes(transaction, sale, creditNotes) {
     purchase = await creditInLedger(transaction, purchase, {
       ...creditNote,
       id: randomUUID(),
+      sortedPayments: sortPaymentsBySale(purchase, sale),
       lines: creditNote.lines.map(line => ({
         ...line,
         lineId:
