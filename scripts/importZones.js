@@ -32,6 +32,7 @@ const UPPER_SERVER_LAYERS = [
     'statements',
     'receipts',
     'audit',
+    'imports',
     'consignments',
   ],
   ['members'],

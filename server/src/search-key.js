@@ -12,3 +12,7 @@ export function createSearchKey(name) {
     .filter(Boolean);
   return `${words.join('')} ${words.map(([initial]) => initial).join('')}`;
 }
+
+export function addSearchKey(record) {
+  return { ...record, searchKey: createSearchKey(record.name) };
+}

@@ -1,6 +1,6 @@
 import sql, { empty } from 'sql-template-tag';
 import { deleteIfUnreferenced } from '../../db/queries.js';
-import { createSearchKey } from '../../search-key.js';
+import { addSearchKey, createSearchKey } from '../../search-key.js';
 
 function selectCounterparties(businessId) {
   return sql`
@@ -45,6 +45,19 @@ export async function insertCounterparty(
       credit_limit_cents, payment_term_days, archived, created_at)
     VALUES (${businessId}, ${id}, ${name}, ${createSearchKey(name)}, ${phone}, ${isWalkIn},
       ${creditLimitCents}, ${paymentTermDays}, ${archived}, ${now})`);
+}
+
+export async function insertCounterparties(
+  { db, businessId, now },
+  counterparties,
+) {
+  await db.queryRows(sql`
+    INSERT INTO counterparties (business_id, created_at, is_walk_in, id, name, search_key, phone,
+      credit_limit_cents, payment_term_days)
+    SELECT ${businessId}, ${now}, false, counterparty.*
+    FROM json_to_recordset(${JSON.stringify(counterparties.map(addSearchKey))}) AS counterparty (
+      id uuid, name text, "searchKey" text, phone text, "creditLimitCents" bigint,
+      "paymentTermDays" integer)`);
 }
 
 export async function updateCounterparty(

@@ -9,6 +9,8 @@ import { requireRecord } from '../../errors.js';
 import { createPage } from '../../http/pagination.js';
 import * as queries from './queries.js';
 
+export { insertCounterparties } from './queries.js';
+
 const RESTRICTED_FIELDS = ['archived', 'creditLimitCents', 'paymentTermDays'];
 
 function assertChangesPermitted(context, changes, counterparty = {}) {

@@ -2,4 +2,5 @@ export {
   findFollowingClose,
   postAccountEntry,
   postCounterpartyEntry,
+  postFirstCounterpartyEntries,
 } from './queries.js';

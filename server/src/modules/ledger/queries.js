@@ -127,3 +127,21 @@ export function postCounterpartyEntry({ db, businessId }, entry) {
     SET receivable_cents = balance.receivable_cents + excluded.receivable_cents,
       payable_cents = balance.payable_cents + excluded.payable_cents`);
 }
+
+/** The set-based `postCounterpartyEntry`, for counterparties that have no entry yet. */
+export function postFirstCounterpartyEntries({ db, businessId }, entries) {
+  db.enqueueWrite(sql`
+    WITH entry AS (
+      INSERT INTO counterparty_entries (business_id, counterparty_id, side, kind, source_id,
+        amount_cents, occurred_at, business_date)
+      SELECT ${businessId}, listed.*
+      FROM json_to_recordset(${JSON.stringify(entries)}) AS listed ("counterpartyId" uuid, side text,
+        kind text, "sourceId" uuid, "amountCents" bigint, "occurredAt" timestamptz, "businessDate" date)
+      RETURNING business_id, counterparty_id, side, amount_cents
+    )
+    INSERT INTO counterparty_balances (business_id, counterparty_id, receivable_cents, payable_cents)
+    SELECT business_id, counterparty_id,
+      coalesce(sum(amount_cents) FILTER (WHERE side = 'receivable'), 0),
+      coalesce(sum(amount_cents) FILTER (WHERE side = 'payable'), 0)
+    FROM entry GROUP BY business_id, counterparty_id`);
+}

@@ -44,6 +44,17 @@ export async function upsertOpeningBalance(
     SET amount_cents = excluded.amount_cents, business_date = excluded.business_date`);
 }
 
+export async function insertOpeningBalances(
+  { db, businessId },
+  openingBalances,
+) {
+  await db.queryRows(sql`
+    INSERT INTO opening_balances (business_id, counterparty_id, side, id, amount_cents, business_date)
+    SELECT ${businessId}, opening.*
+    FROM json_to_recordset(${JSON.stringify(openingBalances)}) AS opening ("counterpartyId" uuid,
+      side text, id uuid, "amountCents" bigint, "businessDate" date)`);
+}
+
 export async function addOpeningWaivedCents(
   { db, businessId },
   { counterpartyId, side },

@@ -1,6 +1,6 @@
 import sql, { empty } from 'sql-template-tag';
 import { deleteIfUnreferenced, selectIds } from '../../db/queries.js';
-import { createSearchKey } from '../../search-key.js';
+import { addSearchKey, createSearchKey } from '../../search-key.js';
 
 const SELECT_PRODUCTS_WITH_STOCK = sql`
   SELECT id, name, search_key, category, unit, default_price_cents, off_inventory, archived,
@@ -54,6 +54,16 @@ export async function insertProduct({ db, businessId, now }, product) {
     VALUES (${businessId}, ${product.id}, ${product.name}, ${createSearchKey(product.name)},
       ${product.category}, ${product.unit}, ${product.defaultPriceCents}, ${product.offInventory},
       ${product.tare ?? null}, ${product.crateTypeId ?? null}, ${product.archived ?? false}, ${now})`);
+}
+
+export async function insertProducts({ db, businessId, now }, products) {
+  await db.queryRows(sql`
+    INSERT INTO products (business_id, created_at, id, name, search_key, category, unit,
+      default_price_cents, off_inventory, tare)
+    SELECT ${businessId}, ${now}, product.*
+    FROM json_to_recordset(${JSON.stringify(products.map(addSearchKey))}) AS product (id uuid,
+      name text, "searchKey" text, category text, unit text, "defaultPriceCents" bigint,
+      "offInventory" boolean, tare numeric)`);
 }
 
 export async function updateProduct({ db, businessId }, product) {

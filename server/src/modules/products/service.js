@@ -9,6 +9,8 @@ import { requireRecord } from '../../errors.js';
 import { createPage } from '../../http/pagination.js';
 import * as queries from './queries.js';
 
+export { insertProducts } from './queries.js';
+
 function redactProduct(context, product) {
   return redactFinanceFields(context, product, ['valueCents']);
 }

@@ -3,10 +3,14 @@ import { randomUUID } from 'node:crypto';
 import { RuleError } from '@dawnstall/domain/errors';
 import { createRecordMetadata } from '../../business-time.js';
 import { getEditableCounterparty } from '../counterparties/service.js';
-import { postCounterpartyEntry } from '../ledger/entries.js';
+import {
+  postCounterpartyEntry,
+  postFirstCounterpartyEntries,
+} from '../ledger/entries.js';
 import {
   addOpeningWaivedCents,
   findOpeningBalance,
+  insertOpeningBalances,
   upsertOpeningBalance,
 } from '../payments/service.js';
 
@@ -55,6 +59,24 @@ export async function postOpeningBalance(transaction, input) {
       });
     }
   }
+}
+
+/** The set-based `postOpeningBalance`, dated today, for counterparties that this transaction created. */
+export async function postFirstOpeningBalances(transaction, inputs) {
+  const { occurredAt, businessDate } = createRecordMetadata(transaction);
+  const openingBalances = inputs
+    .filter(input => input.amountCents > 0)
+    .map(input => ({ ...input, id: randomUUID(), businessDate }));
+  postFirstCounterpartyEntries(
+    transaction,
+    openingBalances.map(({ id, ...openingBalance }) => ({
+      ...openingBalance,
+      kind: 'opening_balance',
+      sourceId: id,
+      occurredAt,
+    })),
+  );
+  await insertOpeningBalances(transaction, openingBalances);
 }
 
 /** Credits `amountCents` of the opening balance `{ id, counterpartyId, side }`. */
