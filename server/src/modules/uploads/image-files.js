@@ -5,11 +5,14 @@ import {
   MAX_IMAGE_BYTES,
   MAX_IMAGE_EDGE_PIXELS,
 } from '@dawnstall/domain/images';
+import PQueue from 'p-queue';
 import sharp from 'sharp';
 import { ApiError } from '../../errors.js';
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 const JPEG_QUALITY = 85;
+// Leaves two of libuv's four threads to file access and DNS lookups.
+const encodingQueue = new PQueue({ concurrency: 2 });
 
 function rejectInvalidImage() {
   throw new InputError('image_invalid', 'file is not a complete JPEG image');
@@ -36,21 +39,24 @@ export async function sanitizeJpeg(bytes) {
       `long edge of file (${width}x${height}) exceeds ${MAX_IMAGE_EDGE_PIXELS} px`,
     );
   }
-  return image
-    .autoOrient()
-    .jpeg({ quality: JPEG_QUALITY })
-    .toBuffer()
-    .catch(rejectInvalidImage);
+  return encodingQueue.add(() => image.autoOrient().jpeg({ quality: JPEG_QUALITY }).toBuffer()).catch(rejectInvalidImage);
 }
 
 function getImagePath({ config }, { businessId, id }) {
   return join(config.UPLOAD_DIRECTORY, businessId, `${id}.jpg`);
 }
 
+/** Throws a 507, and leaves no partial file, when the directory is full or unwritable. */
 export async function writeImageFile(context, uploadKey, bytes) {
   const path = getImagePath(context, uploadKey);
-  await mkdir(dirname(path), { recursive: true, mode: 0o700 });
-  await writeFile(path, bytes, { mode: 0o600, flush: true });
+  try {
+    await mkdir(dirname(path), { recursive: true, mode: 0o700 });
+    await writeFile(path, bytes, { mode: 0o600, flush: true });
+  } catch (error) {
+    context.logger.error({ err: error }, 'cannot write to UPLOAD_DIRECTORY');
+    await Promise.allSettled([removeImageFile(context, uploadKey)]);
+    throw new ApiError(507, 'upload_storage_unavailable', `upload directory is full or unwritable (${error.code})`);
+  }
 }
 
 export function readImageFile(context, uploadKey) {

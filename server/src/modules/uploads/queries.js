@@ -20,6 +20,13 @@ export async function countUploadsSince({ db, businessId }, startInstant) {
   return uploadCount;
 }
 
+export async function countUnattachedUploads({ db, businessId, userId }) {
+  const { uploadCount } = await db.queryRow(sql`
+    SELECT count(*) AS upload_count FROM uploads
+    WHERE business_id = ${businessId} AND created_by = ${userId} AND expires_at IS NOT NULL`);
+  return uploadCount;
+}
+
 /** Finds the upload only while `userId` is an active member of its business. */
 export function findUploadAccess({ db, userId }, { businessId, id }) {
   return db.queryRow(sql`

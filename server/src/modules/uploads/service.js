@@ -8,6 +8,8 @@ import * as queries from './queries.js';
 import { formatImageUrl, parseImageUrl } from './schemas.js';
 
 const MAX_DAILY_UPLOAD_COUNT = 300;
+// For each member, so that one member cannot block the others for UNATTACHED_LIFETIME_MS.
+const MAX_UNATTACHED_UPLOAD_COUNT = 1_000;
 // As long as a session lasts, because a queued record attaches its uploads only when it syncs.
 const UNATTACHED_LIFETIME_MS = 90 * DAY_MS;
 
@@ -26,6 +28,13 @@ async function assertUploadQuota(transaction) {
   }
 }
 
+async function assertUnattachedLimit(transaction) {
+  const uploadCount = await queries.countUnattachedUploads(transaction);
+  if (uploadCount >= MAX_UNATTACHED_UPLOAD_COUNT) {
+    throw new ApiError(429, 'too_many_unattached_uploads', `uploadCount (${uploadCount}) has reached the limit of unattached uploads`, { maxCount: MAX_UNATTACHED_UPLOAD_COUNT });
+  }
+}
+
 export async function createUpload(context, { id, file }) {
   const bytes = Buffer.from(await file.arrayBuffer());
   const sanitizedBytes = await sanitizeJpeg(bytes);
@@ -36,6 +45,7 @@ export async function createUpload(context, { id, file }) {
     content: { id, fileHash: hash('sha256', bytes) },
     async create(transaction) {
       await assertUploadQuota(transaction);
+      await assertUnattachedLimit(transaction);
       await queries.insertUpload(transaction, {
         id,
         expiresAt: addMilliseconds(transaction.now, UNATTACHED_LIFETIME_MS),
