@@ -2,6 +2,7 @@ import { OpenAPIHono } from '@hono/zod-openapi';
 import { createDatabase } from './db/database.js';
 import { registerRoute } from './http/register-route.js';
 import { registerWebhookRoute } from './http/register-webhook-route.js';
+import { createRequestLimits } from './http/request-limits.js';
 import { idSchema } from './http/schemas.js';
 import {
   createErrorHandler,
@@ -56,7 +57,10 @@ export function createContext({ pool, config, providers, clock, logger }) {
 }
 
 export function createApp(dependencies) {
-  const context = createContext(dependencies);
+  const context = {
+    ...createContext(dependencies),
+    requestLimits: createRequestLimits(dependencies.config),
+  };
   return new OpenAPIHono()
     .use((honoContext, next) => {
       const clientId = honoContext.req.header('x-client-id');

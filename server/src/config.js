@@ -40,6 +40,11 @@ const environmentSchema = z.object({
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
     .default('info'),
   TRUSTED_PROXY_COUNT: integerSchema.min(0).default(0),
+  REQUEST_QUEUE_TIMEOUT_MS: integerSchema.min(1).max(600_000).default(10_000),
+  REQUEST_RECEIVE_TIMEOUT_MS: integerSchema
+    .min(1)
+    .max(600_000)
+    .default(120_000),
   UPLOAD_DIRECTORY: z.string().min(1).default(DEFAULT_UPLOAD_DIRECTORY),
   AUTH_CODE_SECRET: secretSchema,
   AUTH_CODES_PER_ADDRESS_PER_HOUR: integerSchema.min(1).default(200),

@@ -11,6 +11,8 @@ const SHUTDOWN_TIMEOUT_MS = 10_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
 // Longer than a proxy's usual 60 s, so that it never reuses a connection that the server has closed.
 const KEEP_ALIVE_TIMEOUT_MS = 120_000;
+const HEADERS_TIMEOUT_MS = 30_000;
+const RECEIVE_CHECK_INTERVAL_MS = 1_000;
 
 /**
  * Serves `app` and the realtime socket, and schedules `jobs`. The returned `stopServer` closes the
@@ -25,6 +27,12 @@ export async function startServer(app, dependencies, jobs = []) {
     serverOptions: {
       shouldUpgradeCallback: isSocketRequest,
       keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
+      headersTimeout: Math.min(
+        HEADERS_TIMEOUT_MS,
+        config.REQUEST_RECEIVE_TIMEOUT_MS,
+      ),
+      requestTimeout: config.REQUEST_RECEIVE_TIMEOUT_MS,
+      connectionsCheckingInterval: RECEIVE_CHECK_INTERVAL_MS,
     },
   });
   try {

@@ -3,6 +3,7 @@ import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 5_000;
 const STATEMENT_TIMEOUT_MS = 15_000;
+const LOCK_TIMEOUT_MS = 10_000;
 // Releases the business lock of a process that froze or lost its network.
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
@@ -27,6 +28,7 @@ export function createPool({ DATABASE_URL, DATABASE_POOL_SIZE }, logger) {
     max: DATABASE_POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
+    lock_timeout: LOCK_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     // Compiling a plan takes far longer than running any of these statements.
     options: '-c jit=off',

@@ -4,6 +4,7 @@ import {
   createMultipartLimit,
   limitJsonBody,
 } from '../middleware/body-limit.js';
+import { getCallerKey } from './request-limits.js';
 import { errorSchema } from './schemas.js';
 
 const BUSINESS_HEADER = {
@@ -79,12 +80,16 @@ export function registerRoute(app, route) {
         ...honoContext.get('context'),
         operationId: route.operationId,
       };
-      const result = await handle(context, {
+      const request = {
         params: honoContext.req.valid('param'),
         query: honoContext.req.valid('query'),
         body: honoContext.req.valid(multipart ? 'form' : 'json'),
         honoContext,
-      });
+      };
+      const result = await context.requestLimits.runHandler(
+        getCallerKey(context, honoContext),
+        () => handle(context, request),
+      );
       if (responseMediaType) {
         return honoContext.body(result, {
           headers: {

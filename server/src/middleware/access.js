@@ -1,12 +1,20 @@
 import { assertCapability } from '../authorization.js';
 import { ApiError } from '../errors.js';
+import { getClientAddress } from '../http/client-address.js';
 import { idSchema } from '../http/schemas.js';
 import { findSession } from '../modules/auth/sessions.js';
 
-async function authorizeRequest(context, request, access) {
-  const token = request.header('authorization')?.match(/^Bearer (\S+)$/i)?.[1];
-  const businessId = idSchema.safeParse(request.header('x-business-id')).data;
-  const session = token && (await findSession(context, token, businessId));
+async function authorizeRequest(honoContext, token, access) {
+  const context = honoContext.get('context');
+  const businessId = idSchema.safeParse(
+    honoContext.req.header('x-business-id'),
+  ).data;
+  const session =
+    token &&
+    (await context.requestLimits.runSessionLookup(
+      getClientAddress(honoContext, context.config.TRUSTED_PROXY_COUNT),
+      () => findSession(context, token, businessId),
+    ));
   if (!session) {
     throw new ApiError(
       401,
@@ -38,15 +46,18 @@ async function authorizeRequest(context, request, access) {
 
 /** Enforces a route's `access`, and adds the caller's identity to the request's context. */
 export function createAccessMiddleware(access) {
-  return async (honoContext, next) => {
-    if (access !== 'public') {
-      const context = await authorizeRequest(
-        honoContext.get('context'),
-        honoContext.req,
-        access,
-      );
-      honoContext.set('context', context);
+  return (honoContext, next) => {
+    if (access === 'public') {
+      return next();
     }
-    await next();
+    const token = honoContext.req
+      .header('authorization')
+      ?.match(/^Bearer (\S+)$/i)?.[1];
+    const { requestLimits } = honoContext.get('context');
+    return requestLimits.runRequest(token, async () => {
+      const context = await authorizeRequest(honoContext, token, access);
+      honoContext.set('context', context);
+      await next();
+    });
   };
 }

@@ -2,6 +2,7 @@ import { InputError, RuleError } from '@dawnstall/domain/errors';
 import { HTTPException } from 'hono/http-exception';
 import { routePath } from 'hono/route';
 import { ApiError } from '../errors.js';
+import { convertDatabaseError } from './database-errors.js';
 
 const MAX_REPORTED_ISSUES = 10;
 
@@ -16,17 +17,20 @@ function convertToApiError(error) {
   if (error instanceof HTTPException && error.status < 500) {
     return new ApiError(400, 'invalid_input', error.message);
   }
-  return new ApiError(
-    500,
-    'internal_error',
-    'the server failed to process the request',
+  return (
+    convertDatabaseError(error) ??
+    new ApiError(
+      500,
+      'internal_error',
+      'the server failed to process the request',
+    )
   );
 }
 
 export function createErrorHandler(logger) {
   return (error, honoContext) => {
     const { status, code, message, details } = convertToApiError(error);
-    if (status === 500) {
+    if (status >= 500 && !(error instanceof ApiError)) {
       logger.error(
         { err: error, path: routePath(honoContext, -1) },
         'request failed',

@@ -1,6 +1,8 @@
 import { STATUS_CODES } from 'node:http';
 import { WebSocketServer } from 'ws';
 import { createDatabase } from '../db/database.js';
+import { resolveClientAddress } from '../http/client-address.js';
+import { createRequestLimits } from '../http/request-limits.js';
 import { findSession } from '../modules/auth/sessions.js';
 import { acceptConnection, pingConnection } from './connection.js';
 import {
@@ -45,9 +47,22 @@ export async function startRealtimeServer(
     handleProtocols: () => 'phoenix',
   });
 
+  const { runSessionLookup } = createRequestLimits(config);
+
   async function upgradeRequest(request, tcpSocket, head) {
     const token = readAuthToken(request);
-    const session = token && (await findSession(context, token));
+    const clientAddress = resolveClientAddress(
+      {
+        peerAddress: tcpSocket.remoteAddress,
+        forwardedFor: request.headers['x-forwarded-for'],
+      },
+      config.TRUSTED_PROXY_COUNT,
+    );
+    const session =
+      token &&
+      (await runSessionLookup(clientAddress, () =>
+        findSession(context, token),
+      ));
     if (!session) {
       refuseUpgrade(tcpSocket, 401);
     } else if (
@@ -67,7 +82,7 @@ export async function startRealtimeServer(
     tcpSocket.on('error', () => tcpSocket.destroy());
     upgradeRequest(request, tcpSocket, head).catch(error => {
       logger.warn({ err: error }, 'socket upgrade failed');
-      refuseUpgrade(tcpSocket, 503);
+      refuseUpgrade(tcpSocket, error.status ?? 503);
     });
   });
   const pingInterval = setInterval(() => {

@@ -4,13 +4,16 @@ import { addMember } from './members.js';
 import { upgradeAtMemberLimit } from './plans.js';
 import { generatePhone, readSuccessBody } from './requests.js';
 
-function createHttpClient(headers = {}) {
+export function createHttpClient(headers = {}, serverUrl) {
   const createSender = method => async (path, body) => {
-    const response = await fetch(process.env.TEST_SERVER_URL + path, {
-      method,
-      headers: { 'Content-Type': 'application/json', ...headers },
-      body: JSON.stringify(body),
-    });
+    const response = await fetch(
+      (serverUrl ?? process.env.TEST_SERVER_URL) + path,
+      {
+        method,
+        headers: { 'Content-Type': 'application/json', ...headers },
+        body: JSON.stringify(body),
+      },
+    );
     return { status: response.status, body: await response.json() };
   };
   return {

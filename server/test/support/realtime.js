@@ -21,13 +21,15 @@ export function getToken(member) {
 }
 
 /** Starts a listening server that shares only the database and the clock with `business.app`. */
-export async function startSocketServer(business, port = 0) {
+export async function startSocketServer(business, port = 0, environment = {}) {
   const config = createDevConfig({
     DATABASE_URL: inject('databaseUrl'),
     HOST: '127.0.0.1',
     PORT: String(port),
+    LOG_LEVEL: 'error',
+    ...environment,
   });
-  const logger = createLogger('error');
+  const logger = createLogger(config.LOG_LEVEL);
   const dependencies = {
     pool: createPool(config, logger),
     config,

@@ -3,7 +3,11 @@ import { authPurgeJob } from '../../src/modules/auth/purge.js';
 import { uploadPurgeJob } from '../../src/modules/uploads/purge.js';
 import { attachUploads } from '../../src/modules/uploads/service.js';
 import { createTestApp, pool, TEST_INSTANT } from '../support/app.js';
-import { createTestBusiness, createTestMember, createTestUser } from '../support/businesses.js';
+import {
+  createTestBusiness,
+  createTestMember,
+  createTestUser,
+} from '../support/businesses.js';
 import { createOwnerContext } from '../support/contexts.js';
 import { describeRefusal, generatePhone } from '../support/requests.js';
 import { createUpload, postUpload } from '../support/uploads.js';
@@ -133,7 +137,10 @@ describe('a member with 1,000 unattached uploads', () => {
   });
 
   test("does not block another member's upload", async () => {
-    const clerk = await createTestMember(await createBusinessAtLimit(), 'clerk');
+    const clerk = await createTestMember(
+      await createBusinessAtLimit(),
+      'clerk',
+    );
 
     expect((await postUpload(clerk)).status).toBe(201);
   });

@@ -19,39 +19,49 @@ beforeEach(async () => {
   uploadDirectory = join(app.context.config.UPLOAD_DIRECTORY, business.id);
 });
 
-describe.each(['ENOSPC', 'EDQUOT'])('a write that fails midway with %s', code => {
-  beforeEach(() => {
-    writeFile.mockImplementationOnce(async (path, bytes) => {
-      await writeFile(path, bytes.subarray(0, 100));
-      throw Object.assign(new Error(`${code}: write failed`), { code });
+describe.each(['ENOSPC', 'EDQUOT'])(
+  'a write that fails midway with %s',
+  code => {
+    beforeEach(() => {
+      writeFile.mockImplementationOnce(async (path, bytes) => {
+        await writeFile(path, bytes.subarray(0, 100));
+        throw Object.assign(new Error(`${code}: write failed`), { code });
+      });
     });
-  });
 
-  test('gets a 507', async () => {
-    expect(describeRefusal(await postUpload(business))).toBe('507 upload_storage_unavailable');
-  });
+    test('gets a 507', async () => {
+      expect(describeRefusal(await postUpload(business))).toBe(
+        '507 upload_storage_unavailable',
+      );
+    });
 
-  test('leaves no file and no row', async () => {
-    await postUpload(business);
+    test('leaves no file and no row', async () => {
+      await postUpload(business);
 
-    const { rows } = await pool.query('SELECT id FROM uploads WHERE business_id = $1', [business.id]);
-    expect(rows).toEqual([]);
-    expect(await readdir(uploadDirectory)).toEqual([]);
-  });
+      const { rows } = await pool.query(
+        'SELECT id FROM uploads WHERE business_id = $1',
+        [business.id],
+      );
+      expect(rows).toEqual([]);
+      expect(await readdir(uploadDirectory)).toEqual([]);
+    });
 
-  test('succeeds when it is repeated', async () => {
-    const id = randomUUID();
-    await postUpload(business, { id });
+    test('succeeds when it is repeated', async () => {
+      const id = randomUUID();
+      await postUpload(business, { id });
 
-    await postUpload(business, { id });
+      await postUpload(business, { id });
 
-    expect(await readdir(uploadDirectory)).toEqual([`${id}.jpg`]);
-  });
-});
+      expect(await readdir(uploadDirectory)).toEqual([`${id}.jpg`]);
+    });
+  },
+);
 
 test('answers 507 when the directory cannot be created', async () => {
   await mkdir(dirname(uploadDirectory), { recursive: true });
   await writeFile(uploadDirectory, '');
 
-  expect(describeRefusal(await postUpload(business))).toBe('507 upload_storage_unavailable');
+  expect(describeRefusal(await postUpload(business))).toBe(
+    '507 upload_storage_unavailable',
+  );
 });

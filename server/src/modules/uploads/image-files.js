@@ -39,7 +39,9 @@ export async function sanitizeJpeg(bytes) {
       `long edge of file (${width}x${height}) exceeds ${MAX_IMAGE_EDGE_PIXELS} px`,
     );
   }
-  return encodingQueue.add(() => image.autoOrient().jpeg({ quality: JPEG_QUALITY }).toBuffer()).catch(rejectInvalidImage);
+  return encodingQueue
+    .add(() => image.autoOrient().jpeg({ quality: JPEG_QUALITY }).toBuffer())
+    .catch(rejectInvalidImage);
 }
 
 function getImagePath({ config }, { businessId, id }) {
@@ -55,7 +57,11 @@ export async function writeImageFile(context, uploadKey, bytes) {
   } catch (error) {
     context.logger.error({ err: error }, 'cannot write to UPLOAD_DIRECTORY');
     await Promise.allSettled([removeImageFile(context, uploadKey)]);
-    throw new ApiError(507, 'upload_storage_unavailable', `upload directory is full or unwritable (${error.code})`);
+    throw new ApiError(
+      507,
+      'upload_storage_unavailable',
+      `upload directory is full or unwritable (${error.code})`,
+    );
   }
 }
 

@@ -31,7 +31,12 @@ async function assertUploadQuota(transaction) {
 async function assertUnattachedLimit(transaction) {
   const uploadCount = await queries.countUnattachedUploads(transaction);
   if (uploadCount >= MAX_UNATTACHED_UPLOAD_COUNT) {
-    throw new ApiError(429, 'too_many_unattached_uploads', `uploadCount (${uploadCount}) has reached the limit of unattached uploads`, { maxCount: MAX_UNATTACHED_UPLOAD_COUNT });
+    throw new ApiError(
+      429,
+      'too_many_unattached_uploads',
+      `uploadCount (${uploadCount}) has reached the limit of unattached uploads`,
+      { maxCount: MAX_UNATTACHED_UPLOAD_COUNT },
+    );
   }
 }
 
