@@ -30,6 +30,7 @@ const UPPER_SERVER_LAYERS = [
     'repayments',
     'corrections',
     'statements',
+    'budgets',
     'receipts',
     'audit',
     'imports',

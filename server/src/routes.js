@@ -1,5 +1,6 @@
 import { auditRoutes } from './modules/audit/routes.js';
 import { authRoutes } from './modules/auth/routes.js';
+import { budgetRoutes } from './modules/budgets/routes.js';
 import { businessRoutes } from './modules/businesses/routes.js';
 import { correctionRoutes } from './modules/corrections/routes.js';
 import { counterpartyRoutes } from './modules/counterparties/routes.js';
@@ -24,6 +25,7 @@ import { planRoutes } from './modules/plans/routes.js';
 import { productRoutes } from './modules/products/routes.js';
 import { publicReceiptRoutes } from './modules/receipts/routes.js';
 import { repaymentRoutes } from './modules/repayments/routes.js';
+import { periodReportRoutes } from './modules/reports/period-routes.js';
 import { reportRoutes } from './modules/reports/routes.js';
 import { statementRoutes } from './modules/statements/routes.js';
 import { suggestionRoutes } from './modules/suggestions/routes.js';
@@ -35,6 +37,7 @@ import { uploadRoutes } from './modules/uploads/routes.js';
 export const routes = [
   ...auditRoutes,
   ...authRoutes,
+  ...budgetRoutes,
   ...businessRoutes,
   ...correctionRoutes,
   ...counterpartyRoutes,
@@ -59,6 +62,7 @@ export const routes = [
   ...productRoutes,
   ...publicReceiptRoutes,
   ...repaymentRoutes,
+  ...periodReportRoutes,
   ...reportRoutes,
   ...statementRoutes,
   ...suggestionRoutes,

@@ -1,6 +1,6 @@
 import { RuleError } from '@dawnstall/domain/errors';
 import { getPlanTier } from '@dawnstall/domain/plans';
-import { getUtcOffsetMinutes } from '../../business-time.js';
+import { getBusinessDate, getUtcOffsetMinutes } from '../../business-time.js';
 import { isReadOnlyMember } from '../../db/read-only.js';
 import { runBusinessTransaction } from '../../db/transactions.js';
 import { publishEvent } from '../../realtime/events.js';
@@ -24,6 +24,13 @@ export async function listUserBusinesses(context) {
 export async function getCurrentBusiness(context) {
   const businesses = await listUserBusinesses(context);
   return businesses.find(business => business.id === context.businessId);
+}
+
+export async function getCurrentDate(context) {
+  return getBusinessDate(
+    await getCurrentBusiness(context),
+    context.clock.getInstant(),
+  );
 }
 
 /** Inserts the business unless the user already owns it. A user owns at most one. */

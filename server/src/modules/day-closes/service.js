@@ -3,21 +3,14 @@ import { sumBy } from '@dawnstall/domain/decimal';
 import { RuleError } from '@dawnstall/domain/errors';
 import { hasCapability } from '@dawnstall/domain/permissions';
 import { omit } from 'es-toolkit';
-import { createRecordMetadata, getBusinessDate } from '../../business-time.js';
+import { createRecordMetadata } from '../../business-time.js';
 import { createIdempotently, readSnapshot } from '../../db/transactions.js';
 import { requireRecord } from '../../errors.js';
 import { createPage } from '../../http/pagination.js';
-import { getCurrentBusiness } from '../businesses/service.js';
+import { getCurrentDate } from '../businesses/service.js';
 import { postAccountEntry } from '../ledger/entries.js';
 import * as queries from './queries.js';
 import { listCashFlows, listTakings } from './takings-queries.js';
-
-async function getCurrentDate(context) {
-  return getBusinessDate(
-    await getCurrentBusiness(context),
-    context.clock.getInstant(),
-  );
-}
 
 function serializeDayClose(row) {
   return {
