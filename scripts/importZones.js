@@ -38,6 +38,7 @@ const UPPER_SERVER_LAYERS = [
   ],
   ['members'],
   ['reports'],
+  ['exports'],
 ];
 
 function listDirectories(path) {

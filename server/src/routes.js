@@ -8,6 +8,8 @@ import { counterpartyHistoryRoutes } from './modules/counterparty-history/routes
 import { crateMovementRoutes } from './modules/crate-movements/routes.js';
 import { crateRoutes } from './modules/crates/routes.js';
 import { dayCloseRoutes } from './modules/day-closes/routes.js';
+import { spreadsheetRoutes } from './modules/exports/download-routes.js';
+import { exportRoutes } from './modules/exports/routes.js';
 import { financeRoutes } from './modules/finance/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
 import { stockCountRoutes } from './modules/inventory/count-routes.js';
@@ -45,6 +47,8 @@ export const routes = [
   ...crateMovementRoutes,
   ...crateRoutes,
   ...dayCloseRoutes,
+  ...spreadsheetRoutes,
+  ...exportRoutes,
   ...financeRoutes,
   ...healthRoutes,
   ...stockCountRoutes,

@@ -17,7 +17,11 @@ const PAYMENT_OPERATIONS = [
   'createCollection',
   'withdrawCollection',
 ];
-const EXEMPT_OPERATIONS = new Set([...PAYMENT_OPERATIONS, 'leaveBusiness']);
+const EXEMPT_OPERATIONS = new Set([
+  ...PAYMENT_OPERATIONS,
+  'leaveBusiness',
+  'createExport',
+]);
 
 /** Runs no query unless the business has had a paid plan that has ended. */
 export async function listReadOnlyUserIds({ db, business, now }) {

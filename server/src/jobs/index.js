@@ -1,4 +1,5 @@
 import { authPurgeJob } from '../modules/auth/purge.js';
+import { exportJobs } from '../modules/exports/jobs.js';
 import { appointmentDeliveryJob } from '../modules/market/delivery.js';
 import { onboardingDeliveryJob } from '../modules/onboarding/submissions.js';
 import { collectionExpiryJob } from '../modules/payment-collections/results.js';
@@ -12,4 +13,5 @@ export const jobs = [
   uploadPurgeJob,
   appointmentDeliveryJob,
   collectionExpiryJob,
+  ...exportJobs,
 ];

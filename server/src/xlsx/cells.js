@@ -22,7 +22,7 @@ function convertInstant(instant, timeZone) {
   return new Date(Date.parse(instant) + offsetMinutes * MS_PER_MINUTE);
 }
 
-const LEFT_ALIGNED = { alignment: { horizontal: 'left' } };
+export const LEFT_ALIGNED = { alignment: { horizontal: 'left' } };
 
 /** `convert(value, timeZone)` takes a value in the API's representation. `width` is in characters. */
 export const CELL_TYPES = {

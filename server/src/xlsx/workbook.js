@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import { isNil } from 'es-toolkit';
 import { writeXlsxStreamSheets } from 'hucre/xlsx';
-import { CELL_TYPES } from './cells.js';
+import { CELL_TYPES, LEFT_ALIGNED } from './cells.js';
 
 const HEADER_STYLE = {
   font: { bold: true, color: { rgb: 'FFFFFF' } },
@@ -37,7 +37,7 @@ function createCell(value, type, timeZone) {
   return typeof value === 'object'
     ? {
         value: createCell(value.value, value.type, timeZone),
-        style: CELL_TYPES[value.type].style,
+        style: { ...CELL_TYPES[value.type].style, ...LEFT_ALIGNED },
       }
     : CELL_TYPES[type].convert(value, timeZone);
 }
@@ -45,7 +45,9 @@ function createCell(value, type, timeZone) {
 async function* generateCellRows(columns, rows, timeZone) {
   yield columns.map(createHeaderCell);
   for await (const row of rows) {
-    yield columns.map(({ key, type }) => createCell(row[key], type, timeZone));
+    yield columns.map(({ getValue, type }) =>
+      createCell(getValue(row), type, timeZone),
+    );
   }
 }
 
@@ -54,6 +56,7 @@ async function* generateCellRows(columns, rows, timeZone) {
  *
  * - A sheet is `{ name, columns, rows }`; `rows` is an iterable or async iterable of objects.
  * - A column is `{ key, header, type = 'text', width? }`, with a `type` from `CELL_TYPES`.
+ *   `getValue(row)` may replace `key`.
  * - A row's value may be `{ type, value }`, which overrides its column's type.
  * - Rows beyond `maxRowsPerSheet` (by default the format's limit) continue on a further sheet.
  */
@@ -65,6 +68,7 @@ export function createWorkbookStream(
     sheets.map(sheet => {
       const columns = sheet.columns.map(column => ({
         type: 'text',
+        getValue: row => row[column.key],
         ...column,
       }));
       return {

@@ -7,6 +7,7 @@ import {
   createCollection,
 } from '../support/collections.js';
 import { createDayClose } from '../support/day-closes.js';
+import { replaceExport } from '../support/exports.js';
 import { createAccount, createFinanceEntry } from '../support/finance.js';
 import { confirmOrder, sendSale } from '../support/linked-trades.js';
 import { createInvitation } from '../support/members.js';
@@ -94,6 +95,7 @@ const RECORD_FACTORIES = [
   [/^\/counterparties\//, createDebtor],
   [/^\/day-closes\//, ({ owner }) => createDayClose(owner)],
   [/^\/crate-types\//, ({ owner }) => createCrateType(owner)],
+  [/^\/exports\//, ({ owner }) => replaceExport(owner)],
   [/^\/finance-entries\//, ({ owner }) => createFinanceEntry(owner)],
   [/^\/invitations\//, ({ owner }) => createInvitation(owner)],
   [

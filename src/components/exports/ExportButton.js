@@ -1,7 +1,7 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { IconButton } from '../Button';
+import { Button, IconButton } from '../Button';
 import { useShareDownload } from './useShareDownload';
 
 function Spinner({ color }) {
@@ -18,6 +18,22 @@ export function ExportButton({ request }) {
       icon={download.isRunning ? Spinner : FileSpreadsheet}
       aria-busy={download.isRunning}
       onPress={() => download.run(request)}
+    />
+  );
+}
+
+/** The same action as a pill, for a footer that offers several formats. */
+export function ExcelButton({ request, style }) {
+  const { t } = useTranslation();
+  const download = useShareDownload();
+  return (
+    <Button
+      label={t('exports.formats.excel')}
+      aria-label={t('exports.exportToExcel')}
+      variant="secondary"
+      isBusy={download.isRunning}
+      onPress={() => download.run(request)}
+      style={style}
     />
   );
 }

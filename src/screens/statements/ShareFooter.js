@@ -1,7 +1,8 @@
-import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { createStatementExportRequest } from '../../api/exports';
 import { Button } from '../../components/Button';
+import { ExcelButton } from '../../components/exports/ExportButton';
 import { Footer } from '../../components/layout/Screen';
 import { Column, Row } from '../../components/Stack';
 import { useServices } from '../../services/ServicesContext';
@@ -9,7 +10,7 @@ import { useBusiness } from '../../store/session';
 import { createStatementDocument } from './pdf/createStatementDocument';
 import { useShareAction } from './useShareAction';
 
-/** The PDF button, beside the main button that `children` is. */
+/** The Excel and PDF buttons, beside the main button that `children` is. */
 export function ShareFooter({ request, statement, children }) {
   const { t } = useTranslation();
   const { pdf } = useServices();
@@ -22,13 +23,17 @@ export function ShareFooter({ request, statement, children }) {
   return (
     <Footer>
       <Row>
+        <ExcelButton
+          request={createStatementExportRequest(request)}
+          style={styles.format}
+        />
         <Button
-          label={t('statements.sharePdf')}
-          icon={FileText}
+          label={t('exports.formats.pdf')}
+          aria-label={t('statements.sharePdf')}
           variant="secondary"
           isBusy={action.isRunning}
           onPress={action.run}
-          style={styles.button}
+          style={styles.format}
         />
         <Column style={styles.button}>{children}</Column>
       </Row>
@@ -38,5 +43,6 @@ export function ShareFooter({ request, statement, children }) {
 
 // Equal widths would wrap the longer label on a small phone.
 const styles = StyleSheet.create({
+  format: { flexGrow: 1 },
   button: { flexGrow: 1, flexShrink: 1 },
 });
