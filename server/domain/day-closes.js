@@ -14,6 +14,7 @@ export const CASH_FLOW_KINDS = [
   'income',
   'payable',
   'expense',
+  'consignment',
   'transfer',
   'difference',
 ];

@@ -127,6 +127,15 @@ export function assertOrderNotCancelled({ id, cancelledAt }) {
   }
 }
 
+export function assertNotSettlement({ id, kind }) {
+  if (kind === 'settlement') {
+    throw new RuleError(
+      'settlement_fixed',
+      `order (${id}) is a settlement, which only another settlement changes`,
+    );
+  }
+}
+
 export function assertOrderAcceptsPayment(order, amountCents) {
   assertOrderNotCancelled(order);
   const dueCents = calculatePayableCents(order);

@@ -9,6 +9,7 @@ export function sumStockedQtyByProduct(lines, productsById) {
     if (
       product &&
       !product.offInventory &&
+      !line.consignedLotId &&
       listCompatibleUnits(product.unit).includes(line.unit)
     ) {
       const qtyMilli = convertQty(parseQty(line.qty), line.unit, product.unit);

@@ -1,6 +1,7 @@
 -- Up Migration
 -- commission holds the terms that the domain's calculateCommissionCents takes. is_changed is true
--- unless the newest settlement followed the last movement and charge.
+-- unless the newest settlement followed the last movement and charge. is_unconfirmed is true while
+-- the consignor has not confirmed that settlement.
 CREATE TABLE consignments (
   business_id uuid,
   id uuid,
@@ -12,6 +13,7 @@ CREATE TABLE consignments (
   commission jsonb NOT NULL,
   status text NOT NULL DEFAULT 'open' CHECK (status IN ('open', 'closed', 'settled', 'voided')),
   is_changed boolean NOT NULL DEFAULT true,
+  is_unconfirmed boolean NOT NULL DEFAULT false,
   recipient_business_id uuid REFERENCES businesses,
   closed_at instant,
   occurred_at instant NOT NULL,
@@ -27,8 +29,11 @@ CREATE INDEX ON consignments (business_id, status, sequence_number);
 CREATE INDEX ON consignments (consignor_id, sequence_number);
 CREATE INDEX ON consignments (business_id, sequence_number)
   WHERE is_changed AND status IN ('closed', 'settled');
+CREATE INDEX ON consignments (recipient_business_id, sequence_number)
+  WHERE recipient_business_id IS NOT NULL;
 CREATE INDEX ON consignments (recipient_business_id, status, sequence_number)
   WHERE recipient_business_id IS NOT NULL;
+CREATE INDEX ON consignments (recipient_business_id) WHERE is_unconfirmed;
 
 -- Omits a consignment whose consignor now names another business, or has blocked the stall.
 CREATE VIEW shared_consignments AS
@@ -158,6 +163,7 @@ CREATE TABLE settlements (
   FOREIGN KEY (business_id, id) REFERENCES trade_orders,
   FOREIGN KEY (consignee_business_id, consignment_id) REFERENCES consignments
 );
+CREATE INDEX ON settlements (id);
 CREATE INDEX ON settlements (business_id, business_date);
 CREATE INDEX ON settlements (business_id) WHERE status = 'disputed';
 

@@ -244,6 +244,7 @@ test("gives a clerk only today's order totals", async () => {
         businessDate: '2027-01-09',
         saleCount: 1,
         saleCents: 300,
+        consignedSaleCents: 0,
         salePaidCents: 0,
         saleDueCents: 300,
         purchaseDueCents: 0,

@@ -51,9 +51,9 @@ function createChange(payload, { previousPayload, membersByUserId }) {
 /** Lists an order's revisions, newest first. Only signed payloads are reported. */
 export function listOrderHistory(context, orderId, { limit, cursor }) {
   return readSnapshot(context, async snapshot => {
-    await getOrderWithLines(snapshot, orderId);
+    const { kind } = await getOrderWithLines(snapshot, orderId);
     const revisions = await listRecordRevisions(snapshot, {
-      recordType: 'order',
+      recordType: kind,
       recordId: orderId,
       endSequenceNumber: cursor?.[0],
       limit: limit + 1,

@@ -1,15 +1,18 @@
-// A run reads the chain in sequence, then each record type's table for rows that have no revision.
+// A run reads the chain in sequence, then the orders table for rows that have no revision.
 // Its whole state is the cursor, `[phase, sequenceNumber, startId]`, so any process can continue it.
 import { readSnapshot } from '../../db/transactions.js';
 import { NotFoundError } from '../../errors.js';
 import { verifyChainRange } from '../hash-chain/chain-verification.js';
 import { findChainHead } from '../hash-chain/queries.js';
-import { RECORD_TYPES } from './record-types.js';
+import { getVerifiedOrder } from '../trades/order-revisions.js';
+import { listOrderKeys } from './queries.js';
 
 const MIN_UUID = '00000000-0000-0000-0000-000000000000';
 // Reading a key costs a small fraction of verifying a revision.
 const KEYS_PER_REVISION = 20;
-export const PHASES = ['chain', ...RECORD_TYPES.keys()];
+// A settlement has a trade_orders row too, so one table phase covers both types.
+const RECORD_TYPES = new Set(['order', 'settlement']);
+export const PHASES = ['chain', 'order'];
 
 function selectOwnFailure(
   { verification: { failure }, prevHash, hash },
@@ -22,15 +25,11 @@ function selectOwnFailure(
 }
 
 async function verifyLiveRecord(snapshot, revision) {
-  const recordType = RECORD_TYPES.get(revision.recordType);
-  if (!recordType) {
+  if (!RECORD_TYPES.has(revision.recordType)) {
     return { number: null, failure: null };
   }
   try {
-    const record = await recordType.getVerifiedRecord(
-      snapshot,
-      revision.recordId,
-    );
+    const record = await getVerifiedOrder(snapshot, revision.recordId);
     return {
       number: record.number,
       failure: selectOwnFailure(record, revision),
@@ -59,22 +58,19 @@ async function verifyChainBatch(snapshot, { sequenceNumber, limit }) {
   };
 }
 
-async function verifyTableBatch(
-  snapshot,
-  { phase, sequenceNumber, startId, limit },
-) {
+async function verifyTableBatch(snapshot, { sequenceNumber, startId, limit }) {
   const keyCount = limit * KEYS_PER_REVISION;
-  const keys = await RECORD_TYPES.get(phase).listKeys(snapshot, {
+  const keys = await listOrderKeys(snapshot, {
     startId,
     limit: keyCount + 1,
   });
   const findings = keys
     .slice(0, keyCount)
     .filter(key => !key.hasRevision)
-    .map(({ id, number }) => ({
+    .map(({ id, recordType, number }) => ({
       failure: 'revision_missing',
       sequenceNumber: null,
-      recordType: phase,
+      recordType,
       recordId: id,
       number,
       recordedAt: null,
@@ -96,7 +92,7 @@ export function verifyRecords(context, { limit, cursor }) {
     const [head, { isPhaseComplete, nextId = MIN_UUID, ...batch }] =
       await Promise.all([
         findChainHead(snapshot),
-        verifyBatch(snapshot, { phase, sequenceNumber, startId, limit }),
+        verifyBatch(snapshot, { sequenceNumber, startId, limit }),
       ]);
     const nextPhase = isPhaseComplete
       ? PHASES[PHASES.indexOf(phase) + 1]

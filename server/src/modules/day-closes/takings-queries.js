@@ -67,7 +67,8 @@ export function listCashFlows(
   { accountId, businessDate, lastEntryId },
 ) {
   return db.queryRows(sql`
-    SELECT coalesce(payment.side, finance_entry.kind, 'difference') AS kind,
+    SELECT CASE WHEN starts_with(entry.kind, 'consignment_') THEN 'consignment'
+      ELSE coalesce(payment.side, finance_entry.kind, 'difference') END AS kind,
       sum(entry.amount_cents)::bigint AS total_cents
     FROM account_entries entry
     LEFT JOIN ${SOURCE_PAYMENT} ON true

@@ -11,21 +11,31 @@ import * as queries from './queries.js';
 // More than a year, so that the category of a yearly bill is still offered.
 const CATEGORY_RETENTION_DAYS = 400;
 
-/** Adds to each account entry the `financeEntry` or `payment` that posted it. */
+/** Adds to each account entry the `financeEntry`, `payment` or `consignmentCharge` that posted it. */
 async function attachSources(context, entries) {
   const sourceIds = entries.map(entry => entry.sourceId);
-  const [financeEntries, payments] = await Promise.all([
+  const [financeEntries, payments, charges] = await Promise.all([
     queries.listFinanceEntriesById(context, sourceIds),
     queries.listPaymentSources(context, sourceIds),
+    queries.listConsignmentSources(
+      context,
+      entries
+        .filter(({ kind }) => kind.startsWith('consignment_'))
+        .map(entry => entry.sourceId),
+    ),
   ]);
   const financeEntriesById = keyBy(financeEntries, ({ id }) => id);
   const paymentsById = Object.fromEntries(
     payments.map(({ id, ...payment }) => [id, payment]),
   );
+  const chargesById = Object.fromEntries(
+    charges.map(({ sourceId, ...charge }) => [sourceId, charge]),
+  );
   return entries.map(entry => ({
     ...entry,
     financeEntry: financeEntriesById[entry.sourceId],
     payment: paymentsById[entry.sourceId],
+    consignmentCharge: chargesById[entry.sourceId],
   }));
 }
 

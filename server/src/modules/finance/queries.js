@@ -58,6 +58,24 @@ export function listPaymentSources({ db, businessId }, ids) {
     WHERE payment.business_id = ${businessId} AND payment.id = ANY(${ids})`);
 }
 
+/** Lists the stall's charges among `ids`, and the settlements that posted a consignor's advances. */
+export function listConsignmentSources({ db, businessId }, ids) {
+  return db.queryRows(sql`
+    SELECT source_id, kind, consignment_id, settlement_id, is_voided,
+      (SELECT name FROM counterparties WHERE business_id = ${businessId} AND id = counterparty_id)
+        AS counterparty_name
+    FROM unnest(${ids}::uuid[]) source_id, LATERAL (
+      SELECT kind, consignment_id, NULL::uuid AS settlement_id, voided_at IS NOT NULL AS is_voided,
+        (SELECT consignor_id FROM consignments WHERE business_id = ${businessId} AND id = consignment_id)
+          AS counterparty_id
+      FROM consignment_charges WHERE business_id = ${businessId} AND id = source_id
+      UNION ALL
+      SELECT 'advance', consignment_id, id, false,
+        (SELECT counterparty_id FROM trade_orders WHERE business_id = ${businessId} AND id = source_id)
+      FROM settlements WHERE business_id = ${businessId} AND id = source_id
+    ) source`);
+}
+
 function buildKindCondition(kind) {
   if (!kind) {
     return sql`kind NOT IN ('transfer_out', 'transfer_in', 'void', 'opening_balance')`;

@@ -1,3 +1,4 @@
+import { CHARGE_KINDS } from '@dawnstall/domain/consignments';
 import {
   FINANCE_ENTRY_KINDS,
   MAX_ENTRY_IMAGES,
@@ -114,6 +115,14 @@ const paymentSourceSchema = z.object({
     ),
 });
 
+const chargeSourceSchema = z.object({
+  kind: z.enum(CHARGE_KINDS),
+  consignmentId: idSchema,
+  settlementId: idSchema.nullable().describe("Only in the consignor's ledger"),
+  counterpartyName: z.string(),
+  isVoided: z.boolean(),
+});
+
 const accountEntrySchema = z
   .object({
     id: z.int(),
@@ -126,6 +135,7 @@ const accountEntrySchema = z
     businessDate: dateSchema,
     financeEntry: financeEntrySchema.optional(),
     payment: paymentSourceSchema.optional(),
+    consignmentCharge: chargeSourceSchema.optional(),
   })
   .openapi('AccountEntry');
 

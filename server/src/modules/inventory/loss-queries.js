@@ -2,12 +2,20 @@ import sql, { empty, join } from 'sql-template-tag';
 
 const SELECT_LOSSES = sql`
   SELECT id, sequence_number, product_id, product.*, lot_id, stock_count_id, qty, value_cents,
-    reason, stage, note, photo_url, occurred_at, business_date, created_by, created_at, voided_at
+    reason, stage, note, photo_url, occurred_at, business_date, created_by, created_at, voided_at,
+    consigned_lot_id, package_count, consigned.*
   FROM loss_records loss
   CROSS JOIN LATERAL (
     SELECT name AS product_name, category, unit FROM products
     WHERE business_id = loss.business_id AND id = loss.product_id
-  ) product`;
+  ) product
+  LEFT JOIN LATERAL (
+    SELECT consignment_id, (
+      SELECT name FROM counterparties WHERE business_id = loss.business_id AND id = (
+        SELECT consignor_id FROM consignments WHERE business_id = loss.business_id AND id = consignment_id)
+    ) AS consignor_name
+    FROM consigned_lots WHERE business_id = loss.business_id AND id = loss.consigned_lot_id LIMIT 1
+  ) consigned ON true`;
 
 export function findLossById({ db, businessId }, id) {
   return db.queryRow(
@@ -18,11 +26,12 @@ export function findLossById({ db, businessId }, id) {
 export async function insertLoss({ db, businessId }, loss) {
   await db.queryRows(sql`
     INSERT INTO loss_records (business_id, id, product_id, lot_id, stock_count_id, qty, value_cents,
-      reason, stage, note, photo_url, occurred_at, business_date, created_by, created_at)
+      reason, stage, note, photo_url, occurred_at, business_date, created_by, created_at,
+      consigned_lot_id, package_count)
     VALUES (${businessId}, ${loss.id}, ${loss.productId}, ${loss.lotId}, ${loss.stockCountId},
       ${loss.qty}, ${loss.valueCents}, ${loss.reason}, ${loss.stage}, ${loss.note},
       ${loss.photoUrl}, ${loss.occurredAt}, ${loss.businessDate}, ${loss.createdBy},
-      ${loss.createdAt})`);
+      ${loss.createdAt}, ${loss.consignedLotId}, ${loss.packageCount})`);
 }
 
 export async function markLossVoided({ db, businessId, userId, now }, id) {

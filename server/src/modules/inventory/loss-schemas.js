@@ -4,6 +4,7 @@ import {
   LOSS_REASONS,
   STAGES,
 } from '@dawnstall/domain/losses';
+import { MAX_PACKAGE_COUNT } from '@dawnstall/domain/weighing';
 import { z } from '@hono/zod-openapi';
 import {
   createPageQuerySchema,
@@ -31,6 +32,10 @@ export const lossInputSchema = z
     reason: reasonSchema,
     stage: stageSchema.default(DEFAULT_LOSS_STAGE),
     lotId: idSchema.optional().describe('Defaults to the oldest open lots'),
+    consignedLotId: idSchema
+      .optional()
+      .describe("Takes a consignor's goods instead, at no value"),
+    packageCount: z.int().min(1).max(MAX_PACKAGE_COUNT).optional(),
     note: createTextSchema(MAX_NOTE_LENGTH).optional(),
     photoUrl: imageUrlSchema.optional(),
     occurredAt: instantInputSchema.optional(),
@@ -46,6 +51,10 @@ export const lossSchema = z
     reason: reasonSchema,
     stage: stageSchema,
     lotId: idSchema.nullable(),
+    consignedLotId: idSchema.nullable(),
+    consignmentId: idSchema.nullable(),
+    consignorName: z.string().nullable(),
+    packageCount: z.int().nullable(),
     stockCountId: idSchema.nullable(),
     note: z.string().nullable(),
     photoUrl: z.string().nullable(),

@@ -21,6 +21,7 @@ import {
   savePositions,
 } from '../stock/service.js';
 import { attachUploads } from '../uploads/service.js';
+import { postConsignedLoss, reverseConsignedLoss } from './consigned-losses.js';
 import * as queries from './loss-queries.js';
 
 const SUMMARY_DAY_COUNT = 7;
@@ -84,20 +85,39 @@ export async function postLoss(transaction, position, loss) {
   return valueCents;
 }
 
-async function recordLoss(transaction, input) {
-  const { id, productId, lotId } = input;
-  const product = await getProduct(transaction, productId);
-  // Throws when qty has more decimal places than the product's unit takes.
-  parseTypedQty(input.qty, product.unit);
+async function postOwnedLoss(transaction, loss) {
+  const { productId, lotId } = loss;
   if (lotId && (await getLot(transaction, lotId)).productId !== productId) {
     throw new NotFoundError('lot', lotId);
   }
   const positions = await loadPositions(transaction, [productId]);
-  await postLoss(transaction, positions.get(productId), {
-    ...input,
-    ...createRecordMetadata(transaction, input.occurredAt),
-  });
+  await postLoss(transaction, positions.get(productId), loss);
   savePositions(transaction, positions);
+}
+
+async function reverseOwnedLoss(transaction, loss) {
+  // A product that the loss emptied may have become off-inventory, which cannot hold stock.
+  await startTrackingProducts(transaction, [loss]);
+  await reverseLoss(transaction, {
+    ...createRecordMetadata(transaction),
+    kind: 'loss_void',
+    sourceId: loss.id,
+  });
+}
+
+async function recordLoss(transaction, input) {
+  const { id, productId } = input;
+  const { unit } = await getProduct(transaction, productId);
+  // Throws when qty has more decimal places than the product's unit takes.
+  parseTypedQty(input.qty, unit);
+  const loss = {
+    ...input,
+    unit,
+    ...createRecordMetadata(transaction, input.occurredAt),
+  };
+  await (loss.consignedLotId
+    ? postConsignedLoss(transaction, loss)
+    : postOwnedLoss(transaction, loss));
   await attachUploads(transaction, compact([input.photoUrl]), {
     recordType: 'loss',
     recordId: id,
@@ -122,14 +142,10 @@ export function voidLoss(context, id) {
     if (loss.voidedAt) {
       return loss;
     }
-    // A product that the loss emptied may have become off-inventory, which cannot hold stock.
-    await startTrackingProducts(transaction, [loss]);
     await queries.markLossVoided(transaction, id);
-    await reverseLoss(transaction, {
-      ...createRecordMetadata(transaction),
-      kind: 'loss_void',
-      sourceId: id,
-    });
+    await (loss.consignedLotId
+      ? reverseConsignedLoss(transaction, loss)
+      : reverseOwnedLoss(transaction, loss));
     return getLoss(transaction, id);
   });
 }

@@ -26,7 +26,7 @@ export function listIncomingOrders(
       sql`(link.business_date, link.occurred_at, sequence_number) < (${join(cursor)})`,
   ];
   return db.queryRows(sql`
-    SELECT id, sequence_number, number, reference, 'purchase' AS direction, trade_order.status,
+    SELECT id, kind, sequence_number, number, reference, 'purchase' AS direction, trade_order.status,
       recipient_counterparty_id AS counterparty_id, subtotal_cents, discount_cents, total_cents,
       paid_cents, prev_hash, hash, link.occurred_at, link.business_date, confirmed_at, cancelled_at,
       deposit_cents, credited_cents, NULL AS replaces_order_id, NULL AS replaced_by_order_id,

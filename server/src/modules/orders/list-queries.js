@@ -15,7 +15,7 @@ function buildFilterCondition(businessId, filter) {
   } = filter;
   const isInPeriod = sql`business_date BETWEEN ${startDate} AND ${endDate}`;
   const conditions = [
-    sql`business_id = ${businessId}`,
+    sql`business_id = ${businessId} AND kind = 'order'`,
     direction && sql`direction = ${direction}`,
     statuses && sql`status IN (${join(statuses)})`,
     counterpartyId && sql`counterparty_id = ${counterpartyId}`,

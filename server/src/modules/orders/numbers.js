@@ -1,4 +1,9 @@
 export const NUMBER_PREFIXES = { sale: 'S', purchase: 'P' };
+const SERIES_PREFIXES = {
+  ...NUMBER_PREFIXES,
+  consignment: 'C',
+  settlement: 'CS',
+};
 
 const SERIAL_SEARCH = /^-?(\d{1,6})$/;
 // A hyphen needs the month and day before it, so that it selects at most one date a year.
@@ -11,7 +16,7 @@ export function formatSerial(orderCount) {
 /** Returns a number such as `S270109-001`: the direction, the date and the day's serial. */
 export function formatOrderNumber({ direction, businessDate, orderCount }) {
   const compactDate = businessDate.slice(2).replaceAll('-', '');
-  return `${NUMBER_PREFIXES[direction]}${compactDate}-${formatSerial(orderCount)}`;
+  return `${SERIES_PREFIXES[direction]}${compactDate}-${formatSerial(orderCount)}`;
 }
 
 /** Reads upper-case `text` as a day's `serial`, as the `datePart` of a number, as both or as neither. */

@@ -3,7 +3,7 @@ import sql from 'sql-template-tag';
 const LEADING_LINE_COUNT = 2;
 
 const HEADER_COLUMNS = sql`
-  id, number, reference, direction, status, counterparty_id, subtotal_cents, discount_cents,
+  id, kind, number, reference, direction, status, counterparty_id, subtotal_cents, discount_cents,
   total_cents, paid_cents, prev_hash, hash, occurred_at, business_date, confirmed_at, cancelled_at,
   created_by, created_at, deposit_cents, credited_cents, replaces_order_id, replaced_by_order_id,
   (SELECT json_build_object('name', name, 'isWalkIn', is_walk_in) FROM counterparties
@@ -36,21 +36,23 @@ export function insertOrder({ db, businessId }, order) {
   const lines = order.lines.map((line, lineIndex) => ({ ...line, lineIndex }));
   db.enqueueWrite(sql`
     WITH inserted AS (
-      INSERT INTO trade_orders (business_id, id, number, reference, counterparty_id, direction,
+      INSERT INTO trade_orders (business_id, id, kind, number, reference, counterparty_id, direction,
         status, subtotal_cents, discount_cents, total_cents, paid_cents, prev_hash, hash,
         occurred_at, business_date, created_by, created_at, deposit_cents, replaces_order_id)
-      VALUES (${businessId}, ${order.id}, ${order.number}, ${order.reference},
+      VALUES (${businessId}, ${order.id}, ${order.kind}, ${order.number}, ${order.reference},
         ${order.counterpartyId}, ${order.direction}, ${order.status}, ${order.subtotalCents},
         ${order.discountCents}, ${order.totalCents}, ${order.paidCents}, ${order.prevHash},
         ${order.hash}, ${order.occurredAt}, ${order.businessDate}, ${order.createdBy},
         ${order.createdAt}, ${order.depositCents}, ${order.replacesOrderId})
     )
     INSERT INTO trade_lines (business_id, order_id, business_date, line_index, id, product_id,
+      consigned_lot_id,
       product_name, origin, off_inventory, qty, unit, unit_price_cents, line_cents, discount_cents,
       package_count, gross_weights, tare)
     SELECT ${businessId}, ${order.id}, ${order.businessDate}, line.*
     FROM json_to_recordset(${JSON.stringify(lines)}) AS line ("lineIndex" integer, id uuid,
-      "productId" uuid, "productName" text, origin text, "offInventory" boolean, qty numeric,
+      "productId" uuid, "consignedLotId" uuid,
+      "productName" text, origin text, "offInventory" boolean, qty numeric,
       unit text, "unitPriceCents" bigint, "lineCents" bigint, "discountCents" bigint,
       "packageCount" integer, "grossWeights" text[], tare numeric)`);
 }
@@ -74,7 +76,8 @@ export function findOrderById({ db, businessId }, id) {
 
 export function listOrderLines({ db, businessId }, orderId) {
   return db.queryRows(sql`
-    SELECT id, product_id, product_name, origin, off_inventory, qty, unit, unit_price_cents,
+    SELECT id, product_id, consigned_lot_id,
+      product_name, origin, off_inventory, qty, unit, unit_price_cents,
       line_cents, discount_cents, package_count, gross_weights, tare
     FROM trade_lines WHERE business_id = ${businessId} AND order_id = ${orderId}
     ORDER BY line_index`);

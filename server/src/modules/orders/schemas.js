@@ -21,9 +21,10 @@ export const orderLineSchema = z
   .object({
     id: idSchema,
     productId: idSchema,
+    consignedLotId: idSchema.nullable(),
     productName: z.string(),
     origin: z.string().nullable(),
-    offInventory: z.boolean(),
+    offInventory: z.boolean().describe('True when it moves no owned stock'),
     qty: qtySchema,
     unit: unitSchema,
     packageCount: z.int().nullable(),
@@ -38,6 +39,9 @@ export const orderLineSchema = z
 export const orderHeaderSchema = z
   .object({
     id: idSchema,
+    kind: z
+      .enum(['order', 'settlement'])
+      .describe("A settlement is a consignment's debt, and has no lines"),
     number: z.string(),
     reference: z.string(),
     direction: z.enum(ORDER_DIRECTIONS),

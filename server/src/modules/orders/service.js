@@ -5,7 +5,10 @@ import * as queries from './queries.js';
 export { listOrders } from './list.js';
 export { insertOrder, updateOrderState } from './queries.js';
 
-/** Returns the next number, such as `S270109-001`. A rollback releases it, so there are no gaps. */
+/**
+ * Returns the next number, such as `S270109-001`. A rollback releases it, so there are no gaps.
+ * `consignment` and `settlement`, as `direction`, are series of their own.
+ */
 export async function allocateOrderNumber(
   transaction,
   { direction, businessDate },

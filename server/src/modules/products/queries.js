@@ -6,7 +6,10 @@ const SELECT_PRODUCTS_WITH_STOCK = sql`
   SELECT id, name, search_key, category, unit, default_price_cents, off_inventory, archived,
     tare, crate_type_id, (lots.qty - shortages.qty)::quantity AS on_hand,
     lots.value_cents, lots.open_lot_count, lots.oldest_lot_date, lots.newest_lot_date,
-    movement.product_id IS NOT NULL AS has_movements
+    coalesce(movement.product_id, (
+      SELECT product_id FROM consigned_lots
+      WHERE product_id = product.id AND business_id = product.business_id LIMIT 1
+    )) IS NOT NULL AS has_movements
   FROM products product
   CROSS JOIN LATERAL (
     SELECT coalesce(sum(remaining_qty), 0) AS qty,

@@ -58,7 +58,7 @@ export function findPublicSale(context, { businessId, orderId }) {
       payload && { ...payload.record, hash: revision.hash },
     );
     // The prices of a purchase are the business's costs.
-    if (order?.direction !== 'sale') {
+    if (order?.direction !== 'sale' || order.settlement) {
       return null;
     }
     return {

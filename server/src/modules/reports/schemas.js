@@ -9,6 +9,9 @@ const dayTotalsSchema = z.object({
   saleCents: z
     .int()
     .describe("Without deposits, and net of the date's credits"),
+  consignedSaleCents: z
+    .int()
+    .describe("The part of saleCents that was consignors' goods"),
   salePaidCents: z.int().describe("Paid on the date's sales, without deposits"),
   saleDueCents: z.int().describe("Due on the date's sales, deposits included"),
   purchaseCount: z.int(),

@@ -26,7 +26,7 @@ function getReason({ linkStatus, kinds, isSellerRecord }) {
   if (linkStatus in REASONS_BY_LINK_STATUS) {
     return REASONS_BY_LINK_STATUS[linkStatus];
   }
-  if (kinds.includes('order')) {
+  if (kinds.includes('order') || kinds.includes('settlement')) {
     return isSellerRecord ? 'seller_orders' : 'own_orders';
   }
   if (kinds.includes('payment')) {

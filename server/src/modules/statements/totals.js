@@ -5,6 +5,7 @@ import { groupBy, sumBy } from 'es-toolkit';
 const KINDS_BY_CATEGORY = {
   opening_balances: ['opening_balance'],
   orders: ['order', 'order_cancellation'],
+  settlements: ['settlement'],
   credits: ['credit_note', 'waiver'],
   crate_returns: ['crate_return'],
   payments: ['payment', 'payment_reversal'],
@@ -53,7 +54,9 @@ export function calculateSubtotals(rows, broughtForwardCents) {
     const amountCents = sumAmounts(unitRows);
     const chargeCents = sumAmounts(
       unitRows.filter(row =>
-        ['opening_balances', 'orders'].includes(getCategory(row)),
+        ['opening_balances', 'orders', 'settlements'].includes(
+          getCategory(row),
+        ),
       ),
     );
     balanceCents += amountCents;

@@ -65,7 +65,7 @@ export async function countIssuedOrders({ db, businessId }, startInstant) {
     SELECT count(*) FROM (
       SELECT FROM trade_orders trade_order
       WHERE business_id = ${businessId} AND created_at >= ${startInstant} AND cancelled_at IS NULL
-        AND (direction = 'sale' OR (
+        AND kind = 'order' AND (direction = 'sale' OR (
           SELECT status FROM order_links
           WHERE order_id = trade_order.id AND recipient_business_id = trade_order.business_id
         ) IS NULL)

@@ -15,7 +15,7 @@ function selectSalesBefore(businessId, { businessDate, instant }) {
       WHERE business_id = ${businessId} AND created_at < ${instant}
         AND (business_date, occurred_at) < (${businessDate}, ${instant})
       ${NEWEST_FIRST} LIMIT ${RANKED_ORDER_COUNT}
-    ) recent WHERE direction = 'sale'`;
+    ) recent WHERE direction = 'sale' AND kind = 'order'`;
 }
 
 function selectLines(orders) {

@@ -1,4 +1,5 @@
 import {
+  assertNotSettlement,
   assertOrderCancellable,
   isReceivedOrder,
   isSharedOrder,
@@ -14,6 +15,7 @@ import {
 } from '../links/order-queries.js';
 import { startTrackingProducts } from '../products/tracking.js';
 import { reverseDraws } from '../stock/service.js';
+import { listConsignedLots, moveConsignedLines } from './consigned-lines.js';
 import { creditPurchaseLots } from './credit-stock.js';
 import { getLinkedLedger, runOrderTransaction } from './linked-transactions.js';
 import { getVerifiedOrder, reviseOrder } from './order-revisions.js';
@@ -49,6 +51,11 @@ async function cancelInLedger(transaction, order, replacedByOrderId = null) {
     kind: 'order_cancellation',
     amountCents: -order.totalCents,
   });
+  moveConsignedLines(
+    transaction,
+    cancelledOrder,
+    await listConsignedLots(transaction, order),
+  );
   for (const deposit of order.deposits) {
     decreaseOutstandingCount(transaction, order.id, deposit);
   }
@@ -72,7 +79,7 @@ async function cancelRecipientPurchase(transaction, id, replacedByOrderId) {
 
 /**
  * Cancels an uncancelled order that `getVerifiedOrder` returned in this transaction, and moves no
- * stock. A shared order needs the transaction of `runOrderTransaction`. `replacement` is the
+ * owned stock. A shared order needs the transaction of `runOrderTransaction`. `replacement` is the
  * `{ id, counterpartyId }` of the order that corrects it, if any.
  */
 export async function cancelInLedgers(transaction, order, replacement) {
@@ -101,6 +108,7 @@ export async function postCancellation(transaction, order) {
 }
 
 export function assertCancellationPermitted(transaction, order) {
+  assertNotSettlement(order);
   if (isReceivedOrder(order) || !canCancelOrder(transaction, order)) {
     throw new ApiError(
       403,
@@ -123,6 +131,7 @@ export function cancelOrder(context, id) {
 export function removePendingStock(context, id) {
   return runBusinessTransaction(context, async transaction => {
     const order = await getVerifiedOrder(transaction, id);
+    assertNotSettlement(order);
     if (await deletePendingStockRemoval(transaction, id)) {
       await (order.cancelledAt
         ? reverseStock(transaction, order)

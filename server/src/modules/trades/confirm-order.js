@@ -56,7 +56,7 @@ async function resolveSellerCounterpartyId(
 }
 
 /** Returns both transactions with their link attached. The first confirmation creates it. */
-async function linkTransactions(
+export async function linkTransactions(
   transaction,
   sellerTransaction,
   orderLink,
@@ -95,7 +95,7 @@ function markConfirmed(transaction, order) {
   );
 }
 
-async function mirrorSalePayments(sellerTransaction, sale) {
+export async function mirrorSalePayments(sellerTransaction, sale) {
   for (const payment of [...sale.payments, ...sale.paymentAttempts]) {
     const amountCents = payment.reservedCents ?? payment.allocatedCents;
     // A payment that a credit released in full is the buyer's prepayment, so it is mirrored too.

@@ -1,5 +1,6 @@
 // Another business's sale, as its recipient sees it before confirming.
 import { RuleError } from '@dawnstall/domain/errors';
+import { omit } from 'es-toolkit';
 import { readSnapshot, runLinkedTransaction } from '../../db/transactions.js';
 import { ApiError, requireRecord } from '../../errors.js';
 import {
@@ -51,7 +52,11 @@ export async function getIncomingOrder(context, id, orderLink) {
     ...createRecipientFields(orderLink),
     replacesOrderId: await redactOrderId(context, sale.replacesOrderId),
     replacedByOrderId: await redactOrderId(context, sale.replacedByOrderId),
-    lines: sale.lines.map(line => ({ ...line, offInventory: false })),
+    lines: sale.lines.map(line => ({
+      ...line,
+      offInventory: false,
+      consignedLotId: null,
+    })),
     payments: sale.payments.map(redactPayment),
     paymentAttempts: sale.paymentAttempts.map(redactPayment),
     verification: { ...sale.verification, sequenceNumber: null },
@@ -62,7 +67,7 @@ export async function getIncomingOrder(context, id, orderLink) {
 export function getVisibleOrder(context, id) {
   return readSnapshot(context, async snapshot => {
     if (await findOrderParty(snapshot, id)) {
-      return getVerifiedOrder(snapshot, id);
+      return omit(await getVerifiedOrder(snapshot, id), ['settlement']);
     }
     return getIncomingOrder(
       snapshot,

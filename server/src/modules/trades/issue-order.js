@@ -12,6 +12,7 @@ import { insertAllocation } from '../payments/service.js';
 import { startTrackingProducts } from '../products/tracking.js';
 import { loadPositions, savePositions } from '../stock/service.js';
 import { assertBelowOrderLimit } from '../subscriptions/limits.js';
+import { moveConsignedLines } from './consigned-lines.js';
 import { enforceCreditLimit } from './credit-limit.js';
 import { appendOrderRevision, getVerifiedOrder } from './order-revisions.js';
 import { postOrderEntry, storePayment } from './postings.js';
@@ -110,6 +111,7 @@ async function postSale(transaction, input) {
     unpaidOrder: { ...unpaidOrder, lines },
   });
   savePositions(transaction, positions);
+  moveConsignedLines(transaction, order, preparation.consignedLots);
   if (increasesDebt(order, input.replacedOrder)) {
     await enforceCreditLimit(transaction, order, {
       counterparty,

@@ -74,16 +74,14 @@ export function unlinkCounterparty(context, id) {
   });
 }
 
-/** Declines the open orders of the business that sent `orderId`, unlinks it and refuses its sales. */
+/** Declines the other business's open orders, unlinks it, and refuses its sales and consignments. */
+export async function postBlock(transaction, otherTransaction) {
+  await insertBlock(transaction, otherTransaction.businessId);
+  await deleteLinkSides(transaction, otherTransaction);
+}
+
 export function blockSender(context, orderId) {
-  return runReceivedOrderTransaction(
-    context,
-    orderId,
-    async (transaction, sellerTransaction) => {
-      await insertBlock(transaction, sellerTransaction.businessId);
-      await deleteLinkSides(transaction, sellerTransaction);
-    },
-  );
+  return runReceivedOrderTransaction(context, orderId, postBlock);
 }
 
 export function unblockBusiness(context, businessId) {

@@ -5,6 +5,7 @@ function createLineRecord(line) {
   return {
     id: line.id,
     productId: line.productId,
+    consignedLotId: line.consignedLotId ?? undefined,
     productName: line.productName,
     origin: line.origin ?? undefined,
     qty: line.qty,
@@ -89,5 +90,6 @@ export function createOrderRecord(order) {
     deposits: mapUnlessEmpty(order.deposits, createDepositRecord),
     creditNotes: mapUnlessEmpty(order.creditNotes, createCreditNoteRecord),
     payments: order.payments.map(createPaymentRecord),
+    settlement: order.settlement,
   };
 }

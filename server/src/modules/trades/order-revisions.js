@@ -12,9 +12,8 @@ import {
   listOrderPaymentAttempts,
   listOrderPayments,
 } from '../payments/service.js';
+import { findSettlementRecord } from '../settlements/queries.js';
 import { createOrderRecord } from './order-record.js';
-
-const RECORD_TYPE = 'order';
 
 function attachVerification(order, verification) {
   const isAltered = verification.failure !== null;
@@ -48,6 +47,9 @@ export function getVerifiedOrder(context, id) {
     const order = {
       ...orderWithLines,
       ...linkState,
+      ...(orderWithLines.kind === 'settlement' && {
+        settlement: await findSettlementRecord(snapshot, id),
+      }),
       deposits,
       creditNotes,
       payments,
@@ -57,7 +59,7 @@ export function getVerifiedOrder(context, id) {
       ),
     };
     const verification = await verifyRecord(snapshot, {
-      recordType: RECORD_TYPE,
+      recordType: order.kind,
       record: createOrderRecord(order),
       storedHashes: order,
     });
@@ -80,7 +82,7 @@ export async function appendOrderRevision(
   }
   const revisedOrder = { ...order, status: deriveOrderStatus(order) };
   const { prevHash, hash, sequenceNumber } = await appendRevision(transaction, {
-    recordType: RECORD_TYPE,
+    recordType: order.kind,
     action,
     record: createOrderRecord(revisedOrder),
     chainHead,

@@ -12,6 +12,7 @@ import { insertCreditNote } from '../credit-notes/queries.js';
 import { postCounterpartyEntry } from '../ledger/entries.js';
 import { insertPendingStockRemoval } from '../links/order-queries.js';
 import { postAllocation } from './allocations.js';
+import { creditConsignedLines } from './consigned-lines.js';
 import {
   creditPurchaseLots,
   listStockedCredits,
@@ -164,6 +165,7 @@ export async function postCreditNote(transaction, uncreditedOrder, creditNote) {
   await (order.direction === 'sale'
     ? restockSaleReturns(transaction, order, creditNote)
     : creditPurchaseLots(transaction, order));
+  await creditConsignedLines(transaction, order);
   if (isSharedOrder(order)) {
     await mirrorCreditNote(transaction, order, creditNote);
   }

@@ -12,8 +12,9 @@ import { getChainHead } from '../hash-chain/revisions.js';
 import { resolvePaymentAccount } from '../ledger/accounts.js';
 import { allocateOrderNumber } from '../orders/service.js';
 import { getProductsById } from '../products/service.js';
+import { listConsignedLots } from './consigned-lines.js';
 
-function buildLine(line, { name, offInventory }) {
+function buildLine(line, { name, offInventory }, consignedLot) {
   assertQtyMatchesWeighings(line);
   return {
     id: randomUUID(),
@@ -23,7 +24,9 @@ function buildLine(line, { name, offInventory }) {
     packageCount: null,
     grossWeights: null,
     tare: null,
+    consignedLotId: null,
     ...line,
+    ...(consignedLot && { origin: consignedLot.origin, offInventory: true }),
   };
 }
 
@@ -50,25 +53,34 @@ function resolveTenders(transaction, tenders) {
 export async function prepareOrder(transaction, input) {
   const { id, direction, discountCents, deposits: depositInputs = [] } = input;
   const metadata = createRecordMetadata(transaction, input.occurredAt);
-  const [counterparty, productsById, deposits, tenders, number, chainHead] =
-    await Promise.all([
-      getCounterparty(transaction, input.counterpartyId),
-      getProductsById(
-        transaction,
-        input.lines.map(line => line.productId),
-      ),
-      Promise.all(
-        depositInputs.map(deposit => buildDeposit(transaction, deposit)),
-      ),
-      resolveTenders(transaction, input.payments),
-      allocateOrderNumber(transaction, { ...metadata, direction }),
-      getChainHead(transaction),
-    ]);
-  const lines = input.lines.map(line =>
-    buildLine(line, productsById.get(line.productId)),
+  const [
+    counterparty,
+    productsById,
+    deposits,
+    tenders,
+    number,
+    chainHead,
+    consignedLots,
+  ] = await Promise.all([
+    getCounterparty(transaction, input.counterpartyId),
+    getProductsById(
+      transaction,
+      input.lines.map(line => line.productId),
+    ),
+    Promise.all(
+      depositInputs.map(deposit => buildDeposit(transaction, deposit)),
+    ),
+    resolveTenders(transaction, input.payments),
+    allocateOrderNumber(transaction, { ...metadata, direction }),
+    getChainHead(transaction),
+    listConsignedLots(transaction, input),
+  ]);
+  const lines = input.lines.map((line, index) =>
+    buildLine(line, productsById.get(line.productId), consignedLots[index]),
   );
   const unpaidOrder = {
     id,
+    kind: 'order',
     number,
     reference: deriveOrderReference(id),
     direction,
@@ -88,5 +100,12 @@ export async function prepareOrder(transaction, input) {
     cancelledAt: null,
     ...metadata,
   };
-  return { unpaidOrder, counterparty, productsById, tenders, chainHead };
+  return {
+    unpaidOrder,
+    counterparty,
+    productsById,
+    tenders,
+    chainHead,
+    consignedLots,
+  };
 }

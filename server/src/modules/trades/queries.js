@@ -44,7 +44,7 @@ export function listReplaceablePurchases(
        WHERE business_id = ${businessId} AND id = purchase.counterparty_id) AS counterparty,
       (counterparty_id = ${counterpartyId} OR total_cents = ${totalCents}) IS TRUE AS is_likely
     FROM trade_orders purchase
-    WHERE business_id = ${businessId} AND direction = 'purchase'
+    WHERE business_id = ${businessId} AND direction = 'purchase' AND kind = 'order'
       AND status IN ('issued', 'partially_paid', 'paid') AND confirmed_at IS NULL
       AND business_date BETWEEN ${businessDate}::date - ${DUPLICATE_WINDOW_DAYS}::integer
         AND ${businessDate}::date + ${DUPLICATE_WINDOW_DAYS}::integer

@@ -49,7 +49,7 @@ export function drawSaleLines(
 ) {
   return lines.map((line, lineIndex) => {
     const product = productsById.get(line.productId);
-    if (product.offInventory) {
+    if (line.offInventory) {
       return line;
     }
     const lots = drawStock(

@@ -28,6 +28,9 @@ const MAX_ALLOCATIONS = 500;
 
 const lineInputSchema = z.object({
   productId: idSchema,
+  consignedLotId: idSchema
+    .nullish()
+    .describe("Sells a consignor's goods instead of the business's own"),
   qty: qtyInputSchema,
   unit: unitSchema,
   packageCount: z.int().min(0).max(MAX_PACKAGE_COUNT).optional(),
