@@ -17,6 +17,7 @@ import { DetailRow } from '../../components/lists/ListRow';
 import { QueryView } from '../../components/QueryView';
 import { Column, Row } from '../../components/Stack';
 import { Caption, Text } from '../../components/Text';
+import { VehiclePlate } from '../../components/vehicles/VehiclePlate';
 import { useBusiness } from '../../store/session';
 import { formatDate, formatInstant } from '../../utils/formatDates';
 import { formatQty } from '../../utils/formatNumbers';
@@ -24,7 +25,6 @@ import { AppointmentStatusPanel } from './AppointmentStatus';
 import { CancellationControls } from './CancellationControls';
 import { DocumentColumns } from './DocumentColumns';
 import { formatSlot } from './formatAppointments';
-import { VehiclePlate } from './VehiclePlate';
 
 function CargoCard({ appointment }) {
   const { t } = useTranslation();

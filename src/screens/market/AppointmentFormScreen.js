@@ -18,13 +18,13 @@ import { ImageField } from '../../components/images/ImageField';
 import { Notice } from '../../components/Notice';
 import { showToast } from '../../components/overlays/Toast';
 import { Caption } from '../../components/Text';
+import { PlateField } from '../../components/vehicles/PlateField';
 import { useIsOnline } from '../../store/connection';
 import { removeLocalImages } from '../../store/localImages';
 import { useBusiness } from '../../store/session';
 import { uploadImage } from '../../sync/imageUploads';
 import { formatUnit, trimDecimal } from '../../utils/formatNumbers';
 import { DocumentColumns } from './DocumentColumns';
-import { PlateField } from './PlateField';
 import { SlotFields } from './SlotFields';
 import { useBookingCalendar } from './useBookingCalendar';
 

@@ -19,14 +19,10 @@ import { QueryView } from '../../components/QueryView';
 import { Column, Row } from '../../components/Stack';
 import { Caption, Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { formatPlate } from '../../components/vehicles/formatPlate';
 import { colors, radii, spacing } from '../../theme';
 import { AppointmentStatusBadge, useDisplayStatus } from './AppointmentStatus';
-import {
-  formatCargo,
-  formatEntryDate,
-  formatPlate,
-  formatSlot,
-} from './formatAppointments';
+import { formatCargo, formatEntryDate, formatSlot } from './formatAppointments';
 import { useBookingCalendar } from './useBookingCalendar';
 
 function AppointmentRow({ appointment, today }) {

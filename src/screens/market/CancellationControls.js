@@ -10,9 +10,9 @@ import { showToast } from '../../components/overlays/Toast';
 import { Column } from '../../components/Stack';
 import { Caption } from '../../components/Text';
 import { useAsyncAction } from '../../components/useAsyncAction';
+import { formatPlate } from '../../components/vehicles/formatPlate';
 import { useBusiness } from '../../store/session';
 import { formatInstant } from '../../utils/formatDates';
-import { formatPlate } from './formatAppointments';
 import { useBookingCalendar } from './useBookingCalendar';
 
 export function CancellationControls({ appointment }) {

@@ -9,12 +9,12 @@ import { QrCode } from '../../components/QrCode';
 import { QueryView } from '../../components/QueryView';
 import { Column, Row } from '../../components/Stack';
 import { Caption, Text } from '../../components/Text';
+import { VehiclePlate } from '../../components/vehicles/VehiclePlate';
 import { useBusiness } from '../../store/session';
 import { colors, radii, sizes, spacing, tones } from '../../theme';
 import { formatDate } from '../../utils/formatDates';
 import { useDisplayStatus } from './AppointmentStatus';
 import { formatCargo, formatSlot } from './formatAppointments';
-import { VehiclePlate } from './VehiclePlate';
 
 // Leaves room on the first screenful for the plate and the slot.
 const MAX_CODE_HEIGHT_RATIO = 0.4;

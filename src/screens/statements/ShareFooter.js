@@ -4,11 +4,11 @@ import { createStatementExportRequest } from '../../api/exports';
 import { Button } from '../../components/Button';
 import { ExcelButton } from '../../components/exports/ExportButton';
 import { Footer } from '../../components/layout/Screen';
+import { useShareAction } from '../../components/sharing/useShareAction';
 import { Column, Row } from '../../components/Stack';
 import { useServices } from '../../services/ServicesContext';
 import { useBusiness } from '../../store/session';
 import { createStatementDocument } from './pdf/createStatementDocument';
-import { useShareAction } from './useShareAction';
 
 /** The Excel and PDF buttons, beside the main button that `children` is. */
 export function ShareFooter({ request, statement, children }) {

@@ -1,5 +1,6 @@
 import { groupBy, zip } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
+import { ImageCaption, ImageText } from '../../../components/sharing/ImageText';
 import { Column, Row } from '../../../components/Stack';
 import { colors, radii, spacing } from '../../../theme';
 import { formatDate } from '../../../utils/formatDates';
@@ -11,7 +12,6 @@ import {
   formatSignedAmount,
   isWithinOneYear,
 } from '../formatStatement';
-import { ImageCaption, ImageText } from './ImageText';
 
 function Entry({ entry }) {
   const color = entry.amountCents < 0 ? 'success' : 'text';

@@ -11,11 +11,11 @@ import { StackHeader } from '../../../components/layout/StackHeader';
 import { SyncBanner } from '../../../components/layout/SyncBanner';
 import { Notice } from '../../../components/Notice';
 import { QueryView } from '../../../components/QueryView';
+import { useShareAction } from '../../../components/sharing/useShareAction';
 import { Tabs } from '../../../components/Tabs';
 import { useServices } from '../../../services/ServicesContext';
 import { countEntryDetails } from '../formatEntries';
 import { ShareFooter } from '../ShareFooter';
-import { useShareAction } from '../useShareAction';
 import { StatementImage } from './StatementImage';
 
 const LAYOUTS = ['itemised', 'summary'];
