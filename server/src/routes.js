@@ -2,6 +2,8 @@ import { auditRoutes } from './modules/audit/routes.js';
 import { authRoutes } from './modules/auth/routes.js';
 import { budgetRoutes } from './modules/budgets/routes.js';
 import { businessRoutes } from './modules/businesses/routes.js';
+import { consignmentRoutes } from './modules/consignments/routes.js';
+import { settlementRoutes } from './modules/consignments/settlement-routes.js';
 import { correctionRoutes } from './modules/corrections/routes.js';
 import { counterpartyRoutes } from './modules/counterparties/routes.js';
 import { counterpartyHistoryRoutes } from './modules/counterparty-history/routes.js';
@@ -41,6 +43,8 @@ export const routes = [
   ...authRoutes,
   ...budgetRoutes,
   ...businessRoutes,
+  ...consignmentRoutes,
+  ...settlementRoutes,
   ...correctionRoutes,
   ...counterpartyRoutes,
   ...counterpartyHistoryRoutes,

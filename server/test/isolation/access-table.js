@@ -9,9 +9,9 @@ const OWNER = ['owner'];
 
 /** Each pattern matches `METHOD /path`, and the first match applies. */
 const ACCESS_RULES = [
-  // Sign-in, the health check and the public receipt page.
+  // Sign-in, the health check and the public receipt and settlement pages.
   [/^POST \/auth\/(code|verify)$/, ANYONE],
-  [/^GET \/(health|r\/{token})$/, ANYONE],
+  [/^GET \/(health|[rs]\/{token})$/, ANYONE],
   // Webhooks, which carry a signature instead of a token.
   [/^POST \/hooks\//, PROVIDER],
   // The user's own account.
@@ -31,6 +31,12 @@ const ACCESS_RULES = [
   // Delete, archive, void, reverse, credit notes, settlements and import.
   [/^DELETE |\/(archive|void|reverse|refund)$/, OWNER_AND_MANAGER],
   [/\/(credit-notes|settlements|imports?)\b/, OWNER_AND_MANAGER],
+  // A clerk receives a truck and records its fees, but decides nothing about its account.
+  [/^PATCH \/consignments\//, OWNER_AND_MANAGER],
+  [
+    /\/consignments\/{id}\/(close|reopen|share|unshare|block|settlement-preview)$/,
+    OWNER_AND_MANAGER,
+  ],
   // Crate types set deposit rates.
   [/^(POST|PATCH) \/crate-types\b/, OWNER_AND_MANAGER],
   // Refunds pay money out, and an opening balance is a debt without a sale.

@@ -31,12 +31,17 @@ export const operations = Object.entries(openApi.paths).flatMap(
 /** Values that a schema alone cannot supply, by field name. */
 const FIELD_FACTORIES = [
   [/^productId$/, async member => (await createStockedProduct(member)).id],
-  [/^counterpartyId$/, async member => (await createCounterparty(member)).id],
+  [
+    /^(counterparty|consignor)Id$/,
+    async member => (await createCounterparty(member)).id,
+  ],
   [
     /^crateTypeId$/,
     async member => (await createCrateType(member.owner ?? member)).id,
   ],
   [/^orderId$/, async member => (await createSale(member)).id],
+  [/^commission$/, () => ({ kind: 'percentage', basisPoints: 500 })],
+  [/^figuresHash$/, () => '0'.repeat(64)],
   [/^slot$/, () => '22:00-24:00'],
   [/Url$/, async member => (await createUpload(member)).url],
   [/phone$/i, generatePhone],

@@ -6,6 +6,12 @@ import {
   createCollectableSale,
   createCollection,
 } from '../support/collections.js';
+import {
+  createCharge,
+  createConsignment,
+  createSharedConsignment,
+  settleConsignment,
+} from '../support/consignments.js';
 import { createDayClose } from '../support/day-closes.js';
 import { replaceExport } from '../support/exports.js';
 import { createAccount, createFinanceEntry } from '../support/finance.js';
@@ -77,6 +83,15 @@ async function createNotification({ owner, caller }) {
   return (await listAllItems(caller, '/notifications'))[0];
 }
 
+/** Returns a settlement that another business has shared with `owner`, its consignor. */
+async function createIncomingSettlement({ owner }) {
+  const stall = await createTestBusiness({ app: owner.app });
+  return settleConsignment(
+    stall,
+    await createSharedConsignment(stall, owner.user.phone),
+  );
+}
+
 /** The first pattern that matches a path gives the factory of the record that its `{id}` names. */
 const RECORD_FACTORIES = [
   [
@@ -91,6 +106,17 @@ const RECORD_FACTORIES = [
     async ({ owner, clerk }) =>
       createCollection(clerk, await createCollectableSale(owner)),
   ],
+  [
+    /^\/consignment-charges\//,
+    async ({ owner }) => createCharge(owner, await createConsignment(owner)),
+  ],
+  [
+    /^\/consignments\/{id}\/block$/,
+    async members => ({
+      id: (await createIncomingSettlement(members)).consignmentId,
+    }),
+  ],
+  [/^\/consignments\//, ({ owner }) => createConsignment(owner)],
   [/^\/counterparties\/{id}\/link\b/, createLinkedCounterparty],
   [/^\/counterparties\//, createDebtor],
   [/^\/day-closes\//, ({ owner }) => createDayClose(owner)],
@@ -122,6 +148,7 @@ const RECORD_FACTORIES = [
     async ({ owner }) => createPayment(owner, await createSale(owner)),
   ],
   [/^\/products\//, ({ owner }) => createStockedProduct(owner)],
+  [/^\/settlements\//, createIncomingSettlement],
   [
     /^\/stock-counts\//,
     async ({ owner }) =>

@@ -71,7 +71,7 @@ export const VIOLATION_QUERIES = {
 
   'an order total equals the sum of its discounted lines and its deposit': `
     SELECT id, total_cents FROM trade_orders trade_order
-    WHERE business_id = $1 AND total_cents - deposit_cents IS DISTINCT FROM (
+    WHERE business_id = $1 AND kind = 'order' AND total_cents - deposit_cents IS DISTINCT FROM (
       SELECT sum(line_cents - discount_cents) FROM trade_lines
       WHERE business_id = $1 AND order_id = trade_order.id)`,
 
@@ -101,9 +101,50 @@ export const VIOLATION_QUERIES = {
         WHERE business_id = $1 AND line_id = deposit.id)
       ELSE 0 END`,
 
+  'a consigned lot equals the sum of the lines, credits and losses that name it': `
+    SELECT id, sold_qty, lost_qty, sales_cents, credit_cents, total.*
+    FROM consigned_lots lot CROSS JOIN LATERAL (
+      SELECT coalesce(sum(sold * factor), 0) AS sold, coalesce(sum(lost * factor), 0) AS lost,
+        coalesce(sum(cents), 0) AS cents
+      FROM (
+        SELECT unit, qty AS sold, 0 AS lost, line_cents - line.discount_cents AS cents
+        FROM trade_lines line JOIN trade_orders sale ON (sale.business_id, sale.id) = ($1, order_id)
+        WHERE consigned_lot_id = lot.id AND cancelled_at IS NULL
+        UNION ALL
+        SELECT unit, CASE kind WHEN 'return_to_stock' THEN -credit.qty END, 0, -amount_cents
+        FROM trade_lines line JOIN credit_notes note USING (business_id, order_id)
+        JOIN credit_note_lines credit ON (credit_note_id, line_id) = (note.id, line.id)
+        WHERE consigned_lot_id = lot.id
+        UNION ALL
+        SELECT (SELECT unit FROM products WHERE business_id = $1 AND id = product_id), 0, qty, 0
+        FROM loss_records WHERE business_id = $1 AND consigned_lot_id = lot.id AND voided_at IS NULL
+      ) item, LATERAL (
+        SELECT CASE item.unit WHEN lot.unit THEN 1 WHEN 'kg' THEN 2 ELSE 0.5 END AS factor
+      ) conversion
+    ) total
+    WHERE business_id = $1 AND (sold_qty, lost_qty, sales_cents - credit_cents) <> (sold, lost, cents)`,
+
+  "a settlement's debt equals its net sales less its deductions": `
+    SELECT id, total_cents, amount_cents FROM trade_orders LEFT JOIN settlements USING (business_id, id)
+    WHERE business_id = $1 AND kind = 'settlement' AND (total_cents, amount_cents) IS DISTINCT FROM
+      (abs(amount_cents), net_sales_cents - commission_cents - fee_cents - advance_cents)`,
+
+  "a consignment's settlements add up to the totals of the newest": `
+    SELECT id FROM (
+      SELECT id, figures, sum(amount_cents)
+        OVER (PARTITION BY consignment_id ORDER BY settlement_index) AS settled_cents
+      FROM settlements WHERE business_id = $1
+    ) settlement WHERE settled_cents <> (figures -> 'totals' ->> 'amountCents')::bigint`,
+
+  'a settlement equals the sum of its lines': `
+    SELECT id FROM settlements settlement WHERE business_id = $1
+      AND (net_sales_cents, commission_cents) <> (
+        SELECT sum(net_sales_cents), sum(commission_cents) FROM settlement_lines
+        WHERE business_id = $1 AND settlement_id = settlement.id)`,
+
   'order numbers have no gaps': `
-    SELECT direction, business_date, array_agg(number) AS numbers
-    FROM trade_orders WHERE business_id = $1 GROUP BY direction, business_date
+    SELECT business_date, array_agg(number) AS numbers FROM trade_orders WHERE business_id = $1
+    GROUP BY CASE kind WHEN 'order' THEN direction END, business_date
     HAVING max(split_part(number, '-', 2)::integer) <> count(*)`,
 
   'the hash chain is unbroken': `

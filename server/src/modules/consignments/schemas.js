@@ -68,13 +68,22 @@ const lotInputSchema = z.object({
   origin: nameSchema.nullish(),
 });
 
+function hasDistinctIds(lots) {
+  const ids = lots.flatMap(lot => lot.id ?? []);
+  return new Set(ids).size === ids.length;
+}
+
 export const consignmentUpdateSchema = z
   .object({
     consignorId: idSchema,
     plate: createTextSchema(MAX_PLATE_LENGTH).nullish(),
     note: noteSchema.nullish(),
     commission: commissionSchema,
-    lots: z.array(lotInputSchema).min(1).max(MAX_CONSIGNMENT_LOTS),
+    lots: z
+      .array(lotInputSchema)
+      .min(1)
+      .max(MAX_CONSIGNMENT_LOTS)
+      .refine(hasDistinctIds, 'expected distinct lot ids'),
   })
   .openapi('ConsignmentUpdate');
 

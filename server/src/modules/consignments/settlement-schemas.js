@@ -70,6 +70,9 @@ export const settlementSchema = figuresSchema
     ...Object.fromEntries(
       SETTLEMENT_ORDER_FIELDS.map(name => [name, orderSchema.shape[name]]),
     ),
+    consigneeNumber: z
+      .string()
+      .describe("The stall's number. A consignor's copy has its own `number`"),
     role: roleSchema,
     side: sideSchema.describe("The side of the caller's ledger"),
     confirmationStatus: confirmationStatusSchema,

@@ -16,6 +16,19 @@ export function insertOrderLink(
     ON CONFLICT DO NOTHING RETURNING status, dispute_reason, seller_number`);
 }
 
+/** Links `sale` to the record with its id that the linked ledger has already. */
+export async function insertConfirmedOrderLink(
+  { db, businessId, linkedLedger },
+  sale,
+) {
+  await db.queryRows(sql`
+    INSERT INTO order_links (order_id, seller_business_id, seller_counterparty_id, seller_number,
+      recipient_business_id, link_id, status, occurred_at, business_date)
+    VALUES (${sale.id}, ${businessId}, ${sale.counterpartyId}, ${sale.number},
+      ${linkedLedger.transaction.businessId}, ${linkedLedger.linkId}, 'confirmed',
+      ${sale.occurredAt}, ${sale.businessDate})`);
+}
+
 /** Finds the sale `orderId` that another business sent to this one. */
 export function findReceivedOrderLink({ db, businessId }, orderId) {
   return db.queryRow(sql`

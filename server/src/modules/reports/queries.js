@@ -47,8 +47,12 @@ export function listDayTotals({ db, businessId }, { startDate, endDate }) {
       FROM consigned_movements WHERE ${isOnDay}
     ) consigned
     CROSS JOIN LATERAL (
-      SELECT coalesce(sum(amount_cents), 0)::bigint AS expense_cents
-      FROM finance_entries WHERE ${isOnDay} AND kind = 'expense' AND voided_at IS NULL
+      SELECT coalesce(sum(amount_cents), 0)::bigint AS expense_cents FROM (
+        SELECT amount_cents FROM finance_entries
+        WHERE ${isOnDay} AND kind = 'expense' AND voided_at IS NULL
+        UNION ALL
+        SELECT commission_cents + fee_cents FROM settlements WHERE ${isOnDay} AND role = 'consignor'
+      ) expense
     ) expenses
     CROSS JOIN LATERAL (
       SELECT coalesce(sum(value_cents), 0)::bigint AS loss_cents

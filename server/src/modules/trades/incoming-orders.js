@@ -11,7 +11,7 @@ import { getVerifiedOrder } from './order-revisions.js';
 import { findOrderParty } from './queries.js';
 import { notifyAboutOrder } from './trade-notifications.js';
 
-function redactPayment(payment) {
+export function redactPayment(payment) {
   return {
     ...payment,
     side: 'payable',

@@ -67,6 +67,15 @@ export function getVerifiedOrder(context, id) {
   });
 }
 
+export function assertOrderUnaltered(order) {
+  if (order.isAltered) {
+    throw new RuleError(
+      'record_altered',
+      `order (${order.id}) differs from its signed revision`,
+    );
+  }
+}
+
 /** Appends the order's state to the chain. Returns it with its derived status and new hashes. */
 export async function appendOrderRevision(
   transaction,
@@ -74,12 +83,7 @@ export async function appendOrderRevision(
   action,
   chainHead,
 ) {
-  if (order.isAltered) {
-    throw new RuleError(
-      'record_altered',
-      `order (${order.id}) differs from its signed revision`,
-    );
-  }
+  assertOrderUnaltered(order);
   const revisedOrder = { ...order, status: deriveOrderStatus(order) };
   const { prevHash, hash, sequenceNumber } = await appendRevision(transaction, {
     recordType: order.kind,

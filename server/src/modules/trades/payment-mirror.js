@@ -19,7 +19,7 @@ import { getLinkedLedger } from './linked-transactions.js';
 import { getVerifiedOrder } from './order-revisions.js';
 import { storePayment } from './postings.js';
 
-const OPPOSITE_SIDES = { receivable: 'payable', payable: 'receivable' };
+export const OPPOSITE_SIDES = { receivable: 'payable', payable: 'receivable' };
 
 /** Returns the linked ledger's `{ transaction, payment }`, or null when `payment` has no copy there. */
 export async function findMirror(transaction, payment) {

@@ -1,20 +1,27 @@
-// One invented night of trade, with the tomatoes as the stall's own stock.
+// One invented night of trade, on one consignor's truck of tomatoes.
 import { sumBy } from 'es-toolkit';
 import { beforeAll, expect, test } from 'vitest';
 import { createTestBusiness } from '../support/businesses.js';
+import {
+  buildConsignedLine,
+  confirmSettlement,
+  createCharge,
+  createSharedConsignment,
+  getConsignment,
+  recordConsignedLoss,
+  settleConsignment,
+} from '../support/consignments.js';
 import {
   createAllowance,
   createCredit,
   listCrateBalances,
 } from '../support/corrections.js';
-import { createFinanceEntry, setOpeningCash } from '../support/finance.js';
+import { getBalancesByName, setOpeningCash } from '../support/finance.js';
 import { assertLedgerInvariants } from '../support/invariants.js';
 import { createDebtor, createRepayment } from '../support/repayments.js';
 import { listAllItems, readSuccessBody } from '../support/requests.js';
-import { createLoss } from '../support/stock.js';
 import {
   buildDeposit,
-  buildLine,
   createCounterparty,
   createCrateType,
   createSale,
@@ -31,9 +38,19 @@ const SALES = [
   [40, '2095', '1975', 160, 0, { cash: 396_000 }],
   [3, '156', '147', 120, 40, { cash: 17_600 }],
 ];
+const CHARGES = [
+  { kind: 'freight', amountCents: 120_000, method: 'cash' },
+  { kind: 'unloading', amountCents: 10_000, method: 'cash' },
+  { kind: 'entry_fee', amountCents: 10_000, method: 'wechat' },
+  { kind: 'advance', amountCents: 300_000, method: 'bank' },
+];
 
 let business;
-let tomato;
+let grower;
+let growerTomato;
+let consignment;
+let settlement;
+let growerSettlement;
 let restaurant;
 const sales = [];
 let returnNote;
@@ -52,7 +69,7 @@ async function issueSales(customers, crateType) {
       await createSale(business, {
         counterparty,
         lines: [
-          buildLine(tomato, {
+          buildConsignedLine(consignment.lots[0], {
             qty,
             packageCount,
             grossWeights: [gross],
@@ -75,25 +92,32 @@ async function issueSales(customers, crateType) {
 beforeAll(async () => {
   business = await createTestBusiness();
   const [walkIn] = await listAllItems(business, '/counterparties');
-  const drawer = await setOpeningCash(business, 200_000);
+  await setOpeningCash(business, 200_000);
   restaurant = await createDebtor(business);
   const { clock } = business.app;
   clock.setInstant(Date.parse(clock.getInstant()) + 24 * 3_600_000);
 
   const crateType = await createCrateType(business);
-  tomato = await createStockedProduct(business, {
-    unit: 'jin',
-    qty: '10000',
-    costCents: 1_400_000,
+  grower = await createTestBusiness({ app: business.app, role: 'supplier' });
+  growerTomato = await createStockedProduct(grower, {
+    qty: '6000',
+    costCents: 1_200_000,
   });
-  for (const amountCents of [120_000, 10_000]) {
-    await createFinanceEntry(business, { amountCents, accountId: drawer.id });
+  consignment = await createSharedConsignment(business, grower.user.phone, {
+    qty: '10000',
+    packageCount: 200,
+  });
+  for (const charge of CHARGES) {
+    await createCharge(business, consignment, charge);
   }
   const traders = await Promise.all(
     ['Li', 'Wang', 'Zhao'].map(name => createCounterparty(business, { name })),
   );
   await issueSales([restaurant, ...traders, walkIn], crateType);
-  await createLoss(business, tomato, { qty: '99' });
+  await recordConsignedLoss(business, consignment, {
+    qty: '99',
+    packageCount: 2,
+  });
   returnNote = await createCredit(
     business,
     sales[0],
@@ -105,6 +129,8 @@ beforeAll(async () => {
     method: 'wechat',
   });
   await createAllowance(business, sales[2], 34_800);
+  settlement = await settleConsignment(business, consignment);
+  growerSettlement = await confirmSettlement(grower, settlement);
 });
 
 test('prices each sale', () => {
@@ -137,14 +163,77 @@ test('holds 3,880.00 of deposits for 194 crates', async () => {
   expect(sumBy(balances, balance => balance.depositCents)).toBe(388_000);
 });
 
-test('reports net sales of 19,940.23', async () => {
+test('reports net sales of 19,940.23, all of them consigned', async () => {
   const { days } = await readSuccessBody(business.get('/reports/summary'));
 
-  expect(days.at(-1).saleCents).toBe(1_994_023);
+  expect(days.at(-1)).toMatchObject({
+    saleCount: 5,
+    saleCents: 1_994_023,
+    consignedSaleCents: 1_994_023,
+    purchaseCents: 0,
+    expenseCents: 0,
+    lossCents: 0,
+  });
 });
 
-test('leaves 55.5 jin of shrinkage on hand', async () => {
-  expect((await getStock(business, tomato.id)).onHand).toBe('55.500');
+test('closes the lot with 55.5 jin of shrinkage', () => {
+  expect(settlement.lots).toMatchObject([
+    {
+      soldQty: '9845.500',
+      lostQty: '99.000',
+      remainingQty: '0.000',
+      shrinkageQty: '55.500',
+      soldPackageCount: 198,
+      lostPackageCount: 2,
+      shrinkagePackageCount: 0,
+    },
+  ]);
+});
+
+test('takes a commission of 997.01 and owes the consignor 14,543.22', async () => {
+  expect(settlement.changes).toEqual({
+    netSalesCents: 1_994_023,
+    commissionCents: 99_701,
+    feeCents: 140_000,
+    advanceCents: 300_000,
+    amountCents: 1_454_322,
+  });
+  expect(await getBalanceCents(business, consignment.counterpartyId)).toBe(
+    -1_454_322,
+  );
+});
+
+test('shows the consignor the same 14,543.22', async () => {
+  expect((await getConsignment(grower, consignment)).totals).toEqual(
+    settlement.totals,
+  );
+  expect(await getBalanceCents(grower, growerSettlement.counterpartyId)).toBe(
+    1_454_322,
+  );
+});
+
+test("posts the consignor's sales, with the advance as paid", async () => {
+  const { days } = await readSuccessBody(grower.get('/reports/summary'));
+
+  expect(days.at(-1)).toMatchObject({
+    saleCents: 1_994_023,
+    salePaidCents: 300_000,
+    saleDueCents: 1_454_322,
+    expenseCents: 239_701,
+  });
+});
+
+test("puts the advance in the consignor's bank account", async () => {
+  expect(await getBalancesByName(grower)).toMatchObject({
+    'Bank account': 300_000,
+  });
+});
+
+test("removes the truck's 5,000 kg from the consignor's stock", async () => {
+  expect(await getStock(grower, growerTomato.id)).toEqual({
+    onHand: '1000.000',
+    valueCents: 200_000,
+  });
 });
 
 test('expects 5,616.00 in the cash drawer', async () => {
@@ -153,4 +242,7 @@ test('expects 5,616.00 in the cash drawer', async () => {
   expect(preview.expectedCents).toBe(561_600);
 });
 
-test('keeps the ledger invariants', () => assertLedgerInvariants(business));
+test('keeps the invariants of both ledgers', async () => {
+  await assertLedgerInvariants(business);
+  await assertLedgerInvariants(grower);
+});
