@@ -7,6 +7,7 @@ import {
 } from '../../src/modules/trades/payment-status.js';
 import { postPayment } from '../../src/modules/trades/post-payment.js';
 import { createOwnerContext } from '../support/contexts.js';
+import { createReplacement } from '../support/corrections.js';
 import {
   confirmOrder,
   createLinkedPair,
@@ -67,4 +68,41 @@ test('mirrors a payment that was pending when its order was confirmed', async ()
     status: 'paid',
     payments: [{ providerRef: null }],
   });
+});
+
+async function sendSaleWithFailedPayment() {
+  const pair = await createTradingPair();
+  const sale = await sendSale(pair);
+  const { id } = await createPendingPayment(pair, sale.id);
+  await runAsSeller(pair, transaction => failPayment(transaction, id));
+  return {
+    ...pair,
+    sale,
+    settleLate: () =>
+      runAsSeller(pair, transaction => settlePayment(transaction, id)),
+  };
+}
+
+test('mirrors a late success that found its unconfirmed order paid', async () => {
+  const { sale, settleLate, ...pair } = await sendSaleWithFailedPayment();
+  await postLumpPayment(pair.seller, pair.counterparty.id, {
+    amountCents: 10000,
+  });
+  await settleLate();
+
+  const { body: order } = await confirmOrder(pair.recipient, sale);
+
+  expect(await getPairBalances({ ...pair, order })).toEqual([-10000, 10000]);
+});
+
+test('mirrors a late success for an order that was corrected before confirmation', async () => {
+  const { sale, settleLate, ...pair } = await sendSaleWithFailedPayment();
+  const { body: order } = await confirmOrder(
+    pair.recipient,
+    await createReplacement(pair.seller, sale, { line: { qty: '12' } }),
+  );
+
+  await settleLate();
+
+  expect(await getPairBalances({ ...pair, order })).toEqual([2000, -2000]);
 });

@@ -110,6 +110,14 @@ export function listOrderPaymentAttempts({ db, businessId }, orderId) {
     ORDER BY reservation.id`);
 }
 
+/** Lists the order's collections, in any status, that no linked ledger has. */
+export function listUnlinkedCollections({ db, businessId }, orderId) {
+  return db.queryRows(sql`
+    ${selectPayments(businessId)} AND source = 'provider' AND link_id IS NULL AND id = ANY (ARRAY(
+      SELECT payment_id FROM payment_reservations
+      WHERE business_id = ${businessId} AND order_id = ${orderId}))`);
+}
+
 /** Returns the net amount on each order, which is 0 after a release. */
 export function listPaymentAllocations({ db, businessId }, paymentId) {
   return db.queryRows(sql`

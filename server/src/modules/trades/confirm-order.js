@@ -13,6 +13,7 @@ import {
 } from '../links/counterparty-queries.js';
 import { updateOrderLink } from '../links/order-queries.js';
 import { findMatchingProduct } from '../links/product-queries.js';
+import { listUnlinkedCollections } from '../payments/service.js';
 import { removePendingStock } from './cancel-order.js';
 import { creditPurchaseLots } from './credit-stock.js';
 import {
@@ -95,6 +96,13 @@ function markConfirmed(transaction, order) {
   );
 }
 
+/** A collection that succeeds late is the buyer's money, even when `order` takes none of it. */
+async function mirrorRemainingCollections(sellerTransaction, order) {
+  for (const payment of await listUnlinkedCollections(sellerTransaction, order.id)) {
+    await mirrorPayment(sellerTransaction, payment, []);
+  }
+}
+
 export async function mirrorSalePayments(sellerTransaction, sale) {
   for (const payment of [...sale.payments, ...sale.paymentAttempts]) {
     const amountCents = payment.reservedCents ?? payment.allocatedCents;
@@ -105,6 +113,7 @@ export async function mirrorSalePayments(sellerTransaction, sale) {
       ]);
     }
   }
+  await mirrorRemainingCollections(sellerTransaction, sale);
 }
 
 /** Mirrors the prepayments that corrections released from the unconfirmed predecessors of `sale`. */
@@ -122,6 +131,7 @@ async function mirrorReleasedPayments(sellerTransaction, sale) {
         await mirrorPayment(sellerTransaction, payment, []);
       }
     }
+    await mirrorRemainingCollections(sellerTransaction, original);
     await mirrorReleasedPayments(sellerTransaction, original);
   }
 }
