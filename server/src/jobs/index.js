@@ -4,6 +4,7 @@ import { appointmentDeliveryJob } from '../modules/market/delivery.js';
 import { onboardingDeliveryJob } from '../modules/onboarding/submissions.js';
 import { collectionExpiryJob } from '../modules/payment-collections/results.js';
 import { subscriptionCheckJob } from '../modules/plans/store-reports.js';
+import { orphanPurgeJob } from '../modules/uploads/orphan-purge.js';
 import { uploadPurgeJob } from '../modules/uploads/purge.js';
 
 export const jobs = [
@@ -11,6 +12,7 @@ export const jobs = [
   subscriptionCheckJob,
   onboardingDeliveryJob,
   uploadPurgeJob,
+  orphanPurgeJob,
   appointmentDeliveryJob,
   collectionExpiryJob,
   ...exportJobs,

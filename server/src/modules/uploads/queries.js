@@ -103,3 +103,11 @@ export function deleteExpiredUpload({ db, businessId, now }, id) {
     )
     SELECT id FROM deleted`);
 }
+
+/** Returns those of `ids` that have no row, or none if the business is not in this database. */
+export function listUnknownUploads({ db, businessId }, ids) {
+  return db.queryRows(sql`
+    SELECT file.id FROM businesses, unnest(${ids}::uuid[]) file (id)
+    WHERE businesses.id = ${businessId}
+      AND NOT EXISTS (SELECT FROM uploads WHERE business_id = ${businessId} AND id = file.id)`);
+}
