@@ -1,4 +1,4 @@
-import { createApp } from './app.js';
+import { createApp, createContext } from './app.js';
 import { systemClock } from './clock.js';
 import { parseProductionConfig } from './config.js';
 import { createPool } from './db/database.js';
@@ -6,6 +6,7 @@ import { migrateDatabase } from './db/migrate.js';
 import { jobs } from './jobs/index.js';
 import { runUntilSignal, startServer } from './lifecycle.js';
 import { createLogger } from './logger.js';
+import { registerSigningKey } from './modules/hash-chain/signing-keys.js';
 import { createProviders } from './providers/index.js';
 
 await runUntilSignal(async () => {
@@ -15,5 +16,6 @@ await runUntilSignal(async () => {
   const providers = createProviders(config);
   const pool = createPool(config, logger);
   const dependencies = { pool, config, providers, clock: systemClock, logger };
+  await registerSigningKey(createContext(dependencies));
   return startServer(createApp(dependencies), dependencies, jobs);
 });

@@ -75,18 +75,23 @@ test('keeps an orphaned file whose upload is repeated during the purge', async (
   const path = await writeAgedFile(getFilePath(id), 7);
   let purge;
 
-  await runBusinessTransaction(createOwnerContext(business), async transaction => {
-    await insertUpload(transaction, { id, expiresAt: null });
-    const { pid } = await transaction.db.queryRow({ text: 'SELECT pg_backend_pid() AS pid' });
-    purge = runScheduledJob('orphan-purge');
-    await waitUntil(async () => {
-      const { rowCount } = await pool.query(
-        'SELECT FROM pg_stat_activity WHERE $1 = ANY (pg_blocking_pids(pid))',
-        [pid],
-      );
-      return rowCount > 0;
-    });
-  });
+  await runBusinessTransaction(
+    createOwnerContext(business),
+    async transaction => {
+      await insertUpload(transaction, { id, expiresAt: null });
+      const { pid } = await transaction.db.queryRow({
+        text: 'SELECT pg_backend_pid() AS pid',
+      });
+      purge = runScheduledJob('orphan-purge');
+      await waitUntil(async () => {
+        const { rowCount } = await pool.query(
+          'SELECT FROM pg_stat_activity WHERE $1 = ANY (pg_blocking_pids(pid))',
+          [pid],
+        );
+        return rowCount > 0;
+      });
+    },
+  );
   await purge;
 
   expect(existsSync(path)).toBe(true);

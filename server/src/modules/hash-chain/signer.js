@@ -18,6 +18,9 @@ export function createChainSigner(privateKey, retiredPublicKeys) {
     ]),
   );
   return {
+    currentKeyId,
+    currentPublicKey,
+    hasKey: keyId => publicKeysById.has(keyId),
     signHash(revisionHash) {
       const signature = sign(
         null,

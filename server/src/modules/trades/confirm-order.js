@@ -98,7 +98,10 @@ function markConfirmed(transaction, order) {
 
 /** A collection that succeeds late is the buyer's money, even when `order` takes none of it. */
 async function mirrorRemainingCollections(sellerTransaction, order) {
-  for (const payment of await listUnlinkedCollections(sellerTransaction, order.id)) {
+  for (const payment of await listUnlinkedCollections(
+    sellerTransaction,
+    order.id,
+  )) {
     await mirrorPayment(sellerTransaction, payment, []);
   }
 }

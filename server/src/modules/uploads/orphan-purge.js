@@ -13,7 +13,9 @@ const MIN_AGE_MS = 7 * DAY_MS;
 
 /** Lists the entries of `directory` that are named by an id and `extension`, as ids. */
 async function listEntryIds(directory, extension = '') {
-  const names = await Array.fromAsync(glob(`*${extension}`, { cwd: directory }));
+  const names = await Array.fromAsync(
+    glob(`*${extension}`, { cwd: directory }),
+  );
   return names
     .map(name => basename(name, extension))
     .filter(id => idSchema.safeParse(id).success);
@@ -27,7 +29,9 @@ async function purgeBusinessFiles(context) {
     async ({ id }) => {
       // The upload purge may have deleted the file since it was listed.
       const file = await stat(join(directory, `${id}.jpg`)).catch(() => null);
-      return file && Date.parse(clock.getInstant()) - file.mtimeMs >= MIN_AGE_MS;
+      return (
+        file && Date.parse(clock.getInstant()) - file.mtimeMs >= MIN_AGE_MS
+      );
     },
   );
   if (candidates.length === 0) {
@@ -49,7 +53,9 @@ export const orphanPurgeJob = {
   name: 'orphan-purge',
   intervalMs: DAY_MS,
   async run(context, signal) {
-    for (const businessId of await listEntryIds(context.config.UPLOAD_DIRECTORY)) {
+    for (const businessId of await listEntryIds(
+      context.config.UPLOAD_DIRECTORY,
+    )) {
       if (signal.aborted) {
         return;
       }
