@@ -13,6 +13,7 @@ import { priceScreens } from '../screens/prices';
 import { printerScreens } from '../screens/printer';
 import { profileScreens } from '../screens/profile';
 import { repaymentScreens } from '../screens/repayments';
+import { reportScreens } from '../screens/reports';
 import { staffScreens } from '../screens/staff';
 import { statementScreens } from '../screens/statements';
 import { stockScreens } from '../screens/stock';
@@ -39,6 +40,7 @@ export const businessScreens = {
   ...printerScreens,
   ...profileScreens,
   ...repaymentScreens,
+  ...reportScreens,
   ...staffScreens,
   ...statementScreens,
   ...stockScreens,

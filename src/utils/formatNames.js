@@ -22,6 +22,16 @@ export function formatPhone(phone) {
   );
 }
 
+export function formatMemberName(member) {
+  if (!member) {
+    return t('dayClose.noMember');
+  }
+  if (member.name || member.permission === 'owner') {
+    return member.name ?? t('business.permissions.owner');
+  }
+  return member.phone ? formatPhone(member.phone) : t('dayClose.formerMember');
+}
+
 /** Returns the first character of the first two words, for an avatar. */
 export function formatInitials(name) {
   return name

@@ -36,6 +36,11 @@ export function formatCompactAmount(amountCents) {
   return `${trimDecimal((yuan / divisor).toFixed(2))}${suffix}`;
 }
 
+/** Formats a fraction as `12.5%`. */
+export function formatPercent(fraction) {
+  return `${(fraction * 100).toFixed(1).replace('-', MINUS_SIGN)}%`;
+}
+
 export function formatUnit(unit, count = 1) {
   return t(`formats.units.${unit}`, { count });
 }

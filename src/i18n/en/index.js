@@ -1,4 +1,5 @@
 export { default as auth } from './auth.json';
+export { default as budgets } from './budgets.json';
 export { default as business } from './business.json';
 export { default as catalogue } from './catalogue.json';
 export { default as collections } from './collections.json';
@@ -32,6 +33,7 @@ export { default as profileMenu } from './profileMenu.json';
 export { default as purchases } from './purchases.json';
 export { default as receipts } from './receipts.json';
 export { default as repayments } from './repayments.json';
+export { default as reports } from './reports.json';
 export { default as sale } from './sale.json';
 export { default as staff } from './staff.json';
 export { default as statements } from './statements.json';

@@ -14,11 +14,10 @@ import { Caption, Text } from '../../components/Text';
 import { useBusiness } from '../../store/session';
 import { radii, sizes, spacing, tones } from '../../theme';
 import { formatDate, formatInstant } from '../../utils/formatDates';
-import { joinCaption } from '../../utils/formatNames';
+import { formatMemberName, joinCaption } from '../../utils/formatNames';
 import { FigureRows } from './FigureRows';
 import {
   describeDifference,
-  formatMemberName,
   listCashFigures,
   listCountFigures,
 } from './figures';

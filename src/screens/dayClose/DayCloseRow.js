@@ -5,8 +5,8 @@ import { ListRow } from '../../components/lists/ListRow';
 import { Caption } from '../../components/Text';
 import { useBusiness, useToday } from '../../store/session';
 import { formatInstant, formatRelativeDate } from '../../utils/formatDates';
-import { joinCaption } from '../../utils/formatNames';
-import { describeDifference, formatMemberName } from './figures';
+import { formatMemberName, joinCaption } from '../../utils/formatNames';
+import { describeDifference } from './figures';
 
 export function DayCloseRow({ dayClose }) {
   const navigation = useNavigation();

@@ -11,7 +11,7 @@ import { t } from 'i18next';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
-import { formatPhone } from '../../utils/formatNames';
+import { formatMemberName } from '../../utils/formatNames';
 import { formatAmount } from '../../utils/formatNumbers';
 
 const OUTCOMES_BY_SIGN = {
@@ -25,16 +25,6 @@ export function describeDifference(differenceCents) {
   const { name, tone, icon } = OUTCOMES_BY_SIGN[Math.sign(differenceCents)];
   const amount = formatAmount(Math.abs(differenceCents));
   return { label: t(`dayClose.outcomes.${name}`, { amount }), tone, icon };
-}
-
-export function formatMemberName(member) {
-  if (!member) {
-    return t('dayClose.noMember');
-  }
-  if (member.name || member.permission === 'owner') {
-    return member.name ?? t('business.permissions.owner');
-  }
-  return member.phone ? formatPhone(member.phone) : t('dayClose.formerMember');
 }
 
 /** Lists the balance brought forward and the day's movements, which add up to `expectedCents`. */

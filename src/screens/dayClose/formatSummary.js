@@ -2,11 +2,10 @@
 import { sumTakings } from '@dawnstall/domain/day-closes';
 import { t } from 'i18next';
 import { formatDate, formatInstant } from '../../utils/formatDates';
-import { joinCaption } from '../../utils/formatNames';
+import { formatMemberName, joinCaption } from '../../utils/formatNames';
 import { formatAmount } from '../../utils/formatNumbers';
 import {
   describeDifference,
-  formatMemberName,
   groupTakingsByMember,
   groupTakingsByMethod,
   listCashFigures,

@@ -1,4 +1,6 @@
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/Button';
 import { Screen } from '../../components/layout/Screen';
 import { SyncBanner } from '../../components/layout/SyncBanner';
 import { TabHeader } from '../../components/layout/TabHeader';
@@ -33,6 +35,11 @@ export function FinanceScreen({ navigation, route }) {
         {tab !== 'accounts' && (
           <PeriodPicker period={period} onChange={navigation.setParams} />
         )}
+        <IconButton
+          label={t('reports.title')}
+          icon={ChartColumn}
+          onPress={() => navigation.navigate('Reports', period)}
+        />
       </TabHeader>
       <Tabs
         options={TABS.map(value => ({

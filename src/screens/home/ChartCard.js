@@ -126,7 +126,7 @@ export function ChartCard({ summary, dayCount, onDayCountChange }) {
             key: day.businessDate,
             label: formatRelativeDate(day.businessDate, summary.businessDate),
             axisLabel: formatAxisLabel(day.businessDate, dayCount - 1 - index),
-            cents: sumSeries(series, [day]),
+            value: sumSeries(series, [day]),
           }))}
           selectedKey={selectedDay.businessDate}
           onSelect={selectOrOpenDay}

@@ -9,7 +9,7 @@ import { ActivityCard } from './ActivityCard';
 import { ChartCard } from './ChartCard';
 import { GettingStarted } from './GettingStarted';
 import { LinkCard } from './LinkCard';
-import { CLERK_LINKS } from './roleLayouts';
+import { CLERK_LINKS, REPORTS_LINK } from './roleLayouts';
 import { WEEK_DAY_COUNT } from './series';
 import { Shortcuts } from './Shortcuts';
 import { ClerkFigures, FinanceFigures, SummaryCard } from './SummaryCard';
@@ -33,6 +33,7 @@ function FinanceOverview({ summary }) {
         dayCount={dayCount}
         onDayCountChange={setDayCount}
       />
+      <LinkCard links={[REPORTS_LINK]} />
     </>
   );
 }

@@ -1,5 +1,6 @@
 // A link is `{ labelKey, icon, routeName }`. One shown as a row adds `hintKey` and `tone`.
 import Banknote from 'lucide-react-native/icons/banknote';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
@@ -52,6 +53,14 @@ export const OPENING_BALANCES_LINK = {
   icon: NotebookPen,
   tone: 'success',
   routeName: 'OpeningBalances',
+};
+
+export const REPORTS_LINK = {
+  labelKey: 'reports.title',
+  hintKey: 'reports.hint',
+  icon: ChartColumn,
+  tone: 'info',
+  routeName: 'Reports',
 };
 
 export const CLERK_LINKS = [RECORD_EXPENSE, RECORD_LOSS];

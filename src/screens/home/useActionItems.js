@@ -20,6 +20,10 @@ import { usePlanActionItems } from '../../components/plan/usePlanActionItems';
 import { useQueueItems } from '../../store/offlineQueue';
 import { useSessionStore } from '../../store/session';
 import { formatQty } from '../../utils/formatNumbers';
+import {
+  useBudgetActionItems,
+  useLossRateActionItems,
+} from './useBudgetActionItems';
 
 const MAX_ITEMS_PER_KIND = 3;
 
@@ -151,6 +155,15 @@ function useOverdueActionItems(side, debts) {
   );
 }
 
+function useLimitActionItems() {
+  const navigation = useNavigation();
+  const openBudgets = () => navigation.navigate('Budgets');
+  return [
+    ...useLossRateActionItems(),
+    ...useLimitedItems('budgets', useBudgetActionItems(), openBudgets),
+  ];
+}
+
 /** Returns every action item, the most urgent kind first. */
 export function useActionItems(summary) {
   return [
@@ -159,6 +172,7 @@ export function useActionItems(summary) {
     ...useWalkInActionItems(summary.unpaidWalkInSales),
     ...useTradeActionItems(),
     ...useInvitationActionItems(),
+    ...useLimitActionItems(),
     ...useOverdueActionItems('receivable', summary.overdueCustomers),
     ...useOverdueActionItems('payable', summary.overdueSuppliers),
     ...useStockActionItems(summary.businessDate),

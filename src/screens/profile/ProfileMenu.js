@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import Boxes from 'lucide-react-native/icons/boxes';
 import Calculator from 'lucide-react-native/icons/calculator';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Contact from 'lucide-react-native/icons/contact';
 import Crown from 'lucide-react-native/icons/crown';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -73,6 +74,13 @@ const DAILY_ITEMS = [
   },
 ];
 const BUSINESS_ITEMS = [
+  {
+    routeName: 'Reports',
+    labelKey: 'reports.title',
+    icon: ChartColumn,
+    tone: 'info',
+    capability: 'viewFinance',
+  },
   {
     routeName: 'BusinessProfile',
     labelKey: 'business.profile',

@@ -6,11 +6,12 @@ import { useLossSummaryQuery } from '../../api/losses';
 import { Card } from '../../components/Card';
 import { FigureStrip } from '../../components/FigureStrip';
 import { useCapability } from '../../store/session';
+import { formatPercent } from '../../utils/formatNumbers';
 import { MISSING_FIGURE } from './formatStock';
 
 function formatLossRate(summary) {
   const lossRate = summary ? calculateLossRate(summary) : null;
-  return lossRate === null ? MISSING_FIGURE : `${(lossRate * 100).toFixed(1)}%`;
+  return lossRate === null ? MISSING_FIGURE : formatPercent(lossRate);
 }
 
 export function StockFigures({ products }) {

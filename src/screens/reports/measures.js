@@ -1,0 +1,69 @@
+// A measure is a figure that a report charts: the `field` of its totals and buckets, with its axis.
+// `prefersLower` colours a rise as bad news, and null leaves it neutral.
+import { t } from 'i18next';
+import { AMOUNT_AXIS } from '../../components/charts/BarChart';
+import {
+  formatAmount,
+  formatPercent,
+  formatUnitPrice,
+} from '../../utils/formatNumbers';
+
+export const NO_VALUE = '–';
+/** A larger rise is shown as an amount. */
+const MAX_CHANGE_RATIO = 9.99;
+
+function formatAmountChange(difference, previousValue) {
+  const ratio = difference / previousValue;
+  return previousValue > 0 && ratio <= MAX_CHANGE_RATIO
+    ? formatPercent(ratio)
+    : formatAmount(difference);
+}
+
+export function createAmountMeasure(name, prefersLower, field = 'amountCents') {
+  return {
+    ...AMOUNT_AXIS,
+    name,
+    field,
+    prefersLower,
+    formatChange: formatAmountChange,
+  };
+}
+
+export function createPriceMeasure(unit) {
+  return {
+    ...createAmountMeasure('price', true, 'unitPriceCents'),
+    minSpan: 10,
+    formatValue: cents =>
+      cents === null ? NO_VALUE : formatUnitPrice(cents, unit),
+  };
+}
+
+export function formatRate(rate) {
+  return rate === null ? NO_VALUE : formatPercent(rate);
+}
+
+const LOSS_RATE = {
+  name: 'lossRate',
+  field: 'rate',
+  prefersLower: true,
+  minSpan: 0.05,
+  formatValue: formatRate,
+  formatTick: rate => `${Math.round(rate * 100)}%`,
+  formatChange: difference =>
+    t('reports.points', { points: (difference * 100).toFixed(1) }),
+};
+
+/** The first measure of each report is its amount. */
+export const REPORT_MEASURES = {
+  profit: [
+    createAmountMeasure('profit', false),
+    createAmountMeasure('sales', false, 'netSalesCents'),
+  ],
+  sales: [
+    createAmountMeasure('sales', false),
+    createAmountMeasure('margin', false, 'marginCents'),
+  ],
+  losses: [createAmountMeasure('losses', true), LOSS_RATE],
+  expenses: [createAmountMeasure('expenses', true)],
+  purchases: [createAmountMeasure('purchases', null)],
+};
