@@ -1,6 +1,6 @@
 // The spreadsheets that are small enough to build within one request.
 import { z } from '@hono/zod-openapi';
-import { omit } from 'es-toolkit';
+import { omit, partial, upperFirst } from 'es-toolkit';
 import { readSnapshot } from '../../db/transactions.js';
 import { idParamsSchema } from '../../http/schemas.js';
 import {
@@ -16,6 +16,7 @@ import {
   statementQuerySchema,
 } from '../statements/schemas.js';
 import { findBusiness } from './queries.js';
+import { createReportWorkbook, REPORTS } from './report-workbook.js';
 import { validatePeriod } from './schemas.js';
 import { getLabels } from './sheets.js';
 import {
@@ -84,4 +85,12 @@ export const spreadsheetRoutes = [
     query: sellerStatementQuerySchema,
     createWorkbook: createSellerStatementWorkbook,
   },
+  ...Object.entries(REPORTS).map(([name, { querySchema }]) => ({
+    path: `/reports/${name}/export`,
+    operationId: `export${upperFirst(name)}Report`,
+    summary: `Download every row of the ${name} report as xlsx`,
+    access: 'viewFinance',
+    query: querySchema,
+    createWorkbook: partial(createReportWorkbook, name),
+  })),
 ].map(createDownloadRoute);
