@@ -36,7 +36,7 @@ const UPPER_SERVER_LAYERS = [
     'imports',
     'consignments',
   ],
-  ['members'],
+  ['members', 'settlement-pages'],
   ['reports'],
   ['exports'],
 ];

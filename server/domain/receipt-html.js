@@ -83,7 +83,7 @@ function renderTotals({ labels, ...receipt }) {
   </section>`;
 }
 
-function renderHashes({ hash, labels }, earlierHashes) {
+export function renderHashes({ hash, labels }, earlierHashes) {
   return html`<div class="hash">
     <small>${labels.hash}</small>
     ${hash ? html`<code>${hash}</code>` : labels.hashPending}

@@ -12,7 +12,7 @@ function formatCount(count, unit, labels) {
   return `${QTY_FORMAT.format(count)}${labels.unitSeparator}${unitName}`;
 }
 
-function formatQty(qtyMilli, unit, labels) {
+export function formatQty(qtyMilli, unit, labels) {
   return formatCount(qtyMilli / MILLI_PER_UNIT, unit, labels);
 }
 

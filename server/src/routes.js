@@ -31,6 +31,7 @@ import { publicReceiptRoutes } from './modules/receipts/routes.js';
 import { repaymentRoutes } from './modules/repayments/routes.js';
 import { periodReportRoutes } from './modules/reports/period-routes.js';
 import { reportRoutes } from './modules/reports/routes.js';
+import { publicSettlementRoutes } from './modules/settlement-pages/routes.js';
 import { statementRoutes } from './modules/statements/routes.js';
 import { suggestionRoutes } from './modules/suggestions/routes.js';
 import { linkedTradeRoutes } from './modules/trades/link-routes.js';
@@ -72,6 +73,7 @@ export const routes = [
   ...repaymentRoutes,
   ...periodReportRoutes,
   ...reportRoutes,
+  ...publicSettlementRoutes,
   ...statementRoutes,
   ...suggestionRoutes,
   ...linkedTradeRoutes,

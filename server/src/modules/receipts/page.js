@@ -38,7 +38,7 @@ function renderStatus(status, language) {
     tone,
     canRetry,
     [language]: [title, message],
-  } = STATUSES[status];
+  } = status;
   return html`<section class="status ${tone}">
     <svg
       viewBox="0 0 24 24"
@@ -70,8 +70,17 @@ function renderSale({ order, business, earlierHashes }, language) {
   return renderReceipt(receipt, { earlierHashes });
 }
 
-function createPageResponse(sale, language) {
-  const { brand, titles } = RECEIPT_LABELS[language];
+export const RECEIPT_PAGE = {
+  name: 'receipt',
+  statuses: STATUSES,
+  getTitle: language => RECEIPT_LABELS[language].titles.sale,
+  findRecord: findPublicSale,
+  renderRecord: renderSale,
+};
+
+function createPageResponse(page, record, language) {
+  const { brand } = RECEIPT_LABELS[language];
+  const status = page.statuses[record.status];
   const otherLanguage = RECEIPT_LANGUAGES.find(
     candidate => candidate !== language,
   );
@@ -82,31 +91,35 @@ function createPageResponse(sale, language) {
       >
     </nav>
     <main>
-      ${renderStatus(sale.status, language)}
-      ${sale.order && renderSale(sale, language)}
+      ${renderStatus(status, language)}
+      ${record.order && page.renderRecord(record, language)}
     </main>`;
   return {
-    status: STATUSES[sale.status].httpStatus ?? 200,
+    status: status.httpStatus ?? 200,
     headers: PAGE_HEADERS,
     body: renderDocument({
       language,
-      title: `${titles.sale} · ${brand}`,
+      title: `${page.getTitle(language)} · ${brand}`,
       body,
     }),
   };
 }
 
 /** Returns the `status`, `headers` and `body` of a public page. Every failure is a page too. */
-export async function getReceiptPage(context, { token, language }) {
+export async function getPublicPage(context, page, { token, language }) {
   const ids = parseReceiptToken(token);
   if (!ids) {
-    return createPageResponse({ status: 'malformed' }, language);
+    return createPageResponse(page, { status: 'malformed' }, language);
   }
   try {
-    const sale = await findPublicSale(context, ids);
-    return createPageResponse(sale ?? { status: 'not_found' }, language);
+    const record = await page.findRecord(context, ids);
+    return createPageResponse(
+      page,
+      record ?? { status: 'not_found' },
+      language,
+    );
   } catch (error) {
-    context.logger.error({ err: error }, 'receipt page failed');
-    return createPageResponse({ status: 'unavailable' }, language);
+    context.logger.error({ err: error }, `${page.name} page failed`);
+    return createPageResponse(page, { status: 'unavailable' }, language);
   }
 }

@@ -1,7 +1,7 @@
 import { RECEIPT_LANGUAGES } from '@dawnstall/domain/receipt-labels';
 import { z } from '@hono/zod-openapi';
 import { accepts } from 'hono/accepts';
-import { getReceiptPage } from './page.js';
+import { getPublicPage, RECEIPT_PAGE } from './page.js';
 
 /** Selects Chinese unless the reader's first choice is another language. */
 function negotiateLanguage(honoContext) {
@@ -16,23 +16,20 @@ function negotiateLanguage(honoContext) {
   });
 }
 
-export const publicReceiptRoutes = [
-  {
+/** Returns all of the route of a public `page` but its path, operationId and summary. */
+export function createPageRoute(page) {
+  return {
     method: 'get',
-    path: '/r/{token}',
-    operationId: 'getReceiptPage',
-    summary:
-      "Get a sale's public receipt page, verified against the hash chain",
     access: 'public',
     params: z.object({
       token: z
         .string()
-        .describe('The business id and the order id, without hyphens'),
+        .describe('The business id and the record id, without hyphens'),
     }),
     query: z.object({ language: z.enum(RECEIPT_LANGUAGES).optional() }),
     responseMediaType: 'text/html; charset=utf-8',
     async handle(context, { params, query, honoContext }) {
-      const { status, headers, body } = await getReceiptPage(context, {
+      const { status, headers, body } = await getPublicPage(context, page, {
         token: params.token,
         language: query.language ?? negotiateLanguage(honoContext),
       });
@@ -42,5 +39,15 @@ export const publicReceiptRoutes = [
       );
       return body;
     },
+  };
+}
+
+export const publicReceiptRoutes = [
+  {
+    ...createPageRoute(RECEIPT_PAGE),
+    path: '/r/{token}',
+    operationId: 'getReceiptPage',
+    summary:
+      "Get a sale's public receipt page, verified against the hash chain",
   },
 ];

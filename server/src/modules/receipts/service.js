@@ -39,24 +39,35 @@ function selectOrderState(liveOrder, signedRecord) {
   };
 }
 
+/** Reads the issuer, the live record, its newest revision if that is signed, and its earlier hashes. */
+export async function readPublicRecord(snapshot, recordType, recordId) {
+  const [business, liveOrder, [revision, ...earlierRevisions]] =
+    await Promise.all([
+      findIssuer(snapshot),
+      findVerifiedOrder(snapshot, recordId),
+      listRecordRevisions(snapshot, {
+        recordType,
+        recordId,
+        limit: MAX_LISTED_REVISIONS,
+      }),
+    ]);
+  const payload = revision && readSignedPayload(snapshot, revision);
+  return {
+    business,
+    liveOrder,
+    signedRecord: payload && { ...payload.record, hash: revision.hash },
+    earlierHashes: earlierRevisions
+      .filter(earlierRevision => readSignedPayload(snapshot, earlierRevision))
+      .map(({ hash }) => hash),
+  };
+}
+
 /** Returns `{ status, order, business, earlierHashes }`, or null when there is no such sale. */
 export function findPublicSale(context, { businessId, orderId }) {
   return readSnapshot({ ...context, businessId }, async snapshot => {
-    const [business, liveOrder, [revision, ...earlierRevisions]] =
-      await Promise.all([
-        findIssuer(snapshot),
-        findVerifiedOrder(snapshot, orderId),
-        listRecordRevisions(snapshot, {
-          recordType: 'order',
-          recordId: orderId,
-          limit: MAX_LISTED_REVISIONS,
-        }),
-      ]);
-    const payload = revision && readSignedPayload(snapshot, revision);
-    const { order, status } = selectOrderState(
-      liveOrder,
-      payload && { ...payload.record, hash: revision.hash },
-    );
+    const { business, liveOrder, signedRecord, earlierHashes } =
+      await readPublicRecord(snapshot, 'order', orderId);
+    const { order, status } = selectOrderState(liveOrder, signedRecord);
     // The prices of a purchase are the business's costs.
     if (order?.direction !== 'sale' || order.settlement) {
       return null;
@@ -71,9 +82,7 @@ export function findPublicSale(context, { businessId, orderId }) {
           order.occurredAt,
         ),
       },
-      earlierHashes: earlierRevisions
-        .filter(earlierRevision => readSignedPayload(snapshot, earlierRevision))
-        .map(({ hash }) => hash),
+      earlierHashes,
     };
   });
 }

@@ -3,6 +3,7 @@ import { addMilliseconds, DAY_MS } from '@dawnstall/domain/dates';
 import { hasCapability } from '@dawnstall/domain/permissions';
 import { createIdempotently } from '../../db/transactions.js';
 import { ApiError, NotFoundError } from '../../errors.js';
+import { findConsignorUploadAccess } from './consignor-queries.js';
 import { readImageFile, sanitizeJpeg, writeImageFile } from './image-files.js';
 import * as queries from './queries.js';
 import { formatImageUrl, parseImageUrl } from './schemas.js';
@@ -74,7 +75,9 @@ function canReadUpload(context, access) {
 }
 
 export async function readUpload(context, uploadKey) {
-  const access = await queries.findUploadAccess(context, uploadKey);
+  const access =
+    (await queries.findUploadAccess(context, uploadKey)) ??
+    (await findConsignorUploadAccess(context, uploadKey));
   if (!canReadUpload(context, access)) {
     throw new NotFoundError('upload', uploadKey.id);
   }
