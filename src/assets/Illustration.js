@@ -79,6 +79,53 @@ const DRAWINGS = {
       {GROUND}
     </G>
   ),
+  truck: (
+    <G>
+      {DOME}
+      {SUN}
+      <Circle cx={31} cy={72} r={14} fill={palette.red} />
+      <Circle cx={77} cy={72} r={14} fill={palette.red} />
+      <Circle cx={54} cy={68} r={16} fill={palette.green} />
+      <Rect
+        x={14}
+        y={74}
+        width={80}
+        height={40}
+        rx={4}
+        fill={palette.woodDark}
+      />
+      <Rect
+        x={12}
+        y={73}
+        width={84}
+        height={17}
+        rx={4}
+        fill={palette.woodLight}
+      />
+      <Rect
+        x={12}
+        y={94}
+        width={84}
+        height={16}
+        rx={4}
+        fill={palette.woodLight}
+      />
+      <Path d="M99 78h21l18 22v22H12v-10h87z" fill={colors.secondary} />
+      <Path d="M106 85h11l12 15h-23z" fill={colors.card} />
+      {[38, 114].map(x => (
+        <Circle
+          key={x}
+          cx={x}
+          cy={123}
+          r={9}
+          fill={colors.card}
+          stroke={colors.primary}
+          strokeWidth={8}
+        />
+      ))}
+      {GROUND}
+    </G>
+  ),
   receipt: (
     <G>
       {DISC}

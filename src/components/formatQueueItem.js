@@ -19,12 +19,14 @@ function formatSale(queueItem) {
       formatOrderNumber(order),
       formatCounterpartyName(order.counterparty),
     ),
-    ...order.lines.map(({ productName, qty, unit, unitPriceCents }) =>
-      joinCaption(
-        productName,
-        formatQty(qty, unit),
-        formatUnitPrice(unitPriceCents, unit),
-      ),
+    ...order.lines.map(
+      ({ productName, consignorName, qty, unit, unitPriceCents }) =>
+        joinCaption(
+          productName,
+          consignorName,
+          formatQty(qty, unit),
+          formatUnitPrice(unitPriceCents, unit),
+        ),
     ),
     t('sync.shareTotals', {
       total: formatAmount(order.totalCents),
@@ -49,6 +51,7 @@ const FORMATTERS_BY_TYPE = {
     joinCaption(
       t('sync.types.loss'),
       labels.productName,
+      labels.consignorName,
       formatQty(body.qty, labels.unit),
       t(`losses.reasons.${body.reason}`),
       body.note,

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useAccountsQuery } from '../api/accounts';
 import { useAppointmentsQuery } from '../api/appointments';
+import { useConsignedLotsQuery } from '../api/consignments';
 import { useCounterpartiesQuery } from '../api/counterparties';
 import { useCrateTypesQuery } from '../api/crates';
 import { useFinanceCategories } from '../api/financeEntries';
@@ -21,6 +22,7 @@ function OfflineDataLoader() {
   useProductsQuery();
   useCounterpartiesQuery();
   useCrateTypesQuery();
+  useConsignedLotsQuery();
   useAccountsQuery();
   useAppointmentsQuery();
   useFinanceCategories('expense');

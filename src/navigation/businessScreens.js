@@ -1,5 +1,6 @@
 import { catalogueScreens } from '../screens/catalogue';
 import { collectionScreens } from '../screens/collections';
+import { consignmentScreens } from '../screens/consignments';
 import { counterpartyScreens } from '../screens/counterparties';
 import { crateScreens } from '../screens/crates';
 import { creditNoteScreens } from '../screens/creditNotes';
@@ -27,6 +28,7 @@ export const businessScreens = {
   Tabs: TabNavigator,
   ...catalogueScreens,
   ...collectionScreens,
+  ...consignmentScreens,
   ...counterpartyScreens,
   ...crateScreens,
   ...creditNoteScreens,

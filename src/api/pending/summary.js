@@ -11,6 +11,9 @@ function listPendingTotals(items) {
       businessDate: order.businessDate,
       saleCount: 1,
       saleCents: order.totalCents - order.depositCents,
+      consignedSaleCents: sumBy(order.lines, line =>
+        line.consignedLotId ? line.lineCents - line.discountCents : 0,
+      ),
       salePaidCents: Math.min(
         order.paidCents,
         order.totalCents - order.depositCents,

@@ -3,6 +3,7 @@ import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Calculator from 'lucide-react-native/icons/calculator';
 import Flag from 'lucide-react-native/icons/flag';
+import Truck from 'lucide-react-native/icons/truck';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 import { useBusiness } from '../../store/session';
@@ -88,6 +89,33 @@ function DayCloseEntryRow({ entry }) {
   );
 }
 
+function ConsignmentChargeRow({ entry }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { amountCents, balanceCents, accountName } = entry;
+  const { kind, consignmentId, settlementId, counterpartyName, isVoided } =
+    entry.consignmentCharge;
+  const isReversal = entry.kind === 'consignment_charge_void';
+  return (
+    <MoneyRow
+      avatar={isReversal ? { icon: Undo } : { icon: Truck, tone: 'warning' }}
+      title={counterpartyName}
+      caption={joinCaption(
+        isReversal ? t('finance.reversal') : isVoided && t('finance.voided'),
+        t(`consignments.chargeKinds.${kind}`),
+        balanceCents === undefined && formatAccountName(accountName),
+      )}
+      amountCents={amountCents}
+      balanceCents={balanceCents}
+      onPress={() =>
+        settlementId
+          ? navigation.navigate('SettlementDetail', { settlementId })
+          : navigation.navigate('ConsignmentDetail', { consignmentId })
+      }
+    />
+  );
+}
+
 export function LedgerRow({ entry }) {
   return entry.financeEntry ? (
     <FinanceEntryRow entry={entry.financeEntry} />
@@ -104,6 +132,9 @@ export function StatementRow({ entry }) {
   const rowProps = { amountCents, balanceCents, isSigned: true };
   if (DAY_CLOSE_KINDS.includes(kind)) {
     return <DayCloseEntryRow entry={entry} />;
+  }
+  if (entry.consignmentCharge) {
+    return <ConsignmentChargeRow entry={entry} />;
   }
   if (kind === 'opening_balance') {
     return (

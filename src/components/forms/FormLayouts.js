@@ -41,6 +41,7 @@ export function FormScreen({
   submitLabel,
   isSubmitDisabled,
   headerActions,
+  subheader,
   onBack,
   isLeaving,
   children,
@@ -52,6 +53,7 @@ export function FormScreen({
         <StackHeader title={title} onBack={onBack}>
           {headerActions}
         </StackHeader>
+        {subheader}
         <ScreenContent gap="lg">{children}</ScreenContent>
         <Footer>
           <ValidationSummary form={form} />

@@ -3,6 +3,7 @@ import { RuleError } from '@dawnstall/domain/errors';
 import { MAX_NAME_LENGTH } from '@dawnstall/domain/limits';
 import { parseTypedAmount } from '@dawnstall/domain/money';
 import { parseTypedQty, serializeQty } from '@dawnstall/domain/quantity';
+import { MAX_PACKAGE_COUNT } from '@dawnstall/domain/weighing';
 import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
 import { z } from 'zod';
 import { formatError } from '../../utils/formatError';
@@ -87,6 +88,32 @@ export function createQtySchema(unit) {
     serializeQty(requirePositive(parseTypedQty(text, unit))),
   );
 }
+
+export function parsePackageCount(text) {
+  if (Number(text) > MAX_PACKAGE_COUNT) {
+    throw new RuleError(
+      'package_count_too_large',
+      `packageCount (${text}) exceeds ${MAX_PACKAGE_COUNT}`,
+      { maxCount: MAX_PACKAGE_COUNT },
+    );
+  }
+  return Number(text);
+}
+
+/** An optional number of packages. */
+export const packageCountSchema = createFieldSchema(
+  text => {
+    const digits = text.normalize('NFKC');
+    if (!/^\d+$/.test(digits)) {
+      throw new RuleError(
+        'package_count_invalid',
+        `packageCount (${text}) is not an integer`,
+      );
+    }
+    return parsePackageCount(digits) || undefined;
+  },
+  { emptyValue: undefined },
+);
 
 /** A name that is unchanged, or that none of `records` other than the one with `ownId` has. */
 export function createUniqueNameSchema(records, ownId) {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { createPendingLoss } from '../../api/pending/losses';
 import { joinCaption } from '../../utils/formatNames';
 import { Badge } from '../Badge';
+import { formatConsignor } from '../consignments/consignedProducts';
 import { ListRow } from '../lists/ListRow';
 import { ProductAvatar } from '../products/ProductAvatar';
 import { QuantityWithValue } from '../products/QuantityWithValue';
@@ -33,6 +34,7 @@ export function LossRow({ loss }) {
         loss.stockCountId
           ? t('stock.count.title')
           : t(`losses.stages.${loss.stage}`),
+        loss.consignedLotId && formatConsignor(loss),
       )}
       badge={
         Boolean(loss.queueItem || loss.voidedAt) && (
@@ -44,7 +46,7 @@ export function LossRow({ loss }) {
       <QuantityWithValue
         qty={loss.qty}
         unit={loss.unit}
-        valueCents={loss.valueCents}
+        valueCents={loss.consignedLotId ? undefined : loss.valueCents}
         color={loss.voidedAt ? 'textSecondary' : 'text'}
       />
     </ListRow>

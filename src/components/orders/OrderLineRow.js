@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { joinCaption } from '../../utils/formatNames';
 import { Amount } from '../Amount';
+import { ConsignorBadge } from '../consignments/ConsignedProductRow';
 import { ListRow } from '../lists/ListRow';
 import { ProductAvatar } from '../products/ProductAvatar';
 import { formatLineCalculation } from './formatLineCalculation';
@@ -14,8 +15,15 @@ export function OrderLineRow({ line, category, onPress }) {
       caption={joinCaption(
         formatLineCalculation(line),
         line.origin,
-        line.offInventory && t('orders.offInventoryLine'),
+        line.offInventory &&
+          !line.consignedLotId &&
+          t('orders.offInventoryLine'),
       )}
+      badge={
+        Boolean(line.consignedLotId) && (
+          <ConsignorBadge consignorName={line.consignorName} />
+        )
+      }
       onPress={onPress}
     >
       <Amount cents={line.lineCents} />

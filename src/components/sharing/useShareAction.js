@@ -2,10 +2,10 @@ import { t } from 'i18next';
 import { showMessage } from '../../components/overlays/Dialog';
 import { useAsyncAction } from '../../components/useAsyncAction';
 
-function showShareFailure({ code }) {
+function showShareFailure({ code }, context) {
   showMessage({
     tone: 'error',
-    title: t('statements.shareFailedTitle'),
+    title: t('statements.shareFailedTitle', { context }),
     message:
       code === 'connection_failed'
         ? t('statements.shareNeedsConnection')
@@ -13,6 +13,9 @@ function showShareFailure({ code }) {
   });
 }
 
-export function useShareAction(share) {
-  return useAsyncAction(share, { onError: showShareFailure });
+/** `context` selects the failure's title, which by default names a statement. */
+export function useShareAction(share, context) {
+  return useAsyncAction(share, {
+    onError: error => showShareFailure(error, context),
+  });
 }

@@ -4,6 +4,7 @@ export { default as business } from './business.json';
 export { default as catalogue } from './catalogue.json';
 export { default as collections } from './collections.json';
 export { default as common } from './common.json';
+export { default as consignments } from './consignments.json';
 export { default as corrections } from './corrections.json';
 export { default as counterparties } from './counterparties.json';
 export { default as crates } from './crates.json';

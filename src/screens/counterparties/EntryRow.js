@@ -26,6 +26,7 @@ const ICONS_BY_KIND = {
   opening_balance: Flag,
   credit_note: BadgePercent,
   waiver: Eraser,
+  settlement: Truck,
 };
 
 function EntryAvatar({ entry: { kind, side, method } }) {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useConsignedLotsQuery } from '../../api/consignments';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { CardHeading } from '../../components/Tabs';
@@ -8,6 +9,7 @@ import { ActionItemList } from './ActionItemList';
 import { LinkCard } from './LinkCard';
 import {
   CLERK_LINKS,
+  CONSIGNMENTS_LINK,
   OPENING_BALANCES_LINK,
   useRoleLayout,
 } from './roleLayouts';
@@ -19,6 +21,7 @@ export function GettingStarted({ actionItems }) {
   const canViewFinance = useCapability('viewFinance');
   const { shortcuts, setupLinks } = useRoleLayout();
   const canManageRecords = useCapability('manageRecords');
+  const hasConsignedLots = useConsignedLotsQuery().data?.length > 0;
   const [mainAction] = shortcuts;
   const [productsLink, counterpartiesLink] = setupLinks;
   return (
@@ -49,6 +52,7 @@ export function GettingStarted({ actionItems }) {
           productsLink,
           canManageRecords && OPENING_BALANCES_LINK,
           counterpartiesLink,
+          role === 'distributor' && !hasConsignedLots && CONSIGNMENTS_LINK,
         ].filter(Boolean)}
       />
       {!canViewFinance && <LinkCard links={CLERK_LINKS} />}

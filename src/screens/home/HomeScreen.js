@@ -1,10 +1,14 @@
 import { useState } from 'react';
 import { useSummaryQuery } from '../../api/summary';
+import {
+  ReceivedConsignmentsLink,
+  SentConsignmentsLink,
+} from '../../components/consignments/ConsignmentsLink';
 import { Screen, ScreenContent } from '../../components/layout/Screen';
 import { SyncBanner } from '../../components/layout/SyncBanner';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { QueryView } from '../../components/QueryView';
-import { useCapability } from '../../store/session';
+import { useBusiness, useCapability } from '../../store/session';
 import { ActivityCard } from './ActivityCard';
 import { ChartCard } from './ChartCard';
 import { GettingStarted } from './GettingStarted';
@@ -49,6 +53,19 @@ function ClerkOverview({ summary }) {
   );
 }
 
+/** A business that does not consign sees neither link. */
+function ConsignmentLinks({ summary }) {
+  const { role } = useBusiness();
+  return (
+    <>
+      <ReceivedConsignmentsLink
+        isPinned={summary.days.some(day => day.consignedSaleCents > 0)}
+      />
+      {role === 'supplier' && <SentConsignmentsLink />}
+    </>
+  );
+}
+
 function HomeContent({ summary }) {
   const actionItems = useActionItems(summary);
   // After a promotion, the cached summary lacks the finance fields until it is refetched.
@@ -79,7 +96,12 @@ export function HomeScreen() {
         <Shortcuts />
         <SyncBanner isRounded />
         <QueryView query={useSummaryQuery()} isInline>
-          {summary => <HomeContent summary={summary} />}
+          {summary => (
+            <>
+              <ConsignmentLinks summary={summary} />
+              <HomeContent summary={summary} />
+            </>
+          )}
         </QueryView>
       </ScreenContent>
     </Screen>

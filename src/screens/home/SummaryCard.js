@@ -7,6 +7,7 @@ import { Badge } from '../../components/Badge';
 import { Card, Divider } from '../../components/Card';
 import { FigureStrip } from '../../components/FigureStrip';
 import { KeyFigure } from '../../components/KeyFigure';
+import { Caption } from '../../components/Text';
 import { joinCaption } from '../../utils/formatNames';
 import { formatAmount } from '../../utils/formatNumbers';
 import { useRoleLayout } from './roleLayouts';
@@ -22,6 +23,7 @@ function useTodayOrders(summary) {
     orderCount: day[`${direction}Count`],
     totalCents: day[`${direction}Cents`],
     paidCents: day[`${direction}PaidCents`],
+    consignedCents: direction === 'sale' ? day.consignedSaleCents : 0,
     dueCents: day[`${direction}DueCents`],
     openOrders: filter => openRecords(direction, [day], filter),
   };
@@ -106,8 +108,14 @@ export function ClerkFigures({ summary }) {
 /** Today's leading figure, above the figures in `children`. */
 export function SummaryCard({ summary, children }) {
   const { t } = useTranslation();
-  const { direction, orderCount, totalCents, paidCents, openOrders } =
-    useTodayOrders(summary);
+  const {
+    direction,
+    orderCount,
+    totalCents,
+    paidCents,
+    consignedCents,
+    openOrders,
+  } = useTodayOrders(summary);
   return (
     <Card>
       <KeyFigure
@@ -129,6 +137,14 @@ export function SummaryCard({ summary, children }) {
         cents={totalCents}
         onPress={() => openOrders()}
       />
+      {Boolean(consignedCents) && (
+        <Caption>
+          {t('consignments.salesSplit', {
+            consignedAmount: formatAmount(consignedCents),
+            ownAmount: formatAmount(totalCents - consignedCents),
+          })}
+        </Caption>
+      )}
       <Divider />
       {children}
     </Card>

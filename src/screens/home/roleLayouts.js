@@ -63,6 +63,14 @@ export const REPORTS_LINK = {
   routeName: 'Reports',
 };
 
+export const CONSIGNMENTS_LINK = {
+  labelKey: 'consignments.title',
+  hintKey: 'consignments.linkHint',
+  icon: Truck,
+  tone: 'warning',
+  routeName: 'Consignments',
+};
+
 export const CLERK_LINKS = [RECORD_EXPENSE, RECORD_LOSS];
 
 const SELLER_LAYOUT = {

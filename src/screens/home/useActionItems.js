@@ -14,6 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { useCounterpartiesQuery } from '../../api/counterparties';
 import { createPendingOrder } from '../../api/pending/orders';
 import { useProductsQuery } from '../../api/products';
+import { useConsignmentActionItems } from '../../components/consignments/useConsignmentActionItems';
 import { formatQueueError } from '../../components/formatQueueItem';
 import { useTradeActionItems } from '../../components/orders/useTradeActionItems';
 import { usePlanActionItems } from '../../components/plan/usePlanActionItems';
@@ -171,6 +172,7 @@ export function useActionItems(summary) {
     ...usePlanActionItems(),
     ...useWalkInActionItems(summary.unpaidWalkInSales),
     ...useTradeActionItems(),
+    ...useConsignmentActionItems(),
     ...useInvitationActionItems(),
     ...useLimitActionItems(),
     ...useOverdueActionItems('receivable', summary.overdueCustomers),

@@ -14,6 +14,7 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Store from 'lucide-react-native/icons/store';
 import Tags from 'lucide-react-native/icons/tags';
+import Truck from 'lucide-react-native/icons/truck';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -42,6 +43,13 @@ const DAILY_ITEMS = [
     labelKey: 'prices.title',
     icon: Tags,
     tone: 'warning',
+    capability: 'trade',
+  },
+  {
+    routeName: 'Consignments',
+    labelKey: 'consignments.title',
+    icon: Truck,
+    tone: 'info',
     capability: 'trade',
   },
   {

@@ -4,6 +4,7 @@ import Package from 'lucide-react-native/icons/package';
 import PackageX from 'lucide-react-native/icons/package-x';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import Truck from 'lucide-react-native/icons/truck';
 import { IconAvatar } from '../../components/Avatar';
 import { ListRow } from '../../components/lists/ListRow';
 
@@ -11,6 +12,11 @@ const DETAIL_SCREENS = {
   order: { routeName: 'OrderDetail', paramName: 'orderId', icon: ReceiptText },
   loss: { routeName: 'LossDetail', paramName: 'lossId', icon: PackageX },
   lot: { routeName: 'LotDetail', paramName: 'lotId', icon: Package },
+  consignment: {
+    routeName: 'ConsignmentDetail',
+    paramName: 'consignmentId',
+    icon: Truck,
+  },
   product: {
     routeName: 'ProductDetail',
     paramName: 'productId',

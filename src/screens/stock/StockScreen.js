@@ -6,11 +6,14 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import PackageX from 'lucide-react-native/icons/package-x';
 import Plus from 'lucide-react-native/icons/plus';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import Truck from 'lucide-react-native/icons/truck';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
+import { useConsignedLotsQuery } from '../../api/consignments';
 import { useProductsQuery } from '../../api/products';
 import { IconButton, TextButton } from '../../components/Button';
+import { ReceivedConsignmentsLink } from '../../components/consignments/ConsignmentsLink';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen, ScreenContent } from '../../components/layout/Screen';
 import { SyncBanner } from '../../components/layout/SyncBanner';
@@ -30,6 +33,7 @@ import { StockFooter } from './StockFooter';
 import { StockRow } from './StockRow';
 
 const MENU_ITEMS = [
+  { labelKey: 'consignments.title', icon: Truck, routeName: 'Consignments' },
   {
     labelKey: 'stock.count.start',
     icon: ClipboardCheck,
@@ -82,6 +86,7 @@ function StockList({ products, searchText }) {
         searchText ? null : (
           <>
             <StockFigures products={products} />
+            <ReceivedConsignmentsLink />
             {chips}
           </>
         )
@@ -112,6 +117,7 @@ export function StockScreen({ navigation }) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState(null);
   const query = useProductsQuery();
+  const hasConsignedLots = useConsignedLotsQuery().data?.length > 0;
 
   function openMenu() {
     showActionMenu({
@@ -150,7 +156,7 @@ export function StockScreen({ navigation }) {
           )
         }
       </QueryView>
-      <StockFooter hasStock={query.data?.some(isInStock)} />
+      <StockFooter hasStock={hasConsignedLots || query.data?.some(isInStock)} />
     </Screen>
   );
 }

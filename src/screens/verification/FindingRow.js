@@ -10,6 +10,7 @@ import { formatInstant } from '../../utils/formatDates';
 
 const ROUTES_BY_RECORD_TYPE = {
   order: orderId => ['OrderDetail', { orderId }],
+  settlement: settlementId => ['SettlementDetail', { settlementId }],
 };
 
 export function FindingRow({ finding }) {

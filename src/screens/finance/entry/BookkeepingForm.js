@@ -1,61 +1,33 @@
-import { isCashOverdraft } from '@dawnstall/domain/finance';
 import { STAGES } from '@dawnstall/domain/losses';
-import { uniqBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useAccountsQuery } from '../../../api/accounts';
-import { createPendingAccount } from '../../../api/pending/accounts';
 import { ChoiceChips } from '../../../components/Chips';
-import { ChoiceField } from '../../../components/forms/fields';
-import { FormScreen } from '../../../components/forms/FormLayouts';
-import { selectionSchema } from '../../../components/forms/schemas';
-import { useForm } from '../../../components/forms/useForm';
-import { Notice } from '../../../components/Notice';
-import { useCapability } from '../../../store/session';
-import { formatAccountName } from '../../../utils/formatNames';
-import { formatAmount } from '../../../utils/formatNumbers';
 import {
   commonFieldsSchema,
   createCommonValues,
   EntryAmountField,
   EntryDetailFields,
-} from './entryForm';
+  OverdraftWarning,
+} from '../../../components/finance/entryForm';
+import { useAccountChoices } from '../../../components/finance/useAccountChoices';
+import { ChoiceField } from '../../../components/forms/fields';
+import { FormScreen } from '../../../components/forms/FormLayouts';
+import { selectionSchema } from '../../../components/forms/schemas';
+import { useForm } from '../../../components/forms/useForm';
+import { useCapability } from '../../../store/session';
+import { formatAmount } from '../../../utils/formatNumbers';
 import { FinanceCategoryField } from './FinanceCategoryField';
 
 const KINDS = ['expense', 'income'];
-// Offered before their accounts exist, and to a clerk, who cannot read the accounts.
-const METHOD_ACCOUNTS = ['cash', 'wechat', 'alipay'].map(createPendingAccount);
-
-function getAccountKey(account) {
-  return account.defaultMethod ?? account.id;
-}
-
-function OverdraftWarning({ account, typedAmount }) {
-  const { t } = useTranslation();
-  const amountCents =
-    commonFieldsSchema.shape.amountCents.safeParse(typedAmount).data;
-  return amountCents && isCashOverdraft(account, amountCents) ? (
-    <Notice
-      tone="warning"
-      message={t('finance.overdraftWarning', {
-        name: formatAccountName(account.name),
-        amount: formatAmount(account.balanceCents - amountCents),
-      })}
-    />
-  ) : null;
-}
-
+const METHODS = ['cash', 'wechat', 'alipay'];
 /** The form of an expense or income entry. */
 export function BookkeepingForm({ draft, saveEntry }) {
   const { t } = useTranslation();
   const canViewFinance = useCapability('viewFinance');
-  const storedAccounts = useAccountsQuery({ excludedRecordId: draft.id }).data;
-  const accounts = uniqBy(
-    [...(storedAccounts ?? []), ...METHOD_ACCOUNTS],
-    getAccountKey,
-  ).filter(({ archived }) => !archived);
-  const findAccount = key =>
-    accounts.find(candidate => getAccountKey(candidate) === key);
+  const { options, findAccount, hasBalances } = useAccountChoices(
+    METHODS,
+    draft.id,
+  );
   const form = useForm({
     initialValues: {
       ...createCommonValues(draft),
@@ -84,8 +56,7 @@ export function BookkeepingForm({ draft, saveEntry }) {
   });
   const { kind, stage, amountCents } = form.values;
   const isExpense = kind === 'expense';
-  const accountWithBalance =
-    canViewFinance && storedAccounts && findAccount(form.values.account);
+  const accountWithBalance = hasBalances && findAccount(form.values.account);
 
   function changeKind(newKind) {
     if (newKind !== kind) {
@@ -133,10 +104,7 @@ export function BookkeepingForm({ draft, saveEntry }) {
             amount: formatAmount(accountWithBalance.balanceCents),
           })
         }
-        options={accounts.map(account => ({
-          value: getAccountKey(account),
-          label: formatAccountName(account.name),
-        }))}
+        options={options}
       />
       <EntryDetailFields />
       {isExpense && (

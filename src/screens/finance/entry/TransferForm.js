@@ -6,6 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useAccountsQuery } from '../../../api/accounts';
 import { Chip } from '../../../components/Chips';
+import {
+  commonFieldsSchema,
+  createCommonValues,
+  EntryAmountField,
+  EntryDetailFields,
+  parseEntryAmount,
+} from '../../../components/finance/entryForm';
 import { ChoiceField, useFormField } from '../../../components/forms/fields';
 import { FormScreen } from '../../../components/forms/FormLayouts';
 import {
@@ -17,13 +24,6 @@ import { Notice } from '../../../components/Notice';
 import { useIsOnline } from '../../../store/connection';
 import { formatAccountName } from '../../../utils/formatNames';
 import { formatAmount } from '../../../utils/formatNumbers';
-import {
-  commonFieldsSchema,
-  createCommonValues,
-  EntryAmountField,
-  EntryDetailFields,
-  parseEntryAmount,
-} from './entryForm';
 
 function AccountField({ accounts, ...fieldProps }) {
   const { t } = useTranslation();

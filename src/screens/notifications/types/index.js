@@ -1,4 +1,5 @@
 import { collectionNotificationTypes } from './collections';
+import { consignmentNotificationTypes } from './consignments';
 import { correctionNotificationTypes } from './corrections';
 import { marketNotificationTypes } from './market';
 import { onboardingNotificationTypes } from './onboarding';
@@ -9,6 +10,7 @@ import { tradeNotificationTypes } from './trade';
 /** Each type also has a `title` and a `message` under `notificationTypes` in its feature's translations. */
 export const NOTIFICATION_TYPES = {
   ...collectionNotificationTypes,
+  ...consignmentNotificationTypes,
   ...correctionNotificationTypes,
   ...marketNotificationTypes,
   ...onboardingNotificationTypes,

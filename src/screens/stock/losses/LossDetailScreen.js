@@ -31,7 +31,19 @@ function LossCard({ loss }) {
       />
       <VoidedNotice voidedAt={loss.voidedAt} />
       <Divider />
-      {loss.valueCents !== undefined && (
+      {Boolean(loss.consignedLotId) && (
+        <DetailRow
+          label={t('consignments.consignor')}
+          value={loss.consignorName}
+        />
+      )}
+      {loss.packageCount > 0 && (
+        <DetailRow
+          label={t('consignments.lostPackages')}
+          value={String(loss.packageCount)}
+        />
+      )}
+      {loss.valueCents !== undefined && !loss.consignedLotId && (
         <DetailRow
           label={
             loss.queueItem ? t('losses.estimatedValue') : t('losses.value')
@@ -61,7 +73,7 @@ function LossCard({ loss }) {
 
 function LossDetail({ loss, onDiscard }) {
   const { t } = useTranslation();
-  const { queueItem, lotId, stockCountId } = loss;
+  const { queueItem, lotId, stockCountId, consignmentId } = loss;
   return (
     <>
       <ScreenContent canRefresh>
@@ -81,6 +93,13 @@ function LossDetail({ loss, onDiscard }) {
               recordType="lot"
               recordId={lotId}
               title={t('losses.openLot')}
+            />
+          )}
+          {Boolean(consignmentId) && (
+            <RecordLink
+              recordType="consignment"
+              recordId={consignmentId}
+              title={t('consignments.openTruck')}
             />
           )}
           {Boolean(stockCountId) && (

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProductsQuery } from '../../../api/products';
 import { AmountPanel } from '../../../components/AmountPanel';
+import { useConsignedProducts } from '../../../components/consignments/consignedProducts';
 import { DateField } from '../../../components/forms/DateField';
 import {
   ChoiceField,
@@ -14,6 +15,7 @@ import { FormScreen } from '../../../components/forms/FormLayouts';
 import { tryParse } from '../../../components/forms/schemas';
 import { useForm, useRecordId } from '../../../components/forms/useForm';
 import { ImageField } from '../../../components/images/ImageField';
+import { Notice } from '../../../components/Notice';
 import { showToast } from '../../../components/overlays/Toast';
 import { formatAvailability } from '../../../components/products/ProductPickerSheet';
 import { findQueueItem } from '../../../store/offlineQueue';
@@ -29,6 +31,7 @@ import {
 } from './lossDraft';
 import { LossLotField, LossProductField } from './LossSourceFields';
 
+/** The `productId` param and form value name a product, or a consigned product by its lot's id. */
 export function LossFormScreen({ navigation, route }) {
   const { t } = useTranslation();
   const business = useBusiness();
@@ -37,9 +40,12 @@ export function LossFormScreen({ navigation, route }) {
   const canBackdate = useCapability('manageRecords');
   const id = useRecordId(route.params?.recordId);
   const [queueItem] = useState(() => findQueueItem(id));
-  const products = useProductsQuery({ excludedRecordId: id }).data;
+  const products = [
+    ...useConsignedProducts({ excludedRecordId: id }),
+    ...(useProductsQuery({ excludedRecordId: id }).data ?? []),
+  ];
   const findProduct = values =>
-    products?.find(product => product.id === values.productId);
+    products.find(product => product.id === values.productId);
   const form = useForm({
     initialValues: queueItem
       ? createQueuedLossValues(queueItem)
@@ -69,6 +75,7 @@ export function LossFormScreen({ navigation, route }) {
   }
 
   const selectedProduct = findProduct(form.values);
+  const consignedLot = selectedProduct?.consignedLot;
   const preview =
     selectedProduct &&
     tryParse(() => parseLossQty(form.values.qty, selectedProduct)).value;
@@ -86,7 +93,22 @@ export function LossFormScreen({ navigation, route }) {
         suffix={selectedProduct && formatUnit(selectedProduct.unit, 2)}
         hint={selectedProduct && formatAvailability(selectedProduct)}
       />
-      {canViewFinance && (
+      {consignedLot?.packageCount > 0 && (
+        <NumberField
+          name="packageCount"
+          label={t('consignments.lostPackages')}
+          placeholder={t('common.optional')}
+          inputMode="numeric"
+        />
+      )}
+      {consignedLot && (
+        <Notice
+          message={t('consignments.lossHint', {
+            name: consignedLot.consignorName,
+          })}
+        />
+      )}
+      {canViewFinance && !consignedLot && (
         <AmountPanel
           label={t('losses.value')}
           cents={preview?.valueCents ?? 0}
@@ -110,7 +132,9 @@ export function LossFormScreen({ navigation, route }) {
         }))}
       />
       <ImageField name="images" label={t('losses.photo')} maxCount={1} />
-      {selectedProduct && <LossLotField product={selectedProduct} />}
+      {selectedProduct && !consignedLot && (
+        <LossLotField product={selectedProduct} />
+      )}
       {canBackdate && (
         <DateField name="date" label={t('common.date')} maxDate={today} />
       )}

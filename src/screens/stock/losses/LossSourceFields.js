@@ -1,8 +1,11 @@
 import { isInStock } from '@dawnstall/domain/stock';
 import { useFormikContext } from 'formik';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProductsQuery } from '../../../api/products';
 import { useOpenLotsQuery } from '../../../api/stock';
+import { ConsignedProductRow } from '../../../components/consignments/ConsignedProductRow';
+import { useConsignedProducts } from '../../../components/consignments/consignedProducts';
 import { PickerField, useFormField } from '../../../components/forms/fields';
 import { pickOption } from '../../../components/overlays/OptionSheet';
 import { openOverlay } from '../../../components/overlays/overlayStore';
@@ -15,19 +18,27 @@ import { formatQty } from '../../../utils/formatNumbers';
 import { formatLotName } from '../formatStock';
 import { StockRow } from '../StockRow';
 
-const selectProductsInStock = products => products.filter(isInStock);
-
 function StockPickerSheet({ onClose }) {
   const { t } = useTranslation();
+  const consignedProducts = useConsignedProducts();
+  const selectRecords = useCallback(
+    products => [...consignedProducts, ...products.filter(isInStock)],
+    [consignedProducts],
+  );
   return (
     <PickerSheet
       title={t('losses.chooseProduct')}
       searchLabel={t('products.search')}
       query={useProductsQuery()}
-      selectRecords={selectProductsInStock}
-      renderRecord={product => (
-        <StockRow product={product} onPress={() => onClose(product.id)} />
-      )}
+      selectRecords={selectRecords}
+      renderRecord={product => {
+        const ProductRow = product.consignedLot
+          ? ConsignedProductRow
+          : StockRow;
+        return (
+          <ProductRow product={product} onPress={() => onClose(product.id)} />
+        );
+      }}
       onClose={onClose}
     />
   );
@@ -40,7 +51,7 @@ export function LossProductField({ product }) {
   async function changeProduct() {
     const productId = await openOverlay(StockPickerSheet);
     if (productId && productId !== values.productId) {
-      setValues({ ...values, productId, lot: null });
+      setValues({ ...values, productId, lot: null, packageCount: '' });
     }
   }
 
@@ -49,7 +60,10 @@ export function LossProductField({ product }) {
       name="productId"
       label={t('products.product')}
       placeholder={t('products.choose')}
-      valueLabel={product?.name}
+      valueLabel={
+        product &&
+        joinCaption(product.name, product.consignedLot?.consignorName)
+      }
       leading={
         product && <ProductAvatar product={product} size={sizes.avatarSmall} />
       }

@@ -9,11 +9,14 @@ import {
   parseTypedQty,
   serializeQty,
 } from '@dawnstall/domain/quantity';
+import { convertQty } from '@dawnstall/domain/units';
 import { pick } from 'es-toolkit';
 import { z } from 'zod';
+import { createProductReference } from '../../../components/consignments/consignedProducts';
 import {
   createFieldSchema,
   createTextSchema,
+  packageCountSchema,
   requirePositive,
   selectionSchema,
 } from '../../../components/forms/schemas';
@@ -23,6 +26,7 @@ export function createEmptyLossValues({ productId = null, today }) {
   return {
     productId,
     qty: '',
+    packageCount: '',
     reason: 'spoilage',
     stage: DEFAULT_LOSS_STAGE,
     lot: null,
@@ -34,7 +38,9 @@ export function createEmptyLossValues({ productId = null, today }) {
 
 export function createQueuedLossValues({ body, labels, images, businessDate }) {
   return {
-    ...pick(body, ['productId', 'reason', 'stage']),
+    ...pick(body, ['reason', 'stage']),
+    productId: body.consignedLotId ?? body.productId,
+    packageCount: String(body.packageCount ?? ''),
     qty: trimDecimal(body.qty),
     lot: labels.lot,
     images,
@@ -46,6 +52,14 @@ export function createQueuedLossValues({ body, labels, images, businessDate }) {
 /** Returns the typed loss's `qty` and `valueCents`. Throws when the product or lot has less. */
 export function parseLossQty(qtyText, product, lot) {
   const qtyMilli = requirePositive(parseTypedQty(qtyText, product.unit));
+  if (product.consignedLot) {
+    const { remainingQty, unit } = product.consignedLot;
+    assertLossWithinLot(
+      convertQty(qtyMilli, product.unit, unit),
+      parseQty(remainingQty),
+    );
+    return { qty: serializeQty(qtyMilli) };
+  }
   const valueCents = calculateLossCents(qtyMilli, {
     onHandMilli: parseQty(product.onHand),
     valueCents: product.valueCents ?? 0,
@@ -65,6 +79,7 @@ export function createLossSchema(product, lot) {
     qty: createFieldSchema(
       text => product && parseLossQty(text, product, lot).qty,
     ),
+    packageCount: packageCountSchema,
     note: createTextSchema({
       maxLength: MAX_NOTE_LENGTH,
       emptyValue: undefined,
@@ -75,22 +90,27 @@ export function createLossSchema(product, lot) {
 /** Builds the argument of `submitRecord` from the parsed form values. */
 export function buildLossRequest(values, { id, product, occurredAt }) {
   const { lot, images } = values;
+  const { productId, consignedLotId, consignorName } =
+    createProductReference(product);
   return {
     type: 'loss',
     body: {
       id,
-      ...pick(values, ['productId', 'qty', 'reason', 'stage', 'note']),
+      productId,
+      consignedLotId,
+      ...pick(values, ['qty', 'packageCount', 'reason', 'stage', 'note']),
       lotId: lot?.id,
       occurredAt,
     },
     labels: {
       productName: product.name,
+      consignorName,
       category: product.category,
       unit: product.unit,
       valueCents: parseLossQty(values.qty, product).valueCents,
       lot: lot && pick(lot, ['id', 'receivedAt', 'remainingQty']),
     },
-    dependencyIds: [product.id],
+    dependencyIds: [productId],
     images,
   };
 }

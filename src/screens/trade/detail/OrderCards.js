@@ -1,25 +1,18 @@
-import { isIncomingOrder, isReceivedOrder } from '@dawnstall/domain/orders';
+import { isReceivedOrder } from '@dawnstall/domain/orders';
 import { useNavigation } from '@react-navigation/native';
-import { sortBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { useProductsQuery } from '../../../api/products';
 import { Amount } from '../../../components/Amount';
 import { Card, CardBody, RowCard } from '../../../components/Card';
 import { CrateAvatar } from '../../../components/crates/CrateAvatar';
 import { KeyFigure } from '../../../components/KeyFigure';
-import {
-  DetailRow,
-  ListRow,
-  SectionHeading,
-} from '../../../components/lists/ListRow';
+import { DetailRow, ListRow } from '../../../components/lists/ListRow';
 import { Notice } from '../../../components/Notice';
 import { OrderLineRow } from '../../../components/orders/OrderLineRow';
 import { OrderStatusBadge } from '../../../components/orders/OrderStatusBadge';
-import { PaymentRow } from '../../../components/orders/PaymentRow';
-import { ProgressPanel } from '../../../components/ProgressPanel';
+import { PaymentProgress } from '../../../components/orders/PaymentProgress';
 import { useBusiness } from '../../../store/session';
 import { formatInstant } from '../../../utils/formatDates';
-import { joinCaption } from '../../../utils/formatNames';
 import { formatAmount } from '../../../utils/formatNumbers';
 
 function getCancellationContext(order) {
@@ -34,7 +27,6 @@ function getCancellationContext(order) {
 export function TotalCard({ order }) {
   const { t } = useTranslation();
   const business = useBusiness();
-  const isPaid = order.dueCents <= 0;
   return (
     <Card>
       <KeyFigure
@@ -52,27 +44,7 @@ export function TotalCard({ order }) {
           })}
         />
       ) : (
-        <ProgressPanel
-          label={joinCaption(
-            t('orderDetail.amountPaid', {
-              context: order.direction,
-              amount: formatAmount(order.paidCents),
-            }),
-            order.creditedCents > 0 &&
-              t('orderDetail.amountCredited', {
-                amount: formatAmount(order.creditedCents),
-              }),
-          )}
-          valueLabel={
-            isPaid
-              ? t('orderDetail.nothingDue')
-              : t('orders.amountDue', { amount: formatAmount(order.dueCents) })
-          }
-          fraction={
-            isPaid ? 1 : (order.totalCents - order.dueCents) / order.totalCents
-          }
-          tone={isPaid ? 'success' : 'warning'}
-        />
+        <PaymentProgress order={order} />
       )}
       {order.link && order.link.sellerNumber !== order.number && (
         <DetailRow
@@ -86,6 +58,7 @@ export function TotalCard({ order }) {
 
 export function LinesCard({ order }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const products = useProductsQuery().data;
   return (
     <RowCard>
@@ -94,6 +67,13 @@ export function LinesCard({ order }) {
           key={line.id}
           line={line}
           category={products?.find(({ id }) => id === line.productId)?.category}
+          onPress={
+            line.consignmentId &&
+            (() =>
+              navigation.navigate('ConsignmentDetail', {
+                consignmentId: line.consignmentId,
+              }))
+          }
         />
       ))}
       {order.discountCents > 0 && (
@@ -122,34 +102,5 @@ export function LinesCard({ order }) {
         </ListRow>
       ))}
     </RowCard>
-  );
-}
-
-export function PaymentsCard({ order }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { direction, payments, paymentAttempts = [] } = order;
-  const allPayments = sortBy([...payments, ...paymentAttempts], ['occurredAt']);
-  // Only a payment in this business's ledger on the server has a detail screen.
-  const canOpenPayments = !order.queueItem && !isIncomingOrder(order);
-  const openPayment = ({ id }) =>
-    navigation.navigate('PaymentDetail', { paymentId: id });
-  return (
-    allPayments.length > 0 && (
-      <>
-        <SectionHeading title={t('payments.title', { context: direction })} />
-        <RowCard>
-          {allPayments.map(payment => (
-            <PaymentRow
-              key={payment.id}
-              payment={payment}
-              cents={payment.reservedCents ?? payment.allocatedCents}
-              isReadOnly={isIncomingOrder(order)}
-              onPress={canOpenPayments ? () => openPayment(payment) : undefined}
-            />
-          ))}
-        </RowCard>
-      </>
-    )
   );
 }

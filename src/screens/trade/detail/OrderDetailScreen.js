@@ -1,5 +1,7 @@
 import { calculateBusinessDate } from '@dawnstall/domain/dates';
 import { isIncomingOrder } from '@dawnstall/domain/orders';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useOrderQuery } from '../../../api/orders';
@@ -9,6 +11,8 @@ import { Screen, ScreenContent } from '../../../components/layout/Screen';
 import { StackHeader } from '../../../components/layout/StackHeader';
 import { SyncBanner } from '../../../components/layout/SyncBanner';
 import { Notice } from '../../../components/Notice';
+import { PaymentsCard } from '../../../components/orders/PaymentsCard';
+import { VerificationCard } from '../../../components/orders/VerificationCard';
 import { QueryView } from '../../../components/QueryView';
 import { QueueItemActions } from '../../../components/QueueItemActions';
 import { ReceiptActions } from '../../../components/receipts/ReceiptActions';
@@ -19,12 +23,11 @@ import { formatCounterpartyName } from '../../../utils/formatNames';
 import { LinkNotice } from '../linked/LinkNotice';
 import { CreditNoteCards } from './CreditNoteCards';
 import { confirmAndCancelOrder } from './orderActions';
-import { LinesCard, PaymentsCard, TotalCard } from './OrderCards';
+import { LinesCard, TotalCard } from './OrderCards';
 import { OrderFooter } from './OrderFooter';
 import { OrderMenu } from './OrderMenu';
 import { ReplacementLinks } from './ReplacementLinks';
 import { useCanCancelOrder } from './useCanCancelOrder';
-import { VerificationCard } from './VerificationCard';
 
 // Below these widths, the header's three actions leave room for the number alone.
 const MIN_FULL_TITLE_WIDTHS = { sale: 390, purchase: 430 };
@@ -114,9 +117,21 @@ function CancelButton({ order }) {
   );
 }
 
+/** Ledger entries name a settlement as they do an order. Returns `query` without such a record. */
+function useSettlementRedirect(query) {
+  const navigation = useNavigation();
+  const settlementId = query.data?.kind === 'settlement' ? query.data.id : null;
+  useEffect(() => {
+    if (settlementId) {
+      navigation.replace('SettlementDetail', { settlementId });
+    }
+  }, [navigation, settlementId]);
+  return settlementId ? { ...query, data: undefined } : query;
+}
+
 export function OrderDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const query = useOrderQuery(route.params.orderId);
+  const query = useSettlementRedirect(useOrderQuery(route.params.orderId));
   return (
     <Screen>
       <OrderHeader order={query.data} />

@@ -4,17 +4,11 @@ import {
 } from '@dawnstall/domain/orders';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/Button';
+import { ActionFooter } from '../../../components/ActionFooter';
 import {
   canCollectOrder,
   CollectButton,
 } from '../../../components/collections/CollectButton';
-import { Footer } from '../../../components/layout/Screen';
-import { showError } from '../../../components/overlays/Dialog';
-import { Row } from '../../../components/Stack';
-import { useAsyncAction } from '../../../components/useAsyncAction';
-import { spacing } from '../../../theme';
 import {
   promptToConfirmOrder,
   promptToDisputeOrder,
@@ -22,13 +16,6 @@ import {
 } from '../linked/linkedOrderActions';
 import { getOrderForm } from '../orderForms';
 import { formatPaymentAction, recordPayment } from './orderActions';
-
-function AsyncButton({ onPress, ...props }) {
-  const action = useAsyncAction(onPress, { onError: showError });
-  return (
-    <Button isDisabled={action.isRunning} onPress={action.run} {...props} />
-  );
-}
 
 function useFooterActions(order) {
   const { t } = useTranslation();
@@ -71,27 +58,9 @@ function useFooterActions(order) {
 export function OrderFooter({ order }) {
   const actions = useFooterActions(order);
   return (
-    <Footer>
-      <Row>
-        {canCollectOrder(order) && (
-          <View style={styles.flexible}>
-            <CollectButton order={order} />
-          </View>
-        )}
-        {actions.map(action => (
-          <AsyncButton
-            key={action.label}
-            style={[styles.flexible, styles.compact]}
-            {...action}
-          />
-        ))}
-      </Row>
-    </Footer>
+    <ActionFooter
+      leading={canCollectOrder(order) && <CollectButton order={order} />}
+      actions={actions}
+    />
   );
 }
-
-// Each button's width follows its label, because equal widths wrap the longer label at 320 wide.
-const styles = StyleSheet.create({
-  flexible: { flexGrow: 1, flexShrink: 1 },
-  compact: { paddingHorizontal: spacing.xs },
-});

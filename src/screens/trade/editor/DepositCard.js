@@ -12,7 +12,7 @@ import { AmountPanel } from '../../../components/AmountPanel';
 import { IconButton, TextButton } from '../../../components/Button';
 import { RowCard } from '../../../components/Card';
 import { CrateAvatar } from '../../../components/crates/CrateAvatar';
-import { tryParse } from '../../../components/forms/schemas';
+import { parsePackageCount, tryParse } from '../../../components/forms/schemas';
 import { Keypad } from '../../../components/keypad/Keypad';
 import { KeypadField } from '../../../components/keypad/KeypadField';
 import { useKeypadFields } from '../../../components/keypad/useKeypadFields';
@@ -25,7 +25,6 @@ import { Row } from '../../../components/Stack';
 import { formatAmount, formatAmountInput } from '../../../utils/formatNumbers';
 import { getDeposit, setDeposit } from './draftDeposits';
 import { useActiveCrateTypes } from './editorQueries';
-import { parsePackageCount } from './lineInput';
 
 function parseDeposit(texts) {
   const count = parsePackageCount(texts.count);

@@ -4,18 +4,29 @@ import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 import { updateProduct } from '../../../api/products';
 import { RowCard } from '../../../components/Card';
+import { createConsignedProduct } from '../../../components/consignments/consignedProducts';
 import { EmptyState } from '../../../components/EmptyState';
 import { OrderLineRow } from '../../../components/orders/OrderLineRow';
 import { showMessage } from '../../../components/overlays/Dialog';
 import { openOverlay } from '../../../components/overlays/overlayStore';
 import { adjustDeposits } from './draftDeposits';
-import { useActiveCrateTypes } from './editorQueries';
+import {
+  useActiveCrateTypes,
+  useEditorConsignedProducts,
+} from './editorQueries';
 import { convertTareText } from './lineInput';
 import { LineKeypadSheet } from './LineKeypadSheet';
 import { ProductTiles } from './ProductTiles';
 
-/** A line can outlive its product when another member deletes it; it must stay removable. */
+/** A line can outlive its product or its open lot; it must stay editable, and keep its owner. */
 function getLineProduct(productsById, line) {
+  if (line.consignedLotId) {
+    const lot = { ...line, id: line.consignedLotId };
+    return (
+      productsById.get(lot.id) ??
+      createConsignedProduct(lot, productsById.get(line.productId))
+    );
+  }
   return (
     productsById.get(line.productId) ?? {
       id: line.productId,
@@ -31,7 +42,7 @@ function getLineProduct(productsById, line) {
 function storeFirstTare(product, line) {
   if (line?.tare && !product.tare) {
     Promise.allSettled([
-      updateProduct(product.id, {
+      updateProduct(line.productId, {
         tare: convertTareText(line.tare, line.unit, product.unit),
       }),
     ]);
@@ -70,7 +81,7 @@ const LineRow = memo(function LineRowContent({
 export function LineEditor({
   editor: {
     direction,
-    draft: { counterparty, lines },
+    draft: { id: draftId, counterparty, lines },
     updateDraft,
   },
   products,
@@ -80,9 +91,16 @@ export function LineEditor({
 }) {
   const { t } = useTranslation();
   const crateTypes = useActiveCrateTypes(direction);
+  const consignedProducts = useEditorConsignedProducts(direction, draftId);
   const productsById = useMemo(
-    () => new Map(products.map(product => [product.id, product])),
-    [products],
+    () =>
+      new Map(
+        [...products, ...consignedProducts].map(product => [
+          product.id,
+          product,
+        ]),
+      ),
+    [products, consignedProducts],
   );
 
   const editLine = useCallback(
@@ -141,8 +159,9 @@ export function LineEditor({
       <ProductTiles
         direction={direction}
         products={products}
+        consignedProducts={consignedProducts}
         addsOffInventory={!startsTracking}
-        selectedIds={lines.map(line => line.productId)}
+        selectedIds={lines.map(line => line.consignedLotId ?? line.productId)}
         onSelect={addLine}
       />
       {lines.length === 0 ? (

@@ -13,6 +13,7 @@ import { StyleSheet } from 'react-native';
 import { useLastPrice } from '../../../api/suggestions';
 import { AmountPanel } from '../../../components/AmountPanel';
 import { IconButton, TextButton } from '../../../components/Button';
+import { createProductReference } from '../../../components/consignments/consignedProducts';
 import { Input } from '../../../components/forms/Input';
 import { createTextSchema } from '../../../components/forms/schemas';
 import { Keypad } from '../../../components/keypad/Keypad';
@@ -67,7 +68,7 @@ function useLastPriceCents({ direction, counterparty, product }, unit) {
     direction,
     counterpartyId:
       counterparty?.isWalkIn === false ? counterparty.id : undefined,
-    productId: product.id,
+    productId: createProductReference(product).productId,
   });
   return listCompatibleUnits(unit).includes(lastPrice?.unit)
     ? convertUnitPrice(lastPrice.unitPriceCents, lastPrice.unit, unit)
@@ -125,7 +126,7 @@ export function LineKeypadSheet({ onClose, ...props }) {
     } else {
       onClose({
         ...line,
-        productId: product.id,
+        ...createProductReference(product),
         productName: product.name,
         offInventory: product.offInventory,
         origin: originSchema.parse(originText),

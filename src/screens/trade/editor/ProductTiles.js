@@ -1,3 +1,5 @@
+import { isInStock } from '@dawnstall/domain/stock';
+import { partition } from 'es-toolkit';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Plus from 'lucide-react-native/icons/plus';
 import { useDeferredValue, useMemo, useState } from 'react';
@@ -19,6 +21,9 @@ import { Caption, Text } from '../../../components/Text';
 import { Tile, TileGrid } from '../../../components/TileGrid';
 import { colors, sizes, spacing } from '../../../theme';
 import { formatQty, formatUnitPrice } from '../../../utils/formatNumbers';
+import { ConsignedTile } from './ConsignedTile';
+
+const MIN_OWN_TILE_COUNT = 2;
 
 /** A sale's tile shows the selling price, and a purchase's the quantity on hand. */
 function formatTileCaption(
@@ -45,10 +50,44 @@ function ProductTile({ product, caption, isSelected, onPress }) {
   );
 }
 
+/** A product that the stall has only on consignment gets no second tile to tap by mistake. */
+function isOnlyConsigned(product, consignedProducts) {
+  return (
+    !product.offInventory &&
+    !isInStock(product) &&
+    consignedProducts.some(({ productId }) => productId === product.id)
+  );
+}
+
+/** Returns at most `tileCount` of `matches`: the consigned products, then the stall's own. */
+function selectTileProducts(matches, { tileCount, isSearching }) {
+  const [consignedProducts, otherProducts] = partition(matches, product =>
+    Boolean(product.consignedLot),
+  );
+  const ownProducts = otherProducts.filter(
+    product => isSearching || !isOnlyConsigned(product, consignedProducts),
+  );
+  const reservedCount = Math.min(ownProducts.length, MIN_OWN_TILE_COUNT);
+  return [
+    ...consignedProducts.slice(0, tileCount - reservedCount),
+    ...ownProducts,
+  ].slice(0, tileCount);
+}
+
+function hasSimilarLot({ id, productId, consignedLot }, consignedProducts) {
+  return consignedProducts.some(
+    other =>
+      other.id !== id &&
+      other.productId === productId &&
+      other.consignedLot.consignorName === consignedLot.consignorName,
+  );
+}
+
 /** Search and tiles for the first products. The tile count leaves room for the lines beneath. */
 export function ProductTiles({
   direction,
   products,
+  consignedProducts,
   selectedIds,
   addsOffInventory,
   onSelect,
@@ -57,10 +96,14 @@ export function ProductTiles({
   const tileCount = useWindowDimensions().height >= sizes.tallWindow ? 8 : 5;
   const [searchText, setSearchText] = useState('');
   const activeProducts = useMemo(
-    () => selectActiveProducts(products),
-    [products],
+    () => [...consignedProducts, ...selectActiveProducts(products)],
+    [products, consignedProducts],
   );
   const matches = useRankedSearch(activeProducts, useDeferredValue(searchText));
+  const tileProducts = selectTileProducts(matches, {
+    tileCount,
+    isSearching: matches !== activeProducts,
+  });
 
   function selectProduct(product) {
     if (product) {
@@ -74,6 +117,7 @@ export function ProductTiles({
       await openOverlay(Component, {
         name: searchText.trim(),
         offInventory: addsOffInventory,
+        consignedProducts,
       }),
     );
   }
@@ -101,15 +145,25 @@ export function ProductTiles({
         <Caption>{t('sale.noMatchingProduct')}</Caption>
       )}
       <TileGrid>
-        {matches.slice(0, tileCount).map(product => (
-          <ProductTile
-            key={product.id}
-            product={product}
-            caption={formatTileCaption(product, direction)}
-            isSelected={selectedIds.includes(product.id)}
-            onPress={() => selectProduct(product)}
-          />
-        ))}
+        {tileProducts.map(product =>
+          product.consignedLot ? (
+            <ConsignedTile
+              key={product.id}
+              product={product}
+              showsTruck={hasSimilarLot(product, consignedProducts)}
+              isSelected={selectedIds.includes(product.id)}
+              onPress={() => selectProduct(product)}
+            />
+          ) : (
+            <ProductTile
+              key={product.id}
+              product={product}
+              caption={formatTileCaption(product, direction)}
+              isSelected={selectedIds.includes(product.id)}
+              onPress={() => selectProduct(product)}
+            />
+          ),
+        )}
         <Tile
           onPress={() => selectFromSheet(NewProductSheet)}
           style={styles.addTile}

@@ -1,6 +1,7 @@
 import { useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useConsignedLotsQuery } from '../../../api/consignments';
 import { useOrderQuery } from '../../../api/orders';
 import { useProductsQuery } from '../../../api/products';
 import { Screen } from '../../../components/layout/Screen';
@@ -9,16 +10,24 @@ import { Notice } from '../../../components/Notice';
 import { QueryView } from '../../../components/QueryView';
 import { useIsOnline } from '../../../store/connection';
 import { formatOrderNumber } from '../../../utils/formatOrders';
-import { createRepeatDraft, createReplacementDraft } from './draftSources';
+import {
+  createRepeatDraft,
+  createReplacementDraft,
+  removeClosedLotLines,
+} from './draftSources';
 
 function PrefilledForm({ Form, title, order, isReplacement }) {
   const { t } = useTranslation();
   const isBlocked = !useIsOnline() && isReplacement;
   const products = useProductsQuery().data ?? [];
+  const openLots = useConsignedLotsQuery().data ?? [];
   const [initialDraft] = useState(() =>
     isReplacement
       ? createReplacementDraft(order)
-      : createRepeatDraft(order, products),
+      : removeClosedLotLines(createRepeatDraft(order, products), {
+          products,
+          openLots,
+        }),
   );
   const options = {
     number: formatOrderNumber(order),
@@ -39,7 +48,12 @@ function PrefilledForm({ Form, title, order, isReplacement }) {
             message={t('sale.correctionNeedsConnection')}
           />
         ) : (
-          <Notice message={message} />
+          <>
+            <Notice message={message} />
+            {initialDraft.lines.length < order.lines.length && (
+              <Notice tone="warning" message={t('consignments.linesRemoved')} />
+            )}
+          </>
         )
       }
     />

@@ -3,8 +3,9 @@ import { sumBy } from '@dawnstall/domain/decimal';
 import { calculateLineCents } from '@dawnstall/domain/orders';
 import { parseQty, serializeQty } from '@dawnstall/domain/quantity';
 import { convertUnitPrice, listCompatibleUnits } from '@dawnstall/domain/units';
-import { omit, pick } from 'es-toolkit';
+import { omit, partition, pick } from 'es-toolkit';
 import { formatAmountInput } from '../../../utils/formatNumbers';
+import { adjustDeposits } from './draftDeposits';
 import { createEmptyDraft } from './orderDraft';
 
 /** Returns an unpaid draft with a new id and the content of `order`. */
@@ -64,4 +65,26 @@ export function createRepeatDraft(order, products) {
     ),
     deposits,
   };
+}
+
+/** Removes the lines whose consigned lot is not among `openLots`, with their crate deposits. */
+export function removeClosedLotLines(draft, { products, openLots }) {
+  const [closedLines, lines] = partition(
+    draft.lines,
+    ({ consignedLotId }) =>
+      Boolean(consignedLotId) &&
+      !openLots.some(({ id }) => id === consignedLotId),
+  );
+  let { deposits } = draft;
+  for (const previousLine of closedLines) {
+    const crateTypeId = products.find(
+      ({ id }) => id === previousLine.productId,
+    )?.crateTypeId;
+    deposits = adjustDeposits(
+      { deposits },
+      crateTypeId && { id: crateTypeId },
+      { previousLine },
+    );
+  }
+  return { ...draft, lines, deposits };
 }

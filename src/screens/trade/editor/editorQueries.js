@@ -6,6 +6,7 @@ import { applyQueueToCounterparties } from '../../../api/pending/counterparties'
 import { applyQueueToProducts } from '../../../api/pending/products';
 import { useProductsQuery } from '../../../api/products';
 import { useQueryWithQueue } from '../../../api/queryHooks';
+import { useConsignedProducts } from '../../../components/consignments/consignedProducts';
 import { useIsOnline } from '../../../store/connection';
 
 const NO_RECORDS = [];
@@ -42,4 +43,10 @@ export function useActiveCrateTypes(direction) {
 
 export function useEditorCounterpartiesQuery() {
   return useQueueFallback(useCounterpartiesQuery(), applyQueueToCounterparties);
+}
+
+/** Returns the consigned products that a new line can name, of which a purchase has none. */
+export function useEditorConsignedProducts(direction, draftId) {
+  const products = useConsignedProducts({ excludedRecordId: draftId });
+  return direction === 'sale' ? products : NO_RECORDS;
 }

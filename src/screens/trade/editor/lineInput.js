@@ -15,11 +15,8 @@ import {
   serializeQty,
 } from '@dawnstall/domain/quantity';
 import { convertQty } from '@dawnstall/domain/units';
-import {
-  calculateNetQty,
-  MAX_PACKAGE_COUNT,
-  MAX_WEIGHINGS,
-} from '@dawnstall/domain/weighing';
+import { calculateNetQty, MAX_WEIGHINGS } from '@dawnstall/domain/weighing';
+import { parsePackageCount } from '../../../components/forms/schemas';
 import { trimDecimal } from '../../../utils/formatNumbers';
 
 export function formatLineTexts({
@@ -48,17 +45,6 @@ export function formatTermSum(qtyText) {
   return qtyText.includes('+')
     ? trimDecimal(serializeQty(sumBy(listTerms(qtyText), parseQty)))
     : qtyText;
-}
-
-export function parsePackageCount(text) {
-  if (Number(text) > MAX_PACKAGE_COUNT) {
-    throw new RuleError(
-      'package_count_too_large',
-      `packageCount (${text}) exceeds ${MAX_PACKAGE_COUNT}`,
-      { maxCount: MAX_PACKAGE_COUNT },
-    );
-  }
-  return Number(text);
 }
 
 function assertWeighingValid({ grossWeights, qty }) {

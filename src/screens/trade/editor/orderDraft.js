@@ -15,6 +15,7 @@ export const NO_SUPPLIER = { id: 'none' };
 
 const LINE_INPUT_FIELDS = [
   'productId',
+  'consignedLotId',
   'qty',
   'unit',
   'unitPriceCents',

@@ -1,11 +1,11 @@
 import { pick } from 'es-toolkit';
 import { createReceipt } from '../../../api/lots';
 import { issuePurchase, replaceOrder } from '../../../api/orders';
-import { assertDependenciesSynced } from '../editor/assertDependenciesSynced';
-import { buildOrderInput } from '../editor/orderDraft';
+import { assertDependenciesSynced } from '../../../sync/assertDependenciesSynced';
+import { buildOrderInput, listDependencyIds } from '../editor/orderDraft';
 
 export function submitPurchase(draft, replacedOrder) {
-  assertDependenciesSynced(draft);
+  assertDependenciesSynced(listDependencyIds(draft));
   const input = {
     ...buildOrderInput(draft),
     direction: 'purchase',
@@ -17,7 +17,7 @@ export function submitPurchase(draft, replacedOrder) {
 }
 
 export function submitOwnStock(draft) {
-  assertDependenciesSynced(draft);
+  assertDependenciesSynced(listDependencyIds(draft));
   return createReceipt({
     id: draft.id,
     occurredAt: draft.occurredAt,

@@ -16,7 +16,7 @@ export function buildSaleRequest(draft) {
     labels: {
       counterparty: pick(draft.counterparty, ['name', 'isWalkIn']),
       lines: draft.lines.map(line =>
-        pick(line, ['productName', 'offInventory']),
+        pick(line, ['productName', 'offInventory', 'consignorName']),
       ),
       deposits: draft.deposits?.map(deposit =>
         pick(deposit, ['crateTypeName']),

@@ -6,10 +6,10 @@ import { DetailRow } from '../../../components/lists/ListRow';
 import { confirmAction } from '../../../components/overlays/Dialog';
 import { Column } from '../../../components/Stack';
 import { Caption, Text } from '../../../components/Text';
+import { assertDependenciesSynced } from '../../../sync/assertDependenciesSynced';
 import { submitRecord } from '../../../sync/submitRecord';
 import { formatAmount, formatQty } from '../../../utils/formatNumbers';
-import { assertDependenciesSynced } from '../editor/assertDependenciesSynced';
-import { calculateDraftFigures } from '../editor/orderDraft';
+import { calculateDraftFigures, listDependencyIds } from '../editor/orderDraft';
 import { buildSaleRequest } from './saleRequest';
 
 function confirmShortages({ shortages }) {
@@ -109,7 +109,7 @@ export function submitSale(draft, { products, customer }) {
 
 /** Resolves to the new order, or to null when the user withholds consent. */
 export function submitSaleReplacement(draft, replacedOrder) {
-  assertDependenciesSynced(draft);
+  assertDependenciesSynced(listDependencyIds(draft));
   const { body } = buildSaleRequest(draft);
   // The device's stock and balances still include `replacedOrder`, so only the server can check them.
   return sendWithConsent(

@@ -1,10 +1,9 @@
 import { RuleError } from '@dawnstall/domain/errors';
-import { findQueueItem, isUnsynced } from '../../../store/offlineQueue';
-import { listDependencyIds } from './orderDraft';
+import { findQueueItem, isUnsynced } from '../store/offlineQueue';
 
 /** For a request that bypasses the offline queue: the server must have the records that it names. */
-export function assertDependenciesSynced(draft) {
-  const queueItem = listDependencyIds(draft)
+export function assertDependenciesSynced(recordIds) {
+  const queueItem = recordIds
     .map(findQueueItem)
     .find(item => item && isUnsynced(item));
   if (queueItem) {

@@ -1,20 +1,17 @@
 import { deriveOrderReference } from '@dawnstall/domain/orders';
 import { isString } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
-import { useCounterpartiesQuery } from '../../../api/counterparties';
-import { Column, Row } from '../../../components/Stack';
-import { Caption, Text } from '../../../components/Text';
-import { useBusiness } from '../../../store/session';
-import { formatInstant } from '../../../utils/formatDates';
-import {
-  formatCounterpartyName,
-  joinCaption,
-} from '../../../utils/formatNames';
+import { useCounterpartiesQuery } from '../../api/counterparties';
+import { useBusiness } from '../../store/session';
+import { formatInstant } from '../../utils/formatDates';
+import { formatCounterpartyName, joinCaption } from '../../utils/formatNames';
 import {
   formatAmount,
   formatUnit,
   trimDecimal,
-} from '../../../utils/formatNumbers';
+} from '../../utils/formatNumbers';
+import { Column, Row } from '../Stack';
+import { Caption, Text } from '../Text';
 
 function useValueFormatter() {
   const { t } = useTranslation();

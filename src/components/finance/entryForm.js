@@ -1,22 +1,24 @@
 // The parts that the bookkeeping and transfer forms share.
-import { MAX_ENTRY_IMAGES } from '@dawnstall/domain/finance';
+import { isCashOverdraft, MAX_ENTRY_IMAGES } from '@dawnstall/domain/finance';
 import { MAX_NOTE_LENGTH } from '@dawnstall/domain/limits';
 import { parseTypedAmount } from '@dawnstall/domain/money';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
-import { DateField } from '../../../components/forms/DateField';
-import { AmountField, TextField } from '../../../components/forms/fields';
+import { useCapability, useToday } from '../../store/session';
+import { sizes, typography } from '../../theme';
+import { formatAccountName } from '../../utils/formatNames';
+import { formatAmount, formatAmountInput } from '../../utils/formatNumbers';
+import { DateField } from '../forms/DateField';
+import { AmountField, TextField } from '../forms/fields';
 import {
   createFieldSchema,
   createTextSchema,
   requirePositive,
-} from '../../../components/forms/schemas';
-import { ImageField } from '../../../components/images/ImageField';
-import { Text } from '../../../components/Text';
-import { useCapability, useToday } from '../../../store/session';
-import { sizes, typography } from '../../../theme';
-import { formatAmountInput } from '../../../utils/formatNumbers';
+} from '../forms/schemas';
+import { ImageField } from '../images/ImageField';
+import { Notice } from '../Notice';
+import { Text } from '../Text';
 
 export function parseEntryAmount(typedText) {
   return requirePositive(parseTypedAmount(typedText));
@@ -72,6 +74,21 @@ export function EntryDetailFields() {
       )}
     </>
   );
+}
+
+export function OverdraftWarning({ account, typedAmount }) {
+  const { t } = useTranslation();
+  const amountCents =
+    commonFieldsSchema.shape.amountCents.safeParse(typedAmount).data;
+  return amountCents && isCashOverdraft(account, amountCents) ? (
+    <Notice
+      tone="warning"
+      message={t('finance.overdraftWarning', {
+        name: formatAccountName(account.name),
+        amount: formatAmount(account.balanceCents - amountCents),
+      })}
+    />
+  ) : null;
 }
 
 const styles = StyleSheet.create({

@@ -5,16 +5,16 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { IconAvatar } from '../../../components/Avatar';
-import { Card, CardBody, RowCard } from '../../../components/Card';
-import { DetailRow, ListRow } from '../../../components/lists/ListRow';
-import { Notice } from '../../../components/Notice';
-import { openOverlay } from '../../../components/overlays/overlayStore';
-import { Sheet } from '../../../components/overlays/Sheet';
-import { ShortHash } from '../../../components/receipts/ShortHash';
-import { Column } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
-import { colors } from '../../../theme';
+import { colors } from '../../theme';
+import { IconAvatar } from '../Avatar';
+import { Card, CardBody, RowCard } from '../Card';
+import { DetailRow, ListRow } from '../lists/ListRow';
+import { Notice } from '../Notice';
+import { openOverlay } from '../overlays/overlayStore';
+import { Sheet } from '../overlays/Sheet';
+import { ShortHash } from '../receipts/ShortHash';
+import { Column } from '../Stack';
+import { Text } from '../Text';
 import { DifferenceTable } from './DifferenceTable';
 
 function useVerificationHeader({ isAltered }) {
@@ -45,11 +45,13 @@ function VerificationSheet({ order, onClose }) {
   const { t } = useTranslation();
   return (
     <Sheet {...useVerificationHeader(order)} onDismiss={onClose}>
-      <Text color="textSecondary">{t('verification.explanation')}</Text>
+      <Text color="textSecondary">
+        {t('verification.explanation', { context: order.kind })}
+      </Text>
       <Card>
         <DetailRow
           label={t('verification.reference')}
-          value={order.reference}
+          value={order.reference ?? order.number}
         />
         <DetailRow
           label={t('verification.sequenceNumber')}
@@ -66,6 +68,7 @@ export function VerificationCard({ order }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { failure, differences, sequenceNumber } = order.verification;
+  const isSettlement = order.kind === 'settlement';
   return (
     <RowCard style={order.isAltered && styles.altered}>
       <ListRow
@@ -79,15 +82,17 @@ export function VerificationCard({ order }) {
           <Notice
             tone="error"
             message={
-              order.direction === 'purchase' && failure === 'content_changed'
+              !isSettlement &&
+              order.direction === 'purchase' &&
+              failure === 'content_changed'
                 ? t('purchases.altered')
-                : t(`verification.failures.${failure}`)
+                : t(`verification.failures.${failure}`, { context: order.kind })
             }
           />
           <DifferenceTable differences={differences} />
         </CardBody>
       )}
-      {sequenceNumber !== null && !isIncomingOrder(order) && (
+      {sequenceNumber !== null && !isSettlement && !isIncomingOrder(order) && (
         <ListRow
           leading={<IconAvatar icon={Clock} />}
           title={t('verification.history.title')}

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { compact } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { ActionFooter } from '../../../components/ActionFooter';
+import { useCapability } from '../../../store/session';
+import { confirmAndClose } from './consignmentCommands';
+
+function useMainAction(consignment) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canManage = useCapability('manageRecords');
+  const { id: consignmentId, role, status, needsSettlement } = consignment;
+  const settlementId = consignment.settlements?.at(-1)?.id;
+
+  if (role === 'consignee' && status === 'open') {
+    return canManage
+      ? {
+          label: t('consignments.commands.close.label'),
+          onPress: () => confirmAndClose(consignment),
+        }
+      : {
+          label: t('sale.title'),
+          onPress: () => navigation.navigate('NewSale'),
+        };
+  }
+  if (role === 'consignee' && canManage && needsSettlement) {
+    return {
+      label: settlementId
+        ? t('consignments.settleChanges')
+        : t('consignments.settle'),
+      onPress: () => navigation.navigate('SettlementForm', { consignmentId }),
+    };
+  }
+  return (
+    settlementId && {
+      label: t('consignments.viewSettlement'),
+      onPress: () => navigation.navigate('SettlementDetail', { settlementId }),
+    }
+  );
+}
+
+export function ConsignmentFooter({ consignment }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const {
+    id: consignmentId,
+    counterpartyName: consignorName,
+    role,
+    status,
+  } = consignment;
+  const actions = compact([
+    role === 'consignee' && {
+      label: t('consignments.charges.add'),
+      variant: 'secondary',
+      onPress: () =>
+        navigation.navigate('ConsignmentChargeForm', {
+          consignmentId,
+          consignorName,
+        }),
+    },
+    useMainAction(consignment),
+  ]);
+  return (
+    status !== 'voided' &&
+    actions.length > 0 && <ActionFooter actions={actions} />
+  );
+}

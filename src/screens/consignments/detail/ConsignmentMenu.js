@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { compact } from 'es-toolkit';
+import Ban from 'lucide-react-native/icons/ban';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import PackageX from 'lucide-react-native/icons/package-x';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../../components/Button';
+import { showError } from '../../../components/overlays/Dialog';
+import { showActionMenu } from '../../../components/overlays/OptionSheet';
+import { useAsyncAction } from '../../../components/useAsyncAction';
+import { useCapability } from '../../../store/session';
+import { confirmAndSendCommand } from './consignmentCommands';
+
+function useMenuActions(consignment) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canManage = useCapability('manageRecords');
+  const { id: consignmentId, role, status, lots } = consignment;
+  const request = useAsyncAction(
+    async command => {
+      if (
+        (await confirmAndSendCommand(consignment, command)) &&
+        command !== 'reopen'
+      ) {
+        navigation.goBack();
+      }
+    },
+    { onError: showError },
+  );
+  const createCommandAction = (command, icon, tone) => ({
+    label: t(`consignments.commands.${command}.label`),
+    icon,
+    tone,
+    onPress: () => request.run(command),
+  });
+
+  if (role === 'consignor') {
+    return canManage ? [createCommandAction('block', Ban, 'error')] : [];
+  }
+  const canChange = canManage && (status === 'open' || status === 'closed');
+  return compact([
+    status === 'open' && {
+      label: t('losses.record'),
+      icon: PackageX,
+      onPress: () =>
+        navigation.navigate('LossForm', {
+          productId: lots.length === 1 ? lots[0].id : undefined,
+        }),
+    },
+    canChange && {
+      label: t('consignments.edit'),
+      icon: Pencil,
+      onPress: () => navigation.navigate('ConsignmentForm', { consignmentId }),
+    },
+    canChange && status === 'closed' && createCommandAction('reopen', Undo2),
+    canChange && createCommandAction('void', Trash, 'error'),
+  ]);
+}
+
+export function ConsignmentMenu({ consignment }) {
+  const { t } = useTranslation();
+  const actions = useMenuActions(consignment);
+  return (
+    actions.length > 0 && (
+      <IconButton
+        label={t('orderDetail.moreActions')}
+        icon={EllipsisVertical}
+        onPress={() => showActionMenu({ title: consignment.number, actions })}
+      />
+    )
+  );
+}

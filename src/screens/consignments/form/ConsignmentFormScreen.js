@@ -1,0 +1,161 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  createConsignment,
+  updateConsignment,
+  useConsignmentQuery,
+} from '../../../api/consignments';
+import { useProductsQuery } from '../../../api/products';
+import { FormScreen } from '../../../components/forms/FormLayouts';
+import { useForm, useRecordId } from '../../../components/forms/useForm';
+import { Screen } from '../../../components/layout/Screen';
+import { StackHeader } from '../../../components/layout/StackHeader';
+import { useKeyboardVisible } from '../../../components/layout/useKeyboardVisible';
+import { Notice } from '../../../components/Notice';
+import { showToast } from '../../../components/overlays/Toast';
+import { QueryView } from '../../../components/QueryView';
+import { StepIndicator } from '../../../components/StepIndicator';
+import { useIsOnline } from '../../../store/connection';
+import { useBackdating } from '../useBackdating';
+import {
+  createConsignmentSchema,
+  createNewConsignmentValues,
+  createStoredConsignmentValues,
+  createTruckSchema,
+  prepareConsignmentInput,
+} from './consignmentDraft';
+import { ConsignmentSummary } from './ConsignmentSummary';
+import { LotFields } from './LotFields';
+import { TruckFields } from './TruckFields';
+
+const STEPS = ['truck', 'lots', 'summary'];
+
+/** `saveValues` receives the parsed values of the last step. */
+function ConsignmentForm({ title, initialValues, isEditing, saveValues }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const isKeyboardVisible = useKeyboardVisible();
+  const [stepIndex, setStepIndex] = useState(0);
+  const step = STEPS[stepIndex];
+  const form = useForm({
+    initialValues,
+    schema: step === 'truck' ? createTruckSchema : createConsignmentSchema,
+    onSubmit: values =>
+      step === 'summary' ? saveValues(values) : setStepIndex(stepIndex + 1),
+  });
+
+  function openPreviousStep() {
+    form.setErrors({});
+    setStepIndex(stepIndex - 1);
+  }
+
+  const saveLabel = isEditing
+    ? t('common.save')
+    : t('consignments.form.confirm');
+  return (
+    <FormScreen
+      key={step}
+      form={form}
+      title={title}
+      submitLabel={step === 'summary' ? saveLabel : t('common.next')}
+      onBack={stepIndex > 0 ? openPreviousStep : undefined}
+      subheader={
+        !isKeyboardVisible && (
+          <StepIndicator
+            currentIndex={stepIndex}
+            steps={STEPS.map((name, index) => ({
+              label: t(`consignments.form.steps.${name}`),
+              isComplete: index < stepIndex,
+            }))}
+          />
+        )
+      }
+    >
+      {!isOnline && (
+        <Notice tone="warning" message={t('consignments.needsConnection')} />
+      )}
+      {step === 'truck' && <TruckFields isEditing={isEditing} />}
+      {step === 'lots' && <LotFields />}
+      {step === 'summary' && <ConsignmentSummary values={form.values} />}
+    </FormScreen>
+  );
+}
+
+/** Opens the form with `createValues(query.data)`. A later refetch does not reset it. */
+function FormLoader({ query, createValues, ...formProps }) {
+  const [initialValues, setInitialValues] = useState(null);
+  if (query.data && !initialValues) {
+    setInitialValues(createValues(query.data));
+  }
+  return initialValues ? (
+    <ConsignmentForm initialValues={initialValues} {...formProps} />
+  ) : (
+    <Screen>
+      <StackHeader title={formProps.title} />
+      <QueryView query={query}>{() => null}</QueryView>
+    </Screen>
+  );
+}
+
+function NewConsignmentForm({ params }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const id = useRecordId();
+  const { today, getOccurredAt } = useBackdating();
+
+  async function saveValues(values) {
+    await createConsignment({
+      id,
+      ...(await prepareConsignmentInput(values)),
+      appointmentId: params.appointmentId,
+      occurredAt: getOccurredAt(values.date),
+    });
+    showToast(t('consignments.form.received'));
+    navigation.replace('ConsignmentDetail', { consignmentId: id });
+  }
+
+  return (
+    <FormLoader
+      title={t('consignments.receive')}
+      query={useProductsQuery()}
+      createValues={products =>
+        createNewConsignmentValues(params, { products, today })
+      }
+      saveValues={saveValues}
+    />
+  );
+}
+
+function StoredConsignmentForm({ id }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  async function saveValues(values) {
+    await updateConsignment(id, await prepareConsignmentInput(values));
+    showToast(t('consignments.form.saved'));
+    navigation.goBack();
+  }
+
+  return (
+    <FormLoader
+      title={t('consignments.edit')}
+      query={useConsignmentQuery(id)}
+      createValues={createStoredConsignmentValues}
+      saveValues={saveValues}
+      isEditing
+    />
+  );
+}
+
+/**
+ * Edits the consignment that the `consignmentId` param names. Otherwise the params are optional
+ * initial values: `{ appointmentId, plate, origin, lines: [{ name, qty, unit }] }`.
+ */
+export function ConsignmentFormScreen({ route: { params = {} } }) {
+  return params.consignmentId ? (
+    <StoredConsignmentForm id={params.consignmentId} />
+  ) : (
+    <NewConsignmentForm params={params} />
+  );
+}

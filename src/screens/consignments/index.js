@@ -1,0 +1,17 @@
+import { ChargeFormScreen } from './charges/ChargeFormScreen';
+import { ConsignmentDetailScreen } from './detail/ConsignmentDetailScreen';
+import { ConsignmentFormScreen } from './form/ConsignmentFormScreen';
+import { ConsignmentsScreen } from './list/ConsignmentsScreen';
+import { SettlementDetailScreen } from './settlement/SettlementDetailScreen';
+import { SettlementFormScreen } from './settlement/SettlementFormScreen';
+import { SettlementImageScreen } from './settlement/SettlementImageScreen';
+
+export const consignmentScreens = {
+  ConsignmentChargeForm: ChargeFormScreen,
+  ConsignmentDetail: ConsignmentDetailScreen,
+  ConsignmentForm: ConsignmentFormScreen,
+  Consignments: ConsignmentsScreen,
+  SettlementDetail: SettlementDetailScreen,
+  SettlementForm: SettlementFormScreen,
+  SettlementImage: SettlementImageScreen,
+};

@@ -1,0 +1,46 @@
+import { html } from '@dawnstall/domain/html';
+import { renderRows } from '@dawnstall/domain/receipt-html';
+import { t } from 'i18next';
+import { createPdfDocument } from '../../../components/sharing/createPdfDocument';
+import { formatSettlementTexts } from './formatSettlement';
+
+/** Returns the `{ html, fileName, title }` of the PDF service. */
+export function createSettlementDocument(settlement, business) {
+  const texts = formatSettlementTexts(settlement, business);
+  return createPdfDocument({
+    heading: texts.title,
+    subject: `${texts.consignorName} ${settlement.number}`,
+    issuerName: texts.issuerName,
+    issuerLocation: texts.issuerLocation,
+    content: html`<section class="summary">
+        <div>
+          <h2>${texts.consignorName}</h2>
+          <small>${texts.truck}</small>
+          <p class="closing">
+            ${texts.amountLabel}<b>${texts.amount}</b>
+            <small>${texts.amountInCapitals}</small>
+          </p>
+        </div>
+        <div>${renderRows('amounts', texts.amountRows)}</div>
+      </section>
+      ${texts.lots.map(
+        ({ name, rows }) =>
+          html`<section class="sign-off">
+            <h3>${name}</h3>
+            ${renderRows('amounts', rows)}
+          </section>`,
+      )}
+      <section class="sign-off">
+        <div class="hash">
+          <small>${t('consignments.settlement.verifyAt')}</small>
+          <a href="${texts.url}"><code>${texts.url}</code></a>
+          <small>${t('verification.hash')}</small>
+          <code>${settlement.hash}</code>
+        </div>
+        <div class="signatures">
+          ${[texts.issuerName, texts.consignorName].map(name => html`<small>${t('statements.signature', { name })}</small>`)}
+        </div>
+        <small>${texts.footnote}</small>
+      </section>`,
+  });
+}
