@@ -85,7 +85,7 @@ module.exports.importZones = [
   },
   {
     target: 'server/src',
-    from: ['src', 'server/dev', 'server/test', 'server/bench'],
+    from: ['src', 'server/dev', 'server/test', 'server/bench', 'server/faults'],
   },
   {
     target: 'server/domain',

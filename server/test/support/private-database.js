@@ -7,12 +7,12 @@ import {
 } from '../../dev/databases.js';
 
 /** Creates a database for a server on the real clock, whose jobs would expire other tests' rows. */
-export async function createPrivateDatabase() {
+export async function createPrivateDatabase(registerCleanup = onTestFinished) {
   const databaseUrl = replaceDatabaseName(
     inject('databaseUrl'),
     `dawnstall_private_${randomInt(1e9)}`,
   );
   await createDatabaseIfMissing(databaseUrl);
-  onTestFinished(() => dropDatabase(databaseUrl));
+  registerCleanup(() => dropDatabase(databaseUrl));
   return databaseUrl;
 }

@@ -11,14 +11,19 @@ const ENTRY_PATH = fileURLToPath(
   new URL('../../src/index.js', import.meta.url),
 );
 
-/** Starts a loopback HTTP server that records each request, then calls `sendResponse(response)`. */
+/** Starts a loopback HTTP server that records each request, then calls `sendResponse(response, body)`. */
 export async function startLocalGateway(
   sendResponse = response => response.end(),
 ) {
   const requests = [];
   const server = createServer(async (request, response) => {
-    requests.push({ headers: request.headers, body: await text(request) });
-    sendResponse(response);
+    try {
+      const body = await text(request);
+      requests.push({ headers: request.headers, body });
+      sendResponse(response, body);
+    } catch (error) {
+      response.destroy(error);
+    }
   }).listen(0, '127.0.0.1');
   await once(server, 'listening');
   const { port } = server.address();
@@ -33,15 +38,17 @@ export async function startLocalGateway(
   };
 }
 
+export function generateSigningKey() {
+  const { privateKey } = generateKeyPairSync('ed25519');
+  return privateKey.export({ format: 'der', type: 'pkcs8' }).toString('base64');
+}
+
 /** Returns the required settings, with new secrets. */
 export function createProductionEnvironment({ databaseUrl, gatewayUrl }) {
-  const { privateKey } = generateKeyPairSync('ed25519');
   return {
     DATABASE_URL: databaseUrl,
     AUTH_CODE_SECRET: randomBytes(32).toString('hex'),
-    CHAIN_SIGNING_KEY: privateKey
-      .export({ format: 'der', type: 'pkcs8' })
-      .toString('base64'),
+    CHAIN_SIGNING_KEY: generateSigningKey(),
     SMS_GATEWAY_URL: gatewayUrl,
     SMS_GATEWAY_SECRET: randomBytes(32).toString('hex'),
   };
@@ -49,10 +56,14 @@ export function createProductionEnvironment({ databaseUrl, gatewayUrl }) {
 
 /**
  * Resolves once the server listens on a free port, and rejects with its output if it exits
- * first. `stopServer` sends SIGTERM and resolves to the `exitCode` and everything it printed.
+ * first. `exit` resolves to the `exitCode` and everything it printed. `stopServer` sends SIGTERM and
+ * `killServer` SIGKILL; both return `exit`.
  */
-export async function startProductionServer(environment) {
-  const child = spawn(process.execPath, [ENTRY_PATH], {
+export async function startProductionServer(
+  environment,
+  entryPath = ENTRY_PATH,
+) {
+  const child = spawn(process.execPath, [entryPath], {
     env: { ...environment, PORT: '0' },
   });
   const logLines = [];
@@ -75,6 +86,11 @@ export async function startProductionServer(environment) {
   });
   return {
     serverUrl: `http://127.0.0.1:${port}`,
+    exit,
+    killServer() {
+      child.kill('SIGKILL');
+      return exit;
+    },
     stopServer() {
       child.kill('SIGTERM');
       return exit;
