@@ -16,6 +16,7 @@ const APP_LAYERS = [
 
 /** Every server module that is not listed here is in the lowest layer. */
 const UPPER_SERVER_LAYERS = [
+  ['traceability'],
   [
     'trades',
     'inventory',

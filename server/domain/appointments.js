@@ -110,3 +110,24 @@ export function assertCancellable(appointment, now) {
     );
   }
 }
+
+/** True once the market has approved the vehicle or let it in. */
+export function isAppointmentAdmitted({ status }) {
+  return status === 'approved' || status === 'checked_in';
+}
+
+export function assertReceivable(appointment) {
+  const { status, receipt } = appointment;
+  if (!isAppointmentAdmitted(appointment)) {
+    throw new RuleError(
+      'appointment_not_approved',
+      `status (${status}) is neither approved nor checked_in`,
+    );
+  }
+  if (receipt) {
+    throw new RuleError(
+      'appointment_already_received',
+      `appointment was received as ${receipt.recordType} (${receipt.recordId})`,
+    );
+  }
+}

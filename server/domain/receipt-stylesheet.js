@@ -89,6 +89,22 @@ figure b { color: #233E55; }
   .error { color: #A8141C; } .error svg { background: #FDE9EA; }
   summary { padding: 13px 0; cursor: pointer; }
   details code { margin-bottom: 8px; }
+  .provenance h2 { padding-bottom: 10px; color: #233E55; font-size: 1.2rem; border-bottom: 1.5px solid; }
+  .provenance h3 { font-size: 1.07rem; font-weight: 600; }
+  .provenance section { margin: 12px 0; padding-bottom: 12px; border-bottom: 1px solid #D9E4EE; }
+  .provenance section > p { color: #595A5C; }
+  .provenance ul { display: grid; grid-template-columns: 1fr 1fr; gap: 12px; list-style: none; }
+  .thumbnail {
+    display: block; margin-top: 10px; padding-bottom: 7px; overflow: hidden; text-align: center;
+    color: #233E55; font-size: 0.87rem; font-weight: 500; text-decoration: none;
+    background: #ECF1F7; border: 1px solid #D9E4EE; border-radius: 8px;
+  }
+  .thumbnail img { display: block; width: 100%; height: 104px; margin-bottom: 7px; object-fit: cover; }
+  .viewer { display: none; position: fixed; top: 0; left: 0; z-index: 1; width: 100%; height: 100%; color: #FFF; background: #242424; }
+  .viewer:target { display: flex; flex-direction: column; }
+  .viewer p { display: flex; justify-content: space-between; align-items: center; padding-left: 16px; }
+  .viewer a { padding: 16px; color: inherit; }
+  .viewer img { flex: 1; width: 100%; min-height: 0; object-fit: contain; }
 }
 @media screen and (max-width: 520px) {
   thead { display: none; }

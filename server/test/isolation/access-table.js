@@ -12,6 +12,7 @@ const ACCESS_RULES = [
   // Sign-in, the health check and the public receipt and settlement pages.
   [/^POST \/auth\/(code|verify)$/, ANYONE],
   [/^GET \/(health|[rs]\/{token})$/, ANYONE],
+  [/^GET \/r\/{token}\/certificates\/{id}$/, ANYONE],
   // Webhooks, which carry a signature instead of a token.
   [/^POST \/hooks\//, PROVIDER],
   // The user's own account.

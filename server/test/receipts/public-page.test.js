@@ -171,7 +171,7 @@ test('explains a truncated address', async () => {
   );
 });
 
-test('allows only its own stylesheet', async () => {
+test('allows only its own stylesheet and images', async () => {
   const { headers, text } = await fetchPage();
 
   const styleHash = hash(
@@ -180,7 +180,7 @@ test('allows only its own stylesheet', async () => {
     'base64',
   );
   expect(headers['content-security-policy']).toBe(
-    `default-src 'none'; style-src 'sha256-${styleHash}'; base-uri 'none'; form-action 'none'; frame-ancestors 'none'`,
+    `default-src 'none'; style-src 'sha256-${styleHash}'; img-src 'self'; base-uri 'none'; form-action 'none'; frame-ancestors 'none'`,
   );
 });
 

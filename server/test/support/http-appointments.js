@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { listBookableDates } from '@dawnstall/domain/appointments';
 import { readSuccessBody } from './requests.js';
 
-async function uploadImage({ headers }, imageBytes) {
+export async function uploadImage({ headers }, imageBytes) {
   const form = new FormData();
   form.append('id', randomUUID());
   form.append('file', new Blob([imageBytes], { type: 'image/jpeg' }));

@@ -7,6 +7,7 @@ import { getProductsById } from '../products/service.js';
 import { startTrackingProducts } from '../products/tracking.js';
 import { listReceivedLots, postReceipt } from '../stock/receipts.js';
 import { getLot } from '../stock/service.js';
+import { recordShipment } from '../traceability/shipments.js';
 
 /** Throws when `qty` has more decimal places than `unit` takes. */
 function convertToProductUnit(product, { qty, unit = product.unit }) {
@@ -14,7 +15,9 @@ function convertToProductUnit(product, { qty, unit = product.unit }) {
 }
 
 /** An off-inventory product becomes a stocked one. */
-async function receiveOwnStock(transaction, { id, lots, occurredAt }) {
+async function receiveOwnStock(transaction, input) {
+  const { id, occurredAt } = input;
+  const lots = await recordShipment(transaction, 'stockReceipt', input, input.lots);
   const productsById = await getProductsById(
     transaction,
     lots.map(lot => lot.productId),
@@ -40,13 +43,13 @@ async function getReceipt(context, id) {
 }
 
 export function createLot(context, input) {
-  const { id, occurredAt, ...lot } = input;
+  const { id, productId, qty, costCents, origin } = input;
   return createIdempotently(context, {
     operation: 'createLot',
     content: input,
     async create(transaction) {
-      const lots = [{ ...lot, lotId: id }];
-      await receiveOwnStock(transaction, { id, occurredAt, lots });
+      const lots = [{ lotId: id, productId, qty, costCents, origin }];
+      await receiveOwnStock(transaction, { ...input, lots });
       return getLot(transaction, id);
     },
     load: getLot,

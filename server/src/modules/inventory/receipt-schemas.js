@@ -6,6 +6,7 @@ import {
   qtyInputSchema,
   unitSchema,
 } from '../../http/schemas.js';
+import { shipmentInputFields } from '../traceability/schemas.js';
 import { lotInputSchema, lotSchema } from './schemas.js';
 
 const receiptLotInputSchema = lotInputSchema
@@ -19,6 +20,7 @@ export const receiptInputSchema = z
   .object({
     id: idSchema,
     lots: z.array(receiptLotInputSchema).min(1).max(MAX_ORDER_LINES),
+    ...shipmentInputFields,
     occurredAt: instantInputSchema.optional(),
   })
   .openapi('ReceiptInput');

@@ -10,6 +10,7 @@ import {
   qtySchema,
   unitSchema,
 } from '../../http/schemas.js';
+import { shipmentInputFields } from '../traceability/schemas.js';
 
 export const restrictedCentsSchema = z
   .int()
@@ -31,6 +32,7 @@ export const lotInputSchema = z
     qty: qtyInputSchema.describe("In the product's unit"),
     costCents: centsSchema.describe('Cost of the whole lot'),
     origin: nameSchema.optional(),
+    ...shipmentInputFields,
     occurredAt: instantInputSchema.optional(),
   })
   .openapi('LotInput');

@@ -1,8 +1,10 @@
 import sql, { empty } from 'sql-template-tag';
+import { APPOINTMENT_RECEIPT } from '../traceability/shipment-queries.js';
 
 const APPOINTMENT_COLUMNS = sql`id, reference, date, slot, starts_at, ends_at, plate, produce,
   weight_kg, cert_url, origin_url, status, provider_ref, review_note, pass_code,
-  next_delivery_at IS NOT NULL AS is_delivery_pending, created_at, status_changed_at`;
+  next_delivery_at IS NOT NULL AS is_delivery_pending, created_at, status_changed_at, origin,
+  ${APPOINTMENT_RECEIPT} AS receipt`;
 
 export function insertAppointment(
   { db, businessId, userId, now },
@@ -10,11 +12,12 @@ export function insertAppointment(
 ) {
   return db.queryRow(sql`
     INSERT INTO entry_appointments (business_id, id, date, slot, starts_at, ends_at, plate, produce,
-      weight_kg, cert_url, origin_url, next_delivery_at, created_by, created_at, status_changed_at)
+      weight_kg, cert_url, origin_url, next_delivery_at, created_by, created_at, status_changed_at,
+      origin)
     VALUES (${businessId}, ${appointment.id}, ${appointment.date}, ${appointment.slot},
       ${appointment.startsAt}, ${appointment.endsAt}, ${appointment.plate}, ${appointment.produce},
       ${appointment.weightKg}, ${appointment.certUrl}, ${appointment.originUrl},
-      ${appointment.nextDeliveryAt}, ${userId}, ${now}, ${now})
+      ${appointment.nextDeliveryAt}, ${userId}, ${now}, ${now}, ${appointment.origin})
     RETURNING ${APPOINTMENT_COLUMNS}`);
 }
 

@@ -16,10 +16,12 @@ import {
   dateSchema,
   idSchema,
   instantInputSchema,
+  nameSchema,
   qtyInputSchema,
   qtySchema,
 } from '../../http/schemas.js';
 import { createProviderTextSchema } from '../../providers/text-schema.js';
+import { appointmentReceiptSchema } from '../traceability/schemas.js';
 import { imageUrlSchema } from '../uploads/schemas.js';
 
 const MAX_NOTE_LENGTH = 500;
@@ -35,6 +37,7 @@ export const appointmentInputSchema = z
       .pipe(z.string().min(1).max(MAX_PLATE_LENGTH)),
     produce: createTextSchema(MAX_PRODUCE_LENGTH),
     weightKg: qtyInputSchema,
+    origin: nameSchema.optional(),
     certUrl: imageUrlSchema,
     originUrl: imageUrlSchema,
   })
@@ -51,6 +54,7 @@ export const appointmentSchema = z
     plate: z.string(),
     produce: z.string(),
     weightKg: qtySchema,
+    origin: z.string().nullable(),
     certUrl: imageUrlSchema,
     originUrl: imageUrlSchema,
     status: z.enum(APPOINTMENT_STATUSES),
@@ -58,6 +62,7 @@ export const appointmentSchema = z
     reviewNote: z.string().nullable(),
     passCode: z.string().nullable(),
     isDeliveryPending: z.boolean(),
+    receipt: appointmentReceiptSchema.nullable().describe('The uncancelled record that received the cargo'),
     createdAt: z.iso.datetime(),
     statusChangedAt: z.iso.datetime(),
   })

@@ -10,13 +10,15 @@ import { RECEIPT_STYLESHEET } from '@dawnstall/domain/receipt-stylesheet';
 import { parseReceiptToken } from '@dawnstall/domain/receipt-token';
 import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import chineseNumerals from 'nzh/cn';
+import { renderProvenance } from './certificates.js';
 import { findPublicSale } from './service.js';
 import { PAGE_LABELS, STATUSES } from './statuses.js';
 
-const PAGE_HEADERS = {
+export const PAGE_HEADERS = {
   'Content-Security-Policy': [
     "default-src 'none'",
     `style-src 'sha256-${hash('sha256', RECEIPT_STYLESHEET, 'base64')}'`,
+    "img-src 'self'",
     "base-uri 'none'",
     "form-action 'none'",
     "frame-ancestors 'none'",
@@ -59,7 +61,7 @@ function renderStatus(status, language) {
   </section>`;
 }
 
-function renderSale({ order, business, earlierHashes }, language) {
+function renderSale({ order, business, earlierHashes, sources, token }, language) {
   const receipt = createReceipt(
     { order, business, language, isPublic: true },
     {
@@ -67,7 +69,7 @@ function renderSale({ order, business, earlierHashes }, language) {
       parsePhone: parsePhoneNumberFromString,
     },
   );
-  return renderReceipt(receipt, { earlierHashes });
+  return [renderReceipt(receipt, { earlierHashes }), sources.length > 0 && renderProvenance(sources, { token, language })];
 }
 
 export const RECEIPT_PAGE = {
@@ -115,7 +117,7 @@ export async function getPublicPage(context, page, { token, language }) {
     const record = await page.findRecord(context, ids);
     return createPageResponse(
       page,
-      record ?? { status: 'not_found' },
+      record ? { ...record, token } : { status: 'not_found' },
       language,
     );
   } catch (error) {

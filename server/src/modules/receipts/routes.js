@@ -1,7 +1,10 @@
+import { IMAGE_MEDIA_TYPE } from '@dawnstall/domain/images';
 import { RECEIPT_LANGUAGES } from '@dawnstall/domain/receipt-labels';
 import { z } from '@hono/zod-openapi';
 import { accepts } from 'hono/accepts';
-import { getPublicPage, RECEIPT_PAGE } from './page.js';
+import { idSchema } from '../../http/schemas.js';
+import { readReceiptCertificate } from './certificates.js';
+import { getPublicPage, PAGE_HEADERS, RECEIPT_PAGE } from './page.js';
 
 /** Selects Chinese unless the reader's first choice is another language. */
 function negotiateLanguage(honoContext) {
@@ -49,5 +52,20 @@ export const publicReceiptRoutes = [
     operationId: 'getReceiptPage',
     summary:
       "Get a sale's public receipt page, verified against the hash chain",
+  },
+  {
+    method: 'get',
+    path: '/r/{token}/certificates/{id}',
+    operationId: 'readReceiptCertificate',
+    summary: 'Read a certificate image that a public receipt page shows',
+    access: 'public',
+    params: z.object({ token: z.string(), id: idSchema }),
+    responseMediaType: IMAGE_MEDIA_TYPE,
+    handle(context, { params, honoContext }) {
+      for (const name of ['Cache-Control', 'X-Robots-Tag']) {
+        honoContext.header(name, PAGE_HEADERS[name]);
+      }
+      return readReceiptCertificate(context, params);
+    },
   },
 ];

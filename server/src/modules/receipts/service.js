@@ -3,6 +3,7 @@ import { readSnapshot } from '../../db/transactions.js';
 import { NotFoundError } from '../../errors.js';
 import { listRecordRevisions } from '../hash-chain/queries.js';
 import { readSignedPayload } from '../hash-chain/signed-payload.js';
+import { listOrderProvenance } from '../traceability/provenance.js';
 import { getVerifiedOrder } from '../trades/order-revisions.js';
 import { findIssuer } from './queries.js';
 
@@ -62,7 +63,7 @@ export async function readPublicRecord(snapshot, recordType, recordId) {
   };
 }
 
-/** Returns `{ status, order, business, earlierHashes }`, or null when there is no such sale. */
+/** Returns `{ status, order, sources, business, earlierHashes }`, or null when there is no such sale. */
 export function findPublicSale(context, { businessId, orderId }) {
   return readSnapshot({ ...context, businessId }, async snapshot => {
     const { business, liveOrder, signedRecord, earlierHashes } =
@@ -75,6 +76,7 @@ export function findPublicSale(context, { businessId, orderId }) {
     return {
       status,
       order,
+      sources: status === 'verified' ? await listOrderProvenance(snapshot, order) : [],
       business: {
         ...business,
         utcOffsetMinutes: getUtcOffsetMinutes(

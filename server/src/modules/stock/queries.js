@@ -31,10 +31,11 @@ export function listOpenShortages({ db, businessId }, productIds) {
 export function insertLots({ db, businessId, userId, now }, lots) {
   db.enqueueWrite(sql`
     INSERT INTO stock_lots (business_id, created_by, created_at, id, product_id, qty, cost_cents,
-      origin, received_at, business_date)
+      origin, received_at, business_date, receipt_id, receipt_line_index)
     SELECT ${businessId}, ${userId}, ${now}, lot.*
     FROM json_to_recordset(${JSON.stringify(lots)}) AS lot (id uuid, "productId" uuid, qty numeric,
-      "costCents" bigint, origin text, "occurredAt" timestamptz, "businessDate" date)`);
+      "costCents" bigint, origin text, "occurredAt" timestamptz, "businessDate" date,
+      "sourceId" uuid, "lineIndex" integer)`);
 }
 
 function selectMovements(movements) {

@@ -14,6 +14,14 @@ export async function linkLotsToOrder({ db, businessId }, lotIds, order) {
     WHERE business_id = ${businessId} AND id = ANY(${lotIds})`);
 }
 
+/** `source` and `target` are each `{ receiptId, lineIndex }`. */
+export function updateReceiptLine({ db, businessId }, source, target) {
+  db.enqueueWrite(sql`
+    UPDATE stock_lots SET receipt_id = ${target.receiptId}, receipt_line_index = ${target.lineIndex}
+    WHERE receipt_id = ${source.receiptId} AND business_id = ${businessId}
+      AND receipt_line_index = ${source.lineIndex}`);
+}
+
 export async function insertLotVoids({ db, businessId }, lots, source) {
   const lotIds = lots.map(lot => lot.id);
   await db.queryRows(sql`

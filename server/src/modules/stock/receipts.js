@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { parseQty } from '@dawnstall/domain/quantity';
 import { drawFromLots, drawStock } from './position.js';
-import { insertLotVoids } from './receipt-queries.js';
+import { insertLotVoids, listReceivedLots, updateReceiptLine } from './receipt-queries.js';
 import { loadPositions, receiveLots, savePositions } from './service.js';
 
 export {
@@ -29,6 +29,25 @@ export async function postReceipt(
   }));
   await receiveLots(transaction, lots);
   return lots.map(lot => lot.id);
+}
+
+/** Pairs each lot of `receiptId` with the next line of `replacementId` that has the same product. */
+export async function reassignReceivedLots(transaction, receiptId, replacementId) {
+  const [lots, replacementLots] = await Promise.all([
+    listReceivedLots(transaction, receiptId),
+    listReceivedLots(transaction, replacementId),
+  ]);
+  const unpairedLots = Map.groupBy(replacementLots, lot => lot.productId);
+  for (const { productId, lineIndex } of lots) {
+    const replacementLot = unpairedLots.get(productId)?.shift();
+    if (replacementLot) {
+      updateReceiptLine(
+        transaction,
+        { receiptId, lineIndex },
+        { receiptId: replacementId, lineIndex: replacementLot.lineIndex },
+      );
+    }
+  }
 }
 
 /** Removes `qtyMilli` from the lot `lotId`, and what that lacks as a sale would. */

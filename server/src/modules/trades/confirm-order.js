@@ -14,6 +14,7 @@ import {
 import { updateOrderLink } from '../links/order-queries.js';
 import { findMatchingProduct } from '../links/product-queries.js';
 import { listUnlinkedCollections } from '../payments/service.js';
+import { transferShipment } from '../traceability/shipments.js';
 import { removePendingStock } from './cancel-order.js';
 import { creditPurchaseLots } from './credit-stock.js';
 import {
@@ -194,6 +195,7 @@ async function postConfirmation(
   }
   if (typedOrder) {
     await replacePurchase(recipient, typedOrder, id);
+    await transferShipment(recipient, typedOrder.id, id);
   }
   await notifyAboutOrder(seller, 'order_confirmed', sale);
   return getVerifiedOrder(recipient, id);

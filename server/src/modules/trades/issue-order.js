@@ -13,6 +13,7 @@ import { startTrackingProducts } from '../products/tracking.js';
 import { loadPositions, savePositions } from '../stock/service.js';
 import { assertBelowOrderLimit } from '../subscriptions/limits.js';
 import { moveConsignedLines } from './consigned-lines.js';
+import { recordShipment } from '../traceability/shipments.js';
 import { enforceCreditLimit } from './credit-limit.js';
 import { appendOrderRevision, getVerifiedOrder } from './order-revisions.js';
 import { postOrderEntry, storePayment } from './postings.js';
@@ -132,7 +133,8 @@ async function postPurchase(transaction, input) {
   if (input.startTracking) {
     await startTrackingProducts(transaction, input.lines);
   }
-  const preparation = await prepareOrder(transaction, input);
+  const lines = await recordShipment(transaction, 'order', input, input.lines);
+  const preparation = await prepareOrder(transaction, { ...input, lines });
   const order = await storeOrder(transaction, input, preparation);
   await receivePurchaseLines(transaction, order, preparation.productsById);
   return order;

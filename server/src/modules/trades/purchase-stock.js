@@ -6,6 +6,7 @@ import {
   postReceipt,
   voidLots,
 } from '../stock/receipts.js';
+import { transferShipment } from '../traceability/shipments.js';
 
 /** Creates one lot for each stocked line of the stored purchase, at its cost after discount. */
 export async function receivePurchaseLines(transaction, order, productsById) {
@@ -24,6 +25,9 @@ export async function receivePurchaseLines(transaction, order, productsById) {
   });
   const lotIds = await postReceipt(transaction, order, lines);
   await linkLotsToOrder(transaction, lotIds, order);
+  if (order.replacesOrderId) {
+    await transferShipment(transaction, order.replacesOrderId, order.id);
+  }
 }
 
 /** Voids the lots of the purchase `source.sourceId`. */

@@ -22,6 +22,7 @@ import {
   sideSchema,
   tenderSchema,
 } from '../payments/schemas.js';
+import { shipmentInputFields } from '../traceability/schemas.js';
 
 const MAX_INITIAL_PAYMENTS = 10;
 const MAX_ALLOCATIONS = 500;
@@ -64,6 +65,7 @@ export const orderInputSchema = z
       .boolean()
       .optional()
       .describe('On a purchase, makes its off-inventory products stocked ones'),
+    ...shipmentInputFields,
     occurredAt: instantInputSchema.optional(),
   })
   .openapi('OrderInput');

@@ -21,7 +21,7 @@ export const uploadRoutes = [
     path: '/uploads/{businessId}/{id}',
     operationId: 'readUpload',
     summary:
-      'Read an image, as its uploader or a member who may see its record',
+      'Read an image, as its uploader, a member who may see its record, or a buyer of the goods that it certifies',
     access: 'user',
     params: uploadKeySchema,
     responseMediaType: IMAGE_MEDIA_TYPE,

@@ -6,6 +6,7 @@ import { ApiError, NotFoundError } from '../../errors.js';
 import { findConsignorUploadAccess } from './consignor-queries.js';
 import { readImageFile, sanitizeJpeg, writeImageFile } from './image-files.js';
 import * as queries from './queries.js';
+import { findCertificateAccess } from './recipient-queries.js';
 import { formatImageUrl, parseImageUrl } from './schemas.js';
 
 const MAX_DAILY_UPLOAD_COUNT = 300;
@@ -74,13 +75,19 @@ function canReadUpload(context, access) {
   );
 }
 
-export async function readUpload(context, uploadKey) {
-  const access =
-    (await queries.findUploadAccess(context, uploadKey)) ??
-    (await findConsignorUploadAccess(context, uploadKey));
-  if (!canReadUpload(context, access)) {
-    throw new NotFoundError('upload', uploadKey.id);
+/** Tries the caller as a member, as a consignor, then as a buyer of the goods that it certifies. */
+async function getUploadAccess(context, uploadKey) {
+  for (const findAccess of [queries.findUploadAccess, findConsignorUploadAccess, findCertificateAccess]) {
+    const access = await findAccess(context, uploadKey);
+    if (canReadUpload(context, access)) {
+      return access;
+    }
   }
+  throw new NotFoundError('upload', uploadKey.id);
+}
+
+export async function readUpload(context, uploadKey) {
+  const access = await getUploadAccess(context, uploadKey);
   return {
     bytes: await readImageFile(context, uploadKey),
     isCacheable: access.isCacheable,
