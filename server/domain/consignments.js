@@ -1,6 +1,6 @@
 import { sumBy } from './decimal.js';
 import { InputError } from './errors.js';
-import { prorateCents } from './money.js';
+import { distributeCents, prorateCents } from './money.js';
 import { MILLI_PER_UNIT, parseQty, serializeQty } from './quantity.js';
 import { convertQty } from './units.js';
 
@@ -115,6 +115,14 @@ export function calculateCommissionCents(commission, lots) {
   return commission.kind === 'per_weight'
     ? prorateCents(commission.rateCents, base, MILLI_PER_UNIT)
     : commission.rateCents * base;
+}
+
+/** Returns each lot's share of the commission. */
+export function distributeCommission(commission, lots) {
+  return distributeCents(
+    calculateCommissionCents(commission, lots),
+    lots.map(lot => calculateCommissionBase(commission, lot)),
+  );
 }
 
 /** Returns the cumulative totals. `amountCents` is owed to the consignor, or by them if negative. */

@@ -1,12 +1,16 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { uploadPurgeJob } from '../../src/modules/uploads/purge.js';
 import { parseImageUrl } from '../../src/modules/uploads/schemas.js';
+import { pool } from '../support/app.js';
 import { createTestMember } from '../support/businesses.js';
 import { confirmOrder, createSharedOrder } from '../support/linked-trades.js';
 import { postPurchase } from '../support/purchases.js';
 import { describeRefusal, readSuccessBody } from '../support/requests.js';
-import { pool } from '../support/app.js';
-import { cancelOrder, createProduct, createStockedProduct } from '../support/trades.js';
+import {
+  cancelOrder,
+  createProduct,
+  createStockedProduct,
+} from '../support/trades.js';
 import {
   addBuyer,
   createCertifiedLot,
@@ -33,7 +37,9 @@ async function createUnsoldLot() {
 describe('with a bearer token', () => {
   test('admits each business down the chain', async () => {
     const statuses = await Promise.all(
-      [farm, stall, buyer].map(business => getImageStatus(business, lot.certUrl)),
+      [farm, stall, buyer].map(business =>
+        getImageStatus(business, lot.certUrl),
+      ),
     );
 
     expect(statuses).toEqual([200, 200, 200]);
@@ -42,7 +48,9 @@ describe('with a bearer token', () => {
   test('refuses a customer who bought other goods', async () => {
     const pair = await addBuyer(stall);
 
-    await createSharedOrder(pair, { product: await createStockedProduct(stall, { name: 'Leek' }) });
+    await createSharedOrder(pair, {
+      product: await createStockedProduct(stall, { name: 'Leek' }),
+    });
 
     expect(await getImageStatus(pair.recipient, lot.certUrl)).toBe(404);
   });
@@ -106,7 +114,9 @@ describe('with a receipt token', () => {
   });
 
   test('names neither the farm nor its lot', async () => {
-    expect(await fetchPageText()).not.toMatch(new RegExp(`Hillside|${farm.id}|${lot.id}`));
+    expect(await fetchPageText()).not.toMatch(
+      new RegExp(`Hillside|${farm.id}|${lot.id}`),
+    );
   });
 
   test("refuses another lot's certificate", async () => {
@@ -123,10 +133,19 @@ describe('with a receipt token', () => {
 
   test.each([
     ['cancelled', () => cancelOrder(stall, sale)],
-    ['altered', () => pool.query('UPDATE trade_orders SET total_cents = 1 WHERE id = $1', [sale.id])],
-  ])('refuses the certificate of a sale that was %s', async (_description, changeSale) => {
-    await changeSale();
+    [
+      'altered',
+      () =>
+        pool.query('UPDATE trade_orders SET total_cents = 1 WHERE id = $1', [
+          sale.id,
+        ]),
+    ],
+  ])(
+    'refuses the certificate of a sale that was %s',
+    async (_description, changeSale) => {
+      await changeSale();
 
-    expect(await getPublicImageStatus(lot.certUrl)).toBe(404);
-  });
+      expect(await getPublicImageStatus(lot.certUrl)).toBe(404);
+    },
+  );
 });

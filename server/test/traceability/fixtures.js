@@ -15,7 +15,9 @@ import {
 import { createUpload } from '../support/uploads.js';
 
 export async function createApprovedAppointment(business) {
-  const appointment = await createAppointment(business, { origin: 'Shouguang' });
+  const appointment = await createAppointment(business, {
+    origin: 'Shouguang',
+  });
   await readSuccessBody(sendMarketEvent(business, appointment));
   return appointment;
 }
@@ -33,7 +35,10 @@ export async function createCertifiedLot(business, product, overrides) {
 
 /** Returns a trading pair of `seller` and a new buyer. */
 export async function addBuyer(seller) {
-  const recipient = await createTestBusiness({ app: seller.app, role: 'buyer' });
+  const recipient = await createTestBusiness({
+    app: seller.app,
+    role: 'buyer',
+  });
   const counterparty = await createCounterparty(seller, {
     phone: recipient.user.phone,
   });

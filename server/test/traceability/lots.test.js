@@ -1,9 +1,17 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createTestBusiness, createTestMember } from '../support/businesses.js';
-import { createAllowance, createCredit, createReplacement } from '../support/corrections.js';
+import {
+  createAllowance,
+  createCredit,
+  createReplacement,
+} from '../support/corrections.js';
 import { createPurchase } from '../support/purchases.js';
 import { generatePhone, listAllItems } from '../support/requests.js';
-import { createLoss, createProductWithLots, voidLoss } from '../support/stock.js';
+import {
+  createLoss,
+  createProductWithLots,
+  voidLoss,
+} from '../support/stock.js';
 import {
   cancelOrder,
   createCounterparty,
@@ -26,7 +34,13 @@ beforeEach(async () => {
 });
 
 function sellQty(qty, overrides) {
-  return createSale(business, { product, counterparty, qty, unitPriceCents: 3000, ...overrides });
+  return createSale(business, {
+    product,
+    counterparty,
+    qty,
+    unitPriceCents: 3000,
+    ...overrides,
+  });
 }
 
 async function getProfit(lot) {
@@ -36,7 +50,11 @@ async function getProfit(lot) {
 /** Buys 10 kg of another product at 10.00, and sells 4 kg of it. */
 async function sellFromPurchase() {
   product = await createProduct(business, { name: 'Leek' });
-  const purchase = await createPurchase(business, { product, qty: '10', unitPriceCents: 1000 });
+  const purchase = await createPurchase(business, {
+    product,
+    qty: '10',
+    unitPriceCents: 1000,
+  });
   await sellQty('4');
   return purchase;
 }
@@ -46,7 +64,9 @@ describe('buyers', () => {
     const firstSale = await sellQty('2');
     const secondSale = await sellQty('3', { unit: 'jin' });
 
-    expect(await listAllItems(business, `/lots/${lots[0].id}/buyers`)).toMatchObject([
+    expect(
+      await listAllItems(business, `/lots/${lots[0].id}/buyers`),
+    ).toMatchObject([
       {
         name: 'Golden Wok',
         phone: counterparty.phone,
@@ -66,20 +86,35 @@ describe('buyers', () => {
 
     const buyers = await listBuyerQuantities(business, lots[0], { limit: 1 });
 
-    expect(buyers.map(([, qty]) => qty)).toEqual(['3.000', '2.000', '2.000', '1.000']);
+    expect(buyers.map(([, qty]) => qty)).toEqual([
+      '3.000',
+      '2.000',
+      '2.000',
+      '1.000',
+    ]);
   });
 
   test("counts only the lot's part of a line", async () => {
     await sellQty('13');
 
-    expect(await listBuyerQuantities(business, lots[1])).toEqual([['Golden Wok', '3.000']]);
+    expect(await listBuyerQuantities(business, lots[1])).toEqual([
+      ['Golden Wok', '3.000'],
+    ]);
   });
 
-  test.each(['return_to_stock', 'return_as_waste'])('subtracts a %s', async kind => {
-    await createCredit(business, await sellQty('6', { unit: 'jin' }), { kind, qty: '1' });
+  test.each(['return_to_stock', 'return_as_waste'])(
+    'subtracts a %s',
+    async kind => {
+      await createCredit(business, await sellQty('6', { unit: 'jin' }), {
+        kind,
+        qty: '1',
+      });
 
-    expect(await listBuyerQuantities(business, lots[0])).toEqual([['Golden Wok', '2.500']]);
-  });
+      expect(await listBuyerQuantities(business, lots[0])).toEqual([
+        ['Golden Wok', '2.500'],
+      ]);
+    },
+  );
 
   test.each([
     ['cancelled', sale => cancelOrder(business, sale)],
@@ -95,15 +130,22 @@ describe('buyers', () => {
 
     const lot = await createLot(business, product);
 
-    expect(await listBuyerQuantities(business, lot)).toEqual([['Golden Wok', '6.000']]);
+    expect(await listBuyerQuantities(business, lot)).toEqual([
+      ['Golden Wok', '6.000'],
+    ]);
   });
 
   test('keeps the buyers when the purchase is corrected twice', async () => {
-    const replacement = await createReplacement(business, await sellFromPurchase());
+    const replacement = await createReplacement(
+      business,
+      await sellFromPurchase(),
+    );
     await createReplacement(business, replacement);
 
     const [lot] = await listOpenLots(business, product);
-    expect(await listBuyerQuantities(business, lot)).toEqual([['Golden Wok', '4.000']]);
+    expect(await listBuyerQuantities(business, lot)).toEqual([
+      ['Golden Wok', '4.000'],
+    ]);
   });
 });
 
@@ -126,7 +168,9 @@ describe('profit', () => {
 
     const profits = await Promise.all(lots.map(getProfit));
 
-    expect(profits.map(profit => profit.revenueCents).sort()).toEqual([29999, 30000]);
+    expect(profits.map(profit => profit.revenueCents).sort()).toEqual([
+      29999, 30000,
+    ]);
   });
 
   test.each([
@@ -135,7 +179,10 @@ describe('profit', () => {
   ])('after a %s of 1 kg in 4, has costCents %i', async (kind, costCents) => {
     await createCredit(business, await sellQty('4'), { kind, qty: '1' });
 
-    expect(await getProfit(lots[0])).toMatchObject({ revenueCents: 9000, costCents });
+    expect(await getProfit(lots[0])).toMatchObject({
+      revenueCents: 9000,
+      costCents,
+    });
   });
 
   test('omits a voided loss', async () => {
@@ -148,14 +195,29 @@ describe('profit', () => {
   });
 
   test.each([
-    ['corrected price', purchase => createReplacement(business, purchase, { line: { unitPriceCents: 800 } })],
-    ["supplier's allowance", purchase => createAllowance(business, purchase, 2000)],
-  ])('applies a %s to the goods already sold', async (_description, reduceCost) => {
-    await reduceCost(await sellFromPurchase());
+    [
+      'corrected price',
+      purchase =>
+        createReplacement(business, purchase, {
+          line: { unitPriceCents: 800 },
+        }),
+    ],
+    [
+      "supplier's allowance",
+      purchase => createAllowance(business, purchase, 2000),
+    ],
+  ])(
+    'applies a %s to the goods already sold',
+    async (_description, reduceCost) => {
+      await reduceCost(await sellFromPurchase());
 
-    const [lot] = await listOpenLots(business, product);
-    expect(await getProfit(lot)).toMatchObject({ costCents: 3200, profitCents: 8800 });
-  });
+      const [lot] = await listOpenLots(business, product);
+      expect(await getProfit(lot)).toMatchObject({
+        costCents: 3200,
+        profitCents: 8800,
+      });
+    },
+  );
 
   test('is omitted for a clerk', async () => {
     const clerk = await createTestMember(business, 'clerk');

@@ -36,21 +36,30 @@ describe('within one business', () => {
   });
 
   test('lists each lot that a line drew from, and no other', async () => {
-    const secondLot = await createCertifiedLot(business, product, { origin: 'Weifang' });
+    const secondLot = await createCertifiedLot(business, product, {
+      origin: 'Weifang',
+    });
     await createCertifiedLot(business, product);
 
     const sale = await createSale(business, { product, qty: '15' });
 
-    expect(await listCertUrls(business, sale)).toEqual([lot.certUrl, secondLot.certUrl]);
+    expect(await listCertUrls(business, sale)).toEqual([
+      lot.certUrl,
+      secondLot.certUrl,
+    ]);
   });
 
   test('lists a certificate once for all its products', async () => {
     const leek = await createProduct(business, { name: 'Leek' });
     await createCertifiedLot(business, leek, { certUrl: lot.certUrl });
 
-    const sale = await createSale(business, { lines: [buildLine(product), buildLine(leek)] });
+    const sale = await createSale(business, {
+      lines: [buildLine(product), buildLine(leek)],
+    });
 
-    expect(await listSources(business, sale)).toMatchObject([{ productNames: ['Tomato', 'Leek'] }]);
+    expect(await listSources(business, sale)).toMatchObject([
+      { productNames: ['Tomato', 'Leek'] },
+    ]);
   });
 
   test('omits a lot that has only the origin on its line', async () => {
@@ -63,15 +72,24 @@ describe('within one business', () => {
   });
 
   test('adds the lot that later covers an oversold line, without changing the hash', async () => {
-    const sale = await createSale(business, { product, qty: '15', allowNegativeStock: true });
+    const sale = await createSale(business, {
+      product,
+      qty: '15',
+      allowNegativeStock: true,
+    });
 
-    const { certUrl } = await createCertifiedLot(business, product, { origin: 'Weifang' });
+    const { certUrl } = await createCertifiedLot(business, product, {
+      origin: 'Weifang',
+    });
 
     expect(await listSources(business, sale)).toMatchObject([
       { origin: 'Shouguang' },
       { origin: 'Weifang', certUrl },
     ]);
-    expect(await getOrder(business, sale.id)).toMatchObject({ hash: sale.hash, isAltered: false });
+    expect(await getOrder(business, sale.id)).toMatchObject({
+      hash: sale.hash,
+      isAltered: false,
+    });
   });
 
   test('follows returned goods into their next sale', async () => {
@@ -97,7 +115,12 @@ describe('across businesses', () => {
     const { buyer, sale, lot } = await createSupplyChain();
 
     expect(await listSources(buyer, sale)).toEqual([
-      { origin: 'Shouguang', certUrl: lot.certUrl, originUrl: null, productNames: ['Tomato'] },
+      {
+        origin: 'Shouguang',
+        certUrl: lot.certUrl,
+        originUrl: null,
+        productNames: ['Tomato'],
+      },
     ]);
   });
 
@@ -105,10 +128,15 @@ describe('across businesses', () => {
     const { stall, buyer, sale } = await createSupplyChain();
 
     const responses = await Promise.all(
-      [stall, buyer].map(business => business.get(`/orders/${sale.id}/provenance`)),
+      [stall, buyer].map(business =>
+        business.get(`/orders/${sale.id}/provenance`),
+      ),
     );
 
-    expect(responses.map(({ body }) => body.lots)).toMatchObject([[{ productName: 'Tomato' }], []]);
+    expect(responses.map(({ body }) => body.lots)).toMatchObject([
+      [{ productName: 'Tomato' }],
+      [],
+    ]);
   });
 
   test("keeps the certificate on the buyer's confirmed purchase", async () => {
@@ -122,7 +150,9 @@ describe('across businesses', () => {
   test("carries the certificate to the correction of the stall's sale", async () => {
     const { stall, buyer, sale, lot } = await createSupplyChain();
 
-    const replacement = await createReplacement(stall, sale, { line: { qty: '5' } });
+    const replacement = await createReplacement(stall, sale, {
+      line: { qty: '5' },
+    });
 
     expect(await listCertUrls(buyer, replacement)).toEqual([lot.certUrl]);
   });
@@ -130,9 +160,13 @@ describe('across businesses', () => {
   test.each([false, true])(
     'keeps the certificate after the farm corrects its sale (confirmed: %s)',
     async isConfirmed => {
-      const { farm, stall, buyer, purchase, sale, lot } = await createSupplyChain();
+      const { farm, stall, buyer, purchase, sale, lot } =
+        await createSupplyChain();
 
-      const replacement = await createReplacement(farm, await getOrder(farm, purchase.id));
+      const replacement = await createReplacement(
+        farm,
+        await getOrder(farm, purchase.id),
+      );
       if (isConfirmed) {
         await readSuccessBody(confirmOrder(stall, replacement));
       }
@@ -144,14 +178,19 @@ describe('across businesses', () => {
   test('certifies earlier sales once a confirmed purchase replaces the typed one', async () => {
     const pair = await createTradingPair();
     const { seller: farm, recipient: stall } = pair;
-    const [farmProduct, product] = await Promise.all([createProduct(farm), createProduct(stall)]);
+    const [farmProduct, product] = await Promise.all([
+      createProduct(farm),
+      createProduct(stall),
+    ]);
     const { certUrl } = await createCertifiedLot(farm, farmProduct);
     const typedPurchase = await createPurchase(stall, { product, qty: '10' });
     const sale = await createSale(stall, { product });
     const { id } = await sendSale(pair, { product: farmProduct });
 
     await readSuccessBody(
-      stall.post(`/orders/${id}/confirmation`, { replacesOrderId: typedPurchase.id }),
+      stall.post(`/orders/${id}/confirmation`, {
+        replacesOrderId: typedPurchase.id,
+      }),
     );
 
     expect(await listCertUrls(stall, sale)).toEqual([certUrl]);
@@ -167,7 +206,11 @@ describe('across businesses', () => {
     const [product] = await listAllItems(recipient, '/products');
 
     await createSharedOrder(
-      { seller: recipient, recipient: seller, counterparty: { id: order.counterpartyId } },
+      {
+        seller: recipient,
+        recipient: seller,
+        counterparty: { id: order.counterpartyId },
+      },
       { product },
     );
 

@@ -18,10 +18,12 @@ function ImageViewer({ images, initialIndex, onClose }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [index, setIndex] = useState(initialIndex);
-  const title = t('images.position', {
-    number: index + 1,
-    total: images.length,
-  });
+  const title =
+    images[index].title ??
+    t('images.position', {
+      number: index + 1,
+      total: images.length,
+    });
 
   function moveIndex(step) {
     if (images[index + step]) {
@@ -70,6 +72,7 @@ function ImageViewer({ images, initialIndex, onClose }) {
   );
 }
 
+/** An image's optional `title` replaces its position as the heading. */
 export function openImageViewer(images, initialIndex) {
   return openOverlay(ImageViewer, { images, initialIndex });
 }

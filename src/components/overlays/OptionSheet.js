@@ -13,7 +13,7 @@ function OptionSheet({ title, options, value, isChoice, onClose }) {
       <RowCard role={isChoice ? 'radiogroup' : undefined}>
         {options.filter(Boolean).map(option => (
           <ListRow
-            key={option.label}
+            key={option.key ?? option.label}
             role={isChoice ? 'radio' : 'button'}
             aria-checked={isChoice ? option.value === value : undefined}
             aria-label={option.label}

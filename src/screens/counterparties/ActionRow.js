@@ -5,11 +5,12 @@ import Flag from 'lucide-react-native/icons/flag';
 import Phone from 'lucide-react-native/icons/phone';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { IconAvatar } from '../../components/Avatar';
+import { callPhone } from '../../components/counterparties/callPhone';
 import { promptForOpeningBalance } from '../../components/counterparties/OpeningBalanceSheet';
 import { promptForRefund } from '../../components/counterparties/RefundSheet';
-import { showError, showMessage } from '../../components/overlays/Dialog';
+import { showError } from '../../components/overlays/Dialog';
 import { pickOption } from '../../components/overlays/OptionSheet';
 import { Row } from '../../components/Stack';
 import { Caption } from '../../components/Text';
@@ -17,7 +18,6 @@ import { Touchable } from '../../components/Touchable';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { useCapability } from '../../store/session';
 import { spacing } from '../../theme';
-import { formatPhone } from '../../utils/formatNames';
 
 const SIDES = Object.values(LEDGER_SIDES);
 
@@ -39,17 +39,6 @@ export function ActionRow({ counterparty }) {
   const { id, phone, queueItem } = counterparty;
   const canManage = useCapability('manageRecords') && !queueItem;
   const prepaidSide = SIDES.find(side => counterparty[`${side}Cents`] < 0);
-
-  function callCounterparty() {
-    Linking.openURL(`tel:${phone}`).catch(() =>
-      showMessage({
-        title: t('counterparties.callFailedTitle'),
-        message: t('counterparties.callFailedMessage', {
-          phone: formatPhone(phone),
-        }),
-      }),
-    );
-  }
 
   async function editOpeningBalance() {
     const option = await pickOption({
@@ -75,7 +64,7 @@ export function ActionRow({ counterparty }) {
         <Action
           label={t('counterparties.call')}
           icon={Phone}
-          onPress={callCounterparty}
+          onPress={() => callPhone(phone)}
         />
       )}
       {canManage && (

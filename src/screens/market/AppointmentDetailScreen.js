@@ -3,8 +3,7 @@ import QrCodeIcon from 'lucide-react-native/icons/qr-code';
 import { useTranslation } from 'react-i18next';
 import { useAppointmentQuery, useMarketQuery } from '../../api/appointments';
 import { Button } from '../../components/Button';
-import { Card, Divider } from '../../components/Card';
-import { ImageGallery } from '../../components/images/ImageGallery';
+import { Card } from '../../components/Card';
 import {
   ButtonRow,
   Footer,
@@ -16,22 +15,26 @@ import { SyncBanner } from '../../components/layout/SyncBanner';
 import { DetailRow } from '../../components/lists/ListRow';
 import { QueryView } from '../../components/QueryView';
 import { Column, Row } from '../../components/Stack';
-import { Caption, Text } from '../../components/Text';
+import { Text } from '../../components/Text';
+import { CertificateTiles } from '../../components/traceability/CertificateTiles';
 import { VehiclePlate } from '../../components/vehicles/VehiclePlate';
 import { useBusiness } from '../../store/session';
 import { formatDate, formatInstant } from '../../utils/formatDates';
 import { formatQty } from '../../utils/formatNumbers';
 import { AppointmentStatusPanel } from './AppointmentStatus';
 import { CancellationControls } from './CancellationControls';
-import { DocumentColumns } from './DocumentColumns';
 import { formatSlot } from './formatAppointments';
+import { ReceiptCards } from './ReceiptCards';
 
 function CargoCard({ appointment }) {
   const { t } = useTranslation();
-  const { produce, weightKg, providerRef, createdAt } = appointment;
+  const { produce, origin, weightKg, providerRef, createdAt } = appointment;
   return (
     <Card>
       <DetailRow label={t('market.produce')} value={produce} />
+      {Boolean(origin) && (
+        <DetailRow label={t('stock.origin')} value={origin} />
+      )}
       <DetailRow label={t('market.weight')} value={formatQty(weightKg, 'kg')} />
       {Boolean(providerRef) && (
         <DetailRow label={t('market.providerRef')} value={providerRef} />
@@ -40,15 +43,7 @@ function CargoCard({ appointment }) {
         label={t('market.createdAt')}
         value={formatInstant(createdAt, useBusiness())}
       />
-      <Divider />
-      <DocumentColumns
-        renderDocument={(type, label) => (
-          <Column gap="sm">
-            <Caption>{label}</Caption>
-            <ImageGallery images={[appointment[`${type}Url`]]} />
-          </Column>
-        )}
-      />
+      <CertificateTiles record={appointment} />
     </Card>
   );
 }
@@ -75,6 +70,7 @@ function AppointmentDetail({ appointment }) {
           </Column>
           <AppointmentStatusPanel appointment={appointment} />
         </Card>
+        <ReceiptCards appointment={appointment} />
         <CargoCard appointment={appointment} />
         <CancellationControls appointment={appointment} />
       </ScreenContent>

@@ -14,17 +14,20 @@ import {
   selectionSchema,
 } from '../../components/forms/schemas';
 import { useForm, useRecordId } from '../../components/forms/useForm';
-import { ImageField } from '../../components/images/ImageField';
 import { Notice } from '../../components/Notice';
 import { showToast } from '../../components/overlays/Toast';
 import { Caption } from '../../components/Text';
+import {
+  CertificateFields,
+  certificateFieldSchemas,
+  createCertificateValues,
+  removeLocalCertificates,
+  uploadCertificates,
+} from '../../components/traceability/CertificateFields';
 import { PlateField } from '../../components/vehicles/PlateField';
 import { useIsOnline } from '../../store/connection';
-import { removeLocalImages } from '../../store/localImages';
 import { useBusiness } from '../../store/session';
-import { uploadImage } from '../../sync/imageUploads';
 import { formatUnit, trimDecimal } from '../../utils/formatNumbers';
-import { DocumentColumns } from './DocumentColumns';
 import { SlotFields } from './SlotFields';
 import { useBookingCalendar } from './useBookingCalendar';
 
@@ -37,8 +40,8 @@ const appointmentSchema = z.object({
     .pipe(createTextSchema({ maxLength: MAX_PLATE_LENGTH })),
   produce: createTextSchema({ maxLength: MAX_PRODUCE_LENGTH }),
   weightKg: createQtySchema('kg'),
-  certImages: z.array(z.unknown()),
-  originImages: z.array(z.unknown()),
+  origin: createTextSchema({ emptyValue: undefined }),
+  ...certificateFieldSchemas,
 });
 
 function createInitialValues({ dates, listSlots }, template = {}) {
@@ -53,14 +56,9 @@ function createInitialValues({ dates, listSlots }, template = {}) {
     plate,
     produce,
     weightKg: trimDecimal(weightKg),
-    certImages: isSameShipment ? [template.certUrl] : [],
-    originImages: isSameShipment ? [template.originUrl] : [],
+    origin: template.origin ?? '',
+    ...createCertificateValues(isSameShipment ? template : {}),
   };
-}
-
-/** `image` is a `LocalImage`, or the URL of an earlier upload. */
-async function resolveImageUrl(image, businessId) {
-  return image.id ? (await uploadImage(image.id, businessId)).url : image;
 }
 
 /** `route.params.template` is the appointment to book again. */
@@ -77,15 +75,13 @@ export function AppointmentFormScreen({ navigation, route }) {
   });
 
   async function submitAppointment({ certImages, originImages, ...fields }) {
-    const images = [...certImages, ...originImages];
-    const [certUrl, originUrl] = await Promise.all(
-      images.map(image => resolveImageUrl(image, business.id)),
-    );
-    await createAppointment({ id, ...fields, certUrl, originUrl });
+    const images = { certImages, originImages };
+    const imageUrls = await uploadCertificates(images, business.id);
+    await createAppointment({ id, ...fields, ...imageUrls });
     showToast(t('market.submitted'));
     // Replaces this form, and the template's detail if that is beneath it.
     navigation.popTo('AppointmentDetail', { appointmentId: id });
-    removeLocalImages(images.flatMap(image => image.id ?? []));
+    removeLocalCertificates(images);
   }
 
   const hasDocuments =
@@ -113,11 +109,12 @@ export function AppointmentFormScreen({ navigation, route }) {
         placeholder="0"
         suffix={formatUnit('kg')}
       />
-      <DocumentColumns
-        renderDocument={(type, label) => (
-          <ImageField name={`${type}Images`} label={label} maxCount={1} />
-        )}
+      <TextField
+        name="origin"
+        label={t('stock.origin')}
+        placeholder={t('traceability.originPlaceholder')}
       />
+      <CertificateFields />
       {form.submitCount > 0 && !form.isValid ? (
         <Notice tone="error" message={t('market.formIncomplete')} />
       ) : (

@@ -1,6 +1,8 @@
 import { isAppointmentOpen } from '@dawnstall/domain/appointments';
+import { addDays } from '@dawnstall/domain/dates';
 import { useNavigation } from '@react-navigation/native';
 import { partition } from 'es-toolkit';
+import PackagePlus from 'lucide-react-native/icons/package-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import QrCodeIcon from 'lucide-react-native/icons/qr-code';
 import { useTranslation } from 'react-i18next';
@@ -21,6 +23,7 @@ import { Caption, Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatPlate } from '../../components/vehicles/formatPlate';
 import { colors, radii, spacing } from '../../theme';
+import { joinCaption } from '../../utils/formatNames';
 import { AppointmentStatusBadge, useDisplayStatus } from './AppointmentStatus';
 import { formatCargo, formatEntryDate, formatSlot } from './formatAppointments';
 import { useBookingCalendar } from './useBookingCalendar';
@@ -30,13 +33,11 @@ function AppointmentRow({ appointment, today }) {
   const navigation = useNavigation();
   const { status } = useDisplayStatus(appointment);
   const { id: appointmentId, date, slot, plate, produce } = appointment;
+  const openDetail = () =>
+    navigation.navigate('AppointmentDetail', { appointmentId });
   return (
     <>
-      <Touchable
-        onPress={() =>
-          navigation.navigate('AppointmentDetail', { appointmentId })
-        }
-      >
+      <Touchable onPress={openDetail}>
         <Row gap="md" style={styles.row}>
           <ProductAvatar product={{ name: produce }} />
           <Column gap="xxs" isFlexible>
@@ -47,12 +48,29 @@ function AppointmentRow({ appointment, today }) {
               <AppointmentStatusBadge appointment={appointment} />
             </Row>
             <Text weight="medium">{`${formatEntryDate(date, today)} ${formatSlot(slot)}`}</Text>
-            <Caption numberOfLines={2}>{formatCargo(appointment)}</Caption>
+            <Caption numberOfLines={2}>
+              {joinCaption(
+                formatCargo(appointment),
+                appointment.receipt && t('traceability.received'),
+              )}
+            </Caption>
           </Column>
         </Row>
       </Touchable>
+      {status === 'checked_in' &&
+        !appointment.receipt &&
+        date >= addDays(today, -1) && (
+          <Column style={styles.rowButton}>
+            <TextButton
+              label={t('traceability.receiveGoods')}
+              icon={PackagePlus}
+              color="primary"
+              onPress={openDetail}
+            />
+          </Column>
+        )}
       {status === 'approved' && (
-        <Column style={styles.passButton}>
+        <Column style={styles.rowButton}>
           <TextButton
             label={t('market.pass')}
             icon={QrCodeIcon}
@@ -152,7 +170,7 @@ export function AppointmentsScreen() {
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  passButton: {
+  rowButton: {
     marginHorizontal: spacing.lg,
     marginBottom: spacing.md,
     backgroundColor: colors.tint,

@@ -14,16 +14,21 @@ import {
   createHttpMember,
 } from '../../../server/test/support/http-businesses';
 import { listAllItems } from '../../../server/test/support/requests';
+import {
+  createCounterparty,
+  createProduct,
+} from '../../../server/test/support/trades';
 import { PHOTO_PATH } from '../../../test/fakeServices';
 import { openProfileMenuItem } from '../../../test/openProfileMenuItem';
-import { fillField, pressButton } from '../../../test/renderApp';
+import { fillField, pressButton, pressKeys } from '../../../test/renderApp';
 
 async function openAppointment({
+  business: existingBusiness,
   outcome = 'pending',
   review,
   ...overrides
 } = {}) {
-  const business = await createHttpBusiness();
+  const business = existingBusiness ?? (await createHttpBusiness());
   await setMarketOutcome(business, outcome);
   const appointment = await createHttpAppointment(
     business,
@@ -153,4 +158,28 @@ test('disables cancellation within 2 hours of the slot', async () => {
   expect(
     screen.getByRole('button', { name: 'Cancel appointment' }),
   ).toBeDisabled();
+});
+
+test('asks for the cost before saving an appointment as a purchase', async () => {
+  const business = await createHttpBusiness();
+  await createProduct(business, { unit: 'jin' });
+  await createCounterparty(business);
+  await openAppointment({
+    business,
+    produce: '西红柿',
+    review: { status: 'approved' },
+  });
+  await pressButton(/^Purchase/);
+  await pressButton('Choose supplier');
+  await pressButton(/Golden Wok/);
+
+  await pressButton('Save purchase');
+  await pressKeys('2');
+  await pressButton('Done');
+  await pressButton('Save purchase');
+
+  await screen.findByRole('button', { name: 'Quality certificate' });
+  expect(await listAllItems(business, '/orders')).toMatchObject([
+    { totalCents: 1400000, leadingLines: [{ qty: '7000.000', unit: 'jin' }] },
+  ]);
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { listBookableDates } from '@dawnstall/domain/appointments';
-import sharp from 'sharp';
+import { sumBy } from 'es-toolkit';
 import { completeDelivery } from '../../../src/modules/market/queries.js';
 import { applyMarketEvent } from '../../../src/modules/market/review.js';
 import {
@@ -9,21 +9,25 @@ import {
 } from '../../../src/modules/market/service.js';
 import { createUpload } from '../../../src/modules/uploads/service.js';
 import { buildMarketEvent, formatProviderRef } from '../../fakes/market.js';
+import { drawCertificate } from '../certificate-images.js';
 
 const TOMATO_SHIPMENT = {
   plate: '鲁V12345',
   produce: 'Tomato',
   weightKg: '3500',
+  origin: 'Shouguang',
 };
 const CABBAGE_SHIPMENT = {
   plate: '冀J1234挂',
   produce: 'Cabbage',
   weightKg: '12000',
+  origin: 'Tangshan',
 };
 const CUCUMBER_SHIPMENT = {
   plate: '鲁GD52816',
   produce: 'Cucumber',
   weightKg: '1800',
+  origin: 'Shouguang',
 };
 
 const BOOKINGS_BY_AGE_DAYS = {
@@ -35,14 +39,7 @@ const BOOKINGS_BY_AGE_DAYS = {
 };
 
 async function uploadDocument(context, title) {
-  const drawing = `<svg xmlns="http://www.w3.org/2000/svg" width="600" height="600">
-    <rect width="600" height="600" fill="#FFFBEF"/>
-    <rect x="24" y="24" width="552" height="552" fill="none" stroke="#27794A" stroke-width="8"/>
-    <text x="300" y="130" font-family="sans-serif" font-size="44" text-anchor="middle" fill="#27794A">${title}</text>
-    <path d="M90 220h420M90 280h420M90 340h300M90 400h200" stroke="#C9CED4" stroke-width="16"/>
-    <circle cx="440" cy="460" r="70" fill="none" stroke="#C73A2C" stroke-width="10"/>
-  </svg>`;
-  const file = new Blob([await sharp(Buffer.from(drawing)).jpeg().toBuffer()]);
+  const file = new Blob([await drawCertificate(title)]);
   return (await createUpload(context, { id: randomUUID(), file })).url;
 }
 
@@ -55,11 +52,11 @@ function applyReview(context, review) {
 }
 
 async function bookAppointment(context, { daysAhead, status, ...shipment }) {
-  const { reference } = await saveAppointment(context, {
+  const { id, reference } = await saveAppointment(context, {
+    slot: '02:00-04:00',
     ...shipment,
     id: randomUUID(),
     date: listBookableDates(context.clock.getInstant(), () => 480)[daysAhead],
-    slot: '02:00-04:00',
     certUrl: await uploadDocument(context, 'Quality certificate'),
     originUrl: await uploadDocument(context, 'Proof of origin'),
   });
@@ -70,6 +67,22 @@ async function bookAppointment(context, { daysAhead, status, ...shipment }) {
   if (status) {
     await applyReview(context, { reference, sequence: 1, status });
   }
+  return id;
+}
+
+/** Books and checks in today's truck of `lots`. Resolves to the appointment's id. */
+export function checkInHarvest(context, lots) {
+  return bookAppointment(context, {
+    plate: '鲁V68021',
+    produce: lots.map(lot => lot.productName).join(', '),
+    weightKg: String(
+      sumBy(lots, ({ qty, unit }) => Number(qty) / (unit === 'jin' ? 2 : 1)),
+    ),
+    origin: lots[0].origin,
+    slot: '00:00-02:00',
+    daysAhead: 0,
+    status: 'checked_in',
+  });
 }
 
 async function checkInLatestAppointment(context) {

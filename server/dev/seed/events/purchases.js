@@ -12,8 +12,10 @@ import { issueOrder } from '../../../src/modules/trades/issue-order.js';
 import { payOrder } from '../../../src/modules/trades/pay-order.js';
 import { orderInputSchema } from '../../../src/modules/trades/schemas.js';
 import { AGEING_PRODUCT_NAME } from '../sample-data.js';
+import { checkInHarvest } from './appointments.js';
 
 const BULK_PURCHASE_AGE_DAYS = 9;
+const MAX_CERTIFIED_AGE_DAYS = 4;
 
 /** The stock to hold at the start of a day, as a multiple of the product's `saleQty`. */
 function getStockFactor({ name, category }, ageDays) {
@@ -31,6 +33,7 @@ async function listRestockLines(context, products, getTargetQty) {
     if (qty > 0) {
       lines.push({
         productId: product.id,
+        productName: product.name,
         qty: String(qty),
         unit: product.unit,
         unitPriceCents: product.costCents,
@@ -42,14 +45,18 @@ async function listRestockLines(context, products, getTargetQty) {
   return lines;
 }
 
-async function receiveHarvest({ context, products }) {
+async function receiveHarvest({ context, products }, ageDays) {
   const lots = await listRestockLines(
     context,
     products,
     product => product.saleQty * 2,
   );
   if (lots.length > 0) {
-    await createReceipt(context, { id: randomUUID(), lots });
+    const appointmentId =
+      ageDays <= MAX_CERTIFIED_AGE_DAYS
+        ? await checkInHarvest(context, lots)
+        : undefined;
+    await createReceipt(context, { id: randomUUID(), lots, appointmentId });
   }
 }
 
@@ -134,7 +141,7 @@ export function listEvents({ random, businesses, ageDays, dayIndex }) {
           openingBalanceCents: 6_000_000,
         }),
     },
-    { hour: 1, run: () => receiveHarvest(supplier) },
+    { hour: 1, run: () => receiveHarvest(supplier, ageDays) },
     ...listSupplierEvents(distributor, {
       hour: 1.2,
       ageDays,

@@ -17,7 +17,12 @@ function convertToProductUnit(product, { qty, unit = product.unit }) {
 /** An off-inventory product becomes a stocked one. */
 async function receiveOwnStock(transaction, input) {
   const { id, occurredAt } = input;
-  const lots = await recordShipment(transaction, 'stockReceipt', input, input.lots);
+  const lots = await recordShipment(
+    transaction,
+    'stockReceipt',
+    input,
+    input.lots,
+  );
   const productsById = await getProductsById(
     transaction,
     lots.map(lot => lot.productId),

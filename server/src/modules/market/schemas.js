@@ -62,7 +62,9 @@ export const appointmentSchema = z
     reviewNote: z.string().nullable(),
     passCode: z.string().nullable(),
     isDeliveryPending: z.boolean(),
-    receipt: appointmentReceiptSchema.nullable().describe('The uncancelled record that received the cargo'),
+    receipt: appointmentReceiptSchema
+      .nullable()
+      .describe('The uncancelled record that received the cargo'),
     createdAt: z.iso.datetime(),
     statusChangedAt: z.iso.datetime(),
   })

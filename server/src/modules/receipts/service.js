@@ -76,7 +76,8 @@ export function findPublicSale(context, { businessId, orderId }) {
     return {
       status,
       order,
-      sources: status === 'verified' ? await listOrderProvenance(snapshot, order) : [],
+      sources:
+        status === 'verified' ? await listOrderProvenance(snapshot, order) : [],
       business: {
         ...business,
         utcOffsetMinutes: getUtcOffsetMinutes(

@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { parseQty } from '@dawnstall/domain/quantity';
 import { drawFromLots, drawStock } from './position.js';
-import { insertLotVoids, listReceivedLots, updateReceiptLine } from './receipt-queries.js';
+import {
+  insertLotVoids,
+  listReceivedLots,
+  updateReceiptLine,
+} from './receipt-queries.js';
 import { loadPositions, receiveLots, savePositions } from './service.js';
 
 export {
@@ -32,7 +36,11 @@ export async function postReceipt(
 }
 
 /** Pairs each lot of `receiptId` with the next line of `replacementId` that has the same product. */
-export async function reassignReceivedLots(transaction, receiptId, replacementId) {
+export async function reassignReceivedLots(
+  transaction,
+  receiptId,
+  replacementId,
+) {
   const [lots, replacementLots] = await Promise.all([
     listReceivedLots(transaction, receiptId),
     listReceivedLots(transaction, replacementId),

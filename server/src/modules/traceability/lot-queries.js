@@ -28,7 +28,8 @@ function defineOwnedSales(businessId, { receiptId, receiptLineIndex }) {
       ) draw
     ), lot_sale AS (
       SELECT sale.id AS order_id, sale.counterparty_id, draw.cost_cents,
-        round(draw.lot_qty * (line.qty - credit.returned_qty) / (line.qty - credit.restocked_qty), 3) AS qty,
+        round(draw.lot_qty * coalesce(
+          (line.qty - credit.returned_qty) / nullif(line.qty - credit.restocked_qty, 0), 1), 3) AS qty,
         round(credit.net_cents * (draw.preceding_qty + draw.lot_qty) / draw.line_qty)
           - round(credit.net_cents * draw.preceding_qty / draw.line_qty) AS revenue_cents
       FROM drawn_line, LATERAL (
@@ -51,7 +52,7 @@ function defineOwnedSales(businessId, { receiptId, receiptLineIndex }) {
         ) note_line
         WHERE note.order_id = sale.id AND note.business_id = ${businessId}
       ) credit, LATERAL (
-        SELECT sum(qty) AS line_qty,
+        SELECT nullif(sum(qty), 0) AS line_qty,
           sum(qty) FILTER (WHERE lot_id IN (TABLE lot)) AS lot_qty,
           sum(cost_cents) FILTER (WHERE lot_id IN (TABLE lot)) AS cost_cents,
           coalesce(sum(qty) FILTER (WHERE lot_id < ALL (TABLE lot)), 0) AS preceding_qty
@@ -80,6 +81,15 @@ function defineConsignedSales(businessId, { id, receiptId }) {
 export function sumConsignedSales({ db, businessId }, lot) {
   return db.queryRow(sql`
     WITH ${defineConsignedSales(businessId, lot)} SELECT ${SALE_TOTALS} FROM lot_sale`);
+}
+
+/** Lists every lot of the consignment, because its commission is rounded once. */
+export function listCommissionLots({ db, businessId }, consignmentId) {
+  return db.queryRows(sql`
+    SELECT *, (
+      SELECT commission FROM consignments WHERE business_id = ${businessId} AND id = ${consignmentId})
+    FROM consigned_lots WHERE consignment_id = ${consignmentId} AND business_id = ${businessId}
+    ORDER BY line_index`);
 }
 
 /** `costCents` includes the cost adjustments of a corrected purchase or a supplier's credit. */

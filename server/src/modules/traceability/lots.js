@@ -1,3 +1,7 @@
+import {
+  calculateLotFigures,
+  distributeCommission,
+} from '@dawnstall/domain/consignments';
 import { parseQty } from '@dawnstall/domain/quantity';
 import { redactFinanceFields } from '../../authorization.js';
 import { readSnapshot } from '../../db/transactions.js';
@@ -10,23 +14,49 @@ async function getTraceableLot(context, id) {
   return requireRecord(await queries.findTraceableLot(context, id), 'lot', id);
 }
 
+async function calculateOwnedResults(context, lot) {
+  const { revenueCents, costCents, lossCents, ...totals } =
+    await queries.sumOwnedLotResults(context, lot);
+  const profitCents = revenueCents - costCents - lossCents;
+  return {
+    ...totals,
+    profit: { revenueCents, costCents, lossCents, profitCents },
+  };
+}
+
+async function calculateConsignedResults(context, lot) {
+  const [totals, rows] = await Promise.all([
+    queries.sumConsignedSales(context, lot),
+    queries.listCommissionLots(context, lot.receiptId),
+  ]);
+  const lots = rows.map(row => ({ ...row, ...calculateLotFigures(row) }));
+  const lotIndex = lots.findIndex(({ id }) => id === lot.id);
+  const { commission, lostQty, netSalesCents } = lots[lotIndex];
+  return {
+    ...totals,
+    lostQty,
+    profit: {
+      revenueCents: netSalesCents,
+      costCents: 0,
+      lossCents: 0,
+      profitCents: distributeCommission(commission, lots)[lotIndex],
+    },
+  };
+}
+
 export function getLotTrace(context, id) {
   return readSnapshot(context, async snapshot => {
     const lot = await getTraceableLot(snapshot, id);
-    const [provenance, { revenueCents, costCents, lossCents, ...totals }] =
-      await Promise.all([
-        getLotProvenance(snapshot, lot),
-        queries.sumOwnedLotResults(snapshot, lot),
-      ]);
-    const profit = {
-      revenueCents,
-      costCents,
-      lossCents,
-      profitCents: revenueCents - costCents - lossCents,
-    };
-    return redactFinanceFields(context, { ...provenance, ...totals, profit }, [
-      'profit',
+    const [provenance, results] = await Promise.all([
+      getLotProvenance(snapshot, lot),
+      lot.isConsigned
+        ? calculateConsignedResults(snapshot, lot)
+        : calculateOwnedResults(snapshot, lot),
     ]);
+    return {
+      ...provenance,
+      ...redactFinanceFields(context, results, ['profit']),
+    };
   });
 }
 

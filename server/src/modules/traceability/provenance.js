@@ -5,7 +5,11 @@ import { requireRecord } from '../../errors.js';
 import { findReceivedOrderLink } from '../links/order-queries.js';
 import { findOrderById } from '../orders/queries.js';
 import { getOrderWithLines } from '../orders/service.js';
-import { listLotSources, listOrderLots, listOrderSources } from './provenance-queries.js';
+import {
+  listLotSources,
+  listOrderLots,
+  listOrderSources,
+} from './provenance-queries.js';
 
 /** These are the only fields that leave the business that received the goods. */
 function pickSharedFields(source) {
@@ -20,8 +24,8 @@ function getSourceKey(source) {
 function addsInformation({ origin, certUrl, originUrl }, statedOrigin) {
   return Boolean(
     certUrl ||
-      originUrl ||
-      (origin && !` / ${statedOrigin ?? ''} / `.includes(` / ${origin} / `)),
+    originUrl ||
+    (origin && !` / ${statedOrigin ?? ''} / `.includes(` / ${origin} / `)),
   );
 }
 

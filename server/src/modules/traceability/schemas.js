@@ -42,7 +42,16 @@ export const orderProvenanceSchema = z
     sources: z.array(
       z.object({ ...sourceFields, productNames: z.array(z.string()) }),
     ),
-    lots: z.array(z.object({ id: idSchema, productName: z.string(), businessDate: dateSchema, consignmentId: idSchema.nullable() })).describe("Only the caller's own"),
+    lots: z
+      .array(
+        z.object({
+          id: idSchema,
+          productName: z.string(),
+          businessDate: dateSchema,
+          consignmentId: idSchema.nullable(),
+        }),
+      )
+      .describe("Only the caller's own"),
   })
   .openapi('OrderProvenance');
 
@@ -58,7 +67,7 @@ export const lotTraceSchema = z
         revenueCents: z.int().describe('Net of discounts and credits'),
         costCents: z.int(),
         lossCents: z.int(),
-        profitCents: z.int(),
+        profitCents: z.int().describe('For a consigned lot, its commission'),
       })
       .optional()
       .describe('Omitted for a clerk'),

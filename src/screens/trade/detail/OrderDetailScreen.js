@@ -26,6 +26,7 @@ import { confirmAndCancelOrder } from './orderActions';
 import { LinesCard, TotalCard } from './OrderCards';
 import { OrderFooter } from './OrderFooter';
 import { OrderMenu } from './OrderMenu';
+import { OrderProvenance } from './OrderProvenance';
 import { ReplacementLinks } from './ReplacementLinks';
 import { useCanCancelOrder } from './useCanCancelOrder';
 
@@ -154,6 +155,7 @@ export function OrderDetailScreen({ navigation, route }) {
               <LinesCard order={order} />
               <CreditNoteCards order={order} />
               <PaymentsCard order={order} />
+              <OrderProvenance order={order} />
               {order.isAltered === false && <VerificationCard order={order} />}
               {order.queueItem?.syncStatus === 'pending' && (
                 <Notice tone="neutral" message={t('orderDetail.pendingSync')} />

@@ -19,7 +19,7 @@ import { LineKeypadSheet } from './LineKeypadSheet';
 import { ProductTiles } from './ProductTiles';
 
 /** A line can outlive its product or its open lot; it must stay editable, and keep its owner. */
-function getLineProduct(productsById, line) {
+export function getLineProduct(productsById, line) {
   if (line.consignedLotId) {
     const lot = { ...line, id: line.consignedLotId };
     return (
@@ -50,7 +50,7 @@ function storeFirstTare(product, line) {
 }
 
 /** Appends `line`, or puts it in place of `previousLine`. A null `line` removes that. */
-function replaceLine(lines, { previousLine, line }) {
+export function replaceLine(lines, { previousLine, line }) {
   const nextLines = line
     ? [{ ...line, id: previousLine?.id ?? createUuid() }]
     : [];

@@ -36,6 +36,7 @@ export function useLineKeypad({ direction, product, crateType, initialLine }) {
       ? {
           ...formatLineTexts(initialLine),
           ...(!initialLine.packageCount && { tare: productTare }),
+          ...(initialLine.unconfirmedField === 'price' && { price: '' }),
         }
       : {
           qty: '',
@@ -43,7 +44,9 @@ export function useLineKeypad({ direction, product, crateType, initialLine }) {
           tare: productTare,
           price: formatAmountInput(defaultPriceCents),
         },
-    isPackaged && !initialLine ? 'count' : 'qty',
+    isPackaged && !initialLine
+      ? 'count'
+      : (initialLine?.unconfirmedField ?? 'qty'),
   );
   // Until a count is typed, each of several weighings of a packaged product is one package.
   const isCountImplied =

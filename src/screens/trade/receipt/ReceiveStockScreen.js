@@ -1,6 +1,8 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCounterpartiesQuery } from '../../../api/counterparties';
+import { useProductsQuery } from '../../../api/products';
 import { CounterpartyBar } from '../../../components/counterparties/CounterpartyBar';
 import { Screen } from '../../../components/layout/Screen';
 import { StackHeader } from '../../../components/layout/StackHeader';
@@ -20,6 +22,8 @@ import { NO_SUPPLIER } from '../editor/orderDraft';
 import { SourceOrderLoader } from '../editor/SourceOrderLoader';
 import { useDraftDiscardGuard, useOrderDraft } from '../editor/useOrderDraft';
 import { showSavedOrder } from '../orderForms';
+import { confirmLines, createAppointmentDraft } from './appointmentDraft';
+import { AppointmentCard, CertificateCard } from './ShipmentCards';
 import { submitOwnStock, submitPurchase } from './submitReceipt';
 import { TrackingCard } from './TrackingCard';
 
@@ -42,7 +46,8 @@ function useReceiptDraft(initialDraft) {
     isStored: !initialDraft,
   });
   const counterparty =
-    editor.draft.counterparty ?? (role === 'supplier' ? NO_SUPPLIER : null);
+    editor.draft.counterparty ??
+    (role === 'supplier' && !initialDraft ? NO_SUPPLIER : null);
   const isOwnStock = counterparty?.id === NO_SUPPLIER.id;
   const { payableCents = 0 } =
     useCounterpartiesQuery().data?.find(({ id }) => id === counterparty?.id) ??
@@ -93,7 +98,20 @@ function ReceiptForm({ title, initialDraft, replacedOrder, sourceNotice }) {
   const saveLabel = replacedOrder
     ? t('sale.saveCorrection')
     : t('purchases.save');
-  const saveDraft = isOwnStock ? saveOwnStock : savePurchase;
+  const products = useProductsQuery().data;
+
+  function saveDraft() {
+    if (draft.lines.some(line => line.unconfirmedField)) {
+      return confirmLines(editor, products);
+    }
+    return isOwnStock ? saveOwnStock() : savePurchase();
+  }
+
+  const notice = draft.appointmentId ? (
+    <AppointmentCard appointmentId={draft.appointmentId} lines={draft.lines} />
+  ) : (
+    sourceNotice
+  );
   const submission = useAsyncAction(
     draft.counterparty ? saveDraft : pickSupplier,
   );
@@ -120,7 +138,7 @@ function ReceiptForm({ title, initialDraft, replacedOrder, sourceNotice }) {
         editor={editor}
         notice={
           isOnline || replacedOrder ? (
-            sourceNotice
+            notice
           ) : (
             <Notice tone="warning" message={t('purchases.needsConnection')} />
           )
@@ -129,6 +147,7 @@ function ReceiptForm({ title, initialDraft, replacedOrder, sourceNotice }) {
         initialProductId={route.params?.productId}
         startsTracking={draft.startTracking}
       >
+        {!draft.appointmentId && <CertificateCard editor={editor} />}
         <DepositCard editor={editor} />
         {!isOwnStock && <DiscountCard editor={editor} />}
         {draft.lines.some(line => line.offInventory) &&
@@ -151,8 +170,19 @@ function ReceiptForm({ title, initialDraft, replacedOrder, sourceNotice }) {
   );
 }
 
-/** With a `productId` param, it opens that product's keypad. See `SourceOrderLoader` for the others. */
-export function ReceiveStockScreen() {
+/**
+ * With a `productId` param, it opens that product's keypad. See `createAppointmentDraft` and
+ * `SourceOrderLoader` for the others.
+ */
+export function ReceiveStockScreen({ route: { params } }) {
   const { t } = useTranslation();
-  return <SourceOrderLoader Form={ReceiptForm} title={t('purchases.title')} />;
+  const title = t('purchases.title');
+  const [appointmentDraft] = useState(
+    () => params?.appointmentId && createAppointmentDraft(params),
+  );
+  return appointmentDraft ? (
+    <ReceiptForm title={title} initialDraft={appointmentDraft} />
+  ) : (
+    <SourceOrderLoader Form={ReceiptForm} title={title} />
+  );
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   createProduct,
   getStock,
@@ -133,4 +133,22 @@ test('keeps the form when there is no connection', async () => {
 
   await screen.findByText(/^This needs a connection/);
   expect(getTotal()).toHaveTextContent('¥15.00');
+});
+
+test('attaches a certificate to a purchase', async () => {
+  await openReceiveStock(await createStall());
+  await addLine(/^Tomato/);
+  await pressButton(/^Certificates/);
+  const [addButton] = await screen.findAllByRole('button', {
+    name: 'Add photo',
+  });
+  await fireEvent.press(addButton);
+  await pressButton('Choose from library');
+  await screen.findByLabelText('Remove photo 1');
+  await pressButton('Done');
+  await screen.findByRole('button', { name: 'Quality certificate' });
+
+  await savePurchase();
+
+  expect(await screen.findByText('Origin and certificates')).toBeOnTheScreen();
 });

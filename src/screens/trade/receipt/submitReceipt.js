@@ -4,10 +4,13 @@ import { issuePurchase, replaceOrder } from '../../../api/orders';
 import { assertDependenciesSynced } from '../../../sync/assertDependenciesSynced';
 import { buildOrderInput, listDependencyIds } from '../editor/orderDraft';
 
+const SHIPMENT_FIELDS = ['appointmentId', 'certUrl', 'originUrl'];
+
 export function submitPurchase(draft, replacedOrder) {
   assertDependenciesSynced(listDependencyIds(draft));
   const input = {
     ...buildOrderInput(draft),
+    ...pick(draft, SHIPMENT_FIELDS),
     direction: 'purchase',
     startTracking: draft.startTracking,
   };
@@ -20,6 +23,7 @@ export function submitOwnStock(draft) {
   assertDependenciesSynced(listDependencyIds(draft));
   return createReceipt({
     id: draft.id,
+    ...pick(draft, SHIPMENT_FIELDS),
     occurredAt: draft.occurredAt,
     lots: draft.lines.map(line => ({
       ...pick(line, ['productId', 'qty', 'unit', 'origin']),

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { voidLot } from '../../../api/lots';
 import { useLotQuery } from '../../../api/stock';
 import { Card, RowCard } from '../../../components/Card';
-import { Screen, ScreenContent } from '../../../components/layout/Screen';
+import { Screen } from '../../../components/layout/Screen';
 import { StackHeader } from '../../../components/layout/StackHeader';
 import { SyncBanner } from '../../../components/layout/SyncBanner';
 import { DetailRow } from '../../../components/lists/ListRow';
@@ -17,6 +17,7 @@ import { formatAmount, formatQty } from '../../../utils/formatNumbers';
 import { formatUnitCost } from '../formatStock';
 import { QuantityFigure } from '../QuantityFigure';
 import { RecordLink } from '../RecordLink';
+import { LotTraceList } from './LotTraceList';
 
 function RemainingCard({ lot }) {
   const { t } = useTranslation();
@@ -76,8 +77,7 @@ function LotDetail({ lot }) {
   const { t } = useTranslation();
   return (
     <>
-      <ScreenContent canRefresh>
-        <RemainingCard lot={lot} />
+      <LotTraceList lot={lot} summary={<RemainingCard lot={lot} />}>
         <LotFactsCard lot={lot} />
         {Boolean(lot.orderId) && (
           <RowCard>
@@ -98,7 +98,7 @@ function LotDetail({ lot }) {
             />
           </RowCard>
         )}
-      </ScreenContent>
+      </LotTraceList>
       {!lot.orderId && !lot.voidedAt && (
         <VoidFooter
           label={t('stock.lot.void')}

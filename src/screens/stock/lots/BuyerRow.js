@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import Phone from 'lucide-react-native/icons/phone';
+import { useTranslation } from 'react-i18next';
+import { InitialsAvatar } from '../../../components/Avatar';
+import { Button } from '../../../components/Button';
+import { RowCard } from '../../../components/Card';
+import { callPhone } from '../../../components/counterparties/callPhone';
+import { ListRow } from '../../../components/lists/ListRow';
+import { openOverlay } from '../../../components/overlays/overlayStore';
+import { Sheet } from '../../../components/overlays/Sheet';
+import { Caption, Text } from '../../../components/Text';
+import { formatDate } from '../../../utils/formatDates';
+import {
+  formatCounterpartyName,
+  formatPhone,
+  joinCaption,
+} from '../../../utils/formatNames';
+import { formatQty } from '../../../utils/formatNumbers';
+import { formatBuyerContact, formatOmittedOrders } from './formatRecallList';
+
+/** Closes with the id of the chosen order, if any. */
+function BuyerSheet({ buyer, unit, onClose }) {
+  const { t } = useTranslation();
+  const name = formatCounterpartyName(buyer);
+  const omittedText = formatOmittedOrders(buyer);
+  return (
+    <Sheet
+      title={name}
+      caption={joinCaption(
+        formatQty(buyer.qty, unit),
+        t('traceability.orderCount', { count: buyer.orderCount }),
+      )}
+      leading={<InitialsAvatar name={name} />}
+      onDismiss={() => onClose()}
+      footer={
+        buyer.phone ? (
+          <Button
+            label={t('traceability.call', { phone: formatPhone(buyer.phone) })}
+            icon={Phone}
+            onPress={() => callPhone(buyer.phone)}
+          />
+        ) : null
+      }
+    >
+      <RowCard>
+        {buyer.orders.map(({ id, number, businessDate, qty }) => (
+          <ListRow
+            key={id}
+            title={number}
+            caption={formatDate(businessDate, 'weekdayDate')}
+            hasChevron
+            onPress={() => onClose(id)}
+          >
+            <Text variant="name">{formatQty(qty, unit)}</Text>
+          </ListRow>
+        ))}
+      </RowCard>
+      {omittedText && <Caption align="center">{omittedText}</Caption>}
+    </Sheet>
+  );
+}
+
+export function BuyerRow({ buyer, unit }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const name = formatCounterpartyName(buyer);
+
+  async function showOrders() {
+    const orderId = await openOverlay(BuyerSheet, { buyer, unit });
+    if (orderId) {
+      navigation.navigate('OrderDetail', { orderId });
+    }
+  }
+
+  return (
+    <ListRow
+      leading={<InitialsAvatar name={name} />}
+      title={name}
+      caption={formatBuyerContact(buyer)}
+      onPress={showOrders}
+    >
+      <Text variant="name">{formatQty(buyer.qty, unit)}</Text>
+      <Caption>
+        {t('traceability.orderCount', { count: buyer.orderCount })}
+      </Caption>
+    </ListRow>
+  );
+}

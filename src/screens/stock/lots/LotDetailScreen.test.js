@@ -1,0 +1,47 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  createHttpBusiness,
+  createHttpMember,
+} from '../../../../server/test/support/http-businesses';
+import {
+  createCounterparty,
+  createSale,
+  createStockedProduct,
+} from '../../../../server/test/support/trades';
+import { openOrderDetail } from '../../../../test/openOrderDetail';
+import { pressButton } from '../../../../test/renderApp';
+
+async function openSoldLot(permission) {
+  const business = await createHttpBusiness();
+  const sale = await createSale(business, {
+    product: await createStockedProduct(business),
+    counterparty: await createCounterparty(business, { phone: '13900001001' }),
+    qty: '30',
+  });
+  const services = await openOrderDetail(
+    await createHttpMember(business, permission),
+    sale,
+  );
+  await pressButton(/^Trace the lot/);
+  await screen.findByText('1 buyer');
+  return services;
+}
+
+test("shares a recall list with each buyer's phone and quantity", async () => {
+  const { sharing } = await openSoldLot('manager');
+
+  await pressButton('Share recall list');
+
+  await waitFor(() =>
+    expect(sharing.shareText).toHaveBeenCalledWith({
+      title: 'Recall list',
+      message: expect.stringContaining('1. Golden Wok · 139 0000 1001 · 30 kg'),
+    }),
+  );
+});
+
+test('shows a clerk the buyers without the profit', async () => {
+  await openSoldLot('clerk');
+
+  expect(screen.queryByText('Profit so far')).not.toBeOnTheScreen();
+});
