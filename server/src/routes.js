@@ -34,6 +34,7 @@ import { reportRoutes } from './modules/reports/routes.js';
 import { publicSettlementRoutes } from './modules/settlement-pages/routes.js';
 import { statementRoutes } from './modules/statements/routes.js';
 import { suggestionRoutes } from './modules/suggestions/routes.js';
+import { traceabilityRoutes } from './modules/traceability/routes.js';
 import { linkedTradeRoutes } from './modules/trades/link-routes.js';
 import { paymentRoutes } from './modules/trades/payment-routes.js';
 import { tradeRoutes } from './modules/trades/routes.js';
@@ -76,6 +77,7 @@ export const routes = [
   ...publicSettlementRoutes,
   ...statementRoutes,
   ...suggestionRoutes,
+  ...traceabilityRoutes,
   ...linkedTradeRoutes,
   ...paymentRoutes,
   ...tradeRoutes,

@@ -40,4 +40,5 @@ export { default as staff } from './staff.json';
 export { default as statements } from './statements.json';
 export { default as stock } from './stock.json';
 export { default as sync } from './sync.json';
+export { default as traceability } from './traceability.json';
 export { default as verification } from './verification.json';

@@ -1,10 +1,9 @@
 import { hash } from 'node:crypto';
 import {
-  calculateCommissionBase,
   calculateSettlementChanges,
+  distributeCommission,
 } from '@dawnstall/domain/consignments';
 import { RuleError } from '@dawnstall/domain/errors';
-import { distributeCents } from '@dawnstall/domain/money';
 import { parseQty, serializeQty } from '@dawnstall/domain/quantity';
 import canonicalize from 'canonicalize';
 import { groupBy, pick, sumBy } from 'es-toolkit';
@@ -28,11 +27,8 @@ import {
 const CHARGE_FIELDS = ['id', 'kind', 'amountCents', 'method', 'occurredAt'];
 
 /** Lists each lot's cumulative values, with its share of the commission, multiplied by `sign`. */
-function listLotValues({ lots, commission, totals }, sign) {
-  const commissionShares = distributeCents(
-    totals.commissionCents,
-    lots.map(lot => calculateCommissionBase(commission, lot)),
-  );
+function listLotValues({ lots, commission }, sign) {
+  const commissionShares = distributeCommission(commission, lots);
   return lots.map((lot, index) => ({
     lot,
     qtyMilli: sign * parseQty(lot.soldQty),

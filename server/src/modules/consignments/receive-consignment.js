@@ -9,6 +9,7 @@ import { findConsignedLot, replaceLots } from '../consigned-stock/service.js';
 import { getCounterparty } from '../counterparties/service.js';
 import { allocateOrderNumber } from '../orders/service.js';
 import { getProductsById } from '../products/service.js';
+import { recordShipment } from '../traceability/shipments.js';
 import * as queries from './queries.js';
 import { getConsignment } from './read-consignments.js';
 import { assertStatusNotIn, changeConsignment } from './transactions.js';
@@ -57,13 +58,23 @@ async function buildLots(transaction, input, storedLots = []) {
 
 /** Stores a parsed `ConsignmentInput` under the business lock. Returns its lots. */
 export async function postConsignment(transaction, input) {
-  const lots = await buildLots(transaction, input);
+  const { lines: lots, plate } = await recordShipment(
+    transaction,
+    'consignment',
+    input,
+    await buildLots(transaction, input),
+  );
   const metadata = createRecordMetadata(transaction, input.occurredAt);
   const number = await allocateOrderNumber(transaction, {
     ...metadata,
     direction: 'consignment',
   });
-  queries.insertConsignment(transaction, { ...input, ...metadata, number });
+  queries.insertConsignment(transaction, {
+    ...input,
+    ...metadata,
+    number,
+    plate: input.plate ?? plate,
+  });
   await replaceLots(transaction, input.id, lots);
   return lots;
 }

@@ -27,6 +27,7 @@ import {
   unitSchema,
 } from '../../http/schemas.js';
 import { tenderSchema } from '../payments/schemas.js';
+import { shipmentInputFields } from '../traceability/schemas.js';
 import { imageUrlSchema } from '../uploads/schemas.js';
 
 const MAX_PLATE_LENGTH = 16;
@@ -91,6 +92,7 @@ export const consignmentInputSchema = z
   .object({
     id: idSchema,
     ...consignmentUpdateSchema.shape,
+    ...shipmentInputFields,
     occurredAt: instantInputSchema.optional(),
   })
   .openapi('ConsignmentInput');

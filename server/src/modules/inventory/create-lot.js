@@ -17,7 +17,7 @@ function convertToProductUnit(product, { qty, unit = product.unit }) {
 /** An off-inventory product becomes a stocked one. */
 async function receiveOwnStock(transaction, input) {
   const { id, occurredAt } = input;
-  const lots = await recordShipment(
+  const { lines: lots } = await recordShipment(
     transaction,
     'stockReceipt',
     input,

@@ -61,7 +61,10 @@ function renderStatus(status, language) {
   </section>`;
 }
 
-function renderSale({ order, business, earlierHashes, sources, token }, language) {
+function renderSale(
+  { order, business, earlierHashes, sources, token },
+  language,
+) {
   const receipt = createReceipt(
     { order, business, language, isPublic: true },
     {
@@ -69,7 +72,10 @@ function renderSale({ order, business, earlierHashes, sources, token }, language
       parsePhone: parsePhoneNumberFromString,
     },
   );
-  return [renderReceipt(receipt, { earlierHashes }), sources.length > 0 && renderProvenance(sources, { token, language })];
+  return [
+    renderReceipt(receipt, { earlierHashes }),
+    sources.length > 0 && renderProvenance(sources, { token, language }),
+  ];
 }
 
 export const RECEIPT_PAGE = {

@@ -17,7 +17,7 @@ async function getReceivableAppointment(transaction, id) {
 
 /**
  * Stores the appointment and certificates, if any, that the record `id` is received with. Returns
- * `lines`, in which a missing `origin` is the appointment's.
+ * the appointment's `plate`, and `lines` in which a missing `origin` is the appointment's.
  */
 export async function recordShipment(
   transaction,
@@ -26,7 +26,7 @@ export async function recordShipment(
   lines,
 ) {
   if (!appointmentId && !certUrl && !originUrl) {
-    return lines;
+    return { lines };
   }
   const appointment = appointmentId
     ? await getReceivableAppointment(transaction, appointmentId)
@@ -44,10 +44,13 @@ export async function recordShipment(
     certUrl: certUrl ?? appointment.certUrl,
     originUrl: originUrl ?? appointment.originUrl,
   });
-  return lines.map(line => ({
-    ...line,
-    origin: line.origin ?? appointment.origin ?? null,
-  }));
+  return {
+    plate: appointment.plate,
+    lines: lines.map(line => ({
+      ...line,
+      origin: line.origin ?? appointment.origin ?? null,
+    })),
+  };
 }
 
 /** Gives the purchase `replacementId` the appointment, certificates and buyers of `purchaseId`. */

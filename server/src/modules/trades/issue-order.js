@@ -133,7 +133,12 @@ async function postPurchase(transaction, input) {
   if (input.startTracking) {
     await startTrackingProducts(transaction, input.lines);
   }
-  const lines = await recordShipment(transaction, 'order', input, input.lines);
+  const { lines } = await recordShipment(
+    transaction,
+    'order',
+    input,
+    input.lines,
+  );
   const preparation = await prepareOrder(transaction, { ...input, lines });
   const order = await storeOrder(transaction, input, preparation);
   await receivePurchaseLines(transaction, order, preparation.productsById);

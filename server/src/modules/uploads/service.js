@@ -77,7 +77,11 @@ function canReadUpload(context, access) {
 
 /** Tries the caller as a member, as a consignor, then as a buyer of the goods that it certifies. */
 async function getUploadAccess(context, uploadKey) {
-  for (const findAccess of [queries.findUploadAccess, findConsignorUploadAccess, findCertificateAccess]) {
+  for (const findAccess of [
+    queries.findUploadAccess,
+    findConsignorUploadAccess,
+    findCertificateAccess,
+  ]) {
     const access = await findAccess(context, uploadKey);
     if (canReadUpload(context, access)) {
       return access;

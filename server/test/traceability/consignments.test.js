@@ -1,0 +1,136 @@
+import { beforeEach, expect, test } from 'vitest';
+import { createTestBusiness } from '../support/businesses.js';
+import {
+  buildConsignedLine,
+  confirmSettlement,
+  createConsignment,
+  createSharedConsignment,
+  postConsignment,
+  postConsignmentAction,
+  recordConsignedLoss,
+  sellConsigned,
+  settleConsignment,
+} from '../support/consignments.js';
+import { createCredit } from '../support/corrections.js';
+import { describeRefusal } from '../support/requests.js';
+import {
+  cancelOrder,
+  createLot,
+  createProduct,
+  createSale,
+} from '../support/trades.js';
+import {
+  addBuyer,
+  createApprovedAppointment,
+  getImageStatus,
+  getLotTrace,
+  listBuyerQuantities,
+  listCertUrls,
+} from './fixtures.js';
+
+let stall;
+let appointment;
+let consignment;
+
+// 1,000 jin at a commission of 5%.
+beforeEach(async () => {
+  stall = await createTestBusiness();
+  appointment = await createApprovedAppointment(stall);
+  consignment = await createConsignment(stall, {
+    appointmentId: appointment.id,
+  });
+});
+
+test("takes the appointment's plate and origin", () => {
+  expect(consignment).toMatchObject({
+    plate: '鲁V12345',
+    lots: [{ origin: 'Shouguang' }],
+  });
+});
+
+test('refuses a second consignment of the appointment', async () => {
+  const response = await postConsignment(stall, {
+    appointmentId: appointment.id,
+  });
+
+  expect(describeRefusal(response)).toBe('409 appointment_already_received');
+});
+
+test('receives the appointment again after its consignment is voided', async () => {
+  await postConsignmentAction(stall, consignment, 'void');
+
+  const { status } = await postConsignment(stall, {
+    appointmentId: appointment.id,
+  });
+
+  expect(status).toBe(201);
+});
+
+test('gives the buyer of consigned goods their certificate', async () => {
+  const { recipient, counterparty } = await addBuyer(stall);
+
+  const sale = await sellConsigned(stall, consignment, { counterparty });
+
+  expect(await listCertUrls(recipient, sale)).toEqual([appointment.certUrl]);
+  expect(await getImageStatus(recipient, appointment.certUrl)).toBe(200);
+});
+
+test('lists buyers net of cancellations, returns and waste', async () => {
+  await cancelOrder(stall, await sellConsigned(stall, consignment));
+  await recordConsignedLoss(stall, consignment);
+  const sale = await sellConsigned(stall, consignment, { unit: 'kg' });
+  await createCredit(stall, sale, { qty: '10' });
+  await createCredit(stall, sale, { qty: '5', kind: 'return_as_waste' });
+
+  expect(await listBuyerQuantities(stall, consignment.lots[0])).toEqual([
+    ['Golden Wok', '170.000'],
+  ]);
+});
+
+test('gives each lot its share of the commission as profit', async () => {
+  const lotInput = { productId: consignment.lots[0].productId, qty: '500' };
+  const { lots } = await createConsignment(stall, {
+    lots: [lotInput, lotInput],
+  });
+  await createSale(stall, {
+    lines: [
+      buildConsignedLine(lots[0]),
+      buildConsignedLine(lots[1], { qty: '300' }),
+    ],
+  });
+
+  expect((await getLotTrace(stall, lots[1])).profit).toMatchObject({
+    revenueCents: 60000,
+    profitCents: 3000,
+  });
+});
+
+test("hides the lot's buyers from a consignor with whom it is shared", async () => {
+  const farm = await createTestBusiness({ app: stall.app });
+  const { lots } = await createSharedConsignment(stall, farm.user.phone);
+
+  expect(describeRefusal(await farm.get(`/lots/${lots[0].id}/buyers`))).toBe(
+    '404 not_found',
+  );
+});
+
+test("counts a confirmed settlement as a sale of the consignor's own lot", async () => {
+  const farm = await createTestBusiness({ app: stall.app });
+  const lot = await createLot(farm, await createProduct(farm), { qty: '500' });
+  const sharedConsignment = await createSharedConsignment(
+    stall,
+    farm.user.phone,
+  );
+  await sellConsigned(stall, sharedConsignment, { qty: '900' });
+
+  await confirmSettlement(
+    farm,
+    await settleConsignment(stall, sharedConsignment),
+  );
+
+  expect(await getLotTrace(farm, lot)).toMatchObject({
+    buyerCount: 1,
+    soldQty: '450.000',
+    profit: { revenueCents: 180000, costCents: 9000, lossCents: 1000 },
+  });
+});
