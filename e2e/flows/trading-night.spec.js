@@ -1,9 +1,9 @@
 import { getText } from '../support/app.js';
 import { expect, test } from '../support/fixtures.js';
 import { createTranslator } from '../support/screenshots.js';
-import { runTradingNight } from '../support/trading-night.js';
+import { runTradingNight } from '../support/trading-night/index.js';
 
-test('a night of weighed sales, credits and a repayment closes to the cent', async ({
+test('a night of consigned sales settles to the cent on both phones', async ({
   page,
   business,
 }) => {
@@ -17,5 +17,6 @@ test('a night of weighed sales, credits and a repayment closes to the cent', asy
     captureScreen: () => {},
   });
 
-  await expect(getText(page, 'Exactly right')).toBeVisible();
+  await expect(getText(page, 'The stall owes you')).toBeVisible();
+  await expect(getText(page, '¥14,543.22')).toBeVisible();
 });

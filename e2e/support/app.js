@@ -40,6 +40,10 @@ export function pressButton(page, name) {
   return getControl(page, 'button', name).click();
 }
 
+export function pressDialogButton(page, name) {
+  return pressButton(page.getByRole('alertdialog'), name);
+}
+
 export function selectOption(page, name) {
   return getControl(page, 'radio', name).click();
 }

@@ -86,7 +86,7 @@ export function createConsignment(input) {
 
 /** @param {Schemas['ConsignmentUpdate']} input */
 export function updateConsignment(id, input) {
-  return refreshAfterWrite(apiClient.put(`/consignments/${id}`, input));
+  return refreshAfterWrite(apiClient.patch(`/consignments/${id}`, input));
 }
 
 /** @param {'close' | 'reopen' | 'void' | 'share' | 'unshare' | 'block'} command */
