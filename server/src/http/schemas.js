@@ -2,7 +2,7 @@ import { MAX_AMOUNT_CENTS, MAX_NAME_LENGTH } from '@dawnstall/domain/limits';
 import { parseQty, serializeQty } from '@dawnstall/domain/quantity';
 import { UNITS } from '@dawnstall/domain/units';
 import { z } from '@hono/zod-openapi';
-import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
+import { normalizePhone } from '../phone.js';
 
 // Order numbers carry a two-digit year, so they are unique within one century.
 const SUPPORTED_YEAR = /^20\d\d-/;
@@ -64,15 +64,12 @@ export const phoneInputSchema = z
   .string()
   .max(32)
   .transform((text, refinement) => {
-    const phone = parsePhoneNumberFromString(text.trim(), {
-      defaultCountry: 'CN',
-      extract: false,
-    });
-    if (!phone?.isValid()) {
+    const phone = normalizePhone(text);
+    if (!phone) {
       refinement.addIssue('expected a mobile phone number');
       return z.NEVER;
     }
-    return phone.number;
+    return phone;
   });
 
 export const removalSchema = z

@@ -1,0 +1,100 @@
+import { InputError } from '@dawnstall/domain/errors';
+import { COUNTERPARTY_ROLES } from '@dawnstall/domain/imports';
+import { assertAmountInRange } from '@dawnstall/domain/money';
+import { parseCents, parseName, parsePhone, parseSignedCents, parseTermDays, runForField } from './cells.js';
+import { findRole } from './vocabulary.js';
+
+const FIELDS = {
+  name: {
+    parse: parseName,
+    headers: [
+      /^((customer|client|buyer|supplier|vendor|counterparty|company|business|full)?name|(客户|供应商|供货商|货主|往来单位|单位|公司|客商)?(名称|姓名|名字|名))$/,
+      /^((customer|client|buyer|supplier|vendor)s?|customer(or)?supplier|counterparty|company|客户|供应商|供货商|客户或?供应商|货主|买家|往来单位|往来方|客商|店名)$/,
+      /^(contact(name|person)?|联系人|单位)$/,
+    ],
+  },
+  phone: {
+    parse: parsePhone,
+    headers: [
+      /^((mobile|cell)(phone)?(number|no)?|(客户|联系人?)?手机(号码?)?|移动电话)$/,
+      /^((contact)?(phone|telephone|tel)(number|no)?|contactnumber|(客户|联系人?)?电话(号码?)?|联系方式)$/,
+    ],
+  },
+  role: {
+    // Any other kind, such as "restaurant", is harmless unless the row needs a side.
+    parse: findRole,
+    headers: [/^((counterparty|contact)?(kind|type|role)|category|(往来|单位|客商|客户)?(类型|类别|分类)|身份|角色)$/],
+  },
+  balance: {
+    parse: parseSignedCents,
+    headers: [
+      /^((opening|current|outstanding)?balance(due)?|debt|outstanding|(amount)?(due|owed|owing)|(期初|当前|累计|上期)?(余额|欠款|欠账|赊欠|结欠)(金额|余额)?|期初)$/,
+      /^(amount|金额)$/,
+    ],
+  },
+  receivable: {
+    parse: parseSignedCents,
+    headers: [
+      /^((opening|accounts)?receivables?(balance)?|(they)?owes?(us|me|you)|theyowe|(期初|当前)?(应收(款|账款|欠款)?|客户欠款|(对方|他)?欠我方?)(金额|余额)?)$/,
+    ],
+  },
+  payable: {
+    parse: parseSignedCents,
+    headers: [
+      /^((opening|accounts)?payables?(balance)?|(we|i|you)owe(them)?|(期初|当前)?(应付(款|账款|欠款)?|我方?欠(对方|他|款)?)(金额|余额)?)$/,
+    ],
+  },
+  creditLimit: {
+    parse: parseCents,
+    headers: [/^((credit)?limit|(信用|赊欠|赊账|欠款|授信)?(额度|上限|限额))$/],
+  },
+  termDays: {
+    parse: parseTermDays,
+    headers: [/^((payment|credit)?(terms?(days)?|days)|daystopay|(账期|帐期|(付款|还款|结算|信用)(期限|周期))(天数)?)$/],
+  },
+};
+
+/** Returns the balance with a debt to the business as positive. */
+function calculateNetCents(balanceCents, role) {
+  if (!COUNTERPARTY_ROLES.includes(role)) {
+    throw new InputError('import_role_missing', `balance (${balanceCents}) has no customer or supplier role`);
+  }
+  return role === 'customer' ? balanceCents : -balanceCents;
+}
+
+/** An opening balance cannot be negative, so a negative amount goes to the other side. */
+function calculateSides({ balance = 0, receivable = 0, payable = 0 }, role) {
+  const hasSides = receivable !== 0 || payable !== 0;
+  if (balance !== 0 && !hasSides) {
+    return calculateSides({ receivable: calculateNetCents(balance, role) });
+  }
+  if (balance !== 0 && Math.abs(balance) !== Math.abs(receivable - payable)) {
+    throw new InputError(
+      'import_balance_mismatch',
+      `balance (${balance}) differs from receivable (${receivable}) less payable (${payable})`,
+    );
+  }
+  const receivableCents = Math.max(receivable, 0) + Math.max(-payable, 0);
+  const payableCents = Math.max(payable, 0) + Math.max(-receivable, 0);
+  assertAmountInRange('amountCents', Math.max(receivableCents, payableCents));
+  return { receivableCents, payableCents };
+}
+
+function createRecord(values, { defaultRole }, columnsByField) {
+  // A name column headed "Supplier name" or 客户名称 states the role of its rows.
+  const role = values.role ?? defaultRole ?? findRole(columnsByField.name.key.replace(/(name|名称|姓名|名字|名)$/, ''));
+  return {
+    name: values.name,
+    phone: values.phone ?? null,
+    ...runForField(values.balance ? 'balance' : 'receivable', () => calculateSides(values, role)),
+    creditLimitCents: values.creditLimit ?? null,
+    paymentTermDays: values.termDays ?? null,
+  };
+}
+
+/** @type {import('./parse-import.js').Format} */
+export const counterpartyFormat = {
+  fields: FIELDS,
+  createRecord,
+  hasOpeningFigure: counterparty => counterparty.receivableCents + counterparty.payableCents > 0,
+};
