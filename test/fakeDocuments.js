@@ -1,5 +1,8 @@
 import { join } from 'node:path';
 
 export function createFakeDocuments() {
-  return { pickImages: jest.fn(async () => [join(__dirname, 'receipt.jpg')]) };
+  return {
+    pickImages: jest.fn(async () => [join(__dirname, 'receipt.jpg')]),
+    pickSpreadsheet: jest.fn(async () => null),
+  };
 }

@@ -3,24 +3,17 @@ import {
   MAX_IMAGE_EDGE_PIXELS,
 } from '@dawnstall/domain/images';
 import { del, get, keys, set } from 'idb-keyval';
+import { chooseFiles } from './chooseFiles';
 
-function chooseFiles({ multiple }) {
-  return new Promise(resolve => {
-    const input = Object.assign(document.createElement('input'), {
-      type: 'file',
-      accept: 'image/*',
-      multiple,
-      onchange: () => resolve([...input.files].map(URL.createObjectURL)),
-      oncancel: () => resolve([]),
-    });
-    input.click();
-  });
+async function chooseImages({ multiple }) {
+  const files = await chooseFiles({ accept: 'image/*', multiple });
+  return files.map(URL.createObjectURL);
 }
 
 /** The browser's file chooser stands in for both the camera and the library. */
 export const imagePicker = {
-  takePhoto: () => chooseFiles({ multiple: false }),
-  pickPhotos: maxCount => chooseFiles({ multiple: maxCount > 1 }),
+  takePhoto: () => chooseImages({ multiple: false }),
+  pickPhotos: maxCount => chooseImages({ multiple: maxCount > 1 }),
 };
 
 async function fetchBlob(uri, headers) {

@@ -1,0 +1,136 @@
+import { sumBy } from '@dawnstall/domain/decimal';
+import { COUNTERPARTY_ROLES, IMPORT_ROW_STATUSES } from '@dawnstall/domain/imports';
+import { UNITS } from '@dawnstall/domain/units';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Chip, ChipScroller, ChoiceChips } from '../../components/Chips';
+import { FigureStrip } from '../../components/FigureStrip';
+import { Footer } from '../../components/layout/Screen';
+import { CardList, ListToolbar } from '../../components/lists/CardList';
+import { ErrorNotice, Notice } from '../../components/Notice';
+import { Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { formatUnit } from '../../utils/formatNumbers';
+import { ResultRow } from './ResultRow';
+
+/** For each kind, the option that supplies what its rows may omit, and the error that it resolves. */
+const DEFAULT_OPTIONS = {
+  products: { name: 'defaultUnit', errorCode: 'import_unit_missing', values: UNITS },
+  counterparties: { name: 'defaultRole', errorCode: 'import_role_missing', values: COUNTERPARTY_ROLES },
+};
+
+function DefaultOptionCard({ form }) {
+  const { t } = useTranslation();
+  const { kind, options, preview } = form.draft;
+  const { name, errorCode, values } = DEFAULT_OPTIONS[kind];
+  const isNeeded = name in options || preview.rows.some(row => row.errors?.[0].code === errorCode);
+  const label = t(`imports.kinds.${kind}.defaultPrompt`);
+  return (
+    isNeeded && (
+      <Card>
+        <Text weight="medium">{label}</Text>
+        <ChoiceChips
+          label={label}
+          options={values.map(value => ({
+            value,
+            label: kind === 'products' ? formatUnit(value) : t(`imports.roles.${value}`),
+          }))}
+          value={options[name]}
+          isStretched
+          isDisabled={form.isBusy}
+          onChange={value => form.changeOptions({ [name]: value })}
+        />
+      </Card>
+    )
+  );
+}
+
+/** The sums to compare with the spreadsheet's own total row. */
+function TotalsCard({ kind, rows }) {
+  const { t } = useTranslation();
+  const newRows = rows.filter(row => row.status === 'new');
+  const createFigure = (labelKey, fieldName) => ({
+    label: t(labelKey),
+    cents: sumBy(newRows, row => row.record[fieldName]),
+  });
+  return (
+    <Card>
+      <FigureStrip
+        figures={
+          kind === 'products'
+            ? [{ label: t('imports.newProducts'), text: String(newRows.length) }, createFigure('imports.stockValue', 'costCents')]
+            : [createFigure('imports.fields.receivable', 'receivableCents'), createFigure('imports.fields.payable', 'payableCents')]
+        }
+      />
+    </Card>
+  );
+}
+
+function RowsFooter({ form }) {
+  const { t } = useTranslation();
+  const { kind, preview: { counts } } = form.draft;
+  const canSubmit = counts.error === 0 && counts.new > 0;
+  return (
+    <Footer>
+      <ErrorNotice error={form.error} />
+      {counts.error > 0 && !form.error && <Notice tone="warning" message={t('imports.fixErrors', { count: counts.error })} />}
+      {counts.error + counts.new === 0 && (
+        <Notice message={counts.existing > 0 ? t('imports.nothingNew') : t('imports.noRecords')} />
+      )}
+      <Button
+        label={canSubmit ? t(`imports.kinds.${kind}.submit`, { count: counts.new }) : t('imports.chooseAgain')}
+        isBusy={form.isBusy}
+        onPress={canSubmit ? form.submitDraft : () => form.chooseFile(kind)}
+      />
+    </Footer>
+  );
+}
+
+export function RowsStep({ form }) {
+  const { t } = useTranslation();
+  const { id, kind, preview } = form.draft;
+  const counts = { ...preview.counts, all: preview.rows.length };
+  const filters = [...IMPORT_ROW_STATUSES, 'all'].filter(name => counts[name] > 0);
+  // Each new preview opens at its first filter, which is its errors if it has any.
+  const [selection, setSelection] = useState(null);
+  const filter = selection?.id === id ? selection.filter : filters[0];
+  const items = useMemo(
+    () => preview.rows.filter(row => filter === 'all' || row.status === filter).map(row => ({ id: row.rowNumber, row })),
+    [preview, filter],
+  );
+  return (
+    <>
+      <ListToolbar>
+        <ChipScroller>
+          <Row role="radiogroup" aria-label={t('imports.steps.rows')}>
+            {filters.map(name => (
+              <Chip
+                key={name}
+                role="radio"
+                aria-checked={name === filter}
+                isSelected={name === filter}
+                label={`${t(`imports.filters.${name}`)} ${counts[name]}`}
+                onPress={() => setSelection({ id, filter: name })}
+              />
+            ))}
+          </Row>
+        </ChipScroller>
+      </ListToolbar>
+      <CardList
+        key={filter}
+        sections={[{ items }]}
+        renderItem={({ row }) => <ResultRow kind={kind} row={row} />}
+        header={
+          <>
+            <DefaultOptionCard form={form} />
+            {filter === 'new' && <TotalsCard kind={kind} rows={preview.rows} />}
+            {filter === 'existing' && <Notice message={t(`imports.kinds.${kind}.existingHint`)} />}
+          </>
+        }
+      />
+      <RowsFooter form={form} />
+    </>
+  );
+}

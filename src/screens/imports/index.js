@@ -1,0 +1,3 @@
+import { ImportFormScreen } from './ImportFormScreen';
+
+export const importScreens = { ImportForm: ImportFormScreen };
