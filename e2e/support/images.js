@@ -6,13 +6,17 @@ const PHOTO_PATH = fileURLToPath(
   new URL('../../test/receipt.jpg', import.meta.url),
 );
 
-/** Presses the button that opens the camera or the library, and supplies the sample photo. */
-export async function choosePhoto(page, buttonName) {
+export async function chooseFile(page, buttonName, file) {
   const [fileChooser] = await Promise.all([
     page.waitForEvent('filechooser'),
     pressButton(page, buttonName),
   ]);
-  await fileChooser.setFiles(PHOTO_PATH);
+  await fileChooser.setFiles(file);
+}
+
+/** Presses the button that opens the camera or the library, and supplies the sample photo. */
+export function choosePhoto(page, buttonName) {
+  return chooseFile(page, buttonName, PHOTO_PATH);
 }
 
 /** Adds one photo to the form in front. Pass a tour's `t` when the language may not be English. */

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { crc32, deflateRawSync } from 'node:zlib';
-import { writeXlsx } from 'hucre/xlsx';
 import { parseImport } from '../../src/modules/imports/parsing/parse-import.js';
+import { createSampleWorkbook } from '../support/sample-workbook.js';
 
 export const PRODUCTS_CSV = `商品名称,分类,单位,售价,期初库存,进价,产地,皮重
 西红柿,蔬菜,斤,2.35,1200,1.8,寿光,3
@@ -30,7 +30,7 @@ export async function listRecords(kind, content) {
 }
 
 export function createXlsx(rows) {
-  return writeXlsx({ sheets: [{ name: 'Sheet1', rows }] });
+  return createSampleWorkbook({ Sheet1: rows });
 }
 
 function packIntegers(byteLength, ...values) {

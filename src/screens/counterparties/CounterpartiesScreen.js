@@ -13,6 +13,7 @@ import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CounterpartyRow } from '../../components/counterparties/CounterpartyRow';
 import { EmptyState } from '../../components/EmptyState';
+import { ImportButton } from '../../components/imports/ImportButton';
 import { KeyFigure } from '../../components/KeyFigure';
 import { FloatingButton, Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
@@ -89,11 +90,14 @@ function NoCounterpartiesState({ side }) {
   const { t } = useTranslation();
   const keyPrefix = side ? `counterparties.sides.${side}` : 'counterparties';
   return (
-    <EmptyState
+    <>
+<EmptyState
       illustration={side ? 'receipt' : 'people'}
       title={t(`${keyPrefix}.emptyTitle`)}
       message={t(`${keyPrefix}.emptyMessage`)}
     />
+{!side && <ImportButton kind="counterparties" />}
+</>
   );
 }
 

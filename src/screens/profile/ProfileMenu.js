@@ -6,6 +6,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Contact from 'lucide-react-native/icons/contact';
 import Crown from 'lucide-react-native/icons/crown';
+import FileUp from 'lucide-react-native/icons/file-up';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Languages from 'lucide-react-native/icons/languages';
@@ -124,6 +125,13 @@ const BUSINESS_ITEMS = [
     icon: Crown,
     tone: 'warning',
     capability: 'manageBusiness',
+  },
+  {
+    routeName: 'ImportForm',
+    labelKey: 'imports.title',
+    icon: FileUp,
+    tone: 'info',
+    capability: 'manageRecords',
   },
   {
     routeName: 'VerifyRecords',

@@ -15,6 +15,7 @@ import { useProductsQuery } from '../../api/products';
 import { IconButton, TextButton } from '../../components/Button';
 import { ReceivedConsignmentsLink } from '../../components/consignments/ConsignmentsLink';
 import { EmptyState } from '../../components/EmptyState';
+import { ImportButton } from '../../components/imports/ImportButton';
 import { Screen, ScreenContent } from '../../components/layout/Screen';
 import { SyncBanner } from '../../components/layout/SyncBanner';
 import { TabHeader } from '../../components/layout/TabHeader';
@@ -72,6 +73,7 @@ function EmptyCatalogue() {
         label={t('stock.addOwnProduct')}
         onPress={() => navigation.navigate('ProductForm')}
       />
+      <ImportButton kind="products" />
     </ScreenContent>
   );
 }
