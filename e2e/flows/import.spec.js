@@ -1,13 +1,27 @@
-import { getText, openApp, pressButton, selectOption, selectTab } from '../support/app.js';
+import {
+  getText,
+  openApp,
+  pressButton,
+  selectOption,
+  selectTab,
+} from '../support/app.js';
 import { expect, test } from '../support/fixtures.js';
 import { chooseSpreadsheet } from '../support/imports.js';
 
-test('fills an empty Stock tab from a spreadsheet', async ({ page, business }) => {
+test('fills an empty Stock tab from a spreadsheet', async ({
+  page,
+  business,
+}) => {
   await openApp(page, business);
   await selectTab(page, 'Stock');
   await pressButton(page, 'Import from a spreadsheet');
 
-  await chooseSpreadsheet(page, 'Choose file', 'stock.csv', 'Item;Stock;Cost\nTomato;1,200 jin;¥1.80');
+  await chooseSpreadsheet(
+    page,
+    'Choose file',
+    'stock.csv',
+    'Item;Stock;Cost\nTomato;1,200 jin;¥1.80',
+  );
   await pressButton(page, 'Choose');
   await selectOption(page, 'Unit cost');
   await pressButton(page, 'Review rows');

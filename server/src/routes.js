@@ -14,6 +14,7 @@ import { spreadsheetRoutes } from './modules/exports/download-routes.js';
 import { exportRoutes } from './modules/exports/routes.js';
 import { financeRoutes } from './modules/finance/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
+import { importRoutes } from './modules/imports/routes.js';
 import { stockCountRoutes } from './modules/inventory/count-routes.js';
 import { lossRoutes } from './modules/inventory/loss-routes.js';
 import { receiptRoutes } from './modules/inventory/receipt-routes.js';
@@ -57,6 +58,7 @@ export const routes = [
   ...exportRoutes,
   ...financeRoutes,
   ...healthRoutes,
+  ...importRoutes,
   ...stockCountRoutes,
   ...lossRoutes,
   ...receiptRoutes,

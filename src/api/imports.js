@@ -11,7 +11,9 @@ async function postSpreadsheet(path, { options, ...fields }) {
     return await apiClient.postForm(path, form, { timeout: IMPORT_TIMEOUT_MS });
   } catch (error) {
     // The picker cannot check the size of every file, and the general message is about photos.
-    throw error.code === 'file_too_large' ? Object.assign(error, { code: 'import_file_too_large' }) : error;
+    throw error.code === 'file_too_large'
+      ? Object.assign(error, { code: 'import_file_too_large' })
+      : error;
   }
 }
 
@@ -22,7 +24,9 @@ export function previewImport({ kind, file, options }) {
 
 /** @returns {Promise<import('./schema').components['schemas']['Import']>} */
 export function createImport({ id, kind, file, options }) {
-  return refreshAfterWrite(postSpreadsheet('/imports', { id, kind, file, options }));
+  return refreshAfterWrite(
+    postSpreadsheet('/imports', { id, kind, file, options }),
+  );
 }
 
 export function createTemplateRequest(kind) {

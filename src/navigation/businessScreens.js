@@ -6,6 +6,7 @@ import { crateScreens } from '../screens/crates';
 import { creditNoteScreens } from '../screens/creditNotes';
 import { dayCloseScreens } from '../screens/dayClose';
 import { financeScreens } from '../screens/finance';
+import { importScreens } from '../screens/imports';
 import { marketScreens } from '../screens/market';
 import { notificationScreens } from '../screens/notifications';
 import { onboardingScreens } from '../screens/onboarding';
@@ -34,6 +35,7 @@ export const businessScreens = {
   ...creditNoteScreens,
   ...dayCloseScreens,
   ...financeScreens,
+  ...importScreens,
   ...marketScreens,
   ...notificationScreens,
   ...onboardingScreens,

@@ -21,12 +21,16 @@ export function parseFile(kind, content, options) {
 /** Lists each row after the header as its record, its skip reason or its first error code. */
 export async function listResults(kind, content, options) {
   const { rows, headerRowNumber } = await parseFile(kind, content, options);
-  return rows.slice(headerRowNumber).map(row => row.record ?? row.reason ?? row.errors[0].code);
+  return rows
+    .slice(headerRowNumber)
+    .map(row => row.record ?? row.reason ?? row.errors[0].code);
 }
 
 export async function listRecords(kind, content) {
   const { rows } = await parseFile(kind, content);
-  return rows.filter(row => row.status !== 'skipped').map(row => row.record ?? row.errors);
+  return rows
+    .filter(row => row.status !== 'skipped')
+    .map(row => row.record ?? row.errors);
 }
 
 export function createXlsx(rows) {
@@ -35,7 +39,9 @@ export function createXlsx(rows) {
 
 function packIntegers(byteLength, ...values) {
   const bytes = Buffer.alloc(byteLength * values.length);
-  values.forEach((value, index) => bytes.writeUIntLE(value, index * byteLength, byteLength));
+  values.forEach((value, index) =>
+    bytes.writeUIntLE(value, index * byteLength, byteLength),
+  );
   return bytes;
 }
 
@@ -51,7 +57,13 @@ export function createZip(textsByPath, maxDeclaredBytes = Infinity) {
       packIntegers(2, path.length, 0),
     ]);
     const offset = body.length;
-    body = Buffer.concat([body, packIntegers(4, 0x04034b50), fields, Buffer.from(path), data]);
+    body = Buffer.concat([
+      body,
+      packIntegers(4, 0x04034b50),
+      fields,
+      Buffer.from(path),
+      data,
+    ]);
     return Buffer.concat([
       packIntegers(4, 0x02014b50),
       packIntegers(2, 20),
@@ -77,8 +89,13 @@ export function createTextCell(address, text) {
 }
 
 /** Creates a workbook that declares a million rows, with Tomato in A2 and `priceXml` as its price. */
-export function createRawXlsx({ priceXml = '', rowsXml = '', maxDeclaredBytes }) {
-  const namespace = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
+export function createRawXlsx({
+  priceXml = '',
+  rowsXml = '',
+  maxDeclaredBytes,
+}) {
+  const namespace =
+    'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
   return createZip(
     {
       'xl/workbook.xml': `<workbook xmlns:r="${namespace}"><sheets><sheet name="A" sheetId="1" r:id="r1"/></sheets></workbook>`,
@@ -92,12 +109,20 @@ export function createRawXlsx({ priceXml = '', rowsXml = '', maxDeclaredBytes })
 }
 
 /** Sends a file to `path` as the member that `business` acts as. Resolves to `{ status, body }`. */
-export async function postFile(business, path, { id = randomUUID(), kind, content, options = {} }) {
+export async function postFile(
+  business,
+  path,
+  { id = randomUUID(), kind, content, options = {} },
+) {
   const form = new FormData();
   form.append('id', id);
   form.append('kind', kind);
   form.append('options', JSON.stringify(options));
   form.append('file', new File([content], 'spreadsheet'));
-  const response = await business.app.fetchResponse(path, { method: 'POST', headers: business.headers, body: form });
+  const response = await business.app.fetchResponse(path, {
+    method: 'POST',
+    headers: business.headers,
+    body: form,
+  });
   return { status: response.status, body: await response.json() };
 }

@@ -7,7 +7,12 @@ import { createTestBusiness } from '../support/businesses.js';
 import { assertLedgerInvariants } from '../support/invariants.js';
 import { describeRefusal, listAllItems } from '../support/requests.js';
 import { createCounterparty } from '../support/trades.js';
-import { COUNTERPARTIES_CSV, parseFile, postFile, PRODUCTS_CSV } from './fixtures.js';
+import {
+  COUNTERPARTIES_CSV,
+  parseFile,
+  postFile,
+  PRODUCTS_CSV,
+} from './fixtures.js';
 
 const PRODUCTS = { kind: 'products', content: PRODUCTS_CSV };
 const COUNTERPARTIES = { kind: 'counterparties', content: COUNTERPARTIES_CSV };
@@ -22,11 +27,18 @@ const postImport = input => postFile(business, '/imports', input);
 const listProducts = () => listAllItems(business, '/products');
 
 test('previews a file without storing it', async () => {
-  const { body } = await postPreview({ ...PRODUCTS, content: `${PRODUCTS_CSV}梨,,吨` });
+  const { body } = await postPreview({
+    ...PRODUCTS,
+    content: `${PRODUCTS_CSV}梨,,吨`,
+  });
 
   expect(body).toEqual(previewSchema.parse(body));
   expect(body.counts).toEqual({ new: 2, existing: 0, skipped: 1, error: 1 });
-  expect(body.columns[3]).toMatchObject({ header: '售价', field: 'price', samples: ['2.35', '4.8'] });
+  expect(body.columns[3]).toMatchObject({
+    header: '售价',
+    field: 'price',
+    samples: ['2.35', '4.8'],
+  });
   expect(await listProducts()).toEqual([]);
 });
 
@@ -35,7 +47,14 @@ test('creates products with their opening stock', async () => {
 
   expect(await listProducts()).toMatchObject([
     { name: '小白菜', offInventory: true, onHand: '0.000' },
-    { name: '西红柿', searchKey: 'xihongshi xhs', defaultPriceCents: 235, tare: '3.000', onHand: '1200.000', valueCents: 216000 },
+    {
+      name: '西红柿',
+      searchKey: 'xihongshi xhs',
+      defaultPriceCents: 235,
+      tare: '3.000',
+      onHand: '1200.000',
+      valueCents: 216000,
+    },
   ]);
   await assertLedgerInvariants(business);
 });
@@ -45,22 +64,36 @@ test('creates counterparties with their opening balances', async () => {
 
   expect(await listAllItems(business, '/counterparties')).toMatchObject([
     { name: 'Green Valley', receivableCents: 5000, payableCents: 860050 },
-    { name: 'Riverside', phone: '+8613800138000', balanceCents: 120000, creditLimitCents: 500000, paymentTermDays: 15 },
+    {
+      name: 'Riverside',
+      phone: '+8613800138000',
+      balanceCents: 120000,
+      creditLimitCents: 500000,
+      paymentTermDays: 15,
+    },
     { isWalkIn: true },
   ]);
   await assertLedgerInvariants(business);
 });
 
 test('imports more rows than one batch holds', async () => {
-  const content = ['name,unit,stock', ...range(1001).map(index => `Pear ${index},kg,1`)].join('\n');
+  const content = [
+    'name,unit,stock',
+    ...range(1001).map(index => `Pear ${index},kg,1`),
+  ].join('\n');
 
   await postImport({ ...PRODUCTS, content });
 
-  expect((await listProducts()).filter(product => product.onHand === '1.000')).toHaveLength(1001);
+  expect(
+    (await listProducts()).filter(product => product.onHand === '1.000'),
+  ).toHaveLength(1001);
 });
 
-test('creates the records once when two members import a file together', async () => {
-  const responses = await Promise.all([postImport(COUNTERPARTIES), postImport(COUNTERPARTIES)]);
+test('creates the records once when two imports of a file overlap', async () => {
+  const responses = await Promise.all([
+    postImport(COUNTERPARTIES),
+    postImport(COUNTERPARTIES),
+  ]);
 
   expect(responses.map(({ body }) => body.createdCount).sort()).toEqual([0, 2]);
 });
@@ -70,23 +103,35 @@ test('adds nothing for a file whose product was renamed since its import', async
   const [product] = await listProducts();
   await business.patch(`/products/${product.id}`, { name: '上海青' });
 
-  expect((await postImport(PRODUCTS)).body).toMatchObject({ createdCount: 0, existingCount: 2 });
+  expect((await postImport(PRODUCTS)).body).toMatchObject({
+    createdCount: 0,
+    existingCount: 2,
+  });
 });
 
 test('returns the first result for a repeated id', async () => {
   const input = { ...PRODUCTS, id: randomUUID() };
   await postImport(input);
 
-  expect((await postImport(input)).body).toMatchObject({ id: input.id, createdCount: 2 });
+  expect((await postImport(input)).body).toMatchObject({
+    id: input.id,
+    createdCount: 2,
+  });
 });
 
 test('matches a stored counterparty by its phone, or by its name in any case', async () => {
-  await createCounterparty(business, { name: 'Old Wang', phone: '13800138000' });
+  await createCounterparty(business, {
+    name: 'Old Wang',
+    phone: '13800138000',
+  });
   await createCounterparty(business, { name: 'GREEN VALLEY' });
 
   const { body } = await postPreview(COUNTERPARTIES);
 
-  expect(body.rows.slice(1).map(row => row.existing.name)).toEqual(['Old Wang', 'GREEN VALLEY']);
+  expect(body.rows.slice(1).map(row => row.existing.name)).toEqual([
+    'Old Wang',
+    'GREEN VALLEY',
+  ]);
 });
 
 test.each([
@@ -96,7 +141,9 @@ test.each([
   ['400 import_file_empty', ',,,\n'],
   ['413 file_too_large', 'a'.repeat(MAX_IMPORT_BYTES + 1)],
 ])('stores nothing after %s', async (refusal, content) => {
-  expect(describeRefusal(await postImport({ ...PRODUCTS, content }))).toBe(refusal);
+  expect(describeRefusal(await postImport({ ...PRODUCTS, content }))).toBe(
+    refusal,
+  );
   expect(await listProducts()).toEqual([]);
 });
 
@@ -105,13 +152,25 @@ test.each([
   ['products', 'zh-CN'],
   ['counterparties', 'en'],
   ['counterparties', 'zh-CN'],
-])('reads every column and example of the %s template in %s', async (kind, language) => {
-  const response = await business.app.fetchResponse(`/imports/template?kind=${kind}&language=${language}`, {
-    headers: business.headers,
-  });
+])(
+  'reads every column and example of the %s template in %s',
+  async (kind, language) => {
+    const response = await business.app.fetchResponse(
+      `/imports/template?kind=${kind}&language=${language}`,
+      {
+        headers: business.headers,
+      },
+    );
 
-  const { columns, rows } = await parseFile(kind, await response.arrayBuffer(), { sheetIndex: 1 });
+    const { columns, rows } = await parseFile(
+      kind,
+      await response.arrayBuffer(),
+      { sheetIndex: 1 },
+    );
 
-  expect(columns.filter(column => !column.field)).toEqual([]);
-  expect(new Set(rows.slice(1).map(row => row.status))).toEqual(new Set(['new']));
-});
+    expect(columns.filter(column => !column.field)).toEqual([]);
+    expect(new Set(rows.slice(1).map(row => row.status))).toEqual(
+      new Set(['new']),
+    );
+  },
+);

@@ -16,6 +16,7 @@ export { default as finance } from './finance.json';
 export { default as formats } from './formats.json';
 export { default as home } from './home.json';
 export { default as images } from './images.json';
+export { default as imports } from './imports.json';
 export { default as linkedTrades } from './linkedTrades.json';
 export { default as losses } from './losses.json';
 export { default as market } from './market.json';

@@ -91,13 +91,13 @@ function NoCounterpartiesState({ side }) {
   const keyPrefix = side ? `counterparties.sides.${side}` : 'counterparties';
   return (
     <>
-<EmptyState
-      illustration={side ? 'receipt' : 'people'}
-      title={t(`${keyPrefix}.emptyTitle`)}
-      message={t(`${keyPrefix}.emptyMessage`)}
-    />
-{!side && <ImportButton kind="counterparties" />}
-</>
+      <EmptyState
+        illustration={side ? 'receipt' : 'people'}
+        title={t(`${keyPrefix}.emptyTitle`)}
+        message={t(`${keyPrefix}.emptyMessage`)}
+      />
+      {!side && <ImportButton kind="counterparties" />}
+    </>
   );
 }
 

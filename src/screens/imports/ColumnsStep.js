@@ -1,4 +1,8 @@
-import { findColumnError, formatColumnLetters, IMPORT_FIELDS } from '@dawnstall/domain/imports';
+import {
+  findColumnError,
+  formatColumnLetters,
+  IMPORT_FIELDS,
+} from '@dawnstall/domain/imports';
 import { mapValues } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
@@ -15,12 +19,18 @@ import { formatError } from '../../utils/formatError';
 import { joinCaption } from '../../utils/formatNames';
 import { SourceCard } from './SourceCard';
 
+const COST_FIELDS = ['unitCost', 'totalCost'];
+
 function FieldBadge({ column: { field, isAmbiguous } }) {
   const { t } = useTranslation();
   if (field) {
     return <Badge label={t(`imports.fields.${field}`)} tone="success" />;
   }
-  return isAmbiguous ? <Badge label={t('imports.chooseField')} tone="warning" /> : <Badge label={t('imports.notImported')} />;
+  return isAmbiguous ? (
+    <Badge label={t('imports.chooseField')} tone="warning" />
+  ) : (
+    <Badge label={t('imports.notImported')} />
+  );
 }
 
 export function ColumnsStep({ form }) {
@@ -30,7 +40,9 @@ export function ColumnsStep({ form }) {
   const ambiguousColumn = preview.columns.find(column => column.isAmbiguous);
 
   function formatTitle({ header, index }) {
-    return header || t('imports.column', { letters: formatColumnLetters(index) });
+    return (
+      header || t('imports.column', { letters: formatColumnLetters(index) })
+    );
   }
 
   async function chooseField(column) {
@@ -39,16 +51,22 @@ export function ColumnsStep({ form }) {
       value: column.isAmbiguous ? undefined : column.field,
       options: [
         { value: null, label: t('imports.notImported') },
-        ...IMPORT_FIELDS[kind].map(field => ({
-          value: field,
-          label: t(`imports.fields.${field}`),
-          caption: t(`imports.fieldHints.${field}`, { defaultValue: '' }),
-        })),
+        ...(column.isAmbiguous ? COST_FIELDS : IMPORT_FIELDS[kind]).map(
+          field => ({
+            value: field,
+            label: t(`imports.fields.${field}`),
+            caption: t(`imports.fieldHints.${field}`, { defaultValue: '' }),
+          }),
+        ),
       ],
     });
     if (option) {
-      const otherFields = mapValues(options.fields ?? {}, field => (field === option.value ? null : field));
-      await form.changeOptions({ fields: { ...otherFields, [column.index]: option.value } });
+      const otherFields = mapValues(options.fields ?? {}, field =>
+        field === option.value ? null : field,
+      );
+      await form.changeOptions({
+        fields: { ...otherFields, [column.index]: option.value },
+      });
     }
   }
 
@@ -65,14 +83,23 @@ export function ColumnsStep({ form }) {
               <ListRow
                 key={column.index}
                 leading={
-                  <Avatar size={sizes.avatarSmall} backgroundColor={colors.tint}>
-                    <Caption weight="bold" color="primary" allowFontScaling={false}>
+                  <Avatar
+                    size={sizes.avatarSmall}
+                    backgroundColor={colors.tint}
+                  >
+                    <Caption
+                      weight="bold"
+                      color="primary"
+                      allowFontScaling={false}
+                    >
                       {formatColumnLetters(column.index)}
                     </Caption>
                   </Avatar>
                 }
                 title={formatTitle(column)}
-                caption={joinCaption(...column.samples) || t('imports.noValues')}
+                caption={
+                  joinCaption(...column.samples) || t('imports.noValues')
+                }
                 hasChevron
                 isDisabled={form.isBusy}
                 onPress={() => chooseField(column)}

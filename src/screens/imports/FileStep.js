@@ -78,14 +78,24 @@ export function FileStep({ form, kind, onChangeKind }) {
             hasChevron={!download.isRunning}
             onPress={() => download.run(createTemplateRequest(kind))}
           >
-            {download.isRunning && <ActivityIndicator color={colors.secondary} aria-label={t('common.loading')} />}
+            {download.isRunning && (
+              <ActivityIndicator
+                color={colors.secondary}
+                aria-label={t('common.loading')}
+              />
+            )}
           </ListRow>
         </Card>
         <Caption>{t('imports.limits')}</Caption>
       </ScreenContent>
       <Footer>
         <ErrorNotice error={form.error} />
-        <Button label={t('imports.chooseFile')} icon={FileUp} isBusy={form.isBusy} onPress={() => form.chooseFile(kind)} />
+        <Button
+          label={t('imports.chooseFile')}
+          icon={FileUp}
+          isBusy={form.isBusy}
+          onPress={() => form.chooseFile(kind)}
+        />
       </Footer>
     </>
   );

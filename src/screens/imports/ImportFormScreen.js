@@ -15,7 +15,11 @@ import { useImportDraft } from './useImportDraft';
 const STEPS = { file: FileStep, columns: ColumnsStep, rows: RowsStep };
 const STEP_NAMES = Object.keys(STEPS);
 
-function ImportResult({ result: { kind, createdCount, existingCount }, onContinue, onDone }) {
+function ImportResult({
+  result: { kind, createdCount, existingCount },
+  onContinue,
+  onDone,
+}) {
   const { t } = useTranslation();
   const otherKind = kind === 'products' ? 'counterparties' : 'products';
   return (
@@ -26,10 +30,18 @@ function ImportResult({ result: { kind, createdCount, existingCount }, onContinu
           title={t(`imports.kinds.${kind}.imported`, { count: createdCount })}
           message={t(`imports.kinds.${kind}.importedMessage`)}
         />
-        {existingCount > 0 && <Notice message={t('imports.existingUnchanged', { count: existingCount })} />}
+        {existingCount > 0 && (
+          <Notice
+            message={t('imports.existingUnchanged', { count: existingCount })}
+          />
+        )}
       </ScreenContent>
       <Footer>
-        <Button variant="secondary" label={t(`imports.kinds.${otherKind}.next`)} onPress={() => onContinue(otherKind)} />
+        <Button
+          variant="secondary"
+          label={t(`imports.kinds.${otherKind}.next`)}
+          onPress={() => onContinue(otherKind)}
+        />
         <Button label={t('imports.finish')} onPress={onDone} />
       </Footer>
     </>
@@ -43,7 +55,10 @@ export function ImportFormScreen({ navigation, route }) {
   const form = useImportDraft();
   const stepIndex = STEP_NAMES.indexOf(form.step);
   const Step = STEPS[form.step];
-  usePreventRemove(stepIndex > 0 && !form.result, () => form.openStep(STEP_NAMES[stepIndex - 1]));
+  // Back returns to the previous step, except that it always leaves a request that is taking long.
+  usePreventRemove(stepIndex > 0 && !form.result && !form.isBusy, () =>
+    form.openStep(STEP_NAMES[stepIndex - 1]),
+  );
 
   function startImport(nextKind) {
     setKind(nextKind);
@@ -54,11 +69,18 @@ export function ImportFormScreen({ navigation, route }) {
     <Screen>
       <StackHeader title={t('imports.title')} />
       {form.result ? (
-        <ImportResult result={form.result} onContinue={startImport} onDone={navigation.goBack} />
+        <ImportResult
+          result={form.result}
+          onContinue={startImport}
+          onDone={navigation.goBack}
+        />
       ) : (
         <>
           <StepIndicator
-            steps={STEP_NAMES.map((name, index) => ({ label: t(`imports.steps.${name}`), isComplete: index < stepIndex }))}
+            steps={STEP_NAMES.map((name, index) => ({
+              label: t(`imports.steps.${name}`),
+              isComplete: index < stepIndex,
+            }))}
             currentIndex={stepIndex}
           />
           <Step form={form} kind={kind} onChangeKind={setKind} />

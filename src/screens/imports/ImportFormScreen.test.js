@@ -4,11 +4,17 @@ import { openProfileMenuItem } from '../../../test/openProfileMenuItem';
 import { pressButton, selectOption } from '../../../test/renderApp';
 
 function supplyFile({ documents }, text) {
-  documents.pickSpreadsheet.mockResolvedValueOnce({ name: 'stock.csv', file: new Blob([text]) });
+  documents.pickSpreadsheet.mockResolvedValueOnce({
+    name: 'stock.csv',
+    file: new Blob([text]),
+  });
 }
 
 async function openImport(text) {
-  const services = await openProfileMenuItem(await createHttpBusiness(), 'Import spreadsheet');
+  const services = await openProfileMenuItem(
+    await createHttpBusiness(),
+    'Import spreadsheet',
+  );
   supplyFile(services, text);
   await pressButton('Choose file');
   return services;
@@ -17,7 +23,9 @@ async function openImport(text) {
 test('names the cause when a file is refused', async () => {
   await openImport('<html></html>');
 
-  expect(await screen.findByText(/^This is not an .xlsx or CSV file/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/^This is not an .xlsx or CSV file/),
+  ).toBeOnTheScreen();
 });
 
 test("names an error's row, column and cause", async () => {

@@ -4,9 +4,18 @@ import { Badge } from '../../components/Badge';
 import { Column, Row } from '../../components/Stack';
 import { Caption, Text } from '../../components/Text';
 import { spacing } from '../../theme';
-import { formatCellError, formatCellLocation, formatRowLines } from './formatRows';
+import {
+  formatCellError,
+  formatCellLocation,
+  formatRowLines,
+} from './formatRows';
 
-const STATUS_TONES = { error: 'error', new: 'success', existing: 'info', skipped: 'neutral' };
+const STATUS_TONES = {
+  error: 'error',
+  new: 'success',
+  existing: 'info',
+  skipped: 'neutral',
+};
 
 export function ResultRow({ kind, row }) {
   const { t } = useTranslation();
@@ -18,11 +27,17 @@ export function ResultRow({ kind, row }) {
           {t('imports.row', { rowNumber })}
         </Caption>
         <Column isFlexible>
-          <Text variant={status === 'skipped' ? 'body' : 'name'} numberOfLines={2}>
+          <Text
+            variant={status === 'skipped' ? 'body' : 'name'}
+            numberOfLines={2}
+          >
             {text}
           </Text>
         </Column>
-        <Badge label={t(`imports.statuses.${status}`)} tone={STATUS_TONES[status]} />
+        <Badge
+          label={t(`imports.statuses.${status}`)}
+          tone={STATUS_TONES[status]}
+        />
       </Row>
       {errors
         ? errors.map(error => (
@@ -33,7 +48,9 @@ export function ResultRow({ kind, row }) {
               <Caption color="error">{formatCellError(error)}</Caption>
             </Column>
           ))
-        : formatRowLines(kind, row).map((line, index) => <Caption key={index}>{line}</Caption>)}
+        : formatRowLines(kind, row).map((line, index) => (
+            <Caption key={index}>{line}</Caption>
+          ))}
     </Column>
   );
 }

@@ -1,5 +1,8 @@
 import { sumBy } from '@dawnstall/domain/decimal';
-import { COUNTERPARTY_ROLES, IMPORT_ROW_STATUSES } from '@dawnstall/domain/imports';
+import {
+  COUNTERPARTY_ROLES,
+  IMPORT_ROW_STATUSES,
+} from '@dawnstall/domain/imports';
 import { UNITS } from '@dawnstall/domain/units';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,33 +20,47 @@ import { ResultRow } from './ResultRow';
 
 /** For each kind, the option that supplies what its rows may omit, and the error that it resolves. */
 const DEFAULT_OPTIONS = {
-  products: { name: 'defaultUnit', errorCode: 'import_unit_missing', values: UNITS },
-  counterparties: { name: 'defaultRole', errorCode: 'import_role_missing', values: COUNTERPARTY_ROLES },
+  products: {
+    name: 'defaultUnit',
+    errorCode: 'import_unit_missing',
+    values: UNITS,
+  },
+  counterparties: {
+    name: 'defaultRole',
+    errorCode: 'import_role_missing',
+    values: COUNTERPARTY_ROLES,
+  },
 };
+
+function isDefaultMissing({ kind, preview }) {
+  return preview.rows.some(
+    row => row.errors?.[0].code === DEFAULT_OPTIONS[kind].errorCode,
+  );
+}
 
 function DefaultOptionCard({ form }) {
   const { t } = useTranslation();
-  const { kind, options, preview } = form.draft;
-  const { name, errorCode, values } = DEFAULT_OPTIONS[kind];
-  const isNeeded = name in options || preview.rows.some(row => row.errors?.[0].code === errorCode);
+  const { kind, options } = form.draft;
+  const { name, values } = DEFAULT_OPTIONS[kind];
   const label = t(`imports.kinds.${kind}.defaultPrompt`);
   return (
-    isNeeded && (
-      <Card>
-        <Text weight="medium">{label}</Text>
-        <ChoiceChips
-          label={label}
-          options={values.map(value => ({
-            value,
-            label: kind === 'products' ? formatUnit(value) : t(`imports.roles.${value}`),
-          }))}
-          value={options[name]}
-          isStretched
-          isDisabled={form.isBusy}
-          onChange={value => form.changeOptions({ [name]: value })}
-        />
-      </Card>
-    )
+    <Card>
+      <Text weight="medium">{label}</Text>
+      <ChoiceChips
+        label={label}
+        options={values.map(value => ({
+          value,
+          label:
+            kind === 'products'
+              ? formatUnit(value)
+              : t(`imports.roles.${value}`),
+        }))}
+        value={options[name]}
+        isStretched
+        isDisabled={form.isBusy}
+        onChange={value => form.changeOptions({ [name]: value })}
+      />
+    </Card>
   );
 }
 
@@ -60,27 +77,59 @@ function TotalsCard({ kind, rows }) {
       <FigureStrip
         figures={
           kind === 'products'
-            ? [{ label: t('imports.newProducts'), text: String(newRows.length) }, createFigure('imports.stockValue', 'costCents')]
-            : [createFigure('imports.fields.receivable', 'receivableCents'), createFigure('imports.fields.payable', 'payableCents')]
+            ? [
+                {
+                  label: t('imports.newProducts'),
+                  text: String(newRows.length),
+                },
+                createFigure('imports.stockValue', 'costCents'),
+              ]
+            : [
+                createFigure('imports.fields.receivable', 'receivableCents'),
+                createFigure('imports.fields.payable', 'payableCents'),
+              ]
         }
       />
     </Card>
   );
 }
 
-function RowsFooter({ form }) {
+function RowsFooter({ form, needsDefault }) {
   const { t } = useTranslation();
-  const { kind, preview: { counts } } = form.draft;
+  const {
+    kind,
+    preview: { counts },
+  } = form.draft;
   const canSubmit = counts.error === 0 && counts.new > 0;
   return (
     <Footer>
       <ErrorNotice error={form.error} />
-      {counts.error > 0 && !form.error && <Notice tone="warning" message={t('imports.fixErrors', { count: counts.error })} />}
+      {counts.error > 0 && !form.error && (
+        <Notice
+          tone="warning"
+          message={
+            needsDefault
+              ? t(`imports.kinds.${kind}.defaultNeeded`)
+              : t('imports.fixErrors', { count: counts.error })
+          }
+        />
+      )}
       {counts.error + counts.new === 0 && (
-        <Notice message={counts.existing > 0 ? t('imports.nothingNew') : t('imports.noRecords')} />
+        <Notice
+          message={
+            counts.existing > 0
+              ? t('imports.nothingNew')
+              : t('imports.noRecords')
+          }
+        />
       )}
       <Button
-        label={canSubmit ? t(`imports.kinds.${kind}.submit`, { count: counts.new }) : t('imports.chooseAgain')}
+        label={
+          canSubmit
+            ? t(`imports.kinds.${kind}.submit`, { count: counts.new })
+            : t('imports.chooseAgain')
+        }
+        variant={needsDefault ? 'secondary' : 'primary'}
         isBusy={form.isBusy}
         onPress={canSubmit ? form.submitDraft : () => form.chooseFile(kind)}
       />
@@ -92,14 +141,35 @@ export function RowsStep({ form }) {
   const { t } = useTranslation();
   const { id, kind, preview } = form.draft;
   const counts = { ...preview.counts, all: preview.rows.length };
-  const filters = [...IMPORT_ROW_STATUSES, 'all'].filter(name => counts[name] > 0);
+  const filters = [...IMPORT_ROW_STATUSES, 'all'].filter(
+    name => counts[name] > 0,
+  );
   // Each new preview opens at its first filter, which is its errors if it has any.
   const [selection, setSelection] = useState(null);
   const filter = selection?.id === id ? selection.filter : filters[0];
   const items = useMemo(
-    () => preview.rows.filter(row => filter === 'all' || row.status === filter).map(row => ({ id: row.rowNumber, row })),
+    () =>
+      preview.rows
+        .filter(row => filter === 'all' || row.status === filter)
+        .map(row => ({ id: row.rowNumber, row })),
     [preview, filter],
   );
+  const hasDefault = DEFAULT_OPTIONS[kind].name in form.draft.options;
+  const needsDefault = !hasDefault && isDefaultMissing(form.draft);
+  const panels = [
+    (hasDefault || needsDefault) && (
+      <DefaultOptionCard key="default" form={form} />
+    ),
+    filter === 'new' && (
+      <TotalsCard key="totals" kind={kind} rows={preview.rows} />
+    ),
+    filter === 'existing' && (
+      <Notice
+        key="existing"
+        message={t(`imports.kinds.${kind}.existingHint`)}
+      />
+    ),
+  ].filter(Boolean);
   return (
     <>
       <ListToolbar>
@@ -122,15 +192,9 @@ export function RowsStep({ form }) {
         key={filter}
         sections={[{ items }]}
         renderItem={({ row }) => <ResultRow kind={kind} row={row} />}
-        header={
-          <>
-            <DefaultOptionCard form={form} />
-            {filter === 'new' && <TotalsCard kind={kind} rows={preview.rows} />}
-            {filter === 'existing' && <Notice message={t(`imports.kinds.${kind}.existingHint`)} />}
-          </>
-        }
+        header={panels.length > 0 && panels}
       />
-      <RowsFooter form={form} />
+      <RowsFooter form={form} needsDefault={needsDefault} />
     </>
   );
 }

@@ -22,7 +22,11 @@ export function SourceCard({ form }) {
       options: sheetNames.map((label, value) => ({ label, value })),
     });
     if (option) {
-      await form.changeOptions({ sheetIndex: option.value, headerRowNumber: undefined, fields: undefined });
+      await form.changeOptions({
+        sheetIndex: option.value,
+        headerRowNumber: undefined,
+        fields: undefined,
+      });
     }
   }
 
@@ -35,7 +39,11 @@ export function SourceCard({ form }) {
         ...rows
           .filter(row => row.text)
           .slice(0, MAX_HEADER_CHOICES)
-          .map(({ rowNumber, text }) => ({ value: rowNumber, label: t('imports.row', { rowNumber }), caption: text })),
+          .map(({ rowNumber, text }) => ({
+            value: rowNumber,
+            label: t('imports.row', { rowNumber }),
+            caption: text,
+          })),
       ],
     });
     if (option) {
@@ -56,10 +64,17 @@ export function SourceCard({ form }) {
       </Row>
       <Row canWrap>
         {sheetNames.length > 1 && (
-          <FilterChip label={t('imports.sheet', { name: sheetNames[sheetIndex] })} onPress={chooseSheet} />
+          <FilterChip
+            label={t('imports.sheet', { name: sheetNames[sheetIndex] })}
+            onPress={chooseSheet}
+          />
         )}
         <FilterChip
-          label={headerRowNumber > 0 ? t('imports.headerRow', { rowNumber: headerRowNumber }) : t('imports.noHeader')}
+          label={
+            headerRowNumber > 0
+              ? t('imports.headerRow', { rowNumber: headerRowNumber })
+              : t('imports.noHeader')
+          }
           onPress={chooseHeaderRow}
         />
       </Row>

@@ -5,7 +5,11 @@ import { useAsyncAction } from '../../components/useAsyncAction';
 import { useServices } from '../../services/ServicesContext';
 
 function serializeLayout({ sheetNames, headerRowNumber, columns }) {
-  return JSON.stringify([sheetNames, headerRowNumber, columns.map(({ index, header }) => [index, header])]);
+  return JSON.stringify([
+    sheetNames,
+    headerRowNumber,
+    columns.map(({ index, header }) => [index, header]),
+  ]);
 }
 
 /**
@@ -17,10 +21,16 @@ export function useImportDraft() {
   const [step, setStep] = useState('file');
   const [draft, setDraft] = useState(null);
   const [result, setResult] = useState(null);
-  const { run, isRunning, error } = useAsyncAction((action, argument) => action(argument));
+  const { run, isRunning, error } = useAsyncAction((action, argument) =>
+    action(argument),
+  );
 
   async function loadDraft(request) {
-    setDraft({ ...request, id: createUuid(), preview: await previewImport(request) });
+    setDraft({
+      ...request,
+      id: createUuid(),
+      preview: await previewImport(request),
+    });
   }
 
   /** A corrected file with the same layout keeps the user's choices. */
@@ -49,7 +59,8 @@ export function useImportDraft() {
     isBusy: isRunning,
     openStep: name => run(setStep, name),
     chooseFile: kind => run(chooseFile, kind),
-    changeOptions: changes => run(loadDraft, { ...draft, options: { ...draft.options, ...changes } }),
+    changeOptions: changes =>
+      run(loadDraft, { ...draft, options: { ...draft.options, ...changes } }),
     submitDraft: () => run(async () => setResult(await createImport(draft))),
     resetDraft() {
       setStep('file');

@@ -9,7 +9,7 @@ import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Truck from 'lucide-react-native/icons/truck';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useConsignedLotsQuery } from '../../api/consignments';
 import { useProductsQuery } from '../../api/products';
 import { IconButton, TextButton } from '../../components/Button';
@@ -27,6 +27,7 @@ import {
 } from '../../components/lists/SearchField';
 import { showActionMenu } from '../../components/overlays/OptionSheet';
 import { QueryView } from '../../components/QueryView';
+import { Row } from '../../components/Stack';
 import { sizes } from '../../theme';
 import { ProductSearchBar, useProductFilter } from './ProductFilter';
 import { StockFigures } from './StockFigures';
@@ -69,11 +70,13 @@ function EmptyCatalogue() {
         }}
         isCompact={isShortWindow}
       />
-      <TextButton
-        label={t('stock.addOwnProduct')}
-        onPress={() => navigation.navigate('ProductForm')}
-      />
-      <ImportButton kind="products" />
+      <Row gap={null} canWrap style={styles.links}>
+        <TextButton
+          label={t('stock.addOwnProduct')}
+          onPress={() => navigation.navigate('ProductForm')}
+        />
+        <ImportButton kind="products" />
+      </Row>
     </ScreenContent>
   );
 }
@@ -162,3 +165,7 @@ export function StockScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  links: { justifyContent: 'center' },
+});

@@ -10,7 +10,10 @@ import {
 /** Android returns content URIs, which may point to a cloud drive. */
 async function copyToCache(files) {
   const copies = await keepLocalCopy({
-    files: files.map(({ uri }, index) => ({ uri, fileName: `document-${index}` })),
+    files: files.map(({ uri }, index) => ({
+      uri,
+      fileName: `document-${index}`,
+    })),
     destination: 'cachesDirectory',
   });
   return copies.map(({ status, localUri, copyError }) => {
@@ -26,7 +29,9 @@ function throwUnlessCancelled(cause, code) {
     throw cause;
   }
   if (cause.code !== errorCodes.OPERATION_CANCELED) {
-    throw Object.assign(new Error('document picker failed', { cause }), { code });
+    throw Object.assign(new Error('document picker failed', { cause }), {
+      code,
+    });
   }
 }
 
@@ -34,7 +39,10 @@ export const documents = {
   /** Resolves to the URIs of temporary copies, and to `[]` when the user cancels. */
   async pickImages(maxCount) {
     try {
-      const files = await pick({ type: types.images, allowMultiSelection: maxCount > 1 });
+      const files = await pick({
+        type: types.images,
+        allowMultiSelection: maxCount > 1,
+      });
       return await copyToCache(files.slice(0, maxCount));
     } catch (cause) {
       throwUnlessCancelled(cause, 'image_unreadable');
@@ -49,7 +57,10 @@ export const documents = {
       const [picked] = await pick({ type: types.allFiles });
       assertImportSize(picked.size);
       const [uri] = await copyToCache([picked]);
-      return { name: picked.name, file: { uri, name: 'spreadsheet', type: 'application/octet-stream' } };
+      return {
+        name: picked.name,
+        file: { uri, name: 'spreadsheet', type: 'application/octet-stream' },
+      };
     } catch (cause) {
       throwUnlessCancelled(cause, 'import_file_unreadable');
       return null;

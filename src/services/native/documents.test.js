@@ -31,8 +31,12 @@ test('rejects a file that cannot be copied', async () => {
 });
 
 test('returns a spreadsheet as its name and a local copy', async () => {
-  pick.mockResolvedValueOnce([{ uri: 'content://drive/2', name: '库存.xlsx', size: null }]);
-  keepLocalCopy.mockResolvedValue([{ status: 'success', localUri: 'file:///cache/document-0' }]);
+  pick.mockResolvedValueOnce([
+    { uri: 'content://drive/2', name: '库存.xlsx', size: null },
+  ]);
+  keepLocalCopy.mockResolvedValue([
+    { status: 'success', localUri: 'file:///cache/document-0' },
+  ]);
 
   expect(await documents.pickSpreadsheet()).toMatchObject({
     name: '库存.xlsx',
@@ -43,5 +47,7 @@ test('returns a spreadsheet as its name and a local copy', async () => {
 test('rejects a spreadsheet above 5 MB', async () => {
   pick.mockResolvedValueOnce([{ uri: 'content://drive/3', size: 6_000_000 }]);
 
-  await expect(documents.pickSpreadsheet()).rejects.toMatchObject({ code: 'import_file_too_large' });
+  await expect(documents.pickSpreadsheet()).rejects.toMatchObject({
+    code: 'import_file_too_large',
+  });
 });

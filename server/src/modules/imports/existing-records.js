@@ -18,7 +18,10 @@ export function markExistingRows(rows, storedRecords, seed) {
   storedRecords.forEach(stored => nameIndex.addValue(stored, stored));
   const storedById = new Map(storedRecords.map(stored => [stored.id, stored]));
   const matches = rows.map(
-    ({ record }) => record && (nameIndex.findValue(record) ?? storedById.get(deriveRecordId(seed, record))),
+    ({ record }) =>
+      record &&
+      (nameIndex.findValue(record) ??
+        storedById.get(deriveRecordId(seed, record))),
   );
   // Two shops can share a phone, so it identifies only a record that no row has matched by name.
   const matchedRecords = new Set(matches);
@@ -30,7 +33,11 @@ export function markExistingRows(rows, storedRecords, seed) {
   return rows.map((row, index) => {
     const match = matches[index] ?? storedByPhone.get(row.record?.phone);
     return match
-      ? { ...row, status: 'existing', existing: { name: match.name, archived: match.archived } }
+      ? {
+          ...row,
+          status: 'existing',
+          existing: { name: match.name, archived: match.archived },
+        }
       : row;
   });
 }

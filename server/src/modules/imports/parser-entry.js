@@ -9,6 +9,10 @@ process.on('message', async request => {
   } catch (error) {
     // Serialising an error drops its own properties.
     const { code, message, details } = error;
-    process.send(error instanceof RuleError ? { refusal: { code, message, details } } : { error });
+    process.send(
+      error instanceof RuleError
+        ? { refusal: { code, message, details } }
+        : { error },
+    );
   }
 });

@@ -28,7 +28,10 @@ function requestParse(request) {
     child.once('exit', (exitCode, signal) =>
       reject(
         signal
-          ? new InputError('import_file_too_complex', `parser exceeded its memory limit or timeout (${signal})`)
+          ? new InputError(
+              'import_file_too_complex',
+              `parser exceeded its memory limit or timeout (${signal})`,
+            )
           : new Error(`parser exited with code ${exitCode}`),
       ),
     );
@@ -39,9 +42,13 @@ function requestParse(request) {
 /** Resolves to the result of `parseImport(request)`. */
 export async function parseInChildProcess(request) {
   await semaphore.acquire();
-  const { result, refusal, error } = await requestParse(request).finally(() => semaphore.release());
+  const { result, refusal, error } = await requestParse(request).finally(() =>
+    semaphore.release(),
+  );
   if (!result) {
-    throw error ?? new InputError(refusal.code, refusal.message, refusal.details);
+    throw (
+      error ?? new InputError(refusal.code, refusal.message, refusal.details)
+    );
   }
   return result;
 }

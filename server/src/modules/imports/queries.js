@@ -1,7 +1,9 @@
 import sql from 'sql-template-tag';
 
 export function listProductNames({ db, businessId }) {
-  return db.queryRows(sql`SELECT id, name, archived FROM products WHERE business_id = ${businessId}`);
+  return db.queryRows(
+    sql`SELECT id, name, archived FROM products WHERE business_id = ${businessId}`,
+  );
 }
 
 export function listCounterpartyNames({ db, businessId }) {
@@ -10,7 +12,10 @@ export function listCounterpartyNames({ db, businessId }) {
     WHERE business_id = ${businessId} AND NOT is_walk_in`);
 }
 
-export function insertImport({ db, businessId, userId, now }, { id, kind, counts }) {
+export function insertImport(
+  { db, businessId, userId, now },
+  { id, kind, counts },
+) {
   db.enqueueWrite(sql`
     INSERT INTO imports (business_id, id, kind, created_count, existing_count, created_by, created_at)
     VALUES (${businessId}, ${id}, ${kind}, ${counts.new}, ${counts.existing}, ${userId}, ${now})`);

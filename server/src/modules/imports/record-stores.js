@@ -1,5 +1,5 @@
-import { parseQty } from '@dawnstall/domain/quantity';
 import { LEDGER_SIDES } from '@dawnstall/domain/payments';
+import { parseQty } from '@dawnstall/domain/quantity';
 import { createRecordMetadata } from '../../business-time.js';
 import { insertCounterparties } from '../counterparties/service.js';
 import { insertProducts } from '../products/service.js';
@@ -14,7 +14,13 @@ async function createProducts(transaction, products, importId) {
     { id: importId, ...createRecordMetadata(transaction) },
     products
       .filter(product => parseQty(product.qty) > 0)
-      .map(({ id, lineIndex, qty, costCents, origin }) => ({ productId: id, lineIndex, qty, costCents, origin })),
+      .map(({ id, lineIndex, qty, costCents, origin }) => ({
+        productId: id,
+        lineIndex,
+        qty,
+        costCents,
+        origin,
+      })),
   );
 }
 
@@ -34,5 +40,8 @@ async function createCounterparties(transaction, counterparties) {
 
 export const RECORD_STORES = {
   products: { listRecords: listProductNames, createRecords: createProducts },
-  counterparties: { listRecords: listCounterpartyNames, createRecords: createCounterparties },
+  counterparties: {
+    listRecords: listCounterpartyNames,
+    createRecords: createCounterparties,
+  },
 };

@@ -1,7 +1,17 @@
-import { COUNTERPARTY_ROLES, IMPORT_FIELDS, IMPORT_KINDS, IMPORT_ROW_STATUSES } from '@dawnstall/domain/imports';
+import {
+  COUNTERPARTY_ROLES,
+  IMPORT_FIELDS,
+  IMPORT_KINDS,
+  IMPORT_ROW_STATUSES,
+} from '@dawnstall/domain/imports';
 import { z } from '@hono/zod-openapi';
 import { union } from 'es-toolkit';
-import { centsSchema, idSchema, qtySchema, unitSchema } from '../../http/schemas.js';
+import {
+  centsSchema,
+  idSchema,
+  qtySchema,
+  unitSchema,
+} from '../../http/schemas.js';
 import { languageSchema } from '../../xlsx/response.js';
 
 const kindSchema = z.enum(IMPORT_KINDS);
@@ -27,7 +37,10 @@ function parseJson(text, refinement) {
   }
 }
 
-export const templateQuerySchema = z.object({ kind: kindSchema, language: languageSchema });
+export const templateQuerySchema = z.object({
+  kind: kindSchema,
+  language: languageSchema,
+});
 
 export const previewInputSchema = z
   .object({
@@ -46,7 +59,9 @@ export const previewInputSchema = z
   })
   .openapi('ImportPreviewInput');
 
-export const importInputSchema = previewInputSchema.extend({ id: idSchema }).openapi('ImportInput');
+export const importInputSchema = previewInputSchema
+  .extend({ id: idSchema })
+  .openapi('ImportInput');
 
 const productRecordSchema = z.object({
   name: z.string(),
@@ -70,7 +85,10 @@ const counterpartyRecordSchema = z.object({
 });
 
 const cellErrorSchema = z.object({
-  columnIndex: z.int().nullable().describe('Null when no column holds the field'),
+  columnIndex: z
+    .int()
+    .nullable()
+    .describe('Null when no column holds the field'),
   field: fieldSchema.nullable(),
   text: z.string(),
   code: z.string(),
@@ -83,7 +101,17 @@ const rowSchema = z.object({
   text: z.string().describe("The name, or the start of the row's values"),
   record: z.union([productRecordSchema, counterpartyRecordSchema]).optional(),
   existing: z.object({ name: z.string(), archived: z.boolean() }).optional(),
-  reason: z.enum(['title', 'header', 'total', 'note', 'empty', 'duplicate', 'unmapped']).optional(),
+  reason: z
+    .enum([
+      'title',
+      'header',
+      'total',
+      'note',
+      'empty',
+      'duplicate',
+      'unmapped',
+    ])
+    .optional(),
   errors: z.array(cellErrorSchema).optional(),
 });
 
@@ -97,7 +125,9 @@ export const previewSchema = z
         index: z.int(),
         header: z.string(),
         field: fieldSchema.nullable(),
-        isAmbiguous: z.boolean().describe('True until options.fields decides it'),
+        isAmbiguous: z
+          .boolean()
+          .describe('True until options.fields decides it'),
         samples: z.array(z.string()),
       }),
     ),

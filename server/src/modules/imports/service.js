@@ -1,6 +1,10 @@
 import { hash } from 'node:crypto';
 import { RuleError } from '@dawnstall/domain/errors';
-import { findColumnError, IMPORT_ROW_STATUSES, MAX_IMPORT_BYTES } from '@dawnstall/domain/imports';
+import {
+  findColumnError,
+  IMPORT_ROW_STATUSES,
+  MAX_IMPORT_BYTES,
+} from '@dawnstall/domain/imports';
 import { chunk } from 'es-toolkit';
 import { createIdempotently } from '../../db/transactions.js';
 import { ApiError } from '../../errors.js';
@@ -14,7 +18,11 @@ const BATCH_SIZE = 500;
 
 async function parseUpload({ businessId }, { file, kind, options }) {
   if (file.size > MAX_IMPORT_BYTES) {
-    throw new ApiError(413, 'file_too_large', `file size (${file.size}) exceeds ${MAX_IMPORT_BYTES} bytes`);
+    throw new ApiError(
+      413,
+      'file_too_large',
+      `file size (${file.size}) exceeds ${MAX_IMPORT_BYTES} bytes`,
+    );
   }
   const bytes = Buffer.from(await file.arrayBuffer());
   return {
@@ -28,7 +36,10 @@ async function createPreview(context, { kind, seed, table }) {
   const storedRecords = await RECORD_STORES[kind].listRecords(context);
   const rows = markExistingRows(table.rows, storedRecords, seed);
   const counts = Object.fromEntries(
-    IMPORT_ROW_STATUSES.map(status => [status, rows.filter(row => row.status === status).length]),
+    IMPORT_ROW_STATUSES.map(status => [
+      status,
+      rows.filter(row => row.status === status).length,
+    ]),
   );
   return { ...table, rows, counts };
 }
@@ -44,10 +55,14 @@ function assertImportable({ columns, rows }) {
   }
   const { rowNumber, errors } = rows.find(row => row.status === 'error') ?? {};
   if (errors) {
-    throw new RuleError('import_has_errors', `row ${rowNumber} has error (${errors[0].code})`, {
-      rowNumber,
-      errors,
-    });
+    throw new RuleError(
+      'import_has_errors',
+      `row ${rowNumber} has error (${errors[0].code})`,
+      {
+        rowNumber,
+        errors,
+      },
+    );
   }
 }
 
@@ -61,7 +76,10 @@ export async function createImport(context, input) {
     content: { id, options, seed: upload.seed },
     async create(transaction) {
       const { rows, counts } = await createPreview(transaction, upload);
-      for (const batch of chunk(rows.filter(row => row.status === 'new'), BATCH_SIZE)) {
+      for (const batch of chunk(
+        rows.filter(row => row.status === 'new'),
+        BATCH_SIZE,
+      )) {
         const records = batch.map(({ record, rowNumber }) => ({
           ...record,
           id: deriveRecordId(upload.seed, record),

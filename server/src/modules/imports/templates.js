@@ -4,7 +4,15 @@ const COLUMN_WIDTH = 20;
 /** The text format keeps a phone's digits. */
 const COLUMN_TYPES = {
   products: ['text', 'text', 'text', 'cents', 'qty', 'cents', 'text', 'qty'],
-  counterparties: ['text', 'text', 'text', 'cents', 'cents', 'cents', 'integer'],
+  counterparties: [
+    'text',
+    'text',
+    'text',
+    'cents',
+    'cents',
+    'cents',
+    'integer',
+  ],
 };
 
 const TEMPLATES = {
@@ -13,7 +21,16 @@ const TEMPLATES = {
     exampleSheetName: 'Example',
     products: {
       name: 'Products',
-      headers: ['Product name', 'Category', 'Unit', 'Price', 'Opening stock', 'Unit cost', 'Origin', 'Tare'],
+      headers: [
+        'Product name',
+        'Category',
+        'Unit',
+        'Price',
+        'Opening stock',
+        'Unit cost',
+        'Origin',
+        'Tare',
+      ],
       examples: [
         ['Tomato', 'Vegetables', 'jin', 235, '1200', 180, 'Shouguang', '3'],
         ['Lettuce', 'Leafy greens', 'kg', 480],
@@ -22,9 +39,25 @@ const TEMPLATES = {
     },
     counterparties: {
       name: 'Customers and suppliers',
-      headers: ['Name', 'Mobile number', 'Kind', 'Opening receivable', 'Opening payable', 'Credit limit', 'Days to pay'],
+      headers: [
+        'Name',
+        'Mobile number',
+        'Kind',
+        'Opening receivable',
+        'Opening payable',
+        'Credit limit',
+        'Days to pay',
+      ],
       examples: [
-        ['Riverside Restaurant', '13800138000', 'Customer', 120000, null, 500000, 15],
+        [
+          'Riverside Restaurant',
+          '13800138000',
+          'Customer',
+          120000,
+          null,
+          500000,
+          15,
+        ],
         ['Green Valley Farm', '13900139000', 'Supplier', null, 860000],
       ],
     },
@@ -34,7 +67,16 @@ const TEMPLATES = {
     exampleSheetName: '填写示例',
     products: {
       name: '商品',
-      headers: ['商品名称', '分类', '单位', '售价', '期初库存', '进价', '产地', '皮重'],
+      headers: [
+        '商品名称',
+        '分类',
+        '单位',
+        '售价',
+        '期初库存',
+        '进价',
+        '产地',
+        '皮重',
+      ],
       examples: [
         ['西红柿', '蔬菜', '斤', 235, '1200', 180, '寿光', '3'],
         ['生菜', '叶菜', '公斤', 480],
@@ -43,7 +85,15 @@ const TEMPLATES = {
     },
     counterparties: {
       name: '客户供应商',
-      headers: ['名称', '手机号', '类型', '期初应收', '期初应付', '赊欠额度', '账期（天）'],
+      headers: [
+        '名称',
+        '手机号',
+        '类型',
+        '期初应收',
+        '期初应付',
+        '赊欠额度',
+        '账期（天）',
+      ],
       examples: [
         ['江边饭店', '13800138000', '客户', 120000, null, 500000, 15],
         ['青谷农场', '13900139000', '供应商', null, 860000],
@@ -65,7 +115,13 @@ export function createTemplate({ kind, language }) {
     fileNameParts: [title, template.name],
     sheets: [
       { name: template.name, columns, rows: [] },
-      { name: exampleSheetName, columns, rows: template.examples.map(values => zipObject(template.headers, values)) },
+      {
+        name: exampleSheetName,
+        columns,
+        rows: template.examples.map(values =>
+          zipObject(template.headers, values),
+        ),
+      },
     ],
   };
 }

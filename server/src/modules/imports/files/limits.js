@@ -7,7 +7,10 @@ export const MAX_SHEET_ROWS = 2 * MAX_IMPORT_ROWS + 100;
 export const MAX_SHEET_COLUMNS = 100;
 
 export function createRowLimitError() {
-  return new InputError('import_too_many_rows', `sheet has more than ${MAX_IMPORT_ROWS} rows`);
+  return new InputError(
+    'import_too_many_rows',
+    `sheet has more than ${MAX_IMPORT_ROWS} rows`,
+  );
 }
 
 /** Returns the refusal of a sheet whose values extend to these counts, or null. */

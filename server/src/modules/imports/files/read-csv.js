@@ -6,7 +6,14 @@ import Papa from 'papaparse';
 import { cleanCell, isFilled } from './clean-cell.js';
 import { findSizeError, MAX_SHEET_COLUMNS } from './limits.js';
 
-const ENCODINGS = ['utf-8', 'utf-8-sig', 'gb18030', 'utf-16', 'utf-16-le', 'utf-16-be'];
+const ENCODINGS = [
+  'utf-8',
+  'utf-8-sig',
+  'gb18030',
+  'utf-16',
+  'utf-16-le',
+  'utf-16-be',
+];
 const DELIMITERS = [',', '\t', ';', '|', '，'];
 const SAMPLE_ROW_COUNT = 50;
 // Excel reads this line as a setting, and does not number it.
@@ -22,7 +29,10 @@ function decodeText(bytes) {
   // jschardet's UTF-8-SIG is iconv-lite's UTF-8.
   const text = encoding && iconv.decode(bytes, encoding.replace('-SIG', ''));
   if (text === null || MARKUP_OR_JSON.test(text)) {
-    throw new InputError('import_file_unsupported', 'file is neither xlsx nor delimited text');
+    throw new InputError(
+      'import_file_unsupported',
+      'file is neither xlsx nor delimited text',
+    );
   }
   return text;
 }
@@ -30,12 +40,19 @@ function decodeText(bytes) {
 /** Title rows and decimal commas mislead a count of fields, so recognised headers decide first. */
 function chooseDelimiter(text, scoreHeader) {
   const parseSample = options =>
-    Papa.parse(text, { preview: SAMPLE_ROW_COUNT, skipEmptyLines: 'greedy', fastMode: false, ...options });
+    Papa.parse(text, {
+      preview: SAMPLE_ROW_COUNT,
+      skipEmptyLines: 'greedy',
+      fastMode: false,
+      ...options,
+    });
   const { meta } = parseSample({ delimitersToGuess: DELIMITERS });
   return maxBy([meta.delimiter, ...DELIMITERS], delimiter =>
     Math.max(
       0,
-      ...parseSample({ delimiter }).data.map(cells => scoreHeader(cells.slice(0, MAX_SHEET_COLUMNS))),
+      ...parseSample({ delimiter }).data.map(cells =>
+        scoreHeader(cells.slice(0, MAX_SHEET_COLUMNS)),
+      ),
     ),
   );
 }
@@ -55,9 +72,13 @@ export function readCsv(bytes, scoreHeader) {
     step({ data, errors }) {
       rowCount += 1;
       if (errors.length > 0) {
-        throw new InputError('import_quote_unclosed', `row ${rowCount}: ${errors[0].message}`, {
-          rowNumber: rowCount,
-        });
+        throw new InputError(
+          'import_quote_unclosed',
+          `row ${rowCount}: ${errors[0].message}`,
+          {
+            rowNumber: rowCount,
+          },
+        );
       }
       const columnCount = data.findLastIndex(cell => isFilled(cell.trim())) + 1;
       if (columnCount === 0) {

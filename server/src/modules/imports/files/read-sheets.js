@@ -22,7 +22,10 @@ export async function readSheets(bytes, scoreHeader) {
   if (signature === COMPOUND_FILE_SIGNATURE) {
     throw bytes.includes('EncryptedPackage', 'utf16le')
       ? new InputError('import_file_encrypted', 'workbook is encrypted')
-      : new InputError('import_file_legacy', 'file is in a binary Office format');
+      : new InputError(
+          'import_file_legacy',
+          'file is in a binary Office format',
+        );
   }
   if (signature === ZIP_SIGNATURE) {
     const { readWorkbook } = await import('./read-workbook.js');

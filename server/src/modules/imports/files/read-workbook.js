@@ -18,7 +18,10 @@ function fillMergedLabels(rows, merges) {
 }
 
 function createRows(data, { rowCount, failedCells, merges }) {
-  const rows = Array.from({ length: rowCount }, (_, index) => data[index]?.map(cleanCell) ?? []);
+  const rows = Array.from(
+    { length: rowCount },
+    (_, index) => data[index]?.map(cleanCell) ?? [],
+  );
   // read-excel-file returns these as empty, which would import a failed price as 0.
   for (const { rowIndex, columnIndex, text } of failedCells) {
     rows[rowIndex][columnIndex] = text;
@@ -31,7 +34,8 @@ async function readVisibleSheets(bytes) {
   const sheets = await inspectWorkbook(bytes);
   const readableSheets = sheets.filter(sheet => !findSizeError(sheet));
   const numbers = readableSheets.map(sheet => sheet.number);
-  const contents = numbers.length > 0 ? await readExcelFile(bytes, { sheets: numbers }) : [];
+  const contents =
+    numbers.length > 0 ? await readExcelFile(bytes, { sheets: numbers }) : [];
   return sheets.map(sheet => {
     const content = contents[readableSheets.indexOf(sheet)];
     return {
@@ -48,6 +52,9 @@ export async function readWorkbook(bytes) {
   } catch (error) {
     throw error instanceof InputError
       ? error
-      : new InputError('import_file_corrupt', `workbook is unreadable: ${error.message}`);
+      : new InputError(
+          'import_file_corrupt',
+          `workbook is unreadable: ${error.message}`,
+        );
   }
 }

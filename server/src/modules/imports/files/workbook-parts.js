@@ -31,14 +31,19 @@ async function unpackParts(bytes) {
   }
   const parts = new Map();
   for (const entry of entries) {
-    parts.set(entry.fileName, await readText(await archive.openReadStreamPromise(entry)));
+    parts.set(
+      entry.fileName,
+      await readText(await archive.openReadStreamPromise(entry)),
+    );
   }
   return parts;
 }
 
 /** Namespace prefixes are dropped, so `r:id` is `id`. */
 function parseAttributes(text) {
-  return Object.fromEntries(Array.from(text.matchAll(ATTRIBUTE), ([, name, value]) => [name, value]));
+  return Object.fromEntries(
+    Array.from(text.matchAll(ATTRIBUTE), ([, name, value]) => [name, value]),
+  );
 }
 
 function listElements(xml, tagName) {
@@ -63,11 +68,16 @@ function inspectSheet(xml) {
       sheet.rowCount = Math.max(sheet.rowCount, address.rowIndex + 1);
       sheet.columnCount = Math.max(sheet.columnCount, address.columnIndex + 1);
       if (type === 'e' || isUncalculated) {
-        sheet.failedCells.push({ ...address, text: content.match(/>(#[^<]+)</)?.[1] ?? '#N/A' });
+        sheet.failedCells.push({
+          ...address,
+          text: content.match(/>(#[^<]+)</)?.[1] ?? '#N/A',
+        });
       }
     }
   }
-  const merges = listElements(xml, 'mergeCell').map(({ ref }) => ref.split(':').map(parseAddress));
+  const merges = listElements(xml, 'mergeCell').map(({ ref }) =>
+    ref.split(':').map(parseAddress),
+  );
   return { ...sheet, merges };
 }
 
@@ -75,7 +85,10 @@ function inspectSheet(xml) {
 export async function inspectWorkbook(bytes) {
   const parts = await unpackParts(bytes);
   if (!parts.has(WORKBOOK_PATH)) {
-    throw new InputError('import_file_unsupported', `archive has no ${WORKBOOK_PATH}`);
+    throw new InputError(
+      'import_file_unsupported',
+      `archive has no ${WORKBOOK_PATH}`,
+    );
   }
   const pathsById = new Map(
     listElements(parts.get(RELATIONSHIPS_PATH), 'Relationship')
@@ -85,7 +98,11 @@ export async function inspectWorkbook(bytes) {
   return listElements(parts.get(WORKBOOK_PATH), 'sheet').flatMap(
     ({ id, name, state = 'visible' }, index) =>
       state === 'visible' && pathsById.has(id)
-        ? { name, number: index + 1, ...inspectSheet(parts.get(pathsById.get(id))) }
+        ? {
+            name,
+            number: index + 1,
+            ...inspectSheet(parts.get(pathsById.get(id))),
+          }
         : [],
   );
 }

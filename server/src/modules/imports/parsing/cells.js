@@ -8,18 +8,26 @@ import { convertToHalfWidth, parseFigure } from './figures.js';
 import { createTextKey, findNamedTerm } from './vocabulary.js';
 
 const SCIENTIFIC_NOTATION = /^\d(?:[.,](\d+))?e\+?(\d+)$/i;
-const TERM_DAYS = /^(?:net|月结)?(\d+(?:\.\d+)?(?:e\+?\d+)?)(?:d|days?|天|日)?$/;
+const TERM_DAYS =
+  /^(?:net|月结)?(\d+(?:\.\d+)?(?:e\+?\d+)?)(?:d|days?|天|日)?$/;
 
 export function parseName(cell) {
   const name = String(cell);
   // A file saved in an encoding without Chinese has a question mark for each character.
   if (/\ufffd|^\?+$/.test(name)) {
-    throw new InputError('import_text_garbled', `text (${name}) has undecodable characters`);
+    throw new InputError(
+      'import_text_garbled',
+      `text (${name}) has undecodable characters`,
+    );
   }
   if (name.length > MAX_NAME_LENGTH) {
-    throw new InputError('import_text_too_long', `length (${name.length}) exceeds ${MAX_NAME_LENGTH}`, {
-      maxLength: MAX_NAME_LENGTH,
-    });
+    throw new InputError(
+      'import_text_too_long',
+      `length (${name.length}) exceeds ${MAX_NAME_LENGTH}`,
+      {
+        maxLength: MAX_NAME_LENGTH,
+      },
+    );
   }
   return name;
 }
@@ -27,14 +35,20 @@ export function parseName(cell) {
 export function parseNonNegativeFigure(cell, column) {
   const figure = parseFigure(cell, column);
   if (figure.isNegative) {
-    throw new InputError('import_number_negative', `cell (${cell}) is negative`);
+    throw new InputError(
+      'import_number_negative',
+      `cell (${cell}) is negative`,
+    );
   }
   return figure;
 }
 
 function convertToCents({ magnitude, isNegative, unit }) {
   if (unit) {
-    throw new InputError('import_amount_has_unit', `amount (${magnitude}) has unit (${unit})`);
+    throw new InputError(
+      'import_amount_has_unit',
+      `amount (${magnitude}) has unit (${unit})`,
+    );
   }
   return parseTypedAmount(magnitude) * (isNegative ? -1 : 1);
 }
@@ -48,12 +62,16 @@ export function parseSignedCents(cell, column) {
 }
 
 function expandScientificNotation(text) {
-  const [match, fraction = '', exponent] = text.match(SCIENTIFIC_NOTATION) ?? [];
+  const [match, fraction = '', exponent] =
+    text.match(SCIENTIFIC_NOTATION) ?? [];
   if (!match) {
     return text;
   }
   if (fraction.length < Number(exponent)) {
-    throw new InputError('import_phone_truncated', `phone (${text}) has lost digits`);
+    throw new InputError(
+      'import_phone_truncated',
+      `phone (${text}) has lost digits`,
+    );
   }
   return String(Number(text.replace(',', '.')));
 }
@@ -65,17 +83,30 @@ export function parsePhone(cell) {
   // libphonenumber would drop a second number after these separators as an extension.
   const phone = /[,;]/.test(digits) ? null : normalizePhone(digits);
   if (!phone) {
-    throw new InputError('import_phone_invalid', `phone (${text}) is not one mobile number`);
+    throw new InputError(
+      'import_phone_invalid',
+      `phone (${text}) is not one mobile number`,
+    );
   }
   return phone;
 }
 
 export function parseTermDays(cell, { measure }) {
-  const days = Number(findNamedTerm(cell) ?? createTextKey(cell).match(TERM_DAYS)?.[1]);
-  if (!Number.isInteger(days) || days > MAX_PAYMENT_TERM_DAYS || measure.unitText) {
-    throw new InputError('import_term_invalid', `term (${cell}) is not 0 to ${MAX_PAYMENT_TERM_DAYS} days`, {
-      maxDays: MAX_PAYMENT_TERM_DAYS,
-    });
+  const days = Number(
+    findNamedTerm(cell) ?? createTextKey(cell).match(TERM_DAYS)?.[1],
+  );
+  if (
+    !Number.isInteger(days) ||
+    days > MAX_PAYMENT_TERM_DAYS ||
+    measure.unitText
+  ) {
+    throw new InputError(
+      'import_term_invalid',
+      `term (${cell}) is not 0 to ${MAX_PAYMENT_TERM_DAYS} days`,
+      {
+        maxDays: MAX_PAYMENT_TERM_DAYS,
+      },
+    );
   }
   return days;
 }

@@ -1,7 +1,13 @@
 import { InputError } from '@dawnstall/domain/errors';
-import { COUNTERPARTY_ROLES } from '@dawnstall/domain/imports';
 import { assertAmountInRange } from '@dawnstall/domain/money';
-import { parseCents, parseName, parsePhone, parseSignedCents, parseTermDays, runForField } from './cells.js';
+import {
+  parseCents,
+  parseName,
+  parsePhone,
+  parseSignedCents,
+  parseTermDays,
+  runForField,
+} from './cells.js';
 import { findRole } from './vocabulary.js';
 
 const FIELDS = {
@@ -23,7 +29,9 @@ const FIELDS = {
   role: {
     // Any other kind, such as "restaurant", is harmless unless the row needs a side.
     parse: findRole,
-    headers: [/^((counterparty|contact)?(kind|type|role)|category|(往来|单位|客商|客户)?(类型|类别|分类)|身份|角色)$/],
+    headers: [
+      /^((counterparty|contact)?(kind|type|role)|category|(往来|单位|客商|客户)?(类型|类别|分类)|身份|角色)$/,
+    ],
   },
   balance: {
     parse: parseSignedCents,
@@ -50,14 +58,19 @@ const FIELDS = {
   },
   termDays: {
     parse: parseTermDays,
-    headers: [/^((payment|credit)?(terms?(days)?|days)|daystopay|(账期|帐期|(付款|还款|结算|信用)(期限|周期))(天数)?)$/],
+    headers: [
+      /^((payment|credit)?(terms?(days)?|days)|daystopay|(账期|帐期|(付款|还款|结算|信用)(期限|周期))(天数)?)$/,
+    ],
   },
 };
 
 /** Returns the balance with a debt to the business as positive. */
 function calculateNetCents(balanceCents, role) {
-  if (!COUNTERPARTY_ROLES.includes(role)) {
-    throw new InputError('import_role_missing', `balance (${balanceCents}) has no customer or supplier role`);
+  if (!role) {
+    throw new InputError(
+      'import_role_missing',
+      `balance (${balanceCents}) has no customer or supplier role`,
+    );
   }
   return role === 'customer' ? balanceCents : -balanceCents;
 }
@@ -82,11 +95,16 @@ function calculateSides({ balance = 0, receivable = 0, payable = 0 }, role) {
 
 function createRecord(values, { defaultRole }, columnsByField) {
   // A name column headed "Supplier name" or 客户名称 states the role of its rows.
-  const role = values.role ?? defaultRole ?? findRole(columnsByField.name.key.replace(/(name|名称|姓名|名字|名)$/, ''));
+  const role =
+    values.role ??
+    defaultRole ??
+    findRole(columnsByField.name.key.replace(/(name|名称|姓名|名字|名)$/, ''));
   return {
     name: values.name,
     phone: values.phone ?? null,
-    ...runForField(values.balance ? 'balance' : 'receivable', () => calculateSides(values, role)),
+    ...runForField(values.balance ? 'balance' : 'receivable', () =>
+      calculateSides(values, role),
+    ),
     creditLimitCents: values.creditLimit ?? null,
     paymentTermDays: values.termDays ?? null,
   };
@@ -96,5 +114,6 @@ function createRecord(values, { defaultRole }, columnsByField) {
 export const counterpartyFormat = {
   fields: FIELDS,
   createRecord,
-  hasOpeningFigure: counterparty => counterparty.receivableCents + counterparty.payableCents > 0,
+  hasOpeningFigure: counterparty =>
+    counterparty.receivableCents + counterparty.payableCents > 0,
 };

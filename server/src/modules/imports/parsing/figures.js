@@ -10,8 +10,9 @@ const MAX_MAGNITUDE = 1e15;
 const CURRENCY = /cn¥|¥|rmb|cny|yuan|人民币|块钱|元|块/g;
 const SCALES = { 万: 10_000, 千: 1000 };
 const SCALE = /^(万|千(?!克))/;
+const FOREIGN_CURRENCY = /[$€£]|usd|eur|hkd/i;
 const UNSUPPORTED_MEASURE =
-  /[$€£%]|usd|eur|hkd|^(t|tons?|tonnes?|\d*g|grams?|lbs?|pounds?|oz|cents?|fen|k|'?000s?|thousands?|weeks?|months?|吨|\d*克|两|磅|分|角|百|百万|亿|美|港币?|欧|周|个?月)(\/|$)/;
+  /%|^(t|tons?|tonnes?|\d*g|grams?|lbs?|pounds?|oz|cents?|fen|k|'?000s?|thousands?|weeks?|months?|吨|\d*克|两|磅|分|角|百|百万|亿|美|港币?|欧|周|个?月)(\/|$)/;
 const FIGURE = /^([+-]?)([\d.,]*\d\.?(?:e[+-]?\d+)?)(\D.*)?$/;
 const POINT_NOTATION = /^(\d*|[1-9]\d{0,2}(,\d{3})+)(\.\d*)?(e[+-]?\d+)?$/;
 const COMMA_NOTATION = /^(\d+|[1-9]\d{0,2}(\.\d{3})+)(,\d+)?$/;
@@ -19,7 +20,9 @@ const SINGLE_GROUP = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 /** NFKC on the whole text would also turn `1²` into `12`. */
 export function convertToHalfWidth(text) {
-  return text.replace(/[\uff01-\uffe6㎏]/g, character => character.normalize('NFKC'));
+  return text.replace(/[\uff01-\uffe6㎏]/g, character =>
+    character.normalize('NFKC'),
+  );
 }
 
 /** Splits text such as `-¥1,200.50/斤` into its sign, digits and suffix. */
@@ -33,7 +36,7 @@ function splitFigure(text) {
     .replace(/ +/g, ' ')
     // A space that stays between digits, as from `3块5`, makes the figure invalid.
     .replace(/(?<!\d) | (?!\d)/g, '')
-    .replace(/^\((.+)\)$/, '-$1');
+    .replace(/^\((.+)\)$|^([\d.,]+)-$/, '-$1$2');
   const [, sign, digits, suffix = ''] = compactText.match(FIGURE) ?? [];
   return { sign, digits, suffix };
 }
@@ -46,7 +49,10 @@ export function hasDecimalComma(cell) {
 
 /** Parses text such as `万元`, `元/斤` or `per kg`. `unitText` is what remains to name a unit. */
 function parseMeasure(text) {
-  const compactText = convertToHalfWidth(text).toLowerCase().replace(CURRENCY, '').replace(/[\s()]/g, '');
+  const compactText = convertToHalfWidth(text)
+    .toLowerCase()
+    .replace(CURRENCY, '')
+    .replace(/[\s()]/g, '');
   const unscaledText = compactText.replace(SCALE, '');
   const unitText = unscaledText.replace(/^(\/|per|每|一)/, '');
   return {
@@ -60,20 +66,32 @@ function parseMeasure(text) {
 /** Returns the measure that a header's annotation states. A remark such as `optional` states none. */
 export function parseHeaderMeasure(annotation) {
   const measure = parseMeasure(annotation);
-  const isMeasure = measure.unit || measure.isRate || UNSUPPORTED_MEASURE.test(measure.unitText);
-  return isMeasure ? measure : { scale: measure.scale, isCurrency: measure.unitText === '' };
+  const isMeasure =
+    measure.unit ||
+    measure.isRate ||
+    FOREIGN_CURRENCY.test(annotation) ||
+    UNSUPPORTED_MEASURE.test(measure.unitText);
+  return isMeasure
+    ? measure
+    : { scale: measure.scale, isCurrency: measure.unitText === '' };
 }
 
 export function parseUnit(cell) {
   const { unit } = parseMeasure(String(cell));
   if (!unit) {
-    throw new InputError('import_unit_unknown', `unit (${cell}) is not supported`);
+    throw new InputError(
+      'import_unit_unknown',
+      `unit (${cell}) is not supported`,
+    );
   }
   return unit;
 }
 
 function createInvalidNumberError(text) {
-  return new InputError('import_number_invalid', `text (${text}) is not a number`);
+  return new InputError(
+    'import_number_invalid',
+    `text (${text}) is not a number`,
+  );
 }
 
 function parseDigits(digits, usesDecimalComma) {
@@ -81,7 +99,10 @@ function parseDigits(digits, usesDecimalComma) {
     throw new InputError(
       'import_number_ambiguous',
       `digits (${digits}) may have a decimal or a thousands separator`,
-      { whole: digits.replace(/[.,]/, ''), fraction: String(Number(digits.replace(',', '.'))) },
+      {
+        whole: digits.replace(/[.,]/, ''),
+        fraction: String(Number(digits.replace(',', '.'))),
+      },
     );
   }
   if (POINT_NOTATION.test(digits)) {
@@ -95,6 +116,12 @@ function parseDigits(digits, usesDecimalComma) {
 }
 
 function parseFigureText(text, usesDecimalComma) {
+  if (FOREIGN_CURRENCY.test(text)) {
+    throw new InputError(
+      'import_currency_foreign',
+      `text (${text}) is not in yuan`,
+    );
+  }
   const { sign, digits, suffix } = splitFigure(text);
   const measure = parseMeasure(suffix);
   if (!digits || (!measure.unit && /[^\p{L}]/u.test(measure.unitText))) {
@@ -109,10 +136,16 @@ function parseFigureText(text, usesDecimalComma) {
  * cell states takes precedence over its column's `measure`.
  */
 export function parseFigure(cell, { measure, usesDecimalComma }) {
-  const figure = typeof cell === 'number' ? { value: cell } : parseFigureText(cell, usesDecimalComma);
+  const figure =
+    typeof cell === 'number'
+      ? { value: cell }
+      : parseFigureText(cell, usesDecimalComma);
   const unitText = figure.unitText || measure.unitText;
-  const scaledValue = Math.abs(figure.value) * (figure.scale ?? measure.scale ?? 1);
-  const magnitude = Math.min(scaledValue, MAX_MAGNITUDE).toFixed(FIGURE_DECIMAL_PLACES);
+  const scaledValue =
+    Math.abs(figure.value) * (figure.scale ?? measure.scale ?? 1);
+  const magnitude = Math.min(scaledValue, MAX_MAGNITUDE).toFixed(
+    FIGURE_DECIMAL_PLACES,
+  );
   return {
     magnitude,
     isNegative: figure.value < 0 && Number(magnitude) > 0,

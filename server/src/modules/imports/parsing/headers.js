@@ -8,18 +8,26 @@ const MAX_HEADER_LENGTH = 80;
 // Outweighs every other field together.
 const NAME_SCORE = 100;
 const BRACKETED_TEXT = /[([【]([^()[\]【】]*)[)\]】]/g;
-const TRAILING_MEASURE = /(?<=.)(?:万?元|¥)?(?:\/|[ _]per[ _]|[ _]in )?(?:kg|jin|box|bag|piece|lbs?|公斤|千克|斤|箱|袋|件|吨|万?元)$/;
+const TRAILING_MEASURE =
+  /(?<=.)(?:万?元|¥)?(?:\/|[ _]per[ _]|[ _]in )?(?:kg|jin|box|bag|piece|lbs?|公斤|千克|斤|箱|袋|件|吨|万?元)$/;
 const NUMERIC_TEXT = /^[¥+-]?\d[\d., ]*$/;
 
 /** Splits `单价(元/斤)` into the `key` that identifies a field, and the `measure` of its values. */
 export function parseHeader(header) {
-  const text = String(header).slice(0, MAX_HEADER_LENGTH).normalize('NFKC').toLowerCase();
+  const text = String(header)
+    .slice(0, MAX_HEADER_LENGTH)
+    .normalize('NFKC')
+    .toLowerCase();
   const label = text.replace(BRACKETED_TEXT, '').trim();
   const annotations = [
     ...Array.from(text.matchAll(BRACKETED_TEXT), match => match[1]),
-    ...(label.match(TRAILING_MEASURE) ?? []).map(suffix => suffix.replace(/[ _]in |_/g, '')),
+    ...(label.match(TRAILING_MEASURE) ?? []).map(suffix =>
+      suffix.replace(/[ _]in |_/g, ''),
+    ),
   ];
-  const measures = annotations.flatMap(annotation => annotation.split(/[,;:]/)).map(parseHeaderMeasure);
+  const measures = annotations
+    .flatMap(annotation => annotation.split(/[,;:]/))
+    .map(parseHeaderMeasure);
   return {
     key: label.replace(TRAILING_MEASURE, '').replace(/[^\p{L}]/gu, ''),
     measure: measures.find(measure => measure.unitText || measure.scale) ?? {},
@@ -44,7 +52,11 @@ function hasNumber(cells) {
 
 /** Rates `cells` as a header by the fields that they name. */
 export function scoreHeader(cells, format) {
-  const fields = new Set(cells.filter(isFilled).flatMap(cell => matchHeader(cell, format)?.field ?? []));
+  const fields = new Set(
+    cells
+      .filter(isFilled)
+      .flatMap(cell => matchHeader(cell, format)?.field ?? []),
+  );
   // A record can contain one such word, as its kind "Customer".
   if (fields.size === 1 && hasNumber(cells)) {
     return 0;
@@ -53,21 +65,35 @@ export function scoreHeader(cells, format) {
 }
 
 export function scoreSheet(rows, format) {
-  return Math.max(0, ...rows.slice(0, SEARCHED_ROW_COUNT).map(cells => scoreHeader(cells, format)));
+  return Math.max(
+    0,
+    ...rows
+      .slice(0, SEARCHED_ROW_COUNT)
+      .map(cells => scoreHeader(cells, format)),
+  );
 }
 
 /** Without a recognised word, the first of the fullest rows is the header, unless it has a number. */
 function findHeaderIndex(rows, format) {
   const searchedRows = rows.slice(0, SEARCHED_ROW_COUNT);
   if (scoreSheet(rows, format) > 0) {
-    return rows.indexOf(maxBy(searchedRows, cells => scoreHeader(cells, format)));
+    return rows.indexOf(
+      maxBy(searchedRows, cells => scoreHeader(cells, format)),
+    );
   }
-  const fullestRow = maxBy(searchedRows, cells => cells.filter(isFilled).length);
-  return fullestRow && !/\d/.test(fullestRow.join()) ? rows.indexOf(fullestRow) : -1;
+  const fullestRow = maxBy(
+    searchedRows,
+    cells => cells.filter(isFilled).length,
+  );
+  return fullestRow && !/\d/.test(fullestRow.join())
+    ? rows.indexOf(fullestRow)
+    : -1;
 }
 
 function isMeasure(cell) {
-  const { unitText, isCurrency } = parseHeaderMeasure(String(cell).replace(/[[\]]/g, ''));
+  const { unitText, isCurrency } = parseHeaderMeasure(
+    String(cell).replace(/[[\]]/g, ''),
+  );
   return Boolean(unitText || isCurrency) || /^\(?(days|天)\)?$/.test(cell);
 }
 
@@ -78,7 +104,10 @@ function isHeaderContinuation(upperCells, lowerCells, format) {
   const addedCells = lowerCells.filter(isAdded);
   return (
     fields.includes('name') &&
-    !lowerCells.some((cell, index) => isAdded(cell, index) && ['name', 'unit'].includes(fields[index])) &&
+    !lowerCells.some(
+      (cell, index) =>
+        isAdded(cell, index) && ['name', 'unit'].includes(fields[index]),
+    ) &&
     !/\d/.test(addedCells.join()) &&
     addedCells.some(cell => isMeasure(cell) || matchHeader(cell, format))
   );
@@ -105,14 +134,24 @@ function joinHeaderRows(upperCells, lowerCells, format) {
  * `headerRowNumber` overrides the search, and is 0 for a sheet without a header.
  */
 export function findHeader(rows, format, headerRowNumber) {
-  const index = headerRowNumber === undefined ? findHeaderIndex(rows, format) : headerRowNumber - 1;
+  const index =
+    headerRowNumber === undefined
+      ? findHeaderIndex(rows, format)
+      : headerRowNumber - 1;
   if (!rows[index]) {
     return { startIndex: -1, endIndex: 0, cells: [] };
   }
   for (const startIndex of [index, index - 1]) {
-    const [upperCells = [], lowerCells = []] = [rows[startIndex], rows[startIndex + 1]];
+    const [upperCells = [], lowerCells = []] = [
+      rows[startIndex],
+      rows[startIndex + 1],
+    ];
     if (isHeaderContinuation(upperCells, lowerCells, format)) {
-      return { startIndex, endIndex: startIndex + 2, cells: joinHeaderRows(upperCells, lowerCells, format) };
+      return {
+        startIndex,
+        endIndex: startIndex + 2,
+        cells: joinHeaderRows(upperCells, lowerCells, format),
+      };
     }
   }
   return { startIndex: index, endIndex: index + 1, cells: rows[index] };

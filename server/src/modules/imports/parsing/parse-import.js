@@ -28,18 +28,29 @@ function chooseSheet(sheets, format) {
   const bestSheet = maxBy(sheets, sheet => scoreSheet(sheet.rows, format));
   return scoreSheet(bestSheet.rows, format) > 0
     ? bestSheet
-    : (sheets.find(sheet => sheet.sizeError) ?? sheets.find(sheet => sheet.rows.length > 0));
+    : (sheets.find(sheet => sheet.sizeError) ??
+        sheets.find(sheet => sheet.rows.length > 0));
 }
 
 function createRowResults(table, skipReasons) {
   const earlierRows = createNameIndex();
   return table.rows.map((cells, rowIndex) => {
     const rowNumber = rowIndex + 1;
-    const reason = skipReasons[rowIndex] ?? (table.nameColumn ? null : 'unmapped');
+    const reason =
+      skipReasons[rowIndex] ?? (table.nameColumn ? null : 'unmapped');
     if (reason) {
-      return { rowNumber, text: createExcerpt(cells), status: 'skipped', reason };
+      return {
+        rowNumber,
+        text: createExcerpt(cells),
+        status: 'skipped',
+        reason,
+      };
     }
-    const row = { rowNumber, text: createExcerpt([cells[table.nameColumn.index]]) || createExcerpt(cells) };
+    const row = {
+      rowNumber,
+      text:
+        createExcerpt([cells[table.nameColumn.index]]) || createExcerpt(cells),
+    };
     const { record, errors } = parseRow(cells, table);
     if (errors) {
       return { ...row, status: 'error', errors };
@@ -69,11 +80,18 @@ function parseSheet({ rows, sizeError }, format, options) {
     throw sizeError;
   }
   const header = findHeader(rows, format, options.headerRowNumber);
-  const allColumns = createColumns(header.cells, rows.slice(header.endIndex), format, options.fields);
+  const allColumns = createColumns(
+    header.cells,
+    rows.slice(header.endIndex),
+    format,
+    options.fields,
+  );
   const columns = allColumns.filter(column => column.field);
   const nameColumn = columns.find(column => column.field === 'name');
   const table = { rows, header, columns, nameColumn, format, options };
-  const skipReasons = rows.map((_, rowIndex) => findSkipReason(rowIndex, table));
+  const skipReasons = rows.map((_, rowIndex) =>
+    findSkipReason(rowIndex, table),
+  );
   const recordRows = rows.filter((_, rowIndex) => !skipReasons[rowIndex]);
   if (recordRows.length > MAX_IMPORT_ROWS) {
     throw createRowLimitError();
@@ -88,13 +106,22 @@ function parseSheet({ rows, sizeError }, format, options) {
 /** Reads a file into its columns and row results, without the database: every valid row is `new`. */
 export async function parseImport({ bytes, kind, options = {} }) {
   const format = FORMATS[kind];
-  const sheets = bytes.length > 0 ? await readSheets(bytes, cells => scoreHeader(cells, format)) : [];
+  const sheets =
+    bytes.length > 0
+      ? await readSheets(bytes, cells => scoreHeader(cells, format))
+      : [];
   if (!sheets.some(sheet => sheet.rows.length > 0 || sheet.sizeError)) {
     throw new InputError('import_file_empty', 'file has no values');
   }
-  const sheet = options.sheetIndex === undefined ? chooseSheet(sheets, format) : sheets[options.sheetIndex];
+  const sheet =
+    options.sheetIndex === undefined
+      ? chooseSheet(sheets, format)
+      : sheets[options.sheetIndex];
   if (!sheet) {
-    throw new InputError('invalid_input', `sheetIndex (${options.sheetIndex}) is not below ${sheets.length}`);
+    throw new InputError(
+      'invalid_input',
+      `sheetIndex (${options.sheetIndex}) is not below ${sheets.length}`,
+    );
   }
   return {
     sheetNames: sheets.map(({ name }) => name),

@@ -1,13 +1,28 @@
 import { parseDecimal } from '@dawnstall/domain/decimal';
 import { InputError } from '@dawnstall/domain/errors';
-import { assertAmountInRange, MONEY_DECIMAL_PLACES, parseTypedAmount, prorateCents } from '@dawnstall/domain/money';
-import { MILLI_PER_UNIT, parseTypedQty, serializeQty } from '@dawnstall/domain/quantity';
+import {
+  assertAmountInRange,
+  MONEY_DECIMAL_PLACES,
+  parseTypedAmount,
+  prorateCents,
+} from '@dawnstall/domain/money';
+import {
+  MILLI_PER_UNIT,
+  parseTypedQty,
+  serializeQty,
+} from '@dawnstall/domain/quantity';
 import { convertQty, listCompatibleUnits } from '@dawnstall/domain/units';
-import { parseCents, parseName, parseNonNegativeFigure, runForField } from './cells.js';
+import {
+  parseCents,
+  parseName,
+  parseNonNegativeFigure,
+  runForField,
+} from './cells.js';
 import { FIGURE_DECIMAL_PLACES, parseUnit } from './figures.js';
 import { findBuiltInCategory } from './vocabulary.js';
 
-const FIGURE_STEPS_PER_CENT = 10 ** (FIGURE_DECIMAL_PLACES - MONEY_DECIMAL_PLACES);
+const FIGURE_STEPS_PER_CENT =
+  10 ** (FIGURE_DECIMAL_PLACES - MONEY_DECIMAL_PLACES);
 
 const FIELDS = {
   name: {
@@ -20,7 +35,9 @@ const FIELDS = {
   },
   category: {
     parse: cell => findBuiltInCategory(cell) ?? parseName(cell),
-    headers: [/^((product|item)?(category|type|group)|(商品|产品|货品)?(分类|类别|品类|种类|类型|大类))$/],
+    headers: [
+      /^((product|item)?(category|type|group)|(商品|产品|货品)?(分类|类别|品类|种类|类型|大类))$/,
+    ],
   },
   unit: {
     parse: parseUnit,
@@ -59,13 +76,19 @@ const FIELDS = {
   },
   tare: {
     parse: parseNonNegativeFigure,
-    headers: [/^(tare(weight|(per|foreach)package)?|(每件|单件)?(皮重|筐重|包装重量?)|去皮)$/],
+    headers: [
+      /^(tare(weight|(per|foreach)package)?|(每件|单件)?(皮重|筐重|包装重量?)|去皮)$/,
+    ],
   },
 };
 
 function convertToQtyMilli({ magnitude, unit: statedUnit }, unit) {
   const fromUnit = statedUnit ?? unit;
-  const qtyMilli = convertQty(parseTypedQty(magnitude, fromUnit), fromUnit, unit);
+  const qtyMilli = convertQty(
+    parseTypedQty(magnitude, fromUnit),
+    fromUnit,
+    unit,
+  );
   // Checks the range again, because a conversion to jin doubles the quantity.
   return parseTypedQty(serializeQty(qtyMilli), unit);
 }
@@ -73,13 +96,18 @@ function convertToQtyMilli({ magnitude, unit: statedUnit }, unit) {
 /** A converted price that is not a whole number of cents is refused instead of rounded. */
 function calculatePriceCents(price, unit) {
   const ratio = convertQty(1, unit, price.unit ?? unit);
-  return parseTypedAmount((Number(price.magnitude) * ratio).toFixed(FIGURE_DECIMAL_PLACES));
+  return parseTypedAmount(
+    (Number(price.magnitude) * ratio).toFixed(FIGURE_DECIMAL_PLACES),
+  );
 }
 
 /** An average cost may have more decimal places than a price, so only the total is rounded. */
 function calculateCostCents({ unitCost, totalCost }, qtyMilli, unit) {
   if (totalCost > 0 && qtyMilli === 0) {
-    throw new InputError('import_cost_without_stock', `totalCost (${totalCost}) has no qty`);
+    throw new InputError(
+      'import_cost_without_stock',
+      `totalCost (${totalCost}) has no qty`,
+    );
   }
   if (!unitCost) {
     return totalCost ?? 0;
@@ -93,7 +121,10 @@ function calculateCostCents({ unitCost, totalCost }, qtyMilli, unit) {
   assertAmountInRange('costCents', costCents);
   // A unit cost that was rounded to the cent is off by up to half a cent for each unit.
   const toleranceCents = Math.ceil(pricedMilli / MILLI_PER_UNIT / 2);
-  if (totalCost !== undefined && Math.abs(totalCost - costCents) > toleranceCents) {
+  if (
+    totalCost !== undefined &&
+    Math.abs(totalCost - costCents) > toleranceCents
+  ) {
     throw new InputError(
       'import_cost_mismatch',
       `totalCost (${totalCost}) differs from qty × unitCost (${costCents})`,
@@ -109,13 +140,18 @@ function chooseUnit(values, defaultUnit, columnsByField) {
   );
   const chosenUnit = [values.unit, ...statedUnits, defaultUnit].find(Boolean);
   if (!chosenUnit) {
-    throw new InputError('import_unit_missing', 'row has no unit, and defaultUnit is not set');
+    throw new InputError(
+      'import_unit_missing',
+      'row has no unit, and defaultUnit is not set',
+    );
   }
   return chosenUnit;
 }
 
 function createRecord(values, { defaultUnit }, columnsByField) {
-  const unit = runForField('unit', () => chooseUnit(values, defaultUnit, columnsByField));
+  const unit = runForField('unit', () =>
+    chooseUnit(values, defaultUnit, columnsByField),
+  );
   const convertField = (field, convert) =>
     values[field] ? runForField(field, () => convert(values[field], unit)) : 0;
   const qtyMilli = convertField('qty', convertToQtyMilli);
@@ -128,8 +164,9 @@ function createRecord(values, { defaultUnit }, columnsByField) {
     defaultPriceCents: convertField('price', calculatePriceCents),
     offInventory: !values.qty,
     qty: serializeQty(qtyMilli),
-    costCents: runForField(values.totalCost === undefined ? 'unitCost' : 'totalCost', () =>
-      calculateCostCents(values, qtyMilli, unit),
+    costCents: runForField(
+      values.totalCost === undefined ? 'unitCost' : 'totalCost',
+      () => calculateCostCents(values, qtyMilli, unit),
     ),
     origin: qtyMilli > 0 ? (values.origin ?? null) : null,
     tare: tareMilli > 0 ? serializeQty(tareMilli) : null,
@@ -140,7 +177,8 @@ function createRecord(values, { defaultUnit }, columnsByField) {
 export const productFormat = {
   fields: FIELDS,
   // These may hold a cost for each unit, a total cost, or a total at the selling price.
-  ambiguousHeader: /^(cost|amount|(total)?value|(期初)?成本|总?金额|总价|货值)$/,
+  ambiguousHeader:
+    /^(cost|amount|(total)?value|(期初)?成本|总?金额|总价|货值)$/,
   createRecord,
   hasOpeningFigure: product => Number(product.qty) > 0,
 };

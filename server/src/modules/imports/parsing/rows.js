@@ -12,9 +12,13 @@ export function createExcerpt(cells) {
   const text = cells
     .filter(isFilled)
     // A spreadsheet shows 15 significant digits.
-    .map(cell => (typeof cell === 'number' ? Number(cell.toPrecision(15)) : cell))
+    .map(cell =>
+      typeof cell === 'number' ? Number(cell.toPrecision(15)) : cell,
+    )
     .join(' · ');
-  return text.length > MAX_EXCERPT_LENGTH ? `${text.slice(0, MAX_EXCERPT_LENGTH).toWellFormed()}…` : text;
+  return text.length > MAX_EXCERPT_LENGTH
+    ? `${text.slice(0, MAX_EXCERPT_LENGTH).toWellFormed()}…`
+    : text;
 }
 
 function describeError(error, cells, { index = null, field = null }) {
@@ -22,12 +26,21 @@ function describeError(error, cells, { index = null, field = null }) {
     throw error;
   }
   const { code, details } = error;
-  return { columnIndex: index, field, text: createExcerpt([cells[index]]), code, details };
+  return {
+    columnIndex: index,
+    field,
+    text: createExcerpt([cells[index]]),
+    code,
+    details,
+  };
 }
 
 function parseCell(cell, column, format) {
   if (FORMULA_ERROR.test(cell)) {
-    throw new InputError('import_formula_failed', `cell (${cell}) has no calculated value`);
+    throw new InputError(
+      'import_formula_failed',
+      `cell (${cell}) has no calculated value`,
+    );
   }
   if (hasValue(cell)) {
     return format.fields[column.field].parse(cell, column);
@@ -43,7 +56,10 @@ function listOverflowErrors(cells, header) {
   if (header.cells.length === 0 || index < header.cells.length) {
     return [];
   }
-  const error = new InputError('import_extra_cells', `row has more than ${header.cells.length} cells`);
+  const error = new InputError(
+    'import_extra_cells',
+    `row has more than ${header.cells.length} cells`,
+  );
   return [describeError(error, cells, { index })];
 }
 
@@ -62,10 +78,18 @@ export function parseRow(cells, { format, header, columns, options }) {
     return { errors };
   }
   try {
-    return { record: format.createRecord(values, options, keyBy(columns, column => column.field)) };
+    return {
+      record: format.createRecord(
+        values,
+        options,
+        keyBy(columns, column => column.field),
+      ),
+    };
   } catch (error) {
     const { field } = error;
-    const column = columns.find(candidate => candidate.field === field) ?? { field };
+    const column = columns.find(candidate => candidate.field === field) ?? {
+      field,
+    };
     return { errors: [describeError(error, cells, column)] };
   }
 }
@@ -74,12 +98,27 @@ export function parseRow(cells, { format, header, columns, options }) {
  * Returns the result of a row that repeats `original`. Repeated stock or debt may be a copy or a
  * second amount, so only an identical row without either is skipped.
  */
-export function describeDuplicate(record, original, cells, { format, nameColumn }) {
-  const normalizeName = fields => ({ ...fields, name: createTextKey(fields.name) });
-  if (!format.hasOpeningFigure(record) && isEqual(normalizeName(record), normalizeName(original.record))) {
+export function describeDuplicate(
+  record,
+  original,
+  cells,
+  { format, nameColumn },
+) {
+  const normalizeName = fields => ({
+    ...fields,
+    name: createTextKey(fields.name),
+  });
+  if (
+    !format.hasOpeningFigure(record) &&
+    isEqual(normalizeName(record), normalizeName(original.record))
+  ) {
     return { status: 'skipped', reason: 'duplicate' };
   }
   const { rowNumber } = original;
-  const error = new InputError('import_duplicate_row', `name repeats row ${rowNumber}`, { rowNumber });
+  const error = new InputError(
+    'import_duplicate_row',
+    `name repeats row ${rowNumber}`,
+    { rowNumber },
+  );
   return { status: 'error', errors: [describeError(error, cells, nameColumn)] };
 }

@@ -3,7 +3,8 @@ import { sumBy } from '@dawnstall/domain/decimal';
 import { isFilled } from '../files/clean-cell.js';
 import { createTextKey } from './vocabulary.js';
 
-const PLACEHOLDER = /^([¥￥]? ?[-–—－/]+|n\/?a|none|null|no limit|unlimited|无|暂无|不限)$/i;
+const PLACEHOLDER =
+  /^([¥￥]? ?[-–—－/]+|n\/?a|none|null|no limit|unlimited|无|暂无|不限)$/i;
 const TOTAL_LABEL =
   /^((grand|sub-?)?totals?|sum|.{0,6}(合计|总计|小计)(金额)?|共计|总共|总数|汇总|累计|共\d+[条项种家个].{0,2})(:.*|\(.*\):?)?$/;
 const NOTE_LABEL =
@@ -21,9 +22,12 @@ function convertToNumber(cell) {
 
 /** True when `cells` has only numbers in `columns`, one of which is the sum of several rows above. */
 function isUnlabelledTotal(cells, precedingRows, columns) {
-  const indexes = columns.map(column => column.index).filter(index => hasValue(cells[index]));
+  const indexes = columns
+    .map(column => column.index)
+    .filter(index => hasValue(cells[index]));
   const calculateDifference = index =>
-    convertToNumber(cells[index]) - sumBy(precedingRows, row => convertToNumber(row[index]) || 0);
+    convertToNumber(cells[index]) -
+    sumBy(precedingRows, row => convertToNumber(row[index]) || 0);
   const differences = indexes.map(calculateDifference);
   return (
     precedingRows.length > 1 &&
@@ -33,7 +37,10 @@ function isUnlabelledTotal(cells, precedingRows, columns) {
 }
 
 /** Returns why the row at `rowIndex` is skipped, or null for a record. `columns` are the imported ones. */
-export function findSkipReason(rowIndex, { rows, header, columns, nameColumn }) {
+export function findSkipReason(
+  rowIndex,
+  { rows, header, columns, nameColumn },
+) {
   const cells = rows[rowIndex];
   if (!cells.some(isFilled)) {
     return 'empty';
@@ -53,14 +60,24 @@ export function findSkipReason(rowIndex, { rows, header, columns, nameColumn }) 
     return null;
   }
   // Formulas that were filled down below the last record leave zeros.
-  if (!columns.some(({ index }) => hasValue(cells[index]) && convertToNumber(cells[index]) !== 0)) {
+  if (
+    !columns.some(
+      ({ index }) =>
+        hasValue(cells[index]) && convertToNumber(cells[index]) !== 0,
+    )
+  ) {
     return 'empty';
   }
-  if (columns.every(({ index }) => cells[index] === rows[header.startIndex]?.[index])) {
+  if (
+    columns.every(
+      ({ index }) => cells[index] === rows[header.startIndex]?.[index],
+    )
+  ) {
     return 'header';
   }
   const isLastUnnamed = rowIndex === rows.length - 1 && !hasValue(name);
-  return isLastUnnamed && isUnlabelledTotal(cells, rows.slice(header.endIndex, rowIndex), columns)
+  return isLastUnnamed &&
+    isUnlabelledTotal(cells, rows.slice(header.endIndex, rowIndex), columns)
     ? 'total'
     : null;
 }

@@ -7,7 +7,9 @@ export function createTextKey(text) {
 
 function createLookup(wordsByValue) {
   const valuesByWord = new Map(
-    Object.entries(wordsByValue).flatMap(([value, words]) => words.split(' ').map(word => [word, value])),
+    Object.entries(wordsByValue).flatMap(([value, words]) =>
+      words.split(' ').map(word => [word, value]),
+    ),
   );
   return text => valuesByWord.get(createTextKey(text).replace(/\.$/, ''));
 }
@@ -17,14 +19,15 @@ export const findUnit = createLookup({
   jin: 'jin catty catties 斤 市斤 500g 500克',
   box: 'box boxes case cases carton cartons ctn crate crates 箱 盒 筐',
   bag: 'bag bags sack sacks pack packs 袋 包',
-  piece: 'piece pieces pc pcs each ea bunch bunches head heads 件 个 只 颗 棵 根 把 捆 扎 份',
+  piece:
+    'piece pieces pc pcs each ea bunch bunches head heads 件 个 只 颗 棵 根 把 捆 扎 份',
 });
 
-/** `both` gives a balance no side. */
 export const findRole = createLookup({
-  customer: 'customer customers client clients buyer buyers 客户 顾客 买家 买方 采购商 下家',
-  supplier: 'supplier suppliers vendor vendors seller grower consignor 供应商 供货商 供货方 货主 卖家 卖方 农户 上家',
-  both: 'both customer/supplier customerandsupplier 两者 都是 客户/供应商 客户和供应商 客户兼供应商',
+  customer:
+    'customer customers client clients buyer buyers 客户 顾客 买家 买方 采购商 下家',
+  supplier:
+    'supplier suppliers vendor vendors seller grower consignor 供应商 供货商 供货方 货主 卖家 卖方 农户 上家',
 });
 
 export const findBuiltInCategory = createLookup({
