@@ -11,6 +11,7 @@ import { colors, sizes } from '../../theme';
 const CAPABILITIES_BY_TASK = {
   sell: 'trade',
   handleStock: 'trade',
+  seePurchases: 'trade',
   cancelOwnOrders: 'trade',
   manageRecords: 'manageRecords',
   viewFinance: 'viewFinance',
