@@ -22,6 +22,14 @@ export function createFakeStorage(initialEntries = {}) {
   };
 }
 
+/** Makes each of `methodNames` fail as on a full device. Returns the function that restores them. */
+export function simulateFullStorage({ storage }, methodNames = ['setItem', 'removeItem']) {
+  const spies = methodNames.map(methodName =>
+    jest.spyOn(storage, methodName).mockRejectedValue(new Error('database or disk is full')),
+  );
+  return () => spies.forEach(spy => spy.mockRestore());
+}
+
 function createFakeNetwork() {
   const listeners = new Set();
   let isConnected = true;

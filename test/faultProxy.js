@@ -3,6 +3,11 @@ import { createServer, request as createRequest } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 
 const JSON_HEADERS = { 'Content-Type': 'application/json' };
+const ERRORS_BY_FAULT = {
+  serverError: [500, { code: 'internal_error' }],
+  tooManyRequests: [429, { code: 'too_many_requests', details: { retryAfterSeconds: 0 } }],
+  fullUploadDirectory: [507, { code: 'upload_storage_unavailable' }],
+};
 
 async function forwardRequest({ url, method, headers }, body) {
   const upstreamRequest = createRequest(process.env.TEST_SERVER_URL + url, {
@@ -15,7 +20,7 @@ async function forwardRequest({ url, method, headers }, body) {
 
 /**
  * Starts a proxy to the test server. For each request, `selectFault('POST /orders')` may return, or
- * resolve to, `dropRequest`, `dropResponse`, `repeatRequest` or `serverError`.
+ * resolve to, `dropRequest`, `dropResponse`, `repeatRequest` or a key of ERRORS_BY_FAULT.
  */
 export async function startFaultProxy() {
   const selectFault = jest.fn();
@@ -28,10 +33,9 @@ export async function startFaultProxy() {
     if (fault === 'dropRequest') {
       return response.destroy();
     }
-    if (fault === 'serverError') {
-      return response
-        .writeHead(500, JSON_HEADERS)
-        .end('{"code":"internal_error"}');
+    if (fault in ERRORS_BY_FAULT) {
+      const [status, error] = ERRORS_BY_FAULT[fault];
+      return response.writeHead(status, JSON_HEADERS).end(JSON.stringify(error));
     }
     const [result] = await Promise.all([
       forwardRequest(request, body),

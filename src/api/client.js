@@ -1,4 +1,5 @@
 import axios from 'axios';
+import { delay } from 'es-toolkit';
 import { useConnectionStore } from '../store/connection';
 import { clearSession, useSessionStore } from '../store/session';
 import {
@@ -8,6 +9,7 @@ import {
 } from './readBarrier';
 
 const REQUEST_TIMEOUT_MS = 15_000;
+const MAX_RETRY_COUNT = 2;
 
 /** A failed request. `status` is 0 when no response came from the Dawnstall server. */
 export class ApiError extends Error {
@@ -47,7 +49,9 @@ function addSessionHeaders(request) {
 /** Only a read that names its business waits for the queue, so the health probe never does. */
 async function prepareRequest(request) {
   const businessId = request.headers['X-Business-Id'];
-  if (request.method === 'get' && businessId) {
+  // Decided once, because `addSessionHeaders` has given a retried request the header.
+  request.waitsForQueue ??= request.method === 'get' && Boolean(businessId);
+  if (request.waitsForQueue) {
     request.writeCount = await waitForQueuedWrites(businessId);
   }
   return addSessionHeaders(request);
@@ -87,5 +91,16 @@ async function throwApiError(error) {
   throw new ApiError(response.status, response.data);
 }
 
+/** The server did not process a request that it refused as too many, so any method may be repeated. */
+async function retryOrThrow(error) {
+  const { config, data } = error.response ?? {};
+  const retryCount = config?.retryCount ?? 0;
+  if (data?.code !== 'too_many_requests' || retryCount === MAX_RETRY_COUNT) {
+    return throwApiError(error);
+  }
+  await delay(data.details.retryAfterSeconds * 1000 * (1 + Math.random()));
+  return apiClient.request({ ...config, retryCount: retryCount + 1 });
+}
+
 apiClient.interceptors.request.use(prepareRequest);
-apiClient.interceptors.response.use(readResponseBody, throwApiError);
+apiClient.interceptors.response.use(readResponseBody, retryOrThrow);

@@ -36,7 +36,8 @@ async function removeStoredQueries({ businessId }) {
 async function applyProfile(profile, changes) {
   // The stored reads go first: if the app ends in between, the next start detects the change again.
   await Promise.all(changes.map(removeStoredQueries));
-  await updateProfile(profile);
+  // The stored profile is a cache, so a full device must not fail the read or write that fetched it.
+  await Promise.allSettled([updateProfile(profile)]);
   changes.forEach(({ businessId }) =>
     queryClient.resetQueries({ queryKey: [businessId] }),
   );

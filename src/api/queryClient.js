@@ -64,8 +64,9 @@ export async function refreshAfterWrite(writePromise) {
   return result;
 }
 
+/** Never rejects: an expired query that stays is not restored. */
 export function removeExpiredQueries() {
-  return persister.persisterGc();
+  return Promise.allSettled([persister.persisterGc()]);
 }
 
 export function clearQueries() {

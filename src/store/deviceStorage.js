@@ -33,17 +33,22 @@ export async function readEntries(keyPrefix) {
   ]);
 }
 
-export async function writeValue(key, value) {
+async function changeKey(key, operation) {
   try {
-    await services.storage.setItem(key, JSON.stringify(value));
+    await operation();
   } catch (cause) {
     throw Object.assign(
-      new Error(`cannot write key (${key}) to device storage`, { cause }),
+      new Error(`cannot change key (${key}) in device storage`, { cause }),
       { code: 'storage_failed' },
     );
   }
 }
 
+export function writeValue(key, value) {
+  return changeKey(key, () => services.storage.setItem(key, JSON.stringify(value)));
+}
+
+/** A removal is journalled like a write, so it too can fail on a full device. */
 export function removeValue(key) {
-  return services.storage.removeItem(key);
+  return changeKey(key, () => services.storage.removeItem(key));
 }

@@ -13,6 +13,8 @@ export async function createLocalImage(sourceUri) {
   try {
     await getImageStorage().storeImage(id, sourceUri);
   } catch (cause) {
+    // A full device leaves a partial file.
+    await removeLocalImages([id]);
     throw Object.assign(new Error(`cannot store image (${id})`, { cause }), {
       code: 'image_unreadable',
     });

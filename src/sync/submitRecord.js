@@ -12,17 +12,26 @@ const FORM_TIMEOUT_MS = 2_500;
 
 function registerOpenForm(item) {
   const wasQueued = Boolean(findQueueItem(item.id));
-  return new Promise((resolve, reject) => {
+  let timeout;
+  const resultPromise = new Promise((resolve, reject) => {
     // The form holds a new record. One that was being fixed stays queued until the user discards
-    // it, unless the server turns out to have its earlier version.
-    function handleRefusal(error) {
-      reject(error);
-      return wasQueued && error.code !== 'id_conflict'
+    // it, unless the server turns out to have its earlier version. If the device cannot store that
+    // change, the record will be sent again, so the form must report it as pending, not as refused.
+    async function handleRefusal(error) {
+      clearTimeout(timeout);
+      await (wasQueued && error.code !== 'id_conflict'
         ? rejectQueueItem(item, error)
-        : removeQueueItem(item, { shouldKeepImages: true });
+        : removeQueueItem(item, { shouldKeepImages: true }));
+      reject(error);
     }
+    timeout = setTimeout(resolve, FORM_TIMEOUT_MS, { isSynced: false });
     openFormsById.set(item.id, { resolve, handleRefusal });
   });
+  function unregisterForm() {
+    clearTimeout(timeout);
+    openFormsById.delete(item.id);
+  }
+  return { resultPromise, unregisterForm };
 }
 
 /**
@@ -36,18 +45,12 @@ export async function submitRecord(request) {
     await saveQueueItem(item);
     return { isSynced: false };
   }
-  const resultPromise = registerOpenForm(item);
-  const timeout = setTimeout(
-    openFormsById.get(item.id).resolve,
-    FORM_TIMEOUT_MS,
-    { isSynced: false },
-  );
+  const { resultPromise, unregisterForm } = registerOpenForm(item);
   try {
     await saveQueueItem(item);
     return await resultPromise;
   } finally {
-    clearTimeout(timeout);
-    openFormsById.delete(item.id);
+    unregisterForm();
   }
 }
 

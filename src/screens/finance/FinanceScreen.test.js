@@ -8,7 +8,7 @@ import {
 } from '../../../server/test/support/finance';
 import { createHttpBusiness } from '../../../server/test/support/http-businesses';
 import { createSale } from '../../../server/test/support/trades';
-import { createFakeServices } from '../../../test/fakeServices';
+import { createFakeServices, simulateFullStorage } from '../../../test/fakeServices';
 import {
   fillField,
   pressButton,
@@ -57,6 +57,19 @@ test("saves income under the business's own category", async () => {
   expect((await getLedger(business)).items).toMatchObject([
     { amountCents: 8000, financeEntry: { category: 'Sublet' } },
   ]);
+});
+
+test("keeps an entry's form on a full device", async () => {
+  const { services } = await openFinance();
+  await pressButton('New entry');
+  await fillField('Amount', '80');
+  await selectOption('Freight');
+  simulateFullStorage(services);
+
+  await pressButton('Save');
+
+  expect(await screen.findByText(/Free some storage/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('80')).toBeOnTheScreen();
 });
 
 test('lists only the category that is pressed in the legend', async () => {

@@ -8,6 +8,7 @@ import {
   listLosses,
 } from '../../../../server/test/support/stock';
 import { createSale } from '../../../../server/test/support/trades';
+import { simulateFullStorage } from '../../../../test/fakeServices';
 import {
   fillField,
   pressButton,
@@ -49,6 +50,16 @@ test('shows a field error for a loss above the stock', async () => {
   expect(
     await screen.findByText('The loss is more than the stock on hand.'),
   ).toBeOnTheScreen();
+});
+
+test('keeps the form on a full device', async () => {
+  const { services } = await fillLossForm('5');
+  simulateFullStorage(services);
+
+  await pressButton('Save loss');
+
+  expect(await screen.findByText(/Free some storage/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('5')).toBeOnTheScreen();
 });
 
 test('says beside the button that a field is invalid', async () => {

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { buildLine } from '../../../../server/test/support/trades';
+import { simulateFullStorage } from '../../../../test/fakeServices';
 import {
   addSaleLine,
   createStall,
@@ -67,6 +68,18 @@ test('does not restore a saved sale', async () => {
   await restartIntoNewSale(services);
 
   expect(getTotal()).toHaveTextContent('¥0.00');
+});
+
+test.each(['Save sale', 'Hold'])('keeps the sale open when %s meets a full device', async buttonName => {
+  const { services } = await openNewSale();
+  await addSaleLine('5');
+  await selectOption('Cash');
+  simulateFullStorage(services);
+
+  await pressButton(buttonName);
+
+  expect(await screen.findByText(/Free some storage/)).toBeOnTheScreen();
+  expect(screen.getByRole('status', { includeHiddenElements: true })).toHaveTextContent('¥10.00');
 });
 
 test('refuses a line beyond the 200th', async () => {

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { confirmDiscard } from '../../../components/forms/useDiscardGuard';
+import { showError } from '../../../components/overlays/Dialog';
 import { useQueueItems } from '../../../store/offlineQueue';
 import { createDraftStorage } from '../../../store/orderDrafts';
 import { createEmptyDraft } from './orderDraft';
@@ -82,9 +83,17 @@ export function useOrderDraft(direction, { initialDraft, isStored }) {
     wasRestored: status === 'restored',
     storageError,
     updateDraft,
-    /** Holds the open draft, and opens `nextDraft` or an empty one. */
-    openDraft: (nextDraft = createEmptyDraft()) =>
-      setState(current => switchDraft(current, nextDraft)),
+    /** Holds the open draft, and opens `nextDraft` or an empty one. A draft that cannot be stored stays open. */
+    async openDraft(nextDraft = createEmptyDraft()) {
+      try {
+        if (draft.lines.length > 0) {
+          await storage.writeDrafts(draft, heldDrafts);
+        }
+        setState(current => switchDraft(current, nextDraft));
+      } catch (error) {
+        showError(error);
+      }
+    },
     async resetDraft() {
       if (await confirmDiscard()) {
         setState({ status: 'new', draft: createEmptyDraft(), heldDrafts });
