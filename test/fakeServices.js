@@ -23,9 +23,14 @@ export function createFakeStorage(initialEntries = {}) {
 }
 
 /** Makes each of `methodNames` fail as on a full device. Returns the function that restores them. */
-export function simulateFullStorage({ storage }, methodNames = ['setItem', 'removeItem']) {
+export function simulateFullStorage(
+  { storage },
+  methodNames = ['setItem', 'removeItem'],
+) {
   const spies = methodNames.map(methodName =>
-    jest.spyOn(storage, methodName).mockRejectedValue(new Error('database or disk is full')),
+    jest
+      .spyOn(storage, methodName)
+      .mockRejectedValue(new Error('database or disk is full')),
   );
   return () => spies.forEach(spy => spy.mockRestore());
 }

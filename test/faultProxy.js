@@ -5,7 +5,10 @@ import { buffer } from 'node:stream/consumers';
 const JSON_HEADERS = { 'Content-Type': 'application/json' };
 const ERRORS_BY_FAULT = {
   serverError: [500, { code: 'internal_error' }],
-  tooManyRequests: [429, { code: 'too_many_requests', details: { retryAfterSeconds: 0 } }],
+  tooManyRequests: [
+    429,
+    { code: 'too_many_requests', details: { retryAfterSeconds: 0 } },
+  ],
   fullUploadDirectory: [507, { code: 'upload_storage_unavailable' }],
 };
 
@@ -35,7 +38,9 @@ export async function startFaultProxy() {
     }
     if (fault in ERRORS_BY_FAULT) {
       const [status, error] = ERRORS_BY_FAULT[fault];
-      return response.writeHead(status, JSON_HEADERS).end(JSON.stringify(error));
+      return response
+        .writeHead(status, JSON_HEADERS)
+        .end(JSON.stringify(error));
     }
     const [result] = await Promise.all([
       forwardRequest(request, body),

@@ -45,7 +45,9 @@ async function changeKey(key, operation) {
 }
 
 export function writeValue(key, value) {
-  return changeKey(key, () => services.storage.setItem(key, JSON.stringify(value)));
+  return changeKey(key, () =>
+    services.storage.setItem(key, JSON.stringify(value)),
+  );
 }
 
 /** A removal is journalled like a write, so it too can fail on a full device. */

@@ -1,17 +1,33 @@
 import { waitFor } from '@testing-library/react-native';
 import { createHttpBusiness } from '../../server/test/support/http-businesses';
-import { createCounterparty, createStockedProduct } from '../../server/test/support/trades';
-import { createFakeServices, PHOTO_PATH, simulateFullStorage } from '../../test/fakeServices';
+import {
+  createCounterparty,
+  createStockedProduct,
+} from '../../server/test/support/trades';
+import {
+  createFakeServices,
+  PHOTO_PATH,
+  simulateFullStorage,
+} from '../../test/fakeServices';
 import { startFaultProxy } from '../../test/faultProxy';
 import { startHeadlessApp, waitForSyncStatus } from '../../test/headlessApp';
-import { buildCounterpartyRequest, buildExpenseRequest, buildLossRequest, buildSaleRequest } from '../../test/queuedRecords';
+import {
+  buildCounterpartyRequest,
+  buildExpenseRequest,
+  buildLossRequest,
+  buildSaleRequest,
+} from '../../test/queuedRecords';
 import { apiClient } from '../api/client';
 import { checkHealth } from '../api/health';
 import { storeProfile } from '../api/profile';
 import { queryClient } from '../api/queryClient';
 import { blockReads, unblockReads } from '../api/readBarrier';
 import { createLocalImage } from '../store/localImages';
-import { findQueueItem, removeQueueItem, useOfflineQueueStore } from '../store/offlineQueue';
+import {
+  findQueueItem,
+  removeQueueItem,
+  useOfflineQueueStore,
+} from '../store/offlineQueue';
 import { syncNow } from './queueSync';
 import { submitRecord } from './submitRecord';
 
@@ -19,7 +35,10 @@ let records, business, services, proxy, stopApp;
 
 beforeEach(async () => {
   business = await createHttpBusiness();
-  records = { product: await createStockedProduct(business), counterparty: await createCounterparty(business) };
+  records = {
+    product: await createStockedProduct(business),
+    counterparty: await createCounterparty(business),
+  };
   services = createFakeServices(business);
   proxy = await startFaultProxy();
   services.config.serverUrl = proxy.serverUrl;
@@ -52,7 +71,9 @@ describe('on a full device', () => {
     const request = await buildRequest();
     simulateFullStorage(services);
 
-    await expect(submitRecord(request)).rejects.toMatchObject({ code: 'storage_failed' });
+    await expect(submitRecord(request)).rejects.toMatchObject({
+      code: 'storage_failed',
+    });
 
     expect(useOfflineQueueStore.getState().items).toEqual([]);
     expect(proxy.selectFault).not.toHaveBeenCalled();
@@ -100,7 +121,9 @@ describe('on a full device', () => {
     stopApp = await startHeadlessApp(services);
     await syncNow();
 
-    expect(useOfflineQueueStore.getState().items).toMatchObject([{ syncStatus: 'synced' }]);
+    expect(useOfflineQueueStore.getState().items).toMatchObject([
+      { syncStatus: 'synced' },
+    ]);
     expect(proxy.countRequests('POST /orders')).toBe(1);
   });
 
@@ -111,7 +134,9 @@ describe('on a full device', () => {
       throw new Error('ENOSPC');
     };
 
-    await expect(createLocalImage(PHOTO_PATH)).rejects.toMatchObject({ code: 'image_unreadable' });
+    await expect(createLocalImage(PHOTO_PATH)).rejects.toMatchObject({
+      code: 'image_unreadable',
+    });
 
     expect(await services.imageStorage.listImageIds()).toEqual([]);
   });
@@ -123,10 +148,16 @@ describe('on a full device', () => {
     jest.spyOn(console, 'warn').mockReturnValueOnce();
     simulateFullStorage(services);
 
-    await queryClient.fetchQuery({ queryKey, queryFn: () => apiClient.get('/products') });
+    await queryClient.fetchQuery({
+      queryKey,
+      queryFn: () => apiClient.get('/products'),
+    });
 
     await waitFor(() => expect(services.storage.setItem).toHaveBeenCalled());
-    expect(queryClient.getQueryState(queryKey)).toMatchObject({ status: 'success', data: { items: [{ name: 'Tomato' }] } });
+    expect(queryClient.getQueryState(queryKey)).toMatchObject({
+      status: 'success',
+      data: { items: [{ name: 'Tomato' }] },
+    });
   });
 
   test('accepts a profile that it cannot cache', async () => {
@@ -147,7 +178,9 @@ describe("with the server's upload directory full", () => {
   });
 
   test('keeps the entry as an unsent draft, with the reason', () => {
-    expect(findQueueItem(expense.body.id).error.code).toBe('upload_storage_unavailable');
+    expect(findQueueItem(expense.body.id).error.code).toBe(
+      'upload_storage_unavailable',
+    );
     expect(proxy.countRequests('POST /finance-entries')).toBe(0);
   });
 
@@ -186,7 +219,9 @@ describe('with the server refusing requests as too many', () => {
   test('reports the refusal after 3 attempts', async () => {
     proxy.setFaults({ 'GET /products': 'tooManyRequests' });
 
-    await expect(apiClient.get('/products')).rejects.toMatchObject({ code: 'too_many_requests' });
+    await expect(apiClient.get('/products')).rejects.toMatchObject({
+      code: 'too_many_requests',
+    });
 
     expect(proxy.countRequests('GET /products')).toBe(3);
   });

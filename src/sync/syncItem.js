@@ -7,7 +7,11 @@ import { isRecordOnServer, sendQueueItem } from './queueSenders';
 
 const MAX_FAILURE_COUNT = 5;
 /** Upload failures whose own message tells the user more than `upload_failed` does. */
-const UPLOAD_ERROR_CODES = ['upload_storage_unavailable', 'upload_quota_exceeded', 'too_many_unattached_uploads'];
+const UPLOAD_ERROR_CODES = [
+  'upload_storage_unavailable',
+  'upload_quota_exceeded',
+  'too_many_unattached_uploads',
+];
 
 /** For each item whose form is waiting: `{ resolve({ isSynced }), handleRefusal(error) }`. */
 export const openFormsById = new Map();
@@ -37,7 +41,9 @@ async function recordUploadFailure(item, error) {
   const { code, details } = error;
   await updateQueueItem(item, {
     syncStatus: 'draft',
-    error: UPLOAD_ERROR_CODES.includes(code) ? { code, details } : { code: 'upload_failed' },
+    error: UPLOAD_ERROR_CODES.includes(code)
+      ? { code, details }
+      : { code: 'upload_failed' },
   });
   openFormsById.get(item.id)?.resolve({ isSynced: false });
 }

@@ -1,7 +1,8 @@
 // Builds a valid request for any operation of the OpenAPI file.
 import { randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
+import { maxBy, union } from 'es-toolkit';
 import { getToday } from '../support/finance.js';
+import { listVariants, openApi } from '../support/openapi.js';
 import { generatePhone } from '../support/requests.js';
 import {
   createCounterparty,
@@ -11,16 +12,13 @@ import {
 } from '../support/trades.js';
 import { createUpload } from '../support/uploads.js';
 
-const openApi = JSON.parse(
-  readFileSync(new URL('../../openapi.json', import.meta.url)),
-);
-
 export const operations = Object.entries(openApi.paths).flatMap(
   ([path, operationsByMethod]) =>
     Object.entries(operationsByMethod).map(([method, operation]) => ({
       name: `${method.toUpperCase()} ${path}`,
       method: method.toUpperCase(),
       path,
+      specification: operation,
       bodySchema: operation.requestBody?.content['application/json']?.schema,
       queryParameters: (operation.parameters ?? []).filter(
         parameter => parameter.in === 'query' && parameter.required,
@@ -48,36 +46,48 @@ const FIELD_FACTORIES = [
   [/date$/i, getToday],
 ];
 
-/** Builds the smallest value that satisfies `schema`. Records that it refers to belong to `member`. */
-async function buildValue(member, schema, fieldName = '') {
+/**
+ * Builds the smallest value that satisfies `valueSchema` and has the optional `includedFields`. Records
+ * that it refers to belong to `member`. `fieldFactories` take precedence over FIELD_FACTORIES.
+ */
+export async function buildValue(
+  member,
+  valueSchema,
+  fieldName = '',
+  options = {},
+) {
+  const { includedFields = [], fieldFactories = [] } = options;
   const [, createValue] =
-    FIELD_FACTORIES.find(([pattern]) => pattern.test(fieldName)) ?? [];
+    [...fieldFactories, ...FIELD_FACTORIES].find(([pattern]) =>
+      pattern.test(fieldName),
+    ) ?? [];
   if (createValue) {
     return createValue(member);
   }
-  if (schema.$ref) {
-    return buildValue(
-      member,
-      openApi.components.schemas[schema.$ref.split('/').at(-1)],
-    );
-  }
-  if (schema.allOf) {
-    return Object.assign(
-      ...(await Promise.all(
-        schema.allOf.map(part => buildValue(member, part)),
-      )),
-    );
-  }
+  const listIncludedFields = ({ properties = {} }) =>
+    includedFields.filter(name => name in properties);
+  const schema = maxBy(
+    listVariants(valueSchema),
+    variant => listIncludedFields(variant).length,
+  );
   switch (schema.type) {
     case 'object': {
       const fields = {};
-      for (const name of schema.required ?? []) {
-        fields[name] = await buildValue(member, schema.properties[name], name);
+      for (const name of union(
+        schema.required ?? [],
+        listIncludedFields(schema),
+      )) {
+        fields[name] = await buildValue(
+          member,
+          schema.properties[name],
+          name,
+          options,
+        );
       }
       return fields;
     }
     case 'array':
-      return [await buildValue(member, schema.items)];
+      return [await buildValue(member, schema.items, '', options)];
     case 'integer':
       return 1;
     case 'boolean':

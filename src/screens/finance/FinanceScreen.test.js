@@ -8,7 +8,10 @@ import {
 } from '../../../server/test/support/finance';
 import { createHttpBusiness } from '../../../server/test/support/http-businesses';
 import { createSale } from '../../../server/test/support/trades';
-import { createFakeServices, simulateFullStorage } from '../../../test/fakeServices';
+import {
+  createFakeServices,
+  simulateFullStorage,
+} from '../../../test/fakeServices';
 import {
   fillField,
   pressButton,

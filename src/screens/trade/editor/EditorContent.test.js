@@ -70,17 +70,22 @@ test('does not restore a saved sale', async () => {
   expect(getTotal()).toHaveTextContent('¥0.00');
 });
 
-test.each(['Save sale', 'Hold'])('keeps the sale open when %s meets a full device', async buttonName => {
-  const { services } = await openNewSale();
-  await addSaleLine('5');
-  await selectOption('Cash');
-  simulateFullStorage(services);
+test.each(['Save sale', 'Hold'])(
+  'keeps the sale open when %s meets a full device',
+  async buttonName => {
+    const { services } = await openNewSale();
+    await addSaleLine('5');
+    await selectOption('Cash');
+    simulateFullStorage(services);
 
-  await pressButton(buttonName);
+    await pressButton(buttonName);
 
-  expect(await screen.findByText(/Free some storage/)).toBeOnTheScreen();
-  expect(screen.getByRole('status', { includeHiddenElements: true })).toHaveTextContent('¥10.00');
-});
+    expect(await screen.findByText(/Free some storage/)).toBeOnTheScreen();
+    expect(
+      screen.getByRole('status', { includeHiddenElements: true }),
+    ).toHaveTextContent('¥10.00');
+  },
+);
 
 test('refuses a line beyond the 200th', async () => {
   const { services, product } = await createStall();
