@@ -7,7 +7,7 @@ test('a night of consigned sales settles to the cent on both phones', async ({
   page,
   business,
 }) => {
-  test.slow();
+  test.setTimeout(420_000);
 
   await runTradingNight({
     page,

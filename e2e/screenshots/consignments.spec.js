@@ -251,7 +251,7 @@ defineTour('consignments', async tour => {
   await openApp(page, business);
   await visitSupplement(driver);
 
-  // Signing out would clear the owner's cached reads.
+  // Clears the owner's cached reads, as signing out does.
   await page.evaluate(() => localStorage.clear());
   await openApp(page, await createHttpMember(business, 'clerk'));
   await driver.selectRecord(tour.t('consignments.sellingCount', { count: 1 }));

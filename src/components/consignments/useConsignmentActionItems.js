@@ -16,18 +16,16 @@ export function useConsignmentActionItems() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const items = useConsignmentActionItemsQuery().data?.items ?? [];
-  return items.map(
-    ({ kind, id, number, counterpartyName, amountCents, reason }) => ({
-      id,
-      kind,
-      ...CONSIGNMENT_ACTION_AVATARS[kind],
-      title: t(`consignments.actionItems.${kind}`),
-      caption: joinCaption(counterpartyName, reason ?? number),
-      cents: amountCents,
-      onPress: () =>
-        kind === 'consignment_to_settle'
-          ? navigation.navigate('ConsignmentDetail', { consignmentId: id })
-          : navigation.navigate('SettlementDetail', { settlementId: id }),
-    }),
-  );
+  return items.map(({ kind, id, counterpartyName, amountCents, reason }) => ({
+    id,
+    kind,
+    ...CONSIGNMENT_ACTION_AVATARS[kind],
+    title: t(`consignments.actionItems.${kind}`),
+    caption: joinCaption(counterpartyName, reason),
+    cents: amountCents,
+    onPress: () =>
+      kind === 'consignment_to_settle'
+        ? navigation.navigate('ConsignmentDetail', { consignmentId: id })
+        : navigation.navigate('SettlementDetail', { settlementId: id }),
+  }));
 }

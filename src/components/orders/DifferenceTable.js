@@ -23,7 +23,10 @@ function useValueFormatter() {
     tare: trimDecimal,
     replacesOrderId: deriveOrderReference,
     replacedByOrderId: deriveOrderReference,
-    kind: kind => t(`creditNotes.kinds.${kind}`),
+    kind: kind =>
+      t([`creditNotes.kinds.${kind}`, `consignments.chargeKinds.${kind}`], {
+        defaultValue: kind,
+      }),
     unit: formatUnit,
     method: method => t(`payments.methods.${method}`),
     status: status =>

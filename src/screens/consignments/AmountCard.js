@@ -5,11 +5,18 @@ import { Column } from '../../components/Stack';
 import { formatAmountLabel } from './formatConsignments';
 
 /** The amount between the two parties, as `role` reads it, above the `rows` that add up to it. */
-export function AmountCard({ role, amountCents, badge, rows, children }) {
+export function AmountCard({
+  role,
+  amountCents,
+  isSettled,
+  badge,
+  rows,
+  children,
+}) {
   return (
     <Card>
       <KeyFigure
-        label={formatAmountLabel(amountCents, role)}
+        label={formatAmountLabel(amountCents, role, isSettled)}
         badge={badge}
         cents={Math.abs(amountCents)}
         color={amountCents < 0 ? 'warning' : 'primary'}

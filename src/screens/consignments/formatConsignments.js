@@ -23,11 +23,15 @@ export function formatPackageCount(count) {
   return count ? t('orders.packageCount', { count }) : null;
 }
 
-/** Says who owes `amountCents`, which is positive when the consignee does, to a reader in `role`. */
-export function formatAmountLabel(amountCents, role) {
-  return t(`consignments.amountLabels.${role}`, {
-    context: amountCents < 0 ? 'negative' : undefined,
-  });
+/**
+ * Names `amountCents`, which is positive when the consignee owes it, for a reader in `role`. An
+ * amount that `isSettled` may have been paid, so it is called proceeds instead of a debt.
+ */
+export function formatAmountLabel(amountCents, role, isSettled) {
+  return t(
+    `consignments.${isSettled ? 'proceedsLabels' : 'amountLabels'}.${role}`,
+    { context: amountCents < 0 ? 'negative' : undefined },
+  );
 }
 
 /** Returns the `{ name, label, qty, packageCount }` parts that add up to the lot's received quantity. */

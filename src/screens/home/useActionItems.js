@@ -3,7 +3,7 @@ import { countDaysBetween } from '@dawnstall/domain/dates';
 import { parseQty, serializeQty } from '@dawnstall/domain/quantity';
 import { deriveStockFlag } from '@dawnstall/domain/stock';
 import { useNavigation } from '@react-navigation/native';
-import { groupBy, keyBy, sortBy } from 'es-toolkit';
+import { groupBy, keyBy, partition, sortBy } from 'es-toolkit';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
@@ -165,6 +165,21 @@ function useLimitActionItems() {
   ];
 }
 
+/** Only the consignments to settle have a list of their own to stand for the remainder. */
+function useLimitedConsignmentItems() {
+  const navigation = useNavigation();
+  const [consignmentItems, settlementItems] = partition(
+    useConsignmentActionItems(),
+    ({ kind }) => kind === 'consignment_to_settle',
+  );
+  return [
+    ...settlementItems,
+    ...useLimitedItems('consignments', consignmentItems, () =>
+      navigation.navigate('Consignments', { tab: 'closed' }),
+    ),
+  ];
+}
+
 /** Returns every action item, the most urgent kind first. */
 export function useActionItems(summary) {
   return [
@@ -172,7 +187,7 @@ export function useActionItems(summary) {
     ...usePlanActionItems(),
     ...useWalkInActionItems(summary.unpaidWalkInSales),
     ...useTradeActionItems(),
-    ...useConsignmentActionItems(),
+    ...useLimitedConsignmentItems(),
     ...useInvitationActionItems(),
     ...useLimitActionItems(),
     ...useOverdueActionItems('receivable', summary.overdueCustomers),

@@ -33,7 +33,7 @@ const MOVEMENT_AVATARS = {
 };
 
 /** A consignor's movement has no `sourceId` or `order`, so it opens only a loss's photo. */
-function MovementRow({ movement }) {
+function MovementRow({ movement, showsProduct }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const business = useBusiness();
@@ -62,7 +62,7 @@ function MovementRow({ movement }) {
           : joinCaption(kindLabel, buyerName)
       }
       caption={joinCaption(
-        movement.productName,
+        showsProduct && movement.productName,
         formatPackageCount(Math.abs(movement.packageCount ?? 0)),
         qtyMilli > 0 && formatQty(serializeQty(qtyMilli), unit),
         kind === 'sale' &&
@@ -116,7 +116,12 @@ export function MovementsTab({ consignment }) {
             )
           }
           sections={createSections(movements)}
-          renderItem={movement => <MovementRow movement={movement} />}
+          renderItem={movement => (
+            <MovementRow
+              movement={movement}
+              showsProduct={consignment.lots.length > 1}
+            />
+          )}
           pagedQuery={query}
           emptyState={
             <EmptyState

@@ -135,6 +135,7 @@ export function OverviewTab({ consignment }) {
         <AmountCard
           role={role}
           amountCents={totals.amountCents}
+          isSettled={status === 'settled'}
           badge={badge}
           rows={listAmountRows(consignment)}
         />

@@ -13,7 +13,7 @@ import { useToday } from '../../../store/session';
 import { sizes, spacing } from '../../../theme';
 import { formatRelativeDate } from '../../../utils/formatDates';
 import { joinCaption } from '../../../utils/formatNames';
-import { formatQty } from '../../../utils/formatNumbers';
+import { formatAmount, formatQty } from '../../../utils/formatNumbers';
 import { formatAmountLabel, listLotParts } from '../formatConsignments';
 import { PartsBar } from '../LotProgress';
 import { ConsignmentStatusBadge } from '../StatusBadges';
@@ -94,7 +94,13 @@ export function ConsignmentRow({ consignment }) {
         </Caption>
       )}
       {totals && (
-        <DetailRow label={formatAmountLabel(totals.amountCents, role)}>
+        <DetailRow
+          label={formatAmountLabel(
+            totals.amountCents,
+            role,
+            status === 'settled',
+          )}
+        >
           <Amount
             cents={Math.abs(totals.amountCents)}
             variant="title"
@@ -102,10 +108,18 @@ export function ConsignmentRow({ consignment }) {
           />
         </DetailRow>
       )}
+      {Boolean(consignment.dueCents) && (
+        <Text variant="label" color="warning" align="right" style={styles.due}>
+          {t('orders.amountDue', {
+            amount: formatAmount(Math.abs(consignment.dueCents)),
+          })}
+        </Text>
+      )}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   row: { gap: spacing.md, padding: spacing.lg },
+  due: { marginTop: -spacing.sm },
 });

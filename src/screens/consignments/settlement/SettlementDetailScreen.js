@@ -9,7 +9,7 @@ import { CounterpartyBar } from '../../../components/counterparties/Counterparty
 import { Screen, ScreenContent } from '../../../components/layout/Screen';
 import { StackHeader } from '../../../components/layout/StackHeader';
 import { SyncBanner } from '../../../components/layout/SyncBanner';
-import { ListRow } from '../../../components/lists/ListRow';
+import { DetailRow, ListRow } from '../../../components/lists/ListRow';
 import { Notice } from '../../../components/Notice';
 import { PaymentProgress } from '../../../components/orders/PaymentProgress';
 import { PaymentsCard } from '../../../components/orders/PaymentsCard';
@@ -64,7 +64,7 @@ function SettlementDetail({ settlement }) {
     <>
       <CounterpartyBar
         name={settlement.counterpartyName}
-        note={settlement.number}
+        note={settlement.consigneeNumber}
       />
       <SyncBanner />
       <ScreenContent canRefresh>
@@ -73,10 +73,17 @@ function SettlementDetail({ settlement }) {
         <AmountCard
           role={role}
           amountCents={changes.amountCents}
+          isSettled={order.dueCents < order.totalCents}
           badge={<ConfirmationBadge status={settlement.confirmationStatus} />}
           rows={listSettlementRows(settlement)}
         >
           <PaymentProgress order={order} />
+          {settlement.number !== settlement.consigneeNumber && (
+            <DetailRow
+              label={t('consignments.settlement.ownNumber')}
+              value={settlement.number}
+            />
+          )}
         </AmountCard>
         <PaymentsCard
           order={order}

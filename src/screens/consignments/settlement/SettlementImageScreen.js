@@ -85,7 +85,7 @@ function SharePreview({ settlement }) {
     sharing.shareText({
       title,
       message: [
-        joinCaption(texts.issuerName, title, settlement.number),
+        joinCaption(texts.issuerName, title, settlement.consigneeNumber),
         `${texts.amountLabel} ${texts.amount}`,
         texts.url,
       ].join('\n'),

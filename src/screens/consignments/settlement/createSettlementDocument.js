@@ -9,7 +9,7 @@ export function createSettlementDocument(settlement, business) {
   const texts = formatSettlementTexts(settlement, business);
   return createPdfDocument({
     heading: texts.title,
-    subject: `${texts.consignorName} ${settlement.number}`,
+    subject: `${texts.consignorName} ${settlement.consigneeNumber}`,
     issuerName: texts.issuerName,
     issuerLocation: texts.issuerLocation,
     content: html`<section class="summary">

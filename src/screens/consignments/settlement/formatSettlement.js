@@ -74,7 +74,7 @@ export function formatSettlementTexts(settlement, business) {
     url: getSettlementUrl(settlement),
     footnote: joinCaption(
       t('common.appName'),
-      settlement.number,
+      settlement.consigneeNumber,
       formatDate(settlement.businessDate),
     ),
   };

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import Truck from 'lucide-react-native/icons/truck';
 import { StyleSheet, View } from 'react-native';
 import {
   formatConsignor,
@@ -14,7 +14,6 @@ import { joinCaption } from '../../../utils/formatNames';
 
 /** `showsTruck` is for a consignor who has this product on several trucks. */
 export function ConsignedTile({ product, showsTruck, isSelected, onPress }) {
-  const { t } = useTranslation();
   const { consignedLot } = product;
   const truckName = showsTruck && formatTruckName(consignedLot);
   return (
@@ -29,23 +28,16 @@ export function ConsignedTile({ product, showsTruck, isSelected, onPress }) {
       onPress={onPress}
       style={[styles.tile, !isSelected && styles.unselected]}
     >
-      <View style={styles.tag}>
-        <Text
-          variant="chip"
-          weight="bold"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.2}
-        >
-          {t('consignments.consigned')}
-        </Text>
-      </View>
       <Row gap="xs">
         <ProductAvatar product={product} size={sizes.iconLarge} />
-        <Text weight="medium" numberOfLines={2}>
-          {product.name}
-        </Text>
+        <View style={styles.tag}>
+          <Truck size={sizes.iconSmall} color={colors.text} />
+        </View>
       </Row>
-      <Caption color="warning" weight="medium" align="center" numberOfLines={2}>
+      <Text weight="medium" align="center" numberOfLines={2}>
+        {product.name}
+      </Text>
+      <Caption color="warning" weight="bold" align="center" numberOfLines={2}>
         {consignedLot.consignorName}
       </Caption>
       {showsTruck && <Caption align="center">{truckName}</Caption>}
@@ -55,13 +47,11 @@ export function ConsignedTile({ product, showsTruck, isSelected, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { paddingTop: 0, backgroundColor: tones.warning.background },
+  tile: { backgroundColor: tones.warning.background },
   unselected: { borderColor: colors.accent },
   tag: {
-    marginBottom: spacing.xs,
-    paddingHorizontal: spacing.sm,
+    padding: spacing.xs,
     backgroundColor: colors.accent,
-    borderBottomLeftRadius: radii.control,
-    borderBottomRightRadius: radii.control,
+    borderRadius: radii.pill,
   },
 });
