@@ -9,6 +9,9 @@ export const REPORT_DIMENSIONS = {
 /** The key of the row for the records that have no product, supplier or stage. */
 export const NO_KEY = 'none';
 
+/** The expense category of the commission and fees that a consignor's settlements deduct. */
+export const SETTLEMENT_CATEGORY = 'consignment_charges';
+
 /** The signed lines that add up to profit. `excluded` takes sales back out of it. */
 export const PROFIT_SECTIONS = {
   netSales: ['sales', 'sale_credits', 'waivers'],

@@ -14,3 +14,6 @@ CREATE TABLE loss_thresholds (
 
 -- Finds the waivers of opening balances in a period. No other entry writes to it.
 CREATE INDEX ON counterparty_entries (business_id, business_date) WHERE kind = 'waiver';
+
+-- Finds the oversold lines of a period. A sale within stock writes no shortage.
+CREATE INDEX ON stock_shortages (business_id, business_date);

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
-import { REPORT_MEASURES } from './measures';
 import { RankedList } from './RankedList';
 import { ReportLayout, useReportPeriod } from './ReportLayout';
 
@@ -13,7 +12,6 @@ export function PriceProductsScreen({ navigation }) {
       <RankedList
         report="purchases"
         groupBy="product"
-        measure={REPORT_MEASURES.purchases[0]}
         header={<Notice message={t('reports.chooseProduct')} />}
         onOpenProduct={productId =>
           navigation.push('PriceHistory', { ...period, productId })

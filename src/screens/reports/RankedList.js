@@ -10,29 +10,22 @@ import { QueryView } from '../../components/QueryView';
 import { joinCaption } from '../../utils/formatNames';
 import { formatAmount, formatPercent } from '../../utils/formatNumbers';
 import { Change } from './Change';
+import { MARGIN, REPORT_MEASURES } from './measures';
 import { RankedRow } from './RankedRow';
 import { EmptyReport, useReportPeriod } from './ReportLayout';
 import { describeRow, formatQuantities } from './rowSubjects';
 
-/** Names each of the row's `fields` that is neither 0 nor absent. */
-function formatFigures(row, fields) {
-  return joinCaption(
-    ...fields
-      .filter(field => row[field])
-      .map(field => {
-        const format = field.endsWith('Cents') ? formatAmount : formatPercent;
-        return `${t(`reports.figures.${field}`)} ${format(row[field])}`;
-      }),
-  );
+function formatFigure(row, field) {
+  const format = field.endsWith('Cents') ? formatAmount : formatPercent;
+  return row[field] ? `${t(`reports.figures.${field}`)} ${format(row[field])}` : null;
 }
 
-function formatNote(row, measure) {
-  return formatFigures(row, [
-    measure.field === 'marginCents' ? 'marginRate' : 'marginCents',
-    'unknownCostCents',
-    'consignedCents',
-    'rate',
-  ]);
+function formatNote(row, isByMargin) {
+  return joinCaption(
+    formatFigure(row, isByMargin ? 'marginRate' : 'marginCents'),
+    !isByMargin && row.marginRate && formatPercent(row.marginRate),
+    ...['unknownCostCents', 'consignedCents', 'rate'].map(field => formatFigure(row, field)),
+  );
 }
 
 function formatShare(cents, totalCents) {
@@ -51,17 +44,15 @@ export function listUniqueRows(report) {
   }));
 }
 
-/** The rows of `report` by `groupBy`, highest `measure` first. By default a row opens its records. */
+/** The rows of `report` by `groupBy`, largest first. A row opens its records, or calls `onOpenProduct`. */
 export function RankedList({
   report,
-  groupBy,
-  measure,
-  header,
+  groupBy, isByMargin, header,
   onOpenProduct,
 }) {
   const navigation = useNavigation();
   const period = useReportPeriod();
-  const isByMargin = measure.field === 'marginCents';
+  const measure = isByMargin ? MARGIN : REPORT_MEASURES[report][0];
   // Defaults are left out, so that the first ranking shares the summary's request.
   const query = useReportQuery(report, {
     ...period,
@@ -89,7 +80,7 @@ export function RankedList({
         caption={
           formatQuantities(row.quantities) || formatShare(cents, totalCents)
         }
-        note={formatNote(row, measure)}
+        note={formatNote(row, isByMargin)}
         fraction={Math.max(cents, 0) / rows[0][measure.field]}
         onPress={() =>
           onOpenProduct && row.subject

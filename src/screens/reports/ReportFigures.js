@@ -3,25 +3,21 @@ import { FigureStrip } from '../../components/FigureStrip';
 import { Caption } from '../../components/Text';
 import { formatRate } from './measures';
 
-/** By report, the fields of its totals that are shown under the chart unless they are 0 or null. */
+/** By measure, the fields of the totals that are shown under the chart unless they are 0 or null. */
 const FIGURE_FIELDS = {
   profit: ['netSalesCents', 'unknownCostCents', 'estimatedProfitCents'],
-  sales: [
-    'marginCents',
-    'marginRate',
-    'unknownCostCents',
-    'consignedCents',
-    'creditCents',
-  ],
+  sales: ['marginCents', 'creditCents', 'consignedCents'],
+  margin: ['marginRate', 'costCents', 'unknownCostCents'],
   losses: ['rate', 'soldCostCents'],
+  lossRate: [],
   expenses: [],
   purchases: ['creditCents'],
 };
 
-/** A report's secondary figures, and how its measure is defined. */
-export function ReportFigures({ report, totals }) {
+/** A measure's secondary figures, and its definition. */
+export function ReportFigures({ measureName, totals }) {
   const { t } = useTranslation();
-  const figures = FIGURE_FIELDS[report]
+  const figures = FIGURE_FIELDS[measureName]
     .filter(field => totals[field])
     .map(field => ({
       label: t(`reports.figures.${field}`),
@@ -33,7 +29,7 @@ export function ReportFigures({ report, totals }) {
   return (
     <>
       {figures.length > 0 && <FigureStrip figures={figures} />}
-      <Caption>{t(`reports.definitions.${report}`)}</Caption>
+      <Caption>{t(`reports.definitions.${measureName}`)}</Caption>
     </>
   );
 }

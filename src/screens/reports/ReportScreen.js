@@ -36,7 +36,7 @@ export function ReportScreen({ navigation, route: { params } }) {
             navigation.push('Report', { ...params, ...dates })
           }
         />
-        <ReportFigures report={report} totals={summary.totals} />
+        <ReportFigures measureName={measureName} totals={summary.totals} />
       </TrendCard>
     );
     return report === 'profit' ? (
@@ -45,7 +45,7 @@ export function ReportScreen({ navigation, route: { params } }) {
       <RankedList
         report={report}
         groupBy={groupBy}
-        measure={measure}
+        isByMargin={measureName === 'margin'}
         header={
           <>
             {trendCard}

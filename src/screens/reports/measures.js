@@ -8,7 +8,7 @@ import {
   formatUnitPrice,
 } from '../../utils/formatNumbers';
 
-export const NO_VALUE = '–';
+const NO_VALUE = '–';
 /** A larger rise is shown as an amount. */
 const MAX_CHANGE_RATIO = 9.99;
 
@@ -42,6 +42,8 @@ export function formatRate(rate) {
   return rate === null ? NO_VALUE : formatPercent(rate);
 }
 
+export const MARGIN = createAmountMeasure('margin', false, 'marginCents');
+
 const LOSS_RATE = {
   name: 'lossRate',
   field: 'rate',
@@ -55,13 +57,10 @@ const LOSS_RATE = {
 
 /** The first measure of each report is its amount. */
 export const REPORT_MEASURES = {
-  profit: [
-    createAmountMeasure('profit', false),
-    createAmountMeasure('sales', false, 'netSalesCents'),
-  ],
+  profit: [createAmountMeasure('profit', false)],
   sales: [
     createAmountMeasure('sales', false),
-    createAmountMeasure('margin', false, 'marginCents'),
+    MARGIN,
   ],
   losses: [createAmountMeasure('losses', true), LOSS_RATE],
   expenses: [createAmountMeasure('expenses', true)],

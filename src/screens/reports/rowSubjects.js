@@ -1,4 +1,4 @@
-import { NO_KEY } from '@dawnstall/domain/reports';
+import { NO_KEY, SETTLEMENT_CATEGORY } from '@dawnstall/domain/reports';
 import { t } from 'i18next';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import PackageOpen from 'lucide-react-native/icons/package-open';
@@ -50,7 +50,10 @@ const DESCRIBERS_BY_DIMENSION = {
   customer: ({ subject }) => describeCounterparty(subject),
   supplier: ({ subject }) => describeCounterparty(subject),
   member: ({ subject }) => describeName(formatMemberName(subject)),
-  category: ({ key }) => describeCategory('expense', key),
+  category: ({ key }) =>
+    key === SETTLEMENT_CATEGORY
+      ? { title: t('reports.lines.consignment_charges'), leading: <IconAvatar icon={Store} tone="info" /> }
+      : describeCategory('expense', key),
   reason: ({ key }) => ({ title: t(`losses.reasons.${key}`) }),
   stage: ({ key }) => ({
     title: t(`losses.stages.${key}`),

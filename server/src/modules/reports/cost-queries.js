@@ -1,6 +1,8 @@
 // The postings of losses and expenses. `scope` is `{ businessId, startDate, endDate }`.
+import { SETTLEMENT_CATEGORY } from '@dawnstall/domain/reports';
 import sql from 'sql-template-tag';
 import { buildPeriodCondition } from './posting-queries.js';
+import { selectSettlements } from './trade-queries.js';
 
 const LOT_SUPPLIER = sql`(
   SELECT supplier_id FROM stock_lots WHERE business_id = source.business_id AND id = movement.lot_id)`;
@@ -30,5 +32,9 @@ export function selectLossPostings(scope) {
 export function selectExpensePostings(scope) {
   return sql`
     SELECT kind AS record_type, id AS record_id, business_date, occurred_at, category, stage, amount_cents
-    FROM finance_entries WHERE ${buildPeriodCondition(scope)} AND kind = 'expense' AND voided_at IS NULL`;
+    FROM finance_entries WHERE ${buildPeriodCondition(scope)} AND kind = 'expense' AND voided_at IS NULL
+    UNION ALL
+    SELECT 'settlement', order_id, business_date, occurred_at, ${SETTLEMENT_CATEGORY}, 'sale',
+      commission_cents + fee_cents
+    FROM (${selectSettlements(scope, 'consignor')}) settlement WHERE commission_cents + fee_cents <> 0`;
 }

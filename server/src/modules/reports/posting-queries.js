@@ -20,6 +20,12 @@ export function buildPeriodCondition({ businessId, startDate, endDate }) {
   return sql`business_id = ${businessId} AND business_date BETWEEN ${startDate} AND ${endDate}`;
 }
 
+/** `measures` are field names from the code, never from a request. */
+export function selectSums(measures) {
+  const columns = measures.map(measure => raw(snakeCase(measure)));
+  return join(columns.map(column => sql`sum(${column})::bigint AS ${column}`));
+}
+
 /**
  * Sums `measures` in one pass, into a row for each date and a row, whose `businessDate` is null,
  * for each key. A product has a row for each unit.
@@ -27,11 +33,8 @@ export function buildPeriodCondition({ businessId, startDate, endDate }) {
 export function sumPostings({ db }, postings, { groupBy, measures }) {
   const keyColumn = KEY_COLUMNS[groupBy];
   const hasQty = groupBy === 'product';
-  const sums = measures
-    .map(measure => raw(snakeCase(measure)))
-    .map(column => sql`sum(${column})::bigint AS ${column}`);
   return db.queryRows(sql`
-    SELECT business_date, ${keyColumn} AS key, count(record_id) > 0 AS has_records, ${join(sums)}
+    SELECT business_date, ${keyColumn} AS key, count(record_id) > 0 AS has_records, ${selectSums(measures)}
       ${hasQty ? sql`, unit, (sum(qty) * 1000)::bigint AS qty_milli` : empty}
     FROM (${postings}) posting
     GROUP BY GROUPING SETS (business_date, (${keyColumn} ${hasQty ? sql`, unit` : empty}))`);

@@ -1,17 +1,22 @@
 // Each statement here selects record_type, record_id, business_date, occurred_at, line and amount_cents.
 import sql, { join } from 'sql-template-tag';
-import { buildPeriodCondition } from './posting-queries.js';
+import { buildPeriodCondition, selectSums } from './posting-queries.js';
 import {
+  IS_CONSIGNOR_WAIVER,
   selectPurchasePostings,
   selectSalePostings,
   selectSettlements,
 } from './trade-queries.js';
 
 const RECORD_COLUMNS = sql`record_type, record_id, business_date, occurred_at`;
+const SALE_MEASURES = ['amountCents', 'consignedCents', 'offInventoryCents', 'oversoldCents', 'costCents'];
 
 function selectSaleLines(scope) {
   return sql`
-    SELECT ${RECORD_COLUMNS}, part.* FROM (${selectSalePostings(scope)} OFFSET 0) sale, LATERAL (VALUES
+    SELECT ${RECORD_COLUMNS}, part.* FROM (
+      SELECT ${RECORD_COLUMNS}, ${selectSums(SALE_MEASURES)}
+      FROM (${selectSalePostings(scope)}) posting GROUP BY ${RECORD_COLUMNS}
+    ) sale, LATERAL (VALUES
       (CASE record_type WHEN 'credit' THEN 'sale_credits' WHEN 'waiver' THEN 'waivers' ELSE 'sales' END,
         amount_cents),
       ('consigned_sales', -consigned_cents),
@@ -36,7 +41,12 @@ function selectSettlementLines(scope) {
     UNION ALL
     SELECT 'settlement', order_id, business_date, occurred_at, 'consignment_charges',
       -commission_cents - fee_cents
-    FROM (${selectSettlements(scope, 'consignor')}) settlement`;
+    FROM (${selectSettlements(scope, 'consignor')}) settlement
+    UNION ALL
+    SELECT 'waiver', order_id, business_date, occurred_at, 'supplier_waivers',
+      CASE direction WHEN 'purchase' THEN total_cents ELSE -total_cents END
+    FROM credit_notes note
+    WHERE direction IN ('sale', 'purchase') AND ${buildPeriodCondition(scope)} AND ${IS_CONSIGNOR_WAIVER}`;
 }
 
 function selectStockLines(scope) {

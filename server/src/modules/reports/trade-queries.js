@@ -7,12 +7,17 @@ import { buildPeriodCondition } from './posting-queries.js';
 const TRADE_COLUMNS = sql`order_id AS record_id, business_date, occurred_at::timestamptz,
   counterparty_id, created_by, product_id, unit, off_inventory, is_consigned`;
 
+const ORDER_COLUMNS = sql`business_id, id AS order_id, business_date, occurred_at, counterparty_id,
+  created_by, direction, kind, status`;
+
+function buildOrderCondition(direction) {
+  return sql`direction = ${direction} AND kind = 'order' AND status <> 'cancelled'`;
+}
+
 function selectOrders(scope, direction) {
   return sql`
-    SELECT business_id, id AS order_id, business_date, occurred_at, counterparty_id, created_by
-    FROM trade_orders
-    WHERE ${buildPeriodCondition(scope)} AND direction = ${direction} AND kind = 'order'
-      AND status <> 'cancelled'`;
+    SELECT ${ORDER_COLUMNS} FROM trade_orders
+    WHERE ${buildPeriodCondition(scope)} AND ${buildOrderCondition(direction)}`;
 }
 
 /** `role` is the business's own. A consignor's settlement is its sale. */
@@ -49,6 +54,11 @@ function prorateByShortage(amountCents, movements) {
   return sql`coalesce(round(${amountCents} * ${movements}.shortage_qty / ${movements}.moved_qty)::bigint, 0)`;
 }
 
+/** Of a credit note: a waiver between a stall and its consignor changes neither sales nor purchases. */
+export const IS_CONSIGNOR_WAIVER = sql`coalesce((
+  SELECT role = 'consignee' FROM settlements WHERE business_id = note.business_id AND id = note.order_id
+), false)`;
+
 /** Sums the credits of each order line on each date. A waiver has no line, and crates are left out. */
 function selectCredits(scope, direction) {
   return sql`
@@ -63,7 +73,7 @@ function selectCredits(scope, direction) {
         WHERE credit_note_id = note.id AND business_id = note.business_id AND kind <> 'crate_return'
         OFFSET 0
       ) credit
-      WHERE ${buildPeriodCondition(scope)} AND direction = ${direction}
+      WHERE ${buildPeriodCondition(scope)} AND direction = ${direction} AND NOT ${IS_CONSIGNOR_WAIVER}
       GROUP BY business_id, order_id, line_id, business_date
     ) source
     CROSS JOIN LATERAL (
@@ -73,17 +83,32 @@ function selectCredits(scope, direction) {
     LEFT JOIN LATERAL (${selectLines(sql`id = source.line_id`)}) line ON true`;
 }
 
+/** A line's amount, its cost and its oversold share are three postings, which is faster than a join. */
 function selectSaleLinePostings(scope) {
-  // Every movement has a line. FULL rules out a nested loop, which would sum them once for each line.
+  const sales = selectOrders(scope, 'sale');
   return sql`
     SELECT 'order' AS record_type, ${TRADE_COLUMNS}, qty::numeric, amount_cents,
-      coalesce(-value_cents, 0) AS cost_cents,
-      ${prorateByShortage(sql`amount_cents`, sql`line`)} AS oversold_cents
-    FROM (${selectOrders(scope, 'sale')}) source, LATERAL (
-      SELECT * FROM (${selectLines()}) goods
-      FULL JOIN (${selectMovementTotals(sql`kind <> 'sale_return'`)}) drawn USING (line_index)
+      0::bigint AS cost_cents, 0::bigint AS oversold_cents
+    FROM (${sales}) source, LATERAL (${selectLines()}) line
+    UNION ALL
+    SELECT 'order', ${TRADE_COLUMNS}, NULL, 0::bigint, -value_cents, 0::bigint
+    FROM (${sales}) source, LATERAL (
+      SELECT product_id, NULL::trade_unit AS unit, false AS off_inventory, false AS is_consigned, value_cents
+      FROM stock_movements
+      WHERE source_id = source.order_id AND business_id = source.business_id AND kind <> 'sale_return'
       OFFSET 0
-    ) line`;
+    ) drawn
+    UNION ALL
+    SELECT 'order', ${TRADE_COLUMNS}, NULL, 0::bigint, 0::bigint,
+      ${prorateByShortage(sql`amount_cents`, sql`drawn`)}
+    FROM (SELECT source_id, line_index FROM stock_shortages WHERE ${buildPeriodCondition(scope)}) shortage,
+      LATERAL (
+        SELECT ${ORDER_COLUMNS} FROM trade_orders
+        WHERE business_id = ${scope.businessId} AND id = shortage.source_id LIMIT 1
+      ) source,
+      LATERAL (${selectLines(sql`line_index = shortage.line_index`)}) line,
+      LATERAL (${selectMovementTotals(sql`line_index = shortage.line_index AND kind <> 'sale_return'`)}) drawn
+    WHERE ${buildOrderCondition('sale')}`;
 }
 
 function selectSettlementPostings(scope) {

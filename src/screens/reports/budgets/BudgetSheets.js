@@ -73,7 +73,7 @@ export function LossThresholdSheet({ basisPoints, onClose }) {
   return (
     <LimitSheet
       title={t('budgets.lossRate')}
-      caption={t('reports.definitions.losses')}
+      caption={t('reports.definitions.lossRate')}
       initialText={basisPoints ? String(basisPoints / 100) : ''}
       parseText={parseTypedBasisPoints}
       createChanges={lossThresholdBasisPoints => ({ lossThresholdBasisPoints })}
