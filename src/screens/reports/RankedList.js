@@ -17,14 +17,18 @@ import { describeRow, formatQuantities } from './rowSubjects';
 
 function formatFigure(row, field) {
   const format = field.endsWith('Cents') ? formatAmount : formatPercent;
-  return row[field] ? `${t(`reports.figures.${field}`)} ${format(row[field])}` : null;
+  return row[field]
+    ? `${t(`reports.figures.${field}`)} ${format(row[field])}`
+    : null;
 }
 
 function formatNote(row, isByMargin) {
   return joinCaption(
     formatFigure(row, isByMargin ? 'marginRate' : 'marginCents'),
     !isByMargin && row.marginRate && formatPercent(row.marginRate),
-    ...['unknownCostCents', 'consignedCents', 'rate'].map(field => formatFigure(row, field)),
+    ...['unknownCostCents', 'consignedCents', 'rate'].map(field =>
+      formatFigure(row, field),
+    ),
   );
 }
 
@@ -47,7 +51,9 @@ export function listUniqueRows(report) {
 /** The rows of `report` by `groupBy`, largest first. A row opens its records, or calls `onOpenProduct`. */
 export function RankedList({
   report,
-  groupBy, isByMargin, header,
+  groupBy,
+  isByMargin,
+  header,
   onOpenProduct,
 }) {
   const navigation = useNavigation();

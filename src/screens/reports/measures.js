@@ -58,10 +58,7 @@ const LOSS_RATE = {
 /** The first measure of each report is its amount. */
 export const REPORT_MEASURES = {
   profit: [createAmountMeasure('profit', false)],
-  sales: [
-    createAmountMeasure('sales', false),
-    MARGIN,
-  ],
+  sales: [createAmountMeasure('sales', false), MARGIN],
   losses: [createAmountMeasure('losses', true), LOSS_RATE],
   expenses: [createAmountMeasure('expenses', true)],
   purchases: [createAmountMeasure('purchases', null)],

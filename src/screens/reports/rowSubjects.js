@@ -52,7 +52,10 @@ const DESCRIBERS_BY_DIMENSION = {
   member: ({ subject }) => describeName(formatMemberName(subject)),
   category: ({ key }) =>
     key === SETTLEMENT_CATEGORY
-      ? { title: t('reports.lines.consignment_charges'), leading: <IconAvatar icon={Store} tone="info" /> }
+      ? {
+          title: t('reports.lines.consignment_charges'),
+          leading: <IconAvatar icon={Store} tone="info" />,
+        }
       : describeCategory('expense', key),
   reason: ({ key }) => ({ title: t(`losses.reasons.${key}`) }),
   stage: ({ key }) => ({

@@ -96,7 +96,7 @@ export function sumLossesAndSoldCost({ db, businessId }, period) {
         SELECT sum(value_cents) AS value_cents FROM stock_movements
         WHERE business_id = trade_order.business_id AND source_id = trade_order.id
       ) drawn
-      WHERE ${isInPeriod} AND direction = 'sale'
+      WHERE ${isInPeriod} AND (direction = 'sale' OR kind = 'settlement')
     ) AS sold_cost_cents
     FROM loss_records WHERE ${isInPeriod} AND voided_at IS NULL`);
 }

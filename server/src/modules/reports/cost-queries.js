@@ -26,7 +26,7 @@ export function selectLossPostings(scope) {
     SELECT NULL, NULL, business_date, occurred_at, NULL, NULL, product_id, ${LOT_SUPPLIER}, NULL, NULL,
       0::bigint, -value_cents
     FROM trade_orders source, ${MOVEMENTS}
-    WHERE ${buildPeriodCondition(scope)} AND direction = 'sale'`;
+    WHERE ${buildPeriodCondition(scope)} AND (direction = 'sale' OR source.kind = 'settlement')`;
 }
 
 export function selectExpensePostings(scope) {

@@ -9,7 +9,13 @@ import {
 } from './trade-queries.js';
 
 const RECORD_COLUMNS = sql`record_type, record_id, business_date, occurred_at`;
-const SALE_MEASURES = ['amountCents', 'consignedCents', 'offInventoryCents', 'oversoldCents', 'costCents'];
+const SALE_MEASURES = [
+  'amountCents',
+  'consignedCents',
+  'offInventoryCents',
+  'oversoldCents',
+  'costCents',
+];
 
 function selectSaleLines(scope) {
   return sql`

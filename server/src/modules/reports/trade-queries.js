@@ -23,7 +23,8 @@ function selectOrders(scope, direction) {
 /** `role` is the business's own. A consignor's settlement is its sale. */
 export function selectSettlements(scope, role) {
   return sql`
-    SELECT business_id, id AS order_id, business_date, debt.*, commission_cents, fee_cents
+    SELECT business_id, id AS order_id, business_date, debt.*, commission_cents, fee_cents,
+      consignment_id, consignee_business_id
     FROM settlements settlement, LATERAL (
       SELECT occurred_at, counterparty_id, created_by FROM trade_orders
       WHERE business_id = settlement.business_id AND id = settlement.id LIMIT 1
@@ -111,6 +112,7 @@ function selectSaleLinePostings(scope) {
     WHERE ${buildOrderCondition('sale')}`;
 }
 
+/** A truck's first settlement draws all of its stock, so it shows whether the goods have a cost. */
 function selectSettlementPostings(scope) {
   return sql`
     SELECT 'settlement', ${TRADE_COLUMNS}, qty::numeric, net_sales_cents, coalesce(-value_cents, 0),
@@ -121,7 +123,12 @@ function selectSettlementPostings(scope) {
       WHERE settlement_id = source.order_id AND business_id = source.business_id OFFSET 0
     ) line
     LEFT JOIN LATERAL (${selectMovementTotals(sql`line_index = line.line_index`)}) drawn ON true
-    CROSS JOIN LATERAL (SELECT qty <> 0 AND moved_qty IS NULL AS off_inventory, false AS is_consigned) flag
+    CROSS JOIN LATERAL (
+      SELECT count(*) = 0 AS off_inventory, false AS is_consigned FROM stock_movements
+      WHERE business_id = source.business_id AND line_index = line.line_index AND source_id = (
+        SELECT id FROM settlements WHERE (consignment_id, consignee_business_id, business_id, settlement_index)
+          = (source.consignment_id, source.consignee_business_id, source.business_id, 0))
+    ) flag
     WHERE qty <> 0 OR net_sales_cents <> 0`;
 }
 
