@@ -71,7 +71,8 @@ export async function createCluster(resources) {
     startCluster() {
       child = spawn(
         join(binDirectory, 'postgres'),
-        ['-k', directory, '-c', 'listen_addresses='],
+        // The delay makes a crash lose any commit that did not wait for its own flush.
+        ['-k', directory, '--listen_addresses=', '--wal_writer_delay=10s'],
         options,
       );
       exit = once(child, 'close');
