@@ -18,6 +18,7 @@ import {
 import { findBusiness } from './queries.js';
 import { createReportWorkbook, REPORTS } from './report-workbook.js';
 import { validatePeriod } from './schemas.js';
+import { createSettlementWorkbook } from './settlement-workbook.js';
 import { getLabels } from './sheets.js';
 import {
   createSellerStatementWorkbook,
@@ -38,7 +39,7 @@ function createQuerySchema({ shape }) {
 }
 
 /** `createWorkbook(snapshot, { params, query }, format)` resolves to `{ nameParts, sheets }`. */
-function createDownloadRoute({ createWorkbook, query, ...route }) {
+function createDownloadRoute({ createWorkbook, query = z.object({}), ...route }) {
   return {
     ...route,
     method: 'get',
@@ -84,6 +85,14 @@ export const spreadsheetRoutes = [
     params: idParamsSchema,
     query: sellerStatementQuerySchema,
     createWorkbook: createSellerStatementWorkbook,
+  },
+  {
+    path: '/settlements/{id}/export',
+    operationId: 'exportSettlement',
+    summary: 'Download a settlement as xlsx, as its stall or its consignor',
+    access: 'manageRecords',
+    params: idParamsSchema,
+    createWorkbook: createSettlementWorkbook,
   },
   ...Object.entries(REPORTS).map(([name, { querySchema }]) => ({
     path: `/reports/${name}/export`,

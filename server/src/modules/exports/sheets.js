@@ -13,7 +13,7 @@ const FIELD_FORMATS = [
   [/Rate$/, { type: 'ratio' }],
   [/Date$/, { type: 'date' }],
   [/At$/, { type: 'instant' }],
-  [/Id$|^note$|^hash$/, { width: 38 }],
+  [/Id$|^note$/, { width: 38 }],
   [/^is[A-Z]/, { enumName: 'boolean', width: 8 }],
   [/^(unit|direction|method)$/, { width: 10 }],
   [/accountName$/i, { enumName: 'accountName', width: 18 }],
