@@ -5,6 +5,7 @@ import { counterpartyScreens } from '../screens/counterparties';
 import { crateScreens } from '../screens/crates';
 import { creditNoteScreens } from '../screens/creditNotes';
 import { dayCloseScreens } from '../screens/dayClose';
+import { exportScreens } from '../screens/exports';
 import { financeScreens } from '../screens/finance';
 import { importScreens } from '../screens/imports';
 import { marketScreens } from '../screens/market';
@@ -34,6 +35,7 @@ export const businessScreens = {
   ...crateScreens,
   ...creditNoteScreens,
   ...dayCloseScreens,
+  ...exportScreens,
   ...financeScreens,
   ...importScreens,
   ...marketScreens,

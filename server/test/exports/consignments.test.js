@@ -1,17 +1,39 @@
 import { expect, test } from 'vitest';
 import { createTestBusiness } from '../support/businesses.js';
-import { confirmSettlement, createCharge, createSharedConsignment, recordConsignedLoss, sellConsigned, settleConsignment } from '../support/consignments.js';
-import { downloadWorkbook, exportBusiness, readSummary } from '../support/exports.js';
+import {
+  confirmSettlement,
+  createCharge,
+  createSharedConsignment,
+  recordConsignedLoss,
+  sellConsigned,
+  settleConsignment,
+} from '../support/consignments.js';
+import {
+  downloadWorkbook,
+  exportBusiness,
+  readSummary,
+} from '../support/exports.js';
 
 /** Of 1,000 jin, 900 sell for 1,800.00 and 50 rot. Commission is 90.00 and freight 30.00. */
 async function createSettledConsignment() {
   const stall = await createTestBusiness();
-  const consignor = await createTestBusiness({ app: stall.app, name: 'Zhao Farm' });
-  const consignment = await createSharedConsignment(stall, consignor.user.phone);
+  const consignor = await createTestBusiness({
+    app: stall.app,
+    name: 'Zhao Farm',
+  });
+  const consignment = await createSharedConsignment(
+    stall,
+    consignor.user.phone,
+  );
   await sellConsigned(stall, consignment, { qty: '900' });
   await recordConsignedLoss(stall, consignment);
   await createCharge(stall, consignment);
-  return { stall, consignor, consignment, settlement: await settleConsignment(stall, consignment) };
+  return {
+    stall,
+    consignor,
+    consignment,
+    settlement: await settleConsignment(stall, consignment),
+  };
 }
 
 function exportSettlement(business, { id }) {
@@ -24,7 +46,12 @@ test('gives the consignor the figures, goods and fees of a settlement', async ()
   const workbook = await exportSettlement(consignor, settlement);
 
   expect({ ...workbook, Summary: readSummary(workbook) }).toMatchObject({
-    Summary: { Stall: 'Test stall', Consignor: 'Zhao Farm', 'Commission rate': 0.05, 'Owed to consignor': 1680 },
+    Summary: {
+      Stall: 'Test stall',
+      Consignor: 'Zhao Farm',
+      'Commission rate': 0.05,
+      'Owed to consignor': 1680,
+    },
     Goods: [{ Sold: 900, Lost: 50, Shrinkage: 50, 'Net sales': 1800 }],
     'Consignment fees': [{ Type: 'Freight', Amount: 30 }],
   });
@@ -34,9 +61,16 @@ test('deducts what was settled before from a supplementary settlement', async ()
   const { stall, consignment } = await createSettledConsignment();
   await createCharge(stall, consignment);
 
-  const workbook = await exportSettlement(stall, await settleConsignment(stall, consignment));
+  const workbook = await exportSettlement(
+    stall,
+    await settleConsignment(stall, consignment),
+  );
 
-  expect(readSummary(workbook)).toMatchObject({ Fees: 60, 'Settled before': 1680, 'Owed to consignor': -30 });
+  expect(readSummary(workbook)).toMatchObject({
+    Fees: 60,
+    'Settled before': 1680,
+    'Owed to consignor': -30,
+  });
 });
 
 test("lists consignments in the stall's books, apart from its orders", async () => {

@@ -6,6 +6,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Contact from 'lucide-react-native/icons/contact';
 import Crown from 'lucide-react-native/icons/crown';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileUp from 'lucide-react-native/icons/file-up';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Landmark from 'lucide-react-native/icons/landmark';
@@ -132,6 +133,13 @@ const BUSINESS_ITEMS = [
     icon: FileUp,
     tone: 'info',
     capability: 'manageRecords',
+  },
+  {
+    routeName: 'Export',
+    labelKey: 'exports.title',
+    icon: FileSpreadsheet,
+    tone: 'success',
+    capability: 'viewFinance',
   },
   {
     routeName: 'VerifyRecords',

@@ -39,7 +39,11 @@ function createQuerySchema({ shape }) {
 }
 
 /** `createWorkbook(snapshot, { params, query }, format)` resolves to `{ nameParts, sheets }`. */
-function createDownloadRoute({ createWorkbook, query = z.object({}), ...route }) {
+function createDownloadRoute({
+  createWorkbook,
+  query = z.object({}),
+  ...route
+}) {
   return {
     ...route,
     method: 'get',
