@@ -35,6 +35,9 @@ export async function createBusinessModel() {
       { id: bankAccount.id, defaultMethod: null, balanceCents: 100_000 },
     ],
     orders: [],
+    // The orders and the settlements together, oldest first.
+    debts: [],
+    consignments: [],
     losses: [],
     financeEntries: [],
   };

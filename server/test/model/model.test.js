@@ -1,6 +1,7 @@
 import { test } from 'vitest';
 import { assertLedgerInvariants } from '../support/invariants.js';
 import { createBusinessModel } from './business-model.js';
+import * as consignments from './operations/consignments.js';
 import * as corrections from './operations/corrections.js';
 import * as credit from './operations/credit.js';
 import * as dayCloses from './operations/day-closes.js';
@@ -16,7 +17,7 @@ import {
  * A group exports `assertMatchesModel(model)` and `operations`, each of which sends a request and
  * applies the same change to `model`.
  */
-const GROUPS = [stock, trades, corrections, credit, finance, dayCloses];
+const GROUPS = [stock, trades, corrections, consignments, credit, finance, dayCloses];
 
 test(
   'matches the reference model after each of a random sequence of operations',

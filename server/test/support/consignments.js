@@ -1,6 +1,6 @@
 // Factories that need only an HTTP client, so the app's tests use them too.
 import { randomUUID } from 'node:crypto';
-import { readSuccessBody } from './requests.js';
+import { listAllItems, readSuccessBody } from './requests.js';
 import { createCounterparty, createProduct, postSale } from './trades.js';
 
 /** Receives 1,000 jin of tomatoes in 20 packages at 5%, unless `options` say otherwise. */
@@ -143,4 +143,8 @@ export async function createSharedConsignment(business, phone, options) {
     ...options,
   });
   return readSuccessBody(postConsignmentAction(business, consignment, 'share'));
+}
+
+export function listConsignmentActionItems(business) {
+  return listAllItems(business, '/consignment-action-items');
 }

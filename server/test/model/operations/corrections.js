@@ -111,7 +111,10 @@ export const operations = {
       if (order.direction === 'purchase') {
         creditLot(order.lots[index], stockQty, amountCents);
       } else if (kind === 'return_to_stock') {
-        returnStock(order.withdrawals[index], stockQty);
+        line.restockedQty += qty;
+        if (!line.consignment) {
+ returnStock(line.withdrawal, stockQty);
+}
       }
     },
   },

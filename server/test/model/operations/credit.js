@@ -35,10 +35,10 @@ function calculateDueCents({ totalCents, paidCents, creditedCents }) {
 }
 
 /** An opening balance has the amount fields of an order. */
-function calculatePosition({ orders }, counterparty, side) {
+function calculatePosition({ debts }, counterparty, side) {
   const items = [
     side === 'payable' && counterparty.openingBalance,
-    ...orders.filter(
+    ...debts.filter(
       order =>
         order.counterparty === counterparty &&
         order.direction === SIDES[side].direction &&

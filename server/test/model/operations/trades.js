@@ -42,6 +42,7 @@ export const orderParameters = {
       unit: fc.constantFrom('kg', 'jin'),
       unitPriceCents: fc.nat(2000),
       packageCount: fc.nat(3),
+      isConsigned: fc.constantFrom(false, false, true),
     }),
     { minLength: 1, maxLength: 3 },
   ),
@@ -54,20 +55,24 @@ export const orderParameters = {
 
 function buildLine(
   model,
-  { productIndex, qty, unit, unitPriceCents, packageCount },
+  { productIndex, qty, unit, unitPriceCents, packageCount, isConsigned },
 ) {
   // A quantity in jin has 2 decimal places. Every product is stocked in kg.
   const lineQty = unit === 'jin' ? Math.ceil(qty / 10) * 10 : qty;
-  const product = selectItem(model.products, productIndex);
+  const consignment = isConsigned ? selectItem(model.consignments, productIndex) : undefined;
+  const product = consignment?.product ?? selectItem(model.products, productIndex);
   return {
     product,
+    consignment,
     qty: lineQty,
     returnedQty: 0,
+    restockedQty: 0,
     creditedCents: 0,
     stockQty: unit === 'jin' ? lineQty / 2 : lineQty,
     lineCents: scaleValue(unitPriceCents, lineQty, 1000),
     input: {
       productId: product.id,
+      consignedLotId: consignment?.lots[0].id,
       qty: formatQty(lineQty),
       unit,
       unitPriceCents,
@@ -81,7 +86,7 @@ function buildLine(
 }
 
 export function buildOrder(model, direction, parameters) {
-  const lines = parameters.lines.map(line => buildLine(model, line));
+  const lines = parameters.lines.map(line => buildLine(model, { ...line, isConsigned: line.isConsigned && direction === 'sale' }));
   const subtotalCents = sumBy(lines, line => line.lineCents);
   const discountCents = scaleValue(
     subtotalCents,
@@ -144,8 +149,8 @@ export function addToBalance({ counterparty, direction }, amountCents) {
 }
 
 /** A prepayment is the amount by which the orders due exceed the balance. */
-function calculatePrepaymentCents({ orders }, { counterparty, direction }) {
-  const dueCents = sumBy(orders, order =>
+function calculatePrepaymentCents({ debts }, { counterparty, direction }) {
+  const dueCents = sumBy(debts, order =>
     order.counterparty === counterparty &&
     order.direction === direction &&
     !order.isCancelled
@@ -165,10 +170,14 @@ export async function applyOrder(model, order, response, availableCents = 0) {
     order.paidCents + availableCents,
   );
   model.orders.push(order);
+  model.debts.push(order);
+  const ownedLines = order.lines.filter(line => !line.consignment);
   const receivedAt = model.business.app.clock.getInstant();
-  for (const { product, stockQty: qty, netCents: costCents } of order.lines) {
+  for (const line of ownedLines) {
+    const { product, stockQty: qty, netCents: costCents } = line;
     if (order.direction === 'sale') {
-      order.withdrawals.push(withdrawStock(product, qty));
+      line.withdrawal = withdrawStock(product, qty);
+      order.withdrawals.push(line.withdrawal);
     } else {
       order.lots.push(addLot(product, { qty, costCents, receivedAt }));
     }
