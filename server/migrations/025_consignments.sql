@@ -140,7 +140,7 @@ ALTER TABLE trade_orders
 
 -- The stall's row has role 'consignee'. Confirming gives the consignor a row with the same id.
 -- figures are the consignment's cumulative terms, lots, charges and totals. The amounts are the
--- change since the previous settlement.
+-- change since the previous settlement. access_key is the secret part of the public page's token.
 CREATE TABLE settlements (
   business_id uuid,
   id uuid,
@@ -149,6 +149,7 @@ CREATE TABLE settlements (
     (CASE WHEN business_id = consignee_business_id THEN 'consignee' ELSE 'consignor' END) STORED,
   consignment_id uuid NOT NULL,
   settlement_index integer NOT NULL,
+  access_key text NOT NULL,
   figures jsonb NOT NULL,
   net_sales_cents bigint NOT NULL,
   commission_cents bigint NOT NULL,

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { createReceiptToken } from '@dawnstall/domain/receipt-token';
 import { beforeAll, beforeEach, expect, test } from 'vitest';
 import { pool } from '../support/app.js';
@@ -89,18 +88,16 @@ test('subtracts the earlier settlements from a supplementary one', async () => {
   );
 });
 
-test('answers 404 for an unknown settlement', async () => {
-  const token = createReceiptToken({
-    businessId: business.id,
-    orderId: randomUUID(),
-  });
+test('answers 404 to someone who knows only the ids', async () => {
+  const token = createReceiptToken({ businessId: business.id, orderId: settlement.id }).padEnd(settlement.token.length, '0');
 
   expect((await fetchPage({ token })).status).toBe(404);
 });
 
 test('has no receipt page for a settlement that is a receivable', async () => {
   await createCharge(business, consignment);
-  const { token } = await settleConsignment(business, consignment);
+  const { id: orderId } = await settleConsignment(business, consignment);
+  const token = createReceiptToken({ businessId: business.id, orderId });
 
   expect((await business.app.fetchResponse(`/r/${token}`)).status).toBe(404);
 });

@@ -197,6 +197,12 @@ test.each([
   ]);
 });
 
+test('flags a sale whose line no longer names the lot', async () => {
+  await pool.query('UPDATE trade_lines SET consigned_lot_id = NULL WHERE order_id = $1', [sale.id]);
+
+  expect((await getOrder(business, sale.id)).isAltered).toBe(true);
+});
+
 test('refuses to supplement an altered settlement', async () => {
   const { id } = await createSettlement();
   await createCharge(business, consignment);

@@ -4,6 +4,7 @@ import {
   distributeCommission,
 } from '@dawnstall/domain/consignments';
 import { RuleError } from '@dawnstall/domain/errors';
+import { assertAmountInRange } from '@dawnstall/domain/money';
 import { parseQty, serializeQty } from '@dawnstall/domain/quantity';
 import canonicalize from 'canonicalize';
 import { groupBy, pick, sumBy } from 'es-toolkit';
@@ -17,6 +18,7 @@ import { calculateFigures, hasUnsettledFigures } from './figures.js';
 import { notifyAboutSettlement, postSettlement } from './post-settlement.js';
 import { updateStatus } from './queries.js';
 import { getSettlement } from './read-settlement.js';
+import { createAccessKey } from './settlement-token.js';
 import {
   assertStatusNotIn,
   getConsignmentForUpdate,
@@ -108,6 +110,7 @@ async function assertSettleable(transaction, consignment, settlement, input) {
       `consignment (${consignment.id}) is unchanged since its last settlement`,
     );
   }
+  assertAmountInRange('amountCents', Math.abs(settlement.changes.amountCents));
   // The changes are relative to the previous settlement, so they would sign its altered figures.
   const previous = consignment.settlements.at(-1);
   if (previous) {
@@ -123,7 +126,7 @@ async function settleConsignment(transaction, input) {
   const { number } = await postSettlement(
     transaction,
     { id, counterpartyId: consignment.consignorId },
-    settlement,
+    { ...settlement, accessKey: createAccessKey() },
   );
   updateStatus(transaction, consignmentId, {
     status: 'settled',

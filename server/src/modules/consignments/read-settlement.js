@@ -1,5 +1,4 @@
 import { LEDGER_SIDES } from '@dawnstall/domain/payments';
-import { createReceiptToken } from '@dawnstall/domain/receipt-token';
 import { pick } from 'es-toolkit';
 import { readSnapshot } from '../../db/transactions.js';
 import { requireRecord } from '../../errors.js';
@@ -9,6 +8,7 @@ import { OPPOSITE_SIDES } from '../trades/payment-mirror.js';
 import { getConfirmationStatus } from './read-consignments.js';
 import { findVisibleSettlement } from './settlement-queries.js';
 import { SETTLEMENT_ORDER_FIELDS } from './settlement-schemas.js';
+import { createSettlementToken } from './settlement-token.js';
 import { getStoredConsignment } from './transactions.js';
 
 export async function getSettlementRow(context, id) {
@@ -63,10 +63,7 @@ export function getSettlement(context, id) {
         : consignment.consigneeName,
       confirmationStatus: getConfirmationStatus(row.status, consignment),
       disputeReason: row.disputeReason,
-      token: createReceiptToken({
-        businessId: consigneeBusinessId,
-        orderId: id,
-      }),
+      token: createSettlementToken(id, order.settlement),
     };
     return isOwnRow ? settlement : redactForConsignor(settlement);
   });

@@ -82,6 +82,7 @@ export const RECEIPT_PAGE = {
   name: 'receipt',
   statuses: STATUSES,
   getTitle: language => RECEIPT_LABELS[language].titles.sale,
+  parseToken: parseReceiptToken,
   findRecord: findPublicSale,
   renderRecord: renderSale,
 };
@@ -115,7 +116,7 @@ function createPageResponse(page, record, language) {
 
 /** Returns the `status`, `headers` and `body` of a public page. Every failure is a page too. */
 export async function getPublicPage(context, page, { token, language }) {
-  const ids = parseReceiptToken(token);
+  const ids = page.parseToken(token);
   if (!ids) {
     return createPageResponse(page, { status: 'malformed' }, language);
   }

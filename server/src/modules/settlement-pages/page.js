@@ -11,6 +11,7 @@ import { formatQty } from '@dawnstall/domain/receipt-lines';
 import { createRows, formatCents } from '@dawnstall/domain/receipt-rows';
 import { compact, mapValues, pick } from 'es-toolkit';
 import chineseNumerals from 'nzh/cn';
+import { parseSettlementToken } from '../consignments/settlement-token.js';
 import { SETTLEMENT_LABELS, STATUSES } from './labels.js';
 import { findPublicSettlement } from './service.js';
 
@@ -140,6 +141,7 @@ export const SETTLEMENT_PAGE = {
   name: 'settlement',
   statuses: STATUSES,
   getTitle: language => SETTLEMENT_LABELS[language].title,
+  parseToken: parseSettlementToken,
   findRecord: findPublicSettlement,
   renderRecord: renderSettlement,
 };

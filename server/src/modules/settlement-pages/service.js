@@ -15,21 +15,21 @@ function deriveStatus(liveOrder, consignment) {
  * Returns `{ status, order, business, earlierHashes, consignment }`, or null when the stall has no
  * such settlement. `order` is the signed record, never the live rows.
  */
-export function findPublicSettlement(context, { businessId, orderId }) {
+export function findPublicSettlement(context, { businessId, orderId, accessKey }) {
   return readSnapshot({ ...context, businessId }, async snapshot => {
     const {
       liveOrder,
       signedRecord: order,
       ...page
     } = await readPublicRecord(snapshot, 'settlement', orderId);
-    if (!order) {
-      return liveOrder?.settlement ? { status: 'unsigned' } : null;
-    }
-    const { consigneeBusinessId, consignmentId } = order.settlement;
-    if (consigneeBusinessId !== businessId) {
+    const settlement = (order ?? liveOrder)?.settlement;
+    if (settlement?.accessKey !== accessKey || settlement.consigneeBusinessId !== businessId) {
       return null;
     }
-    const consignment = await findConsignment(snapshot, consignmentId);
+    if (!order) {
+      return { status: 'unsigned' };
+    }
+    const consignment = await findConsignment(snapshot, settlement.consignmentId);
     return {
       status: deriveStatus(liveOrder, consignment),
       order,

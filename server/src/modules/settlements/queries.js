@@ -3,7 +3,7 @@ import sql from 'sql-template-tag';
 /** Finds the part of a settlement that is hashed together with its trade_orders row. */
 export function findSettlementRecord({ db, businessId }, id) {
   return db.queryRow(sql`
-    SELECT consignee_business_id, consignment_id, settlement_index, business_date, figures,
+    SELECT consignee_business_id, consignment_id, settlement_index, access_key, business_date, figures,
       json_build_object('netSalesCents', net_sales_cents, 'commissionCents', commission_cents,
         'feeCents', fee_cents, 'advanceCents', advance_cents, 'amountCents', amount_cents) AS changes,
       to_json(ARRAY(
@@ -25,12 +25,12 @@ export function insertSettlement({ db, businessId }, id, settlement) {
     WITH inserted AS (
       INSERT INTO settlements (business_id, id, consignee_business_id, consignment_id,
         settlement_index, figures, net_sales_cents, commission_cents, fee_cents, advance_cents,
-        amount_cents, business_date, status)
+        amount_cents, business_date, access_key, status)
       VALUES (${businessId}, ${id}, ${consigneeBusinessId}, ${settlement.consignmentId},
         ${settlement.settlementIndex}, ${JSON.stringify(settlement.figures)},
         ${changes.netSalesCents}, ${changes.commissionCents}, ${changes.feeCents},
         ${changes.advanceCents}, ${changes.amountCents}, ${settlement.businessDate},
-        ${businessId === consigneeBusinessId ? 'pending' : 'confirmed'})
+        ${settlement.accessKey}, ${businessId === consigneeBusinessId ? 'pending' : 'confirmed'})
     )
     INSERT INTO settlement_lines (business_id, settlement_id, line_index, product_id, unit, qty,
       net_sales_cents, commission_cents)

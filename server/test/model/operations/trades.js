@@ -192,7 +192,8 @@ export function applyCancellation(order) {
 }
 
 function hasShortage({ lines }) {
-  return [...Map.groupBy(lines, line => line.product)].some(
+  const ownedLines = lines.filter(line => !line.consignment);
+  return [...Map.groupBy(ownedLines, line => line.product)].some(
     ([product, productLines]) =>
       sumBy(productLines, line => line.stockQty) > calculateOnHand(product),
   );
