@@ -9,9 +9,7 @@ export function listDayTotals({ db, businessId }, { startDate, endDate }) {
     SELECT count(*) AS order_count,
       (coalesce(sum(goods_cents), 0) - (
         SELECT coalesce(sum(total_cents - deposit_cents), 0) FROM credit_notes
-        WHERE direction = ${direction} AND ${isOnDay} AND (
-          SELECT role FROM settlements WHERE business_id = ${businessId} AND id = order_id
-        ) IS DISTINCT FROM 'consignee'
+        WHERE direction = ${direction} AND ${isOnDay}
       ))::bigint AS net_cents,
       coalesce(sum(paid_cents), 0)::bigint AS paid_cents,
       coalesce(sum(due_cents), 0)::bigint AS due_cents

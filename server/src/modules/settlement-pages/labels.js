@@ -60,7 +60,7 @@ export const SETTLEMENT_LABELS = {
       unloading: '卸车费',
       entry_fee: '进场费',
       other_fee: '其他费用',
-      advance: '预支款',
+      advance: '预支货款',
     },
     settledEarlier: '此前已结算',
     owedToConsignor: '应付货主',
