@@ -1,7 +1,18 @@
 import { beforeEach, expect, test } from 'vitest';
 import { createTestBusiness, createTestMember } from '../support/businesses.js';
-import { createCharge, createConsignment, getConsignment, postCharge, settleConsignment, voidCharge } from '../support/consignments.js';
-import { advanceHours, createDayClose, getExpectedCents } from '../support/day-closes.js';
+import {
+  createCharge,
+  createConsignment,
+  getConsignment,
+  postCharge,
+  settleConsignment,
+  voidCharge,
+} from '../support/consignments.js';
+import {
+  advanceHours,
+  createDayClose,
+  getExpectedCents,
+} from '../support/day-closes.js';
 import { getLedger, setOpeningCash } from '../support/finance.js';
 
 let business;
@@ -16,8 +27,15 @@ test('shows a charge in the ledger', async () => {
   await createCharge(business, consignment);
 
   expect((await getLedger(business)).items).toMatchObject([
-    { kind: 'consignment_charge', amountCents: -3000,
-      consignmentCharge: { kind: 'freight', consignmentId: consignment.id, counterpartyName: 'Hillside Farm' } },
+    {
+      kind: 'consignment_charge',
+      amountCents: -3000,
+      consignmentCharge: {
+        kind: 'freight',
+        consignmentId: consignment.id,
+        counterpartyName: 'Hillside Farm',
+      },
+    },
   ]);
 });
 
@@ -52,7 +70,9 @@ test('offsets a cash charge from before a day close against that close', async (
 test("refuses a clerk's advance", async () => {
   const clerk = await createTestMember(business, 'clerk');
 
-  expect((await postCharge(clerk, consignment, { kind: 'advance' })).status).toBe(403);
+  expect(
+    (await postCharge(clerk, consignment, { kind: 'advance' })).status,
+  ).toBe(403);
 });
 
 test('shows a clerk no commission, advance or settlement', async () => {
@@ -64,5 +84,7 @@ test('shows a clerk no commission, advance or settlement', async () => {
   const detail = await getConsignment(clerk, consignment);
 
   expect(detail.charges).toMatchObject([{ kind: 'freight' }]);
-  expect(JSON.stringify(detail)).not.toMatch(/commission|advance|totals|settlements|unsettledCents|dueCents/);
+  expect(JSON.stringify(detail)).not.toMatch(
+    /commission|advance|totals|settlements|unsettledCents|dueCents/,
+  );
 });

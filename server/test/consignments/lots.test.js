@@ -1,11 +1,32 @@
 import { beforeAll, beforeEach, expect, test } from 'vitest';
 import { createTestBusiness } from '../support/businesses.js';
-import { buildConsignedLine, createCharge, createConsignment, getConsignment, getFirstLot, postConsignedLoss, postConsignedSale, postConsignment, postConsignmentAction, recordConsignedLoss, sellConsigned, settleConsignment } from '../support/consignments.js';
+import {
+  buildConsignedLine,
+  createCharge,
+  createConsignment,
+  getConsignment,
+  getFirstLot,
+  postConsignedLoss,
+  postConsignedSale,
+  postConsignment,
+  postConsignmentAction,
+  recordConsignedLoss,
+  sellConsigned,
+  settleConsignment,
+} from '../support/consignments.js';
 import { createCredit, createReplacement } from '../support/corrections.js';
 import { assertLedgerInvariants } from '../support/invariants.js';
 import { describeRefusal, listAllItems } from '../support/requests.js';
 import { voidLoss } from '../support/stock.js';
-import { buildLine, cancelOrder, createProduct, createSale, createStockedProduct, getStock, postSale } from '../support/trades.js';
+import {
+  buildLine,
+  cancelOrder,
+  createProduct,
+  createSale,
+  createStockedProduct,
+  getStock,
+  postSale,
+} from '../support/trades.js';
 
 let business;
 let product;
@@ -16,8 +37,15 @@ beforeAll(async () => {
 });
 
 beforeEach(async () => {
-  product = await createStockedProduct(business, { unit: 'jin', qty: '10', costCents: 1000 });
-  consignment = await createConsignment(business, { product, origin: 'Shouguang' });
+  product = await createStockedProduct(business, {
+    unit: 'jin',
+    qty: '10',
+    costCents: 1000,
+  });
+  consignment = await createConsignment(business, {
+    product,
+    origin: 'Shouguang',
+  });
 });
 
 function patchConsignment(lot, overrides) {
@@ -38,13 +66,24 @@ test('sells from the lot, outside owned stock and its shortage check', async () 
   await sellConsigned(business, consignment, { packageCount: 3 });
 
   expect(await getFirstLot(business, consignment)).toMatchObject({
-    soldQty: '100.000', remainingQty: '900.000', remainingPackageCount: 17, averagePriceCents: 200,
+    soldQty: '100.000',
+    remainingQty: '900.000',
+    remainingPackageCount: 17,
+    averagePriceCents: 200,
   });
-  expect(await getStock(business, product.id)).toEqual({ onHand: '10.000', valueCents: 1000 });
+  expect(await getStock(business, product.id)).toEqual({
+    onHand: '10.000',
+    valueCents: 1000,
+  });
 });
 
-test('moves each owner\'s goods in a sale that has both', async () => {
-  await createSale(business, { lines: [buildConsignedLine(consignment.lots[0]), buildLine(product, { qty: '4' })] });
+test("moves each owner's goods in a sale that has both", async () => {
+  await createSale(business, {
+    lines: [
+      buildConsignedLine(consignment.lots[0]),
+      buildLine(product, { qty: '4' }),
+    ],
+  });
 
   expect((await getFirstLot(business, consignment)).soldQty).toBe('100.000');
   expect((await getStock(business, product.id)).onHand).toBe('6.000');
@@ -73,13 +112,17 @@ test('estimates packages from the sum of the uncounted sales', async () => {
 test('accepts a sale beyond the lot', async () => {
   await sellConsigned(business, consignment, { qty: '1010' });
 
-  expect((await getFirstLot(business, consignment)).remainingQty).toBe('-10.000');
+  expect((await getFirstLot(business, consignment)).remainingQty).toBe(
+    '-10.000',
+  );
 });
 
 test("refuses a line of another product than the lot's", async () => {
   const { id: productId } = await createProduct(business, { unit: 'jin' });
 
-  const response = await postSale(business, { lines: [buildConsignedLine(consignment.lots[0], { productId })] });
+  const response = await postSale(business, {
+    lines: [buildConsignedLine(consignment.lots[0], { productId })],
+  });
 
   expect(describeRefusal(response)).toBe('409 consigned_lot_mismatch');
 });
@@ -88,13 +131,24 @@ test.each([
   [{ direction: 'purchase' }, '409 consigned_lot_mismatch'],
   [{ unit: 'box' }, '409 unit_mismatch'],
 ])('refuses an order with %o', async (options, expectedRefusal) => {
-  expect(describeRefusal(await postConsignedSale(business, consignment, options))).toBe(expectedRefusal);
+  expect(
+    describeRefusal(await postConsignedSale(business, consignment, options)),
+  ).toBe(expectedRefusal);
 });
 
 test.each([
-  [{ kind: 'return_to_stock', qty: '50' }, { soldQty: '50.000', soldPackageCount: 2, netSalesCents: 10_000 }],
-  [{ kind: 'return_as_waste', qty: '50' }, { soldQty: '100.000', wasteQty: '50.000', netSalesCents: 10_000 }],
-  [{ kind: 'allowance', amountCents: 500 }, { soldQty: '100.000', netSalesCents: 19_500 }],
+  [
+    { kind: 'return_to_stock', qty: '50' },
+    { soldQty: '50.000', soldPackageCount: 2, netSalesCents: 10_000 },
+  ],
+  [
+    { kind: 'return_as_waste', qty: '50' },
+    { soldQty: '100.000', wasteQty: '50.000', netSalesCents: 10_000 },
+  ],
+  [
+    { kind: 'allowance', amountCents: 500 },
+    { soldQty: '100.000', netSalesCents: 19_500 },
+  ],
 ])('applies the credit %o', async (credit, expectedLot) => {
   const sale = await sellConsigned(business, consignment, { packageCount: 4 });
 
@@ -115,7 +169,9 @@ test('restores the lot once when a sale is cancelled twice', async () => {
 test('counts only the replacement of a corrected sale', async () => {
   const sale = await sellConsigned(business, consignment);
 
-  await createReplacement(business, sale, { line: { consignedLotId: consignment.lots[0].id, qty: '80' } });
+  await createReplacement(business, sale, {
+    line: { consignedLotId: consignment.lots[0].id, qty: '80' },
+  });
 
   expect((await getFirstLot(business, consignment)).soldQty).toBe('80.000');
 });
@@ -128,13 +184,18 @@ test('records a loss at no value', async () => {
 });
 
 test('restores the lot when a loss is voided', async () => {
-  await voidLoss(business, await recordConsignedLoss(business, consignment, { packageCount: 3 }));
+  await voidLoss(
+    business,
+    await recordConsignedLoss(business, consignment, { packageCount: 3 }),
+  );
 
   expect(await getFirstLot(business, consignment)).toEqual(consignment.lots[0]);
 });
 
 test('refuses a loss beyond an open lot', async () => {
-  const response = await postConsignedLoss(business, consignment, { qty: '1001' });
+  const response = await postConsignedLoss(business, consignment, {
+    qty: '1001',
+  });
 
   expect(describeRefusal(response)).toBe('409 loss_exceeds_lot');
 });
@@ -145,7 +206,10 @@ test('takes a sale and a loss that sync after closing out of the shrinkage', asy
   await sellConsigned(business, consignment);
   await recordConsignedLoss(business, consignment);
 
-  expect(await getFirstLot(business, consignment)).toMatchObject({ remainingQty: '0.000', shrinkageQty: '850.000' });
+  expect(await getFirstLot(business, consignment)).toMatchObject({
+    remainingQty: '0.000',
+    shrinkageQty: '850.000',
+  });
 });
 
 test('offers a lot for sale only while its consignment is open', async () => {
@@ -168,24 +232,39 @@ test.each([
   ['sale', sellConsigned],
   ['loss', recordConsignedLoss],
   ['charge', createCharge],
-])('refuses to void a consignment that has a %s', async (_description, createRecord) => {
-  await createRecord(business, consignment);
+])(
+  'refuses to void a consignment that has a %s',
+  async (_description, createRecord) => {
+    await createRecord(business, consignment);
 
-  expect(describeRefusal(await postConsignmentAction(business, consignment, 'void'))).toBe('409 consignment_in_use');
-});
+    expect(
+      describeRefusal(
+        await postConsignmentAction(business, consignment, 'void'),
+      ),
+    ).toBe('409 consignment_in_use');
+  },
+);
 
 test('recalculates the figures after an edit', async () => {
   await sellConsigned(business, consignment);
 
-  const { body } = await patchConsignment({ qty: '1200' }, { commission: { kind: 'percentage', basisPoints: 800 } });
+  const { body } = await patchConsignment(
+    { qty: '1200' },
+    { commission: { kind: 'percentage', basisPoints: 800 } },
+  );
 
-  expect(body).toMatchObject({ lots: [{ remainingQty: '1100.000' }], totals: { commissionCents: 1600 } });
+  expect(body).toMatchObject({
+    lots: [{ remainingQty: '1100.000' }],
+    totals: { commissionCents: 1600 },
+  });
 });
 
 test('refuses an edit that removes a lot with sales', async () => {
   await sellConsigned(business, consignment);
 
-  expect(describeRefusal(await patchConsignment({ id: undefined }))).toBe('409 consigned_lot_in_use');
+  expect(describeRefusal(await patchConsignment({ id: undefined }))).toBe(
+    '409 consigned_lot_in_use',
+  );
 });
 
 test('settles a queued sale from a lot that an edit removed', async () => {
@@ -193,23 +272,34 @@ test('settles a queued sale from a lot that an edit removed', async () => {
 
   await sellConsigned(business, consignment);
 
-  expect((await settleConsignment(business, consignment)).totalCents).toBe(19_000);
+  expect((await settleConsignment(business, consignment)).totalCents).toBe(
+    19_000,
+  );
 });
 
 test('fixes the unit of a consigned product', async () => {
-  const { lots: [lot] } = await createConsignment(business);
+  const {
+    lots: [lot],
+  } = await createConsignment(business);
 
-  const response = await business.patch(`/products/${lot.productId}`, { unit: 'box' });
+  const response = await business.patch(`/products/${lot.productId}`, {
+    unit: 'box',
+  });
 
   expect(describeRefusal(response)).toBe('409 unit_fixed');
 });
 
 test.each([
-  [{ packageCount: null, commission: { kind: 'per_package', rateCents: 100 } }, '400 commission_needs_packages'],
+  [
+    { packageCount: null, commission: { kind: 'per_package', rateCents: 100 } },
+    '400 commission_needs_packages',
+  ],
   [{ unit: 'box' }, '409 unit_mismatch'],
   [{ qty: '1.005' }, '400 number_too_precise'],
 ])('refuses a consignment with %j', async (options, expectedRefusal) => {
-  expect(describeRefusal(await postConsignment(business, options))).toBe(expectedRefusal);
+  expect(describeRefusal(await postConsignment(business, options))).toBe(
+    expectedRefusal,
+  );
 });
 
 test('pages the consignments of one status, newest first', async () => {
@@ -218,7 +308,11 @@ test('pages the consignments of one status, newest first', async () => {
   await postConsignmentAction(business, closed, 'close');
   const newest = await createConsignment(business, { consignor, product });
 
-  const items = await listAllItems(business, '/consignments', { status: 'open', consignorId: consignor.id, limit: 1 });
+  const items = await listAllItems(business, '/consignments', {
+    status: 'open',
+    consignorId: consignor.id,
+    limit: 1,
+  });
 
   expect(items.map(item => item.id)).toEqual([newest.id, consignment.id]);
 });

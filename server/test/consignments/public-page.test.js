@@ -89,7 +89,10 @@ test('subtracts the earlier settlements from a supplementary one', async () => {
 });
 
 test('answers 404 to someone who knows only the ids', async () => {
-  const token = createReceiptToken({ businessId: business.id, orderId: settlement.id }).padEnd(settlement.token.length, '0');
+  const token = createReceiptToken({
+    businessId: business.id,
+    orderId: settlement.id,
+  }).padEnd(settlement.token.length, '0');
 
   expect((await fetchPage({ token })).status).toBe(404);
 });

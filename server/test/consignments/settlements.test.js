@@ -1,12 +1,37 @@
 import { beforeEach, expect, test } from 'vitest';
 import { pool } from '../support/app.js';
 import { createTestBusiness } from '../support/businesses.js';
-import { createCharge, createConsignment, getConsignment, getSettlement, listConsignmentActionItems, postConsignmentAction, postSettlement, previewSettlement, recordConsignedLoss, sellConsigned, settleConsignment } from '../support/consignments.js';
+import {
+  createCharge,
+  createConsignment,
+  getConsignment,
+  getSettlement,
+  listConsignmentActionItems,
+  postConsignmentAction,
+  postSettlement,
+  previewSettlement,
+  recordConsignedLoss,
+  sellConsigned,
+  settleConsignment,
+} from '../support/consignments.js';
 import { createAllowance } from '../support/corrections.js';
 import { advanceHours } from '../support/day-closes.js';
-import { createRepayment, listDueCents, postReversal } from '../support/repayments.js';
-import { describeRefusal, listAllItems, listStatuses } from '../support/requests.js';
-import { cancelOrder, getBalanceCents, getOrder, postPayment } from '../support/trades.js';
+import {
+  createRepayment,
+  listDueCents,
+  postReversal,
+} from '../support/repayments.js';
+import {
+  describeRefusal,
+  listAllItems,
+  listStatuses,
+} from '../support/requests.js';
+import {
+  cancelOrder,
+  getBalanceCents,
+  getOrder,
+  postPayment,
+} from '../support/trades.js';
 
 let business;
 let consignment;
@@ -33,16 +58,27 @@ test.each([
   consignment = await createConsignment(business, { commission });
   await sellConsigned(business, consignment, { qty: '100.5', packageCount: 3 });
 
-  expect((await createSettlement()).changes.commissionCents).toBe(expectedCents);
+  expect((await createSettlement()).changes.commissionCents).toBe(
+    expectedCents,
+  );
 });
 
 test('posts a numbered payable', async () => {
-  expect(await createSettlement()).toMatchObject({ number: 'CS270109-001', side: 'payable', dueCents: 19_000, isAltered: false, confirmationStatus: null });
+  expect(await createSettlement()).toMatchObject({
+    number: 'CS270109-001',
+    side: 'payable',
+    dueCents: 19_000,
+    isAltered: false,
+    confirmationStatus: null,
+  });
   expect(await getBalanceCents(business, consignor.id)).toBe(-19_000);
 });
 
 test('posts a receivable when the deductions exceed the sales', async () => {
-  await createCharge(business, consignment, { kind: 'advance', amountCents: 25_000 });
+  await createCharge(business, consignment, {
+    kind: 'advance',
+    amountCents: 25_000,
+  });
 
   await createSettlement();
 
@@ -53,13 +89,20 @@ test('refuses figures that changed after the preview', async () => {
   const preview = await previewSettlement(business, consignment);
   await recordConsignedLoss(business, consignment);
 
-  expect(describeRefusal(await postSettlement(business, preview))).toBe('409 settlement_changed');
+  expect(describeRefusal(await postSettlement(business, preview))).toBe(
+    '409 settlement_changed',
+  );
 });
 
 test('accepts one of two settlements of the same preview', async () => {
   const preview = await previewSettlement(business, consignment);
 
-  expect(await listStatuses([postSettlement(business, preview), postSettlement(business, preview)])).toEqual([201, 409]);
+  expect(
+    await listStatuses([
+      postSettlement(business, preview),
+      postSettlement(business, preview),
+    ]),
+  ).toEqual([201, 409]);
 });
 
 test('returns the settlement for a repeated request', async () => {
@@ -72,7 +115,10 @@ test('returns the settlement for a repeated request', async () => {
 test('refuses a supplementary settlement without a change', async () => {
   await createSettlement();
 
-  const response = await postSettlement(business, await previewSettlement(business, consignment));
+  const response = await postSettlement(
+    business,
+    await previewSettlement(business, consignment),
+  );
 
   expect(describeRefusal(response)).toBe('409 nothing_to_settle');
 });
@@ -90,8 +136,13 @@ test('puts a later credit into a supplementary settlement', async () => {
   await createAllowance(business, sale, 2000);
 
   expect(await createSettlement()).toMatchObject({
-    settlementIndex: 1, side: 'receivable',
-    changes: { netSalesCents: -2000, commissionCents: -100, amountCents: -1900 },
+    settlementIndex: 1,
+    side: 'receivable',
+    changes: {
+      netSalesCents: -2000,
+      commissionCents: -100,
+      amountCents: -1900,
+    },
   });
 });
 
@@ -99,7 +150,10 @@ test('puts a late loss into a supplementary settlement of 0.00', async () => {
   await createSettlement();
   await recordConsignedLoss(business, consignment);
 
-  expect(await createSettlement()).toMatchObject({ totalCents: 0, lots: [{ shrinkageQty: '850.000' }] });
+  expect(await createSettlement()).toMatchObject({
+    totalCents: 0,
+    lots: [{ shrinkageQty: '850.000' }],
+  });
 });
 
 test('rounds the commission on the cumulative sales', async () => {
@@ -114,20 +168,31 @@ test('rounds the commission on the cumulative sales', async () => {
   expect(commissions).toEqual([0, 1, 0]);
 });
 
-test.each(['reopen', 'void'])('refuses to %s a settled consignment', async action => {
-  await createSettlement();
+test.each(['reopen', 'void'])(
+  'refuses to %s a settled consignment',
+  async action => {
+    await createSettlement();
 
-  expect(describeRefusal(await postConsignmentAction(business, consignment, action))).toBe('409 consignment_settled');
-});
+    expect(
+      describeRefusal(
+        await postConsignmentAction(business, consignment, action),
+      ),
+    ).toBe('409 consignment_settled');
+  },
+);
 
 test('refuses to cancel a settlement', async () => {
-  expect(describeRefusal(await cancelOrder(business, await createSettlement()))).toBe('409 settlement_fixed');
+  expect(
+    describeRefusal(await cancelOrder(business, await createSettlement())),
+  ).toBe('409 settlement_fixed');
 });
 
 test('omits a settlement from the order list', async () => {
   await createSettlement();
 
-  expect(await listAllItems(business, '/orders')).toMatchObject([{ id: sale.id }]);
+  expect(await listAllItems(business, '/orders')).toMatchObject([
+    { id: sale.id },
+  ]);
 });
 
 test('serves a settlement as an order without its figures', async () => {
@@ -144,28 +209,45 @@ test('takes a payment', async () => {
 });
 
 test('takes a prepayment and a lump payment', async () => {
-  await createRepayment(business, consignor, { side: 'payable', amountCents: 4000 });
+  await createRepayment(business, consignor, {
+    side: 'payable',
+    amountCents: 4000,
+  });
   const settlement = await createSettlement();
 
-  await createRepayment(business, consignor, { side: 'payable', prepaymentCents: 4000, amountCents: 15_000 });
+  await createRepayment(business, consignor, {
+    side: 'payable',
+    prepaymentCents: 4000,
+    amountCents: 15_000,
+  });
 
-  expect(await getSettlement(business, settlement)).toMatchObject({ status: 'paid', isAltered: false });
+  expect(await getSettlement(business, settlement)).toMatchObject({
+    status: 'paid',
+    isAltered: false,
+  });
 });
 
 test('is due again after its payment is reversed', async () => {
   const settlement = await createSettlement();
-  const { body: payment } = await postPayment(business, settlement, { amountCents: 19_000 });
+  const { body: payment } = await postPayment(business, settlement, {
+    amountCents: 19_000,
+  });
 
   await postReversal(business, payment);
 
-  expect(await getSettlement(business, settlement)).toMatchObject({ dueCents: 19_000, isAltered: false });
+  expect(await getSettlement(business, settlement)).toMatchObject({
+    dueCents: 19_000,
+    isAltered: false,
+  });
 });
 
 test('ages as a payable', async () => {
   await createSettlement();
   advanceHours(business, 8 * 24);
 
-  expect(await listAllItems(business, '/ageing', { side: 'payable' })).toMatchObject([{ bucketCents: [0, 19_000, 0, 0] }]);
+  expect(
+    await listAllItems(business, '/ageing', { side: 'payable' }),
+  ).toMatchObject([{ bucketCents: [0, 19_000, 0, 0] }]);
 });
 
 test("has its own total in the consignor's statement", async () => {
@@ -192,13 +274,16 @@ test.each([
   await pool.query(statement, [settlement.id]);
 
   expect((await getSettlement(business, settlement)).isAltered).toBe(true);
-  expect((await business.get('/chain/verification')).body.findings).toMatchObject([
-    { recordType: 'settlement', failure: 'content_changed' },
-  ]);
+  expect(
+    (await business.get('/chain/verification')).body.findings,
+  ).toMatchObject([{ recordType: 'settlement', failure: 'content_changed' }]);
 });
 
 test('flags a sale whose line no longer names the lot', async () => {
-  await pool.query('UPDATE trade_lines SET consigned_lot_id = NULL WHERE order_id = $1', [sale.id]);
+  await pool.query(
+    'UPDATE trade_lines SET consigned_lot_id = NULL WHERE order_id = $1',
+    [sale.id],
+  );
 
   expect((await getOrder(business, sale.id)).isAltered).toBe(true);
 });
@@ -208,14 +293,19 @@ test('refuses to supplement an altered settlement', async () => {
   await createCharge(business, consignment);
   await pool.query('UPDATE settlements SET fee_cents = 1 WHERE id = $1', [id]);
 
-  const response = await postSettlement(business, await previewSettlement(business, consignment));
+  const response = await postSettlement(
+    business,
+    await previewSettlement(business, consignment),
+  );
 
   expect(describeRefusal(response)).toBe('409 record_altered');
 });
 
 test('lists a closed consignment as an action item until it is settled', async () => {
   await postConsignmentAction(business, consignment, 'close');
-  expect(await listConsignmentActionItems(business)).toMatchObject([{ kind: 'consignment_to_settle', amountCents: 19_000 }]);
+  expect(await listConsignmentActionItems(business)).toMatchObject([
+    { kind: 'consignment_to_settle', amountCents: 19_000 },
+  ]);
 
   await createSettlement();
   expect(await listConsignmentActionItems(business)).toEqual([]);
@@ -226,5 +316,7 @@ test('lists a settled consignment as an action item after a late sale', async ()
 
   await sellConsigned(business, consignment, { qty: '10' });
 
-  expect(await listConsignmentActionItems(business)).toMatchObject([{ id: consignment.id, amountCents: 1900 }]);
+  expect(await listConsignmentActionItems(business)).toMatchObject([
+    { id: consignment.id, amountCents: 1900 },
+  ]);
 });

@@ -1,13 +1,42 @@
 import { beforeEach, expect, test } from 'vitest';
 import { createTestBusiness } from '../support/businesses.js';
-import { confirmSettlement, createCharge, createSharedConsignment, getConsignment, getSettlement, listConsignmentActionItems, postCharge, postConsignmentAction, sellConsigned, settleConsignment, voidCharge } from '../support/consignments.js';
+import {
+  confirmSettlement,
+  createCharge,
+  createSharedConsignment,
+  getConsignment,
+  getSettlement,
+  listConsignmentActionItems,
+  postCharge,
+  postConsignmentAction,
+  sellConsigned,
+  settleConsignment,
+  voidCharge,
+} from '../support/consignments.js';
 import { createOwnerContext } from '../support/contexts.js';
 import { getLedger } from '../support/finance.js';
-import { getPairBalances, listNotificationTypes } from '../support/linked-trades.js';
-import { collectEvents, joinChannel, startSocketServer } from '../support/realtime.js';
+import {
+  getPairBalances,
+  listNotificationTypes,
+} from '../support/linked-trades.js';
+import {
+  collectEvents,
+  joinChannel,
+  startSocketServer,
+} from '../support/realtime.js';
 import { createRepayment } from '../support/repayments.js';
-import { describeRefusal, generatePhone, listAllItems, listStatuses, readSuccessBody } from '../support/requests.js';
-import { createStockedProduct, getStock, postPayment } from '../support/trades.js';
+import {
+  describeRefusal,
+  generatePhone,
+  listAllItems,
+  listStatuses,
+  readSuccessBody,
+} from '../support/requests.js';
+import {
+  createStockedProduct,
+  getStock,
+  postPayment,
+} from '../support/trades.js';
 import { createUpload } from '../support/uploads.js';
 
 let stall;
@@ -19,7 +48,9 @@ let sale;
 beforeEach(async () => {
   stall = await createTestBusiness();
   grower = await createTestBusiness({ app: stall.app, role: 'supplier' });
-  consignment = await createSharedConsignment(stall, grower.user.phone, { note: 'Haggles' });
+  consignment = await createSharedConsignment(stall, grower.user.phone, {
+    note: 'Haggles',
+  });
   sale = await sellConsigned(stall, consignment);
 });
 
@@ -33,7 +64,12 @@ function disputeSettlement({ id }) {
 
 /** Returns the stall's and the grower's balances with each other. */
 function getBalances(growerSettlement) {
-  return getPairBalances({ seller: stall, recipient: grower, counterparty: { id: consignment.counterpartyId }, order: growerSettlement });
+  return getPairBalances({
+    seller: stall,
+    recipient: grower,
+    counterparty: { id: consignment.counterpartyId },
+    order: growerSettlement,
+  });
 }
 
 async function getReadStatus() {
@@ -41,26 +77,40 @@ async function getReadStatus() {
 }
 
 test('shows the consignor each sale without its buyer or order', async () => {
-  const movements = await listAllItems(grower, `/consignments/${consignment.id}/movements`);
+  const movements = await listAllItems(
+    grower,
+    `/consignments/${consignment.id}/movements`,
+  );
 
   expect(movements).toMatchObject([{ qty: '100.000', unitPriceCents: 200 }]);
-  expect(JSON.stringify(movements)).not.toMatch(new RegExp(`Golden Wok|${sale.id}|${sale.number}|${sale.counterpartyId}`));
+  expect(JSON.stringify(movements)).not.toMatch(
+    new RegExp(`Golden Wok|${sale.id}|${sale.number}|${sale.counterpartyId}`),
+  );
 });
 
 test("hides the stall's note and accounts from the consignor", async () => {
   await createCharge(stall, consignment);
 
-  expect(await getConsignment(grower, consignment)).toMatchObject({ role: 'consignor', note: null, charges: [{ accountName: null }] });
+  expect(await getConsignment(grower, consignment)).toMatchObject({
+    role: 'consignor',
+    note: null,
+    charges: [{ accountName: null }],
+  });
 });
 
 test("lists a shared consignment apart from the consignor's own", async () => {
   expect(await listAllItems(grower, '/consignments')).toEqual([]);
-  expect(await listAllItems(grower, '/consignments', { role: 'consignor' })).toMatchObject([{ counterpartyName: 'Test stall' }]);
+  expect(
+    await listAllItems(grower, '/consignments', { role: 'consignor' }),
+  ).toMatchObject([{ counterpartyName: 'Test stall' }]);
 });
 
 test("sends the consignor's devices an event for a sale, without its id", async () => {
   await createOwnerContext(grower).eventPublisher.waitUntilDrained();
-  const subscription = await joinChannel(await startSocketServer(grower), grower);
+  const subscription = await joinChannel(
+    await startSocketServer(grower),
+    grower,
+  );
 
   await sellConsigned(stall, consignment);
 
@@ -72,7 +122,8 @@ test("sends the consignor's devices an event for a sale, without its id", async 
 test("lets the consignor read a charge's photo only while it is shared", async () => {
   const { url } = await createUpload(stall);
   await createCharge(stall, consignment, { imageUrls: [url] });
-  const fetchPhoto = () => grower.app.fetchResponse(url, { headers: grower.headers });
+  const fetchPhoto = () =>
+    grower.app.fetchResponse(url, { headers: grower.headers });
   expect((await fetchPhoto()).status).toBe(200);
 
   await postConsignmentAction(stall, consignment, 'unshare');
@@ -86,7 +137,9 @@ test('hides a consignment that is not shared', async () => {
 });
 
 test("hides a consignment once the consignor's phone is corrected", async () => {
-  await stall.patch(`/counterparties/${consignment.counterpartyId}`, { phone: generatePhone() });
+  await stall.patch(`/counterparties/${consignment.counterpartyId}`, {
+    phone: generatePhone(),
+  });
 
   expect(await getReadStatus()).toBe(404);
 });
@@ -94,12 +147,19 @@ test("hides a consignment once the consignor's phone is corrected", async () => 
 test('shares nothing with a consignor who has blocked the stall', async () => {
   await postConsignmentAction(grower, consignment, 'block');
 
-  expect(describeRefusal(await postConsignmentAction(stall, consignment, 'share'))).toBe('409 consignor_not_found');
+  expect(
+    describeRefusal(await postConsignmentAction(stall, consignment, 'share')),
+  ).toBe('409 consignor_not_found');
   expect(await getReadStatus()).toBe(404);
 });
 
 test('does not let the consignor change the consignment', async () => {
-  expect(await listStatuses([postConsignmentAction(grower, consignment, 'close'), postCharge(grower, consignment)])).toEqual([404, 404]);
+  expect(
+    await listStatuses([
+      postConsignmentAction(grower, consignment, 'close'),
+      postCharge(grower, consignment),
+    ]),
+  ).toEqual([404, 404]);
 });
 
 test('does not let the stall confirm its own settlement', async () => {
@@ -111,56 +171,86 @@ test('does not let the stall confirm its own settlement', async () => {
 test('asks the consignor to confirm a settlement', async () => {
   const settlement = await settleConsignment(stall, consignment);
 
-  expect(await listNotificationTypes(grower)).toEqual(['settlement_received', 'consignment_shared']);
-  expect(await listConsignmentActionItems(grower)).toMatchObject([{ kind: 'settlement_to_confirm', id: settlement.id }]);
-  expect(await getSettlement(grower, settlement)).toMatchObject({ side: 'receivable', dueCents: 19_000, confirmationStatus: 'pending' });
+  expect(await listNotificationTypes(grower)).toEqual([
+    'settlement_received',
+    'consignment_shared',
+  ]);
+  expect(await listConsignmentActionItems(grower)).toMatchObject([
+    { kind: 'settlement_to_confirm', id: settlement.id },
+  ]);
+  expect(await getSettlement(grower, settlement)).toMatchObject({
+    side: 'receivable',
+    dueCents: 19_000,
+    confirmationStatus: 'pending',
+  });
 });
 
 test("puts nothing in the consignor's ledger before confirmation", async () => {
   await settleConsignment(stall, consignment);
 
-  expect(await listAllItems(grower, '/counterparties')).toMatchObject([{ isWalkIn: true, balanceCents: 0 }]);
+  expect(await listAllItems(grower, '/counterparties')).toMatchObject([
+    { isWalkIn: true, balanceCents: 0 },
+  ]);
 });
 
 test('posts once when a settlement is confirmed twice at once', async () => {
   const settlement = await settleConsignment(stall, consignment);
 
-  const [copy] = await Promise.all([confirmSettlement(grower, settlement), confirmSettlement(grower, settlement)]);
+  const [copy] = await Promise.all([
+    confirmSettlement(grower, settlement),
+    confirmSettlement(grower, settlement),
+  ]);
 
-  expect(copy).toMatchObject({ confirmationStatus: 'confirmed', isAltered: false });
+  expect(copy).toMatchObject({
+    confirmationStatus: 'confirmed',
+    isAltered: false,
+  });
   expect(await getBalances(copy)).toEqual([-19_000, 19_000]);
 });
 
 test('creates a product that the consignor lacks off-inventory', async () => {
   await createConfirmedSettlement();
 
-  expect(await listAllItems(grower, '/products')).toMatchObject([{ name: 'Tomato', offInventory: true, onHand: '0.000' }]);
+  expect(await listAllItems(grower, '/products')).toMatchObject([
+    { name: 'Tomato', offInventory: true, onHand: '0.000' },
+  ]);
 });
 
 test('tells the stall of a dispute', async () => {
   await disputeSettlement(await settleConsignment(stall, consignment));
 
   expect(await listNotificationTypes(stall)).toEqual(['settlement_disputed']);
-  expect(await listConsignmentActionItems(stall)).toMatchObject([{ kind: 'settlement_disputed', reason: 'Too light' }]);
+  expect(await listConsignmentActionItems(stall)).toMatchObject([
+    { kind: 'settlement_disputed', reason: 'Too light' },
+  ]);
 });
 
 test('refuses a dispute after confirmation', async () => {
-  expect(describeRefusal(await disputeSettlement(await createConfirmedSettlement()))).toBe('409 settlement_already_confirmed');
+  expect(
+    describeRefusal(await disputeSettlement(await createConfirmedSettlement())),
+  ).toBe('409 settlement_already_confirmed');
 });
 
 test('confirms a disputed settlement together with its supplement', async () => {
-  const tomato = await createStockedProduct(grower, { unit: 'jin', qty: '1500' });
+  const tomato = await createStockedProduct(grower, {
+    unit: 'jin',
+    qty: '1500',
+  });
   await disputeSettlement(await settleConsignment(stall, consignment));
   await sellConsigned(stall, consignment);
 
-  expect(await getBalances(await createConfirmedSettlement())).toEqual([-38_000, 38_000]);
+  expect(await getBalances(await createConfirmedSettlement())).toEqual([
+    -38_000, 38_000,
+  ]);
   expect((await getStock(grower, tomato.id)).onHand).toBe('500.000');
 });
 
 test("posts a negative settlement as the consignor's payable", async () => {
   await createCharge(stall, consignment, { amountCents: 20_000 });
 
-  expect(await getBalances(await createConfirmedSettlement())).toEqual([1000, -1000]);
+  expect(await getBalances(await createConfirmedSettlement())).toEqual([
+    1000, -1000,
+  ]);
 });
 
 test("takes a voided advance out of the consignor's account", async () => {
@@ -188,14 +278,22 @@ test('mirrors a payment that was made before confirmation', async () => {
 
 test('mirrors a waiver that was made before confirmation', async () => {
   const settlement = await settleConsignment(stall, consignment);
-  await createRepayment(stall, { id: consignment.counterpartyId }, { side: 'payable', amountCents: 18_900, waiverCents: 100 });
+  await createRepayment(
+    stall,
+    { id: consignment.counterpartyId },
+    { side: 'payable', amountCents: 18_900, waiverCents: 100 },
+  );
 
-  expect(await getBalances(await confirmSettlement(grower, settlement))).toEqual([0, 0]);
+  expect(
+    await getBalances(await confirmSettlement(grower, settlement)),
+  ).toEqual([0, 0]);
 });
 
 test('mirrors a later payment once the consignor accepts it', async () => {
   const copy = await createConfirmedSettlement();
-  const { body: payment } = await postPayment(stall, copy, { amountCents: 19_000 });
+  const { body: payment } = await postPayment(stall, copy, {
+    amountCents: 19_000,
+  });
   expect(await getBalances(copy)).toEqual([-19_000, 19_000]);
 
   await grower.post(`/payments/${payment.id}/accept`, {});
@@ -205,9 +303,16 @@ test('mirrors a later payment once the consignor accepts it', async () => {
 test("mirrors the consignor's waiver", async () => {
   const copy = await createConfirmedSettlement();
 
-  await createRepayment(grower, { id: copy.counterpartyId }, { amountCents: 18_900, waiverCents: 100 });
+  await createRepayment(
+    grower,
+    { id: copy.counterpartyId },
+    { amountCents: 18_900, waiverCents: 100 },
+  );
 
-  expect(await getSettlement(stall, copy)).toMatchObject({ status: 'paid', isAltered: false });
+  expect(await getSettlement(stall, copy)).toMatchObject({
+    status: 'paid',
+    isAltered: false,
+  });
 });
 
 test("keeps the consignor's settlement after the stall's owner deletes their account", async () => {
@@ -215,14 +320,19 @@ test("keeps the consignor's settlement after the stall's owner deletes their acc
 
   await readSuccessBody(stall.user.delete('/profile'));
 
-  expect(await getSettlement(grower, copy)).toMatchObject({ dueCents: 19_000, isAltered: false });
+  expect(await getSettlement(grower, copy)).toMatchObject({
+    dueCents: 19_000,
+    isAltered: false,
+  });
 });
 
-test("lets the stall pay a settlement after the consignor deletes their account", async () => {
+test('lets the stall pay a settlement after the consignor deletes their account', async () => {
   const copy = await createConfirmedSettlement();
   await readSuccessBody(grower.user.delete('/profile'));
 
-  const { body: payment } = await postPayment(stall, copy, { amountCents: 19_000 });
+  const { body: payment } = await postPayment(stall, copy, {
+    amountCents: 19_000,
+  });
 
   expect(payment.status).toBe('succeeded');
 });

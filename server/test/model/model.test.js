@@ -17,7 +17,15 @@ import {
  * A group exports `assertMatchesModel(model)` and `operations`, each of which sends a request and
  * applies the same change to `model`.
  */
-const GROUPS = [stock, trades, corrections, consignments, credit, finance, dayCloses];
+const GROUPS = [
+  stock,
+  trades,
+  corrections,
+  consignments,
+  credit,
+  finance,
+  dayCloses,
+];
 
 test(
   'matches the reference model after each of a random sequence of operations',

@@ -4,7 +4,10 @@ import { calculateLineCents } from '@dawnstall/domain/orders';
 import { closeConsignment } from '../../../src/modules/consignments/change-status.js';
 import { createCharge } from '../../../src/modules/consignments/charges.js';
 import { confirmSettlement } from '../../../src/modules/consignments/confirm-settlement.js';
-import { createSettlement, previewSettlement } from '../../../src/modules/consignments/create-settlement.js';
+import {
+  createSettlement,
+  previewSettlement,
+} from '../../../src/modules/consignments/create-settlement.js';
 import { getConsignment } from '../../../src/modules/consignments/read-consignments.js';
 import { createConsignment } from '../../../src/modules/consignments/receive-consignment.js';
 import { shareConsignment } from '../../../src/modules/consignments/sharing.js';
@@ -39,15 +42,25 @@ const CHARGES = [
 ];
 /** The packages, jin and price reduction of each sale, by day. */
 const SALES_BY_DAY = [
-  [[18, '716.5', 0], [12, '478', 5], [7, '279', 10]],
-  [[15, '594.5', 20], [7, '276', 40]],
+  [
+    [18, '716.5', 0],
+    [12, '478', 5],
+    [7, '279', 10],
+  ],
+  [
+    [15, '594.5', 20],
+    [7, '276', 40],
+  ],
 ];
 
 async function resolveConsignorId({ distributor, supplier }, name) {
   if (name) {
-    return (await createCounterparty(distributor.context, { id: randomUUID(), name })).id;
+    return (
+      await createCounterparty(distributor.context, { id: randomUUID(), name })
+    ).id;
   }
-  return (await findLink(supplier.context, supplier.linkedCustomer.id)).linkedCounterpartyId;
+  return (await findLink(supplier.context, supplier.linkedCustomer.id))
+    .linkedCounterpartyId;
 }
 
 async function receiveTruck(businesses, truck) {
@@ -70,19 +83,40 @@ async function receiveTruck(businesses, truck) {
     consignorId: await resolveConsignorId(businesses, consignorName),
     plate: consignorName ? '冀B7K206' : '鲁V3F518',
     commission,
-    lots: [{ productId, qty: String(PACKAGE_COUNT * PACKAGE_JIN), packageCount: PACKAGE_COUNT, origin: consignorName ? 'Tangshan' : 'Shouguang' }],
+    lots: [
+      {
+        productId,
+        qty: String(PACKAGE_COUNT * PACKAGE_JIN),
+        packageCount: PACKAGE_COUNT,
+        origin: consignorName ? 'Tangshan' : 'Shouguang',
+      },
+    ],
   });
   for (const charge of CHARGES) {
-    await createCharge(context, id, { ...charge, id: randomUUID(), imageUrls: [] });
+    await createCharge(context, id, {
+      ...charge,
+      id: randomUUID(),
+      imageUrls: [],
+    });
   }
-  consignmentsByProduct[name] = await (consignorName ? getConsignment(context, id) : shareConsignment(context, id));
+  consignmentsByProduct[name] = await (consignorName
+    ? getConsignment(context, id)
+    : shareConsignment(context, id));
 }
 
 async function sellFromTruck({ distributor }, { name, priceCents }, sales) {
   const { context, customers, consignmentsByProduct } = distributor;
-  const [{ id: consignedLotId, productId, unit }] = consignmentsByProduct[name].lots;
+  const [{ id: consignedLotId, productId, unit }] =
+    consignmentsByProduct[name].lots;
   for (const [index, [packageCount, qty, reductionCents]] of sales.entries()) {
-    const line = { productId, consignedLotId, qty, unit, packageCount, unitPriceCents: priceCents - reductionCents };
+    const line = {
+      productId,
+      consignedLotId,
+      qty,
+      unit,
+      packageCount,
+      unitPriceCents: priceCents - reductionCents,
+    };
     await issueOrder(
       context,
       orderInputSchema.parse({
@@ -98,7 +132,10 @@ async function sellFromTruck({ distributor }, { name, priceCents }, sales) {
 
 async function closeTruck({ distributor, supplier }, { name, status }) {
   const { context, consignmentsByProduct } = distributor;
-  const { id, lots: [lot] } = consignmentsByProduct[name];
+  const {
+    id,
+    lots: [lot],
+  } = consignmentsByProduct[name];
   await createLoss(context, {
     id: randomUUID(),
     productId: lot.productId,
@@ -113,7 +150,10 @@ async function closeTruck({ distributor, supplier }, { name, status }) {
     return;
   }
   const { figuresHash } = await previewSettlement(context, id);
-  const settlement = await createSettlement(context, id, { id: randomUUID(), figuresHash });
+  const settlement = await createSettlement(context, id, {
+    id: randomUUID(),
+    figuresHash,
+  });
   if (status === 'confirmed') {
     await confirmSettlement(supplier.context, settlement.id);
   }
@@ -125,8 +165,14 @@ export function listEvents({ businesses, ageDays }) {
     const dayIndex = truck.ageDays - ageDays;
     const sales = SALES_BY_DAY[dayIndex];
     return [
-      dayIndex === 0 && { hour: 1.5, run: () => receiveTruck(businesses, truck) },
-      sales && { hour: 3.2, run: () => sellFromTruck(businesses, truck, sales) },
+      dayIndex === 0 && {
+        hour: 1.5,
+        run: () => receiveTruck(businesses, truck),
+      },
+      sales && {
+        hour: 3.2,
+        run: () => sellFromTruck(businesses, truck, sales),
+      },
       dayIndex === 1 && { hour: 10, run: () => closeTruck(businesses, truck) },
     ].filter(Boolean);
   });

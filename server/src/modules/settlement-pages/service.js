@@ -15,7 +15,10 @@ function deriveStatus(liveOrder, consignment) {
  * Returns `{ status, order, business, earlierHashes, consignment }`, or null when the stall has no
  * such settlement. `order` is the signed record, never the live rows.
  */
-export function findPublicSettlement(context, { businessId, orderId, accessKey }) {
+export function findPublicSettlement(
+  context,
+  { businessId, orderId, accessKey },
+) {
   return readSnapshot({ ...context, businessId }, async snapshot => {
     const {
       liveOrder,
@@ -23,13 +26,19 @@ export function findPublicSettlement(context, { businessId, orderId, accessKey }
       ...page
     } = await readPublicRecord(snapshot, 'settlement', orderId);
     const settlement = (order ?? liveOrder)?.settlement;
-    if (settlement?.accessKey !== accessKey || settlement.consigneeBusinessId !== businessId) {
+    if (
+      settlement?.accessKey !== accessKey ||
+      settlement.consigneeBusinessId !== businessId
+    ) {
       return null;
     }
     if (!order) {
       return { status: 'unsigned' };
     }
-    const consignment = await findConsignment(snapshot, settlement.consignmentId);
+    const consignment = await findConsignment(
+      snapshot,
+      settlement.consignmentId,
+    );
     return {
       status: deriveStatus(liveOrder, consignment),
       order,

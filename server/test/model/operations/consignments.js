@@ -5,7 +5,13 @@ import { isEqual, sumBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect } from 'vitest';
 import {
-  createCharge, createConsignment, postConsignedLoss, postConsignmentAction, postSettlement, previewSettlement, voidCharge,
+  createCharge,
+  createConsignment,
+  postConsignedLoss,
+  postConsignmentAction,
+  postSettlement,
+  previewSettlement,
+  voidCharge,
 } from '../../support/consignments.js';
 import { listAllItems, readSuccessBody } from '../../support/requests.js';
 import { voidLoss } from '../../support/stock.js';
@@ -20,9 +26,14 @@ function calculateFigures({ orders }, consignment) {
     .flatMap(order => (order.isCancelled ? [] : order.lines))
     .filter(line => line.consignment === consignment);
   const sumKeptQty = fieldName =>
-    sumBy(lines, line => scaleValue(line.qty - line[fieldName], line.stockQty, line.qty));
+    sumBy(lines, line =>
+      scaleValue(line.qty - line[fieldName], line.stockQty, line.qty),
+    );
   const keptQty = sumKeptQty('returnedQty');
-  const netSalesCents = sumBy(lines, line => line.netCents - line.creditedCents);
+  const netSalesCents = sumBy(
+    lines,
+    line => line.netCents - line.creditedCents,
+  );
   const commissionCents =
     commission.kind === 'percentage'
       ? scaleValue(netSalesCents, commission.basisPoints, 10_000)
@@ -35,7 +46,10 @@ function calculateFigures({ orders }, consignment) {
     keptQty,
     lostQty: sumBy(losses, loss => loss.qty),
     totals: {
-      netSalesCents, commissionCents, feeCents, advanceCents,
+      netSalesCents,
+      commissionCents,
+      feeCents,
+      advanceCents,
       amountCents: netSalesCents - commissionCents - feeCents - advanceCents,
     },
   };
@@ -47,7 +61,10 @@ function defineOperation({ weight, parameters, run }) {
     weight,
     parameters: { ...parameters, consignmentIndex: indexArbitrary },
     async run(model, values) {
-      const consignment = selectItem(model.consignments, values.consignmentIndex);
+      const consignment = selectItem(
+        model.consignments,
+        values.consignmentIndex,
+      );
       if (consignment) {
         await run(model, consignment, values);
       }
@@ -69,8 +86,22 @@ export const operations = {
     async run(model, { index, qty, commission }) {
       const product = selectItem(model.products, index);
       const consignor = selectItem(model.counterparties, index);
-      const { id, lots } = await createConsignment(model.business, { product, consignor, commission, qty: formatQty(qty) });
-      model.consignments.push({ id, lots, product, consignor, commission, qty, losses: [], charges: [] });
+      const { id, lots } = await createConsignment(model.business, {
+        product,
+        consignor,
+        commission,
+        qty: formatQty(qty),
+      });
+      model.consignments.push({
+        id,
+        lots,
+        product,
+        consignor,
+        commission,
+        qty,
+        losses: [],
+        charges: [],
+      });
     },
   },
 
@@ -78,7 +109,11 @@ export const operations = {
     parameters: { qty: fc.integer({ min: 1, max: 3000 }) },
     async run(model, consignment, { qty }) {
       const { soldQty, lostQty } = calculateFigures(model, consignment);
-      const { status, body } = await postConsignedLoss(model.business, consignment, { qty: formatQty(qty) });
+      const { status, body } = await postConsignedLoss(
+        model.business,
+        consignment,
+        { qty: formatQty(qty) },
+      );
       const isWithinLot = soldQty + lostQty + qty <= consignment.qty;
       expect(status).toBe(consignment.isClosed || isWithinLot ? 201 : 409);
       if (status === 201) {
@@ -94,7 +129,9 @@ export const operations = {
     },
     async run(model, consignment, { kind, amountCents }) {
       const input = { kind, amountCents, method: 'wechat' };
-      consignment.charges.push(await createCharge(model.business, consignment, input));
+      consignment.charges.push(
+        await createCharge(model.business, consignment, input),
+      );
       postToMethodAccount(model, input.method, -amountCents);
     },
   }),
@@ -114,7 +151,11 @@ export const operations = {
   closeOrReopenConsignment: defineOperation({
     async run({ business }, consignment) {
       const { isClosed, settledFigures } = consignment;
-      const { status } = await postConsignmentAction(business, consignment, isClosed ? 'reopen' : 'close');
+      const { status } = await postConsignmentAction(
+        business,
+        consignment,
+        isClosed ? 'reopen' : 'close',
+      );
       expect(status).toBe(settledFigures ? 409 : 200);
       consignment.isClosed = Boolean(settledFigures) || !isClosed;
     },
@@ -127,13 +168,18 @@ export const operations = {
       const { settledFigures } = consignment;
       const figures = calculateFigures(model, consignment);
       const id = randomUUID();
-      const { status } = await postSettlement(business, await previewSettlement(business, consignment), id);
+      const { status } = await postSettlement(
+        business,
+        await previewSettlement(business, consignment),
+        id,
+      );
       const isUnchanged = isEqual(figures, settledFigures);
       expect(status).toBe(isUnchanged ? 409 : 201);
       if (isUnchanged) {
         return;
       }
-      const amountCents = figures.totals.amountCents - (settledFigures?.totals.amountCents ?? 0);
+      const amountCents =
+        figures.totals.amountCents - (settledFigures?.totals.amountCents ?? 0);
       const settlement = {
         id,
         counterparty: consignment.consignor,
@@ -150,11 +196,16 @@ export const operations = {
 };
 
 export async function assertMatchesModel(model) {
-  const serverConsignments = await listAllItems(model.business, '/consignments');
+  const serverConsignments = await listAllItems(
+    model.business,
+    '/consignments',
+  );
   expect(serverConsignments.toReversed()).toMatchObject(
     model.consignments.map(consignment => {
       const { soldQty, lostQty, totals } = calculateFigures(model, consignment);
-      const balanceField = consignment.isClosed ? 'shrinkageQty' : 'remainingQty';
+      const balanceField = consignment.isClosed
+        ? 'shrinkageQty'
+        : 'remainingQty';
       const lot = {
         soldQty: formatQty(soldQty),
         lostQty: formatQty(lostQty),

@@ -113,8 +113,8 @@ export const operations = {
       } else if (kind === 'return_to_stock') {
         line.restockedQty += qty;
         if (!line.consignment) {
- returnStock(line.withdrawal, stockQty);
-}
+          returnStock(line.withdrawal, stockQty);
+        }
       }
     },
   },

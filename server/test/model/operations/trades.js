@@ -59,8 +59,11 @@ function buildLine(
 ) {
   // A quantity in jin has 2 decimal places. Every product is stocked in kg.
   const lineQty = unit === 'jin' ? Math.ceil(qty / 10) * 10 : qty;
-  const consignment = isConsigned ? selectItem(model.consignments, productIndex) : undefined;
-  const product = consignment?.product ?? selectItem(model.products, productIndex);
+  const consignment = isConsigned
+    ? selectItem(model.consignments, productIndex)
+    : undefined;
+  const product =
+    consignment?.product ?? selectItem(model.products, productIndex);
   return {
     product,
     consignment,
@@ -86,7 +89,12 @@ function buildLine(
 }
 
 export function buildOrder(model, direction, parameters) {
-  const lines = parameters.lines.map(line => buildLine(model, { ...line, isConsigned: line.isConsigned && direction === 'sale' }));
+  const lines = parameters.lines.map(line =>
+    buildLine(model, {
+      ...line,
+      isConsigned: line.isConsigned && direction === 'sale',
+    }),
+  );
   const subtotalCents = sumBy(lines, line => line.lineCents);
   const discountCents = scaleValue(
     subtotalCents,
