@@ -27,6 +27,10 @@ test.each([
     'UTF-16 with tabs',
     () => iconv.encode(PRODUCTS_CSV.replaceAll(',', '\t'), 'utf-16'),
   ],
+  [
+    'big-endian UTF-16',
+    () => iconv.encode(PRODUCTS_CSV, 'utf-16be', { addBOM: true }),
+  ],
   ['mixed line ends', () => PRODUCTS_CSV.replace('\n', '\r\n')],
   [
     'semicolons and decimal commas',
@@ -81,6 +85,14 @@ test('decodes one GB18030 cell in an English file', async () => {
 
   expect(await listRecords('products', content)).toMatchObject([
     { name: '小白菜' },
+  ]);
+});
+
+test('reports a cell in an unsupported encoding', async () => {
+  const content = Buffer.from('name,unit,price\nPear,kg,¥2.50', 'latin1');
+
+  expect(await listResults('products', content)).toEqual([
+    'import_text_garbled',
   ]);
 });
 

@@ -6,14 +6,8 @@ import Papa from 'papaparse';
 import { cleanCell, isFilled } from './clean-cell.js';
 import { findSizeError, MAX_SHEET_COLUMNS } from './limits.js';
 
-const ENCODINGS = [
-  'utf-8',
-  'utf-8-sig',
-  'gb18030',
-  'utf-16',
-  'utf-16-le',
-  'utf-16-be',
-];
+// With a Western encoding among these, a file with few Chinese characters is misread as it.
+const ENCODINGS = ['utf-8', 'utf-8-sig', 'gb18030', 'utf-16-le', 'utf-16-be'];
 const DELIMITERS = [',', '\t', ';', '|', '，'];
 const SAMPLE_ROW_COUNT = 50;
 // Excel reads this line as a setting, and does not number it.
@@ -24,6 +18,7 @@ const MARKUP_OR_JSON = /^\s*(<[!?a-z]|\{|\[\s*[{["])/i;
 function decodeText(bytes) {
   const { encoding } = chardet.detect(bytes, {
     includeEncodings: ENCODINGS,
+    noMatchEncoding: 'utf-8',
     maxBytes: bytes.length,
   });
   // jschardet's UTF-8-SIG is iconv-lite's UTF-8.

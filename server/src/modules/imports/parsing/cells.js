@@ -13,13 +13,6 @@ const TERM_DAYS =
 
 export function parseName(cell) {
   const name = String(cell);
-  // A file saved in an encoding without Chinese has a question mark for each character.
-  if (/\ufffd|^\?+$/.test(name)) {
-    throw new InputError(
-      'import_text_garbled',
-      `text (${name}) has undecodable characters`,
-    );
-  }
   if (name.length > MAX_NAME_LENGTH) {
     throw new InputError(
       'import_text_too_long',
