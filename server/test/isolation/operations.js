@@ -61,15 +61,15 @@ export async function buildValue(
     [...fieldFactories, ...FIELD_FACTORIES].find(([pattern]) =>
       pattern.test(fieldName),
     ) ?? [];
-  if (createValue) {
-    return createValue(member);
-  }
   const listIncludedFields = ({ properties = {} }) =>
     includedFields.filter(name => name in properties);
   const schema = maxBy(
     listVariants(valueSchema),
     variant => listIncludedFields(variant).length,
   );
+  if (createValue && listIncludedFields(schema).length === 0) {
+    return createValue(member);
+  }
   switch (schema.type) {
     case 'object': {
       const fields = {};

@@ -1,130 +1,192 @@
 import { randomUUID } from 'node:crypto';
-import { flattenObject } from 'es-toolkit';
-import { set } from 'es-toolkit/compat';
-import { beforeAll, expect, test } from 'vitest';
-import { routes } from '../../src/routes.js';
-import { TEST_INSTANT } from '../support/app.js';
-import { createTestBusiness } from '../support/businesses.js';
-import { describeRefusal, generatePhone } from '../support/requests.js';
-import { buildSaleInput, createSale, postSale } from '../support/trades.js';
+import { inspect } from 'node:util';
+import { get, has } from 'es-toolkit/compat';
+import { beforeAll, describe, expect, test } from 'vitest';
+import { operations } from '../isolation/operations.js';
+import { createRecordOfEachType } from '../isolation/record-factories.js';
+import { createTestApp, TEST_INSTANT } from '../support/app.js';
+import { createTestBusiness, createTestMember } from '../support/businesses.js';
+import { assertLedgerInvariants } from '../support/invariants.js';
+import { upgradeBusiness } from '../support/plans.js';
+import { describeRefusal } from '../support/requests.js';
+import { createSale, postSale } from '../support/trades.js';
+import { createUpload } from '../support/uploads.js';
+import { getMediaType, listFields } from './fields.js';
+import {
+  applyMutations,
+  CASE_COUNT,
+  listCombinedCases,
+  listFieldCases,
+} from './mutations.js';
+import {
+  calculateRowChecksums,
+  encodeText,
+  resetRateLimits,
+  sendInput,
+} from './requests.js';
+import { buildValidInput } from './valid-inputs.js';
 
-// JSON texts that no field accepts.
-const INVALID_VALUES = [
-  '"a\\u0000b"',
-  '"\\ud800"',
-  JSON.stringify('9'.repeat(5000)),
-  '-1',
-  '0.5',
-  '1e30',
-  '1e999',
-  '9007199254740993',
-  '{"toString":1}',
-  '['.repeat(20000) + ']'.repeat(20000),
-];
-const INVALID_QUERY_VALUES = [
-  '%00',
-  '%ED%A0%80',
-  '%',
-  '1e999',
-  '-1',
-  '0000-00-00',
-  '2027-02-30',
-  'a'.repeat(5000),
+const TIMEOUT_MS = 60_000 * CASE_COUNT;
+const MALFORMED_BODIES = ['', '{', '{"id":}', '{}{}', '\u0000'];
+const CONTENT_TYPES = [
+  '',
+  'text/plain',
+  'multipart/form-data',
+  'multipart/form-data; boundary=x',
+  'application/x-www-form-urlencoded',
 ];
 const OVERSIZED_BODY = JSON.stringify({ name: 'a'.repeat(1024 * 1024) });
 
+const app = createTestApp();
 let business;
-let order;
+let readMembers;
+let foreignMembers;
+let references;
 
-beforeAll(async () => {
-  business = await createTestBusiness();
-  order = await createSale(business);
-});
-
-async function postText(path, body, headers) {
-  const response = await business.app.fetchResponse(path, {
-    method: 'POST',
-    headers: {
-      'Content-Type': 'application/json',
-      ...business.headers,
-      ...headers,
-    },
-    body,
-  });
-  return { status: response.status, body: await response.json() };
+async function createMembers() {
+  const owner = await createTestBusiness({ app });
+  await upgradeBusiness(owner);
+  return {
+    owner,
+    clerk: { ...(await createTestMember(owner, 'clerk')), owner },
+  };
 }
 
-test.each([
-  ['/auth/code', () => ({ phone: generatePhone() })],
-  ['/auth/verify', () => ({ phone: generatePhone(), code: '123456' })],
-  [
-    '/businesses',
-    () => ({ id: randomUUID(), name: 'Stall', role: 'buyer', market: 'East' }),
-  ],
-  [
-    '/counterparties',
-    () => ({ id: randomUUID(), name: 'Canteen', phone: generatePhone() }),
-  ],
-  [
-    '/products',
-    () => ({
-      id: randomUUID(),
-      name: 'Leek',
-      category: 'Leaf',
-      unit: 'kg',
-      defaultPriceCents: 1,
-      offInventory: false,
-    }),
-  ],
-  [
-    '/lots',
-    () => ({
-      id: randomUUID(),
-      productId: order.lines[0].productId,
-      qty: '1',
-      costCents: 1,
-      origin: 'Farm',
-      occurredAt: TEST_INSTANT,
-    }),
-  ],
-  [
-    '/orders',
-    () =>
-      buildSaleInput(business, {
-        discountCents: 1,
-        payments: [{ amountCents: 1, method: 'cash' }],
-        occurredAt: TEST_INSTANT,
-      }),
-  ],
-  [
-    '/orders/{id}/payments',
-    () => ({ id: randomUUID(), amountCents: 1, method: 'cash' }),
-  ],
-])(
-  'refuses each invalid value in each field of POST %s',
-  async (pathTemplate, buildInput) => {
-    const path = pathTemplate.replace('{id}', order.id);
-    const input = await buildInput();
+beforeAll(async () => {
+  readMembers = await createMembers();
+  await createRecordOfEachType(readMembers);
+  foreignMembers = await createMembers();
+  business = await createTestBusiness({ app });
+  const upload = await createUpload(business);
+  references = {
+    ids: [business.id, (await createSale(business)).id],
+    imageUrls: [upload.url, upload.url.replace(upload.id, randomUUID())],
+  };
+}, TIMEOUT_MS);
 
-    for (const fieldPath of Object.keys(flattenObject(input))) {
-      const template = JSON.stringify(
-        set(structuredClone(input), fieldPath, 'VALUE'),
-      );
-      for (const value of INVALID_VALUES) {
-        const response = await postText(
-          path,
-          template.replace('"VALUE"', value),
-        );
-        expect(
-          describeRefusal(response),
-          `${fieldPath} = ${value.slice(0, 20)}`,
-        ).toBe('400 invalid_input');
-      }
+function describeMutations(input, mutations) {
+  const options = {
+    maxStringLength: 200,
+    maxArrayLength: 3,
+    breakLength: Infinity,
+  };
+  return mutations
+    .map(
+      ({ field }) =>
+        `${field.name} = ${inspect(get(input, field.keys), options)}`,
+    )
+    .join(', ');
+}
+
+/** Tells whether validation refused the request, so that its handler never ran. */
+function isSchemaRefusal({ body }) {
+  return Boolean(body.details?.issues);
+}
+
+/** Sends each of `cases`. A valid input serves until a write uses it up or it lacks a case's field. */
+async function assertCasesHandled(members, operation, cases) {
+  let request;
+  let checksums;
+  const calculateChecksums = () =>
+    calculateRowChecksums(
+      [request.caller, members.owner, foreignMembers.owner, business].map(
+        ({ id }) => id,
+      ),
+    );
+  for (const mutations of cases) {
+    const fields = mutations.map(({ field }) => field);
+    if (!fields.every(field => has(request?.input, field.keys))) {
+      request = await buildValidInput(members, operation, fields);
+      checksums = await calculateChecksums();
     }
+    const input = applyMutations(request.input, mutations);
+    const description = describeMutations(input, mutations);
 
-    expect((await business.post(path, input)).status).not.toBe(400);
-  },
-);
+    const response = await sendInput(operation, { ...request, input });
+
+    expect.soft(response.status, description).toBeLessThan(500);
+    if (mutations.some(mutation => mutation.isInvalid)) {
+      expect
+        .soft(describeRefusal(response), description)
+        .toBe('400 invalid_input');
+    }
+    if (isSchemaRefusal(response)) {
+      continue;
+    }
+    if (response.status >= 400) {
+      expect(await calculateChecksums(), description).toEqual(checksums);
+    } else if (operation.method !== 'GET') {
+      request = null;
+    }
+    await resetRateLimits(members.owner);
+  }
+}
+
+describe.each(
+  operations
+    .map(operation => [operation.name, operation, listFields(operation)])
+    .filter(([, , fields]) => fields.length > 0),
+)('%s', { timeout: TIMEOUT_MS }, (_name, operation, fields) => {
+  const getMembers = () =>
+    operation.method === 'GET' ? readMembers : createMembers();
+
+  test('passes the unmutated input to its handler', async () => {
+    const request = await buildValidInput(await getMembers(), operation, []);
+
+    const response = await sendInput(operation, request);
+
+    expect(isSchemaRefusal(response), response.body.message).toBe(false);
+    expect(response.status).not.toBeOneOf([403, 500]);
+  });
+
+  test('answers each mutated field without a server error or a partial write', async () => {
+    const members = await getMembers();
+    const idFields = fields.filter(field => field.schema.format === 'uuid');
+    const foreignRequest = await buildValidInput(
+      foreignMembers,
+      operation,
+      idFields,
+    );
+
+    const cases = [
+      ...idFields.map(field => [
+        { field, value: get(foreignRequest.input, field.keys) },
+      ]),
+      ...fields.flatMap(field => listFieldCases(operation, field, references)),
+      ...listCombinedCases(operation, fields, references),
+    ];
+
+    await assertCasesHandled(members, operation, cases);
+
+    await assertLedgerInvariants(members.owner);
+  });
+
+  if (getMediaType(operation)) {
+    test('refuses a malformed body and a wrong Content-Type', async () => {
+      const request = await buildValidInput(foreignMembers, operation, []);
+      const { body, headers } = encodeText(
+        business,
+        operation,
+        JSON.stringify(request.input.body),
+      );
+      const encodings = [
+        ...MALFORMED_BODIES.map(text => encodeText(business, operation, text)),
+        ...CONTENT_TYPES.map(contentType => ({
+          body,
+          headers: { ...headers, 'Content-Type': contentType },
+        })),
+      ];
+
+      for (const encoding of encodings) {
+        const response = await sendInput(operation, request, encoding);
+
+        expect(describeRefusal(response), inspect(encoding)).toBe(
+          '400 invalid_input',
+        );
+      }
+    });
+  }
+});
 
 test.each([
   { qty: '0' },
@@ -163,35 +225,15 @@ test('refuses too many lines without validating each', async () => {
   });
 });
 
-test.each(['', '{', '{"id":}', 'null', '[]', '"text"', '\u0000'])(
-  'refuses the body %j',
-  async body => {
-    expect(describeRefusal(await postText('/products', body))).toBe(
-      '400 invalid_input',
-    );
-  },
-);
-
-test.each(['text/plain', 'multipart/form-data', ''])(
-  'refuses the Content-Type "%s"',
-  async contentType => {
-    const response = await postText(
-      '/auth/code',
-      JSON.stringify({ phone: generatePhone() }),
-      { 'Content-Type': contentType },
-    );
-
-    expect(describeRefusal(response)).toBe('400 invalid_input');
-  },
-);
-
 test.each([
   ['a declared length', { 'Content-Length': String(OVERSIZED_BODY.length) }],
   ['chunked encoding', { 'Transfer-Encoding': 'chunked' }],
 ])('refuses a body above 1 MB with %s', async (_description, headers) => {
-  expect(
-    describeRefusal(await postText('/products', OVERSIZED_BODY, headers)),
-  ).toBe('413 body_too_large');
+  const client = app.createClient({ ...business.headers, ...headers });
+
+  const response = await client.post('/products', JSON.parse(OVERSIZED_BODY));
+
+  expect(describeRefusal(response)).toBe('413 body_too_large');
 });
 
 test.each([
@@ -221,21 +263,6 @@ test.each([
 ])('refuses GET %s', async path => {
   expect(describeRefusal(await business.get(path))).toBe('400 invalid_input');
 });
-
-test.each(routes.filter(route => route.method === 'get' && route.query))(
-  'never fails on an invalid query parameter of $path',
-  async ({ path, query }) => {
-    for (const name of Object.keys(query.shape)) {
-      for (const value of INVALID_QUERY_VALUES) {
-        const url = `${path.replaceAll(/{\w+}/g, order.id)}?${name}=${value}`;
-        const { status } = await business.app.fetchResponse(url, {
-          headers: business.headers,
-        });
-        expect(status, url.slice(0, 100)).not.toBe(500);
-      }
-    }
-  },
-);
 
 test('refuses a request without X-Business-Id', async () => {
   expect(describeRefusal(await business.user.get('/products'))).toBe(
