@@ -28,7 +28,7 @@ import {
 import { showActionMenu } from '../../components/overlays/OptionSheet';
 import { QueryView } from '../../components/QueryView';
 import { Row } from '../../components/Stack';
-import { sizes } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { ProductSearchBar, useProductFilter } from './ProductFilter';
 import { StockFigures } from './StockFigures';
 import { StockFooter } from './StockFooter';
@@ -167,5 +167,5 @@ export function StockScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  links: { justifyContent: 'center' },
+  links: { justifyContent: 'center', columnGap: spacing.xl },
 });
