@@ -1,3 +1,6 @@
+import { sellConsigned } from '../../server/test/support/consignments.js';
+import { createHttpMember } from '../../server/test/support/http-businesses.js';
+import { listAllItems } from '../../server/test/support/requests.js';
 import { createLoss } from '../../server/test/support/stock.js';
 import {
   createCounterparty,
@@ -5,6 +8,7 @@ import {
   createSale,
 } from '../../server/test/support/trades.js';
 import {
+  fillField,
   getControl,
   getText,
   openApp,
@@ -77,6 +81,7 @@ defineTour(
     await pressButton(page, t('common.done'));
     await pressButton(page, t('purchases.save'));
     await pressRow(t('traceability.orderLots', { count: 1 }));
+    await selectTab(page, t('traceability.tabs.buyers'));
     await captureAtText('04-no-buyers', t('traceability.noBuyersTitle'));
 
     const sales = [];
@@ -94,8 +99,8 @@ defineTour(
     await captureAtText('05-received', t('traceability.receivedAs'));
 
     await pressRow(produce);
-    await getText(page, buyers[0]).waitFor();
     await captureAtText('06-lot', t('traceability.profit'));
+    await selectTab(page, t('traceability.tabs.buyers'));
     await captureAtText('07-buyers', buyers[0]);
     await pressRow(buyers[0]);
     await captureAtText('08-buyer', sales[0].number);
@@ -123,5 +128,30 @@ defineTour(
     await captureAtText('13-public', t('traceability.provenance'));
     await getControl(page, 'link', t('market.documents.origin')).click();
     await captureScreen('14-public-viewer');
+
+    await bookApprovedAppointment(business, t, {
+      produce,
+      origin,
+      plate: '冀J52816',
+    });
+    await openApp(page, business);
+    await openAppointments(page, t);
+    await pressRow('冀J·');
+    await pressRow(t('traceability.receiptTypes.consignment'));
+    await pressRow(t('consignments.consignor'));
+    await pressRow(supplier);
+    await fillField(page, t('consignments.form.rate'), '5');
+    await pressButton(page, t('common.next'));
+    await captureAtText('15-consignment', produce);
+    await pressButton(page, t('common.next'));
+    await pressButton(page, t('consignments.form.confirm'));
+    await captureAtText(
+      '16-consigned',
+      t('traceability.buyersAndCertificates'),
+    );
+    const [consignment] = await listAllItems(business, '/consignments');
+    await sellConsigned(await createHttpMember(business, 'clerk'), consignment);
+    await pressButton(page, t('traceability.buyersAndCertificates'));
+    await captureAtText('17-consigned-lot', t('traceability.commission'));
   },
 );

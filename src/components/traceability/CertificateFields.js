@@ -6,6 +6,7 @@ import { removeLocalImages } from '../../store/localImages';
 import { uploadImage } from '../../sync/imageUploads';
 import { ImageField } from '../images/ImageField';
 import { Column, Row } from '../Stack';
+import { Caption } from '../Text';
 
 export const CERTIFICATE_TYPES = ['cert', 'origin'];
 
@@ -41,16 +42,19 @@ export function removeLocalCertificates({ certImages, originImages }) {
 export function CertificateFields() {
   const { t } = useTranslation();
   return (
-    <Row style={styles.row}>
-      {CERTIFICATE_TYPES.map(type => {
-        const label = t(`market.documents.${type}`);
-        return (
-          <Column key={type} role="group" aria-label={label} isFlexible>
-            <ImageField name={`${type}Images`} label={label} maxCount={1} />
-          </Column>
-        );
-      })}
-    </Row>
+    <Column gap="md">
+      <Row style={styles.row}>
+        {CERTIFICATE_TYPES.map(type => {
+          const label = t(`market.documents.${type}`);
+          return (
+            <Column key={type} role="group" aria-label={label} isFlexible>
+              <ImageField name={`${type}Images`} label={label} maxCount={1} />
+            </Column>
+          );
+        })}
+      </Row>
+      <Caption>{t('traceability.certificatesAudience')}</Caption>
+    </Column>
   );
 }
 

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../theme';
-import { THUMBNAIL_SIZE } from '../images/ImageGallery';
 import { openImageViewer } from '../images/ImageViewer';
 import { Photo } from '../images/Photo';
 import { Column, Row } from '../Stack';
@@ -56,6 +55,6 @@ const styles = StyleSheet.create({
     borderColor: colors.controlBorder,
     overflow: 'hidden',
   },
-  photo: { height: THUMBNAIL_SIZE },
+  photo: { aspectRatio: 3 / 2 },
   label: { paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
 });

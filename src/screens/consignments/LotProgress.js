@@ -74,7 +74,7 @@ function PartRow({ part: { name, label, qty, packageCount }, unit }) {
 }
 
 /** A lot's received quantity with its parts, and what it earned. */
-export function LotCard({ lot, isClosed }) {
+export function LotCard({ lot, isClosed, children }) {
   const { t } = useTranslation();
   const parts = listLotParts(lot, isClosed);
   return (
@@ -106,6 +106,7 @@ export function LotCard({ lot, isClosed }) {
           <DetailRow key={row.label} {...row} />
         ))}
       </Column>
+      {children}
     </Card>
   );
 }

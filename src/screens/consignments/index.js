@@ -1,4 +1,5 @@
 import { ChargeFormScreen } from './charges/ChargeFormScreen';
+import { ConsignedLotDetailScreen } from './detail/ConsignedLotDetailScreen';
 import { ConsignmentDetailScreen } from './detail/ConsignmentDetailScreen';
 import { ConsignmentFormScreen } from './form/ConsignmentFormScreen';
 import { ConsignmentsScreen } from './list/ConsignmentsScreen';
@@ -7,6 +8,7 @@ import { SettlementFormScreen } from './settlement/SettlementFormScreen';
 import { SettlementImageScreen } from './settlement/SettlementImageScreen';
 
 export const consignmentScreens = {
+  ConsignedLotDetail: ConsignedLotDetailScreen,
   ConsignmentChargeForm: ChargeFormScreen,
   ConsignmentDetail: ConsignmentDetailScreen,
   ConsignmentForm: ConsignmentFormScreen,

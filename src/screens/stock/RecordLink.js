@@ -9,11 +9,6 @@ import { IconAvatar } from '../../components/Avatar';
 import { ListRow } from '../../components/lists/ListRow';
 
 const DETAIL_SCREENS = {
-  appointment: {
-    routeName: 'AppointmentDetail',
-    paramName: 'appointmentId',
-    icon: Truck,
-  },
   order: { routeName: 'OrderDetail', paramName: 'orderId', icon: ReceiptText },
   loss: { routeName: 'LossDetail', paramName: 'lossId', icon: PackageX },
   lot: { routeName: 'LotDetail', paramName: 'lotId', icon: Package },

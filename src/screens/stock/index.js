@@ -4,7 +4,7 @@ import { StockCountsScreen } from './counts/StockCountsScreen';
 import { LossDetailScreen } from './losses/LossDetailScreen';
 import { LossesScreen } from './losses/LossesScreen';
 import { LossFormScreen } from './losses/LossFormScreen';
-import { LotDetailScreen } from './lots/LotDetailScreen';
+import { LotDetailScreen } from './product/LotDetailScreen';
 import { ProductDetailScreen } from './product/ProductDetailScreen';
 import { ProductFormScreen } from './ProductFormScreen';
 

@@ -4,6 +4,7 @@ import Radio from 'lucide-react-native/icons/radio';
 import { useTranslation } from 'react-i18next';
 import { Amount } from '../../../components/Amount';
 import { IconAvatar } from '../../../components/Avatar';
+import { TextButton } from '../../../components/Button';
 import { Card, RowCard } from '../../../components/Card';
 import { ScreenContent } from '../../../components/layout/Screen';
 import { DetailRow, ListRow } from '../../../components/lists/ListRow';
@@ -118,6 +119,19 @@ function StatusNotices({ consignment }) {
   );
 }
 
+function TraceButton({ consignmentId, lotId }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <TextButton
+      label={t('traceability.buyersAndCertificates')}
+      onPress={() =>
+        navigation.navigate('ConsignedLotDetail', { consignmentId, lotId })
+      }
+    />
+  );
+}
+
 export function OverviewTab({ consignment }) {
   const { t } = useTranslation();
   const business = useBusiness();
@@ -142,7 +156,11 @@ export function OverviewTab({ consignment }) {
       )}
       {settlements?.length > 0 && <SettlementsCard settlements={settlements} />}
       {lots.map(lot => (
-        <LotCard key={lot.id} lot={lot} isClosed={Boolean(closedAt)} />
+        <LotCard key={lot.id} lot={lot} isClosed={Boolean(closedAt)}>
+          {consignment.role === 'consignee' && (
+            <TraceButton consignmentId={consignment.id} lotId={lot.id} />
+          )}
+        </LotCard>
       ))}
       <ChargesCard consignment={consignment} />
       {canChangeSharing && <SharingCard consignment={consignment} />}

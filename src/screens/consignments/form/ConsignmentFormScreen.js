@@ -16,7 +16,9 @@ import { Notice } from '../../../components/Notice';
 import { showToast } from '../../../components/overlays/Toast';
 import { QueryView } from '../../../components/QueryView';
 import { StepIndicator } from '../../../components/StepIndicator';
+import { uploadCertificates } from '../../../components/traceability/CertificateFields';
 import { useIsOnline } from '../../../store/connection';
+import { useBusiness } from '../../../store/session';
 import { useBackdating } from '../useBackdating';
 import {
   createConsignmentSchema,
@@ -101,6 +103,7 @@ function FormLoader({ query, createValues, ...formProps }) {
 function NewConsignmentForm({ params }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const business = useBusiness();
   const id = useRecordId();
   const { today, getOccurredAt } = useBackdating();
 
@@ -108,6 +111,7 @@ function NewConsignmentForm({ params }) {
     await createConsignment({
       id,
       ...(await prepareConsignmentInput(values)),
+      ...(values.certImages && (await uploadCertificates(values, business.id))),
       appointmentId: params.appointmentId,
       occurredAt: getOccurredAt(values.date),
     });

@@ -15,6 +15,7 @@ import {
 } from '../../../components/forms/fields';
 import { openOverlay } from '../../../components/overlays/overlayStore';
 import { PickerSheet } from '../../../components/overlays/PickerSheet';
+import { CertificateFields } from '../../../components/traceability/CertificateFields';
 import { PlateField } from '../../../components/vehicles/PlateField';
 import { useCapability, useToday } from '../../../store/session';
 import { COMMISSION_BASES, createCommissionValues } from './consignmentDraft';
@@ -116,6 +117,7 @@ export function TruckFields({ isEditing }) {
   const { t } = useTranslation();
   const today = useToday();
   const canBackdate = useCapability('manageRecords') && !isEditing;
+  const acceptsCertificates = Boolean(useFormField('certImages').value);
   return (
     <>
       <ConsignorField />
@@ -133,6 +135,7 @@ export function TruckFields({ isEditing }) {
         label={t('finance.note')}
         placeholder={t('consignments.form.notePlaceholder')}
       />
+      {acceptsCertificates && <CertificateFields />}
     </>
   );
 }

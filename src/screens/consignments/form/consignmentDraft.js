@@ -21,6 +21,7 @@ import {
   selectionSchema,
   tryParse,
 } from '../../../components/forms/schemas';
+import { createCertificateValues } from '../../../components/traceability/CertificateFields';
 import { assertDependenciesSynced } from '../../../sync/assertDependenciesSynced';
 import { trimDecimal } from '../../../utils/formatNumbers';
 
@@ -72,7 +73,7 @@ function createLotFromLine({ name, qty, unit }, products) {
 }
 
 export function createNewConsignmentValues(
-  { plate, origin, lines = [] },
+  { appointmentId, plate, origin, lines = [] },
   { products, today },
 ) {
   return {
@@ -82,6 +83,8 @@ export function createNewConsignmentValues(
     commissionRate: '',
     date: today,
     note: '',
+    // An appointment brings its own certificates.
+    ...(!appointmentId && createCertificateValues()),
     lots: lines.map(line => ({
       ...createLotFromLine(line, products),
       id: createUuid(),

@@ -38,6 +38,7 @@ export function pickCounterpartyFields(counterparty) {
  *   one `partTender` instead.
  * - `skipsPrepayment`: leaves the counterparty's prepayment unused
  * - `replacedOrder`: the `counterpartyId` and `payments` of the order being corrected
+ * - `appointmentId`, `certUrl` and `originUrl`: the shipment of a receipt
  * - `occurredAt` when backdated, `heldAt` when held, and a purchase's `startTracking`
  *
  * The form adds `prepaymentBalanceCents` from the counterparty's current balance.

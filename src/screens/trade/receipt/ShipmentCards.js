@@ -80,7 +80,6 @@ function CertificateSheet({ draft, onClose }) {
     <FormSheet
       form={form}
       title={t('traceability.certificates')}
-      caption={t('traceability.certificatesAudience')}
       submitLabel={t('common.done')}
       onClose={onClose}
     >

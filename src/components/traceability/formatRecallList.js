@@ -1,14 +1,14 @@
 import { sumBy } from '@dawnstall/domain/decimal';
 import { parseQty, serializeQty } from '@dawnstall/domain/quantity';
 import { t } from 'i18next';
-import { formatPlate } from '../../../components/vehicles/formatPlate';
-import { formatDate } from '../../../utils/formatDates';
+import { formatDate } from '../../utils/formatDates';
 import {
   formatCounterpartyName,
   formatPhone,
   joinCaption,
-} from '../../../utils/formatNames';
-import { formatQty } from '../../../utils/formatNumbers';
+} from '../../utils/formatNames';
+import { formatQty } from '../../utils/formatNumbers';
+import { formatPlate } from '../vehicles/formatPlate';
 
 export function formatBuyerContact({ phone }) {
   return phone ? formatPhone(phone) : t('traceability.noPhone');

@@ -10,6 +10,7 @@ import { SyncBanner } from '../../../components/layout/SyncBanner';
 import { DetailRow } from '../../../components/lists/ListRow';
 import { ProgressPanel } from '../../../components/ProgressPanel';
 import { QueryView } from '../../../components/QueryView';
+import { LotTraceTabs } from '../../../components/traceability/LotTraceTabs';
 import { VoidedNotice, VoidFooter } from '../../../components/VoidFooter';
 import { useBusiness, useToday } from '../../../store/session';
 import { formatInstant } from '../../../utils/formatDates';
@@ -17,7 +18,6 @@ import { formatAmount, formatQty } from '../../../utils/formatNumbers';
 import { formatUnitCost } from '../formatStock';
 import { QuantityFigure } from '../QuantityFigure';
 import { RecordLink } from '../RecordLink';
-import { LotTraceList } from './LotTraceList';
 
 function RemainingCard({ lot }) {
   const { t } = useTranslation();
@@ -73,44 +73,50 @@ function LotFactsCard({ lot }) {
   );
 }
 
+function LotVoidFooter({ lot }) {
+  const { t } = useTranslation();
+  return (
+    <VoidFooter
+      label={t('stock.lot.void')}
+      title={t('stock.lot.voidTitle')}
+      message={t('stock.lot.voidMessage', {
+        qty: formatQty(lot.qty, lot.unit),
+      })}
+      successMessage={t('stock.lot.voided')}
+      voidRecord={() => voidLot(lot.id)}
+    />
+  );
+}
+
 function LotDetail({ lot }) {
   const { t } = useTranslation();
   return (
-    <>
-      <LotTraceList lot={lot} summary={<RemainingCard lot={lot} />}>
-        <LotFactsCard lot={lot} />
-        {Boolean(lot.orderId) && (
-          <RowCard>
-            <RecordLink
-              recordType="order"
-              recordId={lot.orderId}
-              title={t('stock.lot.purchase')}
-              caption={lot.supplierName}
-            />
-          </RowCard>
-        )}
-        {Boolean(lot.stockCountId) && (
-          <RowCard>
-            <RecordLink
-              recordType="stockCount"
-              recordId={lot.stockCountId}
-              title={t('stock.count.source')}
-            />
-          </RowCard>
-        )}
-      </LotTraceList>
-      {!lot.orderId && !lot.voidedAt && (
-        <VoidFooter
-          label={t('stock.lot.void')}
-          title={t('stock.lot.voidTitle')}
-          message={t('stock.lot.voidMessage', {
-            qty: formatQty(lot.qty, lot.unit),
-          })}
-          successMessage={t('stock.lot.voided')}
-          voidRecord={() => voidLot(lot.id)}
-        />
+    <LotTraceTabs
+      lot={lot}
+      summary={<RemainingCard lot={lot} />}
+      footer={!lot.orderId && !lot.voidedAt && <LotVoidFooter lot={lot} />}
+    >
+      <LotFactsCard lot={lot} />
+      {Boolean(lot.orderId) && (
+        <RowCard>
+          <RecordLink
+            recordType="order"
+            recordId={lot.orderId}
+            title={t('stock.lot.purchase')}
+            caption={lot.supplierName}
+          />
+        </RowCard>
       )}
-    </>
+      {Boolean(lot.stockCountId) && (
+        <RowCard>
+          <RecordLink
+            recordType="stockCount"
+            recordId={lot.stockCountId}
+            title={t('stock.count.source')}
+          />
+        </RowCard>
+      )}
+    </LotTraceTabs>
   );
 }
 

@@ -9,7 +9,7 @@ import {
   createStockedProduct,
 } from '../../../../server/test/support/trades';
 import { openOrderDetail } from '../../../../test/openOrderDetail';
-import { pressButton } from '../../../../test/renderApp';
+import { pressButton, selectTab } from '../../../../test/renderApp';
 
 async function openSoldLot(permission) {
   const business = await createHttpBusiness();
@@ -23,6 +23,7 @@ async function openSoldLot(permission) {
     sale,
   );
   await pressButton(/^Trace the lot/);
+  await selectTab('Buyers');
   await screen.findByText('1 buyer');
   return services;
 }
@@ -42,6 +43,8 @@ test("shares a recall list with each buyer's phone and quantity", async () => {
 
 test('shows a clerk the buyers without the profit', async () => {
   await openSoldLot('clerk');
+
+  await selectTab('Details');
 
   expect(screen.queryByText('Profit so far')).not.toBeOnTheScreen();
 });

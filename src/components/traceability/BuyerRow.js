@@ -1,21 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
-import { InitialsAvatar } from '../../../components/Avatar';
-import { Button } from '../../../components/Button';
-import { RowCard } from '../../../components/Card';
-import { callPhone } from '../../../components/counterparties/callPhone';
-import { ListRow } from '../../../components/lists/ListRow';
-import { openOverlay } from '../../../components/overlays/overlayStore';
-import { Sheet } from '../../../components/overlays/Sheet';
-import { Caption, Text } from '../../../components/Text';
-import { formatDate } from '../../../utils/formatDates';
+import { formatDate } from '../../utils/formatDates';
 import {
   formatCounterpartyName,
   formatPhone,
   joinCaption,
-} from '../../../utils/formatNames';
-import { formatQty } from '../../../utils/formatNumbers';
+} from '../../utils/formatNames';
+import { formatQty } from '../../utils/formatNumbers';
+import { InitialsAvatar } from '../Avatar';
+import { Button } from '../Button';
+import { RowCard } from '../Card';
+import { callPhone } from '../counterparties/callPhone';
+import { ListRow } from '../lists/ListRow';
+import { openOverlay } from '../overlays/overlayStore';
+import { Sheet } from '../overlays/Sheet';
+import { Caption, Text } from '../Text';
 import { formatBuyerContact, formatOmittedOrders } from './formatRecallList';
 
 /** Closes with the id of the chosen order, if any. */

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../../components/Badge';
-import { Card, Divider } from '../../../components/Card';
-import { KeyFigure } from '../../../components/KeyFigure';
-import { DetailRow } from '../../../components/lists/ListRow';
-import { Caption } from '../../../components/Text';
-import { formatAmount, formatQty } from '../../../utils/formatNumbers';
+import { formatAmount, formatQty } from '../../utils/formatNumbers';
+import { Badge } from '../Badge';
+import { Card, Divider } from '../Card';
+import { KeyFigure } from '../KeyFigure';
+import { DetailRow } from '../lists/ListRow';
+import { Caption } from '../Text';
 
 export function LotProfitCard({ lot, trace: { profit, soldQty, lostQty } }) {
   const { t } = useTranslation();
@@ -32,7 +32,7 @@ export function LotProfitCard({ lot, trace: { profit, soldQty, lostQty } }) {
       />
       <Divider />
       <DetailRow
-        label={t('traceability.revenue', { qty: formatQty(soldQty, lot.unit) })}
+        label={t('traceability.soldQty', { qty: formatQty(soldQty, lot.unit) })}
         value={formatAmount(revenueCents)}
       />
       {isConsigned ? (
@@ -44,7 +44,7 @@ export function LotProfitCard({ lot, trace: { profit, soldQty, lostQty } }) {
             value={formatAmount(-costCents)}
           />
           <DetailRow
-            label={t('traceability.loss', {
+            label={t('traceability.lostQty', {
               qty: formatQty(lostQty, lot.unit),
             })}
             value={formatAmount(-lossCents)}
