@@ -33,15 +33,16 @@ const LONG_NAMES = {
   'zh-CN': '山东省寿光市常青蔬菜种植专业合作社',
 };
 
-async function visitForms({
-  page,
-  t,
-  names,
-  captureScreen,
-  pressButtons,
-  selectRecord,
-  assertText,
-}) {
+async function visitForms(driver) {
+  const {
+    page,
+    t,
+    names,
+    captureScreen,
+    pressButtons,
+    selectRecord,
+    assertText,
+  } = driver;
   await selectTab(page, t('common.tabs.Profile'));
   await pressButtons('consignments.title');
   await assertText(t('consignments.emptyTitles.open'));
@@ -52,7 +53,7 @@ async function visitForms({
   await fillField(page, t('market.plate'), '鲁V8K219');
   await fillField(page, t('consignments.form.rate'), '5');
   await captureScreen('02-truck');
-  await pressButtons('common.next', 'consignments.form.addLot');
+  await pressButtons('consignments.form.next', 'consignments.form.addLot');
   await selectRecord(names.product);
   await fillField(page, t('consignments.form.packages'), '200');
   await fillField(page, t('consignments.form.netWeight'), '10000');
@@ -60,7 +61,7 @@ async function visitForms({
   await pressButtons('common.done');
   await assertText(t('consignments.form.addLot'));
   await captureScreen('04-goods');
-  await pressButtons('common.next');
+  await pressButtons('consignments.form.next');
   await assertText(t('consignments.form.confirm'));
   await captureScreen('05-summary');
   await pressButtons('consignments.form.confirm', 'consignments.charges.add');
@@ -112,15 +113,16 @@ async function createTrade(
   return consignment;
 }
 
-async function visitSale({
-  page,
-  t,
-  names,
-  captureScreen,
-  pressButtons,
-  selectRecord,
-  assertText,
-}) {
+async function visitSale(driver) {
+  const {
+    page,
+    t,
+    names,
+    captureScreen,
+    pressButtons,
+    selectRecord,
+    assertText,
+  } = driver;
   await assertText(t('consignments.sellingCount', { count: 2 }));
   await captureScreen('08-home');
   await pressButtons('sale.title');
@@ -177,14 +179,9 @@ async function visitSettlement(driver) {
   await captureScreen('20-image-end');
 }
 
-async function visitDispute({
-  page,
-  t,
-  captureScreen,
-  pressButtons,
-  selectRecord,
-  assertText,
-}) {
+async function visitDispute(driver) {
+  const { page, t, captureScreen, pressButtons, selectRecord, assertText } =
+    driver;
   await assertText(t('consignments.actionItems.settlement_to_confirm'));
   await captureScreen('23-consignor-home');
   await selectRecord(t('consignments.actionItems.settlement_to_confirm'));
@@ -200,14 +197,9 @@ async function visitDispute({
   await assertText(t('consignments.confirmationStatuses.disputed'));
 }
 
-async function visitSupplement({
-  page,
-  t,
-  captureScreen,
-  pressButtons,
-  selectRecord,
-  assertText,
-}) {
+async function visitSupplement(driver) {
+  const { page, t, captureScreen, pressButtons, selectRecord, assertText } =
+    driver;
   await selectRecord(t('consignments.actionItems.settlement_disputed'));
   await assertText(t('consignments.confirmationStatuses.disputed'));
   await captureScreen('25-disputed');

@@ -53,7 +53,9 @@ export function useConsignmentsQuery(filter) {
 /** @returns {{ data?: Schemas['Consignment'] }} */
 export function useConsignmentQuery(id) {
   return useQueryWithQueue(
-    omitMissingRecord(useResourceQuery(`/consignments/${id}`)),
+    omitMissingRecord(
+      useResourceQuery(`/consignments/${id}`, { enabled: Boolean(id) }),
+    ),
     applyQueueToConsignment,
   );
 }

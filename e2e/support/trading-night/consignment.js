@@ -26,13 +26,13 @@ export async function receiveConsignment({
   await selectRecord(names.consignor);
   await fillField(page, t('market.plate'), '鲁V8K219');
   await fillField(page, t('consignments.form.rate'), '5');
-  await pressButtons('common.next', 'consignments.form.addLot');
+  await pressButtons('consignments.form.next', 'consignments.form.addLot');
   await selectRecord(names.product);
   await fillField(page, t('consignments.form.packages'), '200');
   await fillField(page, t('consignments.form.netWeight'), '10000');
   await pressButtons(
     'common.done',
-    'common.next',
+    'consignments.form.next',
     'consignments.form.confirm',
     'consignments.commands.share.label',
   );

@@ -123,6 +123,7 @@ export async function sellAgainOffline({
 }
 
 export async function correctSaleAndGrantAllowance({
+  assertText,
   page,
   names,
   t,
@@ -144,6 +145,7 @@ export async function correctSaleAndGrantAllowance({
   await pressButtons('common.done');
   await saveOrder();
   await pressButtons('orderDetail.moreActions', 'orderDetail.correct');
+  await assertText(t('consignments.consignedBy', { name: names.consignor }));
   await selectRecord(names.product);
   await fillKeypadField(priceLabel, '2.1');
   await pressButtons('common.done');

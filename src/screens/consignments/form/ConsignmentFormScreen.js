@@ -60,7 +60,7 @@ function ConsignmentForm({ title, initialValues, isEditing, saveValues }) {
       key={step}
       form={form}
       title={title}
-      submitLabel={step === 'summary' ? saveLabel : t('common.next')}
+      submitLabel={step === 'summary' ? saveLabel : t('consignments.form.next')}
       onBack={stepIndex > 0 ? openPreviousStep : undefined}
       subheader={
         !isKeyboardVisible && (

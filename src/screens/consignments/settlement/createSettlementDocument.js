@@ -4,6 +4,14 @@ import { t } from 'i18next';
 import { createPdfDocument } from '../../../components/sharing/createPdfDocument';
 import { formatSettlementTexts } from './formatSettlement';
 
+/** The public page shows the consignee's chain, so a consignor's own hash would not match it. */
+function renderHash({ role, hash }) {
+  return (
+    role === 'consignee' &&
+    html`<small>${t('verification.hash')}</small> <code>${hash}</code>`
+  );
+}
+
 /** Returns the `{ html, fileName, title }` of the PDF service. */
 export function createSettlementDocument(settlement, business) {
   const texts = formatSettlementTexts(settlement, business);
@@ -34,8 +42,7 @@ export function createSettlementDocument(settlement, business) {
         <div class="hash">
           <small>${t('consignments.settlement.verifyAt')}</small>
           <a href="${texts.url}"><code>${texts.url}</code></a>
-          <small>${t('verification.hash')}</small>
-          <code>${settlement.hash}</code>
+          ${renderHash(settlement)}
         </div>
         <div class="signatures">
           ${[texts.issuerName, texts.consignorName].map(name => html`<small>${t('statements.signature', { name })}</small>`)}

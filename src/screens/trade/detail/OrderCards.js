@@ -1,5 +1,4 @@
 import { isReceivedOrder } from '@dawnstall/domain/orders';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useProductsQuery } from '../../../api/products';
 import { Amount } from '../../../components/Amount';
@@ -14,6 +13,7 @@ import { PaymentProgress } from '../../../components/orders/PaymentProgress';
 import { useBusiness } from '../../../store/session';
 import { formatInstant } from '../../../utils/formatDates';
 import { formatAmount } from '../../../utils/formatNumbers';
+import { ConsignedLineRow } from './ConsignedLineRow';
 
 function getCancellationContext(order) {
   if (order.replacedByOrderId) {
@@ -58,24 +58,24 @@ export function TotalCard({ order }) {
 
 export function LinesCard({ order }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const products = useProductsQuery().data;
   return (
     <RowCard>
-      {order.lines.map(line => (
-        <OrderLineRow
-          key={line.id}
-          line={line}
-          category={products?.find(({ id }) => id === line.productId)?.category}
-          onPress={
-            line.consignmentId &&
-            (() =>
-              navigation.navigate('ConsignmentDetail', {
-                consignmentId: line.consignmentId,
-              }))
-          }
-        />
-      ))}
+      {order.lines.map(line => {
+        const category = products?.find(
+          ({ id }) => id === line.productId,
+        )?.category;
+        return line.consignedLotId ? (
+          <ConsignedLineRow
+            key={line.id}
+            order={order}
+            line={line}
+            category={category}
+          />
+        ) : (
+          <OrderLineRow key={line.id} line={line} category={category} />
+        );
+      })}
       {order.discountCents > 0 && (
         <CardBody>
           <DetailRow

@@ -11,6 +11,7 @@ import { QueryView } from '../../../components/QueryView';
 import { useIsOnline } from '../../../store/connection';
 import { formatOrderNumber } from '../../../utils/formatOrders';
 import {
+  addConsignorNames,
   createRepeatDraft,
   createReplacementDraft,
   removeClosedLotLines,
@@ -21,14 +22,15 @@ function PrefilledForm({ Form, title, order, isReplacement }) {
   const isBlocked = !useIsOnline() && isReplacement;
   const products = useProductsQuery().data ?? [];
   const openLots = useConsignedLotsQuery().data ?? [];
-  const [initialDraft] = useState(() =>
-    isReplacement
-      ? createReplacementDraft(order)
-      : removeClosedLotLines(createRepeatDraft(order, products), {
+  const [initialDraft] = useState(() => {
+    const source = addConsignorNames(order, openLots);
+    return isReplacement
+      ? createReplacementDraft(source)
+      : removeClosedLotLines(createRepeatDraft(source, products), {
           products,
           openLots,
-        }),
-  );
+        });
+  });
   const options = {
     number: formatOrderNumber(order),
     context: order.direction,

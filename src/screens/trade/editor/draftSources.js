@@ -88,3 +88,13 @@ export function removeClosedLotLines(draft, { products, openLots }) {
   }
   return { ...draft, lines, deposits };
 }
+
+/** A line from the server names only its consigned lot, so its consignor comes from `openLots`. */
+export function addConsignorNames(order, openLots) {
+  const lines = order.lines.map(line => ({
+    consignorName: openLots.find(({ id }) => id === line.consignedLotId)
+      ?.consignorName,
+    ...line,
+  }));
+  return { ...order, lines };
+}

@@ -1,0 +1,257 @@
+import { act, screen } from '@testing-library/react-native';
+import {
+  createCharge,
+  createConsignment,
+  createSharedConsignment,
+  getConsignment,
+  getSettlement,
+  postConsignmentAction,
+  sellConsigned,
+  settleConsignment,
+} from '../../../server/test/support/consignments';
+import {
+  createHttpBusiness,
+  createHttpMember,
+} from '../../../server/test/support/http-businesses';
+import {
+  createCounterparty,
+  createStockedProduct,
+} from '../../../server/test/support/trades';
+import { createFakeServices } from '../../../test/fakeServices';
+import { openProfileMenuItem } from '../../../test/openProfileMenuItem';
+import {
+  fillField,
+  pressButton,
+  pressKeys,
+  renderApp,
+  selectOption,
+  selectTab,
+} from '../../../test/renderApp';
+
+/** Hillside Farm's truck had 1,000 jin of Tomato at 5%, of which 100 were sold at 2.00. */
+async function createSellingStall() {
+  const business = await createHttpBusiness();
+  const counterparty = await createCounterparty(business);
+  const product = await createStockedProduct(business, {
+    unit: 'jin',
+    qty: '10',
+  });
+  const consignment = await createConsignment(business, { product });
+  const addSale = () => sellConsigned(business, consignment, { counterparty });
+  await addSale();
+  return { business, consignment, addSale };
+}
+
+async function openConsignment(member, tabName = 'Selling') {
+  const services = await openProfileMenuItem(member, 'Consignment');
+  await selectTab(tabName);
+  await pressButton(/^Hillside Farm/);
+  return services;
+}
+
+async function openSettlement() {
+  const { business, consignment } = await createSellingStall();
+  const settlement = await settleConsignment(business, consignment);
+  const services = await openConsignment(business, 'Settled');
+  await pressButton('View settlement');
+  return { settlement, services };
+}
+
+async function openSaleOfClosedConsignment() {
+  const { business, consignment } = await createSellingStall();
+  await postConsignmentAction(business, consignment, 'close');
+  await renderApp(createFakeServices(business));
+  await selectTab('Trade');
+  await pressButton(/^Golden Wok/);
+}
+
+/** Changes the commission to 2.00 a package, and continues to the goods. */
+async function editCommissionBasis() {
+  const { business } = await createSellingStall();
+  await openConsignment(business);
+  await pressButton('More actions');
+  await pressButton('Edit truck');
+  await selectOption('Per pack');
+  await fillField('Commission rate', '2');
+  await pressButton('Next');
+  await screen.findByText('Add goods');
+}
+
+async function startOffline(business) {
+  const services = createFakeServices(business);
+  await renderApp(services);
+  await screen.findByText('1 truck on consignment');
+  await selectTab('Stock');
+  await screen.findByText('10 jin');
+  await act(() => services.network.setConnected(false));
+}
+
+test('recalculates the amount owed when the commission is edited', async () => {
+  await editCommissionBasis();
+  await pressButton('Next');
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('¥196.00')).toBeOnTheScreen();
+});
+
+test('asks for the packages when the commission is per package', async () => {
+  await editCommissionBasis();
+  await pressButton(/^Tomato/);
+  await fillField('Packages', '');
+  await pressButton('Done');
+
+  await pressButton('Next');
+
+  expect(
+    await screen.findByText(/needs the packages of every product/),
+  ).toBeOnTheScreen();
+});
+
+test('counts an offline sale against the truck, without a shortage of own stock', async () => {
+  const { business } = await createSellingStall();
+  await startOffline(business);
+  await selectTab('Home');
+  await pressButton('New sale');
+  await pressButton('Tomato · For Hillside Farm · 900 jin left');
+  await pressKeys('50');
+  await pressButton('Done');
+  await selectOption('Cash');
+
+  await pressButton('Save sale');
+
+  await screen.findByText('Pending sync');
+  await pressButton('Back');
+  expect(
+    await screen.findByText('Consigned ¥300.00 · Own ¥0.00'),
+  ).toBeOnTheScreen();
+});
+
+test('takes an offline loss from the consigned lot', async () => {
+  const { business } = await createSellingStall();
+  await startOffline(business);
+  await pressButton('Record loss');
+  await pressButton(/^Product:/);
+  await pressButton(/For Hillside Farm/);
+  await fillField('Quantity lost', '99');
+
+  await pressButton('Save loss');
+
+  await selectTab('Home');
+  await pressButton('New sale');
+  expect(await screen.findByText('801 jin left')).toBeOnTheScreen();
+});
+
+test('leaves the lines of a closed truck out of Sell again', async () => {
+  await openSaleOfClosedConsignment();
+  await pressButton('More actions');
+
+  await pressButton('Sell again');
+
+  expect(await screen.findByText(/no longer selling/)).toBeOnTheScreen();
+  expect(screen.queryByText('For Hillside Farm')).toBeNull();
+});
+
+test('shows a clerk the quantities but not the amount owed', async () => {
+  const { business } = await createSellingStall();
+
+  await openConsignment(await createHttpMember(business, 'clerk'));
+
+  expect(await screen.findByText('900 jin')).toBeOnTheScreen();
+  expect(screen.queryByText(/Owed to consignor|Close truck/)).toBeNull();
+});
+
+test('stops deducting a voided fee', async () => {
+  const { business, consignment } = await createSellingStall();
+  await createCharge(business, consignment);
+  await renderApp(createFakeServices(business));
+  await selectTab('Finance');
+  await pressButton(/^Hillside Farm/);
+  await pressButton(/^Freight/);
+  await pressButton('Void this payment');
+
+  await pressButton('Void');
+
+  expect(await screen.findByText('¥190.00')).toBeOnTheScreen();
+});
+
+test('shows the new figures instead of posting an outdated preview', async () => {
+  const { business, consignment, addSale } = await createSellingStall();
+  await postConsignmentAction(business, consignment, 'close');
+  const { network } = await openConsignment(business, 'To settle');
+  await pressButton('Settle');
+  await screen.findByText('Post settlement');
+  await act(() => network.setConnected(false));
+  await pressButton('Post settlement');
+  await screen.findByRole('alert');
+  await addSale();
+  await act(() => network.setConnected(true));
+
+  await pressButton('Post settlement');
+
+  await screen.findByText(/The figures have just changed/);
+  expect(await screen.findByText('¥380.00')).toBeOnTheScreen();
+  expect((await getConsignment(business, consignment)).settlements).toEqual([]);
+});
+
+test('pays a settlement from the history of its consignor', async () => {
+  const { business, consignment } = await createSellingStall();
+  const settlement = await settleConsignment(business, consignment);
+  await openProfileMenuItem(business, 'Customers and suppliers');
+  await pressButton(/Hillside Farm/);
+  await pressButton(/^Consignment settlement/);
+  await screen.findByText('Owed to consignor');
+  await pressButton('Record payment');
+
+  await pressButton('Done');
+
+  await screen.findByText('Nothing due');
+  expect((await getSettlement(business, settlement)).paidCents).toBe(19000);
+});
+
+test('shares a settlement with its amount and public link', async () => {
+  const { settlement, services } = await openSettlement();
+  await pressButton('Share');
+
+  await pressButton('Link');
+
+  expect(services.sharing.shareText.mock.lastCall[0].message).toContain(
+    `Owed to consignor ¥190.00\n${process.env.TEST_SERVER_URL}/s/${settlement.token}`,
+  );
+});
+
+test('shares a settlement as a PDF with its shrinkage', async () => {
+  const { services } = await openSettlement();
+  await pressButton('Share');
+
+  await pressButton('PDF');
+
+  expect(services.pdf.shareDocument.mock.lastCall[0].html).toMatch(
+    /Shrinkage<\/dt>\s*<dd>18 crates · 900 jin/,
+  );
+});
+
+test('names the consignor on a sale whose truck is closed', async () => {
+  await openSaleOfClosedConsignment();
+
+  expect(await screen.findByText('For Hillside Farm')).toBeOnTheScreen();
+});
+
+test("opens a shared truck from its notification, without the buyer's name", async () => {
+  const [business, consignor] = await Promise.all([
+    createHttpBusiness(),
+    createHttpBusiness({ role: 'supplier' }),
+  ]);
+  await sellConsigned(
+    business,
+    await createSharedConsignment(business, consignor.user.phone),
+  );
+  await renderApp(createFakeServices(consignor));
+  await pressButton(/^Notifications/);
+
+  await pressButton(/Your truck is selling/);
+  await selectTab('Sales and losses');
+
+  expect(await screen.findByText('100 jin · ¥2.00/jin')).toBeOnTheScreen();
+  expect(screen.queryByText(/Golden Wok/)).toBeNull();
+});
