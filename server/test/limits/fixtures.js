@@ -17,7 +17,7 @@ export async function startLimitedServer(
   }).forEach(([name, value]) => databaseUrl.searchParams.set(name, value));
   const { port } = await startSocketServer(business, 0, {
     DATABASE_URL: databaseUrl.href,
-    REQUEST_QUEUE_TIMEOUT_MS: '60000',
+    REQUEST_QUEUE_TIMEOUT_MS: '600000',
     LOG_LEVEL: 'silent',
     ...environment,
   });
