@@ -96,6 +96,7 @@ async function createHistory(business, language) {
     counterparty: suppliers[0],
     qty: '210',
   });
+  await createFinanceEntry(business, { category: 'rent', amountCents: 150000, date: addDays(getToday(business), -12) });
   await createAllowance(business, orders[1], 3500);
   await setExpenseBudget(business, 'freight', 30000);
   await setExpenseBudget(business, 'labour', 80000);
@@ -129,46 +130,53 @@ defineTour('reports', async tour => {
   const product = await createHistory(business, language);
   await openApp(page, business);
   await getText(page, t('budgets.overBudget')).waitFor();
-  await captureScrolledTo('a-home', t('reports.title'));
+  await captureScrolledTo('home', t('reports.title'));
   await openRow(t('reports.title'));
-  await captureWithText('a-overview', t('finance.categories.expense.freight'));
-  await captureScrolledTo('a-overview-end', t('budgets.title'));
+  await captureWithText('overview', t('finance.categories.expense.freight'));
+  await captureScrolledTo('overview-end', t('budgets.title'));
 
   await openRow(t('reports.hints.profit'));
-  await captureWithText('a-profit', t('reports.definitions.profit'));
-  await captureScrolledTo('a-profit-lines', t('reports.sections.excluded'));
+  await captureWithText('profit', t('reports.definitions.profit'));
+  await captureScrolledTo('profit-lines', t('reports.sections.excluded'));
   await goBack();
 
   await openRow(t('reports.hints.sales'));
-  await captureWithText('a-sales', product.name);
-  await captureScrolledTo('a-sales-ranking', t('reports.definitions.sales'));
+  await captureWithText('sales', product.name);
+  await captureScrolledTo('sales-ranking', t('reports.definitions.sales'));
   await openRow(product.name);
-  await captureWithText('a-sales-records', t('common.today'));
+  await captureWithText('sales-records', t('common.today'));
+  await goBack();
+  await selectTab(page, t('reports.measures.margin'));
+  await openRow(t('common.today'));
+  await captureWithText('margin-today', product.name);
   await goBack();
   await goBack();
 
   await openRow(t('reports.hints.losses'));
   await selectTab(page, t('reports.measures.lossRate'));
-  await captureWithText('b-loss', t('losses.stages.storage'));
+  await captureWithText('loss', t('losses.stages.storage'));
   await goBack();
 
   await openRow(t('reports.hints.expenses'));
   await openRow(t('common.last30Days'));
   await selectOption(page, t('periods.thisYear'));
-  await captureWithText('b-expenses', t('finance.categories.expense.freight'));
+  await captureWithText('expenses', t('finance.categories.expense.freight'));
   await goBack();
 
   await openRow(t('reports.hints.prices'));
-  await captureWithText('b-price-products', product.name);
+  await captureWithText('price-products', product.name);
   await openRow(product.name);
-  await captureWithText('b-prices', t('reports.cheapest'));
+  await captureWithText('prices', t('reports.cheapest'));
+  await openRow(t('reports.cheapest'));
+  await captureWithText('price-records', t('common.today'));
+  await goBack();
   await goBack();
   await goBack();
 
   await pressButton(page, t('budgets.manage'));
-  await captureWithText('b-budgets', t('budgets.budgeted'));
+  await captureWithText('budgets', t('budgets.budgeted'));
   await pressButton(page, t('budgets.change', { name: t('budgets.lossRate') }));
-  await captureWithText('b-threshold', t('budgets.threshold'));
+  await captureWithText('threshold', t('budgets.threshold'));
 });
 
 defineTour('reports-states', async tour => {

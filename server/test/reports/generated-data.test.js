@@ -74,6 +74,10 @@ async function assertRanking(business, { report, ...query }, amounts) {
     );
   }
   await assertRecordsAddUp(business, { report, ...query }, items);
+  if (label === 'sales by product') {
+    const margins = items.map(row => ({ ...row, amountCents: row.marginCents }));
+    await assertRecordsAddUp(business, { report: 'margin', ...query }, margins);
+  }
 }
 
 async function assertAgreesWithHome(business, period) {
@@ -155,6 +159,8 @@ async function assertProfit(model, records, period) {
     ),
     unknownCostCents: profit.totals.unknownCostCents,
   });
+  const { totals: losses } = await getReport(business, 'losses', period);
+  expect(losses.soldCostCents).toBe(sales.costCents);
   expect(commission).toBe(
     sumBy(settlements, ({ changes }) => changes.commissionCents),
   );

@@ -34,9 +34,14 @@ export function listPeriodPresets(today) {
   ];
 }
 
+export function formatDateRange({ startDate, endDate }, formatName) {
+  const dates = startDate === endDate ? [startDate] : [startDate, endDate];
+  return dates.map(date => formatDate(date, formatName)).join(' – ');
+}
+
 /** Formats a period as its month, its preset's name, or its dates. */
 export function formatPeriod(period, today) {
-  const { startDate, endDate } = period;
+  const { startDate } = period;
   if (isSamePeriod(period, createCalendarPeriod(startDate, 'month'))) {
     return dayjs(startDate).format(t('periods.monthYearFormat'));
   }
@@ -49,6 +54,5 @@ export function formatPeriod(period, today) {
   const formatName = dayjs(startDate).isSame(today, 'year')
     ? 'monthDay'
     : 'date';
-  const dates = startDate === endDate ? [startDate] : [startDate, endDate];
-  return dates.map(date => formatDate(date, formatName)).join(' – ');
+  return formatDateRange(period, formatName);
 }

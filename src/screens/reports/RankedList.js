@@ -71,7 +71,7 @@ export function RankedList({
   function openRecords({ key, subject }) {
     navigation.push('ReportRecords', {
       ...period,
-      report,
+      report: isByMargin ? 'margin' : report,
       groupBy,
       rowKey: key,
       title: describeRow(groupBy, { key, subject }).title,

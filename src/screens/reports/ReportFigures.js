@@ -6,7 +6,7 @@ import { formatRate } from './measures';
 /** By measure, the fields of the totals that are shown under the chart unless they are 0 or null. */
 const FIGURE_FIELDS = {
   profit: ['netSalesCents', 'unknownCostCents', 'estimatedProfitCents'],
-  sales: ['marginCents', 'creditCents', 'consignedCents'],
+  sales: ['marginCents', 'unknownCostCents', 'consignedCents', 'creditCents'],
   margin: ['marginRate', 'costCents', 'unknownCostCents'],
   losses: ['rate', 'soldCostCents'],
   lossRate: [],

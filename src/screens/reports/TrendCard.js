@@ -6,7 +6,7 @@ import { Amount } from '../../components/Amount';
 import { Card, CardBody } from '../../components/Card';
 import { BarChart } from '../../components/charts/BarChart';
 import { LineChart } from '../../components/charts/LineChart';
-import { formatPeriod, isSamePeriod } from '../../components/periods/periods';
+import { isSamePeriod } from '../../components/periods/periods';
 import { Column, Row } from '../../components/Stack';
 import { CardHeading, Tabs } from '../../components/Tabs';
 import { Caption, Text } from '../../components/Text';
@@ -16,7 +16,7 @@ import { useToday } from '../../store/session';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { formatAmount } from '../../utils/formatNumbers';
 import { Change } from './Change';
-import { listChartColumns } from './chartColumns';
+import { formatPreviousPeriod, listChartColumns } from './chartColumns';
 
 function Headline({ report, measure }) {
   const { t } = useTranslation();
@@ -47,7 +47,7 @@ function Headline({ report, measure }) {
       </Row>
       <Caption>
         {t('reports.previousValue', {
-          period: formatPeriod(report.previousPeriod, today),
+          period: formatPreviousPeriod(report, today),
           value: measure.formatValue(previousValue),
         })}
       </Caption>

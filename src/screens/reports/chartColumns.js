@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { formatPeriod } from '../../components/periods/periods';
+import { formatDateRange, formatPeriod } from '../../components/periods/periods';
 import { formatDate, formatRelativeDate } from '../../utils/formatDates';
 
 const MAX_SHORT_LABEL_COUNT = 7;
@@ -14,6 +14,13 @@ function getAxisFormat({ bucketUnit, buckets, period }) {
   return bucketUnit === 'day' && buckets.length <= MAX_SHORT_LABEL_COUNT
     ? { formatName: 'weekday', maxCount: MAX_SHORT_LABEL_COUNT }
     : { formatName: 'monthDay', maxCount: MAX_DATE_LABEL_COUNT };
+}
+
+/** Names the year only for a period that is charted by month. */
+export function formatPreviousPeriod({ previousPeriod, bucketUnit }, today) {
+  return bucketUnit === 'month'
+    ? formatPeriod(previousPeriod, today)
+    : formatDateRange(previousPeriod, 'monthDay');
 }
 
 /** Returns the chart columns of a report's `field`. A single day is drawn beside the day before. */

@@ -9,6 +9,7 @@ import { listPostedRecords } from './posting-queries.js';
 import { selectProfitPostings } from './profit-queries.js';
 import { getSubjectsById } from './subject-queries.js';
 import {
+  selectMarginPostings,
   selectPricePostings,
   selectPurchasePostings,
   selectSalePostings,
@@ -16,6 +17,7 @@ import {
 
 const POSTING_SELECTORS = {
   sales: selectSalePostings,
+  margin: selectMarginPostings,
   losses: selectLossPostings,
   expenses: selectExpensePostings,
   purchases: selectPurchasePostings,
@@ -25,6 +27,7 @@ const POSTING_SELECTORS = {
 
 export const RECORD_DIMENSIONS = {
   ...REPORT_DIMENSIONS,
+  margin: REPORT_DIMENSIONS.sales,
   profit: ['line'],
   prices: ['supplier'],
 };

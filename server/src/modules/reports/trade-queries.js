@@ -159,6 +159,13 @@ export function selectSalePostings(scope) {
     ) posting`;
 }
 
+export function selectMarginPostings(scope) {
+  return sql`
+    SELECT record_type, record_id, business_date, occurred_at, counterparty_id, created_by, product_id,
+      unit, qty, amount_cents - consigned_cents - unknown_cost_cents - cost_cents AS amount_cents
+    FROM (${selectSalePostings(scope)}) posting`;
+}
+
 function selectPurchaseLinePostings(scope, lineCondition) {
   return sql`
     SELECT 'order' AS record_type, ${TRADE_COLUMNS}, qty::numeric, amount_cents, 0::bigint AS credit_cents
