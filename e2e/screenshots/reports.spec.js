@@ -96,7 +96,11 @@ async function createHistory(business, language) {
     counterparty: suppliers[0],
     qty: '210',
   });
-  await createFinanceEntry(business, { category: 'rent', amountCents: 150000, date: addDays(getToday(business), -12) });
+  await createFinanceEntry(business, {
+    category: 'rent',
+    amountCents: 150000,
+    date: addDays(getToday(business), -12),
+  });
   await createAllowance(business, orders[1], 3500);
   await setExpenseBudget(business, 'freight', 30000);
   await setExpenseBudget(business, 'labour', 80000);

@@ -75,7 +75,10 @@ async function assertRanking(business, { report, ...query }, amounts) {
   }
   await assertRecordsAddUp(business, { report, ...query }, items);
   if (label === 'sales by product') {
-    const margins = items.map(row => ({ ...row, amountCents: row.marginCents }));
+    const margins = items.map(row => ({
+      ...row,
+      amountCents: row.marginCents,
+    }));
     await assertRecordsAddUp(business, { report: 'margin', ...query }, margins);
   }
 }

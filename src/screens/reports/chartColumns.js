@@ -1,5 +1,8 @@
 import { t } from 'i18next';
-import { formatDateRange, formatPeriod } from '../../components/periods/periods';
+import {
+  formatDateRange,
+  formatPeriod,
+} from '../../components/periods/periods';
 import { formatDate, formatRelativeDate } from '../../utils/formatDates';
 
 const MAX_SHORT_LABEL_COUNT = 7;

@@ -28,11 +28,10 @@ export function selectSums(measures) {
 
 /**
  * Sums `measures` in one pass, into a row for each date and a row, whose `businessDate` is null,
- * for each key. A product has a row for each unit.
+ * for each key. With `hasQty`, a key has a row for each unit.
  */
-export function sumPostings({ db }, postings, { groupBy, measures }) {
+export function sumPostings({ db }, postings, { groupBy, measures, hasQty }) {
   const keyColumn = KEY_COLUMNS[groupBy];
-  const hasQty = groupBy === 'product';
   return db.queryRows(sql`
     SELECT business_date, ${keyColumn} AS key, count(record_id) > 0 AS has_records, ${selectSums(measures)}
       ${hasQty ? sql`, unit, (sum(qty) * 1000)::bigint AS qty_milli` : empty}

@@ -1,5 +1,5 @@
 // Each statement here selects record_type, record_id, business_date, occurred_at, line and amount_cents.
-import sql, { join } from 'sql-template-tag';
+import sql, { empty, join } from 'sql-template-tag';
 import { buildPeriodCondition, selectSums } from './posting-queries.js';
 import {
   IS_CONSIGNOR_WAIVER,
@@ -17,11 +17,16 @@ const SALE_MEASURES = [
   'costCents',
 ];
 
-function selectSaleLines(scope) {
+/** `omitsRecords` sums each date's sales before they are split into lines, which is faster. */
+function selectSaleLines({ omitsRecords, ...scope }) {
+  const groupColumns = omitsRecords
+    ? sql`record_type, business_date`
+    : RECORD_COLUMNS;
+  const omittedColumns = sql`NULL::uuid AS record_id, NULL::timestamptz AS occurred_at,`;
   return sql`
     SELECT ${RECORD_COLUMNS}, part.* FROM (
-      SELECT ${RECORD_COLUMNS}, ${selectSums(SALE_MEASURES)}
-      FROM (${selectSalePostings(scope)}) posting GROUP BY ${RECORD_COLUMNS}
+      SELECT ${groupColumns}, ${omitsRecords ? omittedColumns : empty} ${selectSums(SALE_MEASURES)}
+      FROM (${selectSalePostings(scope)}) posting GROUP BY ${groupColumns}
     ) sale, LATERAL (VALUES
       (CASE record_type WHEN 'credit' THEN 'sale_credits' WHEN 'waiver' THEN 'waivers' ELSE 'sales' END,
         amount_cents),
@@ -110,5 +115,6 @@ export function selectProfitPostings(scope) {
 export function sumProfitPostings({ db }, scope) {
   return db.queryRows(sql`
     SELECT business_date, line, sum(amount_cents)::bigint AS amount_cents
-    FROM (${selectProfitPostings(scope)}) posting GROUP BY business_date, line`);
+    FROM (${selectProfitPostings({ ...scope, omitsRecords: true })}) posting
+    GROUP BY business_date, line`);
 }

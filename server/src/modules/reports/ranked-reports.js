@@ -32,7 +32,11 @@ function getRankedReport(context, query, definition) {
 
   return readSnapshot(context, async snapshot => {
     const periods = await readPeriods(snapshot, query, scope =>
-      sumPostings(snapshot, selectPostings(scope), { groupBy, measures }),
+      sumPostings(snapshot, selectPostings(scope), {
+        groupBy,
+        measures,
+        hasQty: groupBy === 'product' && scope.startDate === query.startDate,
+      }),
     );
     const [rowsByKey, previousRowsByKey] = [
       periods.rows,
