@@ -50,9 +50,11 @@ export const FINANCE_QUERIES = {
     orderBy: sql`sequence_number`,
   }),
 
+  // An opening balance is stored under a date before every period, which is not shown.
   accountEntries: scope => ({
     select: sql`
-      SELECT ${RECORD_TIME}, account.name AS account_name, record.kind AS account_entry_kind,
+      SELECT CASE WHEN record.kind <> 'opening_balance' THEN record.business_date END AS business_date,
+        record.occurred_at, account.name AS account_name, record.kind AS account_entry_kind,
         record.amount_cents, record.balance_cents, ${COUNTERPARTY_NAME} AS counterparty_name,
         finance_entry.category AS finance_category, finance_entry.note
       FROM (

@@ -4,11 +4,11 @@ import { BUILT_IN_NAME } from '../sheets.js';
 
 const UNPREPARED = { prepare: false };
 
-/** A cursor's first fetch may sort a whole table, which takes longer than a request may. */
+/** Unlike a request, an export may sort a whole table or wait for a migration's lock. */
 export async function configureLongReads({ db }) {
   await db.queryRows(sql`
-    SELECT set_config('statement_timeout', '5min', true), set_config('cursor_tuple_fraction', '1', true),
-      set_config('max_parallel_workers_per_gather', '0', true)`);
+    SELECT set_config('statement_timeout', '5min', true), set_config('lock_timeout', '0', true),
+      set_config('cursor_tuple_fraction', '1', true), set_config('max_parallel_workers_per_gather', '0', true)`);
 }
 
 /** The join yields one row of nulls, so a sheet without rows has its columns too. */
