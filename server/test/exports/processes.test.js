@@ -3,10 +3,22 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { runWithClient } from '../../src/db/migrate.js';
-import { downloadWorkbook, listExports, postExport, readSummary } from '../support/exports.js';
+import {
+  downloadWorkbook,
+  listExports,
+  postExport,
+  readSummary,
+} from '../support/exports.js';
 import { createPrivateDatabase } from '../support/private-database.js';
-import { connectBusiness, createProductionBusiness } from '../support/production-businesses.js';
-import { createProductionEnvironment, startLocalGateway, startProductionServer } from '../support/production-server.js';
+import {
+  connectBusiness,
+  createProductionBusiness,
+} from '../support/production-businesses.js';
+import {
+  createProductionEnvironment,
+  startLocalGateway,
+  startProductionServer,
+} from '../support/production-server.js';
 import { readSuccessBody } from '../support/requests.js';
 
 const TEST_TIMEOUT_MS = 120_000;
@@ -15,10 +27,21 @@ async function createDeployment() {
   const databaseUrl = await createPrivateDatabase();
   const gateway = await startLocalGateway();
   const uploadDirectory = await mkdtemp(join(tmpdir(), 'dawnstall-exports-'));
-  onTestFinished(() => Promise.all([gateway.stopGateway(), rm(uploadDirectory, { recursive: true })]));
-  const environment = createProductionEnvironment({ databaseUrl, gatewayUrl: gateway.url });
+  onTestFinished(() =>
+    Promise.all([
+      gateway.stopGateway(),
+      rm(uploadDirectory, { recursive: true }),
+    ]),
+  );
+  const environment = createProductionEnvironment({
+    databaseUrl,
+    gatewayUrl: gateway.url,
+  });
   async function startServer() {
-    const server = await startProductionServer({ ...environment, UPLOAD_DIRECTORY: uploadDirectory });
+    const server = await startProductionServer({
+      ...environment,
+      UPLOAD_DIRECTORY: uploadDirectory,
+    });
     onTestFinished(server.stopServer);
     return { ...server, gateway };
   }
@@ -27,7 +50,10 @@ async function createDeployment() {
 
 async function waitForNewestExport(business, expectedFields) {
   await expect
-    .poll(async () => (await listExports(business))[0], { interval: 200, timeout: TEST_TIMEOUT_MS })
+    .poll(async () => (await listExports(business))[0], {
+      interval: 200,
+      timeout: TEST_TIMEOUT_MS,
+    })
     .toMatchObject(expectedFields);
 }
 
