@@ -7,6 +7,7 @@ import {
   findLastCandidateDate,
   listDayTotals,
   listSortKeys,
+  scanNewestOrders,
 } from './list-queries.js';
 import { listOrderSummaries } from './queries.js';
 import { listSearchSources } from './search-queries.js';
@@ -15,13 +16,14 @@ const UNPAID_STATUSES = ['issued', 'confirmed', 'partially_paid'];
 const UNBOUNDED_PERIOD = { startDate: '1970-01-01', endDate: '9999-12-31' };
 const SORT_FIELDS = ['businessDate', 'occurredAt', 'sequenceNumber'];
 const MAX_WINDOW_DAYS = 3650;
+// A search that matches this many names or dates scans the newest orders first.
+const SCAN_KEY_COUNT = 32;
 
 /**
  * Searches windows of dates, newest first, until it has `rowCount` orders. Each window skips the
- * dates that have no candidate, and is sized by the yield of the previous one. The work therefore
- * depends on the page size, for a text that matches every order and for one that matches few.
+ * dates that have no candidate, and is sized by the yield of the previous one.
  */
-async function searchSortKeys(context, filter, { rowCount, cursor }) {
+async function searchDateWindows(context, filter, { rowCount, cursor }) {
   const sortKeys = [];
   let lastDate =
     cursor && cursor[0] < filter.endDate ? cursor[0] : filter.endDate;
@@ -51,14 +53,39 @@ async function searchSortKeys(context, filter, { rowCount, cursor }) {
   return sortKeys;
 }
 
-async function resolveFilter(context, { status, search, ...filter }) {
+/**
+ * Returns the page's `sortKeys`, and the `searchSources` if it used them. A text that matches many
+ * names often fills the page from the newest orders, which costs less than a lookup for each name.
+ */
+async function findOwnOrders(context, filter, page) {
+  const { search } = filter;
+  if (!search) {
+    return { sortKeys: await listSortKeys(context, filter, page) };
+  }
+  let searchSources = await listSearchSources(context, search, SCAN_KEY_COUNT);
+  if (searchSources.some(({ keys }) => keys.length === SCAN_KEY_COUNT)) {
+    const sortKeys = await scanNewestOrders(context, filter, page);
+    if (sortKeys.length === page.rowCount) {
+      return { sortKeys };
+    }
+    searchSources = await listSearchSources(context, search);
+  }
+  return {
+    sortKeys: await searchDateWindows(
+      context,
+      { ...filter, searchSources },
+      page,
+    ),
+    searchSources,
+  };
+}
+
+function resolveFilter({ status, ...filter }) {
   return {
     ...filter,
     startDate: filter.startDate ?? UNBOUNDED_PERIOD.startDate,
     endDate: filter.endDate ?? UNBOUNDED_PERIOD.endDate,
     statuses: status && (status === 'unpaid' ? UNPAID_STATUSES : [status]),
-    search,
-    searchSources: search && (await listSearchSources(context, search)),
   };
 }
 
@@ -68,14 +95,17 @@ function includesIncomingOrders({ direction, status }) {
 }
 
 export async function listOrders(context, { limit, cursor, ...query }) {
-  const filter = await resolveFilter(context, query);
-  const findSortKeys = filter.searchSources ? searchSortKeys : listSortKeys;
+  const filter = resolveFilter(query);
   const page = { rowCount: limit + 1, cursor };
   // Incoming orders are read first, so that one confirmed between the reads is not missed by both.
   const incomingOrders = includesIncomingOrders(query)
     ? await listIncomingOrders(context, filter, page)
     : [];
-  const ownSortKeys = await findSortKeys(context, filter, page);
+  const { sortKeys: ownSortKeys, searchSources } = await findOwnOrders(
+    context,
+    filter,
+    page,
+  );
   const { items: sortKeys, nextCursor } = createPage(
     orderBy(
       unionBy(ownSortKeys, incomingOrders, order => order.id),
@@ -95,6 +125,7 @@ export async function listOrders(context, { limit, cursor, ...query }) {
     ),
     listDayTotals(context, {
       ...filter,
+      searchSources,
       startDate: sortKeys.at(-1).businessDate,
       endDate: sortKeys[0].businessDate,
     }),

@@ -9,7 +9,7 @@ const SERIAL_SEARCH = /^-?(\d{1,6})$/;
 // A hyphen needs the month and day before it, so that it selects at most one date a year.
 const DATE_SEARCH = /^(?:([SP]\d{1,6}|\d{4,6})|([SP]?\d{4,6}-)\d*)$/;
 
-export function formatSerial(orderCount) {
+function formatSerial(orderCount) {
   return String(orderCount).padStart(3, '0');
 }
 
@@ -25,6 +25,6 @@ export function parseNumberSearch(text) {
   const serialMatch = text.match(SERIAL_SEARCH);
   return {
     datePart: dateMatch && (dateMatch[1] ?? dateMatch[2]),
-    serial: serialMatch && Number(serialMatch[1]),
+    serial: serialMatch && formatSerial(Number(serialMatch[1])),
   };
 }

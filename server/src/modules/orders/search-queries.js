@@ -1,83 +1,122 @@
-// A search is a list of sources. Each has `keys`, and `matches`, which selects the `id` and
-// `business_date` of one key's orders from an index that is sorted by date.
 import sql, { join } from 'sql-template-tag';
-import { formatSerial, NUMBER_PREFIXES, parseNumberSearch } from './numbers.js';
+import { parseNumberSearch } from './numbers.js';
 
-const DIRECTION_KEYS = sql`
-  unnest(${Object.keys(NUMBER_PREFIXES)}::text[], ${Object.values(NUMBER_PREFIXES)}::text[])
-    AS source (key, prefix)`;
-const NUMBER_DATE_PART = sql`prefix || to_char(counter.business_date::timestamp, 'YYMMDD-')`;
+const SERIAL = sql`split_part(number, '-', 2)`;
 
-function findNameMatches({ db, businessId }, search) {
+/** search_key holds all of a name's ASCII text in lower case, without spaces. */
+function parseNameSearch(search) {
   const text = search.toLowerCase();
-  // search_key holds all of a name's ASCII text in lower case, without spaces.
-  const containsText = /^\p{ASCII}+$/u.test(text)
-    ? sql`strpos(search_key, ${text.replaceAll(' ', '')}) > 0`
-    : sql`strpos(lower(name), ${text}) > 0`;
-  const isMatch = sql`business_id = ${businessId} AND ${containsText}`;
-  return db.queryRow(sql`
-    SELECT (SELECT json_agg(id) FROM counterparties WHERE ${isMatch}) AS counterparty_ids,
-      (SELECT json_agg(id) FROM products WHERE ${isMatch}) AS product_ids`);
+  return /^\p{ASCII}+$/u.test(text)
+    ? { nameColumn: sql`search_key`, namePart: text.replaceAll(' ', '') }
+    : { nameColumn: sql`lower(name)`, namePart: text };
 }
 
-/** Returns the sources that can match `search`. */
-export async function listSearchSources(context, search) {
+function parseSearch(search) {
+  const reference = search.toUpperCase();
+  const { nameColumn, namePart } = parseNameSearch(search);
+  return {
+    ...parseNumberSearch(reference),
+    reference,
+    namePart,
+    isNameMatch: sql`strpos(${nameColumn}, ${namePart}) > 0`,
+    isNumberMatch: sql`strpos(number, ${reference}) > 0`,
+  };
+}
+
+/** Tests the row `trade_order`, at a cost that does not depend on how many names match. */
+export function buildSearchCondition(businessId, search) {
+  const { reference, serial, datePart, isNameMatch, isNumberMatch } =
+    parseSearch(search);
+  const hasMatchingName = (table, id) => sql`
+    (SELECT ${isNameMatch} FROM ${table} WHERE business_id = ${businessId} AND id = ${id} LIMIT 1)`;
+  const conditions = [
+    sql`reference = ${reference}`,
+    serial && sql`${SERIAL} = ${serial}`,
+    datePart && isNumberMatch,
+    hasMatchingName(sql`counterparties`, sql`counterparty_id`),
+    // OFFSET 0 keeps a subquery from being merged into a join that may scan its table.
+    sql`EXISTS (
+      SELECT FROM trade_lines WHERE order_id = trade_order.id AND business_id = ${businessId}
+        AND ${hasMatchingName(sql`products`, sql`product_id`)} OFFSET 0)`,
+  ];
+  return sql`(${join(conditions.filter(Boolean), ' OR ')})`;
+}
+
+function findSearchKeys(
+  { db, businessId },
+  { namePart, isNameMatch, datePart },
+  maxKeyCount,
+) {
+  const selectCandidates = (table, content, substring) => sql`(
+    SELECT * FROM ${table}
+    WHERE create_suffix_vector(business_id, ${content}) @@ (SELECT create_substring_query(${businessId}, ${substring}))
+    OFFSET 0
+  ) candidate WHERE business_id = ${businessId}`;
+  const selectNamedIds = table => sql`
+    SELECT id FROM ${selectCandidates(table, sql`search_key || lower(name)`, namePart)}
+      AND ${isNameMatch}`;
+  const numberDatePart = sql`format_number_date_part(direction, business_date)`;
+  const selectDates = sql`
+    SELECT DISTINCT business_date FROM ${selectCandidates(sql`order_counters`, numberDatePart, datePart)}`;
+  const collectKeys = keys => sql`to_json(ARRAY(${keys} LIMIT ${maxKeyCount}))`;
+  return db.queryRow(sql`
+    SELECT ${collectKeys(selectNamedIds(sql`counterparties`))} AS counterparty_ids,
+      ${collectKeys(selectNamedIds(sql`products`))} AS product_ids, ${collectKeys(selectDates)} AS dates`);
+}
+
+/**
+ * Returns the sources of the orders that `buildSearchCondition` accepts. Each has up to `maxKeyCount`
+ * `keys`, and `matches`, which selects one key's orders from an index that is sorted by date.
+ */
+export async function listSearchSources(context, search, maxKeyCount = null) {
   const { businessId } = context;
-  const text = search.toUpperCase();
-  const { datePart, serial } = parseNumberSearch(text);
-  const { counterpartyIds, productIds } = await findNameMatches(
+  const terms = parseSearch(search);
+  const { reference, serial, isNumberMatch } = terms;
+  const { counterpartyIds, productIds, dates } = await findSearchKeys(
     context,
-    search,
+    terms,
+    maxKeyCount,
   );
   const selectOrders = condition => sql`
     SELECT id, business_date FROM trade_orders WHERE business_id = ${businessId} AND ${condition}`;
-  // OFFSET 0 keeps a subquery from being merged into a join that may scan its table.
-  const selectNumberedOrders = (dayCondition, orderCondition) => sql`
-    SELECT id, counter.business_date
-    FROM (
-      SELECT business_date FROM order_counters counter
-      WHERE business_id = ${businessId} AND direction = key AND ${dayCondition}
-      ORDER BY business_date DESC
-    ) counter, LATERAL (${selectOrders(orderCondition)} OFFSET 0) numbered`;
   return [
     {
-      keys: sql`(VALUES (${text})) AS source (key)`,
+      keys: [reference],
+      keyType: sql`text`,
       matches: sql`${selectOrders(sql`reference = key`)} OFFSET 0`,
     },
-    counterpartyIds && {
-      keys: sql`unnest(${counterpartyIds}::uuid[]) AS key`,
+    {
+      keys: serial ? [serial] : [],
+      keyType: sql`text`,
+      matches: selectOrders(sql`${SERIAL} = key`),
+    },
+    {
+      keys: dates,
+      keyType: sql`date`,
+      matches: selectOrders(sql`business_date = key AND ${isNumberMatch}`),
+    },
+    {
+      keys: counterpartyIds,
+      keyType: sql`uuid`,
       matches: selectOrders(sql`counterparty_id = key`),
     },
-    productIds && {
-      keys: sql`unnest(${productIds}::uuid[]) AS key`,
+    {
+      keys: productIds,
+      keyType: sql`uuid`,
       matches: sql`
         SELECT order_id AS id, business_date FROM trade_lines
         WHERE business_id = ${businessId} AND product_id = key`,
     },
-    serial && {
-      keys: DIRECTION_KEYS,
-      matches: selectNumberedOrders(
-        sql`order_count >= ${serial}`,
-        sql`number = ${NUMBER_DATE_PART} || ${formatSerial(serial)}`,
-      ),
-    },
-    datePart && {
-      keys: DIRECTION_KEYS,
-      matches: selectNumberedOrders(
-        sql`strpos(${NUMBER_DATE_PART}, ${datePart}) > 0`,
-        sql`business_date = counter.business_date AND strpos(number, ${text}) > 0`,
-      ),
-    },
-  ].filter(Boolean);
+  ].filter(({ keys }) => keys.length > 0);
 }
 
 /** Selects `id` and `business_date` from every source, with `clauses` applied to each key's matches. */
 export function selectMatches(searchSources, clauses) {
   return join(
     searchSources.map(
-      ({ keys, matches }) => sql`
+      ({ keys, keyType, matches }) => sql`
         SELECT id, business_date
-        FROM ${keys}, LATERAL (SELECT * FROM (${matches}) candidate ${clauses} OFFSET 0) match`,
+        FROM unnest(${keys}::${keyType}[]) AS key, LATERAL (SELECT * FROM (${matches}) candidate ${clauses} OFFSET 0) match`,
     ),
     ' UNION ALL ',
   );
