@@ -183,3 +183,29 @@ test('asks for the cost before saving an appointment as a purchase', async () =>
     { totalCents: 1400000, leadingLines: [{ qty: '7000.000', unit: 'jin' }] },
   ]);
 });
+
+test('receives an approved appointment as a consignment, adding its product', async () => {
+  const business = await createHttpBusiness();
+  await createCounterparty(business, { name: 'Hillside Farm' });
+  await openAppointment({
+    business,
+    review: { status: 'approved' },
+    produce: 'Pumpkin',
+    weightKg: '800',
+  });
+  await pressButton(/^Consignment/);
+  await pressButton(/Choose consignor/);
+  await pressButton(/Hillside Farm/);
+  await screen.findByLabelText('Consignor: Hillside Farm');
+  await fillField('Commission rate', '5');
+  await pressButton('Next');
+  await screen.findByText('Add goods');
+  await pressButton('Next');
+
+  await pressButton('Confirm receipt');
+
+  await screen.findByText('Close truck');
+  expect((await business.get('/consignments')).body.items).toMatchObject([
+    { plate: '鲁V12345', lots: [{ productName: 'Pumpkin', qty: '800.000' }] },
+  ]);
+});
