@@ -7,6 +7,7 @@ export const MAX_IMPORT_ROWS = 10_000;
 export const IMPORT_FIELDS = {
   products: [
     'name',
+    'variant',
     'category',
     'unit',
     'price',

@@ -6,7 +6,7 @@ import { previewSchema } from '../../src/modules/imports/schemas.js';
 import { createTestBusiness } from '../support/businesses.js';
 import { assertLedgerInvariants } from '../support/invariants.js';
 import { describeRefusal, listAllItems } from '../support/requests.js';
-import { createCounterparty } from '../support/trades.js';
+import { createCounterparty, createProduct } from '../support/trades.js';
 import {
   COUNTERPARTIES_CSV,
   parseFile,
@@ -107,6 +107,30 @@ test('adds nothing for a file whose product was renamed since its import', async
     createdCount: 0,
     existingCount: 2,
   });
+});
+
+test('leaves an archived product as it is, and says so in the preview', async () => {
+  const { id } = await createProduct(business, { name: '西红柿' });
+  await business.patch(`/products/${id}`, { archived: true });
+
+  const { body } = await postPreview(PRODUCTS);
+
+  expect(body.rows[1]).toMatchObject({
+    status: 'existing',
+    existing: { archived: true },
+  });
+});
+
+test('creates a lot for each of two products in one row', async () => {
+  await postImport({
+    ...PRODUCTS,
+    content: 'name,stock,name,stock\nFig,5 kg,Pear,7 kg',
+  });
+
+  expect(await listProducts()).toMatchObject([
+    { onHand: '5.000' },
+    { onHand: '7.000' },
+  ]);
 });
 
 test('returns the first result for a repeated id', async () => {

@@ -3,7 +3,6 @@ import {
   formatColumnLetters,
   IMPORT_FIELDS,
 } from '@dawnstall/domain/imports';
-import { mapValues } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
@@ -61,11 +60,17 @@ export function ColumnsStep({ form }) {
       ],
     });
     if (option) {
-      const otherFields = mapValues(options.fields ?? {}, field =>
-        field === option.value ? null : field,
-      );
+      const fields = { ...options.fields };
+      for (const { index, tableIndex } of preview.columns) {
+        if (
+          tableIndex === column.tableIndex &&
+          fields[index] === option.value
+        ) {
+          fields[index] = null;
+        }
+      }
       await form.changeOptions({
-        fields: { ...otherFields, [column.index]: option.value },
+        fields: { ...fields, [column.index]: option.value },
       });
     }
   }

@@ -151,7 +151,7 @@ export function RowsStep({ form }) {
     () =>
       preview.rows
         .filter(row => filter === 'all' || row.status === filter)
-        .map(row => ({ id: row.rowNumber, row })),
+        .map((row, index) => ({ id: String(index), row })),
     [preview, filter],
   );
   const hasDefault = DEFAULT_OPTIONS[kind].name in form.draft.options;

@@ -105,10 +105,12 @@ const rowSchema = z.object({
     .enum([
       'title',
       'header',
+      'section',
       'total',
       'note',
       'empty',
       'duplicate',
+      'built_in',
       'unmapped',
     ])
     .optional(),
@@ -123,6 +125,9 @@ export const previewSchema = z
     columns: z.array(
       z.object({
         index: z.int(),
+        tableIndex: z
+          .int()
+          .describe('Tables side by side each have their own fields'),
         header: z.string(),
         field: fieldSchema.nullable(),
         isAmbiguous: z

@@ -76,14 +76,15 @@ export async function createImport(context, input) {
     content: { id, options, seed: upload.seed },
     async create(transaction) {
       const { rows, counts } = await createPreview(transaction, upload);
-      for (const batch of chunk(
+      const batches = chunk(
         rows.filter(row => row.status === 'new'),
         BATCH_SIZE,
-      )) {
-        const records = batch.map(({ record, rowNumber }) => ({
+      );
+      for (const [batchIndex, batch] of batches.entries()) {
+        const records = batch.map(({ record }, index) => ({
           ...record,
           id: deriveRecordId(upload.seed, record),
-          lineIndex: rowNumber - 1,
+          lineIndex: batchIndex * BATCH_SIZE + index,
         }));
         await RECORD_STORES[kind].createRecords(transaction, records, id);
       }

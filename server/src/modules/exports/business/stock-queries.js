@@ -18,13 +18,14 @@ export const STOCK_QUERIES = {
     select: sql`
       SELECT name AS product_name, category AS product_category, unit, stock.*, default_price_cents,
         off_inventory AS is_off_inventory, archived AS is_archived
-      FROM products product, LATERAL (
+      FROM products product LEFT JOIN LATERAL (
         SELECT coalesce(sum(qty) FILTER (WHERE business_date < ${startDate}), 0) AS start_qty,
           coalesce(sum(value_cents) FILTER (WHERE business_date < ${startDate}), 0) AS start_value_cents,
           coalesce(sum(qty), 0) AS end_qty, coalesce(sum(value_cents), 0) AS end_value_cents
         FROM stock_movements
         WHERE business_id = ${businessId} AND product_id = product.id AND business_date <= ${endDate}
-      ) stock
+        HAVING count(*) > 0 OR NOT off_inventory
+      ) stock ON true
       WHERE business_id = ${businessId}`,
     orderBy: sql`search_key, id`,
   }),

@@ -10,12 +10,18 @@ import {
 } from './cells.js';
 import { findRole } from './vocabulary.js';
 
+const DEBT_FIELDS = ['balance', 'receivable', 'payable'];
+const PAID_HEADER =
+  /^((amount)?(paid|received)|payments|(本[期月])?([已实][收付还]款?|[回还收付]款)(金额)?)$/;
+// The names that a whole-business export gives the built-in walk-in counterparty.
+const WALK_IN_NAMES = ['Walk-in customer', '散客'];
+
 const FIELDS = {
   name: {
     parse: parseName,
     headers: [
-      /^((customer|client|buyer|supplier|vendor|counterparty|company|business|full)?name|(客户|供应商|供货商|货主|往来单位|单位|公司|客商)?(名称|姓名|名字|名))$/,
-      /^((customer|client|buyer|supplier|vendor)s?|customer(or)?supplier|counterparty|company|客户|供应商|供货商|客户或?供应商|货主|买家|往来单位|往来方|客商|店名)$/,
+      /^((customer|client|buyer|supplier|vendor|counterparty|company|business|account|display|full)?name|(客户|供应商|供货商|货主|往来单位|单位|公司|客商)?(名称|姓名|名字|名))$/,
+      /^((customer|client|buyer|supplier|vendor)s?|customer(or)?supplier|counterparty|company|客户|供应商|供货商|客户或?供应商|货主|买家|往来单位|往来方|客商|店名|欠款人|欠款单位)$/,
       /^(contact(name|person)?|联系人|单位)$/,
     ],
   },
@@ -36,20 +42,20 @@ const FIELDS = {
   balance: {
     parse: parseSignedCents,
     headers: [
-      /^((opening|current|outstanding)?balance(due)?|debt|outstanding|(amount)?(due|owed|owing)|(期初|当前|累计|上期)?(余额|欠款|欠账|赊欠|结欠)(金额|余额)?|期初)$/,
-      /^(amount|金额)$/,
+      /^((outstanding|open|total)?balance(due)?|debt|(total|amount)?(due|owed|owing|outstanding|unpaid)|(总|合计)?(余额|欠款|欠账|赊欠|[结尚还下]欠|未[付结还]款?)(金额|余额|总额|合计)?|期初|期末)$/,
+      /^(amount|total|金额|合计)$/,
     ],
   },
   receivable: {
     parse: parseSignedCents,
     headers: [
-      /^((opening|accounts)?receivables?(balance)?|(they)?owes?(us|me|you)|theyowe|(期初|当前)?(应收(款|账款|欠款)?|客户欠款|(对方|他)?欠我方?)(金额|余额)?)$/,
+      /^((accounts)?receivables?(balance)?|(they)?owes?(us|me|you)|theyowe|([应未]收(款|账款|欠款)?|客户欠款|(对方|他)?欠我方?)(金额|余额)?)$/,
     ],
   },
   payable: {
     parse: parseSignedCents,
     headers: [
-      /^((opening|accounts)?payables?(balance)?|(we|i|you)owe(them)?|(期初|当前)?(应付(款|账款|欠款)?|我方?欠(对方|他|款)?)(金额|余额)?)$/,
+      /^((accounts)?payables?(balance)?|(we|i|you)owe(them)?|(应付(款|账款|欠款)?|我方?欠(对方|他|款)?)(金额|余额)?)$/,
     ],
   },
   creditLimit: {
@@ -110,10 +116,30 @@ function createRecord(values, { defaultRole }, columnsByField) {
   };
 }
 
+/** True for a debt before the period's changes: an opening one, or a billed one beside what was paid. */
+function isSuperseded({ match, isOpening, isClosing }, columns) {
+  const isDebt = column => DEBT_FIELDS.includes(column.match?.field);
+  if (isClosing || !isDebt({ match })) {
+    return false;
+  }
+  const hasPaidColumn = columns.some(({ key }) => PAID_HEADER.test(key));
+  return isOpening
+    ? hasPaidColumn ||
+        columns.some(column => isDebt(column) && column.isClosing)
+    : hasPaidColumn && (match.field !== 'balance' || match.rank > 0);
+}
+
+function hasOpeningFigure({ receivableCents, payableCents }) {
+  return receivableCents + payableCents > 0;
+}
+
 /** @type {import('./parse-import.js').Format} */
 export const counterpartyFormat = {
   fields: FIELDS,
+  isSuperseded,
+  parseSection: label => (findRole(label) ? { role: findRole(label) } : null),
   createRecord,
-  hasOpeningFigure: counterparty =>
-    counterparty.receivableCents + counterparty.payableCents > 0,
+  hasOpeningFigure,
+  isBuiltIn: record =>
+    WALK_IN_NAMES.includes(record.name) && !hasOpeningFigure(record),
 };

@@ -2,66 +2,32 @@
 import { maxBy, range } from 'es-toolkit';
 import { isFilled } from '../files/clean-cell.js';
 import { parseHeaderMeasure } from './figures.js';
+import { BRACKETED_TEXT, matchHeader } from './header-keys.js';
 
 const SEARCHED_ROW_COUNT = 50;
-const MAX_HEADER_LENGTH = 80;
 // Outweighs every other field together.
 const NAME_SCORE = 100;
-const BRACKETED_TEXT = /[([【]([^()[\]【】]*)[)\]】]/g;
-const TRAILING_MEASURE =
-  /(?<=.)(?:万?元|¥)?(?:\/|[ _]per[ _]|[ _]in )?(?:kg|jin|box|bag|piece|lbs?|公斤|千克|斤|箱|袋|件|吨|万?元)$/;
 const NUMERIC_TEXT = /^[¥+-]?\d[\d., ]*$/;
-
-/** Splits `单价(元/斤)` into the `key` that identifies a field, and the `measure` of its values. */
-export function parseHeader(header) {
-  const text = String(header)
-    .slice(0, MAX_HEADER_LENGTH)
-    .normalize('NFKC')
-    .toLowerCase();
-  const label = text.replace(BRACKETED_TEXT, '').trim();
-  const annotations = [
-    ...Array.from(text.matchAll(BRACKETED_TEXT), match => match[1]),
-    ...(label.match(TRAILING_MEASURE) ?? []).map(suffix =>
-      suffix.replace(/[ _]in |_/g, ''),
-    ),
-  ];
-  const measures = annotations
-    .flatMap(annotation => annotation.split(/[,;:]/))
-    .map(parseHeaderMeasure);
-  return {
-    key: label.replace(TRAILING_MEASURE, '').replace(/[^\p{L}]/gu, ''),
-    measure: measures.find(measure => measure.unitText || measure.scale) ?? {},
-  };
-}
-
-/** Returns `{ field, rank }` for a recognised header. A lower rank is a more specific match. */
-export function matchHeader(header, format) {
-  const { key, measure } = parseHeader(header);
-  const keys = measure.unitText ? [key, `${key}perunit`] : [key];
-  return Object.entries(format.fields)
-    .map(([field, { headers }]) => ({
-      field,
-      rank: headers.findIndex(pattern => keys.some(text => pattern.test(text))),
-    }))
-    .find(match => match.rank >= 0);
-}
 
 function hasNumber(cells) {
   return cells.some(cell => NUMERIC_TEXT.test(cell));
 }
 
-/** Rates `cells` as a header by the fields that they name. */
+/** Rates `cells` as a header by the fields that they name, then by how few other cells they have. */
 export function scoreHeader(cells, format) {
+  const filledCells = cells.filter(isFilled);
   const fields = new Set(
-    cells
-      .filter(isFilled)
-      .flatMap(cell => matchHeader(cell, format)?.field ?? []),
+    filledCells.flatMap(cell => matchHeader(cell, format)?.field ?? []),
   );
   // A record can contain one such word, as its kind "Customer".
   if (fields.size === 1 && hasNumber(cells)) {
     return 0;
   }
-  return fields.size + (fields.has('name') && fields.size > 1 ? NAME_SCORE : 0);
+  const matchedShare = fields.size / (filledCells.length + 1);
+  return (
+    fields.size +
+    (fields.has('name') && fields.size > 1 ? NAME_SCORE + matchedShare : 0)
+  );
 }
 
 export function scoreSheet(rows, format) {

@@ -1,24 +1,28 @@
 import { InputError } from '@dawnstall/domain/errors';
 import { MAX_IMPORT_ROWS } from '@dawnstall/domain/imports';
-import { maxBy, pick } from 'es-toolkit';
+import { maxBy, pick, sumBy } from 'es-toolkit';
 import { isFilled } from '../files/clean-cell.js';
 import { createRowLimitError } from '../files/limits.js';
 import { readSheets } from '../files/read-sheets.js';
-import { createColumns } from './columns.js';
+import { listColumnsByTable } from './columns.js';
 import { counterpartyFormat } from './counterparty-format.js';
 import { findHeader, scoreHeader, scoreSheet } from './headers.js';
 import { createNameIndex } from './name-index.js';
 import { productFormat } from './product-format.js';
 import { createExcerpt, describeDuplicate, parseRow } from './rows.js';
+import { findSections } from './sections.js';
 import { findSkipReason } from './skipped-rows.js';
 
 /**
  * @typedef {object} Format How the rows of one kind of import become records.
  * @property {Record<string, { parse: Function, headers: RegExp[] }>} fields Each field's cell
  *   parser, and the patterns of its header keys from the most specific to the least.
- * @property {RegExp} [ambiguousHeader] The header keys whose field the user must choose.
+ * @property {Function} isSuperseded Whether the other columns show a column's figure to be outdated.
+ * @property {Function} [isAmbiguous] Whether the user must choose the field of a header key.
+ * @property {Function} parseSection Returns the field values that a section heading states, or null.
  * @property {Function} createRecord Combines the parsed values of a row.
  * @property {Function} hasOpeningFigure Whether a record brings stock or debt.
+ * @property {Function} [isBuiltIn] Whether every business already has a record.
  */
 const FORMATS = { products: productFormat, counterparties: counterpartyFormat };
 const SAMPLE_COUNT = 3;
@@ -32,40 +36,64 @@ function chooseSheet(sheets, format) {
         sheets.find(sheet => sheet.rows.length > 0));
 }
 
-function createRowResults(table, skipReasons) {
-  const earlierRows = createNameIndex();
-  return table.rows.map((cells, rowIndex) => {
-    const rowNumber = rowIndex + 1;
-    const reason =
-      skipReasons[rowIndex] ?? (table.nameColumn ? null : 'unmapped');
-    if (reason) {
-      return {
-        rowNumber,
-        text: createExcerpt(cells),
-        status: 'skipped',
-        reason,
-      };
-    }
-    const row = {
+function createRowResult(rowIndex, table, sectionValues, earlierRows) {
+  const { nameColumn, format } = table;
+  const cells = table.rows[rowIndex];
+  const rowNumber = rowIndex + 1;
+  const reason =
+    table.skipReasons[rowIndex] ?? (nameColumn ? null : 'unmapped');
+  if (reason) {
+    return { rowNumber, text: createExcerpt(cells), status: 'skipped', reason };
+  }
+  const text = createExcerpt([cells[nameColumn.index]]) || createExcerpt(cells);
+  const { record, errors } = parseRow(cells, table, sectionValues);
+  if (errors) {
+    return { rowNumber, text, status: 'error', errors };
+  }
+  if (format.isBuiltIn?.(record)) {
+    return { rowNumber, text, status: 'skipped', reason: 'built_in' };
+  }
+  const original = earlierRows.findValue(record);
+  if (original) {
+    return {
       rowNumber,
-      text:
-        createExcerpt([cells[table.nameColumn.index]]) || createExcerpt(cells),
+      text,
+      ...describeDuplicate(record, original, cells, table),
     };
-    const { record, errors } = parseRow(cells, table);
-    if (errors) {
-      return { ...row, status: 'error', errors };
-    }
-    const original = earlierRows.findValue(record);
-    if (original) {
-      return { ...row, ...describeDuplicate(record, original, cells, table) };
-    }
-    earlierRows.addValue(record, { rowNumber, record });
-    return { ...row, status: 'new', record };
+  }
+  const result = { rowNumber, text, status: 'new', record };
+  earlierRows.addValue(record, result);
+  return result;
+}
+
+/** A row has a result for each table that has a record in it, or else one that says why it is skipped. */
+function createRowResults({ rows, sections }, tables) {
+  const earlierRows = createNameIndex();
+  let sectionValues;
+  return rows.flatMap((_, rowIndex) => {
+    sectionValues = sections[rowIndex] ?? sectionValues;
+    const results = tables.map(table =>
+      createRowResult(rowIndex, table, sectionValues, earlierRows),
+    );
+    const recordResults = results.filter(({ status }) => status !== 'skipped');
+    return recordResults.length > 0 ? recordResults : results[0];
   });
 }
 
-function describeColumn(column, recordRows) {
+function createTable(sheet, allColumns) {
+  const columns = allColumns.filter(column => column.field);
+  const nameColumn = columns.find(column => column.field === 'name');
+  const table = { ...sheet, allColumns, columns, nameColumn };
+  const skipReasons = sheet.rows.map((_, rowIndex) =>
+    findSkipReason(rowIndex, table),
+  );
+  const recordRows = sheet.rows.filter((_, rowIndex) => !skipReasons[rowIndex]);
+  return { ...table, skipReasons, recordRows };
+}
+
+function describeColumn(column, recordRows, tableIndex) {
   return {
+    tableIndex,
     ...pick(column, ['index', 'field', 'isAmbiguous']),
     header: createExcerpt([column.header]),
     samples: recordRows
@@ -80,26 +108,23 @@ function parseSheet({ rows, sizeError }, format, options) {
     throw sizeError;
   }
   const header = findHeader(rows, format, options.headerRowNumber);
-  const allColumns = createColumns(
+  const sections = findSections(rows, header, format);
+  const sheet = { rows, header, sections, format, options };
+  const tables = listColumnsByTable(
     header.cells,
     rows.slice(header.endIndex),
     format,
     options.fields,
-  );
-  const columns = allColumns.filter(column => column.field);
-  const nameColumn = columns.find(column => column.field === 'name');
-  const table = { rows, header, columns, nameColumn, format, options };
-  const skipReasons = rows.map((_, rowIndex) =>
-    findSkipReason(rowIndex, table),
-  );
-  const recordRows = rows.filter((_, rowIndex) => !skipReasons[rowIndex]);
-  if (recordRows.length > MAX_IMPORT_ROWS) {
+  ).map(columns => createTable(sheet, columns));
+  if (sumBy(tables, table => table.recordRows.length) > MAX_IMPORT_ROWS) {
     throw createRowLimitError();
   }
   return {
     headerRowNumber: header.startIndex + 1,
-    columns: allColumns.map(column => describeColumn(column, recordRows)),
-    rows: createRowResults(table, skipReasons),
+    columns: tables.flatMap(({ allColumns, recordRows }, tableIndex) =>
+      allColumns.map(column => describeColumn(column, recordRows, tableIndex)),
+    ),
+    rows: createRowResults(sheet, tables),
   };
 }
 

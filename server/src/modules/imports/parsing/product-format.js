@@ -1,5 +1,6 @@
 import { parseDecimal } from '@dawnstall/domain/decimal';
 import { InputError } from '@dawnstall/domain/errors';
+import { MAX_NAME_LENGTH } from '@dawnstall/domain/limits';
 import {
   assertAmountInRange,
   MONEY_DECIMAL_PLACES,
@@ -19,55 +20,70 @@ import {
   runForField,
 } from './cells.js';
 import { FIGURE_DECIMAL_PLACES, parseUnit } from './figures.js';
-import { findBuiltInCategory } from './vocabulary.js';
+import { findBuiltInCategory, findUnit } from './vocabulary.js';
 
 const FIGURE_STEPS_PER_CENT =
   10 ** (FIGURE_DECIMAL_PLACES - MONEY_DECIMAL_PLACES);
+
+// These may hold a cost for each unit, a total cost, or a total at the selling price.
+const AMBIGUOUS_HEADER =
+  /^(cost|amount|(total)?value|(期初)?成本|总?金额|总价|货值)$/;
+
+function parseCategory(cell) {
+  return findBuiltInCategory(cell) ?? parseName(cell);
+}
 
 const FIELDS = {
   name: {
     parse: parseName,
     headers: [
-      /^((product|item|goods|produce)?name|(商品|产品|货品|货物|存货|蔬菜|水果|菜品)?(名称|名字|名|全名)|品名|菜名)$/,
-      /^(products?|items?|goods|produce|商品|产品|货品|货物|菜品)$/,
-      /^(description|variety|品种)$/,
+      /^((product(service)?|item|goods|produce)?name|(商品|产品|货品|货物|存货|物品|物料|蔬菜|水果|菜品|食材|品种)?(名称|名字|名|全名)|[品菜货]名)$/,
+      /^(products?|productservice|items?|goods|produce|commodity|商品|产品|货品|货物|菜品)$/,
+      /^((product|item)?description|variety|品种)$/,
     ],
   },
+  variant: {
+    parse: parseName,
+    headers: [/^(grade|size|spec(ification)?|(商品)?规格(型号)?|等级)$/],
+  },
   category: {
-    parse: cell => findBuiltInCategory(cell) ?? parseName(cell),
+    parse: parseCategory,
     headers: [
-      /^((product|item)?(category|type|group)|(商品|产品|货品)?(分类|类别|品类|种类|类型|大类))$/,
+      /^((product|item)?(category|group)|(商品|产品|货品|一级)?(分类|类别|品类|种类|大类))$/,
+      /^((product|item)?type|(商品|产品|货品)?类型)$/,
     ],
   },
   unit: {
     parse: parseUnit,
-    headers: [/^(units?|uom|unitofmeasure|(计量|基本|销售|计价|库存)?单位)$/],
+    headers: [
+      /^(units?|uo?m|unitofmeasure|sold(by|per)|(计量|基本|销售|计价|库存|主)?单位)$/,
+    ],
   },
   price: {
     parse: parseNonNegativeFigure,
     headers: [
-      /^((selling|sales?|wholesale|default)price|(默认|参考)?(售价|卖价|(销售|批发)(价|价格|单价)))(perunit)?$/,
-      /^((unit|retail|list)?price|单价|价格|零售价)(perunit)?$/,
+      /^((sell(ing)?|sales?|wholesale|default)price(rate)?|(默认|参考)?(售价|卖价|(销售|批发)(价|价格|单价)))(perunit)?$/,
+      /^((unit|retail|list)?price|rate|单价|价格?|报价|零售价)(perunit)?$/,
     ],
   },
   qty: {
     parse: parseNonNegativeFigure,
     headers: [
-      /^((opening|initial|current|in)?(stock|inventory)(qty|quantity)?|(qty|quantity|stock)?onhand|(期初|初始|当前|现有)?(库存|存货|结存)(数量|数|量|重量)?)$/,
-      /^((opening)?(qty|quantity)|(net)?weight|(期初)?(数量|重量)|净重)$/,
+      /^((qty|quantity)?(in)?(stock|inventory)(qty|quantity|level)?|(qty|quantity|stock)?onhand|(库存|存货|结存|结余|现存|实存|实盘)(数量|数|量|重量|余量)?)$/,
+      /^(qty|quantity|(net)?weight|(账面|盘点)?(数量|重量)|净重)$/,
     ],
   },
   unitCost: {
     parse: parseNonNegativeFigure,
     headers: [
-      /^((unit|average)cost|(cost|purchase|buying)price|(期初|参考)?(进价|(成本|进货|采购)(价|价格|单价|均价)|单位成本)|期初(库存)?单价)(perunit)?$/,
+      /^((unit|average|avg|purchase)cost|(cost|purchase|buy(ing)?)price|(参考|平均)?(进价|(成本|进货|采购|入库|拿货)(价|价格|单价|均价)|单位成本)|(期初|期末|结存)(库存)?单价)(perunit)?$/,
       /^(cost|成本)perunit$/,
     ],
   },
   totalCost: {
     parse: parseCents,
     headers: [
-      /^(totalcost|(opening)?(stock|inventory)(cost|value)|opening(cost|value)|(期初|库存|期初库存)?(总成本|成本(金额|总额|合计))|(期初|库存|期初库存|进货)(总?金额|总额|总值|价值)|库存成本)$/,
+      /^(totalcost|(stock|inventory)(cost|value)|(opening|closing)(cost|value)|valueat(start|end)|(库存)?(总成本|成本(金额|总额|合计))|(期初|期末|结存|盘点|库存|进货)(总?金额|总额|总值|价值)|库存成本)$/,
     ],
   },
   origin: {
@@ -138,7 +154,12 @@ function chooseUnit(values, defaultUnit, columnsByField) {
   const statedUnits = ['price', 'qty', 'unitCost'].map(
     field => values[field]?.unit ?? columnsByField[field]?.measure.unit,
   );
-  const chosenUnit = [values.unit, ...statedUnits, defaultUnit].find(Boolean);
+  const chosenUnit = [
+    values.unit,
+    ...statedUnits,
+    findUnit(values.variant),
+    defaultUnit,
+  ].find(Boolean);
   if (!chosenUnit) {
     throw new InputError(
       'import_unit_missing',
@@ -146,6 +167,13 @@ function chooseUnit(values, defaultUnit, columnsByField) {
     );
   }
   return chosenUnit;
+}
+
+/** A size column that holds only a unit, such as 斤, adds nothing to the name. */
+function createName({ name, variant }) {
+  return variant && !findUnit(variant) && !name.includes(variant)
+    ? parseName(`${name} ${variant}`)
+    : name;
 }
 
 function createRecord(values, { defaultUnit }, columnsByField) {
@@ -158,7 +186,7 @@ function createRecord(values, { defaultUnit }, columnsByField) {
   const isWeighed = listCompatibleUnits(unit).includes('kg');
   const tareMilli = isWeighed ? convertField('tare', convertToQtyMilli) : 0;
   return {
-    name: values.name,
+    name: runForField('variant', () => createName(values)),
     category: values.category ?? null,
     unit,
     defaultPriceCents: convertField('price', calculatePriceCents),
@@ -173,12 +201,26 @@ function createRecord(values, { defaultUnit }, columnsByField) {
   };
 }
 
+function parseSection(label, isMarked) {
+  const isCategory =
+    isMarked || label.endsWith('类') || findBuiltInCategory(label);
+  return isCategory && label.length <= MAX_NAME_LENGTH
+    ? { category: parseCategory(label) }
+    : null;
+}
+
 /** @type {import('./parse-import.js').Format} */
 export const productFormat = {
   fields: FIELDS,
-  // These may hold a cost for each unit, a total cost, or a total at the selling price.
-  ambiguousHeader:
-    /^(cost|amount|(total)?value|(期初)?成本|总?金额|总价|货值)$/,
+  isSuperseded: ({ isOpening, match }, columns) =>
+    isOpening &&
+    match.field !== 'unitCost' &&
+    columns.some(column => column.isClosing && column.match?.field === 'qty'),
+  isAmbiguous: (key, assignedFields) =>
+    AMBIGUOUS_HEADER.test(key) &&
+    assignedFields.includes('qty') &&
+    !assignedFields.some(field => ['unitCost', 'totalCost'].includes(field)),
+  parseSection,
   createRecord,
   hasOpeningFigure: product => Number(product.qty) > 0,
 };

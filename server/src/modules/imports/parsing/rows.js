@@ -71,13 +71,21 @@ function listOverflowErrors(cells, header) {
   return [describeError(error, cells, { index })];
 }
 
-/** Returns `{ record }`, or `{ errors }` with an entry for each invalid cell. */
-export function parseRow(cells, { format, header, columns, options }) {
+/**
+ * Returns `{ record }`, or `{ errors }` with an entry for each invalid cell. `sectionValues` are the
+ * defaults of empty cells.
+ */
+export function parseRow(
+  cells,
+  { format, header, columns, options },
+  sectionValues,
+) {
   const errors = listOverflowErrors(cells, header);
-  const values = {};
+  const values = { ...sectionValues };
   for (const column of errors.length > 0 ? [] : columns) {
     try {
-      values[column.field] = parseCell(cells[column.index], column, format);
+      values[column.field] =
+        parseCell(cells[column.index], column, format) ?? values[column.field];
     } catch (error) {
       errors.push(describeError(error, cells, column));
     }

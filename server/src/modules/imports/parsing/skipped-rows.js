@@ -4,9 +4,11 @@ import { isFilled } from '../files/clean-cell.js';
 import { createTextKey } from './vocabulary.js';
 
 const PLACEHOLDER =
-  /^([¥￥]? ?[-–—－/]+|n\/?a|none|null|no limit|unlimited|无|暂无|不限)$/i;
-const TOTAL_LABEL =
-  /^((grand|sub-?)?totals?|sum|.{0,6}(合计|总计|小计)(金额)?|共计|总共|总数|汇总|累计|共\d+[条项种家个].{0,2})(:.*|\(.*\):?)?$/;
+  /^([¥￥]? ?[-–—－/]+|n\/?a|none|null|no limit|unlimited|nil|poa|market price|无|暂无|不限|时价|面议|已?结清)$/i;
+const TOTAL_LABELS = [
+  /^((grand|sub-?)?totals?(due|owed|owing|outstanding|balance|amount|value|stock|receivables?|payables?)?|.+total|sum)([:(].*)?$/,
+  /^(.{0,6}(合计|总计|小计|汇总|总额)(金额|欠款|数量)?|共计|总(共|数|金额|欠款|库存)|累计|共\d+[条项种家个].{0,2})([:(].*)?$/,
+];
 const NOTE_LABEL =
   /^(```|(notes?|remarks?|source|date|(prepared|checked|exported|printed|generated)(by|on|at)?|备注|注|说明|单位|日期|(制表|制单|审核|填表|导出|打印|盘点)(人|日期|时间)?):)/;
 const SUM_TOLERANCE = 0.005;
@@ -39,7 +41,7 @@ function isUnlabelledTotal(cells, precedingRows, columns) {
 /** Returns why the row at `rowIndex` is skipped, or null for a record. `columns` are the imported ones. */
 export function findSkipReason(
   rowIndex,
-  { rows, header, columns, nameColumn },
+  { rows, header, sections, columns, nameColumn },
 ) {
   const cells = rows[rowIndex];
   if (!cells.some(isFilled)) {
@@ -50,11 +52,14 @@ export function findSkipReason(
   }
   const name = cells[nameColumn?.index] ?? '';
   const labels = [cells.find(isFilled), name].map(createTextKey);
-  if (labels.some(label => TOTAL_LABEL.test(label))) {
+  if (labels.some(label => TOTAL_LABELS.some(pattern => pattern.test(label)))) {
     return 'total';
   }
   if (NOTE_LABEL.test(labels[1] || labels[0])) {
     return 'note';
+  }
+  if (sections[rowIndex]) {
+    return 'section';
   }
   if (!nameColumn) {
     return null;

@@ -17,10 +17,10 @@ function createLookup(wordsByValue) {
 export const findUnit = createLookup({
   kg: 'kg kgs kilo kilos kilogram kilograms 公斤 千克',
   jin: 'jin catty catties 斤 市斤 500g 500克',
-  box: 'box boxes case cases carton cartons ctn crate crates 箱 盒 筐',
+  box: 'box boxes case cases carton cartons ctn bx crate crates tray trays punnet punnets 箱 盒 筐 篮',
   bag: 'bag bags sack sacks pack packs 袋 包',
   piece:
-    'piece pieces pc pcs each ea bunch bunches head heads 件 个 只 颗 棵 根 把 捆 扎 份',
+    'piece pieces pc pcs each ea bunch bunches bundle bundles head heads 件 个 只 颗 棵 根 把 捆 扎 份',
 });
 
 export const findRole = createLookup({
@@ -41,7 +41,7 @@ export const findBuiltInCategory = createLookup({
 
 /** Returns a number of days as text. */
 export const findNamedTerm = createLookup({
-  0: 'cash cod 现结 现金 现款 日结',
+  0: 'cash cod dueonreceipt 货到付款 现结 现金 现款 日结',
   7: 'weekly 周结 一周',
   15: '半月结 半个月',
   30: 'monthly 月结 一个月',
