@@ -225,6 +225,27 @@ test('tells the stall of a dispute', async () => {
   ]);
 });
 
+test('clears a dispute that a supplementary settlement answers', async () => {
+  await disputeSettlement(await settleConsignment(stall, consignment));
+  await sellConsigned(stall, consignment);
+
+  await settleConsignment(stall, consignment);
+
+  expect(await listConsignmentActionItems(stall)).toEqual([]);
+});
+
+test('lists the dispute of a settlement that already had a supplement', async () => {
+  const settlement = await settleConsignment(stall, consignment);
+  await sellConsigned(stall, consignment);
+  await settleConsignment(stall, consignment);
+
+  await disputeSettlement(settlement);
+
+  expect(await listConsignmentActionItems(stall)).toMatchObject([
+    { kind: 'settlement_disputed', id: settlement.id },
+  ]);
+});
+
 test('refuses a dispute after confirmation', async () => {
   expect(
     describeRefusal(await disputeSettlement(await createConfirmedSettlement())),
@@ -274,6 +295,39 @@ test('mirrors a payment that was made before confirmation', async () => {
 
   expect(copy.dueCents).toBe(14_000);
   expect(await getBalances(copy)).toEqual([-14_000, 14_000]);
+});
+
+test('mirrors once a payment that covers two unconfirmed settlements', async () => {
+  await settleConsignment(stall, consignment);
+  await sellConsigned(stall, consignment);
+  const supplement = await settleConsignment(stall, consignment);
+  await createRepayment(
+    stall,
+    { id: consignment.counterpartyId },
+    { side: 'payable', amountCents: 30_000 },
+  );
+
+  const copy = await confirmSettlement(grower, supplement);
+
+  expect(copy.dueCents).toBe(8000);
+  expect(await getBalances(copy)).toEqual([-8000, 8000]);
+});
+
+test('applies a pending payment to a supplement that is confirmed after it', async () => {
+  await createConfirmedSettlement();
+  await sellConsigned(stall, consignment);
+  const supplement = await settleConsignment(stall, consignment);
+  const payment = await createRepayment(
+    stall,
+    { id: consignment.counterpartyId },
+    { side: 'payable', amountCents: 38_000 },
+  );
+  await confirmSettlement(grower, supplement);
+
+  await readSuccessBody(grower.post(`/payments/${payment.id}/accept`, {}));
+
+  expect((await getSettlement(grower, supplement)).dueCents).toBe(0);
+  expect((await getSettlement(stall, supplement)).dueCents).toBe(0);
 });
 
 test('mirrors a waiver that was made before confirmation', async () => {

@@ -54,6 +54,36 @@ test("counts a consignor's waiver in profit, but not in purchases", async () => 
   expect((await getReport(stall, 'purchases')).items).toEqual([]);
 });
 
+test("leaves a consignor's waiver out of the purchases on Home", async () => {
+  const { stall, consignment } = await createSettledTruck();
+
+  await createRepayment(
+    stall,
+    { id: consignment.counterpartyId },
+    { side: 'payable', amountCents: 177400, waiverCents: 100 },
+  );
+
+  const { days } = await readSuccessBody(stall.get('/reports/summary'));
+  expect(days.at(-1).purchaseCents).toBe(0);
+});
+
+test("counts the stall's waiver in the consignor's profit, but not in purchases", async () => {
+  const { stall, grower, consignment } = await createSettledTruck();
+  await createCharge(stall, consignment);
+  await confirmSettlement(grower, await settleConsignment(stall, consignment));
+
+  await createRepayment(
+    stall,
+    { id: consignment.counterpartyId },
+    { amountCents: 2900, waiverCents: 100 },
+  );
+
+  expect(mapRowsByKey(await getReport(grower, 'profit'))).toMatchObject({
+    supplier_waivers: 100,
+  });
+  expect((await getReport(grower, 'purchases')).totals.amountCents).toBe(0);
+});
+
 test("counts a confirmed settlement as the consignor's sale", async () => {
   const { grower, settlement } = await createSettledTruck();
   await createStockedProduct(grower, { qty: '500', costCents: 100000 });

@@ -1,4 +1,4 @@
-import sql from 'sql-template-tag';
+import sql, { join, raw } from 'sql-template-tag';
 
 const IS_SOLD = sql`kind IN ('sale', 'sale_cancellation', 'return_to_stock')`;
 const IS_LOST = sql`kind IN ('loss', 'loss_void')`;
@@ -6,6 +6,40 @@ const IS_SALE = sql`kind IN ('sale', 'sale_cancellation')`;
 
 function sumMovements(column, condition) {
   return sql`(SELECT coalesce(sum(${column}), 0) FROM movement WHERE lot_id = lot.id AND ${condition})`;
+}
+
+// Each total of the row `lot`, with its sum over the rows of `movement`.
+const LOT_TOTALS = Object.entries({
+  sold_qty: sumMovements(sql`qty`, IS_SOLD),
+  sold_package_count: sumMovements(sql`package_count`, IS_SOLD),
+  uncounted_sold_qty: sumMovements(
+    sql`qty`,
+    sql`${IS_SOLD} AND package_count IS NULL`,
+  ),
+  waste_qty: sumMovements(sql`-qty`, sql`kind = 'return_as_waste'`),
+  lost_qty: sumMovements(sql`qty`, IS_LOST),
+  lost_package_count: sumMovements(sql`package_count`, IS_LOST),
+  uncounted_lost_qty: sumMovements(
+    sql`qty`,
+    sql`${IS_LOST} AND package_count IS NULL`,
+  ),
+  sales_cents: sumMovements(sql`amount_cents`, IS_SALE),
+  credit_cents: sumMovements(sql`-amount_cents`, sql`NOT ${IS_SALE}`),
+}).map(([columnName, sum]) => ({ column: raw(columnName), sum }));
+
+/** Finds a lot of the consignment that differs from its movements. */
+export function findAlteredLot({ db, businessId }, consignmentId) {
+  return db.queryRow(sql`
+    WITH movement AS (
+      SELECT * FROM consigned_movements
+      WHERE consignment_id = ${consignmentId} AND business_id = ${businessId}
+    )
+    SELECT id FROM consigned_lots lot
+    WHERE business_id = ${businessId}
+      AND (consignment_id = ${consignmentId} OR id = ANY (ARRAY(SELECT DISTINCT lot_id FROM movement)))
+      AND (consignment_id, ${join(LOT_TOTALS.map(({ column }) => column))})
+        <> (${consignmentId}, ${join(LOT_TOTALS.map(({ sum }) => sum))})
+    LIMIT 1`);
 }
 
 export function findLot({ db, businessId }, id) {
@@ -48,17 +82,7 @@ export function insertMovements({ db, businessId }, movements) {
       RETURNING *
     ), updated_lot AS (
       UPDATE consigned_lots lot
-      SET sold_qty = sold_qty + ${sumMovements(sql`qty`, IS_SOLD)},
-        sold_package_count = sold_package_count + ${sumMovements(sql`package_count`, IS_SOLD)},
-        uncounted_sold_qty = uncounted_sold_qty
-          + ${sumMovements(sql`qty`, sql`${IS_SOLD} AND package_count IS NULL`)},
-        waste_qty = waste_qty - ${sumMovements(sql`qty`, sql`kind = 'return_as_waste'`)},
-        lost_qty = lost_qty + ${sumMovements(sql`qty`, IS_LOST)},
-        lost_package_count = lost_package_count + ${sumMovements(sql`package_count`, IS_LOST)},
-        uncounted_lost_qty = uncounted_lost_qty
-          + ${sumMovements(sql`qty`, sql`${IS_LOST} AND package_count IS NULL`)},
-        sales_cents = sales_cents + ${sumMovements(sql`amount_cents`, IS_SALE)},
-        credit_cents = credit_cents - ${sumMovements(sql`amount_cents`, sql`NOT ${IS_SALE}`)}
+      SET ${join(LOT_TOTALS.map(({ column, sum }) => sql`${column} = ${column} + ${sum}`))}
       WHERE business_id = ${businessId} AND id = ANY (ARRAY(SELECT lot_id FROM movement))
     )
     UPDATE consignments

@@ -5,7 +5,11 @@ import { requireRecord } from '../../errors.js';
 import { markBusinessChanged } from '../../realtime/events.js';
 import * as queries from './queries.js';
 
-export { findLot as findConsignedLot, replaceLots } from './queries.js';
+export {
+  findAlteredLot,
+  findLot as findConsignedLot,
+  replaceLots,
+} from './queries.js';
 
 /** Returns the lot that a sale line or a loss names. */
 export async function getConsignedLot(context, { consignedLotId, productId }) {

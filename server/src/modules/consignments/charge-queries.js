@@ -1,5 +1,8 @@
 import sql from 'sql-template-tag';
 
+// A change of time zone and day cutoff can give a later record an earlier business date.
+const MAX_DATE_SHIFT_DAYS = 3;
+
 const SELECT_CHARGES = sql`
   SELECT id, consignment_id, kind, amount_cents, method, account_id, note, image_urls, occurred_at,
     business_date, voided_at,
@@ -17,6 +20,22 @@ export function listCharges({ db }, { businessId, id }) {
   return db.queryRows(sql`
     ${SELECT_CHARGES} WHERE consignment_id = ${id} AND business_id = ${businessId}
     ORDER BY sequence_number`);
+}
+
+/** Finds a charge whose amount or voiding differs from its account entries. */
+export function findAlteredCharge({ db, businessId }, consignmentId) {
+  const selectEntryAmount = kind => sql`
+    SELECT amount_cents FROM account_entries
+    WHERE business_id = ${businessId} AND kind = ${kind} AND source_id = charge.id`;
+  return db.queryRow(sql`
+    SELECT id FROM consignment_charges charge
+    WHERE consignment_id = ${consignmentId} AND business_id = ${businessId} AND (
+      -amount_cents IS DISTINCT FROM (
+        ${selectEntryAmount(sql`'consignment_charge'`)} AND business_date = charge.business_date LIMIT 1)
+      OR (voided_at IS NULL) = EXISTS (
+        ${selectEntryAmount(sql`'consignment_charge_void'`)}
+          AND business_date >= charge.business_date - ${MAX_DATE_SHIFT_DAYS}::integer))
+    LIMIT 1`);
 }
 
 export function insertCharge({ db, businessId }, charge) {

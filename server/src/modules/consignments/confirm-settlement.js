@@ -3,21 +3,15 @@ import { createIdempotently } from '../../db/transactions.js';
 import { requireRecord } from '../../errors.js';
 import { findLink } from '../links/counterparty-queries.js';
 import { insertConfirmedOrderLink } from '../links/order-queries.js';
-import {
-  findSettlementRecord,
-  updateSettlementStatus,
-} from '../settlements/queries.js';
+import { findSettlementRecord, updateDispute } from '../settlements/queries.js';
 import {
   linkTransactions,
   mirrorSalePayments,
 } from '../trades/confirm-order.js';
 import { getVerifiedOrder, reviseOrder } from '../trades/order-revisions.js';
 import { copyCreditNotes } from '../trades/post-credit-note.js';
-import {
-  drawConsignedStock,
-  mapLines,
-  postAdvances,
-} from './consignor-postings.js';
+import { mapLines, postAdvances } from './consignor-postings.js';
+import { moveConsignorStock } from './consignor-stock.js';
 import { notifyAboutSettlement, postSettlement } from './post-settlement.js';
 import { markConfirmed } from './queries.js';
 import { getSettlement, getSettlementRow } from './read-settlement.js';
@@ -62,7 +56,7 @@ async function postConfirmation({ consignor, consignee }, id, previousId) {
   await (copy.direction === 'sale'
     ? insertConfirmedOrderLink(consignor, copy)
     : insertConfirmedOrderLink(consignee, original));
-  await drawConsignedStock(consignor, id, settlement);
+  await moveConsignorStock(consignor, settlement);
   const previous =
     previousId && (await findSettlementRecord(consignor, previousId));
   await postAdvances(consignor, id, {
@@ -71,7 +65,7 @@ async function postConfirmation({ consignor, consignee }, id, previousId) {
   });
   await copyCreditNotes(consignor, original, original.creditNotes);
   await mirrorSalePayments(consignee, original);
-  updateSettlementStatus(consignee, id, { status: 'confirmed' });
+  updateDispute(consignee, id, null);
 }
 
 /** Runs a consignor's `callback(transaction, consigneeTransaction, consignment, settlement)`. */
@@ -157,9 +151,9 @@ export function disputeSettlement(context, id, reason) {
       if (disputeReason === reason) {
         return;
       }
-      updateSettlementStatus(consigneeTransaction, id, {
-        status: 'disputed',
-        disputeReason: reason,
+      updateDispute(consigneeTransaction, id, {
+        reason,
+        settlementIndex: consignment.settlements.length - 1,
       });
       await notifyAboutSettlement(
         consigneeTransaction,

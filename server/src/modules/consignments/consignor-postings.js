@@ -1,10 +1,7 @@
-// What a confirmed settlement posts in the consignor's business, besides its debt.
+// The products and advances that a confirmed settlement posts in the consignor's business.
 import { randomUUID } from 'node:crypto';
-import { parseQty, serializeQty } from '@dawnstall/domain/quantity';
-import { convertQty } from '@dawnstall/domain/units';
 import { differenceBy } from 'es-toolkit';
 import { createRecordMetadata } from '../../business-time.js';
-import { postLoss } from '../inventory/losses.js';
 import { resolvePaymentAccount } from '../ledger/accounts.js';
 import { postAccountEntry } from '../ledger/entries.js';
 import {
@@ -12,8 +9,6 @@ import {
   upsertProductLink,
 } from '../links/product-queries.js';
 import { createProduct, getProduct } from '../products/service.js';
-import { calculateOnHandMilli, drawStock } from '../stock/position.js';
-import { loadPositions, savePositions } from '../stock/service.js';
 
 /** A consignor who lacks the product never had it in stock, so it is created off-inventory. */
 async function resolveProductId(transaction, consigneeTransaction, line) {
@@ -57,53 +52,6 @@ export async function mapLines(transaction, consigneeTransaction, lines) {
     });
   }
   return mappedLines;
-}
-
-/** The part that the stall did not sell is a loss, as far as the stock covers it. */
-async function drawLot(transaction, source, lot, product) {
-  const convertToMilli = qty =>
-    convertQty(parseQty(qty), lot.unit, product.unit);
-  const positions = await loadPositions(transaction, [product.id]);
-  const position = positions.get(product.id);
-  const receivedMilli = convertToMilli(lot.qty);
-  const lossMilli = Math.max(
-    0,
-    Math.min(
-      receivedMilli - convertToMilli(lot.soldQty),
-      calculateOnHandMilli(position),
-    ),
-  );
-  const metadata = createRecordMetadata(transaction);
-  if (lossMilli > 0) {
-    await postLoss(transaction, position, {
-      id: randomUUID(),
-      productId: product.id,
-      qty: serializeQty(lossMilli),
-      reason: 'shrinkage',
-      stage: 'sale',
-      ...metadata,
-    });
-  }
-  drawStock(
-    position,
-    { ...source, ...metadata, kind: 'sale' },
-    receivedMilli - lossMilli,
-  );
-  savePositions(transaction, positions);
-}
-
-/** The first settlement removes the whole truck from stock, so a later one removes nothing. */
-export async function drawConsignedStock(transaction, id, settlement) {
-  if (settlement.settlementIndex > 0) {
-    return;
-  }
-  for (const [lineIndex, lot] of settlement.figures.lots.entries()) {
-    const { productId } = settlement.lines[lineIndex];
-    const product = await getProduct(transaction, productId);
-    if (!product.offInventory) {
-      await drawLot(transaction, { sourceId: id, lineIndex }, lot, product);
-    }
-  }
 }
 
 /**

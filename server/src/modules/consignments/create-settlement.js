@@ -9,12 +9,12 @@ import { parseQty, serializeQty } from '@dawnstall/domain/quantity';
 import canonicalize from 'canonicalize';
 import { groupBy, pick, sumBy } from 'es-toolkit';
 import { createIdempotently, readSnapshot } from '../../db/transactions.js';
-import {
-  assertOrderUnaltered,
-  getVerifiedOrder,
-} from '../trades/order-revisions.js';
 import { listCharges } from './charge-queries.js';
-import { calculateFigures, hasUnsettledFigures } from './figures.js';
+import {
+  calculateFigures,
+  hasUnsettledFigures,
+  selectSignedCharge,
+} from './figures.js';
 import { notifyAboutSettlement, postSettlement } from './post-settlement.js';
 import { updateStatus } from './queries.js';
 import { getSettlement } from './read-settlement.js';
@@ -24,9 +24,7 @@ import {
   getConsignmentForUpdate,
   getStoredConsignment,
 } from './transactions.js';
-
-// The chain can erase nothing, so it gets no note, plate or personal name.
-const CHARGE_FIELDS = ['id', 'kind', 'amountCents', 'method', 'occurredAt'];
+import { assertSourcesUnaltered } from './verify-sources.js';
 
 /** Lists each lot's cumulative values, with its share of the commission, multiplied by `sign`. */
 function listLotValues({ lots, commission }, sign) {
@@ -65,9 +63,7 @@ async function buildSettlement(context, consignment) {
     receivedDate: consignment.businessDate,
     commission: consignment.commission,
     ...calculateFigures(consignment, true),
-    charges: charges
-      .filter(charge => !charge.voidedAt)
-      .map(charge => pick(charge, CHARGE_FIELDS)),
+    charges: charges.filter(charge => !charge.voidedAt).map(selectSignedCharge),
   };
   return {
     consigneeBusinessId: consignment.businessId,
@@ -111,11 +107,7 @@ async function assertSettleable(transaction, consignment, settlement, input) {
     );
   }
   assertAmountInRange('amountCents', Math.abs(settlement.changes.amountCents));
-  // The changes are relative to the previous settlement, so they would sign its altered figures.
-  const previous = consignment.settlements.at(-1);
-  if (previous) {
-    assertOrderUnaltered(await getVerifiedOrder(transaction, previous.id));
-  }
+  await assertSourcesUnaltered(transaction, consignment);
 }
 
 async function settleConsignment(transaction, input) {

@@ -3,6 +3,7 @@ import {
   calculateConsignmentTotals,
   calculateLotFigures,
 } from '@dawnstall/domain/consignments';
+import { parseQty } from '@dawnstall/domain/quantity';
 import { isEqual, omit, pick } from 'es-toolkit';
 
 const SETTLED_LOT_FIELDS = [
@@ -12,6 +13,16 @@ const SETTLED_LOT_FIELDS = [
   'lostQty',
   'netSalesCents',
 ];
+
+/** False for a lot that an edit removed. Those follow the others, which so keep their indexes. */
+export function isReceivedLot(lot) {
+  return parseQty(lot.qty) > 0;
+}
+
+/** The chain can erase nothing, so it gets no note. */
+export function selectSignedCharge(charge) {
+  return pick(charge, ['id', 'kind', 'amountCents', 'method', 'occurredAt']);
+}
 
 export function calculateFigures(
   consignment,

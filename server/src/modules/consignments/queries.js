@@ -1,8 +1,10 @@
 import sql, { empty, join } from 'sql-template-tag';
+import { CONFIRMATION_STATUS } from './settlement-queries.js';
 
 const IS_OF_CONSIGNMENT = sql`consignment_id = consignment.id AND business_id = consignment.business_id`;
 const FROM_SETTLEMENTS = sql`
-  FROM settlements WHERE ${IS_OF_CONSIGNMENT} AND consignee_business_id = consignment.business_id`;
+  FROM settlements settlement
+  WHERE ${IS_OF_CONSIGNMENT} AND consignee_business_id = consignment.business_id`;
 
 const LOTS = sql`to_json(ARRAY(
   SELECT json_build_object('id', id, 'productId', product_id, 'unit', unit, 'origin', origin,
@@ -12,14 +14,14 @@ const LOTS = sql`to_json(ARRAY(
     'wasteQty', waste_qty::text, 'lostQty', lost_qty::text, 'lostPackageCount', lost_package_count,
     'uncountedLostQty', uncounted_lost_qty::text, 'salesCents', sales_cents, 'creditCents', credit_cents)
   FROM consigned_lots lot WHERE ${IS_OF_CONSIGNMENT} AND qty + sold_qty + lost_qty + sales_cents > 0
-  ORDER BY line_index, id))`;
+  ORDER BY qty = 0, line_index, id))`;
 
 const SETTLEMENTS = sql`to_json(ARRAY(
   SELECT (
     SELECT json_build_object('id', id, 'number', number, 'amountCents', amount_cents,
       'dueCents', sign(amount_cents)::integer * (total_cents - paid_cents - credited_cents),
-      'businessDate', business_date, 'confirmationStatus', settlements.status)
-    FROM trade_orders WHERE business_id = settlements.business_id AND id = settlements.id)
+      'businessDate', business_date, 'confirmationStatus', ${CONFIRMATION_STATUS})
+    FROM trade_orders WHERE business_id = settlement.business_id AND id = settlement.id)
   ${FROM_SETTLEMENTS} ORDER BY settlement_index))`;
 
 /** Adds its parties, lots, charge amounts and settlements to each row of `consignments`. */

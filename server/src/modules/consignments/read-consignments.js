@@ -1,7 +1,6 @@
 import { sumBy } from '@dawnstall/domain/decimal';
 import { MAX_PAGE_SIZE } from '@dawnstall/domain/limits';
 import { hasCapability } from '@dawnstall/domain/permissions';
-import { parseQty } from '@dawnstall/domain/quantity';
 import { omit, pick } from 'es-toolkit';
 import { redactFinanceFields } from '../../authorization.js';
 import { readSnapshot } from '../../db/transactions.js';
@@ -9,7 +8,11 @@ import { requireRecord } from '../../errors.js';
 import { createPage } from '../../http/pagination.js';
 import { findRecipient } from '../links/counterparty-queries.js';
 import { listCharges } from './charge-queries.js';
-import { calculateFigures, hasUnsettledFigures } from './figures.js';
+import {
+  calculateFigures,
+  hasUnsettledFigures,
+  isReceivedLot,
+} from './figures.js';
 import { listMovements } from './movement-queries.js';
 import * as queries from './queries.js';
 
@@ -116,7 +119,7 @@ export async function listOpenLots(context) {
   });
   const items = consignments.toReversed().flatMap(consignment =>
     calculateFigures(consignment)
-      .lots.filter(lot => parseQty(lot.qty) > 0)
+      .lots.filter(isReceivedLot)
       .map(lot => ({
         ...lot,
         ...pick(consignment, ['consignorName', 'plate', 'businessDate']),

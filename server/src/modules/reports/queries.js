@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import { selectOpenOrders } from '../trades/open-item-queries.js';
+import { IS_CONSIGNOR_WAIVER } from './trade-queries.js';
 
 /** Returns one row for each date from `startDate` to `endDate`, with zeros where it has no record. */
 export function listDayTotals({ db, businessId }, { startDate, endDate }) {
@@ -8,8 +9,8 @@ export function listDayTotals({ db, businessId }, { startDate, endDate }) {
   const selectTradeTotals = direction => sql`
     SELECT count(*) AS order_count,
       (coalesce(sum(goods_cents), 0) - (
-        SELECT coalesce(sum(total_cents - deposit_cents), 0) FROM credit_notes
-        WHERE direction = ${direction} AND ${isOnDay}
+        SELECT coalesce(sum(total_cents - deposit_cents), 0) FROM credit_notes note
+        WHERE direction = ${direction} AND ${isOnDay} AND NOT ${IS_CONSIGNOR_WAIVER}
       ))::bigint AS net_cents,
       coalesce(sum(paid_cents), 0)::bigint AS paid_cents,
       coalesce(sum(due_cents), 0)::bigint AS due_cents

@@ -52,12 +52,13 @@ function selectMovementTotals(condition) {
 }
 
 function prorateByShortage(amountCents, movements) {
-  return sql`coalesce(round(${amountCents} * ${movements}.shortage_qty / ${movements}.moved_qty)::bigint, 0)`;
+  return sql`coalesce(round(${amountCents} * ${movements}.shortage_qty / nullif(${movements}.moved_qty, 0))::bigint, 0)`;
 }
 
-/** Of a credit note: a waiver between a stall and its consignor changes neither sales nor purchases. */
+/** Of the row `note`: a waiver on a settlement, unless it reduces the consignor's sale. */
 export const IS_CONSIGNOR_WAIVER = sql`coalesce((
-  SELECT role = 'consignee' FROM settlements WHERE business_id = note.business_id AND id = note.order_id
+  SELECT role = 'consignee' OR note.direction = 'purchase' FROM settlements
+  WHERE business_id = note.business_id AND id = note.order_id
 ), false)`;
 
 /** Sums the credits of each order line on each date. A waiver has no line, and crates are left out. */
@@ -129,7 +130,7 @@ function selectSettlementPostings(scope) {
         SELECT id FROM settlements WHERE (consignment_id, consignee_business_id, business_id, settlement_index)
           = (source.consignment_id, source.consignee_business_id, source.business_id, 0))
     ) flag
-    WHERE qty <> 0 OR net_sales_cents <> 0`;
+    WHERE qty <> 0 OR net_sales_cents <> 0 OR value_cents <> 0`;
 }
 
 /** A return to stock takes back the cost, or the shortage, that its movements undid. */

@@ -25,12 +25,12 @@ export function insertSettlement({ db, businessId }, id, settlement) {
     WITH inserted AS (
       INSERT INTO settlements (business_id, id, consignee_business_id, consignment_id,
         settlement_index, figures, net_sales_cents, commission_cents, fee_cents, advance_cents,
-        amount_cents, business_date, access_key, status)
+        amount_cents, business_date, access_key)
       VALUES (${businessId}, ${id}, ${consigneeBusinessId}, ${settlement.consignmentId},
         ${settlement.settlementIndex}, ${JSON.stringify(settlement.figures)},
         ${changes.netSalesCents}, ${changes.commissionCents}, ${changes.feeCents},
         ${changes.advanceCents}, ${changes.amountCents}, ${settlement.businessDate},
-        ${settlement.accessKey}, ${businessId === consigneeBusinessId ? 'pending' : 'confirmed'})
+        ${settlement.accessKey})
     )
     INSERT INTO settlement_lines (business_id, settlement_id, line_index, product_id, unit, qty,
       net_sales_cents, commission_cents)
@@ -39,12 +39,20 @@ export function insertSettlement({ db, businessId }, id, settlement) {
       unit text, qty numeric, "netSalesCents" bigint, "commissionCents" bigint)`);
 }
 
-export function updateSettlementStatus(
+/** `dispute` has its `reason` and the consignment's newest `settlementIndex`, or is null to clear it. */
+export function updateDispute({ db, businessId }, id, dispute) {
+  db.enqueueWrite(sql`
+    UPDATE settlements
+    SET dispute_reason = ${dispute?.reason}, dispute_settlement_index = ${dispute?.settlementIndex}
+    WHERE business_id = ${businessId} AND id = ${id}`);
+}
+
+export function updateLineLoss(
   { db, businessId },
-  id,
-  { status, disputeReason = null },
+  { sourceId, lineIndex },
+  lossId,
 ) {
   db.enqueueWrite(sql`
-    UPDATE settlements SET status = ${status}, dispute_reason = ${disputeReason}
-    WHERE business_id = ${businessId} AND id = ${id}`);
+    UPDATE settlement_lines SET loss_id = ${lossId}
+    WHERE settlement_id = ${sourceId} AND business_id = ${businessId} AND line_index = ${lineIndex}`);
 }

@@ -6,6 +6,12 @@ const MAX_LISTED_ORDERS = 50;
 const SALE_TOTALS = sql`count(DISTINCT counterparty_id) FILTER (WHERE qty > 0) AS buyer_count,
   round(coalesce(sum(qty), 0), 3) AS sold_qty`;
 
+// When `sale` is a consignor's first settlement, its draws are those of the supplementary ones too.
+const CONSIGNMENT_SETTLEMENT_IDS = sql`ARRAY(
+  SELECT id FROM settlements WHERE (consignment_id, consignee_business_id, business_id) = (
+    SELECT consignment_id, consignee_business_id, business_id FROM settlements
+    WHERE business_id = sale.business_id AND id = sale.id))`;
+
 export function findTraceableLot({ db, businessId }, id) {
   return db.queryRow(sql`
     SELECT * FROM traceable_lots WHERE business_id = ${businessId} AND id = ${id}`);
@@ -39,8 +45,8 @@ function defineOwnedSales(businessId, { receiptId, receiptLineIndex }) {
         SELECT id, qty, line_cents - discount_cents AS net_cents FROM trade_lines
         WHERE order_id = sale.id AND ${isDrawnLine}
         UNION ALL
-        SELECT NULL, qty, net_sales_cents FROM settlement_lines
-        WHERE settlement_id = sale.id AND ${isDrawnLine}
+        SELECT NULL, sum(qty), sum(net_sales_cents) FROM settlement_lines
+        WHERE settlement_id = ANY (${CONSIGNMENT_SETTLEMENT_IDS}) AND ${isDrawnLine}
         LIMIT 1
       ) line, LATERAL (
         SELECT line.net_cents - coalesce(sum(amount_cents), 0) AS net_cents,

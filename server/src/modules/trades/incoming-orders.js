@@ -63,11 +63,22 @@ export async function getIncomingOrder(context, id, orderLink) {
   };
 }
 
+/** A clerk may read a settlement as an order, so its figures are served only by its own route. */
+function redactSettlementFigures({ verification, ...order }) {
+  const differences = verification.differences.filter(
+    ({ path }) => path[0] !== 'settlement',
+  );
+  return {
+    ...omit(order, ['settlement']),
+    verification: { ...verification, differences },
+  };
+}
+
 /** Returns the business's own order `id`, or else the incoming one. */
 export function getVisibleOrder(context, id) {
   return readSnapshot(context, async snapshot => {
     if (await findOrderParty(snapshot, id)) {
-      return omit(await getVerifiedOrder(snapshot, id), ['settlement']);
+      return redactSettlementFigures(await getVerifiedOrder(snapshot, id));
     }
     return getIncomingOrder(
       snapshot,

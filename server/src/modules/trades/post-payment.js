@@ -3,6 +3,7 @@
 import { isSharedPayment } from '@dawnstall/domain/credit';
 import { RuleError } from '@dawnstall/domain/errors';
 import { isSharedOrder } from '@dawnstall/domain/orders';
+import { assertCapability } from '../../authorization.js';
 import { publishEvent } from '../../realtime/events.js';
 import { resolvePaymentAccount } from '../ledger/accounts.js';
 import { findOpeningBalance, getPayment } from '../payments/service.js';
@@ -42,6 +43,12 @@ async function planPayment(transaction, payment, request) {
     },
     request.allocations,
   );
+  if (
+    payment.side === 'payable' &&
+    plan.some(({ order }) => order.kind === 'settlement')
+  ) {
+    assertCapability(transaction, 'manageRecords');
+  }
   return { openingCents, plan };
 }
 
