@@ -1,7 +1,7 @@
 // Builds the release JavaScript bundle of each phone and compiles it to Hermes bytecode in build/.
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, readFileSync, statSync } from 'node:fs';
-import { relative } from 'node:path';
+import { mkdirSync, statSync } from 'node:fs';
+import { assertOnlyReleaseSources } from './native/bundleSources.mjs';
 
 const HERMES_DIRECTORIES = {
   linux: 'linux64-bin',
@@ -9,18 +9,6 @@ const HERMES_DIRECTORIES = {
   win32: 'win64-bin',
 };
 const HERMES_PATH = `node_modules/hermes-compiler/hermesc/${HERMES_DIRECTORIES[process.platform]}/hermesc`;
-const NON_RELEASE_SOURCE = /^(dev|test|e2e|server[\\/](?!domain))\b/;
-
-function assertOnlyReleaseSources(sourceMapPath) {
-  const { sections } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
-  const sources = sections.flatMap(section => section.map.sources);
-  const unexpectedSources = sources.filter(source =>
-    NON_RELEASE_SOURCE.test(relative('.', source)),
-  );
-  if (unexpectedSources.length > 0) {
-    throw new Error(`release bundle contains ${unexpectedSources.join(', ')}`);
-  }
-}
 
 mkdirSync('build', { recursive: true });
 for (const platform of ['android', 'ios']) {

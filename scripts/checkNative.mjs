@@ -1,11 +1,14 @@
 // Checks both phone projects as far as is possible without the Android SDK and Xcode.
 import {
+  checkAndroidDataProtection,
   checkAndroidPermissions,
   checkAndroidResources,
 } from './native/android.mjs';
 import { checkBillingModule } from './native/appModules.mjs';
 import {
   checkInfoPlistTranslations,
+  checkIosIcon,
+  checkTransportSecurity,
   checkXcodeProject,
 } from './native/ios.mjs';
 import { checkAutolinking, checkCodegen } from './native/libraries.mjs';
@@ -15,8 +18,11 @@ const CHECKS = {
   syntax: checkSyntax,
   'Android resources': checkAndroidResources,
   'Android permissions': checkAndroidPermissions,
+  'Android data protection': checkAndroidDataProtection,
   'Xcode project': checkXcodeProject,
   'Info.plist translations': checkInfoPlistTranslations,
+  'iOS transport security': checkTransportSecurity,
+  'iOS icon': checkIosIcon,
   autolinking: checkAutolinking,
   codegen: checkCodegen,
   'billing module': checkBillingModule,

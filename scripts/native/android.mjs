@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { basename, dirname, parse as parsePath } from 'node:path';
 import { listNativeLibraries } from './libraries.mjs';
 import { listPaths, parseFile } from './syntax.mjs';
@@ -8,6 +8,13 @@ const MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
 // AppCompat defines the resources whose names start with abc_.
 const RESOURCE_REFERENCE =
   /@(color|drawable|mipmap|string|style|xml)\/(?!abc_)\w+/g;
+
+// React Native's Gradle plugin sets the placeholder to true in a debug build only.
+const DATA_PROTECTION_ATTRIBUTES = {
+  'android:allowBackup': 'false',
+  'android:dataExtractionRules': '@xml/data_extraction_rules',
+  'android:usesCleartextTraffic': '${usesCleartextTraffic}',
+};
 
 function listElements(path, tagName) {
   return Array.from(parseFile(path).getElementsByTagName(tagName));
@@ -23,8 +30,8 @@ function listPermissions(manifestPath) {
 export function checkAndroidPermissions() {
   const appPermissions = listPermissions(MANIFEST_PATH);
   const libraryManifestPaths = listNativeLibraries()
-    .map(name => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
-    .filter(existsSync);
+    .flatMap(name => listPaths(`node_modules/${name}/android/src/main`))
+    .filter(path => basename(path).startsWith('AndroidManifest'));
   for (const path of libraryManifestPaths) {
     for (const permission of listPermissions(path)) {
       assert(
@@ -32,6 +39,19 @@ export function checkAndroidPermissions() {
         `permission (${permission}) from ${path} is neither declared nor removed in ${MANIFEST_PATH}`,
       );
     }
+  }
+}
+
+export function checkAndroidDataProtection() {
+  const [application] = listElements(MANIFEST_PATH, 'application');
+  for (const [name, expectedValue] of Object.entries(
+    DATA_PROTECTION_ATTRIBUTES,
+  )) {
+    const value = application.getAttribute(name);
+    assert(
+      value === expectedValue,
+      `${name} (${value}) must be ${expectedValue}`,
+    );
   }
 }
 

@@ -1,8 +1,13 @@
 import assert from 'node:assert/strict';
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import xcode from 'xcode';
 import { parseFile } from './syntax.mjs';
 
+const INFO_PLIST_PATH = 'ios/Dawnstall/Info.plist';
+const ICON_PATH =
+  'ios/Dawnstall/Images.xcassets/AppIcon.appiconset/AppIcon.png';
+const PNG_COLOR_TYPE_OFFSET = 25;
+const PNG_COLOR_TYPE_RGB = 2;
 const OBJECT_ID = /\b[0-9A-F]{24}\b/g;
 
 export function checkXcodeProject() {
@@ -28,7 +33,7 @@ export function checkXcodeProject() {
 }
 
 export function checkInfoPlistTranslations() {
-  const infoPlist = parseFile('ios/Dawnstall/Info.plist');
+  const infoPlist = parseFile(INFO_PLIST_PATH);
   const visibleKeys = Object.keys(infoPlist).filter(
     key => key === 'CFBundleDisplayName' || key.endsWith('UsageDescription'),
   );
@@ -40,4 +45,21 @@ export function checkInfoPlistTranslations() {
       assert(translations[key], `key (${key}) has no ${language} translation`);
     }
   }
+}
+
+/** A build phase adds the exception that a debug build needs. */
+export function checkTransportSecurity() {
+  assert(
+    !parseFile(INFO_PLIST_PATH).NSAppTransportSecurity,
+    `NSAppTransportSecurity in ${INFO_PLIST_PATH} would apply to a release`,
+  );
+}
+
+/** App Store Connect rejects an icon with an alpha channel. */
+export function checkIosIcon() {
+  const colorType = readFileSync(ICON_PATH)[PNG_COLOR_TYPE_OFFSET];
+  assert(
+    colorType === PNG_COLOR_TYPE_RGB,
+    `colorType (${colorType}) of ${ICON_PATH} must be RGB without alpha`,
+  );
 }

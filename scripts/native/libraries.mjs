@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
@@ -7,14 +7,17 @@ import { listPaths, parseFile } from './syntax.mjs';
 
 const PLATFORMS = ['android', 'ios'];
 
-function runReactNativeCli(...args) {
-  return execFileSync(
+function runReactNativeCli(args, env) {
+  const { status, stdout, stderr } = spawnSync(
     process.execPath,
     ['node_modules/react-native/cli.js', ...args],
-    {
-      encoding: 'utf8',
-    },
+    { encoding: 'utf8', env: { ...process.env, ...env } },
   );
+  assert(
+    status === 0,
+    `react-native ${args[0]} exited with status (${status}):\n${stdout}${stderr}`,
+  );
+  return stdout;
 }
 
 /** Lists the app's dependencies that have native code. */
@@ -29,7 +32,7 @@ export function listNativeLibraries() {
 }
 
 export function checkAutolinking() {
-  const { dependencies } = JSON.parse(runReactNativeCli('config'));
+  const { dependencies } = JSON.parse(runReactNativeCli(['config']));
   for (const name of listNativeLibraries()) {
     for (const platform of PLATFORMS) {
       assert(
@@ -41,25 +44,27 @@ export function checkAutolinking() {
 }
 
 function listGeneratedNames(platform) {
-  const outputDirectory = mkdtempSync(join(tmpdir(), 'dawnstall-codegen-'));
+  const temporaryDirectory = mkdtempSync(join(tmpdir(), 'dawnstall-codegen-'));
+  const outputDirectory = join(temporaryDirectory, 'output');
   try {
+    // Codegen leaves one directory per library in TMPDIR.
     runReactNativeCli(
-      'codegen',
-      '--platform',
-      platform,
-      '--outputPath',
-      outputDirectory,
+      ['codegen', '--platform', platform, '--outputPath', outputDirectory],
+      { TMPDIR: temporaryDirectory },
     );
     return listPaths(outputDirectory).map(path => basename(path, '.h'));
   } finally {
-    rmSync(outputDirectory, { recursive: true });
+    rmSync(temporaryDirectory, { recursive: true });
   }
 }
 
 export function checkCodegen() {
-  const specNames = listNativeLibraries().flatMap(
-    name =>
-      parseFile(`node_modules/${name}/package.json`).codegenConfig?.name ?? [],
+  const packagePaths = [
+    'package.json',
+    ...listNativeLibraries().map(name => `node_modules/${name}/package.json`),
+  ];
+  const specNames = packagePaths.flatMap(
+    path => parseFile(path).codegenConfig?.name ?? [],
   );
   for (const platform of PLATFORMS) {
     const generatedNames = listGeneratedNames(platform);
