@@ -51,3 +51,17 @@ test('rejects a spreadsheet above 5 MB', async () => {
     code: 'import_file_too_large',
   });
 });
+
+test('returns no spreadsheet when the user cancels', async () => {
+  pick.mockRejectedValueOnce({ code: 'OPERATION_CANCELED' });
+
+  expect(await documents.pickSpreadsheet()).toBeNull();
+});
+
+test('rejects a spreadsheet that cannot be copied', async () => {
+  keepLocalCopy.mockResolvedValue([{ status: 'error', copyError: 'ENOSPC' }]);
+
+  await expect(documents.pickSpreadsheet()).rejects.toMatchObject({
+    code: 'import_file_unreadable',
+  });
+});

@@ -2,6 +2,7 @@ import {
   IMAGE_MEDIA_TYPE,
   MAX_IMAGE_EDGE_PIXELS,
 } from '@dawnstall/domain/images';
+import { Image, Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { Image as ImageCompressor } from 'react-native-compressor';
 
@@ -21,6 +22,14 @@ async function removeTemporaryFile(uri) {
   }
 }
 
+/** On iOS the compressor crashes the app with an uncaught exception for a file that is no bitmap. */
+async function assertDecodable(uri) {
+  const { width } = await Image.getSize(uri);
+  if (width === 0) {
+    throw new Error(`uri (${uri}) is not a decodable image`);
+  }
+}
+
 // Android's image pipeline stores every network image on disk, whatever its Cache-Control.
 async function fetchDataUri({ uri, headers }) {
   const response = await BlobUtil.fetch('GET', uri, headers);
@@ -34,6 +43,9 @@ async function fetchDataUri({ uri, headers }) {
 export const imageStorage = {
   /** Moves a picker's temporary file at `sourceUri` here, as a JPEG within the upload limits. */
   async storeImage(id, sourceUri) {
+    if (Platform.OS === 'ios') {
+      await assertDecodable(sourceUri);
+    }
     // Asked for a file, the compressor returns the PNG or HEIC source whenever that is smaller.
     const base64 = await ImageCompressor.compress(sourceUri, {
       compressionMethod: 'auto',

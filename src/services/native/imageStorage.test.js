@@ -1,3 +1,4 @@
+import { Image, Platform } from 'react-native';
 import BlobUtil, { fs } from 'react-native-blob-util';
 import { Image as ImageCompressor } from 'react-native-compressor';
 import { imageStorage } from './imageStorage';
@@ -16,6 +17,9 @@ jest.mock('react-native-blob-util', () => ({
   },
 }));
 
+beforeEach(() => {
+  jest.spyOn(Image, 'getSize').mockResolvedValue({ width: 4032, height: 3024 });
+});
 afterEach(() => jest.clearAllMocks());
 
 test('stores a 1600 px JPEG in the document directory', async () => {
@@ -43,6 +47,18 @@ test('writes nothing when the source cannot be decoded', async () => {
 
   expect(fs.writeFile).not.toHaveBeenCalled();
 });
+
+if (Platform.OS === 'ios') {
+  test('does not pass a file without pixels to the compressor', async () => {
+    Image.getSize.mockResolvedValue({ width: 0, height: 0 });
+
+    await expect(
+      imageStorage.storeImage('a1', 'file:///a.svg'),
+    ).rejects.toThrow('not a decodable image');
+
+    expect(ImageCompressor.compress).not.toHaveBeenCalled();
+  });
+}
 
 test('lists only its own files', async () => {
   fs.ls.mockResolvedValue(['image-a1.jpg', 'receipt.pdf']);

@@ -23,3 +23,20 @@ test.each(['printDocument', 'shareDocument'])(
     );
   },
 );
+
+test('rejects when the conversion fails', async () => {
+  generatePDF.mockRejectedValue(new Error('PDF conversion timed out'));
+
+  await expect(
+    pdf.shareDocument({ html: '<p>', fileName: 'S-001' }),
+  ).rejects.toThrow('timed out');
+});
+
+test('rejects when the share sheet cannot open', async () => {
+  generatePDF.mockResolvedValue({ filePath: '/cache/S-001.pdf' });
+  Share.open.mockRejectedValueOnce(new Error('not_available'));
+
+  await expect(
+    pdf.shareDocument({ html: '<p>', fileName: 'S-001' }),
+  ).rejects.toThrow('not_available');
+});
