@@ -1,19 +1,27 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   Keyboard,
-  KeyboardAvoidingView,
   ScrollView,
   StyleSheet,
   TextInput,
+  View,
 } from 'react-native';
 import { sizes } from '../../theme';
+import { useKeyboardStore } from './keyboardStore';
 
-/** Fills the window above the keyboard. Edge-to-edge Android needs the padding as iOS does. */
+/**
+ * Fills the window from its top edge down to the keyboard. `KeyboardAvoidingView` would miss a
+ * keyboard that stays open, as it can when a search field opens a form with a focused field.
+ */
 export function KeyboardAwareView({ style, ...props }) {
+  const keyboardTop = useKeyboardStore(state => state.keyboardTop);
+  const [height, setHeight] = useState(0);
+  const paddingBottom =
+    keyboardTop === null ? 0 : Math.max(height - keyboardTop, 0);
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.view, style]}
+    <View
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={[styles.view, style, { paddingBottom }]}
       {...props}
     />
   );

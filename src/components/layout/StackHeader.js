@@ -5,11 +5,16 @@ import { IconButton } from '../Button';
 import { Column } from '../Stack';
 import { Text } from '../Text';
 import { PrimaryBar } from './HeaderBars';
+import { useScreenBack } from './useHardwareBack';
 
-/** The header of a pushed screen: back, title, and `children` as its actions. */
+/**
+ * The header of a pushed screen: back, title, and `children` as its actions. `onBack` replaces the
+ * action of both the back button and Android back.
+ */
 export function StackHeader({ title, onBack, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  useScreenBack(onBack);
   return (
     <PrimaryBar>
       <IconButton

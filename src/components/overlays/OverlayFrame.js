@@ -1,16 +1,14 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import {
   Animated,
-  BackHandler,
   Easing,
-  Platform,
   Pressable,
   StyleSheet,
   useAnimatedValue,
 } from 'react-native';
 import { colors, spacing } from '../../theme';
 import { KeyboardAwareView } from '../layout/KeyboardAwareView';
-import { selectActiveOverlay, useOverlayStore } from './overlayStore';
+import { useOverlayBack } from '../layout/useHardwareBack';
 import { hideToast } from './Toast';
 
 const ENTRANCE_ANIMATION = {
@@ -19,26 +17,6 @@ const ENTRANCE_ANIMATION = {
   easing: Easing.out(Easing.cubic),
   useNativeDriver: true,
 };
-
-/** Android calls the newest listener first, so the topmost overlay takes the back button. */
-function useHardwareBack(onBack) {
-  const consumeBackPress = useEffectEvent(() => {
-    if (!selectActiveOverlay(useOverlayStore.getState())) {
-      return false;
-    }
-    onBack();
-    return true;
-  });
-  useEffect(() => {
-    const subscription =
-      Platform.OS === 'android'
-        ? BackHandler.addEventListener('hardwareBackPress', () =>
-            consumeBackPress(),
-          )
-        : null;
-    return () => subscription?.remove();
-  }, []);
-}
 
 /** The scrim, entrance and dismissal that sheets and dialogs share. */
 export function OverlayFrame({
@@ -50,7 +28,7 @@ export function OverlayFrame({
   children,
 }) {
   const progress = useAnimatedValue(0);
-  useHardwareBack(onDismiss);
+  useOverlayBack(onDismiss);
   useEffect(() => {
     hideToast();
     Animated.timing(progress, ENTRANCE_ANIMATION).start();

@@ -1,9 +1,10 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import ToastMessage from 'react-native-toast-message';
 import { colors, radii, shadows, sizes, spacing } from '../../theme';
 import { TextButton } from '../Button';
+import { KeyboardAwareView } from '../layout/KeyboardAwareView';
+import { useBottomInset } from '../layout/useBottomInset';
 import { Row } from '../Stack';
 import { Text } from '../Text';
 
@@ -40,18 +41,25 @@ function renderToast({ isVisible, text1: message, props: { action } }) {
   );
 }
 
+/** The library's own keyboard avoidance works only on iOS. */
 export function ToastHost() {
-  const { bottom } = useSafeAreaInsets();
+  const bottomOffset = useBottomInset() + BOTTOM_OFFSET;
   return (
-    <ToastMessage
-      config={{ success: renderToast }}
-      position="bottom"
-      bottomOffset={bottom + BOTTOM_OFFSET}
-    />
+    <KeyboardAwareView style={[StyleSheet.absoluteFill, styles.layer]}>
+      <View style={styles.layer}>
+        <ToastMessage
+          config={{ success: renderToast }}
+          position="bottom"
+          bottomOffset={bottomOffset}
+          avoidKeyboard={false}
+        />
+      </View>
+    </KeyboardAwareView>
   );
 }
 
 const styles = StyleSheet.create({
+  layer: { flex: 1, pointerEvents: 'box-none' },
   toast: {
     width: '92%',
     paddingHorizontal: spacing.lg,

@@ -8,6 +8,7 @@ import {
   Footer,
   ScreenContent,
 } from '../../components/layout/Screen';
+import { useScreenBack } from '../../components/layout/useHardwareBack';
 import { useKeyboardVisible } from '../../components/layout/useKeyboardVisible';
 import { ErrorNotice, Notice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
@@ -34,6 +35,10 @@ function ApplicationForm({ application, onboarding }) {
     rejectedSteps.length > 0
       ? rejectedSteps.includes(step)
       : Boolean(rejectReason);
+  const openPreviousStep = () => openStep(FORM_STEPS[stepIndex - 1]);
+  useScreenBack(
+    stepIndex > 0 && !submission.isRunning ? openPreviousStep : undefined,
+  );
   return (
     <FormikProvider value={form}>
       {!isKeyboardVisible && (
@@ -79,7 +84,7 @@ function ApplicationForm({ application, onboarding }) {
               label={t('onboarding.previous')}
               variant="secondary"
               isDisabled={submission.isRunning}
-              onPress={() => openStep(FORM_STEPS[stepIndex - 1])}
+              onPress={openPreviousStep}
             />
           )}
           <Button
