@@ -1,5 +1,6 @@
 import { Trans } from 'react-i18next';
 import { Linking, StyleSheet } from 'react-native';
+import { showError } from '../../components/overlays/Dialog';
 import { Caption } from '../../components/Text';
 import { useServices } from '../../services/ServicesContext';
 
@@ -7,7 +8,7 @@ function createLink(url) {
   return (
     <Caption
       role="link"
-      onPress={() => Linking.openURL(url)}
+      onPress={() => Linking.openURL(url).catch(showError)}
       style={styles.link}
     />
   );

@@ -1,16 +1,14 @@
 import { FREE_MEMBER_LIMIT } from '@dawnstall/domain/plans';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet } from 'react-native';
 import { usePlanQuery } from '../../api/plan';
-import { TextButton } from '../../components/Button';
 import { Screen, ScreenContent } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
+import { LegalLinks } from '../../components/LegalLinks';
 import { Notice } from '../../components/Notice';
-import { showError } from '../../components/overlays/Dialog';
 import { setOverlaysSuspended } from '../../components/overlays/overlayStore';
 import { QueryView } from '../../components/QueryView';
-import { Column, Row } from '../../components/Stack';
+import { Column } from '../../components/Stack';
 import { Caption } from '../../components/Text';
 import { useServices } from '../../services/ServicesContext';
 import { useBusiness, useCapability } from '../../store/session';
@@ -41,26 +39,13 @@ function useWarning(plan, refusal) {
 /** Both stores require the renewal terms and these links beside the offer. */
 function SubscriptionTerms() {
   const { t } = useTranslation();
-  const { billing, config } = useServices();
-  const links = [
-    { label: t('plan.terms'), url: config.termsUrl },
-    { label: t('plan.privacy'), url: config.privacyUrl },
-  ].filter(link => link.url);
+  const { billing } = useServices();
   return (
     <Column>
       <Caption align="center">
         {t('plan.renewalTerms', { store: t(`plan.stores.${billing.store}`) })}
       </Caption>
-      <Row canWrap gap="xl" style={styles.links}>
-        {links.map(({ label, url }) => (
-          <TextButton
-            key={label}
-            role="link"
-            label={label}
-            onPress={() => Linking.openURL(url).catch(showError)}
-          />
-        ))}
-      </Row>
+      <LegalLinks />
     </Column>
   );
 }
@@ -118,7 +103,3 @@ export function PlanScreen({ navigation, route }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  links: { justifyContent: 'center', rowGap: 0 },
-});

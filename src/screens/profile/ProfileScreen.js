@@ -7,6 +7,7 @@ import { Button, TextButton } from '../../components/Button';
 import { Screen, ScreenContent } from '../../components/layout/Screen';
 import { SyncBanner } from '../../components/layout/SyncBanner';
 import { TabHeader } from '../../components/layout/TabHeader';
+import { LegalLinks } from '../../components/LegalLinks';
 import { DetailRow } from '../../components/lists/ListRow';
 import { confirmAction } from '../../components/overlays/Dialog';
 import { PlanPanel } from '../../components/plan/PlanPanel';
@@ -66,6 +67,7 @@ export function ProfileScreen({ navigation }) {
           color="textSecondary"
           onPress={() => navigation.navigate('DeleteAccount')}
         />
+        <LegalLinks />
       </ScreenContent>
     </Screen>
   );
