@@ -4,6 +4,7 @@ const importPlugin = require('eslint-plugin-import');
 const globals = require('globals');
 const hermesParser = require('hermes-eslint');
 const { importZones } = require('./scripts/importZones');
+const { hermesRules, textRules } = require('./scripts/phoneRules');
 
 const APP_FILES = ['index.js', 'src/**/*.js', 'dev/**/*.js', 'test/**/*.js'];
 const reactNativeConfig = reactNativeConfigs.find(
@@ -14,6 +15,12 @@ const ICON_INDEX = {
   name: 'lucide-react-native',
   message:
     'Import each icon from lucide-react-native/icons/; the index adds megabytes.',
+};
+
+const REPLACED_COMPONENTS = {
+  name: 'react-native',
+  importNames: ['Alert', 'KeyboardAvoidingView', 'Modal', 'SafeAreaView'],
+  message: 'Use src/components/layout/ and src/components/overlays/.',
 };
 
 function restrictImports(...paths) {
@@ -68,12 +75,18 @@ module.exports = [
     languageOptions: { parserOptions: { ecmaFeatures: { jsx: true } } },
     rules: {
       'react-native/no-color-literals': 'error',
-      ...restrictImports(ICON_INDEX, {
+      ...restrictImports(ICON_INDEX, REPLACED_COMPONENTS, {
         name: 'axios',
         message: 'Only src/api/ sends requests.',
       }),
     },
   },
+  {
+    files: ['src/**/*.js', 'server/domain/**/*.js'],
+    ignores: ['**/*.test.js'],
+    rules: hermesRules,
+  },
+  { files: ['src/**/*.js'], rules: textRules },
   {
     // Codegen specs carry the type annotations that React Native requires of them.
     files: ['src/services/native/Native*.js'],

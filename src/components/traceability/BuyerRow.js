@@ -55,7 +55,7 @@ function BuyerSheet({ buyer, unit, onClose }) {
           </ListRow>
         ))}
       </RowCard>
-      {omittedText && <Caption align="center">{omittedText}</Caption>}
+      {Boolean(omittedText) && <Caption align="center">{omittedText}</Caption>}
     </Sheet>
   );
 }

@@ -58,7 +58,7 @@ function PartRow({ part: { name, label, qty, packageCount }, unit }) {
   return (
     <Row isSpread canWrap gap="xs">
       <Row>
-        {name && (
+        {Boolean(name) && (
           <View
             style={[styles.swatch, { backgroundColor: PART_COLORS[name] }]}
           />

@@ -113,7 +113,7 @@ function ReceiptLinks({ receipt: { recordType, recordId, lots } }) {
     <>
       <SectionHeading title={t('traceability.receivedAs')} />
       <RowCard>
-        {detailRouteName && (
+        {Boolean(detailRouteName) && (
           <ReceiptTypeRow
             recordType={recordType}
             onPress={() =>

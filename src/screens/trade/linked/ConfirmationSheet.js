@@ -62,7 +62,7 @@ function ReplacementField({ orders, value, onChange }) {
           onPress={() => setIsExpanded(true)}
         />
       )}
-      {value && (
+      {Boolean(value) && (
         <Notice
           message={
             value.paidCents > 0
