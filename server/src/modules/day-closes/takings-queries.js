@@ -15,13 +15,17 @@ const IS_RECEIPT = sql`(entry.amount_cents > 0 AND payment.amount_cents > 0)`;
 
 // A reversal appends one last allocation to each order, which is the negative of what it held.
 const PAYMENT_SPLIT = sql`LATERAL (
-  SELECT coalesce(sum(held_cents) FILTER (WHERE order_date = entry.business_date), 0) AS sale_cents,
-    coalesce(sum(held_cents) FILTER (WHERE order_date < entry.business_date), 0)
+  SELECT coalesce(sum(held_cents) FILTER (WHERE order_date = entry.business_date AND is_sale), 0)
+      AS sale_cents,
+    coalesce(sum(held_cents) FILTER (WHERE order_date < entry.business_date OR NOT is_sale), 0)
       + CASE WHEN ${IS_RECEIPT} THEN payment.opening_cents ELSE 0 END AS repaid_cents
   FROM (
     SELECT
       (SELECT business_date FROM trade_orders WHERE business_id = entry.business_id AND id = order_id)
         AS order_date,
+      coalesce((
+        SELECT role = 'consignor' FROM settlements WHERE business_id = entry.business_id AND id = order_id
+      ), true) AS is_sale,
       CASE payment.status
         WHEN 'reversed' THEN -(array_agg(amount_cents ORDER BY id DESC))[1] ELSE sum(amount_cents)
       END AS held_cents

@@ -67,7 +67,7 @@ export function getVerifiedOrder(context, id) {
   });
 }
 
-export function assertOrderUnaltered(order) {
+function assertOrderUnaltered(order) {
   if (order.isAltered) {
     throw new RuleError(
       'record_altered',
