@@ -5,6 +5,7 @@ import { sortBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { Amount } from '../../components/Amount';
 import { CardList } from '../../components/lists/CardList';
+import { ListRow } from '../../components/lists/ListRow';
 import { Change } from './Change';
 import { createAmountMeasure } from './measures';
 import { RankedRow } from './RankedRow';
@@ -15,6 +16,8 @@ const LINES_WITH_NOTES = [
   'cost_adjustments',
   'off_inventory_purchases',
 ];
+
+const TOTAL_ROW = { id: 'total' };
 
 function listSections({ items, totals }) {
   const listLines = keys =>
@@ -29,6 +32,7 @@ function listSections({ items, totals }) {
   }));
   return [
     ...sections,
+    { items: sections.some(section => section.items.length > 0) ? [TOTAL_ROW] : [] },
     {
       name: 'estimate',
       items: listLines(['off_inventory_purchases']),
@@ -69,7 +73,16 @@ function ProfitLine({ line, maxCents, period }) {
   );
 }
 
-/** The lines of profit in sections, the largest of each first. */
+function ProfitTotal({ cents }) {
+  const { t } = useTranslation();
+  return (
+    <ListRow title={t('reports.titles.profit')}>
+      <Amount cents={cents} variant="heading" color={cents < 0 ? 'error' : 'primary'} />
+    </ListRow>
+  );
+}
+
+/** The lines of profit in sections, the largest of each first, and their sum. */
 export function ProfitStatement({ profit, header }) {
   const { t } = useTranslation();
   const maxCents = Math.max(
@@ -79,15 +92,15 @@ export function ProfitStatement({ profit, header }) {
     <CardList
       header={header}
       sections={listSections(profit).map(({ name, items, totalCents }) => ({
-        title: t(`reports.sections.${name}`),
+        title: name && t(`reports.sections.${name}`),
         accessory: totalCents !== null && (
           <Amount cents={totalCents} variant="label" />
         ),
         items,
       }))}
-      renderItem={line => (
-        <ProfitLine line={line} maxCents={maxCents} period={profit.period} />
-      )}
+      renderItem={line =>
+        line === TOTAL_ROW ? <ProfitTotal cents={profit.totals.amountCents} /> : <ProfitLine line={line} maxCents={maxCents} period={profit.period} />
+      }
       emptyState={<EmptyReport report="profit" />}
     />
   );

@@ -1,4 +1,5 @@
 // Each statement here selects record_type, record_id, business_date, occurred_at, line and amount_cents.
+import { PROFIT_SECTIONS } from '@dawnstall/domain/reports';
 import sql, { empty, join } from 'sql-template-tag';
 import { buildPeriodCondition, selectSums } from './posting-queries.js';
 import {
@@ -9,6 +10,7 @@ import {
 } from './trade-queries.js';
 
 const RECORD_COLUMNS = sql`record_type, record_id, business_date, occurred_at`;
+const SALE_LINES = [...PROFIT_SECTIONS.netSales, ...PROFIT_SECTIONS.excluded, 'cost_of_goods'];
 const SALE_MEASURES = [
   'amountCents',
   'consignedCents',
@@ -20,7 +22,7 @@ const SALE_MEASURES = [
 /** `omitsRecords` sums each date's sales before they are split into lines, which is faster. */
 function selectSaleLines({ omitsRecords, ...scope }) {
   const groupColumns = omitsRecords
-    ? sql`record_type, business_date`
+    ? sql`business_date, record_type`
     : RECORD_COLUMNS;
   const omittedColumns = sql`NULL::uuid AS record_id, NULL::timestamptz AS occurred_at,`;
   return sql`
@@ -98,10 +100,11 @@ function selectMoneyLines(scope) {
     FROM counterparty_entries WHERE ${isInPeriod} AND kind = 'waiver'`;
 }
 
-/** An amount is positive when it adds to profit. */
-export function selectProfitPostings(scope) {
+/** An amount is positive when it adds to profit. With the line `key`, others may be left out. */
+export function selectProfitPostings({ key, ...scope }) {
+  const needsSales = key === undefined || SALE_LINES.includes(key);
   const statements = [
-    selectSaleLines,
+    ...(needsSales ? [selectSaleLines] : []),
     selectPurchaseLines,
     selectSettlementLines,
     selectStockLines,
