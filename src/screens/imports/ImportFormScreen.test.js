@@ -49,3 +49,13 @@ test('keeps the chosen unit for a corrected file', async () => {
 
   expect(await screen.findByText('¥9.00/kg')).toBeOnTheScreen();
 });
+
+test('warns that stock without a cost would sell as pure profit', async () => {
+  await openImport('Name,Stock,Unit cost\nPear,5 kg,2\nFig,7 kg,');
+
+  await pressButton('Review rows');
+
+  expect(
+    await screen.findByText(/^1 product has stock but no cost/),
+  ).toBeOnTheScreen();
+});

@@ -94,6 +94,20 @@ function TotalsCard({ kind, rows }) {
   );
 }
 
+/** Stock without a cost is stored at zero, so the reports would show its sales as pure profit. */
+function MissingCostNotice({ rows }) {
+  const { t } = useTranslation();
+  const count = rows.filter(
+    ({ status, record }) =>
+      status === 'new' && Number(record.qty) > 0 && record.costCents === 0,
+  ).length;
+  return (
+    count > 0 && (
+      <Notice tone="warning" message={t('imports.missingCost', { count })} />
+    )
+  );
+}
+
 function RowsFooter({ form, needsDefault }) {
   const { t } = useTranslation();
   const {
@@ -163,6 +177,7 @@ export function RowsStep({ form }) {
     filter === 'new' && (
       <TotalsCard key="totals" kind={kind} rows={preview.rows} />
     ),
+    filter === 'new' && <MissingCostNotice key="cost" rows={preview.rows} />,
     filter === 'existing' && (
       <Notice
         key="existing"

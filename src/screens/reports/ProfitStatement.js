@@ -32,7 +32,11 @@ function listSections({ items, totals }) {
   }));
   return [
     ...sections,
-    { items: sections.some(section => section.items.length > 0) ? [TOTAL_ROW] : [] },
+    {
+      items: sections.some(section => section.items.length > 0)
+        ? [TOTAL_ROW]
+        : [],
+    },
     {
       name: 'estimate',
       items: listLines(['off_inventory_purchases']),
@@ -77,7 +81,11 @@ function ProfitTotal({ cents }) {
   const { t } = useTranslation();
   return (
     <ListRow title={t('reports.titles.profit')}>
-      <Amount cents={cents} variant="heading" color={cents < 0 ? 'error' : 'primary'} />
+      <Amount
+        cents={cents}
+        variant="heading"
+        color={cents < 0 ? 'error' : 'primary'}
+      />
     </ListRow>
   );
 }
@@ -99,7 +107,11 @@ export function ProfitStatement({ profit, header }) {
         items,
       }))}
       renderItem={line =>
-        line === TOTAL_ROW ? <ProfitTotal cents={profit.totals.amountCents} /> : <ProfitLine line={line} maxCents={maxCents} period={profit.period} />
+        line === TOTAL_ROW ? (
+          <ProfitTotal cents={profit.totals.amountCents} />
+        ) : (
+          <ProfitLine line={line} maxCents={maxCents} period={profit.period} />
+        )
       }
       emptyState={<EmptyReport report="profit" />}
     />

@@ -1,6 +1,8 @@
 import { hash } from 'node:crypto';
 import { createNameIndex } from './parsing/name-index.js';
 
+const DERIVED_ID = /^.{14}8/;
+
 /**
  * Returns a version 8 UUID that depends only on `seed` and the record's identity, so that a file
  * imported again finds its records even after they were renamed.
@@ -16,12 +18,18 @@ export function deriveRecordId(seed, { name, phone }) {
 export function markExistingRows(rows, storedRecords, seed) {
   const nameIndex = createNameIndex();
   storedRecords.forEach(stored => nameIndex.addValue(stored, stored));
-  const storedById = new Map(storedRecords.map(stored => [stored.id, stored]));
+  const importedById = new Map(
+    storedRecords
+      .filter(({ id }) => DERIVED_ID.test(id))
+      .map(stored => [stored.id, stored]),
+  );
+  const findImported = record =>
+    importedById.size > 0
+      ? importedById.get(deriveRecordId(seed, record))
+      : undefined;
   const matches = rows.map(
     ({ record }) =>
-      record &&
-      (nameIndex.findValue(record) ??
-        storedById.get(deriveRecordId(seed, record))),
+      record && (nameIndex.findValue(record) ?? findImported(record)),
   );
   // Two shops can share a phone, so it identifies only a record that no row has matched by name.
   const matchedRecords = new Set(matches);

@@ -5,7 +5,7 @@ import { InputError } from '@dawnstall/domain/errors';
 import { Semaphore } from 'es-toolkit';
 
 const ENTRY_URL = new URL('./parser-entry.js', import.meta.url);
-const HEAP_FLAGS = ['--max-old-space-size=160', '--max-semi-space-size=8'];
+const HEAP_FLAGS = ['--max-old-space-size=160', '--max-semi-space-size=2'];
 const TIMEOUT_MS = 30_000;
 const MAX_PROCESS_COUNT = 2;
 

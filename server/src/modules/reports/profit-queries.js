@@ -10,7 +10,11 @@ import {
 } from './trade-queries.js';
 
 const RECORD_COLUMNS = sql`record_type, record_id, business_date, occurred_at`;
-const SALE_LINES = [...PROFIT_SECTIONS.netSales, ...PROFIT_SECTIONS.excluded, 'cost_of_goods'];
+const SALE_LINES = [
+  ...PROFIT_SECTIONS.netSales,
+  ...PROFIT_SECTIONS.excluded,
+  'cost_of_goods',
+];
 const SALE_MEASURES = [
   'amountCents',
   'consignedCents',
