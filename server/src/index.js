@@ -5,13 +5,13 @@ import { createPool } from './db/database.js';
 import { migrateDatabase } from './db/migrate.js';
 import { jobs } from './jobs/index.js';
 import { runUntilSignal, startServer } from './lifecycle.js';
-import { createLogger } from './logger.js';
+import { createBufferedOutput, createLogger } from './logger.js';
 import { registerSigningKey } from './modules/hash-chain/signing-keys.js';
 import { createProviders } from './providers/index.js';
 
 await runUntilSignal(async () => {
   const config = parseProductionConfig(process.env);
-  const logger = createLogger(config.LOG_LEVEL);
+  const logger = createLogger(config.LOG_LEVEL, createBufferedOutput());
   await migrateDatabase(config.DATABASE_URL, logger);
   const providers = createProviders(config);
   const pool = createPool(config, logger);

@@ -9,3 +9,8 @@ export function createLogger(level, destination) {
     destination,
   );
 }
+
+/** Writes to standard output when 8 kB have accumulated, every 100 ms, and at exit. */
+export function createBufferedOutput() {
+  return pino.destination({ sync: false, minLength: 8192, periodicFlush: 100 });
+}

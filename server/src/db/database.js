@@ -1,11 +1,14 @@
-import { camelCase, memoize } from 'es-toolkit';
+import { camelCase, mapKeys, memoize } from 'es-toolkit';
 import pg from 'pg';
+import { createStatementCombiner } from './combined-queries.js';
 
 const CONNECTION_TIMEOUT_MS = 5_000;
 const STATEMENT_TIMEOUT_MS = 15_000;
 const LOCK_TIMEOUT_MS = 10_000;
 // Releases the business lock of a process that froze or lost its network.
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+// A new connection must prepare and plan every statement again.
+const IDLE_CONNECTION_TIMEOUT_MS = 300_000;
 
 const { builtins } = pg.types;
 const parseTimestamp = pg.types.getTypeParser(builtins.TIMESTAMPTZ);
@@ -27,6 +30,7 @@ export function createPool({ DATABASE_URL, DATABASE_POOL_SIZE }, logger) {
     connectionString: DATABASE_URL,
     max: DATABASE_POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
     lock_timeout: LOCK_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
@@ -92,16 +96,40 @@ async function runOnConnection(pool, beginStatement, callback) {
     isOpen && !enqueuedWriteError
       ? sendBatchedQuery(client, query)
       : Promise.reject(new Error('transaction has ended'));
+  function enqueueWrite(statement) {
+    sendQuery(createQuery(statement)).catch(error => {
+      enqueuedWriteError ??= error;
+    });
+  }
+  const combiner = createStatementCombiner({
+    queryRow: createQueryMethods(sendQuery).queryRow,
+    enqueueWrite,
+  });
   const transaction = {
-    ...createQueryMethods(sendQuery),
+    ...createQueryMethods(query => {
+      combiner.flushParts();
+      return sendQuery(query);
+    }),
     /**
      * Runs a statement whose result is not needed, without waiting for it. Later statements see its
      * effect, and its failure fails the transaction.
      */
     enqueueWrite(statement) {
-      sendQuery(createQuery(statement)).catch(error => {
-        enqueuedWriteError ??= error;
-      });
+      combiner.flushParts();
+      enqueueWrite(statement);
+    },
+    /**
+     * `enqueueWrite` for a statement that reads and writes only `tableName`. It is combined with
+     * the adjacent ones for other tables.
+     */
+    enqueueTableWrite: combiner.addWrite,
+    /**
+     * `queryRows` for a statement that is combined with the others of this tick. Its rows arrive as
+     * JSON, so it must cast a `numeric` column, and a timestamp has an offset instead of `Z`.
+     */
+    async queryTableRows(tableName, statement) {
+      const rows = await combiner.addRead(tableName, statement);
+      return rows.map(row => mapKeys(row, (_value, key) => getFieldName(key)));
     },
     runTransaction: nestedCallback => nestedCallback(transaction),
     readSnapshot: nestedCallback => nestedCallback(transaction),
@@ -110,6 +138,7 @@ async function runOnConnection(pool, beginStatement, callback) {
   try {
     transaction.enqueueWrite({ text: beginStatement });
     const result = await callback(transaction);
+    combiner.flushParts();
     isOpen = false;
     // COMMIT travels with the last writes. One that pg could not serialise has failed by the next
     // tick; one that PostgreSQL refuses turns COMMIT into ROLLBACK.
@@ -137,8 +166,13 @@ async function runOnConnection(pool, beginStatement, callback) {
 
 /** Wraps `pool`. A transaction has the same methods, and a nested one joins it. */
 export function createDatabase(pool) {
+  const { queryRows, queryRow } = createQueryMethods(query =>
+    pool.query(query),
+  );
   return {
-    ...createQueryMethods(query => pool.query(query)),
+    queryRows,
+    queryRow,
+    queryTableRows: (_tableName, statement) => queryRows(statement),
     runTransaction: callback => runOnConnection(pool, 'BEGIN', callback),
     readSnapshot: callback =>
       runOnConnection(

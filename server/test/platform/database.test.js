@@ -1,21 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
-import { expect, inject, onTestFinished, test } from 'vitest';
-import { createDatabase, createPool } from '../../src/db/database.js';
+import { expect, test } from 'vitest';
 import { createLogger } from '../../src/logger.js';
 import { generatePhone } from '../support/requests.js';
+import { connectDatabase } from './connect-database.js';
 
 const FAILING_STATEMENT = sql`SELECT 1 / 0`;
-
-/** One connection, so that each statement runs on the one that the previous statement used. */
-function connectDatabase() {
-  const pool = createPool(
-    { DATABASE_URL: inject('databaseUrl'), DATABASE_POOL_SIZE: 1 },
-    createLogger('silent'),
-  );
-  onTestFinished(() => pool.end());
-  return createDatabase(pool);
-}
 
 function insertUser(db, phone) {
   return db.queryRows(

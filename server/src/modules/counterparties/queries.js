@@ -17,8 +17,12 @@ function selectCounterparties(businessId) {
     WHERE counterparty.business_id = ${businessId}`;
 }
 
-export function findCounterpartyById({ db, businessId }, id) {
-  return db.queryRow(sql`${selectCounterparties(businessId)} AND id = ${id}`);
+export async function findCounterpartyById({ db, businessId }, id) {
+  const [counterparty] = await db.queryTableRows(
+    'counterparties',
+    sql`${selectCounterparties(businessId)} AND id = ${id}`,
+  );
+  return counterparty;
 }
 
 export function listCounterparties({ db, businessId }, { limit, cursor }) {

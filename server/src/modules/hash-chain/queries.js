@@ -3,19 +3,26 @@ import sql from 'sql-template-tag';
 const REVISION_COLUMNS = sql`
   sequence_number, record_type, record_id, payload, prev_hash, hash, key_id, signature`;
 
-export function findChainHead({ db, businessId }) {
-  return db.queryRow(sql`
+export async function findChainHead({ db, businessId }) {
+  const [head] = await db.queryTableRows(
+    'chain_revisions',
+    sql`
     SELECT sequence_number, hash FROM chain_revisions
-    WHERE business_id = ${businessId} ORDER BY sequence_number DESC LIMIT 1`);
+    WHERE business_id = ${businessId} ORDER BY sequence_number DESC LIMIT 1`,
+  );
+  return head;
 }
 
 export function insertRevision({ db, businessId }, revision) {
-  db.enqueueWrite(sql`
+  db.enqueueTableWrite(
+    'chain_revisions',
+    sql`
     INSERT INTO chain_revisions (business_id, sequence_number, record_type, record_id, payload,
       prev_hash, hash, key_id, signature)
     VALUES (${businessId}, ${revision.sequenceNumber}, ${revision.recordType}, ${revision.recordId},
       ${revision.payload}, ${revision.prevHash}, ${revision.hash}, ${revision.keyId},
-      ${revision.signature})`);
+      ${revision.signature})`,
+  );
 }
 
 /** Returns the record's newest revision with the hashes by which its neighbours link to it. */

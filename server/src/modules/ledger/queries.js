@@ -109,23 +109,26 @@ export function postAccountEntry(
 
 /** Appends an entry with a signed `amountCents`, and adds it to that `side` of the balance. */
 export function postCounterpartyEntry({ db, businessId }, entry) {
-  db.enqueueWrite(sql`
-    WITH entry AS (
-      INSERT INTO counterparty_entries (business_id, counterparty_id, side, kind, source_id,
-        amount_cents, occurred_at, business_date)
-      VALUES (${businessId}, ${entry.counterpartyId}, ${entry.side}, ${entry.kind},
-        ${entry.sourceId}, ${entry.amountCents}, ${entry.occurredAt}, ${entry.businessDate})
-      RETURNING business_id, counterparty_id, side, amount_cents
-    )
+  const { counterpartyId, side, amountCents } = entry;
+  db.enqueueTableWrite(
+    'counterparty_entries',
+    sql`
+    INSERT INTO counterparty_entries (business_id, counterparty_id, side, kind, source_id,
+      amount_cents, occurred_at, business_date)
+    VALUES (${businessId}, ${counterpartyId}, ${side}, ${entry.kind}, ${entry.sourceId},
+      ${amountCents}, ${entry.occurredAt}, ${entry.businessDate})`,
+  );
+  db.enqueueTableWrite(
+    'counterparty_balances',
+    sql`
     INSERT INTO counterparty_balances AS balance
       (business_id, counterparty_id, receivable_cents, payable_cents)
-    SELECT business_id, counterparty_id,
-      CASE side WHEN 'receivable' THEN amount_cents ELSE 0 END,
-      CASE side WHEN 'payable' THEN amount_cents ELSE 0 END
-    FROM entry
+    VALUES (${businessId}, ${counterpartyId}, ${side === 'receivable' ? amountCents : 0},
+      ${side === 'payable' ? amountCents : 0})
     ON CONFLICT (business_id, counterparty_id) DO UPDATE
     SET receivable_cents = balance.receivable_cents + excluded.receivable_cents,
-      payable_cents = balance.payable_cents + excluded.payable_cents`);
+      payable_cents = balance.payable_cents + excluded.payable_cents`,
+  );
 }
 
 /** The set-based `postCounterpartyEntry`, for counterparties that have no entry yet. */

@@ -23,38 +23,44 @@ export async function incrementOrderCount(
   { db, businessId },
   { direction, businessDate },
 ) {
-  const { orderCount } = await db.queryRow(sql`
+  const [{ orderCount }] = await db.queryTableRows(
+    'order_counters',
+    sql`
     INSERT INTO order_counters (business_id, direction, business_date, order_count)
     VALUES (${businessId}, ${direction}, ${businessDate}, 1)
     ON CONFLICT (business_id, direction, business_date) DO UPDATE
     SET order_count = order_counters.order_count + 1
-    RETURNING order_count`);
+    RETURNING order_count`,
+  );
   return orderCount;
 }
 
 export function insertOrder({ db, businessId }, order) {
   const lines = order.lines.map((line, lineIndex) => ({ ...line, lineIndex }));
-  db.enqueueWrite(sql`
-    WITH inserted AS (
-      INSERT INTO trade_orders (business_id, id, kind, number, reference, counterparty_id, direction,
-        status, subtotal_cents, discount_cents, total_cents, paid_cents, prev_hash, hash,
-        occurred_at, business_date, created_by, created_at, deposit_cents, replaces_order_id)
-      VALUES (${businessId}, ${order.id}, ${order.kind}, ${order.number}, ${order.reference},
-        ${order.counterpartyId}, ${order.direction}, ${order.status}, ${order.subtotalCents},
-        ${order.discountCents}, ${order.totalCents}, ${order.paidCents}, ${order.prevHash},
-        ${order.hash}, ${order.occurredAt}, ${order.businessDate}, ${order.createdBy},
-        ${order.createdAt}, ${order.depositCents}, ${order.replacesOrderId})
-    )
+  db.enqueueTableWrite(
+    'trade_orders',
+    sql`
+    INSERT INTO trade_orders (business_id, id, kind, number, reference, counterparty_id, direction,
+      status, subtotal_cents, discount_cents, total_cents, paid_cents, prev_hash, hash,
+      occurred_at, business_date, created_by, created_at, deposit_cents, replaces_order_id)
+    VALUES (${businessId}, ${order.id}, ${order.kind}, ${order.number}, ${order.reference},
+      ${order.counterpartyId}, ${order.direction}, ${order.status}, ${order.subtotalCents},
+      ${order.discountCents}, ${order.totalCents}, ${order.paidCents}, ${order.prevHash},
+      ${order.hash}, ${order.occurredAt}, ${order.businessDate}, ${order.createdBy},
+      ${order.createdAt}, ${order.depositCents}, ${order.replacesOrderId})`,
+  );
+  db.enqueueTableWrite(
+    'trade_lines',
+    sql`
     INSERT INTO trade_lines (business_id, order_id, business_date, line_index, id, product_id,
-      consigned_lot_id,
-      product_name, origin, off_inventory, qty, unit, unit_price_cents, line_cents, discount_cents,
-      package_count, gross_weights, tare)
+      consigned_lot_id, product_name, origin, off_inventory, qty, unit, unit_price_cents, line_cents,
+      discount_cents, package_count, gross_weights, tare)
     SELECT ${businessId}, ${order.id}, ${order.businessDate}, line.*
     FROM json_to_recordset(${JSON.stringify(lines)}) AS line ("lineIndex" integer, id uuid,
-      "productId" uuid, "consignedLotId" uuid,
-      "productName" text, origin text, "offInventory" boolean, qty numeric,
-      unit text, "unitPriceCents" bigint, "lineCents" bigint, "discountCents" bigint,
-      "packageCount" integer, "grossWeights" text[], tare numeric)`);
+      "productId" uuid, "consignedLotId" uuid, "productName" text, origin text,
+      "offInventory" boolean, qty numeric, unit text, "unitPriceCents" bigint, "lineCents" bigint,
+      "discountCents" bigint, "packageCount" integer, "grossWeights" text[], tare numeric)`,
+  );
 }
 
 /** Stores the fields that change after issue. */

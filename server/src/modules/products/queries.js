@@ -43,11 +43,14 @@ export function listProducts({ db, businessId }, { limit, cursor }) {
 
 /** Reads each product by key: a generic plan for `id = ANY` may scan the whole catalogue. */
 export function listProductsByIds({ db, businessId }, ids) {
-  return db.queryRows(sql`
+  return db.queryTableRows(
+    'products',
+    sql`
     SELECT product.* FROM ${selectIds(ids)} AS listed_id, LATERAL (
       SELECT id, name, unit, off_inventory FROM products
       WHERE business_id = ${businessId} AND id = listed_id LIMIT 1
-    ) product`);
+    ) product`,
+  );
 }
 
 export async function insertProduct({ db, businessId, now }, product) {

@@ -11,20 +11,26 @@ function selectProductRows(table, productIds, condition) {
 
 export function listOpenLots({ db, businessId }, productIds) {
   const isOpen = sql`business_id = ${businessId} AND is_open`;
-  return db.queryRows(sql`
+  return db.queryTableRows(
+    'stock_lots',
+    sql`
     SELECT id, product_id, origin, (remaining_qty * 1000)::bigint AS qty_milli,
       remaining_value_cents AS value_cents
     FROM ${selectProductRows(sql`stock_lots`, productIds, isOpen)}
-    ORDER BY received_at, sequence_number`);
+    ORDER BY received_at, sequence_number`,
+  );
 }
 
 export function listOpenShortages({ db, businessId }, productIds) {
   const isOpen = sql`business_id = ${businessId} AND remaining_qty > 0`;
-  return db.queryRows(sql`
+  return db.queryTableRows(
+    'stock_shortages',
+    sql`
     SELECT product_id, source_id, line_index, occurred_at, business_date,
       (remaining_qty * 1000)::bigint AS qty_milli
     FROM ${selectProductRows(sql`stock_shortages`, productIds, isOpen)}
-    ORDER BY occurred_at, sequence_number`);
+    ORDER BY occurred_at, sequence_number`,
+  );
 }
 
 /** Inserts empty lots; their receipt movements fill them. */
@@ -47,27 +53,33 @@ function selectMovements(movements) {
 
 /** Appends `movements` and adds them to their lots. */
 export function insertMovements({ db, businessId }, movements) {
+  const listedMovements = selectMovements(movements);
+  db.enqueueTableWrite(
+    'stock_movements',
+    sql`
+    INSERT INTO stock_movements (business_id, product_id, lot_id, kind, source_id, line_index,
+      qty, value_cents, occurred_at, business_date)
+    SELECT ${businessId}, "productId", "lotId", kind, "sourceId", "lineIndex",
+      "qtyMilli" * 0.001, "valueCents", "occurredAt", "businessDate"
+    FROM (${listedMovements}) movement`,
+  );
   // The upsert always updates. It finds each lot by key, whereas UPDATE … FROM may scan the table.
-  db.enqueueWrite(sql`
-    WITH movement AS (${selectMovements(movements)}), inserted AS (
-      INSERT INTO stock_movements (business_id, product_id, lot_id, kind, source_id, line_index,
-        qty, value_cents, occurred_at, business_date)
-      SELECT ${businessId}, "productId", "lotId", kind, "sourceId", "lineIndex",
-        "qtyMilli" * 0.001, "valueCents", "occurredAt", "businessDate"
-      FROM movement
-    )
+  db.enqueueTableWrite(
+    'stock_lots',
+    sql`
     INSERT INTO stock_lots (business_id, id, product_id, qty, cost_cents, received_at, business_date,
       created_by, created_at, remaining_qty, remaining_value_cents)
     SELECT business_id, id, product_id, qty, cost_cents, received_at, business_date, created_by,
       created_at, remaining_qty + added_qty, remaining_value_cents + added_cents
     FROM (
       SELECT "lotId", sum("qtyMilli") * 0.001 AS added_qty, sum("valueCents") AS added_cents
-      FROM movement GROUP BY "lotId"
+      FROM (${listedMovements}) movement GROUP BY "lotId"
     ) total, LATERAL (
       SELECT * FROM stock_lots WHERE business_id = ${businessId} AND id = "lotId" LIMIT 1
     ) lot
     ON CONFLICT (business_id, id) DO UPDATE
-    SET remaining_qty = excluded.remaining_qty, remaining_value_cents = excluded.remaining_value_cents`);
+    SET remaining_qty = excluded.remaining_qty, remaining_value_cents = excluded.remaining_value_cents`,
+  );
 }
 
 /** Adds `movements`, which have no lot, to the shortages of their source lines. */
