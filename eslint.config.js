@@ -44,6 +44,7 @@ module.exports = [
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-duplicates': 'error',
       'import/no-restricted-paths': ['error', { zones: importZones }],
+      'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
       'import/order': [
         'error',
         {

@@ -14,6 +14,27 @@ const APP_LAYERS = [
   ['navigation'],
 ];
 
+/** The directories and files of server/src. */
+const SERVER_LAYERS = [
+  [
+    'business-time.js',
+    'clock.js',
+    'errors.js',
+    'events.js',
+    'logger.js',
+    'phone.js',
+    'search-key.js',
+  ],
+  ['authorization.js', 'db', 'http', 'xlsx'],
+  ['jobs', 'providers'],
+  ['config.js', 'modules'],
+  ['middleware', 'realtime', 'routes.js', 'scheduled-jobs.js'],
+  ['routing'],
+  ['app.js'],
+  ['lifecycle.js'],
+  ['index.js'],
+];
+
 /** Every server module that is not listed here is in the lowest layer. */
 const UPPER_SERVER_LAYERS = [
   ['traceability'],
@@ -71,6 +92,7 @@ const lowestServerLayer = listDirectories('server/src/modules').filter(
 module.exports.importZones = [
   ...createLayerZones('src', APP_LAYERS),
   ...createLayerZones('src/screens', [listDirectories('src/screens')]),
+  ...createLayerZones('server/src', SERVER_LAYERS),
   ...createLayerZones('server/src/modules', [
     lowestServerLayer,
     ...UPPER_SERVER_LAYERS,

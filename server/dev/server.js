@@ -1,9 +1,9 @@
 import { systemClock } from '../src/clock.js';
 import { createPool } from '../src/db/database.js';
 import { migrateDatabase } from '../src/db/migrate.js';
-import { jobs } from '../src/jobs/index.js';
 import { startServer } from '../src/lifecycle.js';
 import { createLogger } from '../src/logger.js';
+import { jobs } from '../src/scheduled-jobs.js';
 import { createDevApp } from './app.js';
 import { createDatabaseIfMissing } from './databases.js';
 import { seedDatabase } from './seed/index.js';

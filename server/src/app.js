@@ -1,7 +1,6 @@
 import { OpenAPIHono } from '@hono/zod-openapi';
 import { createDatabase } from './db/database.js';
-import { registerRoute } from './http/register-route.js';
-import { registerWebhookRoute } from './http/register-webhook-route.js';
+import { addEventPublishing } from './events.js';
 import { createRequestLimits } from './http/request-limits.js';
 import { idSchema } from './http/schemas.js';
 import {
@@ -11,9 +10,10 @@ import {
 } from './middleware/errors.js';
 import { createRequestLogMiddleware } from './middleware/request-log.js';
 import { createChainSigner } from './modules/hash-chain/signer.js';
-import { addEventPublishing } from './realtime/events.js';
 import { getEventPublisher } from './realtime/publisher.js';
 import { routes } from './routes.js';
+import { registerRoute } from './routing/register-route.js';
+import { registerWebhookRoute } from './routing/register-webhook-route.js';
 
 function createRouter() {
   const router = new OpenAPIHono({ defaultHook: rejectInvalidInput });

@@ -3,11 +3,11 @@ import { systemClock } from './clock.js';
 import { parseProductionConfig } from './config.js';
 import { createPool } from './db/database.js';
 import { migrateDatabase } from './db/migrate.js';
-import { jobs } from './jobs/index.js';
 import { runUntilSignal, startServer } from './lifecycle.js';
 import { createBufferedOutput, createLogger } from './logger.js';
 import { registerSigningKey } from './modules/hash-chain/signing-keys.js';
 import { createProviders } from './providers/index.js';
+import { jobs } from './scheduled-jobs.js';
 
 await runUntilSignal(async () => {
   const config = parseProductionConfig(process.env);

@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { RuleError } from '@dawnstall/domain/errors';
 import canonicalize from 'canonicalize';
-import { markBusinessChanged } from '../realtime/events.js';
+import { markBusinessChanged } from '../events.js';
 import { claimIdempotencyKey, lockBusiness } from './queries.js';
 import { assertWriteAllowed } from './read-only.js';
 

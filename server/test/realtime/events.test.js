@@ -5,7 +5,7 @@ import {
   runBusinessTransaction,
   runLinkedTransaction,
 } from '../../src/db/transactions.js';
-import { publishEvent } from '../../src/realtime/events.js';
+import { publishEvent } from '../../src/events.js';
 import { pool } from '../support/app.js';
 import { createTestBusiness } from '../support/businesses.js';
 import { createOwnerContext } from '../support/contexts.js';

@@ -4,9 +4,9 @@ import { inject, onTestFinished, vi } from 'vitest';
 import { createDevConfig } from '../../dev/config.js';
 import { createApp } from '../../src/app.js';
 import { createPool } from '../../src/db/database.js';
+import { publishEvent } from '../../src/events.js';
 import { startServer } from '../../src/lifecycle.js';
 import { createLogger } from '../../src/logger.js';
-import { publishEvent } from '../../src/realtime/events.js';
 import { createTestBusiness } from './businesses.js';
 import { createOwnerContext } from './contexts.js';
 

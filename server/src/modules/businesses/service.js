@@ -3,7 +3,7 @@ import { getPlanTier } from '@dawnstall/domain/plans';
 import { getBusinessDate, getUtcOffsetMinutes } from '../../business-time.js';
 import { isReadOnlyMember } from '../../db/read-only.js';
 import { runBusinessTransaction } from '../../db/transactions.js';
-import { publishEvent } from '../../realtime/events.js';
+import { publishEvent } from '../../events.js';
 import * as queries from './queries.js';
 
 export { closeBusiness } from './queries.js';

@@ -2,7 +2,7 @@ import { RuleError } from '@dawnstall/domain/errors';
 import { parseQty, serializeQty } from '@dawnstall/domain/quantity';
 import { convertQty } from '@dawnstall/domain/units';
 import { requireRecord } from '../../errors.js';
-import { markBusinessChanged } from '../../realtime/events.js';
+import { markBusinessChanged } from '../../events.js';
 import * as queries from './queries.js';
 
 export {

@@ -1,5 +1,5 @@
 import { RuleError } from '@dawnstall/domain/errors';
-import { markBusinessChanged } from '../../realtime/events.js';
+import { markBusinessChanged } from '../../events.js';
 import { findRecipient } from '../links/counterparty-queries.js';
 import { createNotification } from '../notifications/service.js';
 import { postBlock } from '../trades/manage-links.js';

@@ -4,8 +4,8 @@ import {
   runBusinessTransaction,
 } from '../../db/transactions.js';
 import { requireRecord } from '../../errors.js';
+import { publishEvent } from '../../events.js';
 import { createPage } from '../../http/pagination.js';
-import { publishEvent } from '../../realtime/events.js';
 import { assertBelowMemberLimit } from '../subscriptions/limits.js';
 import { readProfile } from './profile.js';
 import * as queries from './queries.js';

@@ -2,10 +2,10 @@
 import { RuleError } from '@dawnstall/domain/errors';
 import { runBusinessTransaction } from '../../db/transactions.js';
 import { ApiError } from '../../errors.js';
+import { publishEvent } from '../../events.js';
 import { idSchema } from '../../http/schemas.js';
 import { createRetryJob } from '../../jobs/retry-job.js';
 import { InvalidReceiptError } from '../../providers/stores/errors.js';
-import { publishEvent } from '../../realtime/events.js';
 import {
   findOpenBusiness,
   updatePlanExpiry,

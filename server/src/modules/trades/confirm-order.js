@@ -3,7 +3,7 @@ import { RuleError } from '@dawnstall/domain/errors';
 import { uniqBy } from 'es-toolkit';
 import { createIdempotently, readSnapshot } from '../../db/transactions.js';
 import { NotFoundError } from '../../errors.js';
-import { publishEvent } from '../../realtime/events.js';
+import { publishEvent } from '../../events.js';
 import { createCounterparty } from '../counterparties/service.js';
 import { mapDeposits } from '../crates/service.js';
 import {

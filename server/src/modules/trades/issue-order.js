@@ -4,7 +4,7 @@ import { assertOrderAcceptsPayment } from '@dawnstall/domain/orders';
 import { LEDGER_SIDES } from '@dawnstall/domain/payments';
 import { omit } from 'es-toolkit';
 import { createIdempotently } from '../../db/transactions.js';
-import { publishEvent } from '../../realtime/events.js';
+import { publishEvent } from '../../events.js';
 import { insertDeposits } from '../crates/deposit-queries.js';
 import { notifyStockOversold } from '../notifications/stock-oversold.js';
 import { insertOrder } from '../orders/service.js';

@@ -1,6 +1,6 @@
 import { runBusinessTransaction } from '../../db/transactions.js';
 import { requireRecord } from '../../errors.js';
-import { markBusinessChanged } from '../../realtime/events.js';
+import { markBusinessChanged } from '../../events.js';
 import { createRateLimit } from '../auth/rate-limits.js';
 import { getCounterparty } from '../counterparties/service.js';
 import {

@@ -4,7 +4,7 @@
 import { RuleError } from '@dawnstall/domain/errors';
 import { createRecordMetadata } from '../../business-time.js';
 import { ApiError } from '../../errors.js';
-import { publishEvent } from '../../realtime/events.js';
+import { publishEvent } from '../../events.js';
 import { resolvePaymentAccount } from '../ledger/accounts.js';
 import {
   getPayment,

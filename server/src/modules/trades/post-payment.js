@@ -4,7 +4,7 @@ import { isSharedPayment } from '@dawnstall/domain/credit';
 import { RuleError } from '@dawnstall/domain/errors';
 import { isSharedOrder } from '@dawnstall/domain/orders';
 import { assertCapability } from '../../authorization.js';
-import { publishEvent } from '../../realtime/events.js';
+import { publishEvent } from '../../events.js';
 import { resolvePaymentAccount } from '../ledger/accounts.js';
 import { findOpeningBalance, getPayment } from '../payments/service.js';
 import {

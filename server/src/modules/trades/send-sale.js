@@ -1,6 +1,6 @@
 // An unconfirmed sale changes nothing in the recipient's ledger, so only the seller's lock is held.
 import { getBusinessDate } from '../../business-time.js';
-import { markBusinessChanged, publishEvent } from '../../realtime/events.js';
+import { markBusinessChanged, publishEvent } from '../../events.js';
 import { findRecipient } from '../links/counterparty-queries.js';
 import { insertOrderLink, updateOrderLink } from '../links/order-queries.js';
 import { notifyAboutOrder } from './trade-notifications.js';

@@ -1,4 +1,5 @@
 import { z } from '@hono/zod-openapi';
+import { errorSchema } from '../http/schemas.js';
 import { limitJsonBody } from '../middleware/body-limit.js';
 import { createWebhookSignatureMiddleware } from '../middleware/webhook-signature.js';
 import {
@@ -6,7 +7,6 @@ import {
   TIMESTAMP_HEADER,
   TIMESTAMP_TOLERANCE_SECONDS,
 } from '../providers/signature.js';
-import { errorSchema } from './schemas.js';
 
 const SIGNATURE_PARAMETERS = Object.entries({
   [TIMESTAMP_HEADER]: `Unix time in seconds, within ${TIMESTAMP_TOLERANCE_SECONDS} s of the server's clock`,

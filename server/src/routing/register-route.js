@@ -1,11 +1,11 @@
 import { z } from '@hono/zod-openapi';
+import { getCallerKey } from '../http/request-limits.js';
+import { errorSchema } from '../http/schemas.js';
 import { createAccessMiddleware } from '../middleware/access.js';
 import {
   createMultipartLimit,
   limitJsonBody,
 } from '../middleware/body-limit.js';
-import { getCallerKey } from './request-limits.js';
-import { errorSchema } from './schemas.js';
 
 const BUSINESS_HEADER = {
   in: 'header',
