@@ -6,10 +6,12 @@ import { createServer } from 'node:http';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
+import packageJson from '../../package.json' with { type: 'json' };
 
 const ENTRY_PATH = fileURLToPath(
   new URL('../../src/index.js', import.meta.url),
 );
+const NODE_FLAGS = packageJson.scripts.start.match(/--\S+/g);
 
 /** Starts a loopback HTTP server that records each request, then calls `sendResponse(response, body)`. */
 export async function startLocalGateway(
@@ -63,7 +65,7 @@ export async function startProductionServer(
   environment,
   entryPath = ENTRY_PATH,
 ) {
-  const child = spawn(process.execPath, [entryPath], {
+  const child = spawn(process.execPath, [...NODE_FLAGS, entryPath], {
     env: { ...environment, PORT: '0' },
   });
   const logLines = [];
