@@ -16,6 +16,7 @@ import {
 const SETUP_TIMEOUT_MS = 60_000;
 const TODAY = { startDate: '2027-01-09', endDate: '2027-01-09' };
 const CATEGORY_COUNT = 51;
+const NET_AMOUNT_HEADERS = { sales: 'Net sales', purchases: 'Net purchases' };
 
 let business;
 let product;
@@ -67,7 +68,8 @@ test.each([
 
   const { Breakdown } = await exportReport(name, query);
 
-  expect(sumBy(Breakdown, row => Math.round(row.Amount * 100))).toBe(
+  const header = NET_AMOUNT_HEADERS[name] ?? 'Amount';
+  expect(sumBy(Breakdown, row => Math.round(row[header] * 100))).toBe(
     totals.amountCents,
   );
 });
@@ -77,12 +79,18 @@ test("gives a product's quantity, margin and previous amount", async () => {
     {
       Product: 'Tomato',
       Quantity: 18,
-      Amount: 36,
+      'Net sales': 36,
       Margin: 9,
       'Margin rate': 0.25,
       'Period before': 10,
     },
   ]);
+});
+
+test('gives a loss stage no cost of goods sold', async () => {
+  const { Breakdown } = await exportReport('losses', { groupBy: 'stage' });
+
+  expect(Object.keys(Breakdown[0])).toEqual(['Stage', 'Amount', 'Loss rate', 'Period before']);
 });
 
 test('summarises the profit', async () => {

@@ -1,5 +1,5 @@
 import { NO_KEY, PROFIT_LINES } from '@dawnstall/domain/reports';
-import { partition, pick } from 'es-toolkit';
+import { partition, pick, without } from 'es-toolkit';
 import * as schemas from '../reports/period-schemas.js';
 import * as service from '../reports/service.js';
 import {
@@ -40,6 +40,8 @@ function getRowName(labels, groupBy, { key, subject }) {
 /** Adds the names under which a measure has its header. */
 function addFieldAliases(measures) {
   return {
+    netSalesCents: measures.amountCents,
+    netPurchaseCents: measures.amountCents,
     ...measures,
     profitCents: measures.amountCents,
     lossRate: measures.rate,
@@ -49,6 +51,8 @@ function addFieldAliases(measures) {
 function describeRanking(labels, { items, buckets }, { groupBy, measures }) {
   const nameField = NAME_FIELDS_BY_DIMENSION[groupBy];
   const qtyFields = groupBy === 'product' ? ['qty', 'unit'] : [];
+  // Goods sold have no stage or reason.
+  const rowMeasures = ['stage', 'reason'].includes(groupBy) ? without(measures, 'soldCostCents') : measures;
   // A product that was traded in several units has a further row for each further quantity.
   const rows = items.flatMap(item => {
     const name = { [nameField]: getRowName(labels, groupBy, item) };
@@ -63,7 +67,7 @@ function describeRanking(labels, { items, buckets }, { groupBy, measures }) {
       createSheet(
         labels,
         'reportRows',
-        [nameField, ...qtyFields, ...measures, 'previousAmountCents'],
+        [nameField, ...qtyFields, ...rowMeasures, 'previousAmountCents'],
         rows,
       ),
       createTrendSheet(labels, measures, buckets),
@@ -137,7 +141,7 @@ export const REPORTS = {
     querySchema: schemas.salesQuerySchema,
     getReport: service.getSalesReport,
     measures: [
-      'amountCents',
+      'netSalesCents',
       'creditCents',
       'consignedCents',
       'unknownCostCents',
@@ -159,7 +163,7 @@ export const REPORTS = {
   purchases: {
     querySchema: schemas.purchaseQuerySchema,
     getReport: service.getPurchaseReport,
-    measures: ['amountCents', 'creditCents'],
+    measures: ['netPurchaseCents', 'creditCents'],
   },
   prices: {
     querySchema: schemas.priceQuerySchema,
