@@ -90,7 +90,12 @@ test("gives a product's quantity, margin and previous amount", async () => {
 test('gives a loss stage no cost of goods sold', async () => {
   const { Breakdown } = await exportReport('losses', { groupBy: 'stage' });
 
-  expect(Object.keys(Breakdown[0])).toEqual(['Stage', 'Amount', 'Loss rate', 'Period before']);
+  expect(Object.keys(Breakdown[0])).toEqual([
+    'Stage',
+    'Amount',
+    'Loss rate',
+    'Period before',
+  ]);
 });
 
 test('summarises the profit', async () => {

@@ -116,6 +116,17 @@ describe('a debt sheet', () => {
     expect(results.at(-1)).toBe('total');
   });
 
+  test("keeps a record beside another table's total", async () => {
+    const content =
+      '客户,欠款,供应商,欠款\n老王,300,老李,500\n合计,300,老赵,70';
+
+    expect(await listRecords('counterparties', content)).toMatchObject([
+      { name: '老王', receivableCents: 30000 },
+      { name: '老李', payableCents: 50000 },
+      { name: '老赵', payableCents: 7000 },
+    ]);
+  });
+
   test('takes the side of a balance from its section heading', async () => {
     const content = '姓名,欠款\n客户,\n老王,300\n供应商,\n老李,500';
 

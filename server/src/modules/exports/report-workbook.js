@@ -52,7 +52,9 @@ function describeRanking(labels, { items, buckets }, { groupBy, measures }) {
   const nameField = NAME_FIELDS_BY_DIMENSION[groupBy];
   const qtyFields = groupBy === 'product' ? ['qty', 'unit'] : [];
   // Goods sold have no stage or reason.
-  const rowMeasures = ['stage', 'reason'].includes(groupBy) ? without(measures, 'soldCostCents') : measures;
+  const rowMeasures = ['stage', 'reason'].includes(groupBy)
+    ? without(measures, 'soldCostCents')
+    : measures;
   // A product that was traded in several units has a further row for each further quantity.
   const rows = items.flatMap(item => {
     const name = { [nameField]: getRowName(labels, groupBy, item) };

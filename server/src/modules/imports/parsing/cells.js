@@ -74,7 +74,9 @@ export function parsePhone(cell) {
   // A number format adds decimal zeros and thousands separators.
   const digits = text.replace(/[.,]00?$|,(?=\d{3}(?!\d))/g, '');
   // libphonenumber would drop a second number after these separators as an extension.
-  const phone = /[,;]/.test(digits) ? null : normalizePhone(digits);
+  const phone = /[,;]/.test(digits)
+    ? null
+    : normalizePhone(digits.replace(/[()]/g, ''));
   if (!phone) {
     throw new InputError(
       'import_phone_invalid',

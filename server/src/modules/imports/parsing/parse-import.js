@@ -67,27 +67,48 @@ function createRowResult(rowIndex, table, sectionValues, earlierRows) {
 }
 
 /** A row has a result for each table that has a record in it, or else one that says why it is skipped. */
-function createRowResults({ rows, sections }, tables) {
+function createRowResults(rows, tables) {
   const earlierRows = createNameIndex();
-  let sectionValues;
+  const currentSections = [];
   return rows.flatMap((_, rowIndex) => {
-    sectionValues = sections[rowIndex] ?? sectionValues;
-    const results = tables.map(table =>
-      createRowResult(rowIndex, table, sectionValues, earlierRows),
-    );
+    const results = tables.map((table, index) => {
+      currentSections[index] =
+        table.sections[rowIndex] ?? currentSections[index];
+      return createRowResult(
+        rowIndex,
+        table,
+        currentSections[index],
+        earlierRows,
+      );
+    });
     const recordResults = results.filter(({ status }) => status !== 'skipped');
     return recordResults.length > 0 ? recordResults : results[0];
   });
 }
 
-function createTable(sheet, allColumns) {
+/** Keeps the cells of `columns` at their indexes, and empties those of the tables beside them. */
+function selectCells(cells, columns) {
+  return cells.slice(0, columns.at(-1).index + 1).fill('', 0, columns[0].index);
+}
+
+function createTable({ rows, header, format, options }, allColumns) {
   const columns = allColumns.filter(column => column.field);
   const nameColumn = columns.find(column => column.field === 'name');
-  const table = { ...sheet, allColumns, columns, nameColumn };
-  const skipReasons = sheet.rows.map((_, rowIndex) =>
+  const sections = findSections(rows, header, format);
+  const table = {
+    rows,
+    header,
+    format,
+    options,
+    sections,
+    allColumns,
+    columns,
+    nameColumn,
+  };
+  const skipReasons = rows.map((_, rowIndex) =>
     findSkipReason(rowIndex, table),
   );
-  const recordRows = sheet.rows.filter((_, rowIndex) => !skipReasons[rowIndex]);
+  const recordRows = rows.filter((_, rowIndex) => !skipReasons[rowIndex]);
   return { ...table, skipReasons, recordRows };
 }
 
@@ -108,14 +129,19 @@ function parseSheet({ rows, sizeError }, format, options) {
     throw sizeError;
   }
   const header = findHeader(rows, format, options.headerRowNumber);
-  const sections = findSections(rows, header, format);
-  const sheet = { rows, header, sections, format, options };
-  const tables = listColumnsByTable(
+  const columnsByTable = listColumnsByTable(
     header.cells,
     rows.slice(header.endIndex),
     format,
     options.fields,
-  ).map(columns => createTable(sheet, columns));
+  );
+  const tables = columnsByTable.map(columns => {
+    const tableRows =
+      columnsByTable.length > 1
+        ? rows.map(cells => selectCells(cells, columns))
+        : rows;
+    return createTable({ rows: tableRows, header, format, options }, columns);
+  });
   if (sumBy(tables, table => table.recordRows.length) > MAX_IMPORT_ROWS) {
     throw createRowLimitError();
   }
@@ -124,7 +150,7 @@ function parseSheet({ rows, sizeError }, format, options) {
     columns: tables.flatMap(({ allColumns, recordRows }, tableIndex) =>
       allColumns.map(column => describeColumn(column, recordRows, tableIndex)),
     ),
-    rows: createRowResults(sheet, tables),
+    rows: createRowResults(rows, tables),
   };
 }
 
