@@ -1,13 +1,12 @@
-import { groupBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { useOrdersQuery } from '../../api/orders';
 import { useToday } from '../../store/session';
-import { formatRelativeDate } from '../../utils/formatDates';
 import { joinCaption } from '../../utils/formatNames';
 import { Amount } from '../Amount';
 import { CardList } from '../lists/CardList';
 import { QueryView } from '../QueryView';
 import { OrderRow } from './OrderRow';
+import { createDaySections } from '../lists/createDaySections';
 
 const renderOrder = order => <OrderRow order={order} />;
 
@@ -18,12 +17,11 @@ export function OrderList({ filter, ...listProps }) {
   const query = useOrdersQuery(filter);
 
   function createSections({ orders, totalsByDate }) {
-    return Object.entries(groupBy(orders, order => order.businessDate)).map(
-      ([date, items]) => {
+    return createDaySections(orders, today).map(({ date, title, items }) => {
         const totals = totalsByDate[date];
         return {
           title: joinCaption(
-            formatRelativeDate(date, today),
+            title,
             totals && t('orders.count', { count: totals.orderCount }),
           ),
           accessory: totals && (

@@ -1,5 +1,4 @@
 import { calculateBusinessDate } from '@dawnstall/domain/dates';
-import { groupBy } from 'es-toolkit';
 import QrCodeIcon from 'lucide-react-native/icons/qr-code';
 import { useTranslation } from 'react-i18next';
 import {
@@ -19,10 +18,11 @@ import { ListRow } from '../../components/lists/ListRow';
 import { PaymentMethodAvatar } from '../../components/PaymentMethodAvatar';
 import { QueryView } from '../../components/QueryView';
 import { useBusiness, useToday } from '../../store/session';
-import { formatInstant, formatRelativeDate } from '../../utils/formatDates';
+import { formatInstant } from '../../utils/formatDates';
 import { formatCounterpartyName, joinCaption } from '../../utils/formatNames';
 import { ChannelRow, isChannelAvailable } from './ChannelRow';
 import { getOutcome } from './outcomes';
+import { createDaySections } from '../../components/lists/createDaySections';
 
 function CollectionRow({ collection, onPress }) {
   const { t } = useTranslation();
@@ -63,14 +63,7 @@ export function CollectionsScreen({ navigation }) {
 
   function createSections(pages) {
     const collections = pages.flatMap(page => page.items);
-    return Object.entries(
-      groupBy(collections, ({ createdAt }) =>
-        calculateBusinessDate(createdAt, business),
-      ),
-    ).map(([date, items]) => ({
-      title: formatRelativeDate(date, today),
-      items,
-    }));
+    return createDaySections(collections, today, ({ createdAt }) => calculateBusinessDate(createdAt, business));
   }
 
   return (

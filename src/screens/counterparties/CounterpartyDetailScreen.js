@@ -1,6 +1,5 @@
 import { LEDGER_SIDES } from '@dawnstall/domain/payments';
 import { useNavigation } from '@react-navigation/native';
-import { groupBy } from 'es-toolkit';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import {
@@ -18,10 +17,10 @@ import { pickOption } from '../../components/overlays/OptionSheet';
 import { QueryView } from '../../components/QueryView';
 import { Column } from '../../components/Stack';
 import { useToday } from '../../store/session';
-import { formatRelativeDate } from '../../utils/formatDates';
 import { BalanceCard } from './BalanceCard';
 import { EntryRow } from './EntryRow';
 import { LinkCard } from './LinkCard';
+import { createDaySections } from '../../components/lists/createDaySections';
 
 const renderEntry = entry => <EntryRow entry={entry} />;
 
@@ -29,7 +28,6 @@ function History({ counterparty }) {
   const { t } = useTranslation();
   const today = useToday();
   const query = useCounterpartyEntriesQuery(counterparty.id);
-  const entriesByDate = groupBy(query.data ?? [], entry => entry.businessDate);
   return (
     <CardList
       header={
@@ -41,10 +39,7 @@ function History({ counterparty }) {
           )}
         </Column>
       }
-      sections={Object.entries(entriesByDate).map(([date, items]) => ({
-        title: formatRelativeDate(date, today),
-        items,
-      }))}
+      sections={createDaySections(query.data ?? [], today)}
       renderItem={renderEntry}
       pagedQuery={query}
       emptyState={

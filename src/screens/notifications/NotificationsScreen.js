@@ -1,5 +1,4 @@
 import { calculateBusinessDate } from '@dawnstall/domain/dates';
-import { groupBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -18,8 +17,8 @@ import { QueryView } from '../../components/QueryView';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { useBusiness, useToday } from '../../store/session';
 import { spacing } from '../../theme';
-import { formatRelativeDate } from '../../utils/formatDates';
 import { NotificationRow } from './NotificationRow';
+import { createDaySections } from '../../components/lists/createDaySections';
 
 const renderNotification = notification => (
   <NotificationRow notification={notification} />
@@ -35,14 +34,7 @@ export function NotificationsScreen() {
   const markAllRead = useAsyncAction(() => markAllNotificationsRead(latestId));
 
   function createSections({ pages }) {
-    const notificationsByDate = groupBy(
-      pages.flatMap(page => page.items),
-      ({ createdAt }) => calculateBusinessDate(createdAt, business),
-    );
-    return Object.entries(notificationsByDate).map(([date, items]) => ({
-      title: formatRelativeDate(date, today),
-      items,
-    }));
+    return createDaySections(pages.flatMap(page => page.items), today, ({ createdAt }) => calculateBusinessDate(createdAt, business));
   }
 
   return (

@@ -1,7 +1,6 @@
 import { prorateCents } from '@dawnstall/domain/money';
 import { MILLI_PER_UNIT, parseQty } from '@dawnstall/domain/quantity';
 import { useNavigation } from '@react-navigation/native';
-import { groupBy } from 'es-toolkit';
 import { t } from 'i18next';
 import Calculator from 'lucide-react-native/icons/calculator';
 import ChartLine from 'lucide-react-native/icons/chart-line';
@@ -18,7 +17,6 @@ import { ListRow } from '../../components/lists/ListRow';
 import { QueryView } from '../../components/QueryView';
 import { Caption } from '../../components/Text';
 import { useToday } from '../../store/session';
-import { formatRelativeDate } from '../../utils/formatDates';
 import { joinCaption } from '../../utils/formatNames';
 import { formatUnitPrice } from '../../utils/formatNumbers';
 import { EmptyReport, ReportLayout, useReportPeriod } from './ReportLayout';
@@ -28,6 +26,7 @@ import {
   describeProduct,
   formatQuantities,
 } from './rowSubjects';
+import { createDaySections } from '../../components/lists/createDaySections';
 
 const ORDER = {
   routeName: 'OrderDetail',
@@ -114,10 +113,9 @@ function RecordRow({ record, hasPrice }) {
 }
 
 function listDaySections(records, today) {
-  const recordsByDate = groupBy(records, record => record.businessDate);
-  return Object.entries(recordsByDate).map(([date, items]) => ({
-    title: formatRelativeDate(date, today),
-    items: items.map(item => ({
+  return createDaySections(records, today).map(({ date, title, items }) => ({
+title,
+items: items.map(item => ({
       ...item,
       id: [date, item.recordType, item.recordId].join(),
     })),

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { groupBy } from 'es-toolkit';
 import ImageIcon from 'lucide-react-native/icons/image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,12 +20,12 @@ import { createCalendarPeriod } from '../../components/periods/periods';
 import { QueryView } from '../../components/QueryView';
 import { Tabs } from '../../components/Tabs';
 import { useToday } from '../../store/session';
-import { formatRelativeDate } from '../../utils/formatDates';
 import { formatCounterpartyName } from '../../utils/formatNames';
 import { DifferenceNotice, ReconciliationCard } from './Reconciliation';
 import { ShareFooter } from './ShareFooter';
 import { StatementEntryRow } from './StatementEntryRow';
 import { SummaryCard } from './SummaryCard';
+import { createDaySections } from '../../components/lists/createDaySections';
 
 function StatementContent({ request, comparison }) {
   const { t } = useTranslation();
@@ -56,12 +55,7 @@ function StatementContent({ request, comparison }) {
                 />
               </>
             }
-            sections={Object.entries(
-              groupBy(statement.entries, entry => entry.businessDate),
-            ).map(([date, items]) => ({
-              title: formatRelativeDate(date, today),
-              items,
-            }))}
+            sections={createDaySections(statement.entries, today)}
             renderItem={entry => (
               <StatementEntryRow
                 entry={entry}

@@ -1,6 +1,6 @@
 import { parseQty, serializeQty } from '@dawnstall/domain/quantity';
 import { useNavigation } from '@react-navigation/native';
-import { groupBy, orderBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit';
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import PackageX from 'lucide-react-native/icons/package-x';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -18,13 +18,14 @@ import { QueryView } from '../../../components/QueryView';
 import { SyncBadge } from '../../../components/SyncBadge';
 import { Caption, Text } from '../../../components/Text';
 import { useBusiness, useToday } from '../../../store/session';
-import { formatInstant, formatRelativeDate } from '../../../utils/formatDates';
+import { formatInstant } from '../../../utils/formatDates';
 import {
   formatCounterpartyName,
   joinCaption,
 } from '../../../utils/formatNames';
 import { formatQty, formatUnitPrice } from '../../../utils/formatNumbers';
 import { formatPackageCount } from '../formatConsignments';
+import { createDaySections } from '../../../components/lists/createDaySections';
 
 const MOVEMENT_AVATARS = {
   sale: { icon: ReceiptText, tone: 'success' },
@@ -93,14 +94,7 @@ export function MovementsTab({ consignment }) {
   const query = useConsignedMovementsQuery(consignment);
 
   function createSections(movements) {
-    const movementsByDate = groupBy(
-      orderBy(movements, ['businessDate'], ['desc']),
-      movement => movement.businessDate,
-    );
-    return Object.entries(movementsByDate).map(([date, items]) => ({
-      title: formatRelativeDate(date, today),
-      items,
-    }));
+    return createDaySections(orderBy(movements, ['businessDate'], ['desc']), today);
   }
 
   return (

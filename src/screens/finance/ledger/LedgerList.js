@@ -1,4 +1,3 @@
-import { groupBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLedgerQuery } from '../../../api/ledger';
@@ -9,7 +8,7 @@ import { CardList } from '../../../components/lists/CardList';
 import { Notice } from '../../../components/Notice';
 import { QueryView } from '../../../components/QueryView';
 import { useToday } from '../../../store/session';
-import { formatRelativeDate } from '../../../utils/formatDates';
+import { createDaySections } from '../../../components/lists/createDaySections';
 
 const renderEntry = entry => <LedgerRow entry={entry} />;
 
@@ -31,14 +30,11 @@ export function LedgerList({
     ),
   );
   const { entries = [], totalCentsByDate } = query.data ?? {};
-  const sections = Object.entries(
-    groupBy(entries, entry => entry.businessDate),
-  ).map(([date, items]) => ({
-    title: formatRelativeDate(date, today),
+  const sections = createDaySections(entries, today).map(section => ({
+...section,
     accessory: kind !== 'transfer' && (
-      <Amount cents={totalCentsByDate[date] ?? 0} variant="label" hasPlusSign />
+      <Amount cents={totalCentsByDate[section.date] ?? 0} variant="label" hasPlusSign />
     ),
-    items,
   }));
   // The key returns the list to the top when the period or kind changes.
   return (

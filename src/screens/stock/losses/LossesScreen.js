@@ -1,6 +1,5 @@
 import { addDays } from '@dawnstall/domain/dates';
 import { LOSS_REASONS } from '@dawnstall/domain/losses';
-import { groupBy } from 'es-toolkit';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,8 +17,8 @@ import { Notice } from '../../../components/Notice';
 import { PeriodPicker } from '../../../components/periods/PeriodPicker';
 import { QueryView } from '../../../components/QueryView';
 import { useCapability, useToday } from '../../../store/session';
-import { formatRelativeDate } from '../../../utils/formatDates';
 import { FilterChips } from '../FilterChips';
+import { createDaySections } from '../../../components/lists/createDaySections';
 
 const DEFAULT_DAY_COUNT = 30;
 
@@ -29,7 +28,6 @@ function LossList({ query }) {
   const { losses, valueCents, valueCentsByDate } = query.data;
   const hasTotals =
     useCapability('viewFinance') && losses.length > 0 && !query.isPartial;
-  const lossesByDate = groupBy(losses, loss => loss.businessDate);
   return (
     <CardList
       header={
@@ -43,12 +41,11 @@ function LossList({ query }) {
           )
         )
       }
-      sections={Object.entries(lossesByDate).map(([date, items]) => ({
-        title: formatRelativeDate(date, today),
+      sections={createDaySections(losses, today).map(section => ({
+...section,
         accessory: hasTotals && (
-          <Amount cents={valueCentsByDate[date] ?? 0} variant="label" />
+          <Amount cents={valueCentsByDate[section.date] ?? 0} variant="label" />
         ),
-        items,
       }))}
       renderItem={loss => <LossRow loss={loss} />}
       emptyState={
