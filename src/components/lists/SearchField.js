@@ -7,6 +7,7 @@ import { colors, sizes } from '../../theme';
 import { IconButton } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { Input } from '../forms/Input';
+import { ListToolbar } from './CardList';
 
 export function SearchField({ label, value, onChange, style, ...props }) {
   const { t } = useTranslation();
@@ -35,6 +36,15 @@ export function SearchField({ label, value, onChange, style, ...props }) {
       style={[styles.field, style]}
       {...props}
     />
+  );
+}
+
+/** A `SearchField` that stays above a list. */
+export function SearchToolbar(props) {
+  return (
+    <ListToolbar>
+      <SearchField {...props} />
+    </ListToolbar>
   );
 }
 

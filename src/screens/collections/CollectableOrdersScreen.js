@@ -1,26 +1,22 @@
 import { ORDER_DIRECTIONS } from '@dawnstall/domain/orders';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDebounce } from 'use-debounce';
 import { useOrdersQuery } from '../../api/orders';
 import { Amount } from '../../components/Amount';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { SyncBanner } from '../../components/layout/SyncBanner';
-import { CardList, ListToolbar } from '../../components/lists/CardList';
+import { CardList } from '../../components/lists/CardList';
 import { ListRow } from '../../components/lists/ListRow';
-import {
-  NoResultsState,
-  SearchField,
-} from '../../components/lists/SearchField';
+import { NoResultsState, SearchToolbar } from '../../components/lists/SearchField';
 import { QueryView } from '../../components/QueryView';
 import { Tabs } from '../../components/Tabs';
 import { Caption } from '../../components/Text';
 import { formatCounterpartyName } from '../../utils/formatNames';
 import { formatLineSummary } from '../../utils/formatOrders';
+import { useDebouncedSearch } from '../../components/lists/useDebouncedSearch';
 
-const SEARCH_DEBOUNCE_MS = 250;
 
 /** Only a purchase that came from a linked seller has `confirmedAt`. */
 function isCollectable({ direction, confirmedAt, queueItem }) {
@@ -31,10 +27,7 @@ export function CollectableOrdersScreen({ navigation }) {
   const { t } = useTranslation();
   const [direction, setDirection] = useState('sale');
   const [searchText, setSearchText] = useState('');
-  const [search] = useDebounce(
-    searchText.trim() || undefined,
-    SEARCH_DEBOUNCE_MS,
-  );
+  const search = useDebouncedSearch(searchText);
   const query = useOrdersQuery(
     useMemo(
       () => ({ direction, status: 'unpaid', search }),
@@ -75,13 +68,11 @@ export function CollectableOrdersScreen({ navigation }) {
         value={direction}
         onChange={setDirection}
       />
-      <ListToolbar>
-        <SearchField
+      <SearchToolbar
           label={t('collections.searchOrders')}
           value={searchText}
           onChange={setSearchText}
         />
-      </ListToolbar>
       <QueryView query={query}>
         {({ orders }) => (
           <CardList

@@ -18,12 +18,9 @@ import { KeyFigure } from '../../components/KeyFigure';
 import { FloatingButton, Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { SyncBanner } from '../../components/layout/SyncBanner';
-import { CardList, ListToolbar } from '../../components/lists/CardList';
+import { CardList } from '../../components/lists/CardList';
 import { createArchiveSections } from '../../components/lists/createArchiveSections';
-import {
-  NoResultsState,
-  SearchField,
-} from '../../components/lists/SearchField';
+import { NoResultsState, SearchToolbar } from '../../components/lists/SearchField';
 import { useRankedSearch } from '../../components/lists/useRankedSearch';
 import { Notice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
@@ -168,13 +165,11 @@ export function CounterpartiesScreen({ navigation, route }) {
       />
       <SyncBanner />
       {counterparties.length > 0 && (
-        <ListToolbar>
-          <SearchField
+        <SearchToolbar
             label={t('counterparties.search')}
             value={searchText}
             onChange={setSearchText}
           />
-        </ListToolbar>
       )}
       <QueryView query={query}>
         {() => (

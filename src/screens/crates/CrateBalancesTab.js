@@ -10,11 +10,8 @@ import { CrateBalanceRow } from '../../components/crates/CrateBalanceRow';
 import { formatCrateCount } from '../../components/crates/formatCrateCount';
 import { EmptyState } from '../../components/EmptyState';
 import { FigureStrip } from '../../components/FigureStrip';
-import { CardList, ListToolbar } from '../../components/lists/CardList';
-import {
-  NoResultsState,
-  SearchField,
-} from '../../components/lists/SearchField';
+import { CardList } from '../../components/lists/CardList';
+import { NoResultsState, SearchToolbar } from '../../components/lists/SearchField';
 import { useRankedSearch } from '../../components/lists/useRankedSearch';
 import { QueryView } from '../../components/QueryView';
 import { formatCounterpartyName } from '../../utils/formatNames';
@@ -72,13 +69,11 @@ function BalanceList({ balances }) {
   return (
     <>
       {balances.length > 0 && (
-        <ListToolbar>
-          <SearchField
+        <SearchToolbar
             label={t('crates.search')}
             value={searchText}
             onChange={setSearchText}
           />
-        </ListToolbar>
       )}
       <CardList
         header={

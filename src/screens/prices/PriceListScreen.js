@@ -12,12 +12,9 @@ import { useRecordId } from '../../components/forms/useForm';
 import { Footer, Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { SyncBanner } from '../../components/layout/SyncBanner';
-import { CardList, ListToolbar } from '../../components/lists/CardList';
+import { CardList } from '../../components/lists/CardList';
 import { ListRow } from '../../components/lists/ListRow';
-import {
-  NoResultsState,
-  SearchField,
-} from '../../components/lists/SearchField';
+import { NoResultsState, SearchToolbar } from '../../components/lists/SearchField';
 import { useRankedSearch } from '../../components/lists/useRankedSearch';
 import { ErrorNotice } from '../../components/Notice';
 import { openOverlay } from '../../components/overlays/overlayStore';
@@ -169,13 +166,11 @@ export function PriceListScreen({ navigation, route }) {
       <StackHeader title={t('prices.title')} />
       <SyncBanner />
       {products.length > 0 && (
-        <ListToolbar>
-          <SearchField
+        <SearchToolbar
             label={t('products.search')}
             value={searchText}
             onChange={setSearchText}
           />
-        </ListToolbar>
       )}
       <QueryView query={query}>
         {() => (

@@ -7,11 +7,8 @@ import { useCounterpartiesQuery } from '../../api/counterparties';
 import { useAgeing } from '../../api/repayments';
 import { CounterpartyRow } from '../../components/counterparties/CounterpartyRow';
 import { SyncBanner } from '../../components/layout/SyncBanner';
-import { CardList, ListToolbar } from '../../components/lists/CardList';
-import {
-  NoResultsState,
-  SearchField,
-} from '../../components/lists/SearchField';
+import { CardList } from '../../components/lists/CardList';
+import { NoResultsState, SearchToolbar } from '../../components/lists/SearchField';
 import { useRankedSearch } from '../../components/lists/useRankedSearch';
 import { QueryView } from '../../components/QueryView';
 import { Tabs } from '../../components/Tabs';
@@ -64,13 +61,11 @@ export function CounterpartyPicker({
       />
       <SyncBanner />
       {candidates.length > 0 && (
-        <ListToolbar>
-          <SearchField
+        <SearchToolbar
             label={t('counterparties.search')}
             value={searchText}
             onChange={setSearchText}
           />
-        </ListToolbar>
       )}
       <QueryView query={query}>
         {() => (

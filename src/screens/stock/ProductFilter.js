@@ -2,8 +2,7 @@ import { deriveStockFlag } from '@dawnstall/domain/stock';
 import { compact, uniq } from 'es-toolkit';
 import { t } from 'i18next';
 import { useState } from 'react';
-import { ListToolbar } from '../../components/lists/CardList';
-import { SearchField } from '../../components/lists/SearchField';
+import { SearchToolbar } from '../../components/lists/SearchField';
 import { useRankedSearch } from '../../components/lists/useRankedSearch';
 import {
   BUILT_IN_CATEGORIES,
@@ -66,14 +65,12 @@ export function useProductFilter(products, searchText) {
 export function ProductSearchBar({ searchText, onChange }) {
   return (
     searchText !== null && (
-      <ListToolbar>
-        <SearchField
+      <SearchToolbar
           label={t('products.search')}
           value={searchText}
           onChange={onChange}
           autoFocus
         />
-      </ListToolbar>
     )
   );
 }

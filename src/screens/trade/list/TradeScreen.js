@@ -3,7 +3,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { useDebounce } from 'use-debounce';
 import { Amount } from '../../../components/Amount';
 import { IconAvatar } from '../../../components/Avatar';
 import { RowCard } from '../../../components/Card';
@@ -24,8 +23,8 @@ import { Tabs } from '../../../components/Tabs';
 import { getOrderForm } from '../orderForms';
 import { OrderFilters } from './OrderFilters';
 import { useUncollectedItem } from './useUncollectedItem';
+import { useDebouncedSearch } from '../../../components/lists/useDebouncedSearch';
 
-const SEARCH_DEBOUNCE_MS = 250;
 // In a shorter window, the floating button would cover the full-size empty state.
 const MIN_HEIGHT_FOR_FULL_EMPTY_STATE = 740;
 
@@ -57,10 +56,7 @@ export function TradeScreen({ navigation, route }) {
     endDate,
   } = route.params ?? {};
   const [searchText, setSearchText] = useState(null);
-  const [search] = useDebounce(
-    searchText?.trim() || undefined,
-    SEARCH_DEBOUNCE_MS,
-  );
+  const search = useDebouncedSearch(searchText);
   const filter = useMemo(
     () => ({
       direction,
