@@ -1,4 +1,5 @@
 import i18next from 'i18next';
+import { ServiceError } from '../services/ServiceError';
 import { apiClient } from './client';
 
 const FILE_NAME_PARAMETER = /filename\*=UTF-8''([^;]+)/;
@@ -26,10 +27,6 @@ function createDownloadAdapter(files, options) {
   };
 }
 
-function createCodedError(code, message, cause) {
-  return Object.assign(new Error(message, { cause }), { code });
-}
-
 /**
  * Downloads `path` in the user's language through the `files` service, and opens the share sheet.
  * `options` are `signal`, whose abort is not an error, and `onProgress(fraction)`.
@@ -45,7 +42,7 @@ export async function shareDownload(files, { path, params }, options) {
   const { file, headers, sizeBytes } = download;
   // iOS reports success even when the disk fills up during a download.
   if (sizeBytes < Number(headers['content-length'])) {
-    throw createCodedError(
+    throw new ServiceError(
       'storage_failed',
       `sizeBytes (${sizeBytes}) is less than Content-Length (${headers['content-length']})`,
     );
@@ -59,6 +56,6 @@ export async function shareDownload(files, { path, params }, options) {
       mediaType: headers['content-type'],
     });
   } catch (cause) {
-    throw createCodedError('share_failed', 'files.shareFile failed', cause);
+    throw new ServiceError('share_failed', 'files.shareFile failed', cause);
   }
 }

@@ -6,7 +6,7 @@ import { updateProfile, useSessionStore } from '../store/session';
 import { apiClient } from './client';
 import { queryClient } from './queryClient';
 
-const PROFILE_FILTER = { queryKey: ['profile'] };
+export const PROFILE_FILTER = { queryKey: ['profile'] };
 const ACCESS_ERROR_CODES = ['not_a_member', 'not_permitted'];
 const INVITATION_POLL_INTERVAL_MS = 5_000;
 

@@ -3,7 +3,7 @@ import { radii, spacing, tones, typography } from '../theme';
 import { Row } from './Stack';
 import { Text } from './Text';
 
-/** A status word on a tinted ground. `tone` is a key of the theme's `tones`. */
+/** A status word on a tinted background. `tone` is a key of the theme's `tones`. */
 export function Badge({ label, icon: Icon, tone = 'neutral' }) {
   return (
     <Row

@@ -84,11 +84,21 @@ export function IconButton({
   label,
   icon: Icon,
   color = 'textInverse',
+  isBusy,
   ...props
 }) {
   return (
-    <Touchable aria-label={label} style={styles.plain} {...props}>
-      <Icon size={sizes.iconLarge} color={colors[color]} />
+    <Touchable
+      aria-label={label}
+      aria-busy={isBusy}
+      style={styles.plain}
+      {...props}
+    >
+      {isBusy ? (
+        <ActivityIndicator color={colors[color]} aria-hidden />
+      ) : (
+        <Icon size={sizes.iconLarge} color={colors[color]} />
+      )}
     </Touchable>
   );
 }

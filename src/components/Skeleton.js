@@ -6,11 +6,13 @@ import { Avatar } from './Avatar';
 import { RowCard } from './Card';
 import { Column, Row } from './Stack';
 
-export function Skeleton({ rowCount = 5 }) {
+const ROW_COUNT = 5;
+
+export function Skeleton() {
   const { t } = useTranslation();
   return (
     <RowCard accessible role="progressbar" aria-label={t('common.loading')}>
-      {range(rowCount).map(index => (
+      {range(ROW_COUNT).map(index => (
         <Row key={index} gap="md" style={styles.row}>
           <Avatar backgroundColor={colors.tint} />
           <Column gap="sm" isFlexible>

@@ -1,4 +1,5 @@
 import { v4 as createUuid } from 'uuid';
+import { ServiceError } from '../services/ServiceError';
 import { getImageStorage } from './deviceStorage';
 
 /**
@@ -15,9 +16,11 @@ export async function createLocalImage(sourceUri) {
   } catch (cause) {
     // A full device leaves a partial file.
     await removeLocalImages([id]);
-    throw Object.assign(new Error(`cannot store image (${id})`, { cause }), {
-      code: 'image_unreadable',
-    });
+    throw new ServiceError(
+      'image_unreadable',
+      `cannot store image (${id})`,
+      cause,
+    );
   }
   return { id };
 }

@@ -1,4 +1,5 @@
 // Decides when an event makes the app refetch.
+import { PROFILE_FILTER } from '../api/profile';
 import {
   getRefreshCount,
   queryClient,
@@ -8,7 +9,6 @@ import { useOfflineQueueStore } from '../store/offlineQueue';
 import { useSessionStore } from '../store/session';
 import { createRefreshScheduler } from './refreshScheduler';
 
-const PROFILE_FILTER = { queryKey: ['profile'] };
 const PROFILE_EVENTS = [
   'business_updated',
   'member_updated',

@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit';
 import { t } from 'i18next';
 import { formatAmount } from './formatNumbers';
 
@@ -11,7 +12,7 @@ function formatDuration(seconds) {
     : t('formats.hours', { count: Math.ceil(minutes / 60) });
 }
 
-function formatDetail(name, value) {
+function formatDetail(value, name) {
   if (name.endsWith('Cents')) {
     return formatAmount(value);
   }
@@ -20,12 +21,7 @@ function formatDetail(name, value) {
 
 /** Translates an error's `code`. Its `details` fill the message's placeholders. */
 export function formatError({ code, details = {} }) {
-  const replace = Object.fromEntries(
-    Object.entries(details).map(([name, value]) => [
-      name,
-      formatDetail(name, value),
-    ]),
-  );
+  const replace = mapValues(details, formatDetail);
   return t([`errors.${code}`, 'errors.internal_error'], {
     replace,
     context: details.recordType,

@@ -1,12 +1,7 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { Button, IconButton } from '../Button';
 import { useShareDownload } from './useShareDownload';
-
-function Spinner({ color }) {
-  return <ActivityIndicator color={color} aria-hidden />;
-}
 
 /** A header action that shares the spreadsheet at `request`, which comes from `api/exports`. */
 export function ExportButton({ request }) {
@@ -15,8 +10,8 @@ export function ExportButton({ request }) {
   return (
     <IconButton
       label={t('exports.exportToExcel')}
-      icon={download.isRunning ? Spinner : FileSpreadsheet}
-      aria-busy={download.isRunning}
+      icon={FileSpreadsheet}
+      isBusy={download.isRunning}
       onPress={() => download.run(request)}
     />
   );

@@ -18,7 +18,7 @@ import {
 import { useImageSourceMenu } from './useImageSourceMenu';
 
 /** A form field whose value is an array of at most `maxCount` `LocalImage`s. */
-export function ImageField({ name, label, hint, maxCount }) {
+export function ImageField({ name, label, maxCount }) {
   const { t } = useTranslation();
   const showSourceMenu = useImageSourceMenu();
   const { isSubmitting } = useFormikContext();
@@ -52,7 +52,7 @@ export function ImageField({ name, label, hint, maxCount }) {
   return (
     <Field
       label={label}
-      hint={hint ?? (maxCount > 1 && t('images.limit', { maxCount }))}
+      hint={maxCount > 1 && t('images.limit', { maxCount })}
       errorText={
         addition.error ? formatError(addition.error) : touched && error
       }

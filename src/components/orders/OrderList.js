@@ -4,9 +4,9 @@ import { useToday } from '../../store/session';
 import { joinCaption } from '../../utils/formatNames';
 import { Amount } from '../Amount';
 import { CardList } from '../lists/CardList';
+import { createDaySections } from '../lists/createDaySections';
 import { QueryView } from '../QueryView';
 import { OrderRow } from './OrderRow';
-import { createDaySections } from '../lists/createDaySections';
 
 const renderOrder = order => <OrderRow order={order} />;
 
@@ -18,19 +18,18 @@ export function OrderList({ filter, ...listProps }) {
 
   function createSections({ orders, totalsByDate }) {
     return createDaySections(orders, today).map(({ date, title, items }) => {
-        const totals = totalsByDate[date];
-        return {
-          title: joinCaption(
-            title,
-            totals && t('orders.count', { count: totals.orderCount }),
-          ),
-          accessory: totals && (
-            <Amount cents={totals.totalCents} variant="label" />
-          ),
-          items,
-        };
-      },
-    );
+      const totals = totalsByDate[date];
+      return {
+        title: joinCaption(
+          title,
+          totals && t('orders.count', { count: totals.orderCount }),
+        ),
+        accessory: totals && (
+          <Amount cents={totals.totalCents} variant="label" />
+        ),
+        items,
+      };
+    });
   }
 
   // The key returns the list to the top when the filter changes.

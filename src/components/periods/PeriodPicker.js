@@ -10,8 +10,8 @@ import { Touchable } from '../Touchable';
 import { formatPeriod } from './periods';
 import { PeriodSheet } from './PeriodSheet';
 
-/** Shows `period` (`{ startDate, endDate }`) and lets the user change it. The default `color` suits a header. */
-export function PeriodPicker({ period, onChange, color = 'textInverse' }) {
+/** Shows `period` (`{ startDate, endDate }`) and lets the user change it. */
+export function PeriodPicker({ period, onChange }) {
   const { t } = useTranslation();
   const label = formatPeriod(period, useToday());
 
@@ -28,10 +28,10 @@ export function PeriodPicker({ period, onChange, color = 'textInverse' }) {
       onPress={changePeriod}
     >
       <Row gap="xs" style={styles.picker}>
-        <Text color={color} align="right">
+        <Text color="textInverse" align="right">
           {label}
         </Text>
-        <ChevronDown size={sizes.icon} color={colors[color]} />
+        <ChevronDown size={sizes.icon} color={colors.textInverse} />
       </Row>
     </Touchable>
   );

@@ -1,16 +1,11 @@
 import Printer from 'lucide-react-native/icons/printer';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { usePrintJobStore } from '../../store/printJobs';
 import { IconButton } from '../Button';
 import { showToast } from '../overlays/Toast';
 import { useAsyncAction } from '../useAsyncAction';
 import { useReceiptOutput } from './useReceiptOutput';
-
-function SpinnerIcon({ color }) {
-  return <ActivityIndicator color={color} aria-hidden />;
-}
 
 /** The print and share buttons of an order's header. `order` may still be queued. */
 export function ReceiptActions({ order }) {
@@ -32,8 +27,8 @@ export function ReceiptActions({ order }) {
     <>
       <IconButton
         label={t('receipts.print')}
-        icon={isPrinting ? SpinnerIcon : Printer}
-        aria-busy={isPrinting}
+        icon={Printer}
+        isBusy={isPrinting}
         isDisabled={output.isRunning || isPrinting}
         onPress={() => output.run(printAndConfirm)}
       />

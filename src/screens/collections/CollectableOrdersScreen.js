@@ -9,14 +9,16 @@ import { StackHeader } from '../../components/layout/StackHeader';
 import { SyncBanner } from '../../components/layout/SyncBanner';
 import { CardList } from '../../components/lists/CardList';
 import { ListRow } from '../../components/lists/ListRow';
-import { NoResultsState, SearchToolbar } from '../../components/lists/SearchField';
+import {
+  NoResultsState,
+  SearchToolbar,
+} from '../../components/lists/SearchField';
+import { useDebouncedSearch } from '../../components/lists/useDebouncedSearch';
 import { QueryView } from '../../components/QueryView';
 import { Tabs } from '../../components/Tabs';
 import { Caption } from '../../components/Text';
 import { formatCounterpartyName } from '../../utils/formatNames';
 import { formatLineSummary } from '../../utils/formatOrders';
-import { useDebouncedSearch } from '../../components/lists/useDebouncedSearch';
-
 
 /** Only a purchase that came from a linked seller has `confirmedAt`. */
 function isCollectable({ direction, confirmedAt, queueItem }) {
@@ -69,10 +71,10 @@ export function CollectableOrdersScreen({ navigation }) {
         onChange={setDirection}
       />
       <SearchToolbar
-          label={t('collections.searchOrders')}
-          value={searchText}
-          onChange={setSearchText}
-        />
+        label={t('collections.searchOrders')}
+        value={searchText}
+        onChange={setSearchText}
+      />
       <QueryView query={query}>
         {({ orders }) => (
           <CardList

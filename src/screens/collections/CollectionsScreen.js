@@ -14,6 +14,7 @@ import { Footer, Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { SyncBanner } from '../../components/layout/SyncBanner';
 import { CardList } from '../../components/lists/CardList';
+import { createDaySections } from '../../components/lists/createDaySections';
 import { ListRow } from '../../components/lists/ListRow';
 import { PaymentMethodAvatar } from '../../components/PaymentMethodAvatar';
 import { QueryView } from '../../components/QueryView';
@@ -22,7 +23,6 @@ import { formatInstant } from '../../utils/formatDates';
 import { formatCounterpartyName, joinCaption } from '../../utils/formatNames';
 import { ChannelRow, isChannelAvailable } from './ChannelRow';
 import { getOutcome } from './outcomes';
-import { createDaySections } from '../../components/lists/createDaySections';
 
 function CollectionRow({ collection, onPress }) {
   const { t } = useTranslation();
@@ -63,7 +63,9 @@ export function CollectionsScreen({ navigation }) {
 
   function createSections(pages) {
     const collections = pages.flatMap(page => page.items);
-    return createDaySections(collections, today, ({ createdAt }) => calculateBusinessDate(createdAt, business));
+    return createDaySections(collections, today, ({ createdAt }) =>
+      calculateBusinessDate(createdAt, business),
+    );
   }
 
   return (

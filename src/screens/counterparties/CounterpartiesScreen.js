@@ -20,7 +20,10 @@ import { StackHeader } from '../../components/layout/StackHeader';
 import { SyncBanner } from '../../components/layout/SyncBanner';
 import { CardList } from '../../components/lists/CardList';
 import { createArchiveSections } from '../../components/lists/createArchiveSections';
-import { NoResultsState, SearchToolbar } from '../../components/lists/SearchField';
+import {
+  NoResultsState,
+  SearchToolbar,
+} from '../../components/lists/SearchField';
 import { useRankedSearch } from '../../components/lists/useRankedSearch';
 import { Notice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
@@ -166,10 +169,10 @@ export function CounterpartiesScreen({ navigation, route }) {
       <SyncBanner />
       {counterparties.length > 0 && (
         <SearchToolbar
-            label={t('counterparties.search')}
-            value={searchText}
-            onChange={setSearchText}
-          />
+          label={t('counterparties.search')}
+          value={searchText}
+          onChange={setSearchText}
+        />
       )}
       <QueryView query={query}>
         {() => (

@@ -13,6 +13,7 @@ import { ButtonRow, Footer, Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { SyncBanner } from '../../components/layout/SyncBanner';
 import { CardList } from '../../components/lists/CardList';
+import { createDaySections } from '../../components/lists/createDaySections';
 import { pickOption } from '../../components/overlays/OptionSheet';
 import { QueryView } from '../../components/QueryView';
 import { Column } from '../../components/Stack';
@@ -20,7 +21,6 @@ import { useToday } from '../../store/session';
 import { BalanceCard } from './BalanceCard';
 import { EntryRow } from './EntryRow';
 import { LinkCard } from './LinkCard';
-import { createDaySections } from '../../components/lists/createDaySections';
 
 const renderEntry = entry => <EntryRow entry={entry} />;
 

@@ -11,7 +11,10 @@ import { formatCrateCount } from '../../components/crates/formatCrateCount';
 import { EmptyState } from '../../components/EmptyState';
 import { FigureStrip } from '../../components/FigureStrip';
 import { CardList } from '../../components/lists/CardList';
-import { NoResultsState, SearchToolbar } from '../../components/lists/SearchField';
+import {
+  NoResultsState,
+  SearchToolbar,
+} from '../../components/lists/SearchField';
 import { useRankedSearch } from '../../components/lists/useRankedSearch';
 import { QueryView } from '../../components/QueryView';
 import { formatCounterpartyName } from '../../utils/formatNames';
@@ -70,10 +73,10 @@ function BalanceList({ balances }) {
     <>
       {balances.length > 0 && (
         <SearchToolbar
-            label={t('crates.search')}
-            value={searchText}
-            onChange={setSearchText}
-          />
+          label={t('crates.search')}
+          value={searchText}
+          onChange={setSearchText}
+        />
       )}
       <CardList
         header={

@@ -12,13 +12,13 @@ import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { SyncBanner } from '../../components/layout/SyncBanner';
 import { CardList, ListToolbar } from '../../components/lists/CardList';
+import { createDaySections } from '../../components/lists/createDaySections';
 import { ErrorNotice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { useBusiness, useToday } from '../../store/session';
 import { spacing } from '../../theme';
 import { NotificationRow } from './NotificationRow';
-import { createDaySections } from '../../components/lists/createDaySections';
 
 const renderNotification = notification => (
   <NotificationRow notification={notification} />
@@ -34,7 +34,11 @@ export function NotificationsScreen() {
   const markAllRead = useAsyncAction(() => markAllNotificationsRead(latestId));
 
   function createSections({ pages }) {
-    return createDaySections(pages.flatMap(page => page.items), today, ({ createdAt }) => calculateBusinessDate(createdAt, business));
+    return createDaySections(
+      pages.flatMap(page => page.items),
+      today,
+      ({ createdAt }) => calculateBusinessDate(createdAt, business),
+    );
   }
 
   return (

@@ -14,7 +14,10 @@ import { StackHeader } from '../../components/layout/StackHeader';
 import { SyncBanner } from '../../components/layout/SyncBanner';
 import { CardList } from '../../components/lists/CardList';
 import { ListRow } from '../../components/lists/ListRow';
-import { NoResultsState, SearchToolbar } from '../../components/lists/SearchField';
+import {
+  NoResultsState,
+  SearchToolbar,
+} from '../../components/lists/SearchField';
 import { useRankedSearch } from '../../components/lists/useRankedSearch';
 import { ErrorNotice } from '../../components/Notice';
 import { openOverlay } from '../../components/overlays/overlayStore';
@@ -167,10 +170,10 @@ export function PriceListScreen({ navigation, route }) {
       <SyncBanner />
       {products.length > 0 && (
         <SearchToolbar
-            label={t('products.search')}
-            value={searchText}
-            onChange={setSearchText}
-          />
+          label={t('products.search')}
+          value={searchText}
+          onChange={setSearchText}
+        />
       )}
       <QueryView query={query}>
         {() => (

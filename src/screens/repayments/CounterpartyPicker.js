@@ -8,7 +8,10 @@ import { useAgeing } from '../../api/repayments';
 import { CounterpartyRow } from '../../components/counterparties/CounterpartyRow';
 import { SyncBanner } from '../../components/layout/SyncBanner';
 import { CardList } from '../../components/lists/CardList';
-import { NoResultsState, SearchToolbar } from '../../components/lists/SearchField';
+import {
+  NoResultsState,
+  SearchToolbar,
+} from '../../components/lists/SearchField';
 import { useRankedSearch } from '../../components/lists/useRankedSearch';
 import { QueryView } from '../../components/QueryView';
 import { Tabs } from '../../components/Tabs';
@@ -62,10 +65,10 @@ export function CounterpartyPicker({
       <SyncBanner />
       {candidates.length > 0 && (
         <SearchToolbar
-            label={t('counterparties.search')}
-            value={searchText}
-            onChange={setSearchText}
-          />
+          label={t('counterparties.search')}
+          value={searchText}
+          onChange={setSearchText}
+        />
       )}
       <QueryView query={query}>
         {() => (

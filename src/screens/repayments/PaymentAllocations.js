@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { sumBy } from 'es-toolkit';
 import Flag from 'lucide-react-native/icons/flag';
 import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -29,10 +30,11 @@ export function PaymentAllocations({ payment }) {
   const { t } = useTranslation();
   const today = useToday();
   const { openingCents, allocations, refunds, refundedCents } = payment;
-  const prepaymentCents = allocations.reduce(
-    (cents, allocation) => cents - allocation.amountCents,
-    payment.amountCents - openingCents - refundedCents,
-  );
+  const prepaymentCents =
+    payment.amountCents -
+    openingCents -
+    refundedCents -
+    sumBy(allocations, allocation => allocation.amountCents);
   return (
     <>
       <SectionHeading title={t('repayments.allocations')} />

@@ -13,6 +13,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { KeyFigure } from '../../components/KeyFigure';
 import { CardList } from '../../components/lists/CardList';
+import { createDaySections } from '../../components/lists/createDaySections';
 import { ListRow } from '../../components/lists/ListRow';
 import { QueryView } from '../../components/QueryView';
 import { Caption } from '../../components/Text';
@@ -26,7 +27,6 @@ import {
   describeProduct,
   formatQuantities,
 } from './rowSubjects';
-import { createDaySections } from '../../components/lists/createDaySections';
 
 const ORDER = {
   routeName: 'OrderDetail',
@@ -114,8 +114,8 @@ function RecordRow({ record, hasPrice }) {
 
 function listDaySections(records, today) {
   return createDaySections(records, today).map(({ date, title, items }) => ({
-title,
-items: items.map(item => ({
+    title,
+    items: items.map(item => ({
       ...item,
       id: [date, item.recordType, item.recordId].join(),
     })),

@@ -40,7 +40,7 @@ const staffSchema = ownerSchema.extend({
 });
 const invitationSchema = staffSchema.extend({ phone: createPhoneSchema() });
 
-function formatMemberName({ name, phone }) {
+function formatNameOrPhone({ name, phone }) {
   return name ?? formatPhone(phone);
 }
 
@@ -80,7 +80,7 @@ function InvitationForm({ onDone }) {
     schema: invitationSchema,
     async onSubmit(values) {
       await inviteMember({ id, ...values });
-      showToast(t('staff.invited', { name: formatMemberName(values) }));
+      showToast(t('staff.invited', { name: formatNameOrPhone(values) }));
       onDone();
     },
   });
@@ -106,7 +106,7 @@ function MemberForm({ member, onDone }) {
   const { t } = useTranslation();
   const business = useBusiness();
   const isOwner = member.permission === 'owner';
-  const name = formatMemberName(member);
+  const name = formatNameOrPhone(member);
   const removalKey = `staff.removal.${member.status}`;
   const form = useForm({
     initialValues: { name: member.name ?? '', permission: member.permission },
@@ -115,7 +115,7 @@ function MemberForm({ member, onDone }) {
       await updateMember(member.id, changes);
       showToast(
         t('common.savedRecord', {
-          name: formatMemberName({ ...member, ...changes }),
+          name: formatNameOrPhone({ ...member, ...changes }),
         }),
       );
       onDone();

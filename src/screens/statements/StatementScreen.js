@@ -14,6 +14,7 @@ import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { SyncBanner } from '../../components/layout/SyncBanner';
 import { CardList } from '../../components/lists/CardList';
+import { createDaySections } from '../../components/lists/createDaySections';
 import { Notice } from '../../components/Notice';
 import { PeriodPicker } from '../../components/periods/PeriodPicker';
 import { createCalendarPeriod } from '../../components/periods/periods';
@@ -25,7 +26,6 @@ import { DifferenceNotice, ReconciliationCard } from './Reconciliation';
 import { ShareFooter } from './ShareFooter';
 import { StatementEntryRow } from './StatementEntryRow';
 import { SummaryCard } from './SummaryCard';
-import { createDaySections } from '../../components/lists/createDaySections';
 
 function StatementContent({ request, comparison }) {
   const { t } = useTranslation();

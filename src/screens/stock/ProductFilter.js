@@ -66,11 +66,11 @@ export function ProductSearchBar({ searchText, onChange }) {
   return (
     searchText !== null && (
       <SearchToolbar
-          label={t('products.search')}
-          value={searchText}
-          onChange={onChange}
-          autoFocus
-        />
+        label={t('products.search')}
+        value={searchText}
+        onChange={onChange}
+        autoFocus
+      />
     )
   );
 }

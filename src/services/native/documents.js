@@ -6,6 +6,7 @@ import {
   pick,
   types,
 } from '@react-native-documents/picker';
+import { ServiceError } from '../ServiceError';
 
 /** Android returns content URIs, which may point to a cloud drive. */
 async function copyToCache(files) {
@@ -29,9 +30,7 @@ function throwUnlessCancelled(cause, code) {
     throw cause;
   }
   if (cause.code !== errorCodes.OPERATION_CANCELED) {
-    throw Object.assign(new Error('document picker failed', { cause }), {
-      code,
-    });
+    throw new ServiceError(code, 'document picker failed', cause);
   }
 }
 

@@ -2,6 +2,7 @@ import { chunk, delay, Mutex, noop, withTimeout } from 'es-toolkit';
 import { Platform } from 'react-native';
 import BleManager, { BleScanMode } from 'react-native-ble-manager';
 import { encodePaper } from '../escPos';
+import { ServiceError } from '../ServiceError';
 import { permissions } from './permissions';
 
 /** The services through which ESC/POS printers take data, in order of preference. */
@@ -37,10 +38,6 @@ const FLUSH_DELAY_MS = 500;
 
 const connectionMutex = new Mutex();
 
-function createPrinterError(code, message, cause) {
-  return Object.assign(new Error(message, { cause }), { code });
-}
-
 async function waitForStableState() {
   const deadlineMs = Date.now() + STATE_TIMEOUT_MS;
   let state = await BleManager.checkState();
@@ -55,7 +52,7 @@ async function waitForStableState() {
 async function prepareBluetooth() {
   const status = await permissions.requestBluetooth();
   if (status !== 'granted') {
-    throw createPrinterError(
+    throw new ServiceError(
       'bluetooth_denied',
       `Bluetooth permission status is ${status}`,
     );
@@ -65,7 +62,7 @@ async function prepareBluetooth() {
   }
   const state = await waitForStableState();
   if (state !== 'on') {
-    throw createPrinterError(
+    throw new ServiceError(
       STATE_ERROR_CODES[state] ?? 'bluetooth_off',
       `Bluetooth state is ${state}`,
     );
@@ -112,14 +109,14 @@ async function runConnected(printerId, operation) {
       () => openConnection(printerId),
       CONNECT_TIMEOUT_MS,
     ).catch(cause => {
-      throw createPrinterError(
+      throw new ServiceError(
         'printer_unreachable',
         `cannot connect to printerId (${printerId})`,
         cause,
       );
     });
     if (!connection.target) {
-      throw createPrinterError(
+      throw new ServiceError(
         'printer_unsupported',
         `printerId (${printerId}) has no known data characteristic`,
       );
@@ -143,7 +140,7 @@ async function writeBytes({ printerId, target, chunkSize }, bytes) {
         BleManager[method](printerId, service, characteristic, data, chunkSize),
       COMMAND_TIMEOUT_MS,
     ).catch(cause => {
-      throw createPrinterError(
+      throw new ServiceError(
         'printer_lost',
         `write to printerId (${printerId}) failed`,
         cause,
@@ -180,7 +177,7 @@ export const printer = {
 
   enableBluetooth: () =>
     BleManager.enableBluetooth().catch(cause => {
-      throw createPrinterError('bluetooth_off', 'enable request failed', cause);
+      throw new ServiceError('bluetooth_off', 'enable request failed', cause);
     }),
 
   /** Reports each named device as `{ id, name, isPrinter }`. Resolves to the function that stops it. */
@@ -200,7 +197,7 @@ export const printer = {
     }
     await withTimeout(() => scanPromise, COMMAND_TIMEOUT_MS).catch(cause => {
       stopScan();
-      throw createPrinterError('bluetooth_off', 'scan did not start', cause);
+      throw new ServiceError('bluetooth_off', 'scan did not start', cause);
     });
     return stopScan;
   },

@@ -12,6 +12,7 @@ import { IconAvatar } from '../../../components/Avatar';
 import { EmptyState } from '../../../components/EmptyState';
 import { openImageViewer } from '../../../components/images/ImageViewer';
 import { CardList } from '../../../components/lists/CardList';
+import { createDaySections } from '../../../components/lists/createDaySections';
 import { ListRow } from '../../../components/lists/ListRow';
 import { Notice } from '../../../components/Notice';
 import { QueryView } from '../../../components/QueryView';
@@ -25,7 +26,6 @@ import {
 } from '../../../utils/formatNames';
 import { formatQty, formatUnitPrice } from '../../../utils/formatNumbers';
 import { formatPackageCount } from '../formatConsignments';
-import { createDaySections } from '../../../components/lists/createDaySections';
 
 const MOVEMENT_AVATARS = {
   sale: { icon: ReceiptText, tone: 'success' },
@@ -94,7 +94,10 @@ export function MovementsTab({ consignment }) {
   const query = useConsignedMovementsQuery(consignment);
 
   function createSections(movements) {
-    return createDaySections(orderBy(movements, ['businessDate'], ['desc']), today);
+    return createDaySections(
+      orderBy(movements, ['businessDate'], ['desc']),
+      today,
+    );
   }
 
   return (

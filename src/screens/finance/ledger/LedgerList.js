@@ -5,10 +5,10 @@ import { Amount } from '../../../components/Amount';
 import { EmptyState } from '../../../components/EmptyState';
 import { LedgerRow } from '../../../components/finance/AccountEntryRow';
 import { CardList } from '../../../components/lists/CardList';
+import { createDaySections } from '../../../components/lists/createDaySections';
 import { Notice } from '../../../components/Notice';
 import { QueryView } from '../../../components/QueryView';
 import { useToday } from '../../../store/session';
-import { createDaySections } from '../../../components/lists/createDaySections';
 
 const renderEntry = entry => <LedgerRow entry={entry} />;
 
@@ -31,9 +31,13 @@ export function LedgerList({
   );
   const { entries = [], totalCentsByDate } = query.data ?? {};
   const sections = createDaySections(entries, today).map(section => ({
-...section,
+    ...section,
     accessory: kind !== 'transfer' && (
-      <Amount cents={totalCentsByDate[section.date] ?? 0} variant="label" hasPlusSign />
+      <Amount
+        cents={totalCentsByDate[section.date] ?? 0}
+        variant="label"
+        hasPlusSign
+      />
     ),
   }));
   // The key returns the list to the top when the period or kind changes.

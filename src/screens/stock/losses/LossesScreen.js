@@ -12,13 +12,13 @@ import { FloatingButton, Screen } from '../../../components/layout/Screen';
 import { StackHeader } from '../../../components/layout/StackHeader';
 import { SyncBanner } from '../../../components/layout/SyncBanner';
 import { CardList, ListToolbar } from '../../../components/lists/CardList';
+import { createDaySections } from '../../../components/lists/createDaySections';
 import { LossRow } from '../../../components/losses/LossRow';
 import { Notice } from '../../../components/Notice';
 import { PeriodPicker } from '../../../components/periods/PeriodPicker';
 import { QueryView } from '../../../components/QueryView';
 import { useCapability, useToday } from '../../../store/session';
 import { FilterChips } from '../FilterChips';
-import { createDaySections } from '../../../components/lists/createDaySections';
 
 const DEFAULT_DAY_COUNT = 30;
 
@@ -42,7 +42,7 @@ function LossList({ query }) {
         )
       }
       sections={createDaySections(losses, today).map(section => ({
-...section,
+        ...section,
         accessory: hasTotals && (
           <Amount cents={valueCentsByDate[section.date] ?? 0} variant="label" />
         ),

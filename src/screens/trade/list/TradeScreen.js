@@ -17,13 +17,13 @@ import {
   SearchField,
   SearchToggle,
 } from '../../../components/lists/SearchField';
+import { useDebouncedSearch } from '../../../components/lists/useDebouncedSearch';
 import { OrderList } from '../../../components/orders/OrderList';
 import { useTradeActionItems } from '../../../components/orders/useTradeActionItems';
 import { Tabs } from '../../../components/Tabs';
 import { getOrderForm } from '../orderForms';
 import { OrderFilters } from './OrderFilters';
 import { useUncollectedItem } from './useUncollectedItem';
-import { useDebouncedSearch } from '../../../components/lists/useDebouncedSearch';
 
 // In a shorter window, the floating button would cover the full-size empty state.
 const MIN_HEIGHT_FOR_FULL_EMPTY_STATE = 740;
