@@ -6,45 +6,27 @@ import Papa from 'papaparse';
 import { cleanCell, isFilled } from './clean-cell.js';
 import { findSizeError, MAX_SHEET_COLUMNS } from './limits.js';
 
-const ENCODINGS = [
-  'utf-8',
-  'utf-8-sig',
-  'utf-16-le',
-  'utf-16-be',
-  'gb18030',
-  'cp1252',
-];
+// With a Western encoding among these, a file with few Chinese characters is misread as it.
+const ENCODINGS = ['utf-8', 'utf-8-sig', 'gb18030', 'utf-16-le', 'utf-16-be'];
 const DELIMITERS = [',', '\t', ';', '|', '，'];
 const SAMPLE_ROW_COUNT = 50;
 // Excel reads this line as a setting, and does not number it.
 const SEPARATOR_LINE = /^"?sep=."?\n/i;
 const SPACE_BEFORE_QUOTED_FIELD = /(?<=[,;|]) +(?="[^"\s,;|])/g;
 const MARKUP_OR_JSON = /^\s*(<[!?a-z]|\{|\[\s*[{["])/i;
-// Two accented letters in a row, as in Größe, are also one valid GB18030 character.
-const NON_ASCII_OUTSIDE_WORD = /(?<![a-z])\P{ASCII}/u;
 
 function decodeText(bytes) {
-  const candidates = chardet.detectAll(bytes, {
+  const { encoding } = chardet.detect(bytes, {
     includeEncodings: ENCODINGS,
-    ignoreThreshold: true,
+    noMatchEncoding: 'utf-8',
     maxBytes: bytes.length,
   });
-  // A file with few Chinese characters scores higher as Windows-1252, so that comes last.
-  const { encoding } = maxBy(candidates, candidate =>
-    Number(candidate.encoding !== 'Windows-1252'),
-  );
   // jschardet's UTF-8-SIG is iconv-lite's UTF-8.
   const text = encoding && iconv.decode(bytes, encoding.replace('-SIG', ''));
   if (text === null || MARKUP_OR_JSON.test(text)) {
     throw new InputError(
       'import_file_unsupported',
       'file is neither xlsx nor delimited text',
-    );
-  }
-  if (encoding === 'GB18030' && !NON_ASCII_OUTSIDE_WORD.test(text)) {
-    throw new InputError(
-      'import_encoding_ambiguous',
-      'text is valid as both GB18030 and Windows-1252',
     );
   }
   return text;
