@@ -7,5 +7,6 @@ export default defineConfig({
     include: ['test/**/*.test.js'],
     globalSetup: 'test/support/global-setup.js',
     testTimeout: 30_000,
+    hookTimeout: 30_000,
   },
 });

@@ -83,10 +83,11 @@ function buildKindCondition(kind) {
   return sql`kind = ${kind === 'transfer' ? 'transfer_out' : kind}`;
 }
 
+/** OFFSET 0 keeps this a lookup by key, instead of a join that may scan every finance entry. */
 function buildSourceCondition(financeEntryCondition) {
   return sql`EXISTS (
     SELECT FROM finance_entries
-    WHERE business_id = entry.business_id AND id = entry.source_id AND ${financeEntryCondition})`;
+    WHERE business_id = entry.business_id AND id = entry.source_id AND ${financeEntryCondition} OFFSET 0)`;
 }
 
 function buildLateEntryCondition(dayCloseId) {
@@ -135,7 +136,9 @@ export function listLedgerDayTotals({ db, businessId }, filter, businessDates) {
       SELECT business_date, sum(amount_cents)::bigint AS total_cents FROM account_entries entry
       WHERE business_id = ${businessId} AND business_date = ANY(${businessDates})
         AND ${buildLedgerCondition(filter)}
-        AND NOT ${buildSourceCondition(sql`business_date = ANY(${businessDates}) AND voided_at IS NOT NULL`)}
+        AND source_id NOT IN (
+          SELECT id FROM finance_entries
+          WHERE business_id = ${businessId} AND business_date = ANY(${businessDates}) AND voided_at IS NOT NULL)
       GROUP BY business_date ORDER BY business_date DESC`,
     { prepare: false },
   );

@@ -7,7 +7,7 @@ const SELECT_LOSSES = sql`
   FROM loss_records loss
   CROSS JOIN LATERAL (
     SELECT name AS product_name, category, unit FROM products
-    WHERE business_id = loss.business_id AND id = loss.product_id
+    WHERE business_id = loss.business_id AND id = loss.product_id LIMIT 1
   ) product
   LEFT JOIN LATERAL (
     SELECT consignment_id, (

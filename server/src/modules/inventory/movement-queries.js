@@ -15,17 +15,17 @@ export function listMovements(
   productId,
   { limit, beforeId },
 ) {
+  // OFFSET 0 keeps the sibling test a filter of the index scan, which stops when the page is full.
   return db.queryRows(sql`
     WITH posting AS (
-      SELECT movement.id, kind, source_id, lot_id, occurred_at, business_date, total.qty
+      SELECT id, kind, source_id, lot_id, occurred_at, business_date,
+        (SELECT sum(sibling.qty) ${FROM_SAME_POSTING}) AS qty
       FROM stock_movements movement
-      CROSS JOIN LATERAL (
-        SELECT min(sibling.id) AS first_id, sum(sibling.qty) AS qty ${FROM_SAME_POSTING}
-      ) total
       WHERE business_id = ${businessId} AND product_id = ${productId}
-        AND kind NOT IN ('shortage_cover', 'revaluation') AND movement.id = total.first_id
-        ${beforeId === undefined ? empty : sql`AND movement.id < ${beforeId}`}
-      ORDER BY movement.id DESC LIMIT ${limit + 1}
+        AND kind NOT IN ('shortage_cover', 'revaluation')
+        ${beforeId === undefined ? empty : sql`AND id < ${beforeId}`}
+        AND NOT EXISTS (SELECT ${FROM_SAME_POSTING} AND sibling.id < movement.id OFFSET 0)
+      ORDER BY id DESC LIMIT ${limit + 1}
     )
     SELECT posting.id, posting.kind, posting.qty, posting.occurred_at, posting.business_date,
       coalesce(source.type, 'lot') AS record_type,
