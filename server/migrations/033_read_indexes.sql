@@ -46,3 +46,7 @@ CREATE INDEX trade_orders_open_idx
 CREATE INDEX trade_orders_cancelled_idx
   ON trade_orders (counterparty_id, business_date, occurred_at, sequence_number)
   WHERE status = 'cancelled';
+
+-- Confirming an incoming order finds its seller by phone and its products by name.
+CREATE INDEX ON counterparties (phone, business_id) WHERE phone IS NOT NULL;
+CREATE INDEX ON products (lower(name), business_id);

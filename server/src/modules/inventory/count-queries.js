@@ -27,8 +27,9 @@ export function listStockCountLines({ db, businessId }, stockCountId) {
   return db.queryRows(sql`
     SELECT product_id, product.name AS product_name, product.category, line.unit, expected_qty,
       counted_qty, difference_cents, loss_id, lot_id
-    FROM stock_count_lines line
-    JOIN products product ON product.business_id = line.business_id AND product.id = product_id
+    FROM stock_count_lines line, LATERAL (
+      SELECT name, category FROM products WHERE business_id = line.business_id AND id = product_id LIMIT 1
+    ) product
     WHERE line.business_id = ${businessId} AND stock_count_id = ${stockCountId}
     ORDER BY line_index`);
 }

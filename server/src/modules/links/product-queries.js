@@ -8,13 +8,16 @@ export function findMatchingProduct(
   line,
 ) {
   return db.queryRow(sql`
-    SELECT id, name FROM products product
-    LEFT JOIN product_links link ON link.business_id = product.business_id AND product_id = id
-      AND seller_business_id = ${sellerBusinessId} AND seller_product_id = ${line.productId}
-    WHERE product.business_id = ${businessId} AND NOT archived
-      AND (product_id IS NOT NULL OR lower(name) = lower(${line.productName}))
+    SELECT id, name FROM (
+      SELECT *, true AS is_remembered FROM products WHERE id = (
+        SELECT product_id FROM product_links WHERE business_id = ${businessId}
+          AND seller_business_id = ${sellerBusinessId} AND seller_product_id = ${line.productId})
+      UNION ALL
+      SELECT *, false FROM products WHERE lower(name) = lower(${line.productName})
+    ) product
+    WHERE business_id = ${businessId} AND NOT archived
       AND (off_inventory OR unit = ANY(${listCompatibleUnits(line.unit)}::text[]))
-    ORDER BY product_id IS NULL, created_at, id LIMIT 1`);
+    ORDER BY is_remembered DESC, created_at, id LIMIT 1`);
 }
 
 export async function upsertProductLink(

@@ -14,7 +14,8 @@ function buildFilterClauses(businessId, filter) {
   const isInPeriod = sql`business_date BETWEEN ${filter.startDate} AND ${filter.endDate}`;
   const orders = searchSources
     ? sql`
-      (SELECT DISTINCT id AS match_id FROM (${selectMatches(searchSources, sql`WHERE ${isInPeriod}`)}) match) match,
+      (SELECT DISTINCT id AS match_id FROM (${selectMatches(searchSources, sql`WHERE ${isInPeriod}`)}) match
+       ${filter.businessDates ? sql`WHERE business_date = ANY(${filter.businessDates})` : empty}) match,
       LATERAL (SELECT * FROM trade_orders WHERE business_id = ${businessId} AND id = match_id LIMIT 1)`
     : sql`trade_orders`;
   const conditions = [
@@ -88,13 +89,20 @@ export async function findLastCandidateDate({ db, businessId }, filter) {
   return businessDate;
 }
 
-export function listDayTotals({ db, businessId }, filter) {
-  // Naming every status and direction lets the planner use the status index.
-  const statuses = filter.statuses ?? ORDER_STATUSES;
+/** `businessDates` are those of one page, newest first. */
+export function listDayTotals({ db, businessId }, filter, businessDates) {
+  const pageFilter = {
+    ...filter,
+    // Naming every status and direction lets the planner use the status index.
+    statuses: filter.statuses ?? ORDER_STATUSES,
+    businessDates,
+    startDate: businessDates.at(-1),
+    endDate: businessDates[0],
+  };
   return db.queryRows(
     sql`
       SELECT business_date, count(*) AS order_count, sum(total_cents)::bigint AS total_cents
-      ${buildFilterClauses(businessId, { ...filter, statuses })}
+      ${buildFilterClauses(businessId, pageFilter)}
         AND direction = ANY(${ORDER_DIRECTIONS}) AND status <> 'cancelled'
       GROUP BY business_date ORDER BY business_date DESC`,
     UNPREPARED,

@@ -1,6 +1,6 @@
 import { addDays } from '@dawnstall/domain/dates';
 import { calculateDueCents } from '@dawnstall/domain/orders';
-import { keyBy, omit, orderBy, unionBy } from 'es-toolkit';
+import { keyBy, omit, orderBy, unionBy, uniq } from 'es-toolkit';
 import { createPage } from '../../http/pagination.js';
 import { listIncomingOrders } from './incoming-queries.js';
 import {
@@ -123,12 +123,7 @@ export async function listOrders(context, { limit, cursor, ...query }) {
       context,
       sortKeys.map(order => order.id),
     ),
-    listDayTotals(context, {
-      ...filter,
-      searchSources,
-      startDate: sortKeys.at(-1).businessDate,
-      endDate: sortKeys[0].businessDate,
-    }),
+    listDayTotals(context, { ...filter, searchSources }, uniq(sortKeys.map(order => order.businessDate))),
   ]);
   const ordersById = keyBy(
     [...incomingOrders, ...ownOrders],
