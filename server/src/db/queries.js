@@ -45,3 +45,12 @@ export async function deleteIfUnreferenced(db, deleteStatement) {
 export function selectIds(ids) {
   return sql`unnest((SELECT ${[...new Set(ids)]}::uuid[]))`;
 }
+
+/**
+ * Limits a prepared list to `limit` rows and the one that shows a next page. On a large table, a
+ * visible limit makes a custom plan look cheaper than the same generic plan, so that every request
+ * is planned again. The subquery hides the limit from both.
+ */
+export function buildPageLimit(limit) {
+  return sql`LIMIT (SELECT ${limit + 1}::integer)`;
+}

@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { buildPageLimit } from '../../db/queries.js';
 
 /** Reads `limit + 1` rows of each kind before merging them, so a page's cost is constant. */
 export function listCrateMovementRows(
@@ -18,7 +19,7 @@ export function listCrateMovementRows(
          WHERE business_id = ${businessId} AND id = deposit.order_id AND cancelled_at IS NULL LIMIT 1
        ) trade_order
        WHERE deposit.business_id = ${businessId} AND deposit.movement_number < ${beforeNumber}
-       ORDER BY deposit.movement_number DESC LIMIT ${limit + 1})
+       ORDER BY deposit.movement_number DESC ${buildPageLimit(limit)})
       UNION ALL
       (SELECT credit.movement_number, 'return', source.direction, source.order_id,
          source.counterparty_id, source.crate_type_name, credit.count, credit.amount_cents,
@@ -31,7 +32,7 @@ export function listCrateMovementRows(
        ) source
        WHERE credit.business_id = ${businessId} AND credit.kind = 'crate_return'
          AND credit.movement_number < ${beforeNumber}
-       ORDER BY credit.movement_number DESC LIMIT ${limit + 1})
+       ORDER BY credit.movement_number DESC ${buildPageLimit(limit)})
     ) movement
-    ORDER BY id DESC LIMIT ${limit + 1}`);
+    ORDER BY id DESC ${buildPageLimit(limit)}`);
 }

@@ -1,4 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
+import { buildPageLimit } from '../../db/queries.js';
 
 const SELECT_STOCK_COUNTS = sql`
   SELECT id, sequence_number, occurred_at, business_date, created_by, totals.*
@@ -20,7 +21,7 @@ export function listStockCounts({ db, businessId }, { limit, cursor }) {
   return db.queryRows(sql`
     ${SELECT_STOCK_COUNTS}
     WHERE business_id = ${businessId} ${cursor ? sql`AND sequence_number < ${cursor[0]}` : empty}
-    ORDER BY sequence_number DESC LIMIT ${limit + 1}`);
+    ORDER BY sequence_number DESC ${buildPageLimit(limit)}`);
 }
 
 export function listStockCountLines({ db, businessId }, stockCountId) {

@@ -1,4 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
+import { buildPageLimit } from '../../db/queries.js';
 import { APPOINTMENT_RECEIPT } from '../traceability/shipment-queries.js';
 
 const APPOINTMENT_COLUMNS = sql`id, reference, date, slot, starts_at, ends_at, plate, produce,
@@ -32,7 +33,7 @@ export function listAppointments({ db, businessId }, { cursor, limit }) {
     SELECT ${APPOINTMENT_COLUMNS} FROM entry_appointments
     WHERE business_id = ${businessId}
       ${cursor ? sql`AND (starts_at, id) < (${cursor[0]}, ${cursor[1]})` : empty}
-    ORDER BY starts_at DESC, id DESC LIMIT ${limit + 1}`);
+    ORDER BY starts_at DESC, id DESC ${buildPageLimit(limit)}`);
 }
 
 export function markAppointmentCancelled(

@@ -123,7 +123,11 @@ export async function listOrders(context, { limit, cursor, ...query }) {
       context,
       sortKeys.map(order => order.id),
     ),
-    listDayTotals(context, { ...filter, searchSources }, uniq(sortKeys.map(order => order.businessDate))),
+    listDayTotals(
+      context,
+      { ...filter, searchSources },
+      uniq(sortKeys.map(order => order.businessDate)),
+    ),
   ]);
   const ordersById = keyBy(
     [...incomingOrders, ...ownOrders],

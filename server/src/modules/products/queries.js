@@ -1,5 +1,9 @@
 import sql, { empty } from 'sql-template-tag';
-import { deleteIfUnreferenced, selectIds } from '../../db/queries.js';
+import {
+  buildPageLimit,
+  deleteIfUnreferenced,
+  selectIds,
+} from '../../db/queries.js';
 import { addSearchKey, createSearchKey } from '../../search-key.js';
 
 const SELECT_PRODUCTS_WITH_STOCK = sql`
@@ -38,7 +42,7 @@ export function listProducts({ db, businessId }, { limit, cursor }) {
     ${SELECT_PRODUCTS_WITH_STOCK}
     WHERE business_id = ${businessId}
       ${cursor ? sql`AND (search_key, id) > (${cursor[0]}, ${cursor[1]})` : empty}
-    ORDER BY search_key, id LIMIT ${limit + 1}`);
+    ORDER BY search_key, id ${buildPageLimit(limit)}`);
 }
 
 /** Reads each product by key: a generic plan for `id = ANY` may scan the whole catalogue. */

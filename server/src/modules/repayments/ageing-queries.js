@@ -8,6 +8,7 @@ import { ORDER_STATUSES } from '@dawnstall/domain/orders';
 import { DIRECTIONS_BY_SIDE } from '@dawnstall/domain/payments';
 import { without } from 'es-toolkit';
 import sql, { empty, join } from 'sql-template-tag';
+import { buildPageLimit } from '../../db/queries.js';
 import {
   BALANCE_COLUMNS,
   selectOpenItems,
@@ -54,7 +55,7 @@ export function listDebtors({ db, businessId }, query) {
       ${selectCentsOlderThan(businessId, query, sql`term_days`)} AS overdue_cents
     FROM (
       ${selectDebtors(businessId, query)} ${cursor ? sql`AND counterparty_id > ${cursor[0]}` : empty}
-      ORDER BY counterparty_id LIMIT ${limit + 1}
+      ORDER BY counterparty_id ${buildPageLimit(limit)}
     ) debtor ORDER BY counterparty_id`);
 }
 

@@ -1,7 +1,8 @@
 // Each query reads a fixed number of the newest orders through an index, whatever the history's size.
 import sql from 'sql-template-tag';
 
-const RANKED_ORDER_COUNT = 500;
+// A literal, so that the generic plan's cost does not grow with the table.
+const RANKED_ORDER_COUNT = sql`500`;
 const COUNTERPARTY_ORDER_COUNT = 50;
 const MAX_PRICE_COUNT = 1000;
 
