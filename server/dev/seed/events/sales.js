@@ -12,7 +12,6 @@ import { cancelOrder } from '../../../src/modules/trades/cancel-order.js';
 import { issueOrder } from '../../../src/modules/trades/issue-order.js';
 import { payOrder } from '../../../src/modules/trades/pay-order.js';
 import { orderInputSchema } from '../../../src/modules/trades/schemas.js';
-import { OVERSOLD_PRODUCT_NAME } from '../sample-data.js';
 
 const METHODS = ['cash', 'cash', 'wechat', 'wechat', 'wechat', 'alipay'];
 const CRATED_PRODUCT_NAMES = ['Tomato', 'Cucumber'];
@@ -37,25 +36,6 @@ export async function selectLinesInStock(context, lines) {
   );
   return lines.filter(
     (line, index) => Number(line.qty) <= Number(products[index].onHand),
-  );
-}
-
-async function issueShortageSale({ context, products, customers }) {
-  const { id, unit, priceCents } = products.find(
-    ({ name }) => name === OVERSOLD_PRODUCT_NAME,
-  );
-  const { onHand } = await getProduct(context, id);
-  const qty = (Number(onHand) + 12).toFixed(1);
-  await issueOrder(
-    context,
-    orderInputSchema.parse({
-      id: randomUUID(),
-      direction: 'sale',
-      counterpartyId: customers[0].id,
-      lines: [{ productId: id, qty, unit, unitPriceCents: priceCents }],
-      allowNegativeStock: true,
-      allowOverCreditLimit: true,
-    }),
   );
 }
 
@@ -164,7 +144,7 @@ async function collectDebts(random, { context, customers }) {
   }
 }
 
-export function listEvents({ random, businesses, ageDays, dayIndex }) {
+export function listEvents({ random, businesses, dayIndex }) {
   const events = [businesses.distributor, businesses.supplier].flatMap(
     business => [
       ...range(
@@ -181,10 +161,5 @@ export function listEvents({ random, businesses, ageDays, dayIndex }) {
   if (dayIndex === 0) {
     events.push({ hour: 0, run: () => createCrates(businesses.distributor) });
   }
-  return ageDays === 0
-    ? [
-        ...events,
-        { hour: 7.2, run: () => issueShortageSale(businesses.distributor) },
-      ]
-    : events;
+  return events;
 }

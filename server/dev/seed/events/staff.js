@@ -3,6 +3,7 @@ import { inviteMember } from '../../../src/modules/members/service.js';
 import { getProduct } from '../../../src/modules/products/service.js';
 import { issueOrder } from '../../../src/modules/trades/issue-order.js';
 import { orderInputSchema } from '../../../src/modules/trades/schemas.js';
+import { OVERSOLD_PRODUCT_NAME } from '../sample-data.js';
 
 function issueCashSale(
   context,
@@ -51,7 +52,12 @@ export function listEvents({ random, businesses, ageDays }) {
   if (ageDays === 0) {
     saleEvents.push({
       hour: 11,
-      run: () => oversellProduct(staffContexts.clerk, walkIn, products[1]),
+      run: () =>
+        oversellProduct(
+          staffContexts.clerk,
+          walkIn,
+          products.find(({ name }) => name === OVERSOLD_PRODUCT_NAME),
+        ),
     });
   }
   return ageDays === 1
