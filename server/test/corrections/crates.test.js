@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
+import { createTestMember } from '../support/businesses.js';
 import {
   createCredit,
+  getWalkInCounterparty,
   listCrateBalances,
   postCrateReturn,
 } from '../support/corrections.js';
+import { getCashAccount } from '../support/linked-trades.js';
 import { createRepayment } from '../support/repayments.js';
 import { describeRefusal } from '../support/requests.js';
 import {
@@ -164,4 +167,53 @@ test("leaves the deposit out of Home's collected amount after a return of goods"
   expect(
     (await business.get('/reports/summary')).body.days.at(-1),
   ).toMatchObject({ saleCents: 5000, salePaidCents: 5000 });
+});
+
+test("lets a clerk refund the walk-in counterparty's deposit", async ({
+  business,
+  crateType,
+  issueOrder,
+}) => {
+  const order = await issueOrder({
+    counterparty: await getWalkInCounterparty(business),
+    deposits: [buildDeposit(crateType, 3)],
+    payments: buildCashPayments(16000),
+  });
+  const clerk = await createTestMember(business, 'clerk');
+
+  await postCrateReturn(clerk, order, 2, { refundMethod: 'cash' });
+
+  expect((await getCashAccount(business)).balanceCents).toBe(12000);
+});
+
+test('refunds no deposit of an unpaid order', async ({
+  business,
+  crateType,
+  issueOrder,
+}) => {
+  const order = await issueOrder({ deposits: [buildDeposit(crateType, 3)] });
+
+  const { body } = await postCrateReturn(business, order, 1, {
+    refundMethod: 'cash',
+  });
+
+  expect(body.code).toBe('crate_refund_exceeds_paid');
+});
+
+test("refuses a clerk's deposit refund to a named counterparty", async ({
+  business,
+  crateType,
+  issueOrder,
+}) => {
+  const clerk = await createTestMember(business, 'clerk');
+  const order = await issueOrder({
+    deposits: [buildDeposit(crateType, 1)],
+    payments: buildCashPayments(12000),
+  });
+
+  const { status } = await postCrateReturn(clerk, order, 1, {
+    refundMethod: 'cash',
+  });
+
+  expect(status).toBe(403);
 });

@@ -48,3 +48,8 @@ export function postCrateReturn(business, order, count, overrides) {
 export function listCrateBalances(business) {
   return listAllItems(business, '/crate-balances');
 }
+
+export async function getWalkInCounterparty(business) {
+  const counterparties = await listAllItems(business, '/counterparties');
+  return counterparties.find(({ isWalkIn }) => isWalkIn);
+}

@@ -22,6 +22,7 @@ export function CrateCountSheet({
   hint,
   submitLabel,
   onClose,
+  children,
   ...sheetProps
 }) {
   const { t } = useTranslation();
@@ -46,6 +47,7 @@ export function CrateCountSheet({
       {...sheetProps}
     >
       <ErrorNotice error={submission.error} />
+      {children}
       <Row>
         <KeypadField
           label={t('crates.returnedCount')}

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { getWalkInCounterparty } from '../../../server/test/support/corrections';
 import {
   createHttpBusiness,
   createHttpMember,
@@ -103,4 +104,21 @@ test('leaves the return of its crates to a linked seller', async () => {
   await pressButton('Give back');
 
   expect(await screen.findByText('The seller records this')).toBeOnTheScreen();
+});
+
+test("refunds a walk-in customer's deposit with the return", async () => {
+  const business = await createHttpBusiness();
+  await createSale(business, {
+    counterparty: await getWalkInCounterparty(business),
+    deposits: [buildDeposit(await createCrateType(business), 2, 1500)],
+    payments: [{ amountCents: 3200, method: 'cash' }],
+  });
+  await openProfileMenuItem(business, 'Crates');
+  await pressButton('Take back');
+
+  await pressButton('Save');
+
+  expect(
+    await screen.findByText('2 crates returned, ¥30.00 refunded'),
+  ).toBeOnTheScreen();
 });

@@ -4,6 +4,9 @@ import {
   calculateCreditNote,
 } from '@dawnstall/domain/credit-notes';
 import { sumBy } from '@dawnstall/domain/decimal';
+import { RuleError } from '@dawnstall/domain/errors';
+import { LEDGER_SIDES } from '@dawnstall/domain/payments';
+import { assertCapability } from '../../authorization.js';
 import { createIdempotently } from '../../db/transactions.js';
 import { getCounterparty } from '../counterparties/service.js';
 import { listOpenDeposits } from '../crates/deposit-queries.js';
@@ -18,6 +21,7 @@ import {
 } from '../trades/linked-transactions.js';
 import { getVerifiedOrder } from '../trades/order-revisions.js';
 import { postCreditNote } from '../trades/post-credit-note.js';
+import { postRefunds } from '../trades/post-refunds.js';
 
 export function createCreditNote(context, orderId, input) {
   return runOrderTransaction(context, orderId, lockedContext =>
@@ -37,14 +41,22 @@ export function createCreditNote(context, orderId, input) {
   );
 }
 
-/** Credits the crates to the oldest open deposits. An altered order takes none. */
+/** Credits the crates to the oldest open deposits. An altered order takes none, nor does an unpaid one in a refund. */
 async function postCrateReturn(transaction, input) {
-  const { id: crateReturnId, counterpartyId, crateTypeId } = input;
-  const [deposits] = await Promise.all([
+  const {
+    id: crateReturnId,
+    counterpartyId,
+    crateTypeId,
+    refundMethod,
+  } = input;
+  const [deposits, counterparty] = await Promise.all([
     listOpenDeposits(transaction, input),
     getCounterparty(transaction, counterpartyId),
     getCrateType(transaction, crateTypeId),
   ]);
+  if (refundMethod && !counterparty.isWalkIn) {
+    assertCapability(transaction, 'manageRecords');
+  }
   let creditedCount = 0;
   for (const { orderId, outstandingCount } of deposits) {
     const count = Math.min(outstandingCount, input.count - creditedCount);
@@ -52,7 +64,7 @@ async function postCrateReturn(transaction, input) {
       break;
     }
     const order = await getVerifiedOrder(transaction, orderId);
-    if (!order.isAltered) {
+    if (!order.isAltered && (!refundMethod || order.dueCents === 0)) {
       await postCreditNote(transaction, order, {
         ...calculateCreditNote(order, {
           crateReturns: [{ crateTypeId, count }],
@@ -63,7 +75,29 @@ async function postCrateReturn(transaction, input) {
       creditedCount += count;
     }
   }
+  if (refundMethod && creditedCount < input.count) {
+    throw new RuleError(
+      'crate_refund_exceeds_paid',
+      `count (${input.count}) exceeds paidCount (${creditedCount})`,
+      { paidCount: creditedCount },
+    );
+  }
   assertCratesOutstanding(input.count, creditedCount);
+}
+
+async function refundCrateReturn(
+  transaction,
+  { id, counterpartyId, direction, refundMethod, totalCents },
+) {
+  if (refundMethod && totalCents > 0) {
+    await postRefunds(transaction, {
+      id,
+      counterpartyId,
+      side: LEDGER_SIDES[direction],
+      method: refundMethod,
+      amountCents: totalCents,
+    });
+  }
 }
 
 export function createCrateReturn(context, input) {
@@ -82,7 +116,9 @@ export function createCrateReturn(context, input) {
         content: input,
         async create(transaction) {
           await postCrateReturn(transaction, input);
-          return load(transaction);
+          const crateReturn = await load(transaction);
+          await refundCrateReturn(transaction, crateReturn);
+          return crateReturn;
         },
         load,
       }),

@@ -1,5 +1,6 @@
 import { GOODS_CREDIT_KINDS } from '@dawnstall/domain/credit-notes';
 import { MAX_NOTE_LENGTH, MAX_ORDER_LINES } from '@dawnstall/domain/limits';
+import { MANUAL_PAYMENT_METHODS } from '@dawnstall/domain/payments';
 import { z } from '@hono/zod-openapi';
 import {
   createTextSchema,
@@ -39,6 +40,12 @@ export const crateReturnInputSchema = crateCountSchema
     id: idSchema,
     counterpartyId: idSchema,
     direction: crateDirectionSchema,
+    refundMethod: z
+      .enum(MANUAL_PAYMENT_METHODS)
+      .optional()
+      .describe(
+        'Credits only paid orders, and refunds the whole credit. A clerk may refund only the walk-in counterparty',
+      ),
   })
   .openapi('CrateReturnInput');
 

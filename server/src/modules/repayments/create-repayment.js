@@ -14,7 +14,7 @@ import { postWaiver } from '../trades/post-credit-note.js';
 import { allocatePrepayment, postPayment } from '../trades/post-payment.js';
 import { listPrepayments } from '../trades/prepayments.js';
 import { listOpenItems } from './open-items.js';
-import { assertPrepaymentsCover } from './refunds.js';
+import { assertPrepaymentsCover } from '../trades/post-refunds.js';
 
 async function listPickedItems(transaction, input) {
   const items = await listOpenItems(transaction, input);

@@ -7,7 +7,7 @@ import { sumOpenItems } from '../trades/open-item-queries.js';
 import { postOpeningBalance } from '../trades/opening-balances.js';
 import { listPrepayments } from '../trades/prepayments.js';
 import { listOpenOrderItems } from './queries.js';
-import { filterRefundablePrepayments } from './refunds.js';
+import { filterRefundablePrepayments } from '../trades/post-refunds.js';
 
 /** Lists what the party owes, the opening balance first. Only an order has a `number`. */
 export async function listOpenItems(context, party, maxOrderCount = null) {
