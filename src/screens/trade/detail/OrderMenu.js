@@ -39,7 +39,8 @@ export function OrderMenu({ order }) {
       caption: t('orderDetail.correctHint'),
       icon: Pencil,
       tone: 'info',
-      onPress: () => openCorrectionForm(order, navigation),
+      onPress: () =>
+        openCorrectionForm(order, navigation, { canCredit: canManage }),
     },
     !isReceivedOrder(order) && {
       label: t('orderDetail.copy', { context: direction }),

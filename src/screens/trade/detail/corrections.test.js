@@ -59,7 +59,7 @@ test("offers a linked buyer no change to the seller's order", async () => {
   expect(await listMenuLabels(recipient, purchase)).toEqual([]);
 });
 
-test('refuses to correct a credited order before opening the form', async () => {
+test('offers a credit note instead of correcting a credited order', async () => {
   const business = await createHttpBusiness();
   const sale = await createSale(business);
   await createAllowance(business, sale, 50);
@@ -67,10 +67,10 @@ test('refuses to correct a credited order before opening the form', async () => 
   await pressButton('More actions');
 
   await pressButton('Correct order');
+  await screen.findByText('Cannot correct this order');
+  await pressButton('Return or allowance');
 
-  expect(
-    await screen.findByText('Cannot correct this order'),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText('Save credit note')).toBeOnTheScreen();
 });
 
 test('opens the original order from its replacement', async () => {

@@ -25,8 +25,19 @@ export function recordPayment(order) {
   });
 }
 
+async function offerCreditNote(order, navigation) {
+  const isAccepted = await confirmAction({
+    title: t('orderDetail.correctFailed'),
+    message: t('orderDetail.creditInstead'),
+    confirmLabel: t('creditNotes.title'),
+  });
+  if (isAccepted) {
+    navigation.navigate('CreditNoteForm', { orderId: order.id });
+  }
+}
+
 /** Refuses an order that cannot be replaced before the user has typed the correction. */
-export async function openCorrectionForm(order, navigation) {
+export async function openCorrectionForm(order, navigation, { canCredit }) {
   try {
     // A correction releases the order's payments before it cancels the order.
     assertOrderCancellable({ ...order, paidCents: 0 });
@@ -34,7 +45,9 @@ export async function openCorrectionForm(order, navigation) {
       replacesOrderId: order.id,
     });
   } catch (error) {
-    await showError(error, t('orderDetail.correctFailed'));
+    await (canCredit && error.code === 'order_has_credits'
+      ? offerCreditNote(order, navigation)
+      : showError(error, t('orderDetail.correctFailed')));
   }
 }
 
