@@ -8,6 +8,7 @@ import { useBusiness, useCapability } from '../../store/session';
 import { ActionItemList } from './ActionItemList';
 import { LinkCard } from './LinkCard';
 import {
+  APPOINTMENTS_LINK,
   CLERK_LINKS,
   CONSIGNMENTS_LINK,
   OPENING_BALANCES_LINK,
@@ -52,6 +53,7 @@ export function GettingStarted({ actionItems }) {
           productsLink,
           canManageRecords && OPENING_BALANCES_LINK,
           counterpartiesLink,
+          role === 'supplier' && APPOINTMENTS_LINK,
           role === 'distributor' && !hasConsignedLots && CONSIGNMENTS_LINK,
         ].filter(Boolean)}
       />

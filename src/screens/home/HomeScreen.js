@@ -1,19 +1,16 @@
 import { useState } from 'react';
 import { useSummaryQuery } from '../../api/summary';
-import {
-  ReceivedConsignmentsLink,
-  SentConsignmentsLink,
-} from '../../components/consignments/ConsignmentsLink';
 import { Screen, ScreenContent } from '../../components/layout/Screen';
 import { SyncBanner } from '../../components/layout/SyncBanner';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { QueryView } from '../../components/QueryView';
-import { useBusiness, useCapability } from '../../store/session';
+import { useCapability } from '../../store/session';
 import { ActivityCard } from './ActivityCard';
 import { ChartCard } from './ChartCard';
+import { ConsignmentLinks } from './ConsignmentLinks';
 import { GettingStarted } from './GettingStarted';
 import { LinkCard } from './LinkCard';
-import { CLERK_LINKS, REPORTS_LINK } from './roleLayouts';
+import { useRoleLayout } from './roleLayouts';
 import { WEEK_DAY_COUNT } from './series';
 import { Shortcuts } from './Shortcuts';
 import { ClerkFigures, FinanceFigures, SummaryCard } from './SummaryCard';
@@ -25,43 +22,36 @@ function hasRecords({ hasOrders, days }) {
   );
 }
 
-function FinanceOverview({ summary }) {
+function FinanceOverview({ summary, actionItems }) {
   const [dayCount, setDayCount] = useState(WEEK_DAY_COUNT);
+  const { isActivityFirst, managerLinks } = useRoleLayout();
+  const activityCard = <ActivityCard actionItems={actionItems} />;
   return (
     <>
       <SummaryCard summary={summary}>
         <FinanceFigures summary={summary} dayCount={dayCount} />
       </SummaryCard>
+      {isActivityFirst && activityCard}
       <ChartCard
         summary={summary}
         dayCount={dayCount}
         onDayCountChange={setDayCount}
       />
-      <LinkCard links={[REPORTS_LINK]} />
+      {!isActivityFirst && activityCard}
+      <LinkCard links={managerLinks} />
     </>
   );
 }
 
-function ClerkOverview({ summary }) {
+function ClerkOverview({ summary, actionItems }) {
+  const { clerkLinks } = useRoleLayout();
   return (
     <>
       <SummaryCard summary={summary}>
         <ClerkFigures summary={summary} />
       </SummaryCard>
-      <LinkCard links={CLERK_LINKS} />
-    </>
-  );
-}
-
-/** A business that does not consign sees neither link. */
-function ConsignmentLinks({ summary }) {
-  const { role } = useBusiness();
-  return (
-    <>
-      <ReceivedConsignmentsLink
-        isPinned={summary.days.some(day => day.consignedSaleCents > 0)}
-      />
-      {role === 'supplier' && <SentConsignmentsLink />}
+      <ActivityCard actionItems={actionItems} />
+      <LinkCard links={clerkLinks} />
     </>
   );
 }
@@ -72,16 +62,15 @@ function HomeContent({ summary }) {
   const hasFinance = useCapability('viewFinance') && 'payableCents' in summary;
   const Overview = hasFinance ? FinanceOverview : ClerkOverview;
   return hasRecords(summary) ? (
-    <>
-      <Overview summary={summary} />
-      <ActivityCard actionItems={actionItems} />
-    </>
+    <Overview summary={summary} actionItems={actionItems} />
   ) : (
     <>
-      {hasFinance && summary.receivableCents + summary.payableCents > 0 && (
+      {hasFinance && summary.receivableCents + summary.payableCents > 0 ? (
         <SummaryCard summary={summary}>
           <FinanceFigures summary={summary} dayCount={WEEK_DAY_COUNT} />
         </SummaryCard>
+      ) : (
+        <ConsignmentLinks summary={summary} />
       )}
       <GettingStarted actionItems={actionItems} />
     </>
@@ -96,12 +85,7 @@ export function HomeScreen() {
         <Shortcuts />
         <SyncBanner isRounded />
         <QueryView query={useSummaryQuery()} isInline>
-          {summary => (
-            <>
-              <ConsignmentLinks summary={summary} />
-              <HomeContent summary={summary} />
-            </>
-          )}
+          {summary => <HomeContent summary={summary} />}
         </QueryView>
       </ScreenContent>
     </Screen>

@@ -171,3 +171,35 @@ test('marks only the purchase in Recent trades', async () => {
     /Purchase/,
   );
 });
+
+test("puts a buyer's activity above the charts", async () => {
+  const business = await createHttpBusiness({ role: 'buyer' });
+  await createPurchase(business);
+
+  await renderApp(createFakeServices(business));
+
+  const [firstTab] = await screen.findAllByRole('tab', {
+    name: /^(To do|Expenses)$/,
+  });
+  expect(firstTab).toHaveTextContent('To do');
+});
+
+test("opens a clerk's takings from Home", async () => {
+  const business = await createHttpBusiness();
+  await createSale(business);
+  await renderApp(
+    createFakeServices(await createHttpMember(business, 'clerk')),
+  );
+
+  await pressButton(/^Day close/);
+
+  expect(await findButton('Previous day')).toBeOnTheScreen();
+});
+
+test('offers a new supplier its entry appointments', async () => {
+  await renderApp(
+    createFakeServices(await createHttpBusiness({ role: 'supplier' })),
+  );
+
+  expect(await findButton(/^Entry appointments/)).toBeOnTheScreen();
+});

@@ -7,9 +7,9 @@ import { Badge } from '../../components/Badge';
 import { Card, Divider } from '../../components/Card';
 import { FigureStrip } from '../../components/FigureStrip';
 import { KeyFigure } from '../../components/KeyFigure';
-import { Caption } from '../../components/Text';
 import { joinCaption } from '../../utils/formatNames';
 import { formatAmount } from '../../utils/formatNumbers';
+import { ConsignmentLinks } from './ConsignmentLinks';
 import { useRoleLayout } from './roleLayouts';
 import { hasSales, sumSeries, useOpenRecords } from './series';
 
@@ -23,7 +23,6 @@ function useTodayOrders(summary) {
     orderCount: day[`${direction}Count`],
     totalCents: day[`${direction}Cents`],
     paidCents: day[`${direction}PaidCents`],
-    consignedCents: direction === 'sale' ? day.consignedSaleCents : 0,
     dueCents: day[`${direction}DueCents`],
     openOrders: filter => openRecords(direction, [day], filter),
   };
@@ -108,14 +107,8 @@ export function ClerkFigures({ summary }) {
 /** Today's leading figure, above the figures in `children`. */
 export function SummaryCard({ summary, children }) {
   const { t } = useTranslation();
-  const {
-    direction,
-    orderCount,
-    totalCents,
-    paidCents,
-    consignedCents,
-    openOrders,
-  } = useTodayOrders(summary);
+  const { direction, orderCount, totalCents, paidCents, openOrders } =
+    useTodayOrders(summary);
   return (
     <Card>
       <KeyFigure
@@ -137,16 +130,9 @@ export function SummaryCard({ summary, children }) {
         cents={totalCents}
         onPress={() => openOrders()}
       />
-      {Boolean(consignedCents) && (
-        <Caption>
-          {t('consignments.salesSplit', {
-            consignedAmount: formatAmount(consignedCents),
-            ownAmount: formatAmount(totalCents - consignedCents),
-          })}
-        </Caption>
-      )}
       <Divider />
       {children}
+      <ConsignmentLinks summary={summary} />
     </Card>
   );
 }

@@ -1,5 +1,7 @@
 // A link is `{ labelKey, icon, routeName }`. One shown as a row adds `hintKey` and `tone`.
 import Banknote from 'lucide-react-native/icons/banknote';
+import Calculator from 'lucide-react-native/icons/calculator';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
@@ -55,7 +57,23 @@ export const OPENING_BALANCES_LINK = {
   routeName: 'OpeningBalances',
 };
 
-export const REPORTS_LINK = {
+const DAY_CLOSE_LINK = {
+  labelKey: 'dayClose.title',
+  hintKey: 'home.dayCloseHint',
+  icon: Calculator,
+  tone: 'success',
+  routeName: 'DayClose',
+};
+
+export const APPOINTMENTS_LINK = {
+  labelKey: 'market.appointments',
+  hintKey: 'home.appointmentsHint',
+  icon: CalendarCheck,
+  tone: 'warning',
+  routeName: 'Appointments',
+};
+
+const REPORTS_LINK = {
   labelKey: 'reports.title',
   hintKey: 'reports.hint',
   icon: ChartColumn,
@@ -76,6 +94,7 @@ export const CLERK_LINKS = [RECORD_EXPENSE, RECORD_LOSS];
 const SELLER_LAYOUT = {
   direction: 'sale',
   setupLinks: [ADD_PRODUCTS, ADD_CUSTOMERS],
+  clerkLinks: [...CLERK_LINKS, DAY_CLOSE_LINK],
 };
 
 const LAYOUTS_BY_ROLE = {
@@ -86,6 +105,7 @@ const LAYOUTS_BY_ROLE = {
       { labelKey: 'home.addHarvest', icon: Sprout, routeName: 'ReceiveStock' },
       REPAYMENT,
     ],
+    managerLinks: [APPOINTMENTS_LINK, REPORTS_LINK],
   },
   distributor: {
     ...SELLER_LAYOUT,
@@ -94,9 +114,13 @@ const LAYOUTS_BY_ROLE = {
       { labelKey: 'stock.receive', icon: Truck, routeName: 'ReceiveStock' },
       REPAYMENT,
     ],
+    managerLinks: [DAY_CLOSE_LINK, REPORTS_LINK],
   },
   buyer: {
     direction: 'purchase',
+    isActivityFirst: true,
+    managerLinks: [REPORTS_LINK],
+    clerkLinks: CLERK_LINKS,
     shortcuts: [
       { labelKey: 'home.newPurchase', icon: Plus, routeName: 'ReceiveStock' },
       { ...RECORD_EXPENSE, labelKey: 'home.addExpense' },

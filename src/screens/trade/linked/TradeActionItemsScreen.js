@@ -121,7 +121,7 @@ export function TradeActionItemsScreen({ navigation, route }) {
                 title={t('linkedTrades.emptyTitle')}
                 message={t('linkedTrades.emptyMessage')}
                 action={{
-                  label: t('common.goBack'),
+                  label: t('common.back'),
                   variant: 'secondary',
                   onPress: navigation.goBack,
                 }}
