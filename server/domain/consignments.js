@@ -156,3 +156,7 @@ export function calculateSettlementChanges(totals, settledTotals) {
     ]),
   );
 }
+
+export function isLotInUse({ soldQty, lostQty }) {
+  return parseQty(soldQty) + parseQty(lostQty) > 0;
+}

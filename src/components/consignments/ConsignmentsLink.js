@@ -32,7 +32,7 @@ function LinkPanel({ tab, names, caption }) {
         <Text variant="label">
           {name
             ? t('consignments.sellingCount', { count: names.length })
-            : t('consignments.title')}
+            : t('consignments.noneSelling')}
         </Text>
         <Caption>{caption ?? namesText ?? t('consignments.linkHint')}</Caption>
       </Column>

@@ -6,9 +6,9 @@ import { formatCounterpartyName, joinCaption } from '../../utils/formatNames';
 import { formatAmount } from '../../utils/formatNumbers';
 import { ChoiceChips } from '../Chips';
 import { requirePositive } from '../forms/schemas';
+import { useRecordId } from '../forms/useForm';
 import { openOverlay } from '../overlays/overlayStore';
 import { showToast } from '../overlays/Toast';
-import { useRecordId } from '../forms/useForm';
 import { CrateCountSheet } from './CrateCountSheet';
 
 const REFUND_METHODS = ['cash', 'wechat', 'alipay'];

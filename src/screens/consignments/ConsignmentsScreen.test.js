@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   createCharge,
   createConsignment,
@@ -40,6 +40,19 @@ async function createSellingStall() {
   const addSale = () => sellConsigned(business, consignment, { counterparty });
   await addSale();
   return { business, consignment, addSale };
+}
+
+async function createSharedSale() {
+  const [business, consignor] = await Promise.all([
+    createHttpBusiness(),
+    createHttpBusiness({ role: 'supplier' }),
+  ]);
+  const consignment = await createSharedConsignment(
+    business,
+    consignor.user.phone,
+  );
+  await sellConsigned(business, consignment);
+  return { business, consignor, consignment };
 }
 
 async function openConsignment(member, tabName = 'Selling') {
@@ -238,14 +251,7 @@ test('names the consignor on a sale whose truck is closed', async () => {
 });
 
 test("opens a shared truck from its notification, without the buyer's name", async () => {
-  const [business, consignor] = await Promise.all([
-    createHttpBusiness(),
-    createHttpBusiness({ role: 'supplier' }),
-  ]);
-  await sellConsigned(
-    business,
-    await createSharedConsignment(business, consignor.user.phone),
-  );
+  const { consignor } = await createSharedSale();
   await renderApp(createFakeServices(consignor));
   await pressButton(/^Notifications/);
 
@@ -254,4 +260,70 @@ test("opens a shared truck from its notification, without the buyer's name", asy
 
   expect(await screen.findByText('100 jin · ¥2.00/jin')).toBeOnTheScreen();
   expect(screen.queryByText(/Golden Wok/)).toBeNull();
+});
+
+test('names the consignor in the correction of a sale whose truck is closed', async () => {
+  await openSaleOfClosedConsignment();
+  await screen.findByText('For Hillside Farm');
+  await pressButton('More actions');
+
+  await pressButton('Correct order');
+
+  await screen.findByText('Save correction');
+  expect(screen.getByText('For Hillside Farm')).toBeOnTheScreen();
+});
+
+test('leads with New sale on a truck that has sold nothing', async () => {
+  const business = await createHttpBusiness();
+  await createConsignment(business);
+
+  await openConsignment(business);
+
+  expect(
+    await screen.findByRole('button', { name: 'New sale' }),
+  ).toBeOnTheScreen();
+});
+
+test('does not offer to void a truck that has sales', async () => {
+  await openConsignment((await createSellingStall()).business);
+
+  await pressButton('More actions');
+
+  await screen.findByText('Edit truck');
+  expect(screen.queryByText('Void truck')).toBeNull();
+});
+
+test('shares a settlement as a spreadsheet', async () => {
+  const { services } = await openSettlement();
+
+  await pressButton('Export to Excel');
+
+  await waitFor(() => expect(services.files.downloadFile).toHaveBeenCalled());
+});
+
+test('labels a settlement among the open items of a repayment', async () => {
+  const { business, consignment } = await createSellingStall();
+  await settleConsignment(business, consignment);
+  await renderApp(createFakeServices(business));
+  await pressButton('Repayment');
+  await selectTab('You owe');
+
+  await pressButton(/Hillside Farm/);
+
+  expect(await screen.findByText(/Consignment settlement/)).toBeOnTheScreen();
+});
+
+test('returns to Home when a consignor blocks the stall from a settlement', async () => {
+  const { business, consignor, consignment } = await createSharedSale();
+  await settleConsignment(business, consignment);
+  await renderApp(createFakeServices(consignor));
+  await pressButton(/Settlement to confirm/);
+  await pressButton(/^Truck C/);
+  await pressButton('More actions');
+  await pressButton('Block stall');
+  await screen.findByText(/will no longer reach you/);
+
+  await pressButton('Block stall');
+
+  expect(await screen.findByText('No trades yet')).toBeOnTheScreen();
 });

@@ -5,6 +5,7 @@ import { OverdueBadge } from '../../components/counterparties/OverdueBadge';
 import { Caption } from '../../components/Text';
 import { useToday } from '../../store/session';
 import { formatRelativeDate } from '../../utils/formatDates';
+import { joinCaption } from '../../utils/formatNames';
 import { formatAmount } from '../../utils/formatNumbers';
 import { CheckRow } from './CheckRow';
 
@@ -56,7 +57,10 @@ export function OpenItemRow({
     <CheckRow
       isChecked={Boolean(allocation)}
       title={item.number ?? t('repayments.openingBalance')}
-      caption={formatRelativeDate(item.businessDate, today)}
+      caption={joinCaption(
+        formatRelativeDate(item.businessDate, today),
+        item.kind === 'settlement' && t('payments.entries.settlement'),
+      )}
       badge={overdueDays > 0 && <OverdueBadge dayCount={overdueDays} />}
       onPress={onPress}
     >

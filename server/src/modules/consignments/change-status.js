@@ -1,7 +1,7 @@
 // Repeating any of these changes nothing.
+import { isLotInUse } from '@dawnstall/domain/consignments';
 import { RuleError } from '@dawnstall/domain/errors';
 import { updateStatus } from './queries.js';
-import { isLotInUse } from './receive-consignment.js';
 import { assertStatusNotIn, changeConsignment } from './transactions.js';
 
 /** Takes the lots off sale, and counts what remains of them as shrinkage. */

@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { assertCommissionApplies } from '@dawnstall/domain/consignments';
+import {
+  assertCommissionApplies,
+  isLotInUse,
+} from '@dawnstall/domain/consignments';
 import { RuleError } from '@dawnstall/domain/errors';
-import { parseQty, parseTypedQty } from '@dawnstall/domain/quantity';
+import { parseTypedQty } from '@dawnstall/domain/quantity';
 import { convertQty } from '@dawnstall/domain/units';
 import { createRecordMetadata } from '../../business-time.js';
 import { createIdempotently } from '../../db/transactions.js';
@@ -13,10 +16,6 @@ import { recordShipment } from '../traceability/shipments.js';
 import * as queries from './queries.js';
 import { getConsignment } from './read-consignments.js';
 import { assertStatusNotIn, changeConsignment } from './transactions.js';
-
-export function isLotInUse({ soldQty, lostQty }) {
-  return parseQty(soldQty) + parseQty(lostQty) > 0;
-}
 
 async function assertConsignorValid(transaction, consignorId) {
   if ((await getCounterparty(transaction, consignorId)).isWalkIn) {

@@ -17,6 +17,8 @@ import {
   unitSchema,
 } from '../../http/schemas.js';
 
+export const orderKindSchema = z.enum(['order', 'settlement']);
+
 export const orderLineSchema = z
   .object({
     id: idSchema,
@@ -39,9 +41,9 @@ export const orderLineSchema = z
 export const orderHeaderSchema = z
   .object({
     id: idSchema,
-    kind: z
-      .enum(['order', 'settlement'])
-      .describe("A settlement is a consignment's debt, and has no lines"),
+    kind: orderKindSchema.describe(
+      "A settlement is a consignment's debt, and has no lines",
+    ),
     number: z.string(),
     reference: z.string(),
     direction: z.enum(ORDER_DIRECTIONS),

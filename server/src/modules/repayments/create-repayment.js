@@ -12,9 +12,9 @@ import { postOpeningWaiver } from '../trades/opening-balances.js';
 import { getVerifiedOrder } from '../trades/order-revisions.js';
 import { postWaiver } from '../trades/post-credit-note.js';
 import { allocatePrepayment, postPayment } from '../trades/post-payment.js';
+import { assertPrepaymentsCover } from '../trades/post-refunds.js';
 import { listPrepayments } from '../trades/prepayments.js';
 import { listOpenItems } from './open-items.js';
-import { assertPrepaymentsCover } from '../trades/post-refunds.js';
 
 async function listPickedItems(transaction, input) {
   const items = await listOpenItems(transaction, input);

@@ -5,9 +5,9 @@ import { getCounterparty } from '../counterparties/service.js';
 import { findOpeningBalance } from '../payments/service.js';
 import { sumOpenItems } from '../trades/open-item-queries.js';
 import { postOpeningBalance } from '../trades/opening-balances.js';
+import { filterRefundablePrepayments } from '../trades/post-refunds.js';
 import { listPrepayments } from '../trades/prepayments.js';
 import { listOpenOrderItems } from './queries.js';
-import { filterRefundablePrepayments } from '../trades/post-refunds.js';
 
 /** Lists what the party owes, the opening balance first. Only an order has a `number`. */
 export async function listOpenItems(context, party, maxOrderCount = null) {

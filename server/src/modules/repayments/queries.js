@@ -4,7 +4,7 @@ import { selectOpenOrders } from '../trades/open-item-queries.js';
 /** Lists the party's open orders, oldest first. A null `limit` lists them all. */
 export function listOpenOrderItems({ db, businessId }, party, limit) {
   return db.queryRows(sql`
-    SELECT id, counterparty_id, ${party.side}::text AS side, number,
+    SELECT id, counterparty_id, ${party.side}::text AS side, kind, number,
       business_date, total_cents AS amount_cents, due_cents,
       greatest(0, due_cents - (
         SELECT coalesce(sum(amount_cents), 0) FROM payment_reservations

@@ -4,6 +4,7 @@ import { z } from '@hono/zod-openapi';
 import { createPageQuerySchema } from '../../http/pagination.js';
 import { centsSchema, dateSchema, idSchema } from '../../http/schemas.js';
 import { counterpartySchema } from '../counterparties/schemas.js';
+import { orderKindSchema } from '../orders/schemas.js';
 import { paymentSchema, sideSchema } from '../payments/schemas.js';
 import { paymentInputSchema } from '../trades/schemas.js';
 
@@ -30,6 +31,7 @@ const openItemSchema = z
     id: idSchema,
     counterpartyId: idSchema,
     side: sideSchema,
+    kind: orderKindSchema.optional().describe('Absent for the opening balance'),
     number: z.string().optional().describe('Absent for the opening balance'),
     businessDate: dateSchema,
     amountCents: z.int(),

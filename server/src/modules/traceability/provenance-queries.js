@@ -61,7 +61,10 @@ export function listOrderLots({ db, businessId }, orderId) {
   return db.queryRows(sql`
     SELECT id, business_date, consignment_id, (
       SELECT name FROM products WHERE business_id = ${businessId} AND id = product_id
-    ) AS product_name
+    ) AS product_name, (
+      SELECT name FROM counterparties WHERE business_id = ${businessId} AND id = (
+        SELECT consignor_id FROM consignments WHERE business_id = ${businessId} AND id = consignment_id)
+    ) AS consignor_name
     FROM (
       SELECT lot_id, min(line_index) AS line_index FROM lot_draws
       WHERE order_id = ${orderId} AND business_id = ${businessId} GROUP BY lot_id

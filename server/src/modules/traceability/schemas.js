@@ -49,6 +49,7 @@ export const orderProvenanceSchema = z
           productName: z.string(),
           businessDate: dateSchema,
           consignmentId: idSchema.nullable(),
+          consignorName: z.string().nullable(),
         }),
       )
       .describe("Only the caller's own"),

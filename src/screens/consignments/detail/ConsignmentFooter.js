@@ -1,9 +1,10 @@
+import { isLotInUse } from '@dawnstall/domain/consignments';
 import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { ActionFooter } from '../../../components/ActionFooter';
 import { useCapability } from '../../../store/session';
-import { confirmAndClose } from './consignmentCommands';
+import { confirmAndSendCommand } from './consignmentCommands';
 
 function useMainAction(consignment) {
   const { t } = useTranslation();
@@ -13,10 +14,10 @@ function useMainAction(consignment) {
   const settlementId = consignment.settlements?.at(-1)?.id;
 
   if (role === 'consignee' && status === 'open') {
-    return canManage
+    return canManage && consignment.lots.some(isLotInUse)
       ? {
           label: t('consignments.commands.close.label'),
-          onPress: () => confirmAndClose(consignment),
+          onPress: () => confirmAndSendCommand(consignment, 'close'),
         }
       : {
           label: t('sale.title'),

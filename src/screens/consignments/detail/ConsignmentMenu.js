@@ -1,7 +1,9 @@
+import { isLotInUse } from '@dawnstall/domain/consignments';
 import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
 import Ban from 'lucide-react-native/icons/ban';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import PackageCheck from 'lucide-react-native/icons/package-check';
 import PackageX from 'lucide-react-native/icons/package-x';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
@@ -21,11 +23,13 @@ function useMenuActions(consignment) {
   const { id: consignmentId, role, status, lots } = consignment;
   const request = useAsyncAction(
     async command => {
-      if (
-        (await confirmAndSendCommand(consignment, command)) &&
-        command !== 'reopen'
-      ) {
+      const isSent = await confirmAndSendCommand(consignment, command);
+      if (isSent && command === 'void') {
         navigation.goBack();
+      }
+      // A block also hides the consignee's settlements, which may be open beneath this screen.
+      if (isSent && command === 'block') {
+        navigation.popToTop();
       }
     },
     { onError: showError },
@@ -41,6 +45,7 @@ function useMenuActions(consignment) {
     return canManage ? [createCommandAction('block', Ban, 'error')] : [];
   }
   const canChange = canManage && (status === 'open' || status === 'closed');
+  const isUnused = !lots.some(isLotInUse);
   return compact([
     status === 'open' && {
       label: t('losses.record'),
@@ -56,7 +61,11 @@ function useMenuActions(consignment) {
       onPress: () => navigation.navigate('ConsignmentForm', { consignmentId }),
     },
     canChange && status === 'closed' && createCommandAction('reopen', Undo2),
-    canChange && createCommandAction('void', Trash, 'error'),
+    canChange &&
+      isUnused &&
+      status === 'open' &&
+      createCommandAction('close', PackageCheck),
+    canChange && isUnused && createCommandAction('void', Trash, 'error'),
   ]);
 }
 

@@ -7,11 +7,20 @@ import { showToast } from '../../../components/overlays/Toast';
 
 const DESTRUCTIVE_COMMANDS = ['void', 'block'];
 
-/** Sends `command` once the user has confirmed its consequence, beneath which `content` appears. */
+function renderRemainingQty(lot) {
+  return (
+    <DetailRow
+      key={lot.id}
+      label={lot.productName}
+      value={formatRemainingQty(lot)}
+    />
+  );
+}
+
+/** Sends `command` once the user has confirmed its consequence. Resolves to whether it was sent. */
 export async function confirmAndSendCommand(
-  { id, counterpartyName: name },
+  { id, counterpartyName: name, lots },
   command,
-  content,
 ) {
   const translate = key =>
     t(`consignments.commands.${command}.${key}`, { name });
@@ -20,25 +29,11 @@ export async function confirmAndSendCommand(
     message: translate('message'),
     confirmLabel: translate('label'),
     isDestructive: DESTRUCTIVE_COMMANDS.includes(command),
-    content,
+    content: command === 'close' && lots.map(renderRemainingQty),
   });
   if (isConfirmed) {
     await sendConsignmentCommand(id, command);
     showToast(translate('result'));
   }
   return isConfirmed;
-}
-
-export function confirmAndClose(consignment) {
-  return confirmAndSendCommand(
-    consignment,
-    'close',
-    consignment.lots.map(lot => (
-      <DetailRow
-        key={lot.id}
-        label={lot.productName}
-        value={formatRemainingQty(lot)}
-      />
-    )),
-  );
 }

@@ -16,7 +16,10 @@ import { Notice } from '../../../components/Notice';
 import { showToast } from '../../../components/overlays/Toast';
 import { QueryView } from '../../../components/QueryView';
 import { StepIndicator } from '../../../components/StepIndicator';
-import { uploadCertificates } from '../../../components/traceability/CertificateFields';
+import {
+  removeLocalCertificates,
+  uploadCertificates,
+} from '../../../components/traceability/CertificateFields';
 import { useIsOnline } from '../../../store/connection';
 import { useBusiness } from '../../../store/session';
 import { useBackdating } from '../useBackdating';
@@ -115,6 +118,9 @@ function NewConsignmentForm({ params }) {
       appointmentId: params.appointmentId,
       occurredAt: getOccurredAt(values.date),
     });
+    if (values.certImages) {
+      removeLocalCertificates(values);
+    }
     showToast(t('consignments.form.received'));
     navigation.replace('ConsignmentDetail', { consignmentId: id });
   }

@@ -7,6 +7,7 @@ import { DetailRow } from '../../../components/lists/ListRow';
 import { Notice } from '../../../components/Notice';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { CERTIFICATE_TYPES } from '../../../components/traceability/CertificateFields';
 import { VehiclePlate } from '../../../components/vehicles/VehiclePlate';
 import { formatDate } from '../../../utils/formatDates';
 import { joinCaption } from '../../../utils/formatNames';
@@ -14,6 +15,22 @@ import { formatQty } from '../../../utils/formatNumbers';
 import { formatCommission, formatPackageCount } from '../formatConsignments';
 import { buildCommission, createTruckSchema } from './consignmentDraft';
 import { LotRow } from './LotFields';
+
+/** The values have no certificate fields when an appointment or a stored consignment supplies them. */
+function CertificateRows({ values }) {
+  const { t } = useTranslation();
+  return CERTIFICATE_TYPES.filter(type => values[`${type}Images`]).map(type => (
+    <DetailRow
+      key={type}
+      label={t(`market.documents.${type}`)}
+      value={
+        values[`${type}Images`].length > 0
+          ? t('consignments.form.attached')
+          : t('common.none')
+      }
+    />
+  ));
+}
 
 export function ConsignmentSummary({ values }) {
   const { t } = useTranslation();
@@ -38,6 +55,7 @@ export function ConsignmentSummary({ values }) {
           value={formatCommission(buildCommission(terms))}
         />
         <DetailRow label={t('consignments.arrived')} value={formatDate(date)} />
+        <CertificateRows values={values} />
         {Boolean(note) && <DetailRow label={t('finance.note')} value={note} />}
       </Card>
       <RowCard>

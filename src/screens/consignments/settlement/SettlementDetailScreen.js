@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import Truck from 'lucide-react-native/icons/truck';
 import { useTranslation } from 'react-i18next';
 import { useSettlementQuery } from '../../../api/consignments';
+import { createSettlementExportRequest } from '../../../api/exports';
 import { ActionFooter } from '../../../components/ActionFooter';
 import { IconAvatar } from '../../../components/Avatar';
 import { RowCard } from '../../../components/Card';
 import { CounterpartyBar } from '../../../components/counterparties/CounterpartyBar';
+import { ExportButton } from '../../../components/exports/ExportButton';
 import { Screen, ScreenContent } from '../../../components/layout/Screen';
 import { StackHeader } from '../../../components/layout/StackHeader';
 import { SyncBanner } from '../../../components/layout/SyncBanner';
@@ -48,7 +50,8 @@ function ConfirmationNotice({ settlement }) {
     );
   }
   return (
-    isAwaitingOwnConfirmation(settlement) && (
+    isAwaitingOwnConfirmation(settlement) &&
+    !settlement.isAltered && (
       <Notice message={t('consignments.settlement.confirmHint')} />
     )
   );
@@ -120,10 +123,15 @@ function SettlementDetail({ settlement }) {
 }
 
 export function SettlementDetailScreen({ route }) {
-  const query = useSettlementQuery(route.params.settlementId);
+  const { settlementId } = route.params;
+  const query = useSettlementQuery(settlementId);
   return (
     <Screen>
-      <StackHeader title={formatSettlementTitle(query.data ?? {})} />
+      <StackHeader title={formatSettlementTitle(query.data ?? {})}>
+        {query.data && !query.data.isAltered && (
+          <ExportButton request={createSettlementExportRequest(settlementId)} />
+        )}
+      </StackHeader>
       <QueryView query={query}>
         {settlement => <SettlementDetail settlement={settlement} />}
       </QueryView>

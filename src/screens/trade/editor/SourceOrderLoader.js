@@ -10,6 +10,7 @@ import { Notice } from '../../../components/Notice';
 import { QueryView } from '../../../components/QueryView';
 import { useIsOnline } from '../../../store/connection';
 import { formatOrderNumber } from '../../../utils/formatOrders';
+import { useKnownLots } from '../useKnownLots';
 import {
   addConsignorNames,
   createRepeatDraft,
@@ -22,8 +23,9 @@ function PrefilledForm({ Form, title, order, isReplacement }) {
   const isBlocked = !useIsOnline() && isReplacement;
   const products = useProductsQuery().data ?? [];
   const openLots = useConsignedLotsQuery().data ?? [];
+  const knownLots = useKnownLots(order);
   const [initialDraft] = useState(() => {
-    const source = addConsignorNames(order, openLots);
+    const source = addConsignorNames(order, knownLots);
     return isReplacement
       ? createReplacementDraft(source)
       : removeClosedLotLines(createRepeatDraft(source, products), {

@@ -89,10 +89,10 @@ export function removeClosedLotLines(draft, { products, openLots }) {
   return { ...draft, lines, deposits };
 }
 
-/** A line from the server names only its consigned lot, so its consignor comes from `openLots`. */
-export function addConsignorNames(order, openLots) {
+/** A line from the server names only its consigned lot, so its consignor comes from `lots`. */
+export function addConsignorNames(order, lots) {
   const lines = order.lines.map(line => ({
-    consignorName: openLots.find(({ id }) => id === line.consignedLotId)
+    consignorName: lots.find(({ id }) => id === line.consignedLotId)
       ?.consignorName,
     ...line,
   }));
