@@ -1,9 +1,12 @@
 import sql, { empty } from 'sql-template-tag';
 
+// OFFSET 0 keeps the lookup out of the product's index, which holds its whole history.
 const FROM_SAME_POSTING = sql`
-  FROM stock_movements sibling
-  WHERE sibling.source_id = movement.source_id AND sibling.business_id = movement.business_id
-    AND sibling.product_id = movement.product_id AND sibling.kind = movement.kind
+  FROM (
+    SELECT * FROM stock_movements
+    WHERE source_id = movement.source_id AND business_id = movement.business_id OFFSET 0
+  ) sibling
+  WHERE sibling.product_id = movement.product_id AND sibling.kind = movement.kind
     AND sibling.occurred_at = movement.occurred_at`;
 
 /**
