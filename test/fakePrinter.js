@@ -1,4 +1,4 @@
-export const PRINTER = { id: 'printer-58', name: 'PT-58' };
+const PRINTER = { id: 'printer-58', name: 'PT-58' };
 
 export function createPrinterFault(code) {
   return Object.assign(new Error(`printer fault is ${code}`), { code });

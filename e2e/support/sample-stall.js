@@ -5,8 +5,7 @@ import {
   createProduct,
   createSale,
 } from '../../server/test/support/trades.js';
-
-const HOUR_MS = 3_600_000;
+import { HOUR_MS } from '@dawnstall/domain/dates';
 
 const PRODUCTS = [
   {

@@ -1,14 +1,19 @@
 // `getUtcOffsetMinutes(instant)` is the offset of the business's time zone at that instant.
-import { addDays, addMilliseconds, calculateBusinessDate } from './dates.js';
+import {
+  addDays,
+  addMilliseconds,
+  calculateBusinessDate,
+  HOUR_MS,
+  MINUTE_MS,
+} from './dates.js';
 import { RuleError } from './errors.js';
 
-const MINUTE_MS = 60_000;
 const SLOT_HOURS = 2;
-const CANCELLATION_NOTICE_MS = 120 * MINUTE_MS;
+const CANCELLATION_NOTICE_MS = 2 * HOUR_MS;
 const STANDARD_PLATE =
   /^[京津沪渝冀豫云辽黑湘皖鲁新苏浙赣鄂桂甘晋蒙陕吉闽贵粤青藏川宁琼][A-Z]([A-HJ-NP-Z\d]{5,6}|[A-HJ-NP-Z\d]{4}[挂学港澳])$/;
 
-export const MAX_DAYS_AHEAD = 14;
+const MAX_DAYS_AHEAD = 14;
 export const MAX_PLATE_LENGTH = 16;
 export const MAX_PRODUCE_LENGTH = 100;
 export const REVIEW_STATUSES = ['approved', 'rejected', 'checked_in'];
@@ -52,10 +57,7 @@ export function listBookableDates(now, getUtcOffsetMinutes) {
 
 export function calculateSlotPeriod({ date, slot }, getUtcOffsetMinutes) {
   const [startsAt, endsAt] = slot.split('-').map(time => {
-    const localTime = addMilliseconds(
-      date,
-      parseInt(time, 10) * 60 * MINUTE_MS,
-    );
+    const localTime = addMilliseconds(date, parseInt(time, 10) * HOUR_MS);
     const subtractOffsetAt = instant =>
       addMilliseconds(localTime, -getUtcOffsetMinutes(instant) * MINUTE_MS);
     // The second pass corrects for a daylight saving change between `localTime` and the result.

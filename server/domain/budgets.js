@@ -1,7 +1,5 @@
 import { calculateLossRate } from './losses.js';
-
-/** A rate of 100%. */
-export const MAX_BASIS_POINTS = 10_000;
+import { MAX_BASIS_POINTS } from './limits.js';
 
 export function isBudgetExceeded({ budgetCents, spentCents }) {
   return budgetCents !== null && spentCents > budgetCents;

@@ -3,9 +3,9 @@ import { InputError } from './errors.js';
 import { distributeCents, prorateCents } from './money.js';
 import { MILLI_PER_UNIT, parseQty, serializeQty } from './quantity.js';
 import { convertQty } from './units.js';
+import { MAX_BASIS_POINTS } from './limits.js';
 
 export const CONSIGNMENT_STATUSES = ['open', 'closed', 'settled', 'voided'];
-export const COMMISSION_KINDS = ['percentage', 'per_weight', 'per_package'];
 export const WEIGHT_UNITS = ['kg', 'jin'];
 export const FEE_KINDS = ['freight', 'unloading', 'entry_fee', 'other_fee'];
 export const CHARGE_KINDS = [...FEE_KINDS, 'advance'];
@@ -20,8 +20,6 @@ export const CONSIGNED_MOVEMENT_KINDS = [
 ];
 export const MAX_CONSIGNMENT_LOTS = 50;
 export const MAX_CONSIGNMENT_CHARGES = 200;
-/** 100%, in the hundredths of a percent in which a commission is stated. */
-export const MAX_BASIS_POINTS = 10_000;
 
 /** Throws when one of `lots` lacks the measure that `commission` is charged on. */
 export function assertCommissionApplies({ kind }, lots) {

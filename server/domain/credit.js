@@ -3,7 +3,7 @@ import { sumBy } from './decimal.js';
 
 export const DEFAULT_PAYMENT_TERM_DAYS = 30;
 export const MAX_PAYMENT_TERM_DAYS = 365;
-export const MAX_WAIVER_CENTS = 100_00;
+const MAX_WAIVER_CENTS = 100_00;
 export const MAX_LISTED_OPEN_ORDERS = 500;
 /** The greatest age, in days, of each ageing bucket but the last, which has no bound. */
 export const AGEING_BOUNDS_DAYS = [7, 30, 60];

@@ -1,5 +1,6 @@
 // A date is a `YYYY-MM-DD` string, and an instant is an ISO 8601 string in UTC.
-const MINUTE_MS = 60_000;
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
 const DAY_MINUTES = 24 * 60;
 export const DAY_MS = DAY_MINUTES * MINUTE_MS;
 

@@ -26,7 +26,7 @@ function getEarlierDate(left, right) {
   return left < right ? left : right;
 }
 
-export function countPeriodDays({ startDate, endDate }) {
+function countPeriodDays({ startDate, endDate }) {
   return countDaysBetween(startDate, endDate) + 1;
 }
 

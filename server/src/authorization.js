@@ -1,5 +1,6 @@
 import { hasCapability } from '@dawnstall/domain/permissions';
 import { ApiError } from './errors.js';
+import { omit } from 'es-toolkit';
 
 export function assertCapability({ permission }, capability) {
   if (!hasCapability(permission, capability)) {
@@ -15,7 +16,5 @@ export function assertCapability({ permission }, capability) {
 export function redactFinanceFields({ permission }, record, fieldNames) {
   return hasCapability(permission, 'viewFinance')
     ? record
-    : Object.fromEntries(
-        Object.entries(record).filter(([name]) => !fieldNames.includes(name)),
-      );
+    : omit(record, fieldNames);
 }

@@ -5,6 +5,7 @@ import {
   addMilliseconds,
   calculateBusinessDate,
   DAY_MS,
+  HOUR_MS,
 } from '@dawnstall/domain/dates';
 import { createContext } from '../../src/app.js';
 import { createSession } from '../../src/modules/auth/sessions.js';
@@ -14,7 +15,6 @@ import { addSampleMember, completeSampleProfile } from './members.js';
 import { createRandom } from './random.js';
 
 const DAY_COUNT = 30;
-const HOUR_MS = DAY_MS / 24;
 const LAST_EVENT_HOUR = 12;
 
 function importEventModules() {

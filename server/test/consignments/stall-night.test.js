@@ -29,6 +29,7 @@ import {
   getBalanceCents,
   getStock,
 } from '../support/trades.js';
+import { DAY_MS } from '@dawnstall/domain/dates';
 
 const SETUP_TIMEOUT_MS = 60_000;
 // Crates, gross jin, net jin, price, round-off and payments by method.
@@ -96,7 +97,7 @@ beforeAll(async () => {
   await setOpeningCash(business, 200_000);
   restaurant = await createDebtor(business);
   const { clock } = business.app;
-  clock.setInstant(Date.parse(clock.getInstant()) + 24 * 3_600_000);
+  clock.setInstant(Date.parse(clock.getInstant()) + DAY_MS);
 
   const crateType = await createCrateType(business);
   grower = await createTestBusiness({ app: business.app, role: 'supplier' });

@@ -17,13 +17,14 @@ import {
   listAllItems,
   listStatuses,
 } from '../support/requests.js';
+import { HOUR_MS } from '@dawnstall/domain/dates';
 
 /** Creates a business with a complete application, whose provider's `submit` is a mock. */
 async function createApplicant() {
   const submit = vi.fn();
   const app = createTestApp({ providers: { onboarding: { submit } } });
   // Ahead of the system clock, so that the jobs of another test's server find nothing due.
-  app.clock.setInstant(Date.now() + 3_600_000);
+  app.clock.setInstant(Date.now() + HOUR_MS);
   const business = await createTestBusiness({ app });
   await completeApplication(business);
   const listSubmissionIds = () =>

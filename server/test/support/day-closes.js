@@ -1,10 +1,8 @@
 // Factories that need only an HTTP client, so the app's tests use them too.
 import { randomUUID } from 'node:crypto';
-import { addMilliseconds } from '@dawnstall/domain/dates';
+import { addMilliseconds, HOUR_MS } from '@dawnstall/domain/dates';
 import { readSuccessBody } from './requests.js';
 import { createSale } from './trades.js';
-
-const HOUR_MS = 3_600_000;
 
 export function postDayClose(business, overrides) {
   return business.post('/day-closes', {

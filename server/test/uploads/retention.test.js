@@ -11,10 +11,11 @@ import {
 import { createOwnerContext } from '../support/contexts.js';
 import { describeRefusal, generatePhone } from '../support/requests.js';
 import { createUpload, postUpload } from '../support/uploads.js';
+import { DAY_MS } from '@dawnstall/domain/dates';
 
 /** Jobs run at `TEST_INSTANT`, because a later one would purge the rows of concurrent tests. */
 async function runDaysAgo({ clock }, ageDays, createRecord) {
-  clock.setInstant(Date.parse(TEST_INSTANT) - ageDays * 86_400_000);
+  clock.setInstant(Date.parse(TEST_INSTANT) - ageDays * DAY_MS);
   const record = await createRecord();
   clock.setInstant(TEST_INSTANT);
   return record;

@@ -33,7 +33,7 @@ function listPaymentPostings(order) {
 }
 
 /** Returns the account entries that `items` will post, newest first. One without `accountId` goes by `method`. */
-export function listPendingAccountEntries(items) {
+function listPendingAccountEntries(items) {
   return items
     .flatMap(queueItem => {
       const postings =

@@ -1,7 +1,6 @@
 import {
   isBudgetExceeded,
   isLossThresholdExceeded,
-  MAX_BASIS_POINTS,
 } from '@dawnstall/domain/budgets';
 import { calculateLossRate } from '@dawnstall/domain/losses';
 import { useNavigation } from '@react-navigation/native';
@@ -11,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { useBudgetsQuery } from '../../api/reports';
 import { formatFinanceCategory } from '../../components/finance/categories';
 import { formatPercent } from '../../utils/formatNumbers';
+import { MAX_BASIS_POINTS } from '@dawnstall/domain/limits';
 
 export function useBudgetActionItems() {
   const { t } = useTranslation();

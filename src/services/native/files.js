@@ -2,11 +2,12 @@ import { debounce, mapKeys } from 'es-toolkit';
 import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
 import { v4 as createUuid } from 'uuid';
+import { HOUR_MS } from '@dawnstall/domain/dates';
 
 const { fs } = BlobUtil;
 
 // Android resolves `Share.open` before the receiving app has read the file.
-const RETENTION_MS = 60 * 60 * 1000;
+const RETENTION_MS = HOUR_MS;
 // The library sets no read timeout for a download to a file on Android.
 const IDLE_TIMEOUT_MS = 60_000;
 const DIRECTORY_NAME = /^download-(\d+)-/;

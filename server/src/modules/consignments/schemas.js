@@ -2,12 +2,11 @@ import {
   CHARGE_KINDS,
   CONSIGNED_MOVEMENT_KINDS,
   CONSIGNMENT_STATUSES,
-  MAX_BASIS_POINTS,
   MAX_CONSIGNMENT_LOTS,
   WEIGHT_UNITS,
 } from '@dawnstall/domain/consignments';
 import { MAX_ENTRY_IMAGES } from '@dawnstall/domain/finance';
-import { MAX_NOTE_LENGTH } from '@dawnstall/domain/limits';
+import { MAX_BASIS_POINTS, MAX_NOTE_LENGTH } from '@dawnstall/domain/limits';
 import { PAYMENT_METHODS } from '@dawnstall/domain/payments';
 import { MAX_PACKAGE_COUNT } from '@dawnstall/domain/weighing';
 import { z } from '@hono/zod-openapi';
@@ -29,8 +28,8 @@ import {
 import { tenderSchema } from '../payments/schemas.js';
 import { shipmentInputFields } from '../traceability/schemas.js';
 import { imageUrlSchema } from '../uploads/schemas.js';
+import { MAX_PLATE_LENGTH } from '@dawnstall/domain/appointments';
 
-const MAX_PLATE_LENGTH = 16;
 const OMITTED_FOR_CLERK = 'Omitted for a clerk';
 
 const noteSchema = createTextSchema(MAX_NOTE_LENGTH);

@@ -1,10 +1,10 @@
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { addMilliseconds } from '@dawnstall/domain/dates';
+import { addMilliseconds, HOUR_MS } from '@dawnstall/domain/dates';
 import { EXPORT_RETENTION_HOURS } from '@dawnstall/domain/exports';
 
 export function calculateExpiry(instant) {
-  return addMilliseconds(instant, EXPORT_RETENTION_HOURS * 60 * 60 * 1000);
+  return addMilliseconds(instant, EXPORT_RETENTION_HOURS * HOUR_MS);
 }
 
 export function getExportPath({ config }, { businessId, id }) {

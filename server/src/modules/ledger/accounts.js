@@ -12,7 +12,7 @@ import * as queries from './queries.js';
 // The earliest supported date, so that an opening balance precedes backdated entries too.
 const OPENING_BALANCE_DATE = '2000-01-01';
 
-export async function getAccount(context, id) {
+async function getAccount(context, id) {
   return requireRecord(
     await queries.findAccountById(context, id),
     'account',

@@ -1,4 +1,4 @@
-export const NUMBER_PREFIXES = { sale: 'S', purchase: 'P' };
+const NUMBER_PREFIXES = { sale: 'S', purchase: 'P' };
 const SERIES_PREFIXES = {
   ...NUMBER_PREFIXES,
   consignment: 'C',

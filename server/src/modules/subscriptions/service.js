@@ -1,4 +1,4 @@
-import { addMilliseconds } from '@dawnstall/domain/dates';
+import { addMilliseconds, HOUR_MS } from '@dawnstall/domain/dates';
 import { clamp, pick } from 'es-toolkit';
 import * as queries from './queries.js';
 import { subscriptionSchema } from './schemas.js';
@@ -6,7 +6,7 @@ import { subscriptionSchema } from './schemas.js';
 export { lockSubscription, stopSubscriptionChecks } from './queries.js';
 
 const MIN_POLL_INTERVAL_MS = 5 * 60_000;
-const MAX_POLL_INTERVAL_MS = 6 * 60 * 60_000;
+const MAX_POLL_INTERVAL_MS = 6 * HOUR_MS;
 
 /** Tells whether `report` replaces `subscription`. Stores repeat and reorder their reports. */
 export function isNewerReport(report, subscription) {

@@ -1,4 +1,4 @@
-import { addMilliseconds } from '@dawnstall/domain/dates';
+import { addMilliseconds, HOUR_MS } from '@dawnstall/domain/dates';
 import { RuleError } from '@dawnstall/domain/errors';
 import { PRO_PRODUCT_ID } from '@dawnstall/domain/plans';
 import { SignJWT } from 'jose';
@@ -8,7 +8,7 @@ import { InvalidReceiptError } from './errors.js';
 const DEFAULT_TIMEOUT_MS = 4_000;
 const ACCESS_TOKEN_MARGIN_MS = 60_000;
 // Play renews at expiryTime and the server polls for it, so access must outlast the next poll.
-const RENEWAL_MARGIN_MS = 60 * 60_000;
+const RENEWAL_MARGIN_MS = HOUR_MS;
 const API_SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
 const UNKNOWN_TOKEN_STATUSES = [400, 404, 410];
 

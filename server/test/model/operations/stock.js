@@ -22,8 +22,7 @@ import {
   voidLot,
   withdrawLoss,
 } from '../stock-model.js';
-
-const HOUR_MS = 3_600_000;
+import { HOUR_MS } from '@dawnstall/domain/dates';
 
 function listLots(model) {
   return model.products.flatMap(product => product.lots);

@@ -4,9 +4,12 @@ import {
   MAX_PLATE_LENGTH,
   normalizePlate,
 } from '@dawnstall/domain/appointments';
-import { MAX_BASIS_POINTS } from '@dawnstall/domain/budgets';
 import { assertCommissionApplies } from '@dawnstall/domain/consignments';
-import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '@dawnstall/domain/limits';
+import {
+  MAX_BASIS_POINTS,
+  MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
+} from '@dawnstall/domain/limits';
 import { serializeAmount } from '@dawnstall/domain/money';
 import { parseQty, serializeQty } from '@dawnstall/domain/quantity';
 import { convertQty, listCompatibleUnits } from '@dawnstall/domain/units';

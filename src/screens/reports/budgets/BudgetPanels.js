@@ -1,7 +1,6 @@
 import {
   isBudgetExceeded,
   isLossThresholdExceeded,
-  MAX_BASIS_POINTS,
 } from '@dawnstall/domain/budgets';
 import { calculateLossRate } from '@dawnstall/domain/losses';
 import { sortBy } from 'es-toolkit';
@@ -9,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { formatFinanceCategory } from '../../../components/finance/categories';
 import { ProgressPanel } from '../../../components/ProgressPanel';
 import { formatAmount, formatPercent } from '../../../utils/formatNumbers';
+import { MAX_BASIS_POINTS } from '@dawnstall/domain/limits';
 
 const WARNING_FRACTION = 0.8;
 

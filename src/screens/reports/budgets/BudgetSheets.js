@@ -1,4 +1,3 @@
-import { MAX_BASIS_POINTS } from '@dawnstall/domain/budgets';
 import { parseTypedNumber } from '@dawnstall/domain/decimal';
 import { RuleError } from '@dawnstall/domain/errors';
 import { parseTypedAmount } from '@dawnstall/domain/money';
@@ -15,6 +14,7 @@ import {
 import { useForm } from '../../../components/forms/useForm';
 import { showToast } from '../../../components/overlays/Toast';
 import { formatAmount, formatAmountInput } from '../../../utils/formatNumbers';
+import { MAX_BASIS_POINTS } from '@dawnstall/domain/limits';
 
 /** Takes one decimal place, as many as a rate is shown with. */
 function parseTypedBasisPoints(percentText) {

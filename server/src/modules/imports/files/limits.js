@@ -3,7 +3,7 @@ import { MAX_IMPORT_ROWS } from '@dawnstall/domain/imports';
 
 export const MAX_UNPACKED_BYTES = 25 * 1024 * 1024;
 /** Allows for title rows, and an empty row after each record. */
-export const MAX_SHEET_ROWS = 2 * MAX_IMPORT_ROWS + 100;
+const MAX_SHEET_ROWS = 2 * MAX_IMPORT_ROWS + 100;
 export const MAX_SHEET_COLUMNS = 100;
 
 export function createRowLimitError() {
