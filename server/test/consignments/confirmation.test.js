@@ -238,14 +238,23 @@ test('mirrors a waiver that was made before confirmation', async () => {
   ).toEqual([0, 0]);
 });
 
+test('changes no balance while a later payment is pending', async () => {
+  const copy = await createConfirmedSettlement();
+
+  const { body } = await postPayment(stall, copy, { amountCents: 19_000 });
+
+  expect(body.status).toBe('pending');
+  expect(await getBalances(copy)).toEqual([-19_000, 19_000]);
+});
+
 test('mirrors a later payment once the consignor accepts it', async () => {
   const copy = await createConfirmedSettlement();
   const { body: payment } = await postPayment(stall, copy, {
     amountCents: 19_000,
   });
-  expect(await getBalances(copy)).toEqual([-19_000, 19_000]);
 
   await grower.post(`/payments/${payment.id}/accept`, {});
+
   expect(await getBalances(copy)).toEqual([0, 0]);
 });
 

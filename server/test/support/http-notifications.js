@@ -1,5 +1,5 @@
 // Stores notifications in the database of a running development server, for the app's tests.
-import pg from 'pg';
+import { queryDatabase } from './query-database.js';
 
 /** Gives the owner of `business` a notification that `order` oversold `productName`. */
 export async function insertNotification(
@@ -7,30 +7,24 @@ export async function insertNotification(
   order,
   { type = 'stock_oversold', ageHours = 0, isRead = false, ...params } = {},
 ) {
-  const client = new pg.Client(process.env.TEST_DATABASE_URL);
-  await client.connect();
-  try {
-    await client.query(
-      `INSERT INTO notifications (business_id, user_id, type, record_type, record_id, permissions,
+  await queryDatabase(
+    `INSERT INTO notifications (business_id, user_id, type, record_type, record_id, permissions,
          params, created_at, read_at)
        VALUES ($1, $2, $3, 'order', $4, '{owner}', $5, now() - $6 * interval '1 hour', $7)`,
-      [
-        business.id,
-        business.user.id,
-        type,
-        order.id,
-        {
-          orderNumber: order.number,
-          productName: 'Tomato',
-          shortageQty: '20.500',
-          unit: 'kg',
-          ...params,
-        },
-        ageHours,
-        isRead ? new Date() : null,
-      ],
-    );
-  } finally {
-    await client.end();
-  }
+    [
+      business.id,
+      business.user.id,
+      type,
+      order.id,
+      {
+        orderNumber: order.number,
+        productName: 'Tomato',
+        shortageQty: '20.500',
+        unit: 'kg',
+        ...params,
+      },
+      ageHours,
+      isRead ? new Date() : null,
+    ],
+  );
 }

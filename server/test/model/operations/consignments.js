@@ -18,7 +18,7 @@ import { voidLoss } from '../../support/stock.js';
 import { indexArbitrary, qtyArbitrary, selectItem } from '../arbitraries.js';
 import { formatQty, scaleValue } from '../arithmetic.js';
 import { postToMethodAccount } from '../business-model.js';
-import { addToBalance } from './trades.js';
+import { addToBalance } from '../order-model.js';
 
 function calculateFigures({ orders }, consignment) {
   const { commission, losses, charges } = consignment;

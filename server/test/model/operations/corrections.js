@@ -14,7 +14,7 @@ import {
   buildOrder,
   orderParameters,
   postOrder,
-} from './trades.js';
+} from '../order-model.js';
 
 function applyCredit(order, amountCents) {
   order.hasCredit = true;
