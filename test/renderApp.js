@@ -23,7 +23,7 @@ export async function restartApp(services) {
 }
 
 // An element can unmount before its `find` query resolves, and would then ignore the event. So
-// these helpers query it again in the tick that fires the event.
+// these functions query it again in the tick that fires the event.
 export async function pressControl(role, name) {
   const options = { name, disabled: false };
   await screen.findAllByRole(role, options);

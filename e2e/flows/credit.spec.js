@@ -9,7 +9,7 @@ import {
 } from '../support/app.js';
 import { expect, test } from '../support/fixtures.js';
 
-test('takes a lump repayment from Home, and reverses it', async ({
+test('takes a repayment from Home, and reverses it', async ({
   page,
   business,
 }) => {

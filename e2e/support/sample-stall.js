@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@dawnstall/domain/dates';
 import {
   buildLine,
   createCounterparty,
@@ -5,7 +6,6 @@ import {
   createProduct,
   createSale,
 } from '../../server/test/support/trades.js';
-import { HOUR_MS } from '@dawnstall/domain/dates';
 
 const PRODUCTS = [
   {

@@ -1,5 +1,5 @@
-import { calculateLossRate } from './losses.js';
 import { MAX_BASIS_POINTS } from './limits.js';
+import { calculateLossRate } from './losses.js';
 
 export function isBudgetExceeded({ budgetCents, spentCents }) {
   return budgetCents !== null && spentCents > budgetCents;

@@ -1,9 +1,9 @@
 import { sumBy } from './decimal.js';
 import { InputError } from './errors.js';
+import { MAX_BASIS_POINTS } from './limits.js';
 import { distributeCents, prorateCents } from './money.js';
 import { MILLI_PER_UNIT, parseQty, serializeQty } from './quantity.js';
 import { convertQty } from './units.js';
-import { MAX_BASIS_POINTS } from './limits.js';
 
 export const CONSIGNMENT_STATUSES = ['open', 'closed', 'settled', 'voided'];
 export const WEIGHT_UNITS = ['kg', 'jin'];

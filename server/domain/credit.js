@@ -18,7 +18,7 @@ export function countOverdueDays(businessDate, today, paymentTermDays) {
 }
 
 /**
- * Plans a lump repayment over the open `items`, which are `{ id, payableCents }`, oldest first.
+ * Plans a repayment over the open `items`, which are `{ id, payableCents }`, oldest first.
  * `prepaymentCents` is used before the new `amountCents`. Each item gets an allocation, and
  * `excessCents` is the part of `amountCents` that becomes a prepayment.
  */

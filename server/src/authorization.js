@@ -1,6 +1,6 @@
 import { hasCapability } from '@dawnstall/domain/permissions';
-import { ApiError } from './errors.js';
 import { omit } from 'es-toolkit';
+import { ApiError } from './errors.js';
 
 export function assertCapability({ permission }, capability) {
   if (!hasCapability(permission, capability)) {

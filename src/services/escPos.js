@@ -25,7 +25,7 @@ const FULL_WIDTH_QUESTION_MARK = [0xa3, 0xbf];
 const CHARACTER_SIZES = { normal: 0x00, tall: 0x01, large: 0x11 };
 const QR_MODULE_DOTS = 5;
 
-/** GBK is the two-byte part of GB18030. Many printers garble the four-byte part. */
+/** GBK is the two-byte part of GB18030. Many printers misprint the four-byte part. */
 function encodeCharacter(character) {
   const bytes = Array.from(gbk.encode(character));
   return character <= '~' || bytes.length === 2

@@ -29,7 +29,7 @@ const NAMES = {
   },
 };
 
-/** Adds the names and the screen helpers that the steps share to the arguments of a `defineTour` callback. */
+/** Adds the names and the screen actions that the steps share to the arguments of a `defineTour` callback. */
 export function createDriver(tour) {
   const { page, language, t, captureScreen } = tour;
   const names = NAMES[language];

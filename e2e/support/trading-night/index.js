@@ -45,7 +45,7 @@ const STALL_STEPS = [
 ];
 
 /**
- * Enters a night's trade from a consigned truck through the screens of an empty business, and
+ * Enters a night's trade from a consignment through the screens of an empty business, and
  * asserts its amounts. It takes the arguments of a `defineTour` callback, and ends on the
  * consignor's phone, at the confirmed settlement.
  */

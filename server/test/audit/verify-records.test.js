@@ -76,7 +76,7 @@ function createClientWithNewKey(environment) {
   return app.createClient(business.headers);
 }
 
-test('finds nothing in honest records', async () => {
+test('finds nothing in unaltered records', async () => {
   await cancelOrder(business, unpaidOrder);
   await createSale(business, { ...saleOptions, direction: 'purchase' });
   await business.post('/chain/acknowledge');

@@ -46,7 +46,7 @@ describe('webhook', () => {
     ['is empty', ''],
     ['has a line break', 'Paid.\r\nThank you.'],
     ['has 201 characters', '成'.repeat(201)],
-  ])('books a success whose message %s', async (_description, message) => {
+  ])('posts a success whose message %s', async (_description, message) => {
     const { business, order, collection } = await createPendingCollection();
 
     await business.app.sendWebhook('bankCollection', '/hooks/collection', {
@@ -227,7 +227,7 @@ describe('late success', () => {
     await assertLedgerInvariants(business);
   });
 
-  test('books the money of a cancelled order and reports the prepayment', async () => {
+  test('posts the money of a cancelled order and reports the prepayment', async () => {
     const { business, order, collection } = await createPendingCollection();
     await withdrawCollection(business, collection);
     await cancelOrder(business, order);

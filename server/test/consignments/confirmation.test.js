@@ -80,7 +80,7 @@ test('asks the consignor to confirm a settlement', async () => {
   });
 });
 
-test("puts nothing in the consignor's ledger before confirmation", async () => {
+test("posts nothing to the consignor's ledger before confirmation", async () => {
   await settleConsignment(stall, consignment);
 
   expect(await listAllItems(grower, '/counterparties')).toMatchObject([
@@ -111,7 +111,7 @@ test('creates a product that the consignor lacks off-inventory', async () => {
   ]);
 });
 
-test('tells the stall of a dispute', async () => {
+test('notifies the stall of a dispute', async () => {
   await disputeSettlement(await settleConsignment(stall, consignment));
 
   expect(await listNotificationTypes(stall)).toEqual(['settlement_disputed']);

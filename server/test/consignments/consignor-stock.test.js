@@ -22,7 +22,7 @@ let grower;
 let consignment;
 let product;
 
-// The truck is 1,000 jin, and each sale 100 jin at 2.00.
+// The consignment is 1,000 jin, and each sale 100 jin at 2.00.
 beforeEach(async () => {
   stall = await createTestBusiness();
   grower = await createTestBusiness({ app: stall.app, role: 'supplier' });
@@ -70,7 +70,7 @@ test('moves the cost of a late return from the goods sold to shrinkage', async (
   });
 });
 
-test('counts the whole truck as shrinkage once its only sale is cancelled', async () => {
+test('counts the whole consignment as shrinkage once its only sale is cancelled', async () => {
   const sale = await sellConsigned(stall, consignment);
   await settleAndConfirm();
   await receiveHarvest();
@@ -81,7 +81,7 @@ test('counts the whole truck as shrinkage once its only sale is cancelled', asyn
   expect((await getProfitLines()).losses).toBe(-100_000);
 });
 
-test('keeps the cost of an unsold truck whose harvest is entered later', async () => {
+test('keeps the cost of an unsold consignment whose harvest is entered later', async () => {
   await settleAndConfirm();
 
   await receiveHarvest();

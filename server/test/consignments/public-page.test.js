@@ -67,7 +67,7 @@ test('shows the signed figures of an altered settlement', async () => {
   );
 });
 
-test('says that a supplementary settlement follows', async () => {
+test('states that a supplementary settlement follows', async () => {
   await createCharge(business, consignment);
   await settleConsignment(business, consignment);
 
@@ -88,7 +88,7 @@ test('subtracts the earlier settlements from a supplementary one', async () => {
   );
 });
 
-test('answers 404 to someone who knows only the ids', async () => {
+test('answers 404 to a token without the access key', async () => {
   const token = createReceiptToken({
     businessId: business.id,
     orderId: settlement.id,

@@ -130,7 +130,7 @@ test('keeps a settlement fixed after a later credit', async () => {
   expect(await getSettlement(business, settlement)).toEqual(settlement);
 });
 
-test('puts a later credit into a supplementary settlement', async () => {
+test('posts a later credit in a supplementary settlement', async () => {
   await createSettlement();
   await createAllowance(business, sale, 2000);
 
@@ -145,7 +145,7 @@ test('puts a later credit into a supplementary settlement', async () => {
   });
 });
 
-test('puts a late loss into a supplementary settlement of 0.00', async () => {
+test('posts a late loss in a supplementary settlement of 0.00', async () => {
   await createSettlement();
   await recordConsignedLoss(business, consignment);
 
@@ -217,7 +217,7 @@ test("refuses a clerk's payment to the consignor", async () => {
   expect(describeRefusal(response)).toBe('403 not_permitted');
 });
 
-test('takes a prepayment and a lump payment', async () => {
+test('takes a prepayment and a counterparty payment', async () => {
   await createRepayment(business, consignor, {
     side: 'payable',
     amountCents: 4000,

@@ -1,4 +1,5 @@
-// One invented night of trade, on one consignor's truck of tomatoes.
+// One invented night of trade, on one consignment of tomatoes.
+import { DAY_MS } from '@dawnstall/domain/dates';
 import { sumBy } from 'es-toolkit';
 import { beforeAll, expect, test } from 'vitest';
 import { createTestBusiness } from '../support/businesses.js';
@@ -29,7 +30,6 @@ import {
   getBalanceCents,
   getStock,
 } from '../support/trades.js';
-import { DAY_MS } from '@dawnstall/domain/dates';
 
 const SETUP_TIMEOUT_MS = 60_000;
 // Crates, gross jin, net jin, price, round-off and payments by method.
@@ -225,13 +225,13 @@ test("posts the consignor's sales, with the advance as paid", async () => {
   });
 });
 
-test("puts the advance in the consignor's bank account", async () => {
+test("posts the advance to the consignor's bank account", async () => {
   expect(await getBalancesByName(grower)).toMatchObject({
     'Bank account': 300_000,
   });
 });
 
-test("removes the truck's 5,000 kg from the consignor's stock", async () => {
+test("removes the consignment's 5,000 kg from the consignor's stock", async () => {
   expect(await getStock(grower, growerTomato.id)).toEqual({
     onHand: '1000.000',
     valueCents: 200_000,

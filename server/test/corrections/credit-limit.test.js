@@ -3,7 +3,7 @@ import { createTestMember } from '../support/businesses.js';
 import { postReplacement } from '../support/corrections.js';
 import {
   listNotificationTypes,
-  postLumpPayment,
+  postCounterpartyPayment,
 } from '../support/linked-trades.js';
 import { createCounterparty, createSale, postSale } from '../support/trades.js';
 import { buildCashPayments, test as baseTest } from './fixtures.js';
@@ -83,7 +83,7 @@ test.for([
     { prepaidCents, prepaymentCents, expectedCents },
     { business, counterparty, issueOrder },
   ) => {
-    await postLumpPayment(business, counterparty.id, {
+    await postCounterpartyPayment(business, counterparty.id, {
       amountCents: prepaidCents,
     });
 

@@ -183,7 +183,7 @@ test.each([
   expect((await postChange(recipient, order)).status).toBe(403);
 });
 
-test("puts no corrected amount in the recipient's ledger before it confirms", async () => {
+test("posts no corrected amount to the recipient's ledger before it confirms", async () => {
   const pair = await createPairWithSale();
 
   const { id } = await createReplacement(pair.seller, pair.sale, {

@@ -73,7 +73,7 @@ test('deducts what was settled before from a supplementary settlement', async ()
   });
 });
 
-test("lists consignments in the stall's books, apart from its orders", async () => {
+test("lists consignments in the stall's export, apart from its orders", async () => {
   const { stall } = await createSettledConsignment();
   const consignmentNumber = { 'Consignment no.': 'C270109-001' };
 
@@ -87,7 +87,7 @@ test("lists consignments in the stall's books, apart from its orders", async () 
   });
 });
 
-test("lists a confirmed settlement in the consignor's books, without the stall's sales", async () => {
+test("lists a confirmed settlement in the consignor's export, without the stall's sales", async () => {
   const { consignor, settlement } = await createSettledConsignment();
   await confirmSettlement(consignor, settlement);
 

@@ -11,7 +11,7 @@ async function createClerk() {
   return createTestMember(await createTestBusiness(), 'clerk');
 }
 
-test("saves a clerk's expense without telling whether it overdraws cash", async () => {
+test("saves a clerk's expense without disclosing whether it overdraws cash", async () => {
   const entry = await createFinanceEntry(await createClerk());
 
   expect(entry).not.toHaveProperty('overdrawsCash');

@@ -109,7 +109,7 @@ test('adds nothing for a file whose product was renamed since its import', async
   });
 });
 
-test('leaves an archived product as it is, and says so in the preview', async () => {
+test('leaves an archived product unchanged, and reports it in the preview', async () => {
   const { id } = await createProduct(business, { name: '西红柿' });
   await business.patch(`/products/${id}`, { archived: true });
 

@@ -32,7 +32,7 @@ const ACCESS_RULES = [
   // Delete, archive, void, reverse, credit notes, settlements and import.
   [/^DELETE |\/(archive|void|reverse|refund)$/, OWNER_AND_MANAGER],
   [/\/(credit-notes|settlements|imports?)\b/, OWNER_AND_MANAGER],
-  // A clerk receives a truck and records its fees, but decides nothing about its account.
+  // A clerk receives a consignment and records its fees, but decides nothing about its account.
   [/^PATCH \/consignments\//, OWNER_AND_MANAGER],
   [
     /\/consignments\/{id}\/(close|reopen|share|unshare|block|settlement-preview)$/,

@@ -52,7 +52,7 @@ test("leaves the recipient's ledger alone until it confirms", async () => {
   });
 });
 
-test('books a purchase in its own chain on confirmation', async () => {
+test('posts a purchase in its own chain on confirmation', async () => {
   const pair = await createLinkedPair();
 
   const sale = await getOrder(pair.seller, pair.order.id);
@@ -75,7 +75,7 @@ test('notifies the recipient of a sale and the seller of its confirmation', asyn
   expect(await listNotificationTypes(seller)).toEqual(['order_confirmed']);
 });
 
-test('books concurrent confirmations of one order once', async () => {
+test('posts concurrent confirmations of one order once', async () => {
   const pair = await createTradingPair();
   const sale = await sendSale(pair);
 
@@ -185,7 +185,7 @@ test("creates a buyer's products off-inventory", async () => {
   expect(order.lines[0].offInventory).toBe(true);
 });
 
-test('remembers the product that the recipient chose', async () => {
+test('stores the product that the recipient chose', async () => {
   const pair = await createTradingPair();
   const product = await createStockedProduct(pair.seller);
   const ownProduct = await createProduct(pair.recipient, { name: '西红柿' });

@@ -10,7 +10,7 @@ import {
   getPairBalances,
   listActionItemIds,
   listNotificationTypes,
-  postLumpPayment,
+  postCounterpartyPayment,
   sendSale,
 } from '../support/linked-trades.js';
 import { describeRefusal, readSuccessBody } from '../support/requests.js';
@@ -96,7 +96,7 @@ test('refuses to cancel an order with a pending payment', async () => {
   );
 });
 
-test('books an accepted report once, in both ledgers and accounts', async () => {
+test('posts an accepted report once, in both ledgers and accounts', async () => {
   const pair = await createLinkedPair();
   const { id: accountId } = await getCashAccount(pair.recipient);
   const payment = await createPayment(pair.recipient, pair.order, {
@@ -158,10 +158,10 @@ test('refuses a payment on an order that is not confirmed', async () => {
   expect(describeRefusal(response)).toBe('403 order_not_confirmed');
 });
 
-test('allocates an accepted lump report to the oldest orders', async () => {
+test('allocates an accepted counterparty payment to the oldest orders', async () => {
   const pair = await createLinkedPair();
   const newerOrder = await createSharedOrder(pair);
-  const { body: payment } = await postLumpPayment(
+  const { body: payment } = await postCounterpartyPayment(
     pair.recipient,
     pair.order.counterpartyId,
     { side: 'payable', amountCents: 13000 },
@@ -175,10 +175,10 @@ test('allocates an accepted lump report to the oldest orders', async () => {
   }
 });
 
-test('mirrors a lump whole, and adds its allocation when a later order is confirmed', async () => {
+test('mirrors a whole counterparty payment, and adds its allocation when a later order is confirmed', async () => {
   const pair = await createLinkedPair();
   const sale = await sendSale(pair);
-  await postLumpPayment(pair.seller, pair.counterparty.id, {
+  await postCounterpartyPayment(pair.seller, pair.counterparty.id, {
     amountCents: 15000,
   });
 
@@ -192,7 +192,7 @@ test('mirrors a lump whole, and adds its allocation when a later order is confir
 
 test('mirrors the later allocation of a prepayment', async () => {
   const pair = await createLinkedPair();
-  const { body: payment } = await postLumpPayment(
+  const { body: payment } = await postCounterpartyPayment(
     pair.seller,
     pair.counterparty.id,
     { amountCents: 3000, allocations: [] },
@@ -206,15 +206,19 @@ test('mirrors the later allocation of a prepayment', async () => {
   expect(await getPairBalances(pair)).toEqual([7000, -7000]);
 });
 
-test('refuses to settle a shared order with a prepayment that the seller never saw', async () => {
+test('refuses to settle a shared order with a prepayment that the seller lacks', async () => {
   const pair = await createTradingPair();
   const supplier = await createCounterparty(pair.recipient, {
     phone: pair.seller.user.phone,
   });
-  const { body: payment } = await postLumpPayment(pair.recipient, supplier.id, {
-    side: 'payable',
-    amountCents: 10000,
-  });
+  const { body: payment } = await postCounterpartyPayment(
+    pair.recipient,
+    supplier.id,
+    {
+      side: 'payable',
+      amountCents: 10000,
+    },
+  );
   await createSharedOrder(pair);
 
   const response = await pair.recipient.post(
@@ -229,7 +233,7 @@ test("refuses an allocation to another counterparty's order", async () => {
   const { seller, counterparty } = await createTradingPair();
   const order = await createSale(seller);
 
-  const response = await postLumpPayment(seller, counterparty.id, {
+  const response = await postCounterpartyPayment(seller, counterparty.id, {
     amountCents: 100,
     allocations: [{ orderId: order.id }],
   });

@@ -13,7 +13,7 @@ import {
   createLinkedPair,
   createTradingPair,
   getPairBalances,
-  postLumpPayment,
+  postCounterpartyPayment,
   sendSale,
 } from '../support/linked-trades.js';
 import { getOrder } from '../support/trades.js';
@@ -44,7 +44,7 @@ test('keeps the excess of a late success as a prepayment in both ledgers', async
   const pair = await createLinkedPair();
   const { id } = await createPendingPayment(pair, pair.order.id);
   await runAsSeller(pair, transaction => failPayment(transaction, id));
-  await postLumpPayment(pair.seller, pair.counterparty.id, {
+  await postCounterpartyPayment(pair.seller, pair.counterparty.id, {
     amountCents: 7000,
   });
 
@@ -85,7 +85,7 @@ async function sendSaleWithFailedPayment() {
 
 test('mirrors a late success that found its unconfirmed order paid', async () => {
   const { sale, settleLate, ...pair } = await sendSaleWithFailedPayment();
-  await postLumpPayment(pair.seller, pair.counterparty.id, {
+  await postCounterpartyPayment(pair.seller, pair.counterparty.id, {
     amountCents: 10000,
   });
   await settleLate();

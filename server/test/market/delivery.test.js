@@ -122,7 +122,7 @@ test('delivers a failed cancellation a minute later', async () => {
   );
 });
 
-test('keeps a cancellation pending when it overtakes the submission', async () => {
+test('keeps a cancellation pending when it precedes the end of the submission', async () => {
   const { business, appointment } = await createUndeliveredAppointment();
   spyOnMarket(business, 'cancelAppointment').mockRejectedValue(
     new Error('timeout'),

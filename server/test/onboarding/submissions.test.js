@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { HOUR_MS } from '@dawnstall/domain/dates';
 import { describe, expect, test, vi } from 'vitest';
 import { SAMPLE_REVIEWS } from '../../dev/seed/onboarding-data.js';
 import { runJob } from '../../src/jobs/scheduler.js';
@@ -17,7 +18,6 @@ import {
   listAllItems,
   listStatuses,
 } from '../support/requests.js';
-import { HOUR_MS } from '@dawnstall/domain/dates';
 
 /** Creates a business with a complete application, whose provider's `submit` is a mock. */
 async function createApplicant() {

@@ -73,7 +73,7 @@ test('repeats a failed acknowledgement after 5 minutes', async () => {
   expect(purchase.isAcknowledged).toBe(true);
 });
 
-test('learns of a renewal before access ends', async () => {
+test('detects a renewal before access ends', async () => {
   const { business, purchase } = await postPurchase();
   await runDueCheck(business, '2027-02-08T18:59Z');
   purchase.expiryTime = '2027-03-08T19:00:00Z';
@@ -85,7 +85,7 @@ test('learns of a renewal before access ends', async () => {
   );
 });
 
-test('learns of a revocation within 6 hours', async () => {
+test('detects a revocation within 6 hours', async () => {
   const { business, purchase } = await postPurchase({ isAcknowledged: true });
   purchase.state = 'EXPIRED';
 

@@ -92,7 +92,7 @@ test('shows no payment, debt or cost', async () => {
   expect(await listAmounts()).toEqual(['¥2.00', '¥20.00']);
 });
 
-test('does not tell a paid order from an unpaid one by a stamp', async () => {
+test('does not distinguish a paid order from an unpaid one by a stamp', async () => {
   await postPayment(business, order, { amountCents: 2000 });
 
   expect((await fetchPage()).text).not.toContain('Paid');
@@ -115,7 +115,7 @@ test.each([
   );
 });
 
-test('says that the sale was cancelled', async () => {
+test('states that the sale was cancelled', async () => {
   await cancelOrder(business, order);
 
   expect((await fetchPage()).text).toContain('This sale was cancelled');

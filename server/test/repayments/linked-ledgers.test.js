@@ -139,7 +139,7 @@ test('a refund reopens the typed purchase on which the buyer spent the prepaymen
   expect(await listDueCents(buyer, supplier, 'payable')).toEqual([2000]);
 });
 
-test('a payment that is mirrored at confirmation brings its earlier refund', async () => {
+test('a payment that is mirrored at confirmation includes its earlier refund', async () => {
   const newPair = await createTradingPair();
   const sale = await sendSale(newPair);
   await createRepayment(newPair.seller, newPair.counterparty, {

@@ -4,7 +4,7 @@ import { pool } from '../support/app.js';
 import { createTestBusiness, createTestMember } from '../support/businesses.js';
 import { getBalancesByName } from '../support/finance.js';
 import { assertLedgerInvariants } from '../support/invariants.js';
-import { postLumpPayment } from '../support/linked-trades.js';
+import { postCounterpartyPayment } from '../support/linked-trades.js';
 import { createPurchase } from '../support/purchases.js';
 import {
   createDebtor,
@@ -152,7 +152,7 @@ describe('a repayment', () => {
     ]);
   });
 
-  test('has a detail that tells what it paid', async () => {
+  test('lists its allocations in its detail', async () => {
     const { id } = await createRepayment(business, debtor, {
       amountCents: 150000,
     });
@@ -235,7 +235,7 @@ describe('an opening balance', () => {
   });
 
   test('is paid first by a payment without allocations', async () => {
-    await postLumpPayment(business, debtor.id, { amountCents: 20000 });
+    await postCounterpartyPayment(business, debtor.id, { amountCents: 20000 });
 
     expect(await listDueCents(business, debtor)).toEqual([
       100000, 86050, 104500,

@@ -132,7 +132,7 @@ export function confirmSettlement(business, { id }) {
   return readSuccessBody(business.post(`/settlements/${id}/confirm`));
 }
 
-/** Receives a truck from the business that `phone` owns, and shares it with that business. */
+/** Receives a consignment from the business that `phone` owns, and shares it with that business. */
 export async function createSharedConsignment(business, phone, options) {
   const consignor = await createCounterparty(business, {
     name: 'Hillside Farm',

@@ -65,7 +65,7 @@ export async function getPairBalances({
   ];
 }
 
-export function postLumpPayment(business, counterpartyId, overrides) {
+export function postCounterpartyPayment(business, counterpartyId, overrides) {
   return business.post('/payments', {
     id: randomUUID(),
     counterpartyId,

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@dawnstall/domain/dates';
 import { describe, expect, test } from 'vitest';
 import { authPurgeJob } from '../../src/modules/auth/purge.js';
 import { uploadPurgeJob } from '../../src/modules/uploads/purge.js';
@@ -11,7 +12,6 @@ import {
 import { createOwnerContext } from '../support/contexts.js';
 import { describeRefusal, generatePhone } from '../support/requests.js';
 import { createUpload, postUpload } from '../support/uploads.js';
-import { DAY_MS } from '@dawnstall/domain/dates';
 
 /** Jobs run at `TEST_INSTANT`, because a later one would purge the rows of concurrent tests. */
 async function runDaysAgo({ clock }, ageDays, createRecord) {

@@ -20,7 +20,7 @@ import {
   settleConsignment,
 } from '../support/consignments.js';
 import { createAccount } from '../support/finance.js';
-import { postLumpPayment } from '../support/linked-trades.js';
+import { postCounterpartyPayment } from '../support/linked-trades.js';
 import { createInvitation } from '../support/members.js';
 import { patchApplication, postSubmission } from '../support/onboarding.js';
 import { generatePhone, readSuccessBody } from '../support/requests.js';
@@ -179,7 +179,7 @@ async function createDepositSale(owner) {
 async function createPrepayment(owner, counterpartyId) {
   const id = randomUUID();
   await readSuccessBody(
-    postLumpPayment(owner, counterpartyId, {
+    postCounterpartyPayment(owner, counterpartyId, {
       id,
       amountCents: 1000,
       allocations: [],

@@ -29,7 +29,7 @@ function getPaymentAction({ amountCents, payment }) {
   if (isRefund) {
     return 'refund';
   }
-  return payment.order ? 'order' : 'lump';
+  return payment.order ? 'order' : 'counterparty';
 }
 
 function PaymentRow({ entry, ...rowProps }) {

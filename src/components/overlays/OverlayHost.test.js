@@ -12,7 +12,7 @@ async function suspendFilledSheet() {
   await act(() => setOverlaysSuspended(true));
 }
 
-test('a suspended sheet uncovers the screen', async () => {
+test('a suspended sheet stops hiding the screen', async () => {
   await suspendFilledSheet();
 
   expect(screen.getByRole('button', { name: 'Back' })).toBeOnTheScreen();

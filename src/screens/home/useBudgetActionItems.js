@@ -2,6 +2,7 @@ import {
   isBudgetExceeded,
   isLossThresholdExceeded,
 } from '@dawnstall/domain/budgets';
+import { MAX_BASIS_POINTS } from '@dawnstall/domain/limits';
 import { calculateLossRate } from '@dawnstall/domain/losses';
 import { useNavigation } from '@react-navigation/native';
 import Gauge from 'lucide-react-native/icons/gauge';
@@ -10,7 +11,6 @@ import { useTranslation } from 'react-i18next';
 import { useBudgetsQuery } from '../../api/reports';
 import { formatFinanceCategory } from '../../components/finance/categories';
 import { formatPercent } from '../../utils/formatNumbers';
-import { MAX_BASIS_POINTS } from '@dawnstall/domain/limits';
 
 export function useBudgetActionItems() {
   const { t } = useTranslation();

@@ -28,7 +28,7 @@ test('a cancelled purchase shows no error and leaves the tier', async () => {
   expect((await getPlan(business)).planTier).toBe('free');
 });
 
-test('a failed purchase says that the plan has not changed', async () => {
+test('a failed purchase reports that the plan has not changed', async () => {
   const { billing } = await openPlan();
   billing.purchase.mockRejectedValue(createStoreError('purchase_failed'));
 
@@ -63,7 +63,7 @@ test('delivers a transaction that the store completes later', async () => {
   expect(await screen.findByText('Manage subscription')).toBeOnTheScreen();
 });
 
-test('says when the store account has nothing to restore', async () => {
+test('reports when the store account has nothing to restore', async () => {
   await openPlan();
 
   await pressButton('Restore purchase');
@@ -106,7 +106,7 @@ test('explains a store whose receipts the server cannot verify', async () => {
   expect(await screen.findByText(/^Pro is not on sale/)).toBeOnTheScreen();
 });
 
-test('tells a clerk that only the owner can buy', async () => {
+test('informs a clerk that only the owner can buy', async () => {
   const clerk = await createHttpMember(await createHttpBusiness(), 'clerk');
 
   await openProfileMenuItem(clerk, /^Free plan/);

@@ -88,7 +88,7 @@ export function PriceKeypadSheet({
       {isWarningShown ? (
         <PriceWarning
           priceCents={priceCents}
-          usualCents={product.defaultPriceCents}
+          referenceCents={product.defaultPriceCents}
           onChange={setPrice}
         />
       ) : (

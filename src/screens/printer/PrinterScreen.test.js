@@ -31,7 +31,7 @@ beforeEach(async () => {
   services = createFakeServices(await createHttpBusiness());
 });
 
-test('remembers the chosen printer across a restart', async () => {
+test('persists the chosen printer across a restart', async () => {
   await openPrinterScreen();
   await pressButton('Find printer');
   await pressButton('PT-58');
@@ -54,7 +54,7 @@ test('prints the test page at the chosen paper width', async () => {
   expect(listPrintedTexts(services.printer)[0]).toMatch(/^\|<={44}>\|$/m);
 });
 
-test('forgets the printer', async () => {
+test('removes the stored printer', async () => {
   await storePrinterSettings(services);
   await openPrinterScreen();
 
@@ -81,7 +81,7 @@ test('opens Settings when permission is denied', async () => {
   expect(services.permissions.openSettings).toHaveBeenCalled();
 });
 
-test('does not remember an unsupported device', async () => {
+test('does not store an unsupported device', async () => {
   await searchWithFault('checkConnection', 'printer_unsupported');
 
   await pressButton('PT-58');

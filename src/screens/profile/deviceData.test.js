@@ -25,7 +25,7 @@ async function readStoredText({ storage }) {
   ).join();
 }
 
-/** Starts a manager's app on Me, and waits until it has stored the stock value. */
+/** Starts a manager's app on the profile tab, and waits until it has stored the stock value. */
 async function startManagerApp() {
   const business = await createHttpBusiness();
   await createStockedProduct(business, { name: 'Tomato', costCents: 76543 });

@@ -61,7 +61,7 @@ test('uses the prepayment and waives what remains', async () => {
   expect(await getBalanceCents(business, debtor.id)).toBe(0);
 });
 
-test('reports a lump to a linked seller', async () => {
+test('reports a repayment to a linked seller', async () => {
   const buyer = await createHttpBusiness({ role: 'buyer' });
   const counterparty = await createCounterparty(business, {
     phone: buyer.profile.user.phone,
@@ -80,7 +80,7 @@ test('reports a lump to a linked seller', async () => {
   ).toBeOnTheScreen();
 });
 
-test('lists the unpaid walk-in sales instead of taking a lump for them', async () => {
+test('lists the unpaid walk-in sales instead of taking one repayment for them', async () => {
   const [counterparty] = (await business.get('/counterparties')).body.items;
   await createSale(business, { counterparty });
   await renderApp(createFakeServices(business));

@@ -1,5 +1,5 @@
 // A measure is a figure that a report charts: the `field` of its totals and buckets, with its axis.
-// `prefersLower` colours a rise as bad news, and null leaves it neutral.
+// `prefersLower` colours a rise as unfavourable, and null leaves it neutral.
 import { t } from 'i18next';
 import { AMOUNT_AXIS } from '../../components/charts/BarChart';
 import {

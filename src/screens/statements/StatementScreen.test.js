@@ -75,7 +75,7 @@ test('opens on purchases for a supplier', async () => {
   expect(screen.getByRole('tab', { name: 'Purchases' })).toBeSelected();
 });
 
-test('says when the chosen period has no entries', async () => {
+test('reports when the chosen period has no entries', async () => {
   await openStatement(await createAccount());
 
   await pressButton(/^Period:/);
@@ -92,7 +92,7 @@ test('warns of a sale that has not synced', async () => {
   ).toBeOnTheScreen();
 });
 
-test('tells the recipient of a sale that has not synced', async () => {
+test('warns the recipient of a sale that has not synced', async () => {
   const { html } = await sharePdf(await openStatementWithUnsyncedSale());
 
   expect(html).toContain('1 recent order is not included yet.');
@@ -138,7 +138,7 @@ test('summarises a period that is too long for one image', async () => {
   expect(await screen.findByText('Paid, credits')).toBeOnTheScreen();
 });
 
-test('puts every page of entries in the PDF', async () => {
+test('includes every page of entries in the PDF', async () => {
   // 105 entries, which is more than one page.
   const account = await createAccount({
     orderCount: 21,

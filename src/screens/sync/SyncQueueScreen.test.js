@@ -68,7 +68,7 @@ test('a cold start offline has the catalogue, accounts and customers', async () 
   expect(await screen.findByText('Lotus Canteen')).toBeOnTheScreen();
 });
 
-test('Sync now says that it needs a connection', async () => {
+test('Sync now reports that it needs a connection', async () => {
   await submitRecord(buildCounterpartyRequest());
   await pressButton(/1 record waiting to sync/);
 

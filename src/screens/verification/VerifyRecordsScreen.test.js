@@ -30,7 +30,7 @@ function interruptSecondBatch() {
   return cursors;
 }
 
-test("leads from the first bad record to that order's history", async () => {
+test("leads from the first altered record to that order's history", async () => {
   await queryDatabase('UPDATE trade_lines SET qty = 9 WHERE order_id = $1', [
     order.id,
   ]);

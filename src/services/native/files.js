@@ -1,8 +1,8 @@
+import { HOUR_MS } from '@dawnstall/domain/dates';
 import { debounce, mapKeys } from 'es-toolkit';
 import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
 import { v4 as createUuid } from 'uuid';
-import { HOUR_MS } from '@dawnstall/domain/dates';
 
 const { fs } = BlobUtil;
 

@@ -70,7 +70,7 @@ async function bookAppointment(context, { daysAhead, status, ...shipment }) {
   return id;
 }
 
-/** Books and checks in today's truck of `lots`. Resolves to the appointment's id. */
+/** Books and checks in today's vehicle with `lots`. Resolves to the appointment's id. */
 export function checkInHarvest(context, lots) {
   return bookAppointment(context, {
     plate: '鲁V68021',

@@ -1,4 +1,4 @@
-// Today the stall has a truck in each state, and the farm has a settlement to confirm.
+// Today the stall has a consignment in each state, and the farm has a settlement to confirm.
 import { randomUUID } from 'node:crypto';
 import { calculateLineCents } from '@dawnstall/domain/orders';
 import { closeConsignment } from '../../../src/modules/consignments/change-status.js';
@@ -21,8 +21,8 @@ import { orderInputSchema } from '../../../src/modules/trades/schemas.js';
 const PACKAGE_COUNT = 60;
 const PACKAGE_JIN = 40;
 const FIVE_PERCENT = { kind: 'percentage', basisPoints: 500 };
-/** A truck without a `consignorName` is the farm's. Each sells for two days. */
-const TRUCKS = [
+/** A consignment without a `consignorName` is the farm's. Each sells for two days. */
+const SAMPLE_CONSIGNMENTS = [
   { ageDays: 12, name: 'Eggplant', priceCents: 220, status: 'confirmed' },
   { ageDays: 2, name: 'Sweet corn', priceCents: 170, status: 'settled' },
   {
@@ -63,9 +63,9 @@ async function resolveConsignorId({ distributor, supplier }, name) {
     .linkedCounterpartyId;
 }
 
-async function receiveTruck(businesses, truck) {
+async function receiveSample(businesses, sample) {
   const { context, consignmentsByProduct } = businesses.distributor;
-  const { name, priceCents, consignorName, commission = FIVE_PERCENT } = truck;
+  const { name, priceCents, consignorName, commission = FIVE_PERCENT } = sample;
   const productId =
     consignmentsByProduct[name]?.lots[0].productId ??
     (
@@ -104,7 +104,7 @@ async function receiveTruck(businesses, truck) {
     : shareConsignment(context, id));
 }
 
-async function sellFromTruck({ distributor }, { name, priceCents }, sales) {
+async function sellFromSample({ distributor }, { name, priceCents }, sales) {
   const { context, customers, consignmentsByProduct } = distributor;
   const [{ id: consignedLotId, productId, unit }] =
     consignmentsByProduct[name].lots;
@@ -130,7 +130,7 @@ async function sellFromTruck({ distributor }, { name, priceCents }, sales) {
   }
 }
 
-async function closeTruck({ distributor, supplier }, { name, status }) {
+async function closeSample({ distributor, supplier }, { name, status }) {
   const { context, consignmentsByProduct } = distributor;
   const {
     id,
@@ -161,19 +161,22 @@ async function closeTruck({ distributor, supplier }, { name, status }) {
 
 export function listEvents({ businesses, ageDays }) {
   businesses.distributor.consignmentsByProduct ??= {};
-  return TRUCKS.flatMap(truck => {
-    const dayIndex = truck.ageDays - ageDays;
+  return SAMPLE_CONSIGNMENTS.flatMap(sample => {
+    const dayIndex = sample.ageDays - ageDays;
     const sales = SALES_BY_DAY[dayIndex];
     return [
       dayIndex === 0 && {
         hour: 1.5,
-        run: () => receiveTruck(businesses, truck),
+        run: () => receiveSample(businesses, sample),
       },
       sales && {
         hour: 3.2,
-        run: () => sellFromTruck(businesses, truck, sales),
+        run: () => sellFromSample(businesses, sample, sales),
       },
-      dayIndex === 1 && { hour: 10, run: () => closeTruck(businesses, truck) },
+      dayIndex === 1 && {
+        hour: 10,
+        run: () => closeSample(businesses, sample),
+      },
     ].filter(Boolean);
   });
 }

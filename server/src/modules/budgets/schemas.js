@@ -1,10 +1,10 @@
+import { MAX_BASIS_POINTS } from '@dawnstall/domain/limits';
 import { z } from '@hono/zod-openapi';
 import {
   dateSchema,
   nameSchema,
   positiveCentsSchema,
 } from '../../http/schemas.js';
-import { MAX_BASIS_POINTS } from '@dawnstall/domain/limits';
 
 export const budgetChangesSchema = z
   .object({

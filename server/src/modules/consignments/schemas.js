@@ -1,3 +1,4 @@
+import { MAX_PLATE_LENGTH } from '@dawnstall/domain/appointments';
 import {
   CHARGE_KINDS,
   CONSIGNED_MOVEMENT_KINDS,
@@ -28,7 +29,6 @@ import {
 import { tenderSchema } from '../payments/schemas.js';
 import { shipmentInputFields } from '../traceability/schemas.js';
 import { imageUrlSchema } from '../uploads/schemas.js';
-import { MAX_PLATE_LENGTH } from '@dawnstall/domain/appointments';
 
 const OMITTED_FOR_CLERK = 'Omitted for a clerk';
 

@@ -1,7 +1,7 @@
+import { MAX_BASIS_POINTS } from '@dawnstall/domain/limits';
 import { pick } from 'es-toolkit';
 import { getSettlement } from '../consignments/read-settlement.js';
 import { createSheet, createSummarySheet, listSummaryRows } from './sheets.js';
-import { MAX_BASIS_POINTS } from '@dawnstall/domain/limits';
 
 const LOT_FIELDS = [
   'productName',

@@ -76,7 +76,7 @@ async function submitCollection(sellerContext, { collection, payee }) {
     orderNumber,
     expiresAt,
   } = collection;
-  // Without a reply the outcome is unknown. Failing is safe, because a late success is still booked.
+  // Without a reply the outcome is unknown. Failing is safe, because a late success is still posted.
   const result = await callProvider(
     sellerContext,
     PROVIDER_NAMES[channel],

@@ -113,7 +113,7 @@ function selectSaleLinePostings(scope) {
     WHERE ${buildOrderCondition('sale')}`;
 }
 
-/** A truck's first settlement draws all of its stock, so it shows whether the goods have a cost. */
+/** A consignment's first settlement draws all of its stock, so it shows whether the goods have a cost. */
 function selectSettlementPostings(scope) {
   return sql`
     SELECT 'settlement', ${TRADE_COLUMNS}, qty::numeric, net_sales_cents, coalesce(-value_cents, 0),

@@ -21,7 +21,7 @@ function getSourceKey(source) {
 }
 
 /** False when `source` has nothing but an origin that its line or lot already states. */
-function addsInformation({ origin, certUrl, originUrl }, statedOrigin) {
+function hasUnstatedProvenance({ origin, certUrl, originUrl }, statedOrigin) {
   return Boolean(
     certUrl ||
     originUrl ||
@@ -33,7 +33,7 @@ function addsInformation({ origin, certUrl, originUrl }, statedOrigin) {
 export async function listOrderProvenance(context, { id, lines, cancelledAt }) {
   const rows = cancelledAt ? [] : await listOrderSources(context, id);
   const sources = rows.filter(row =>
-    addsInformation(row, lines[row.startIndex].origin),
+    hasUnstatedProvenance(row, lines[row.startIndex].origin),
   );
   return Object.values(groupBy(sources, getSourceKey)).map(group => ({
     ...pickSharedFields(group[0]),
@@ -77,7 +77,7 @@ export async function getLotProvenance(context, lot) {
       ? { id: ownRow.appointmentId, plate: ownRow.plate }
       : null,
     sources: uniqBy(rows, getSourceKey)
-      .filter(row => addsInformation(row, lot.origin))
+      .filter(row => hasUnstatedProvenance(row, lot.origin))
       .map(pickSharedFields),
   };
 }

@@ -237,7 +237,7 @@ async function assertNoLikelyDuplicate(transaction, id) {
   }
 }
 
-/** Books the incoming order as a purchase with the same id. Confirming it again changes nothing. */
+/** Posts the incoming order as a purchase with the same id. Confirming it again changes nothing. */
 export function confirmOrder(
   context,
   id,

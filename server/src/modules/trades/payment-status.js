@@ -99,7 +99,7 @@ async function postSuccess(transaction, unsettledPayment) {
 }
 
 /**
- * Books a pending payment, or a failed one whose money arrived late, on today's date. Its orders
+ * Posts a pending payment, or a failed one whose money arrived late, on today's date. Its orders
  * take what they still can, and the rest is a prepayment. The account is `accountId`, or else the
  * one already named, or else the method's.
  */

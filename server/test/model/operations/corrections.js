@@ -6,7 +6,6 @@ import { listCrateBalances, postCredit } from '../../support/corrections.js';
 import { getOrder } from '../../support/trades.js';
 import { indexArbitrary, selectItem } from '../arbitraries.js';
 import { formatQty, scaleValue } from '../arithmetic.js';
-import { creditLot, returnStock } from '../stock-model.js';
 import {
   addToBalance,
   applyCancellation,
@@ -15,6 +14,7 @@ import {
   orderParameters,
   postOrder,
 } from '../order-model.js';
+import { creditLot, returnStock } from '../stock-model.js';
 
 function applyCredit(order, amountCents) {
   order.hasCredit = true;

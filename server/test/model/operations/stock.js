@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@dawnstall/domain/dates';
 import { sumBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect } from 'vitest';
@@ -22,7 +23,6 @@ import {
   voidLot,
   withdrawLoss,
 } from '../stock-model.js';
-import { HOUR_MS } from '@dawnstall/domain/dates';
 
 function listLots(model) {
   return model.products.flatMap(product => product.lots);

@@ -2,13 +2,13 @@ import {
   isBudgetExceeded,
   isLossThresholdExceeded,
 } from '@dawnstall/domain/budgets';
+import { MAX_BASIS_POINTS } from '@dawnstall/domain/limits';
 import { calculateLossRate } from '@dawnstall/domain/losses';
 import { sortBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { formatFinanceCategory } from '../../../components/finance/categories';
 import { ProgressPanel } from '../../../components/ProgressPanel';
 import { formatAmount, formatPercent } from '../../../utils/formatNumbers';
-import { MAX_BASIS_POINTS } from '@dawnstall/domain/limits';
 
 const WARNING_FRACTION = 0.8;
 

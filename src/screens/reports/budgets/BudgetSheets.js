@@ -1,5 +1,6 @@
 import { parseTypedNumber } from '@dawnstall/domain/decimal';
 import { RuleError } from '@dawnstall/domain/errors';
+import { MAX_BASIS_POINTS } from '@dawnstall/domain/limits';
 import { parseTypedAmount } from '@dawnstall/domain/money';
 import { t } from 'i18next';
 import { z } from 'zod';
@@ -14,7 +15,6 @@ import {
 import { useForm } from '../../../components/forms/useForm';
 import { showToast } from '../../../components/overlays/Toast';
 import { formatAmount, formatAmountInput } from '../../../utils/formatNumbers';
-import { MAX_BASIS_POINTS } from '@dawnstall/domain/limits';
 
 /** Takes one decimal place, as many as a rate is shown with. */
 function parseTypedBasisPoints(percentText) {

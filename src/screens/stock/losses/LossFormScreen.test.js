@@ -62,7 +62,7 @@ test('keeps the form on a full device', async () => {
   expect(screen.getByDisplayValue('5')).toBeOnTheScreen();
 });
 
-test('says beside the button that a field is invalid', async () => {
+test('reports beside the button that a field is invalid', async () => {
   await fillLossForm('');
 
   await pressButton('Save loss');

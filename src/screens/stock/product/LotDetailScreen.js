@@ -42,7 +42,7 @@ function RemainingCard({ lot }) {
   );
 }
 
-function LotFactsCard({ lot }) {
+function LotDetailsCard({ lot }) {
   const { t } = useTranslation();
   return (
     <Card>
@@ -96,7 +96,7 @@ function LotDetail({ lot }) {
       summary={<RemainingCard lot={lot} />}
       footer={!lot.orderId && !lot.voidedAt && <LotVoidFooter lot={lot} />}
     >
-      <LotFactsCard lot={lot} />
+      <LotDetailsCard lot={lot} />
       {Boolean(lot.orderId) && (
         <RowCard>
           <RecordLink

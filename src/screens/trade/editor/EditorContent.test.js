@@ -71,7 +71,7 @@ test('does not restore a saved sale', async () => {
 });
 
 test.each(['Save sale', 'Hold'])(
-  'keeps the sale open when %s meets a full device',
+  'keeps the sale open when %s fails on a full device',
   async buttonName => {
     const { services } = await openNewSale();
     await addSaleLine('5');

@@ -88,9 +88,9 @@ export function LineKeypadSheet({ onClose, ...props }) {
   const [warnedPriceCents, setWarnedPriceCents] = useState(
     initialLine?.unitPriceCents,
   );
-  const usualCents = keypad.defaultPriceCents || lastPriceCents;
+  const referenceCents = keypad.defaultPriceCents || lastPriceCents;
   const isPriceSuspicious = Boolean(
-    suggestPriceCents(line?.unitPriceCents, usualCents),
+    suggestPriceCents(line?.unitPriceCents, referenceCents),
   );
   const isWarningShown =
     isPriceSuspicious && warnedPriceCents === line.unitPriceCents;
@@ -141,7 +141,7 @@ export function LineKeypadSheet({ onClose, ...props }) {
     return isWarningShown ? (
       <PriceWarning
         priceCents={line.unitPriceCents}
-        usualCents={usualCents}
+        referenceCents={referenceCents}
         onChange={setPrice}
       />
     ) : (

@@ -70,7 +70,7 @@ test('replaces the typed purchase that the user picks', async () => {
   expect((await getOrder(recipient, purchase.id)).status).toBe('cancelled');
 });
 
-test('says when confirming all orders left a possible duplicate', async () => {
+test('reports when confirming all orders left a possible duplicate', async () => {
   const { seller, recipient, counterparty } = await createIncomingSale();
   await createSale(seller, { counterparty });
   await createPurchase(recipient, { unitPriceCents: 10000 });
@@ -116,7 +116,7 @@ test('rejects a reported payment', async () => {
   expect(await screen.findByText(/· Money not received$/)).toBeOnTheScreen();
 });
 
-test("reports a lump payment from the supplier's balance", async () => {
+test("reports a repayment from the supplier's balance", async () => {
   const { recipient } = await createConfirmedSale();
   await openCounterparty(recipient, 'Purchases');
 

@@ -39,7 +39,7 @@ export function scoreSheet(rows, format) {
   );
 }
 
-/** Without a recognised word, the first of the fullest rows is the header, unless it has a number. */
+/** Without a recognised word, the first row with the most values is the header, unless it has a number. */
 function findHeaderIndex(rows, format) {
   const searchedRows = rows.slice(0, SEARCHED_ROW_COUNT);
   if (scoreSheet(rows, format) > 0) {
@@ -47,12 +47,12 @@ function findHeaderIndex(rows, format) {
       maxBy(searchedRows, cells => scoreHeader(cells, format)),
     );
   }
-  const fullestRow = maxBy(
+  const densestRow = maxBy(
     searchedRows,
     cells => cells.filter(isFilled).length,
   );
-  return fullestRow && !/\d/.test(fullestRow.join())
-    ? rows.indexOf(fullestRow)
+  return densestRow && !/\d/.test(densestRow.join())
+    ? rows.indexOf(densestRow)
     : -1;
 }
 

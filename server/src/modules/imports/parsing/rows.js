@@ -6,7 +6,7 @@ import { createTextKey } from './vocabulary.js';
 
 const MAX_EXCERPT_LENGTH = 60;
 // A file saved in an encoding without Chinese has a question mark for each character.
-const GARBLED_TEXT = /\ufffd|^\?{2,}$/;
+const UNDECODABLE_TEXT = /\ufffd|^\?{2,}$/;
 const FORMULA_ERROR = /^(#(N\/A|[A-Z/0]+[!?]|#+)$|=)/;
 
 /** Joins the values of `cells` into one short line for the preview. */
@@ -44,7 +44,7 @@ function parseCell(cell, column, format) {
       `cell (${cell}) has no calculated value`,
     );
   }
-  if (GARBLED_TEXT.test(cell)) {
+  if (UNDECODABLE_TEXT.test(cell)) {
     throw new InputError(
       'import_text_garbled',
       `cell (${cell}) has undecodable characters`,
