@@ -1,5 +1,5 @@
 import sql, { empty } from 'sql-template-tag';
-import { deleteIfUnreferenced } from '../../db/queries.js';
+import { deleteIfUnreferenced, selectIds } from '../../db/queries.js';
 import { addSearchKey, createSearchKey } from '../../search-key.js';
 
 function selectCounterparties(businessId) {
@@ -30,6 +30,25 @@ export function listCounterparties({ db, businessId }, { limit, cursor }) {
     ${selectCounterparties(businessId)}
       ${cursor ? sql`AND (search_key, id) > (${cursor[0]}, ${cursor[1]})` : empty}
     ORDER BY search_key, id LIMIT ${limit + 1}`);
+}
+
+export function listCounterpartiesByIds({ db, businessId }, ids) {
+  return db.queryRows(sql`
+    SELECT counterparty.* FROM ${selectIds(ids)} AS listed_id, LATERAL (
+      ${selectCounterparties(businessId)} AND id = listed_id LIMIT 1
+    ) counterparty`);
+}
+
+export function selectEntryLog({ businessId }) {
+  return sql`
+    SELECT id, counterparty_id AS record_id, source_id, xmin FROM counterparty_entries
+    WHERE business_id = ${businessId} AND id > 0`;
+}
+
+export function readLinkDigest({ db, businessId }) {
+  return db.queryRow(sql`
+    SELECT md5(string_agg(concat(counterparty_id, linked_business_id), '' ORDER BY counterparty_id))
+    FROM active_counterparty_links WHERE business_id = ${businessId}`);
 }
 
 export async function insertCounterparty(

@@ -1,4 +1,8 @@
 import {
+  changesQuerySchema,
+  createChangesSchema,
+} from '../../change-feed/schemas.js';
+import {
   createPageSchema,
   namePageQuerySchema,
 } from '../../http/pagination.js';
@@ -12,6 +16,7 @@ import {
   createCounterparty,
   getCounterparty,
   listCounterparties,
+  listCounterpartyChanges,
   removeCounterparty,
   updateCounterparty,
 } from './service.js';
@@ -37,6 +42,16 @@ export const counterpartyRoutes = [
     query: namePageQuerySchema,
     response: createPageSchema(counterpartySchema),
     handle: (context, { query }) => listCounterparties(context, query),
+  },
+  {
+    method: 'get',
+    path: '/counterparty-changes',
+    operationId: 'listCounterpartyChanges',
+    summary: 'List the counterparties that changed after a version',
+    access: 'trade',
+    query: changesQuerySchema,
+    response: createChangesSchema(counterpartySchema),
+    handle: (context, { query }) => listCounterpartyChanges(context, query.version),
   },
   {
     method: 'get',

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { RuleError } from '@dawnstall/domain/errors';
 import { assertCapability } from '../../authorization.js';
+import { listChanges } from '../../change-feed/service.js';
 import {
   createIdempotently,
   runBusinessTransaction,
@@ -28,6 +29,18 @@ export async function getCounterparty(context, id) {
     'counterparty',
     id,
   );
+}
+
+const COUNTERPARTY_FEED = {
+  collection: 'counterparties',
+  selectEntryLog: queries.selectEntryLog,
+  // A link also ends when the other business closes, which takes no lock on this one.
+  readScope: queries.readLinkDigest,
+  listRecords: queries.listCounterpartiesByIds,
+};
+
+export function listCounterpartyChanges(context, version) {
+  return listChanges(context, COUNTERPARTY_FEED, version);
 }
 
 export async function listCounterparties(context, query) {

@@ -57,6 +57,19 @@ export function listProductsByIds({ db, businessId }, ids) {
   );
 }
 
+export function listProductsWithStock({ db, businessId }, ids) {
+  return db.queryRows(sql`
+    SELECT product.* FROM ${selectIds(ids)} AS listed_id, LATERAL (
+      ${SELECT_PRODUCTS_WITH_STOCK} WHERE business_id = ${businessId} AND id = listed_id LIMIT 1
+    ) product`);
+}
+
+export function selectMovementLog({ businessId }) {
+  return sql`
+    SELECT id, product_id AS record_id, source_id, xmin FROM stock_movements
+    WHERE business_id = ${businessId} AND id > 0`;
+}
+
 export async function insertProduct({ db, businessId, now }, product) {
   await db.queryRows(sql`
     INSERT INTO products (business_id, id, name, search_key, category, unit, default_price_cents,

@@ -1,4 +1,8 @@
 import {
+  changesQuerySchema,
+  createChangesSchema,
+} from '../../change-feed/schemas.js';
+import {
   createPageSchema,
   namePageQuerySchema,
 } from '../../http/pagination.js';
@@ -13,6 +17,7 @@ import {
   createProduct,
   getProduct,
   listProducts,
+  listProductChanges,
   removeProduct,
   updatePrices,
   updateProduct,
@@ -39,6 +44,16 @@ export const productRoutes = [
     query: namePageQuerySchema,
     response: createPageSchema(productSchema),
     handle: (context, { query }) => listProducts(context, query),
+  },
+  {
+    method: 'get',
+    path: '/product-changes',
+    operationId: 'listProductChanges',
+    summary: 'List the products that changed after a version',
+    access: 'trade',
+    query: changesQuerySchema,
+    response: createChangesSchema(productSchema),
+    handle: (context, { query }) => listProductChanges(context, query.version),
   },
   {
     method: 'get',

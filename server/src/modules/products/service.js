@@ -1,6 +1,7 @@
 import { RuleError } from '@dawnstall/domain/errors';
 import { parseQty, parseTypedQty } from '@dawnstall/domain/quantity';
 import { assertCapability, redactFinanceFields } from '../../authorization.js';
+import { listChanges } from '../../change-feed/service.js';
 import {
   createIdempotently,
   runBusinessTransaction,
@@ -27,6 +28,20 @@ export async function listProducts(context, query) {
     product.searchKey,
     product.id,
   ]);
+}
+
+const PRODUCT_FEED = {
+  collection: 'products',
+  selectEntryLog: queries.selectMovementLog,
+  readScope: ({ permission }) => permission,
+  async listRecords(context, ids) {
+    const rows = await queries.listProductsWithStock(context, ids);
+    return rows.map(product => redactProduct(context, product));
+  },
+};
+
+export function listProductChanges(context, version) {
+  return listChanges(context, PRODUCT_FEED, version);
 }
 
 /** Returns the products without their stock, keyed by id. Throws when one does not exist. */

@@ -1,0 +1,16 @@
+// A log is a subquery of one business's `id`, `record_id`, `source_id` and `xmin`. Its rows are
+// inserted under the business lock and never changed, so their ids ascend in commit order.
+import sql from 'sql-template-tag';
+
+export function selectCatalogueLog({ businessId }, collection) {
+  return sql`
+    SELECT id, record_id, source_id, xmin FROM catalogue_changes
+    WHERE business_id = ${businessId} AND collection = ${collection}`;
+}
+
+/** Lists the newest rows of `log` down to `minId`. `tag` differs between rows that share an id. */
+export function listLogRows({ db }, log, { minId, limit }) {
+  return db.queryRows(sql`
+    SELECT id, record_id, concat(source_id, '/', xmin) AS tag FROM (${log}) log
+    WHERE id >= ${minId} ORDER BY id DESC LIMIT ${limit}`);
+}

@@ -1,0 +1,188 @@
+import { beforeEach, expect, test } from 'vitest';
+import { pool } from '../support/app.js';
+import { createTestBusiness, createTestMember } from '../support/businesses.js';
+import { createConsignment } from '../support/consignments.js';
+import { createLinkedPair } from '../support/linked-trades.js';
+import { readSuccessBody } from '../support/requests.js';
+import {
+  createCounterparty,
+  createProduct,
+  createSale,
+  createStockedProduct,
+} from '../support/trades.js';
+
+function getChanges(member, recordType, version = '') {
+  return readSuccessBody(
+    member.get(`/${recordType}-changes?version=${version}`),
+  );
+}
+
+/** Resolves to the changes that `member` reads after `writeRecords()`. */
+async function collectChanges(member, recordType, writeRecords) {
+  const { version } = await getChanges(member, recordType);
+  await writeRecords();
+  return getChanges(member, recordType, version);
+}
+
+let business, product;
+beforeEach(async () => {
+  business = await createTestBusiness();
+  product = await createStockedProduct(business, { qty: '100' });
+  await createStockedProduct(business, { name: 'Unchanged' });
+});
+
+test('requires a reload without a version', async () => {
+  expect((await business.get('/product-changes')).body).toMatchObject({
+    requiresReload: true,
+    items: [],
+  });
+});
+
+test('lists nothing for the current version', async () => {
+  const { version } = await getChanges(business, 'product');
+
+  expect(await getChanges(business, 'product', version)).toEqual({
+    version,
+    requiresReload: false,
+    items: [],
+    removedIds: [],
+  });
+});
+
+test('lists only the product that a sale drew from', async () => {
+  const { items } = await collectChanges(business, 'product', () =>
+    createSale(business, { product, qty: '30' }),
+  );
+
+  expect(items).toMatchObject([{ id: product.id, onHand: '70.000' }]);
+});
+
+test("lists only the customer of a business's first sale", async () => {
+  const counterparty = await createCounterparty(business);
+
+  const { items } = await collectChanges(business, 'counterparty', () =>
+    createSale(business, {
+      product,
+      counterparty,
+      qty: '10',
+      unitPriceCents: 450,
+    }),
+  );
+
+  expect(items).toMatchObject([{ id: counterparty.id, balanceCents: 4500 }]);
+});
+
+test('lists a renamed counterparty', async () => {
+  const { id } = await createCounterparty(business);
+
+  const { items } = await collectChanges(business, 'counterparty', () =>
+    business.patch(`/counterparties/${id}`, { name: 'Lotus Canteen' }),
+  );
+
+  expect(items).toMatchObject([{ id, name: 'Lotus Canteen' }]);
+});
+
+test('lists a deleted product in removedIds', async () => {
+  const { id } = await createProduct(business);
+
+  const changes = await collectChanges(business, 'product', () =>
+    business.delete(`/products/${id}`),
+  );
+
+  expect(changes).toMatchObject({ items: [], removedIds: [id] });
+});
+
+test('lists a product whose unit a consignment has fixed', async () => {
+  const newProduct = await createProduct(business);
+
+  const { items } = await collectChanges(business, 'product', () =>
+    createConsignment(business, { product: newProduct }),
+  );
+
+  expect(items).toMatchObject([{ id: newProduct.id, hasMovements: true }]);
+});
+
+test('omits valueCents for a clerk', async () => {
+  const clerk = await createTestMember(business, 'clerk');
+
+  const { items } = await collectChanges(clerk, 'product', () =>
+    createSale(business, { product }),
+  );
+
+  expect(items.map(item => 'valueCents' in item)).toEqual([false]);
+});
+
+test("requires a reload after the member's permission changes", async () => {
+  const clerk = await createTestMember(business, 'clerk');
+
+  const { requiresReload } = await collectChanges(clerk, 'product', () =>
+    business.patch(`/members/${clerk.memberId}`, { permission: 'manager' }),
+  );
+
+  expect(requiresReload).toBe(true);
+});
+
+test('requires a reload after a linked business closes', async () => {
+  const { seller, recipient } = await createLinkedPair();
+
+  const { requiresReload } = await collectChanges(seller, 'counterparty', () =>
+    readSuccessBody(recipient.user.delete('/profile')),
+  );
+
+  expect(requiresReload).toBe(true);
+});
+
+test('requires a reload after 1,000 changes', async () => {
+  const { requiresReload } = await collectChanges(business, 'product', () =>
+    pool.query(
+      `INSERT INTO catalogue_changes (business_id, collection, record_id)
+       SELECT $1, 'products', $2 FROM generate_series(1, 1000)`,
+      [business.id, product.id],
+    ),
+  );
+
+  expect(requiresReload).toBe(true);
+});
+
+test.each([
+  ['lacks', 'DELETE FROM catalogue_changes'],
+  ['reuses the id of', 'UPDATE catalogue_changes SET source_id = DEFAULT'],
+])(
+  "requires a reload when a restored database %s the version's row",
+  async (_description, statement) => {
+    const { id } = await createProduct(business);
+
+    const { requiresReload } = await collectChanges(business, 'product', () =>
+      pool.query(`${statement} WHERE record_id = $1`, [id]),
+    );
+
+    expect(requiresReload).toBe(true);
+  },
+);
+
+test('misses no sale that commits between or during its reads', async () => {
+  const products = await Promise.all(
+    Array.from({ length: 12 }, () => createStockedProduct(business)),
+  );
+  let { version } = await getChanges(business, 'product');
+  const changedIds = [];
+  async function readNextChanges() {
+    const changes = await getChanges(business, 'product', version);
+    changedIds.push(...changes.items.map(({ id }) => id));
+    version = changes.version;
+  }
+
+  let isSelling = true;
+  const salesPromise = Promise.all(
+    products.map(soldProduct => createSale(business, { product: soldProduct })),
+  ).finally(() => {
+    isSelling = false;
+  });
+  while (isSelling) {
+    await readNextChanges();
+  }
+  await salesPromise;
+  await readNextChanges();
+
+  expect(changedIds.sort()).toEqual(products.map(({ id }) => id).sort());
+});
