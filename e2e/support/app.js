@@ -1,12 +1,16 @@
 import { expect } from '@playwright/test';
 
-/** Opens the app on a phone on which the member that `business` acts as is signed in. */
-export async function openApp(page, { token, profile }) {
+export async function storeSession(page, { token, profile }) {
   await page.goto('/legal.html');
   await page.evaluate(entries => Object.assign(localStorage, entries), {
     'secure:sessionToken': token,
     'storage:profile': JSON.stringify(profile),
   });
+}
+
+/** Opens the app on a phone on which the member that `business` acts as is signed in. */
+export async function openApp(page, business) {
+  await storeSession(page, business);
   await page.goto('/');
   await expect(page.getByRole('tab').first()).toBeVisible();
 }
