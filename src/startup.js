@@ -60,6 +60,7 @@ export function startBackgroundTasks(services) {
     closeAllOverlays,
     () => queryClient.clear(),
   ];
-  removeExpiredQueries();
+  // An expired query that stays is not restored.
+  Promise.allSettled([removeExpiredQueries()]);
   return () => stopFunctions.forEach(stopTask => stopTask());
 }

@@ -5,9 +5,9 @@ import { applyQueueToCounterparties } from './pending/counterparties';
 import { applyQueueToEntryPages } from './pending/counterpartyEntries';
 import { refreshAfterWrite } from './queryClient';
 import {
-  useCollectionQuery,
   usePagedQuery,
   useQueryWithQueue,
+  useReplicaQuery,
 } from './queryHooks';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
@@ -17,7 +17,7 @@ const NO_PAGES = { pages: [] };
 /** @returns {{ data?: Schemas['Counterparty'][] }} All counterparties, archived ones included. */
 export function useCounterpartiesQuery() {
   return useQueryWithQueue(
-    useCollectionQuery('/counterparties'),
+    useReplicaQuery('/counterparties', '/counterparty-changes'),
     applyQueueToCounterparties,
   );
 }

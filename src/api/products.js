@@ -1,8 +1,7 @@
-import { useMemo } from 'react';
 import { apiClient } from './client';
 import { applyQueueToProducts } from './pending/products';
 import { refreshAfterWrite } from './queryClient';
-import { useCollectionQuery, useQueryWithQueue } from './queryHooks';
+import { useQueryWithQueue, useReplicaQuery } from './queryHooks';
 import { sortByRank, useSaleRankingsQuery } from './suggestions';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
@@ -13,16 +12,15 @@ import { sortByRank, useSaleRankingsQuery } from './suggestions';
  * @returns {{ data?: Schemas['Product'][] }} All products, archived ones included.
  */
 export function useProductsQuery({ excludedRecordId, isRanked } = {}) {
-  const query = useCollectionQuery('/products');
-  const rankedIds = useSaleRankingsQuery().data?.productIds;
-  const data = useMemo(
-    () =>
-      isRanked && query.data ? sortByRank(query.data, rankedIds) : query.data,
-    [query.data, rankedIds, isRanked],
+  const query = useQueryWithQueue(
+    useReplicaQuery('/products', '/product-changes'),
+    applyQueueToProducts,
+    { excludedRecordId },
   );
-  return useQueryWithQueue({ ...query, data }, applyQueueToProducts, {
-    excludedRecordId,
-  });
+  const rankedIds = useSaleRankingsQuery().data?.productIds;
+  return isRanked && query.data
+    ? { ...query, data: sortByRank(query.data, rankedIds) }
+    : query;
 }
 
 /** @param {Schemas['ProductInput']} input */

@@ -1,25 +1,36 @@
 import { DAY_MS } from '@dawnstall/domain/dates';
 import { experimental_createQueryPersister as createQueryPersister } from '@tanstack/query-persist-client-core';
 import { QueryClient } from '@tanstack/react-query';
+import { delay } from 'es-toolkit';
 import { version } from '../../package.json';
 import {
+  listKeys,
   readEntries,
   readValue,
   removeValue,
   writeValue,
 } from '../store/deviceStorage';
 import { useSessionStore } from '../store/session';
+import { replicaStorage } from './replicaStorage';
 
 const STORAGE_PREFIX = 'query';
+/** A refetch requests every page that a list holds, so a list keeps no more once it is closed. */
+export const RETAINED_PAGE_COUNT = 2;
 
-const persister = createQueryPersister({
-  storage: {
-    getItem: readValue,
-    setItem: writeValue,
-    removeItem: removeValue,
-    entries: () => readEntries(`${STORAGE_PREFIX}-`),
-  },
-  serialize: query => query,
+export function trimPages({ pages, pageParams }) {
+  return {
+    pages: pages.slice(0, RETAINED_PAGE_COUNT),
+    pageParams: pageParams.slice(0, RETAINED_PAGE_COUNT),
+  };
+}
+
+const PERSISTER_OPTIONS = {
+  serialize: ({ state, ...query }) => ({
+    ...query,
+    state: state.data?.pageParams
+      ? { ...state, data: trimPages(state.data) }
+      : state,
+  }),
   deserialize: query => query,
   prefix: STORAGE_PREFIX,
   // Another version of the app may expect other fields, so it starts with an empty cache.
@@ -27,6 +38,21 @@ const persister = createQueryPersister({
   maxAge: 30 * DAY_MS,
   refetchOnRestore: 'always',
   filters: { predicate: query => !query.meta?.isTransient },
+};
+
+const persister = createQueryPersister({
+  ...PERSISTER_OPTIONS,
+  storage: {
+    getItem: readValue,
+    setItem: writeValue,
+    removeItem: removeValue,
+    entries: () => readEntries(`${STORAGE_PREFIX}-`),
+  },
+});
+
+export const replicaPersister = createQueryPersister({
+  ...PERSISTER_OPTIONS,
+  storage: replicaStorage,
 });
 
 export const queryClient = new QueryClient({
@@ -36,6 +62,14 @@ export const queryClient = new QueryClient({
       // Offline, a query restores its stored data or fails at once; it never waits.
       networkMode: 'always',
       refetchOnReconnect: 'always',
+      // The query hooks spread their results, which would otherwise subscribe them to `isFetching`.
+      notifyOnChangeProps: [
+        'data',
+        'dataUpdatedAt',
+        'error',
+        'status',
+        'isFetchingNextPage',
+      ],
       retry: false,
       staleTime: 30_000,
     },
@@ -52,9 +86,10 @@ export function getRefreshCount() {
 /** Marks the current business's reads as stale and refetches those in use. A write affects several. */
 export function refreshQueries() {
   refreshCount += 1;
-  return queryClient.invalidateQueries({
-    queryKey: [useSessionStore.getState().businessId],
-  });
+  const filter = { queryKey: [useSessionStore.getState().businessId] };
+  // An invalidation would reuse a query's first fetch, whose response may predate the write.
+  queryClient.cancelQueries(filter);
+  return queryClient.invalidateQueries(filter);
 }
 
 /** Resolves to the result of a write, once the reads in use include it. */
@@ -64,9 +99,16 @@ export async function refreshAfterWrite(writePromise) {
   return result;
 }
 
-/** Never rejects: an expired query that stays is not restored. */
-export function removeExpiredQueries() {
-  return Promise.allSettled([persister.persisterGc()]);
+/** Reads one stored query in each task, so that a month of them delays no screen. */
+export async function removeExpiredQueries() {
+  for (const key of await listKeys(`${STORAGE_PREFIX}-`)) {
+    const queryHash = key.slice(STORAGE_PREFIX.length + 1);
+    if (!queryClient.getQueryCache().get(queryHash)) {
+      // The persister removes an expired query when it reads it.
+      await persister.retrieveQuery(queryHash);
+      await delay(0);
+    }
+  }
 }
 
 export function clearQueries() {

@@ -1,9 +1,17 @@
 import { MAX_PAGE_SIZE } from '@dawnstall/domain/limits';
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { hashKey, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { uniqBy } from 'es-toolkit';
+import { useEffect, useMemo } from 'react';
 import { isUnsynced, useQueueItems } from '../store/offlineQueue';
 import { useSessionStore } from '../store/session';
 import { apiClient } from './client';
+import {
+  queryClient,
+  replicaPersister,
+  RETAINED_PAGE_COUNT,
+  trimPages,
+} from './queryClient';
+import { applyChanges, sortByName } from './replicas';
 
 const NO_PAGES = { pages: [] };
 
@@ -34,6 +42,24 @@ async function fetchAllPages({ queryKey }) {
   return items;
 }
 
+/** The version is read before the list, so the next changes include any write during a reload. */
+async function fetchReplica({ queryKey, meta }) {
+  const [businessId, path] = queryKey;
+  const replica = queryClient.getQueryData(queryKey);
+  const { version, requiresReload, ...changes } = await fetchResource({
+    queryKey: [businessId, meta.changesPath, { version: replica?.version }],
+  });
+  if (!requiresReload) {
+    return { ...replica, version, items: applyChanges(replica.items, changes) };
+  }
+  const items = await fetchAllPages({
+    queryKey: [businessId, path, { limit: MAX_PAGE_SIZE }],
+  });
+  // A record that is renamed during the reload can be on two pages.
+  const uniqueItems = uniqBy(items, item => item.id);
+  return { version, reloadVersion: version, items: sortByName(uniqueItems) };
+}
+
 /** Reads one resource of the current business. `options` go to `useQuery`. */
 export function useResourceQuery(path, { params, ...options } = {}) {
   return useQuery({
@@ -52,15 +78,48 @@ export function useCollectionQuery(path, options) {
   });
 }
 
-/** Reads a list one page at a time. Search results are not stored on the device. */
+/** Reads the list at `path` once, and afterwards only the changes that `changesPath` reports. */
+export function useReplicaQuery(path, changesPath) {
+  const query = useResourceQuery(path, {
+    queryFn: fetchReplica,
+    meta: { changesPath },
+    persister: replicaPersister.persisterFn,
+    // Sharing compares by index, so one insertion would copy every later record.
+    structuralSharing: false,
+  });
+  return { ...query, data: query.data?.items };
+}
+
+function dropLaterPages(queryHash, maxObserverCount) {
+  const query = queryClient.getQueryCache().get(queryHash);
+  if (
+    query?.state.data?.pages.length > RETAINED_PAGE_COUNT &&
+    query.getObserversCount() <= maxObserverCount
+  ) {
+    // Unlike `setQueryData`, this leaves a stale query stale.
+    query.setState({ data: trimPages(query.state.data) });
+  }
+}
+
+/**
+ * Reads a list one page at a time. Search results are not stored on the device. A list calls
+ * `dropLaterPages` when it is back at its top.
+ */
 export function usePagedQuery(path, params) {
-  return useInfiniteQuery({
-    queryKey: [...useQueryKey(path, params), 'pages'],
+  const queryKey = [...useQueryKey(path, params), 'pages'];
+  const queryHash = hashKey(queryKey);
+  const query = useInfiniteQuery({
+    queryKey,
     queryFn: fetchResource,
     initialPageParam: null,
     getNextPageParam: page => page.nextCursor,
     meta: { isTransient: Boolean(params?.search) },
   });
+  useEffect(() => () => dropLaterPages(queryHash, 0), [queryHash]);
+  return {
+    ...query,
+    dropLaterPages: () => dropLaterPages(queryHash, 1),
+  };
 }
 
 /**

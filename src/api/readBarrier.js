@@ -1,6 +1,6 @@
 // The screens add queued records to what they read. That sum is right only if each read is known to
 // precede or follow each record's arrival at the server, so reads never overlap queued writes.
-import { useOfflineQueueStore } from '../store/offlineQueue';
+import { flushQueueDisplay, useOfflineQueueStore } from '../store/offlineQueue';
 
 let writeCount = 0;
 let isBlocked = false;
@@ -15,6 +15,8 @@ export function blockReads() {
 }
 
 export function unblockReads() {
+  // The screens must know that a record has synced before a read can include it.
+  flushQueueDisplay();
   isBlocked = false;
   waitingReaders.splice(0).forEach(resumeReader => resumeReader());
 }

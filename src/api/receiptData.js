@@ -38,7 +38,7 @@ export function findCachedCounterparty(businessId, counterpartyId) {
     .getState()
     .items.filter(item => item.businessId === businessId)
     .filter(item => isUnsynced(item) || item.syncedAtMs > dataUpdatedAt);
-  return applyQueueToCounterparties(data ?? [], items).find(
+  return applyQueueToCounterparties(data?.items ?? [], items).find(
     ({ id }) => id === counterpartyId,
   );
 }

@@ -8,6 +8,7 @@ import {
   useQueryWithQueue,
   useResourceQuery,
 } from './queryHooks';
+import { shareResult } from './shareResult';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
@@ -32,13 +33,13 @@ export function useSaleRankingsQuery() {
 }
 
 /** Returns the records of `rankedIds` in that order, followed by the other `records`. */
-export function sortByRank(records, rankedIds = []) {
+export const sortByRank = shareResult((records, rankedIds) => {
   const recordsById = new Map(records.map(record => [record.id, record]));
   const rankedRecords = rankedIds
     .map(id => recordsById.get(id))
     .filter(Boolean);
   return [...new Set([...rankedRecords, ...records])];
-}
+});
 
 /**
  * The rankings supply the price of a customer who has not been looked up since they were fetched.

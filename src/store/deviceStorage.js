@@ -21,12 +21,14 @@ export async function readValue(key) {
   return JSON.parse(await services.storage.getItem(key));
 }
 
+export async function listKeys(keyPrefix) {
+  const keys = await services.storage.getAllKeys();
+  return keys.filter(key => key.startsWith(keyPrefix));
+}
+
 /** Returns `[key, value]` for every key that starts with `keyPrefix`. */
 export async function readEntries(keyPrefix) {
-  const keys = await services.storage.getAllKeys();
-  const textsByKey = await services.storage.getMany(
-    keys.filter(key => key.startsWith(keyPrefix)),
-  );
+  const textsByKey = await services.storage.getMany(await listKeys(keyPrefix));
   return Object.entries(textsByKey).map(([key, text]) => [
     key,
     JSON.parse(text),

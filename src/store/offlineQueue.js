@@ -1,5 +1,5 @@
 import { calculateBusinessDate } from '@dawnstall/domain/dates';
-import { difference, Mutex } from 'es-toolkit';
+import { difference, differenceBy, Mutex } from 'es-toolkit';
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import {
@@ -12,6 +12,7 @@ import { removeLocalImages } from './localImages';
 import { selectBusiness, useSessionStore } from './session';
 
 const FORMAT_VERSION = 1;
+const PROGRESS_INTERVAL_MS = 1_000;
 
 /**
  * @typedef {object} QueueItem One write, stored under a key of its own.
@@ -41,25 +42,49 @@ const FORMAT_VERSION = 1;
 /** Holds the signed-in user's items, for all their businesses, oldest first. */
 export const useOfflineQueueStore = create(() => ({ items: [] }));
 
+/** The copy that the screens follow. It lags while the queue is being sent. */
+const useDisplayedQueueStore = create(() => ({ items: [] }));
+
 const mutex = new Mutex();
 let lastSequenceNumber = 0;
+let displayTimeout = null;
+
+/** Shows the screens the items' current state. */
+export function flushQueueDisplay() {
+  clearTimeout(displayTimeout);
+  displayTimeout = null;
+  useDisplayedQueueStore.setState(useOfflineQueueStore.getState());
+}
 
 function getStorageKey({ userId, businessId, id }) {
   return `queue/${userId}/${businessId}/${id}`;
 }
 
 /** Drops another user's items, which a write that finishes after sign-out could add. */
-function setItems(items) {
+function setItems(items, { isProgress = false } = {}) {
   const userId = useSessionStore.getState().user?.id;
   useOfflineQueueStore.setState({
     items: items
       .filter(item => item.userId === userId)
       .sort((left, right) => left.sequenceNumber - right.sequenceNumber),
   });
+  if (isProgress) {
+    displayTimeout ??= setTimeout(flushQueueDisplay, PROGRESS_INTERVAL_MS);
+  } else {
+    flushQueueDisplay();
+  }
 }
 
-function listOtherItems(id) {
-  return useOfflineQueueStore.getState().items.filter(item => item.id !== id);
+function listOtherItems(items) {
+  return differenceBy(
+    useOfflineQueueStore.getState().items,
+    items,
+    item => item.id,
+  );
+}
+
+function listImageIds(items) {
+  return items.flatMap(item => item.images.map(image => image.id));
 }
 
 /** Runs `operation` after the earlier ones, so that the device and the memory change together. */
@@ -94,9 +119,9 @@ export function findQueueItem(id) {
   return useOfflineQueueStore.getState().items.find(item => item.id === id);
 }
 
-async function writeItem(item) {
+async function writeItem(item, options) {
   await writeValue(getStorageKey(item), item);
-  setItems([...listOtherItems(item.id), item]);
+  setItems([...listOtherItems([item]), item], options);
   return findQueueItem(item.id);
 }
 
@@ -107,29 +132,36 @@ export function saveQueueItem(item) {
 
 /**
  * Resolves to the item with `changes`, or to undefined when it has since been discarded or replaced
- * by a fixed version, or its user has signed out.
+ * by a fixed version, or its user has signed out. With `options.isProgress`, the screens show the
+ * change within PROGRESS_INTERVAL_MS, so that a long queue does not render them for each item.
  */
-export function updateQueueItem({ id, sequenceNumber }, changes) {
+export function updateQueueItem({ id, sequenceNumber }, changes, options) {
   return runExclusively(() => {
     const item = findQueueItem(id);
     return item?.sequenceNumber === sequenceNumber
-      ? writeItem({ ...item, ...changes })
+      ? writeItem({ ...item, ...changes }, options)
       : undefined;
   });
 }
 
 /** `shouldKeepImages` is for an item whose form is open and still shows them. */
-export function removeQueueItem(item, { shouldKeepImages = false } = {}) {
+export function removeQueueItems(items, { shouldKeepImages = false } = {}) {
   return runExclusively(async () => {
-    if (findQueueItem(item.id)?.sequenceNumber !== item.sequenceNumber) {
-      return;
-    }
-    await removeValue(getStorageKey(item));
-    setItems(listOtherItems(item.id));
+    const currentItems = items.filter(
+      item => findQueueItem(item.id)?.sequenceNumber === item.sequenceNumber,
+    );
+    await Promise.all(
+      currentItems.map(item => removeValue(getStorageKey(item))),
+    );
+    setItems(listOtherItems(currentItems));
     if (!shouldKeepImages) {
-      await removeLocalImages(item.images.map(image => image.id));
+      await removeLocalImages(listImageIds(currentItems));
     }
   });
+}
+
+export function removeQueueItem(item, options) {
+  return removeQueueItems([item], options);
 }
 
 /** Deletes the images of abandoned forms. It must start before any form can open. */
@@ -139,10 +171,9 @@ export async function removeUnreferencedImages() {
     const itemsOfAllUsers = await runExclusively(() =>
       readStoredItems('queue/'),
     );
-    const referencedIds = itemsOfAllUsers.flatMap(item =>
-      item.images.map(image => image.id),
+    await removeLocalImages(
+      difference(storedIds, listImageIds(itemsOfAllUsers)),
     );
-    await removeLocalImages(difference(storedIds, referencedIds));
   }
 }
 
@@ -178,7 +209,7 @@ export function createQueueItem({
 /** Returns the current business's items that satisfy `predicate`. */
 export function useQueueItems(predicate) {
   const businessId = useSessionStore(state => state.businessId);
-  return useOfflineQueueStore(
+  return useDisplayedQueueStore(
     useShallow(state =>
       state.items.filter(
         item => item.businessId === businessId && predicate(item),
@@ -199,7 +230,7 @@ export function isDeferred({ syncStatus }) {
 
 /** Returns a rejected or stalled item that keeps `queueItem` from being sent, if there is one. */
 export function useFailedDependency(queueItem) {
-  return useOfflineQueueStore(({ items }) =>
+  return useDisplayedQueueStore(({ items }) =>
     queueItem?.syncStatus === 'pending'
       ? items.find(
           item =>

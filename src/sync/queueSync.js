@@ -1,4 +1,5 @@
 // Sends the offline queue, first in first out, one request at a time.
+import { delay } from 'es-toolkit';
 import { checkHealth } from '../api/health';
 import { queryClient, refreshQueries } from '../api/queryClient';
 import { unblockReads } from '../api/readBarrier';
@@ -6,7 +7,7 @@ import { selectIsOnline, useConnectionStore } from '../store/connection';
 import {
   isDeferred,
   isUnsynced,
-  removeQueueItem,
+  removeQueueItems,
   removeUnreferencedImages,
   useOfflineQueueStore,
 } from '../store/offlineQueue';
@@ -57,17 +58,19 @@ async function removeSyncedItems() {
     return;
   }
   await refreshQueries();
+  // A query that was restored from the device gets its stored `dataUpdatedAt` in the next task.
+  await delay(0);
   const readTimesMs = queryClient
     .getQueryCache()
     .findAll({ queryKey: [businessId], type: 'active' })
     .map(query => query.state.dataUpdatedAt)
     .filter(Boolean);
   const oldestReadMs = readTimesMs.length > 0 ? Math.min(...readTimesMs) : 0;
-  await Promise.allSettled(
-    syncedItems
-      .filter(item => item.syncedAtMs <= oldestReadMs)
-      .map(item => removeQueueItem(item)),
-  );
+  await Promise.allSettled([
+    removeQueueItems(
+      syncedItems.filter(item => item.syncedAtMs <= oldestReadMs),
+    ),
+  ]);
 }
 
 /** Resolves to the error that interrupted it, if any. */

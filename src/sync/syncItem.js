@@ -68,11 +68,15 @@ async function uploadImages(item) {
 }
 
 async function recordSuccess(item) {
-  await updateQueueItem(item, {
-    syncStatus: 'synced',
-    isUnacknowledged: false,
-    syncedAtMs: Date.now(),
-  });
+  await updateQueueItem(
+    item,
+    {
+      syncStatus: 'synced',
+      isUnacknowledged: false,
+      syncedAtMs: Date.now(),
+    },
+    { isProgress: true },
+  );
   openFormsById.get(item.id)?.resolve({ isSynced: true });
 }
 
@@ -127,11 +131,15 @@ async function sendRecord(item, { wasUnacknowledged }) {
 export async function syncItem(item) {
   if (item.images.every(image => image.url) || (await uploadImages(item))) {
     blockReads();
-    const currentItem = await updateQueueItem(item, {
-      syncStatus: 'pending',
-      isUnacknowledged: true,
-      error: undefined,
-    });
+    const currentItem = await updateQueueItem(
+      item,
+      {
+        syncStatus: 'pending',
+        isUnacknowledged: true,
+        error: undefined,
+      },
+      { isProgress: item.syncStatus === 'pending' },
+    );
     if (currentItem) {
       await sendRecord(currentItem, {
         wasUnacknowledged: item.isUnacknowledged,

@@ -1,5 +1,6 @@
 import { sumBy } from '@dawnstall/domain/decimal';
 import { groupBy } from 'es-toolkit';
+import { shareResult } from '../shareResult';
 import { calculateAddedDebtCents, listPendingOrders } from './orders';
 import { appendPendingRecords } from './records';
 
@@ -19,7 +20,7 @@ function addReceivable(counterparty, orders) {
   };
 }
 
-export function applyQueueToCounterparties(counterparties, items) {
+export const applyQueueToCounterparties = shareResult((counterparties, items) => {
   const ordersById = groupBy(
     listPendingOrders(items),
     order => order.counterpartyId,
@@ -32,4 +33,4 @@ export function applyQueueToCounterparties(counterparties, items) {
       ? addReceivable(counterparty, ordersById[counterparty.id])
       : counterparty,
   );
-}
+});

@@ -1,6 +1,7 @@
 import { prorateCents } from '@dawnstall/domain/money';
 import { parseQty, serializeQty } from '@dawnstall/domain/quantity';
 import { sumStockedQtyByProduct } from '@dawnstall/domain/shortages';
+import { shareResult } from '../shareResult';
 import { listPendingLosses } from './losses';
 import { listPendingOrders } from './orders';
 import { appendPendingRecords } from './records';
@@ -50,7 +51,7 @@ function applyPendingPrices(products, items) {
   );
 }
 
-export function applyQueueToProducts(storedProducts, items) {
+export const applyQueueToProducts = shareResult((storedProducts, items) => {
   const products = applyPendingPrices(
     appendPendingRecords(storedProducts, items, {
       type: 'product',
@@ -70,4 +71,4 @@ export function applyQueueToProducts(storedProducts, items) {
       ? subtractStock(product, drawnQtyById.get(product.id))
       : product,
   );
-}
+});

@@ -101,6 +101,7 @@ export function CardList({
       }
       ListEmptyComponent={emptyState}
       ListFooterComponent={pagedQuery && <PagingFooter query={pagedQuery} />}
+      onStartReached={pagedQuery?.dropLaterPages}
       onEndReached={fetchNextPage}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}
