@@ -26,6 +26,12 @@ body {
 #phone svg {
   flex-shrink: 0;
 }
+/* On a phone a covered screen keeps its layout. Without one, its list would render every row. */
+#phone [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+  contain: strict;
+}
 #panel {
   display: none;
   position: fixed;

@@ -2,6 +2,7 @@ import { useId } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { colors, radii, sizes, spacing } from '../theme';
+import { memoizeControl } from './memoizeControl';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -36,7 +37,7 @@ function Gradient() {
 }
 
 /** A pill button. `variant` is `primary`, `secondary` or `destructive`. */
-export function Button({
+export const Button = memoizeControl(function ButtonContent({
   label,
   icon: Icon,
   variant = 'primary',
@@ -67,9 +68,14 @@ export function Button({
       </Row>
     </Touchable>
   );
-}
+});
 
-export function TextButton({ label, icon: Icon, color = 'info', ...props }) {
+export const TextButton = memoizeControl(function TextButtonContent({
+  label,
+  icon: Icon,
+  color = 'info',
+  ...props
+}) {
   return (
     <Touchable aria-label={label} style={styles.plain} {...props}>
       {Icon && <Icon size={sizes.icon} color={colors[color]} />}
@@ -78,9 +84,9 @@ export function TextButton({ label, icon: Icon, color = 'info', ...props }) {
       </Text>
     </Touchable>
   );
-}
+});
 
-export function IconButton({
+export const IconButton = memoizeControl(function IconButtonContent({
   label,
   icon: Icon,
   color = 'textInverse',
@@ -101,7 +107,7 @@ export function IconButton({
       )}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -1,10 +1,10 @@
-import { Children, Fragment } from 'react';
+import { Children, Fragment, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, shadows, spacing } from '../theme';
 
-export function Divider({ isInset }) {
+export const Divider = memo(function DividerContent({ isInset }) {
   return <View style={[styles.divider, isInset && styles.inset]} />;
-}
+});
 
 export function Card({ isPadded = true, style, ...props }) {
   return (

@@ -1,11 +1,18 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { ScrollView, StyleSheet } from 'react-native';
 import { colors, radii, sizes, spacing } from '../theme';
+import { memoizeControl } from './memoizeControl';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export function Chip({ label, icon: Icon, isSelected, style, ...props }) {
+export const Chip = memoizeControl(function ChipContent({
+  label,
+  icon: Icon,
+  isSelected,
+  style,
+  ...props
+}) {
   const color = isSelected ? 'textInverse' : 'primary';
   return (
     <Touchable
@@ -19,7 +26,7 @@ export function Chip({ label, icon: Icon, isSelected, style, ...props }) {
       {Icon && <Icon size={sizes.iconSmall} color={colors[color]} />}
     </Touchable>
   );
-}
+});
 
 /** Opens a filter's choices. It shows `valueLabel` instead of `label` while the filter is set. */
 export function FilterChip({ label, valueLabel, onPress }) {

@@ -11,15 +11,17 @@ import { listPendingLosses } from './losses';
 import { listPendingOrders } from './orders';
 
 function listSaleDraws(order) {
-  return order.lines.map(line => ({
-    ...pick(order, ['occurredAt', 'businessDate', 'queueItem']),
-    ...line,
-    id: `${order.id}/${line.id}`,
-    kind: 'sale',
-    amountCents: line.lineCents - line.discountCents,
-    priceUnit: line.unit,
-    order,
-  }));
+  return order.lines
+    .filter(line => line.consignedLotId)
+    .map(line => ({
+      ...pick(order, ['occurredAt', 'businessDate', 'queueItem']),
+      ...line,
+      id: `${order.id}/${line.id}`,
+      kind: 'sale',
+      amountCents: line.lineCents - line.discountCents,
+      priceUnit: line.unit,
+      order,
+    }));
 }
 
 /** Gives what the queued sales and losses draw from `lots` the shape of movements from the server. */

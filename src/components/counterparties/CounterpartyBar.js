@@ -3,11 +3,16 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { StyleSheet } from 'react-native';
 import { colors, sizes, spacing } from '../../theme';
 import { SecondaryBar } from '../layout/HeaderBars';
+import { memoizeControl } from '../memoizeControl';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
 /** The slate header tier that names an order's counterparty. `onChange` makes it a picker. */
-export function CounterpartyBar({ name, note, onChange }) {
+export const CounterpartyBar = memoizeControl(function CounterpartyBarContent({
+  name,
+  note,
+  onChange,
+}) {
   return (
     <SecondaryBar>
       <Touchable onPress={onChange} style={styles.name}>
@@ -39,7 +44,7 @@ export function CounterpartyBar({ name, note, onChange }) {
       )}
     </SecondaryBar>
   );
-}
+});
 
 const styles = StyleSheet.create({
   name: {

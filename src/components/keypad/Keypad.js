@@ -7,6 +7,7 @@ import {
   View,
 } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../theme';
+import { memoizeControl } from '../memoizeControl';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
@@ -29,7 +30,10 @@ function Key({ label, width, rowSpan = 1, style, children, ...props }) {
   );
 }
 
-function CommandKey({ icon: Icon, ...props }) {
+const CommandKey = memoizeControl(function CommandKeyContent({
+  icon: Icon,
+  ...props
+}) {
   return (
     <Key style={styles.commandKey} {...props}>
       {Icon ? (
@@ -41,7 +45,27 @@ function CommandKey({ icon: Icon, ...props }) {
       )}
     </Key>
   );
-}
+});
+
+const DigitKeys = memoizeControl(function DigitKeysContent({ onKey }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.digits}>
+      {DIGIT_KEYS.map(key => (
+        <Key
+          key={key}
+          label={key === '.' ? t('common.decimalPoint') : key}
+          width={key === '0' ? '66.66%' : '33.33%'}
+          onPress={() => onKey(key)}
+        >
+          <Text variant="heading" weight="medium">
+            {key}
+          </Text>
+        </Key>
+      ))}
+    </View>
+  );
+});
 
 /**
  * Calls `onKey` with a digit, `.`, `backspace` or `clear`. `command` (`{ label, icon, onPress }`)
@@ -51,20 +75,7 @@ export function Keypad({ onKey, command, submitLabel, onSubmit, isBusy }) {
   const { t } = useTranslation();
   return (
     <View style={styles.keypad}>
-      <View style={styles.digits}>
-        {DIGIT_KEYS.map(key => (
-          <Key
-            key={key}
-            label={key === '.' ? t('common.decimalPoint') : key}
-            width={key === '0' ? '66.66%' : '33.33%'}
-            onPress={() => onKey(key)}
-          >
-            <Text variant="heading" weight="medium">
-              {key}
-            </Text>
-          </Key>
-        ))}
-      </View>
+      <DigitKeys onKey={onKey} />
       <View style={styles.commands}>
         <CommandKey
           label={t('common.backspace')}

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { colors, radii, spacing } from '../../theme';
+import { memoizeControl } from '../memoizeControl';
 import { Caption, Text } from '../Text';
 import { Touchable } from '../Touchable';
 
@@ -16,7 +17,7 @@ function selectTextVariant(text, isCompact) {
 }
 
 /** Shows one number that the keypad edits. It belongs in a `Row`, whose width the fields share. */
-export function KeypadField({
+export const KeypadField = memoizeControl(function KeypadFieldContent({
   label,
   text,
   isActive,
@@ -51,7 +52,7 @@ export function KeypadField({
       </Text>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   field: {

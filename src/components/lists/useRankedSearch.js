@@ -1,3 +1,4 @@
+import { memoize, range, sumBy } from 'es-toolkit';
 import Fuse from 'fuse.js';
 import { useMemo } from 'react';
 
@@ -8,12 +9,14 @@ const FUSE_OPTIONS = {
   ignoreLocation: true,
 };
 
-/** From the best kind of match to the worst. */
+const MAX_FUZZY_CANDIDATE_COUNT = 60;
+
+/** From the best kind of match to the worst. A space precedes each key and word, and follows each key. */
 const MATCHERS = [
+  ({ keys }, pattern) => keys.includes(` ${pattern} `),
+  ({ keys }, pattern) => keys.includes(` ${pattern}`),
+  ({ words }, pattern) => words.includes(` ${pattern}`),
   ({ keys }, pattern) => keys.includes(pattern),
-  ({ keys }, pattern) => keys.some(key => key.startsWith(pattern)),
-  ({ words }, pattern) => words.some(word => word.startsWith(pattern)),
-  ({ keys }, pattern) => keys.some(key => key.includes(pattern)),
   ({ record }, pattern) => record.phone?.includes(pattern),
 ];
 
@@ -26,11 +29,32 @@ function normalizeText(text) {
 }
 
 export function createSearchIndex(records) {
-  return records.map(record => ({
-    record,
-    keys: [normalizeText(record.name), ...(record.searchKey?.split(' ') ?? [])],
-    words: record.name.toLowerCase().split(' '),
-  }));
+  return records.map(record => {
+    const keysText = `${normalizeText(record.name)} ${record.searchKey ?? ''}`;
+    return {
+      record,
+      keys: ` ${keysText} `,
+      words: ` ${record.name.toLowerCase()}`,
+    };
+  });
+}
+
+const getSearchIndex = memoize(createSearchIndex, { cache: new WeakMap() });
+
+/** Fuzzy matching is slow, so it gets the entries that share the most letter pairs with `pattern`. */
+function selectFuzzyCandidates(index, pattern) {
+  if (index.length <= MAX_FUZZY_CANDIDATE_COUNT) {
+    return index;
+  }
+  const pairs = range(pattern.length - 1).map(start =>
+    pattern.slice(start, start + 2),
+  );
+  const entriesByMissCount = range(pairs.length + 1).map(() => []);
+  for (const entry of index) {
+    const missCount = sumBy(pairs, pair => (entry.keys.includes(pair) ? 0 : 1));
+    entriesByMissCount[missCount].push(entry);
+  }
+  return entriesByMissCount.flat().slice(0, MAX_FUZZY_CANDIDATE_COUNT);
 }
 
 /**
@@ -49,20 +73,18 @@ export function searchIndex(index, searchText) {
   const matches = tiers.flat();
   return matches.length > 0
     ? matches
-    : new Fuse(index, FUSE_OPTIONS)
+    : new Fuse(selectFuzzyCandidates(index, pattern), FUSE_OPTIONS)
         .search(pattern)
         .map(({ item }) => item.record);
 }
 
 /** Returns the `records` that match `searchText`, or all of them when it is blank or null. */
 export function useRankedSearch(records, searchText) {
-  const isSearching = Boolean(searchText?.trim());
-  const index = useMemo(
-    () => isSearching && createSearchIndex(records),
-    [records, isSearching],
-  );
   return useMemo(
-    () => (index ? searchIndex(index, searchText) : records),
-    [index, searchText, records],
+    () =>
+      searchText?.trim()
+        ? searchIndex(getSearchIndex(records), searchText)
+        : records,
+    [records, searchText],
   );
 }

@@ -26,3 +26,10 @@ test.each([
     expectedNames,
   );
 });
+
+test('finds a misspelt name at the end of a long list', () => {
+  const names = Array.from({ length: 500 }, (_, index) => `Product ${index}`);
+  const index = createSearchIndex([...names, 'Garlic'].map(name => ({ name })));
+
+  expect(searchIndex(index, 'garlik')).toEqual([{ name: 'Garlic' }]);
+});

@@ -1,7 +1,7 @@
 import { deriveStockFlag } from '@dawnstall/domain/stock';
-import { compact, uniq } from 'es-toolkit';
+import { compact, countBy, intersection, union, uniq } from 'es-toolkit';
 import { t } from 'i18next';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { SearchToolbar } from '../../components/lists/SearchField';
 import { useRankedSearch } from '../../components/lists/useRankedSearch';
 import {
@@ -11,37 +11,43 @@ import {
 import { useToday } from '../../store/session';
 import { FilterChips } from './FilterChips';
 
-/** Lists the flags and categories that at least one of `products` has. */
-function listFilterOptions(products, today) {
-  const flagOptions = ['oversold', 'ageing'].map(flag => {
-    const isMatch = product => deriveStockFlag(product, today) === flag;
-    const productCount = products.filter(isMatch).length;
-    return {
+function summarizeProducts(products, today) {
+  return {
+    countsByFlag: countBy(products, product => deriveStockFlag(product, today)),
+    categories: compact(uniq(products.map(product => product.category))),
+  };
+}
+
+/** Lists the flags and categories that at least one product has, built-in categories first. */
+function listFilterOptions({ countsByFlag, categories }, today) {
+  const flagOptions = ['oversold', 'ageing']
+    .filter(flag => countsByFlag[flag])
+    .map(flag => ({
       value: `flag:${flag}`,
-      label: t(`stock.flagFilters.${flag}`, { productCount }),
-      isMatch,
-    };
-  });
-  const categories = uniq(
-    compact([
-      ...BUILT_IN_CATEGORIES.keys(),
-      ...products.map(product => product.category),
-    ]),
-  );
-  const categoryOptions = categories.map(category => ({
+      label: t(`stock.flagFilters.${flag}`, {
+        productCount: countsByFlag[flag],
+      }),
+      isMatch: product => deriveStockFlag(product, today) === flag,
+    }));
+  const categoryOptions = union(
+    intersection([...BUILT_IN_CATEGORIES.keys()], categories),
+    categories,
+  ).map(category => ({
     value: `category:${category}`,
     label: formatCategory(category),
     isMatch: product => product.category === category,
   }));
-  return [...flagOptions, ...categoryOptions].filter(option =>
-    products.some(option.isMatch),
-  );
+  return [...flagOptions, ...categoryOptions];
 }
 
 /** Returns the `matches` among `products` and the `chips` that filter them. A search ignores the chips. */
 export function useProductFilter(products, searchText) {
   const [value, setValue] = useState();
-  const options = listFilterOptions(products, useToday());
+  const today = useToday();
+  const options = listFilterOptions(
+    useMemo(() => summarizeProducts(products, today), [products, today]),
+    today,
+  );
   const searchMatches = useRankedSearch(products, searchText);
   if (searchText || options.length === 0) {
     return { matches: searchMatches, chips: null };

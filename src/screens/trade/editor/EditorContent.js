@@ -35,7 +35,11 @@ export function EditorContent({ editor, notice, children, ...lineProps }) {
       ) : (
         <>
           <LineEditor
-            editor={editor}
+            direction={editor.direction}
+            draftId={editor.draft.id}
+            counterparty={editor.draft.counterparty}
+            lines={lines}
+            updateDraft={editor.updateDraft}
             products={productsQuery.data}
             {...lineProps}
           />

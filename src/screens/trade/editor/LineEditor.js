@@ -78,12 +78,12 @@ const LineRow = memo(function LineRowContent({
  * Opens the keypad of `initialProductId` on mount. With `startsTracking`, saving will make every
  * product a stocked one. With `isPrefilled`, the lines to check come before the tiles.
  */
-export function LineEditor({
-  editor: {
-    direction,
-    draft: { id: draftId, counterparty, lines },
-    updateDraft,
-  },
+export const LineEditor = memo(function LineEditorContent({
+  direction,
+  draftId,
+  counterparty,
+  lines,
+  updateDraft,
   products,
   initialProductId,
   isPrefilled,
@@ -180,4 +180,4 @@ export function LineEditor({
       )}
     </>
   );
-}
+});

@@ -2,12 +2,13 @@ import { isInStock } from '@dawnstall/domain/stock';
 import { partition } from 'es-toolkit';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Plus from 'lucide-react-native/icons/plus';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Chip } from '../../../components/Chips';
 import { SearchField } from '../../../components/lists/SearchField';
 import { useRankedSearch } from '../../../components/lists/useRankedSearch';
+import { memoizeControl } from '../../../components/memoizeControl';
 import { openOverlay } from '../../../components/overlays/overlayStore';
 import { NewProductSheet } from '../../../components/products/NewProductSheet';
 import { ProductAvatar } from '../../../components/products/ProductAvatar';
@@ -38,7 +39,12 @@ function formatTileCaption(
     : formatQty(onHand, unit);
 }
 
-function ProductTile({ product, caption, isSelected, onPress }) {
+const ProductTile = memoizeControl(function ProductTileContent({
+  product,
+  caption,
+  isSelected,
+  onPress,
+}) {
   return (
     <Tile onPress={onPress} isSelected={isSelected}>
       <ProductAvatar product={product} size={sizes.avatarSmall} />
@@ -48,14 +54,29 @@ function ProductTile({ product, caption, isSelected, onPress }) {
       {Boolean(caption) && <Caption align="center">{caption}</Caption>}
     </Tile>
   );
-}
+});
+
+const AddProductTile = memoizeControl(function AddProductTileContent({
+  addsOffInventory,
+  onPress,
+}) {
+  const { t } = useTranslation();
+  return (
+    <Tile onPress={onPress} style={styles.addTile}>
+      <Plus size={sizes.iconLarge} color={colors.primary} />
+      <Text variant="caption" weight="medium" color="primary" align="center">
+        {addsOffInventory ? t('products.addOffInventory') : t('products.add')}
+      </Text>
+    </Tile>
+  );
+});
 
 /** A product that the stall has only on consignment gets no second tile to tap by mistake. */
-function isOnlyConsigned(product, consignedProducts) {
+function isOnlyConsigned(product, consignedProductIds) {
   return (
+    consignedProductIds.has(product.id) &&
     !product.offInventory &&
-    !isInStock(product) &&
-    consignedProducts.some(({ productId }) => productId === product.id)
+    !isInStock(product)
   );
 }
 
@@ -64,8 +85,11 @@ function selectTileProducts(matches, { tileCount, isSearching }) {
   const [consignedProducts, otherProducts] = partition(matches, product =>
     Boolean(product.consignedLot),
   );
+  const consignedProductIds = new Set(
+    consignedProducts.map(({ productId }) => productId),
+  );
   const ownProducts = otherProducts.filter(
-    product => isSearching || !isOnlyConsigned(product, consignedProducts),
+    product => isSearching || !isOnlyConsigned(product, consignedProductIds),
   );
   const reservedCount = Math.min(ownProducts.length, MIN_OWN_TILE_COUNT);
   return [
@@ -99,7 +123,7 @@ export function ProductTiles({
     () => [...consignedProducts, ...selectActiveProducts(products)],
     [products, consignedProducts],
   );
-  const matches = useRankedSearch(activeProducts, useDeferredValue(searchText));
+  const matches = useRankedSearch(activeProducts, searchText);
   const tileProducts = selectTileProducts(matches, {
     tileCount,
     isSearching: matches !== activeProducts,
@@ -145,10 +169,11 @@ export function ProductTiles({
         <Caption>{t('sale.noMatchingProduct')}</Caption>
       )}
       <TileGrid>
-        {tileProducts.map(product =>
+        {/* Keyed by index, so that a search updates the tiles' views instead of replacing them. */}
+        {tileProducts.map((product, index) =>
           product.consignedLot ? (
             <ConsignedTile
-              key={product.id}
+              key={index}
               product={product}
               showsTruck={hasSimilarLot(product, consignedProducts)}
               isSelected={selectedIds.includes(product.id)}
@@ -156,7 +181,7 @@ export function ProductTiles({
             />
           ) : (
             <ProductTile
-              key={product.id}
+              key={index}
               product={product}
               caption={formatTileCaption(product, direction)}
               isSelected={selectedIds.includes(product.id)}
@@ -164,22 +189,10 @@ export function ProductTiles({
             />
           ),
         )}
-        <Tile
+        <AddProductTile
+          addsOffInventory={addsOffInventory}
           onPress={() => selectFromSheet(NewProductSheet)}
-          style={styles.addTile}
-        >
-          <Plus size={sizes.iconLarge} color={colors.primary} />
-          <Text
-            variant="caption"
-            weight="medium"
-            color="primary"
-            align="center"
-          >
-            {addsOffInventory
-              ? t('products.addOffInventory')
-              : t('products.add')}
-          </Text>
-        </Tile>
+        />
       </TileGrid>
     </>
   );

@@ -6,7 +6,7 @@ import {
   calculateLineCents,
   calculateOrderTotals,
 } from '@dawnstall/domain/orders';
-import { clamp, isNil, omitBy, partition, pick } from 'es-toolkit';
+import { clamp, isNil, memoize, omitBy, partition, pick } from 'es-toolkit';
 import { v4 as createUuid } from 'uuid';
 import { tryParse } from '../../../components/forms/schemas';
 
@@ -62,9 +62,15 @@ export function getTenders({ paymentMode, tenders, partTender }) {
   return tenders ?? (paymentMode === 'part' ? [partTender] : []);
 }
 
+/** Memoised, because the total and each round-off option need it on every key press. */
+const calculateSubtotalCents = memoize(
+  lines => sumBy(lines, calculateLineCents),
+  { cache: new WeakMap() },
+);
+
 export function calculateUndiscountedCents({ lines, deposits = [] }) {
   return (
-    sumBy(lines, calculateLineCents) +
+    calculateSubtotalCents(lines) +
     sumBy(deposits, deposit => deposit.count * deposit.unitPriceCents)
   );
 }
@@ -75,7 +81,7 @@ export function calculateRoundingCents(
   stepCents = draft.roundingStepCents,
 ) {
   const discountCents = calculateUndiscountedCents(draft) % stepCents;
-  return discountCents < sumBy(draft.lines, calculateLineCents)
+  return discountCents < calculateSubtotalCents(draft.lines)
     ? discountCents
     : 0;
 }

@@ -1,5 +1,5 @@
 import { useRoute } from '@react-navigation/native';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import {
   calculateAddedDebtCents,
   createPendingOrder,
@@ -35,10 +35,10 @@ function useOwnDebtCents(draft, counterpartyId) {
 /** `useOrderDraft` with the route's params, the walk-in default and the `customer`'s credit figures. */
 export function useSaleDraft({ initialDraft, replacedOrder }) {
   const { recordId, counterpartyId } = useRoute().params ?? {};
-  const counterparties = useEditorCounterpartiesQuery().data ?? [];
+  const counterparties = useEditorCounterpartiesQuery().data;
   const [options] = useState(() => {
     const queueItem = findQueueItem(recordId);
-    const selection = counterparties.find(({ id }) => id === counterpartyId);
+    const selection = counterparties?.find(({ id }) => id === counterpartyId);
     return {
       isStored: !queueItem && !replacedOrder,
       initialDraft: queueItem
@@ -55,14 +55,20 @@ export function useSaleDraft({ initialDraft, replacedOrder }) {
   const lendsCrates = useActiveCrateTypes('sale').length > 0;
   // A packaged line takes one more tap, which starting on the walk-in customer and cash makes up for.
   const startsOnWalkIn = useBusiness().usesWeighing || lendsCrates;
+  const walkIn = useMemo(
+    () => counterparties?.find(({ isWalkIn }) => isWalkIn),
+    [counterparties],
+  );
   const counterparty =
     draft.counterparty ??
-    (startsOnWalkIn || isPaidInFull(draft)
-      ? counterparties.find(({ isWalkIn }) => isWalkIn)
-      : null);
+    (startsOnWalkIn || isPaidInFull(draft) ? walkIn : null);
   // Walk-in customers share one balance, which is no single buyer's debt or prepayment.
-  const record = counterparties.find(
-    ({ id, isWalkIn }) => id === counterparty?.id && !isWalkIn,
+  const record = useMemo(
+    () =>
+      counterparties?.find(
+        ({ id, isWalkIn }) => id === counterparty?.id && !isWalkIn,
+      ),
+    [counterparties, counterparty?.id],
   );
   const receivableCents =
     (record?.receivableCents ?? 0) - useOwnDebtCents(draft, record?.id);
