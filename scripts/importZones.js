@@ -26,7 +26,7 @@ const SERVER_LAYERS = [
     'search-key.js',
   ],
   ['authorization.js', 'db', 'http', 'xlsx'],
-  ['jobs', 'providers'],
+  ['change-feed', 'jobs', 'providers'],
   ['config.js', 'modules'],
   ['middleware', 'realtime', 'routes.js', 'scheduled-jobs.js'],
   ['routing'],
