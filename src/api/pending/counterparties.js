@@ -20,17 +20,19 @@ function addReceivable(counterparty, orders) {
   };
 }
 
-export const applyQueueToCounterparties = shareResult((counterparties, items) => {
-  const ordersById = groupBy(
-    listPendingOrders(items),
-    order => order.counterpartyId,
-  );
-  return appendPendingRecords(counterparties, items, {
-    type: 'counterparty',
-    defaults: NO_BALANCE,
-  }).map(counterparty =>
-    ordersById[counterparty.id]
-      ? addReceivable(counterparty, ordersById[counterparty.id])
-      : counterparty,
-  );
-});
+export const applyQueueToCounterparties = shareResult(
+  (counterparties, items) => {
+    const ordersById = groupBy(
+      listPendingOrders(items),
+      order => order.counterpartyId,
+    );
+    return appendPendingRecords(counterparties, items, {
+      type: 'counterparty',
+      defaults: NO_BALANCE,
+    }).map(counterparty =>
+      ordersById[counterparty.id]
+        ? addReceivable(counterparty, ordersById[counterparty.id])
+        : counterparty,
+    );
+  },
+);

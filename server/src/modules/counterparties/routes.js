@@ -51,7 +51,8 @@ export const counterpartyRoutes = [
     access: 'trade',
     query: changesQuerySchema,
     response: createChangesSchema(counterpartySchema),
-    handle: (context, { query }) => listCounterpartyChanges(context, query.version),
+    handle: (context, { query }) =>
+      listCounterpartyChanges(context, query.version),
   },
   {
     method: 'get',
