@@ -1,4 +1,4 @@
-import { afterAll, expect, inject } from 'vitest';
+import { expect, inject } from 'vitest';
 import { createDevApp } from '../../dev/app.js';
 import { createDevConfig } from '../../dev/config.js';
 import { createPool } from '../../src/db/database.js';
@@ -16,8 +16,8 @@ function createTestConfig(environment) {
   });
 }
 
+/** Serves every test file of this worker, and closes with the worker. */
 export const pool = createPool(createTestConfig(), createLogger('error'));
-afterAll(() => pool.end());
 
 function findResponseSchema(method, url) {
   const [path] = url.split('?');
