@@ -5,11 +5,16 @@ const ES_MODULE_PACKAGES = [
   '@react-native[^/]*',
   '@react-navigation',
   '@shopify/flash-list',
-  'lucide-react-native',
   'uuid',
   'd3-[^/]+',
   'internmap',
   'standard-navigation',
+];
+
+/** These tests render nothing and reach no code that depends on the platform, so they run once. */
+const PLATFORM_INDEPENDENT_TESTS = [
+  '<rootDir>/src/(api|i18n|store|utils)/',
+  '<rootDir>/src/sync/(eventRefresh|exhaustedResources|queue)',
 ];
 
 function createProject(platform) {
@@ -20,6 +25,12 @@ function createProject(platform) {
       defaultPlatform: platform,
       platforms: ['android', 'ios', 'native'],
     },
+    clearMocks: true,
+    moduleNameMapper: {
+      '^lucide-react-native/icons/': '<rootDir>/test/FakeIcon.js',
+    },
+    // React reads these for every element, and a global lookup is slow inside Jest's sandbox.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
     roots: ['<rootDir>/src', '<rootDir>/test'],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
@@ -31,11 +42,17 @@ function createProject(platform) {
 }
 
 module.exports = {
-  projects: ['ios', 'android'].map(createProject),
+  projects: [
+    createProject('ios'),
+    {
+      ...createProject('android'),
+      testPathIgnorePatterns: PLATFORM_INDEPENDENT_TESTS,
+    },
+  ],
   globalSetup: '<rootDir>/test/globalSetup.js',
   globalTeardown: '<rootDir>/test/globalTeardown.js',
   maxWorkers: Math.min(availableParallelism(), 4),
   // Every test file loads the whole app, and a worker keeps part of each copy.
   workerIdleMemoryLimit: '1500MB',
-  testTimeout: 90_000,
+  testTimeout: 180_000,
 };

@@ -23,16 +23,18 @@ export async function restartApp(services) {
 }
 
 // An element can unmount before its `find` query resolves, and would then ignore the event. So
-// these functions query it again in the tick that fires the event.
+// these functions query it again in the tick that fires the event, and keep waiting if it is gone.
 export async function pressControl(role, name) {
   const options = { name, disabled: false };
   await screen.findAllByRole(role, options);
-  await fireEvent.press(screen.getAllByRole(role, options)[0]);
+  const [control] = screen.queryAllByRole(role, options);
+  await (control ? fireEvent.press(control) : pressControl(role, name));
 }
 
 export async function fillField(label, text) {
   await screen.findByLabelText(label);
-  await fireEvent.changeText(screen.getByLabelText(label), text);
+  const field = screen.queryByLabelText(label);
+  await (field ? fireEvent.changeText(field, text) : fillField(label, text));
 }
 
 export const pressButton = name => pressControl('button', name);
