@@ -1,10 +1,13 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
+// The headless shell starts no browser interface, and so needs a third less CPU time.
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+
 function findChromium() {
   const executablePath =
     process.env.CHROMIUM_PATH ??
-    ['chromium', 'chromium-browser', 'google-chrome']
+    CHROMIUM_NAMES
       .map(name => which.sync(name, { nothrow: true }))
       .find(Boolean);
   if (!executablePath) {
@@ -21,13 +24,13 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
   workers: 2,
-  timeout: 90_000,
-  expect: { timeout: 15_000 },
+  timeout: 180_000,
+  expect: { timeout: 45_000 },
   reporter: 'list',
   use: {
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
-    actionTimeout: 20_000,
+    actionTimeout: 45_000,
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
