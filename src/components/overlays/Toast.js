@@ -10,10 +10,12 @@ import { Text } from '../Text';
 
 // Clears the tallest footer, so that a toast never covers a screen's main button.
 const BOTTOM_OFFSET = 152;
+const VISIBILITY_MS = 4_000;
+const ACTION_VISIBILITY_MS = 10_000;
 
 /** Confirms a success. `action` (`{ label, onPress }`) offers the next step. */
 export function showToast(message, action) {
-  ToastMessage.show({ type: 'success', text1: message, props: { action } });
+  ToastMessage.show({ type: 'success', text1: message, visibilityTime: action ? ACTION_VISIBILITY_MS : VISIBILITY_MS, props: { action } });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
