@@ -13,6 +13,7 @@ import {
   reconnectServer,
   selectOption,
   selectTab,
+  waitForOfflineData,
 } from '../support/app.js';
 import { expect, test } from '../support/fixtures.js';
 import { addPhoto } from '../support/images.js';
@@ -24,6 +25,7 @@ test('acceptance 6: an offline expense with 2 photos syncs with both', async ({
   await openApp(page, business);
   await selectTab(page, 'Finance');
   await expect(getText(page, 'Nothing in this period')).toBeVisible();
+  await waitForOfflineData(page);
   await disconnectServer(page);
 
   await pressButton(page, 'New entry');

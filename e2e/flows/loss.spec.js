@@ -8,6 +8,7 @@ import {
   pressButton,
   reconnectServer,
   selectTab,
+  waitForOfflineData,
 } from '../support/app.js';
 import { expect, test } from '../support/fixtures.js';
 import { addPhoto } from '../support/images.js';
@@ -20,6 +21,7 @@ test('syncs an offline loss with its photo after a restart', async ({
   await openApp(page, business);
   await selectTab(page, 'Stock');
   await pressButton(page, 'Record loss');
+  await waitForOfflineData(page);
   await disconnectServer(page);
   await pressButton(page, 'Product: Choose product');
   await pressButton(page, /^Tomato/);

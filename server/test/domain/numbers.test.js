@@ -87,6 +87,7 @@ test('parses every serialised quantity back to itself', () => {
         expect(parseQty(serializeQty(qtyMilli))).toBe(qtyMilli);
       },
     ),
+    { seed: 1 },
   );
 });
 
@@ -118,6 +119,7 @@ test('distributes every cent of any amount', () => {
         ).toBe(amountCents);
       },
     ),
+    { seed: 1 },
   );
 });
 

@@ -87,7 +87,7 @@ test('finds a misspelt name', async () => {
 
   await fillField('Search name or phone', 'rivreside');
 
-  expect(screen.getByText('Riverside Grocer')).toBeOnTheScreen();
+  expect(await screen.findByText('Riverside Grocer')).toBeOnTheScreen();
   expect(screen.queryByText('Harbour Hotel')).toBeNull();
 });
 

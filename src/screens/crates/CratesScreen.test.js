@@ -51,7 +51,7 @@ test('previews the same credit that the server posts', async () => {
   await openProfileMenuItem(await createLendingBusiness(), 'Crates');
   await pressButton('Take back');
   await pressKeys('4');
-  expect(screen.getByText('¥70.00')).toBeOnTheScreen();
+  expect(await screen.findByText('¥70.00')).toBeOnTheScreen();
 
   await pressButton('Save');
 

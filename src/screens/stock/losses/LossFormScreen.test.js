@@ -24,6 +24,7 @@ async function fillLossForm(qty, permission) {
     permission ? await createHttpMember(business, permission) : business,
   );
   await pressButton(/^Tomato/);
+  await screen.findByText('Lots, oldest first');
   await screen.findByText('History');
   await pressButton('Record loss');
   await fillField('Quantity lost', qty);
@@ -33,7 +34,7 @@ async function fillLossForm(qty, permission) {
 test('shows the value of a loss before it is saved', async () => {
   await fillLossForm('5');
 
-  expect(screen.getByText('¥75.00')).toBeOnTheScreen();
+  expect(await screen.findByText('¥75.00')).toBeOnTheScreen();
 });
 
 test('offers a clerk neither the value nor the date', async () => {
