@@ -2,14 +2,19 @@ import { defineConfig } from '@playwright/test';
 import which from 'which';
 
 // The headless shell starts no browser interface, and so needs a third less CPU time.
-const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+const CHROMIUM_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 function findChromium() {
   const executablePath =
     process.env.CHROMIUM_PATH ??
-    CHROMIUM_NAMES
-      .map(name => which.sync(name, { nothrow: true }))
-      .find(Boolean);
+    CHROMIUM_NAMES.map(name => which.sync(name, { nothrow: true })).find(
+      Boolean,
+    );
   if (!executablePath) {
     throw new Error(
       'Chromium is not on PATH. Set CHROMIUM_PATH to its executable.',

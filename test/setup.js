@@ -13,8 +13,10 @@ function registerTimer(timer) {
 }
 
 timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => registerTimer(setTimeout(callback, delayMs)),
-  setInterval: (callback, delayMs) => registerTimer(setInterval(callback, delayMs)),
+  setTimeout: (callback, delayMs) =>
+    registerTimer(setTimeout(callback, delayMs)),
+  setInterval: (callback, delayMs) =>
+    registerTimer(setInterval(callback, delayMs)),
   clearTimeout,
   clearInterval,
 });

@@ -201,7 +201,10 @@ test('repeats an interrupted provider call with the same providerRef', async () 
   const { business, order } = await createSeller({ bankCollection });
   const id = randomUUID();
   postCollection(business, order, { id });
-  await vi.waitUntil(() => bankCollection.createCollection.mock.lastCall, 30_000);
+  await vi.waitUntil(
+    () => bankCollection.createCollection.mock.lastCall,
+    30_000,
+  );
 
   const { providerRef } = await createCollection(business, order, { id });
 

@@ -15,7 +15,12 @@ const ACTION_VISIBILITY_MS = 10_000;
 
 /** Confirms a success. `action` (`{ label, onPress }`) offers the next step. */
 export function showToast(message, action) {
-  ToastMessage.show({ type: 'success', text1: message, visibilityTime: action ? ACTION_VISIBILITY_MS : VISIBILITY_MS, props: { action } });
+  ToastMessage.show({
+    type: 'success',
+    text1: message,
+    visibilityTime: action ? ACTION_VISIBILITY_MS : VISIBILITY_MS,
+    props: { action },
+  });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
