@@ -6,6 +6,7 @@ import { Divider } from '../Card';
 import { useBottomInset } from '../layout/useBottomInset';
 import { useRefreshControl } from '../layout/useRefreshControl';
 import { ErrorNotice } from '../Notice';
+import { ListCell } from './ListCell';
 import { SectionHeading } from './ListRow';
 
 // A record added at the top must appear, instead of being scrolled out of view.
@@ -94,6 +95,7 @@ export function CardList({
       renderItem={renderCell}
       keyExtractor={cell => String(cell.key)}
       getItemType={cell => cell.type}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={
         <View style={[styles.header, header && styles.filledHeader]}>
           {header}
