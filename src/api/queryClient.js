@@ -87,8 +87,12 @@ export function getRefreshCount() {
 export function refreshQueries() {
   refreshCount += 1;
   const filter = { queryKey: [useSessionStore.getState().businessId] };
-  // An invalidation would reuse a query's first fetch, whose response may predate the write.
-  queryClient.cancelQueries(filter);
+  // An invalidation would keep these fetches, whose responses may predate the write. It restarts
+  // the others itself, in such a way that an earlier caller goes on waiting for them.
+  queryClient.cancelQueries({
+    ...filter,
+    predicate: query => query.state.data === undefined || !query.isActive(),
+  });
   return queryClient.invalidateQueries(filter);
 }
 

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@dawnstall/domain/dates';
 import { QueryObserver } from '@tanstack/react-query';
-import { range } from 'es-toolkit';
+import { delay, range } from 'es-toolkit';
 import { version as appVersion } from '../../package.json';
 import { createFakeStorage } from '../../test/fakeServices';
 import { configureDeviceStorage, writeValue } from '../store/deviceStorage';
@@ -36,6 +36,24 @@ test('discards a first fetch that started before a refresh', async () => {
   const unsubscribe = observer.subscribe(() => {});
 
   await refreshQueries();
+  unsubscribe();
+
+  expect(observer.getCurrentResult().data).toBe('after the write');
+});
+
+test('resolves a refresh with current data when a second refresh interrupts it', async () => {
+  const observer = new QueryObserver(queryClient, {
+    queryKey: [useSessionStore.getState().businessId, '/accounts'],
+    queryFn: () => delay(0).then(() => 'after the write'),
+    initialData: 'before the write',
+    meta: { isTransient: true },
+    gcTime: Infinity,
+  });
+  const unsubscribe = observer.subscribe(() => {});
+
+  const firstRefresh = refreshQueries();
+  refreshQueries();
+  await firstRefresh;
   unsubscribe();
 
   expect(observer.getCurrentResult().data).toBe('after the write');
