@@ -5,20 +5,21 @@ const RETRY_AFTER_SECONDS = 1;
 
 /**
  * Returns `runLimited(key, task)`, which runs at most `concurrency` tasks of one key at a time, in
- * arrival order. It rejects with a 429, without running `task`, when `maxQueueSize` tasks of that
- * key are already waiting or when `task` has waited for `queueTimeoutMs`.
+ * arrival order. It rejects with `refusalStatus`, without running `task`, when `maxQueueSize` tasks
+ * of that key are already waiting or when `task` has waited for `queueTimeoutMs`.
  */
 export function createConcurrencyLimit({
   name,
   concurrency,
   maxQueueSize,
   queueTimeoutMs,
+  refusalStatus = 429,
 }) {
   const queuesByKey = new Map();
 
   function createRefusal() {
     return new ApiError(
-      429,
+      refusalStatus,
       'too_many_requests',
       `concurrency limit (${name}) reached; the request was not processed`,
       { retryAfterSeconds: RETRY_AFTER_SECONDS },

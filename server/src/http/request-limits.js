@@ -9,6 +9,11 @@ const MAX_ADDRESS_QUEUE_SIZE = 2_000;
 
 export function createRequestLimits(config) {
   const queueTimeoutMs = config.REQUEST_QUEUE_TIMEOUT_MS;
+  const handlerOptions = {
+    concurrency: Math.ceil(config.DATABASE_POOL_SIZE / 4),
+    maxQueueSize: MAX_QUEUE_SIZE,
+    queueTimeoutMs,
+  };
   return {
     /** Keyed by bearer token. It spans the whole request, so it also bounds the buffered bodies. */
     runRequest: createConcurrencyLimit({
@@ -26,10 +31,19 @@ export function createRequestLimits(config) {
     }),
     /** Keyed by `getCallerKey`. It starts after validation, so a slow body holds no slot. */
     runHandler: createConcurrencyLimit({
+      ...handlerOptions,
       name: 'handlers_per_caller',
-      concurrency: Math.ceil(config.DATABASE_POOL_SIZE / 4),
-      maxQueueSize: MAX_QUEUE_SIZE,
-      queueTimeoutMs,
+    }),
+    /** `runHandler` for a route with `isSlow`, so that its waits hold none of the slots for sales. */
+    runSlowHandler: createConcurrencyLimit({
+      ...handlerOptions,
+      name: 'slow_handlers_per_caller',
+    }),
+    /** Keyed by provider. A gateway may treat any 4xx status as final, so the refusal is a 503. */
+    runWebhookHandler: createConcurrencyLimit({
+      ...handlerOptions,
+      name: 'webhooks_per_provider',
+      refusalStatus: 503,
     }),
   };
 }

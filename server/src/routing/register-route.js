@@ -34,6 +34,7 @@ function describeRequestBody({ body, multipart }) {
  * - `params`, `query`, `body` and `response` are zod schemas.
  * - `multipart` (`{ schema, maxFileBytes }`) replaces the JSON `body` with a form.
  * - `responseMediaType` replaces the JSON `response` with bytes or text of that type.
+ * - `isSlow` marks a handler that waits for a provider, or processes a file.
  * - `handle(context, { params, query, body, honoContext })` returns the response body. It may set
  *   headers or another status on `honoContext`.
  */
@@ -47,6 +48,7 @@ export function registerRoute(app, route) {
     response = z.object({}),
     responseMediaType,
     status = 200,
+    isSlow = false,
     handle,
     ...operation
   } = route;
@@ -86,9 +88,10 @@ export function registerRoute(app, route) {
         body: honoContext.req.valid(multipart ? 'form' : 'json'),
         honoContext,
       };
-      const result = await context.requestLimits.runHandler(
-        getCallerKey(context, honoContext),
-        () => handle(context, request),
+      const { runHandler, runSlowHandler } = context.requestLimits;
+      const runLimited = isSlow ? runSlowHandler : runHandler;
+      const result = await runLimited(getCallerKey(context, honoContext), () =>
+        handle(context, request),
       );
       if (responseMediaType) {
         return honoContext.body(result, {

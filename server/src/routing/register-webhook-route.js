@@ -51,9 +51,10 @@ export function registerWebhookRoute(
       },
     },
     async honoContext => {
-      await handle(honoContext.get('context'), {
-        body: honoContext.req.valid('json'),
-      });
+      const context = honoContext.get('context');
+      await context.requestLimits.runWebhookHandler(context.providerName, () =>
+        handle(context, { body: honoContext.req.valid('json') }),
+      );
       return honoContext.json({}, 200);
     },
   );

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { inject, onTestFinished } from 'vitest';
 import { pool } from '../support/app.js';
 import { createHttpClient } from '../support/http-businesses.js';
-import { startSocketServer } from '../support/realtime.js';
+import { startSocketServer, waitUntil } from '../support/realtime.js';
 
 /** Starts a server on which no wait times out unless `environment` or `databaseSettings` says so. */
 export async function startLimitedServer(
@@ -54,6 +54,12 @@ export function holdBusinessLock(business) {
   return holdLock('SELECT FROM businesses WHERE id = $1 FOR NO KEY UPDATE', [
     business.id,
   ]);
+}
+
+export function waitForLockWaiters(lock, waiterCount) {
+  return waitUntil(
+    async () => (await lock.listWaitingPids()).length >= waiterCount,
+  );
 }
 
 export function postCounterparty(client, id = randomUUID()) {

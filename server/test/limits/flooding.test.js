@@ -21,16 +21,11 @@ import {
   holdLock,
   postCounterparty,
   startLimitedServer,
+  waitForLockWaiters,
 } from './fixtures.js';
 
 // The 216 waiting writes commit one after another, which is slow on a busy disk.
 const FLOOD_TIMEOUT_MS = 120_000;
-
-function waitForLockWaiters(lock, waiterCount) {
-  return waitUntil(
-    async () => (await lock.listWaitingPids()).length >= waiterCount,
-  );
-}
 
 /** Sends 220 requests, and waits until all but the 216 that one token may have open are refused. */
 async function sendFlood(sendRequest) {

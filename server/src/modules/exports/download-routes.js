@@ -49,6 +49,7 @@ function createDownloadRoute({
     method: 'get',
     query: createQuerySchema(query),
     responseMediaType: XLSX_MEDIA_TYPE,
+    isSlow: true,
     async handle(context, request) {
       await createRateLimit(context, DOWNLOAD_LIMIT).consumePoint(
         context.businessId,

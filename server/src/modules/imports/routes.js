@@ -44,6 +44,7 @@ export const importRoutes = [
     access: 'manageRecords',
     multipart: { schema: previewInputSchema, maxFileBytes: MAX_IMPORT_BYTES },
     response: previewSchema,
+    isSlow: true,
     handle: (context, { body }) => previewImport(context, body),
   },
   {
@@ -56,6 +57,7 @@ export const importRoutes = [
     multipart: { schema: importInputSchema, maxFileBytes: MAX_IMPORT_BYTES },
     response: importSchema,
     status: 201,
+    isSlow: true,
     handle: (context, { body }) => createImport(context, body),
   },
 ];

@@ -36,6 +36,7 @@ export const marketRoutes = [
     body: appointmentInputSchema,
     status: 201,
     response: appointmentSchema,
+    isSlow: true,
     handle: (context, { body }) => createAppointment(context, body),
   },
   {
@@ -66,6 +67,7 @@ export const marketRoutes = [
     access: 'trade',
     params: idParamsSchema,
     response: appointmentSchema,
+    isSlow: true,
     handle: (context, { params }) => cancelAppointment(context, params.id),
   },
   {

@@ -43,6 +43,7 @@ export const onboardingRoutes = [
     body: submissionInputSchema,
     response: onboardingSchema,
     status: 201,
+    isSlow: true,
     handle: (context, { body }) => submitOnboarding(context, body),
   }),
   {

@@ -79,6 +79,7 @@ export const collectionRoutes = [
     body: collectionInputSchema,
     response: collectionSchema,
     status: 201,
+    isSlow: true,
     handle: (context, { body }) => createCollection(context, body),
   },
   {
@@ -109,6 +110,7 @@ export const collectionRoutes = [
     access: 'trade',
     params: idParamsSchema,
     response: collectionSchema,
+    isSlow: true,
     handle: (context, { params }) => withdrawCollection(context, params.id),
   },
   {

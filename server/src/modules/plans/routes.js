@@ -27,6 +27,7 @@ export const planRoutes = [
     access: 'manageBusiness',
     body: storeReceiptSchema,
     response: planSchema,
+    isSlow: true,
     handle: (context, { body }) => verifySubscription(context, body),
   },
   {

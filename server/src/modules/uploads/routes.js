@@ -14,6 +14,7 @@ export const uploadRoutes = [
     multipart: { schema: uploadInputSchema, maxFileBytes: MAX_IMAGE_BYTES },
     response: uploadSchema,
     status: 201,
+    isSlow: true,
     handle: (context, { body }) => createUpload(context, body),
   },
   {
