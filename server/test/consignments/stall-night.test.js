@@ -31,7 +31,6 @@ import {
   getStock,
 } from '../support/trades.js';
 
-const SETUP_TIMEOUT_MS = 60_000;
 // Crates, gross jin, net jin, price, round-off and payments by method.
 const SALES = [
   [5, '266.5', '251.5', 235, 103, {}],
@@ -133,7 +132,7 @@ beforeAll(async () => {
   await createAllowance(business, sales[2], 34_800);
   settlement = await settleConsignment(business, consignment);
   growerSettlement = await confirmSettlement(grower, settlement);
-}, SETUP_TIMEOUT_MS);
+});
 
 test('prices each sale', () => {
   expect(sales.map(sale => [sale.subtotalCents, sale.totalCents])).toEqual([

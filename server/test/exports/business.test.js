@@ -23,7 +23,6 @@ import {
   createSale,
 } from '../support/trades.js';
 
-const SETUP_TIMEOUT_MS = 60_000;
 const FORMULA_NOTE = '=HYPERLINK("x")_x000D_';
 
 let workbook;
@@ -90,7 +89,7 @@ beforeAll(async () => {
     endDate: '2027-01-31',
   });
   chineseWorkbook = await exportBusiness(business, { language: 'zh-CN' });
-}, SETUP_TIMEOUT_MS);
+});
 
 test.each(
   Object.entries({

@@ -13,7 +13,6 @@ import {
   createSale,
 } from '../support/trades.js';
 
-const SETUP_TIMEOUT_MS = 60_000;
 const TODAY = { startDate: '2027-01-09', endDate: '2027-01-09' };
 const CATEGORY_COUNT = 51;
 const NET_AMOUNT_HEADERS = { sales: 'Net sales', purchases: 'Net purchases' };
@@ -45,7 +44,7 @@ beforeAll(async () => {
       amountCents: 10,
     });
   }
-}, SETUP_TIMEOUT_MS);
+});
 
 function exportReport(name, query) {
   return downloadWorkbook(business, `/reports/${name}/export`, {

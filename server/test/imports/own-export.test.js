@@ -11,7 +11,6 @@ import {
 } from '../support/trades.js';
 import { postFile } from './fixtures.js';
 
-const TIMEOUT_MS = 60_000;
 const COMPARED_FIELDS = [
   'name',
   'unit',
@@ -63,5 +62,4 @@ test.each(['en', 'zh-CN'])(
       await listBalances(oldBusiness),
     );
   },
-  TIMEOUT_MS,
 );

@@ -24,7 +24,6 @@ import {
   createRecordOfEachType,
 } from './record-factories.js';
 
-const SETUP_TIMEOUT_MS = 60_000;
 const FINANCE_FIELD =
   /(cost|value|margin|profit|loss|expense|difference|openingBalance)\w*Cents$|overdrawsCash$/i;
 const BALANCE_FIELD = /(balance|receivable|payable)Cents$/i;
@@ -49,7 +48,7 @@ beforeAll(async () => {
   members = await createMembers();
   otherBusiness = await createTestBusiness({ app: members.owner.app });
   await createRecordOfEachType(members);
-}, SETUP_TIMEOUT_MS);
+});
 
 /** An operation that can end a membership gets members of its own. */
 function getMembers({ path }) {

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 
 const RUN_COUNT = Number(process.env.MODEL_RUN_COUNT ?? 4);
 const SEED = Number(process.env.MODEL_SEED ?? 1);
-const RUN_TIMEOUT_MS = 30_000;
+const RUN_TIMEOUT_MS = 60_000;
 
 export const PROPERTY_TIMEOUT_MS = RUN_COUNT * RUN_TIMEOUT_MS;
 

@@ -4,7 +4,7 @@ import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
 import { parseEnv, promisify } from 'node:util';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { getPostgresBinDirectory } from '../../faults/cluster.js';
 import { runWithClient } from '../../src/db/migrate.js';
 import { createPrivateDatabase } from '../support/private-database.js';
@@ -22,8 +22,6 @@ import {
 import { readSuccessBody } from '../support/requests.js';
 import { createSale, getOrder, postPayment } from '../support/trades.js';
 import { createUpload } from '../support/uploads.js';
-
-vi.setConfig({ testTimeout: 120_000 });
 
 const DOCUMENT_URL = new URL('../../../docs/deployment.md', import.meta.url);
 

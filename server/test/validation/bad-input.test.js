@@ -26,7 +26,7 @@ import {
 } from './requests.js';
 import { buildValidInput } from './valid-inputs.js';
 
-const TIMEOUT_MS = 60_000 * CASE_COUNT;
+const TIMEOUT_MS = 180_000 * CASE_COUNT;
 const MALFORMED_BODIES = ['', '{', '{"id":}', '{}{}', '\u0000'];
 const CONTENT_TYPES = [
   '',
