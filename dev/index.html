@@ -21,6 +21,14 @@
         ><input id="camera-denied" type="checkbox" /> Deny camera access</label
       >
       <label
+        >Text size
+        <select id="font-scale">
+          <option value="1">Default</option>
+          <option value="1.25">Large</option>
+          <option value="2">Largest</option>
+        </select></label
+      >
+      <label
         >Printer
         <select id="printer-fault">
           <option value="">Works</option>

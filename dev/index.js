@@ -6,8 +6,10 @@ import {
 } from 'react-native-safe-area-context';
 import { name as appName } from '../app.json';
 import { App } from '../src/App';
+import { installPreviewControls } from './controls';
 import { showSignInCodes, showTestLogins } from './panel';
 import { services } from './services';
+import { installTextScaling } from './textScaling';
 
 const PHONE_INSETS = { top: 44, right: 0, bottom: 24, left: 0 };
 
@@ -21,6 +23,8 @@ function PreviewApp() {
   );
 }
 
+installPreviewControls();
+installTextScaling();
 showSignInCodes(services.config);
 showTestLogins(services.config);
 AppRegistry.registerComponent(appName, () => PreviewApp);

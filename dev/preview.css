@@ -32,6 +32,10 @@ body {
   visibility: hidden;
   contain: strict;
 }
+#phone [data-scaled] {
+  font-size: var(--font-size) !important;
+  line-height: var(--line-height) !important;
+}
 #panel {
   display: none;
   position: fixed;

@@ -5,10 +5,7 @@ import i18next from 'i18next';
 import { test } from './fixtures.js';
 
 const LANGUAGES = ['en', 'zh-CN'];
-const VIEWPORTS = [
-  { width: 390, height: 844 },
-  { width: 320, height: 640 },
-];
+const HEIGHTS_BY_WIDTH = { 320: 640, 390: 844, 430: 932 };
 
 export async function createTranslator(language) {
   const directoryUrl = new URL(`../../src/i18n/${language}/`, import.meta.url);
@@ -25,7 +22,7 @@ export async function createTranslator(language) {
   });
 }
 
-function waitForEntranceAnimations(page) {
+export function waitForEntranceAnimations(page) {
   return page.waitForFunction(() =>
     [
       ...document.querySelectorAll(
@@ -35,37 +32,45 @@ function waitForEntranceAnimations(page) {
   );
 }
 
+/** Returns the variants of each language at each of `widths`. */
+export function listVariants(widths = [390, 320]) {
+  return LANGUAGES.flatMap(language =>
+    widths.map(width => ({
+      language,
+      viewport: { width, height: HEIGHTS_BY_WIDTH[width] },
+    })),
+  );
+}
+
 /**
- * Runs `visitScreens({ page, business, t, language, captureScreen })` in each language and width.
+ * Runs `visitScreens({ page, business, t, language, captureScreen })` in each of `variants`.
  * `captureScreen(name)` saves build/screenshots/<language>-<width>/<tourName>-<name>.png.
  */
-export function defineTour(tourName, visitScreens) {
-  for (const language of LANGUAGES) {
-    for (const viewport of VIEWPORTS) {
-      const variant = `${language}-${viewport.width}`;
-      test.describe(variant, () => {
-        test.use({ locale: language, viewport });
-        test(tourName, async ({ page, business }) => {
-          async function captureScreen(name) {
-            await waitForEntranceAnimations(page);
-            await page.screenshot({
-              path: fileURLToPath(
-                new URL(
-                  `../../build/screenshots/${variant}/${tourName}-${name}.png`,
-                  import.meta.url,
-                ),
+export function defineTour(tourName, visitScreens, variants = listVariants()) {
+  for (const { language, viewport } of variants) {
+    const variant = `${language}-${viewport.width}`;
+    test.describe(variant, () => {
+      test.use({ locale: language, viewport });
+      test(tourName, async ({ page, business }) => {
+        async function captureScreen(name) {
+          await waitForEntranceAnimations(page);
+          await page.screenshot({
+            path: fileURLToPath(
+              new URL(
+                `../../build/screenshots/${variant}/${tourName}-${name}.png`,
+                import.meta.url,
               ),
-            });
-          }
-          await visitScreens({
-            page,
-            business,
-            language,
-            t: await createTranslator(language),
-            captureScreen,
+            ),
           });
+        }
+        await visitScreens({
+          page,
+          business,
+          language,
+          t: await createTranslator(language),
+          captureScreen,
         });
       });
-    }
+    });
   }
 }
