@@ -6,8 +6,10 @@ import { Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** A long `label` is truncated, and the `suffix` after it never is. */
 export const Chip = memoizeControl(function ChipContent({
   label,
+  suffix,
   icon: Icon,
   isSelected,
   style,
@@ -16,13 +18,18 @@ export const Chip = memoizeControl(function ChipContent({
   const color = isSelected ? 'textInverse' : 'primary';
   return (
     <Touchable
-      aria-label={label}
+      aria-label={suffix ? `${label} ${suffix}` : label}
       style={[styles.chip, isSelected && styles.selected, style]}
       {...props}
     >
       <Text variant="label" color={color} numberOfLines={1}>
         {label}
       </Text>
+      {Boolean(suffix) && (
+        <Text variant="label" color={color} style={styles.suffix}>
+          {suffix}
+        </Text>
+      )}
       {Icon && <Icon size={sizes.iconSmall} color={colors[color]} />}
     </Touchable>
   );
@@ -41,7 +48,7 @@ export function FilterChip({ label, valueLabel, onPress }) {
   );
 }
 
-/** One choice among `options` (`{ value, label }`). `isStretched` makes the chips fill the row. */
+/** One choice among `options` (`{ value, label, suffix }`). `isStretched` makes the chips fill the row. */
 export function ChoiceChips({
   label,
   options,
@@ -64,6 +71,7 @@ export function ChoiceChips({
           role="radio"
           aria-checked={option.value === value}
           label={option.label}
+          suffix={option.suffix}
           isSelected={option.value === value}
           isDisabled={isDisabled && option.value !== value}
           onPress={() => onChange(option.value)}
@@ -109,7 +117,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.secondary,
     borderColor: colors.secondary,
   },
-  stretched: { flexGrow: 1, paddingHorizontal: spacing.xs },
+  suffix: { flexShrink: 0 },
+  stretched: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: spacing.xs },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
   scrollerContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

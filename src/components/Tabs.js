@@ -4,8 +4,14 @@ import { Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const MAX_EQUAL_TAB_COUNT = 3;
+
 /** Underlined tabs. They fill a screen's width, or with `isInCard` lead a card beside `accessory`. */
 export function Tabs({ options, value, onChange, isInCard, accessory }) {
+  const screenTabStyle =
+    options.length > MAX_EQUAL_TAB_COUNT
+      ? styles.proportionalTab
+      : styles.equalTab;
   return (
     <Row canWrap gap={null} style={[styles.bar, !isInCard && styles.screenBar]}>
       <Row role="tablist" gap={isInCard ? 'md' : null} style={styles.list}>
@@ -18,7 +24,7 @@ export function Tabs({ options, value, onChange, isInCard, accessory }) {
               aria-selected={isSelected}
               aria-label={option.label}
               onPress={() => onChange(option.value)}
-              style={[styles.tab, !isInCard && styles.screenTab]}
+              style={[styles.tab, !isInCard && screenTabStyle]}
             >
               <Text
                 weight={isSelected ? 'bold' : 'medium'}
@@ -63,7 +69,8 @@ const styles = StyleSheet.create({
     minWidth: sizes.target,
     justifyContent: 'center',
   },
-  screenTab: { flex: 1 },
+  equalTab: { flex: 1 },
+  proportionalTab: { flexGrow: 1, flexShrink: 1 },
   underline: {
     position: 'absolute',
     left: 0,

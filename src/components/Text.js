@@ -29,6 +29,24 @@ export function Caption(props) {
   return <Text variant="caption" color="textSecondary" {...props} />;
 }
 
+/** Text on one line, which shrinks to fit. */
+export function FittedText(props) {
+  return <Text numberOfLines={1} adjustsFontSizeToFit {...props} />;
+}
+
+/** A tile's label, which shrinks instead of breaking a word. */
+export function TileLabel({ label, ...props }) {
+  return (
+    <FittedText
+      variant="label"
+      numberOfLines={label.split(' ').length}
+      {...props}
+    >
+      {label}
+    </FittedText>
+  );
+}
+
 const styles = StyleSheet.create({
   text: { fontVariant: ['tabular-nums'], flexShrink: 1 },
 });

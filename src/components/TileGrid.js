@@ -2,13 +2,17 @@ import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../theme';
 import { Touchable } from './Touchable';
+import { useScaledWidth } from './useFontScale';
 
-/** Lays out `Tile` children three to a row. */
+const MIN_THREE_COLUMN_WIDTH = 320;
+
+/** Lays out `Tile` children three to a row, or two with large text. */
 export function TileGrid({ children }) {
+  const width = useScaledWidth() < MIN_THREE_COLUMN_WIDTH ? '50%' : '33.33%';
   return (
     <View style={styles.grid}>
       {Children.toArray(children).map(child => (
-        <View key={child.key} style={styles.cell}>
+        <View key={child.key} style={[styles.cell, { width }]}>
           {child}
         </View>
       ))}
@@ -27,7 +31,7 @@ export function Tile({ isSelected, style, ...props }) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
-  cell: { width: '33.33%', padding: spacing.xs },
+  cell: { padding: spacing.xs },
   tile: {
     flexGrow: 1,
     alignItems: 'center',

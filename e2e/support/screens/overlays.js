@@ -12,11 +12,11 @@ export function listOverlays(t, { names }) {
     ['period', 'Finance', [period]],
     ['custom-period', 'Finance', [period, t('periods.custom')]],
     ['stock-menu', 'Stock', [t('stock.more')]],
-    ['customer-picker', 'NewSale-blank', [t('sale.chooseCustomer')]],
+    ['customer-picker', 'NewSale-blank', [t('counterparties.walkIn')]],
     [
       'new-customer',
       'NewSale-blank',
-      [t('sale.chooseCustomer'), t('sale.addCustomer')],
+      [t('counterparties.walkIn'), t('sale.addCustomer')],
     ],
     ['new-product', 'NewSale-blank', [t('products.addOffInventory')]],
     ['line-keypad', 'NewSale-blank', [product]],

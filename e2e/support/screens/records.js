@@ -68,9 +68,7 @@ async function createStockRecords(owner, { product: name }) {
     product,
     lot,
     loss: await createLoss(owner, product, { qty: '1234567.891', note: name }),
-    stockCount: await createStockCount(owner, [
-      [product, '7654321.987'],
-    ]),
+    stockCount: await createStockCount(owner, [[product, '7654321.987']]),
   };
 }
 

@@ -30,10 +30,7 @@ async function disconnectAfterCaching({ page, screens }) {
 
 async function queueRecords({ page, t, records }) {
   for (const [index, formName] of QUEUED_FORM_NAMES.entries()) {
-    await openScreen(
-      page,
-      findScreen(records, formName),
-    );
+    await openScreen(page, findScreen(records, formName));
     await SUBMITTERS_BY_SCREEN[formName](page, t, records);
     await page.waitForFunction(
       itemCount =>

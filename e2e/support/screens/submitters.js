@@ -64,11 +64,18 @@ export const SUBMITTERS_BY_SCREEN = {
     await fillField(page, t('losses.qty'), '1234567.891');
     await pressButton(page, t('losses.save'));
   },
-  MemberForm: saveRenamedRecord,
+  async MemberForm(page, t) {
+    await fillField(page, t('staff.phone'), '13900001234');
+    await pressButton(page, t('staff.submitInvitation'));
+  },
   NewCollection: createSubmitter('collections.create'),
   NewSale: createSubmitter('sale.save'),
   async PriceList(page, t, records) {
-    await getControl(page, 'button', new RegExp(`${records.names.product}.*¥`)).click();
+    await getControl(
+      page,
+      'button',
+      new RegExp(`${records.names.product}.*¥`),
+    ).click();
     await pressKeys(page, '88888888');
     await pressButton(page, t('common.done'));
     await pressButton(page, t('prices.save', { count: 1 }));

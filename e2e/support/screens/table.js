@@ -67,7 +67,7 @@ function listParamsByName(records) {
     Losses: {},
     LossForm: { productId },
     LotDetail: { lotId: records.lot.id },
-    MemberForm: { memberId: records.clerk.memberId },
+    MemberForm: {},
     Membership: {},
     NewCollection: { orderId },
     NewSale: { copyOrderId: orderId },

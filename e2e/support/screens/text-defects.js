@@ -1,7 +1,8 @@
 /** Runs in the page. Describes each visible text that is untranslated, overflows or loses digits. */
 export function listTextDefects() {
-  const UNTRANSLATED = /\b[a-z]\w+\.[a-z]\w+|\{\{|\b(undefined|null|NaN)\b|[a-z]_[a-z]/;
-  const AMOUNT_OR_WORD = /¥[\d,.]*\d|\d[\d,.]{3,}\d|[A-Za-z]{3,}/g;
+  const UNTRANSLATED =
+    /\b[a-z]\w+\.[a-z]\w+|\{\{|\b(undefined|null|NaN)\b|[a-z]_[a-z]/;
+  const AMOUNT_OR_WORD = /[−+]?¥[\d,.]*\d|\d[\d,.]{3,}\d|[A-Za-z]{3,}/g;
   const TOLERANCE_PX = 1.5;
   const phone = document.getElementById('phone');
 
@@ -14,7 +15,11 @@ export function listTextDefects() {
 
   function overflowsAncestor(element) {
     const box = element.getBoundingClientRect();
-    let ancestor = element.parentElement;
+    // An axis label is positioned outside its column.
+    let ancestor =
+      getComputedStyle(element).position === 'absolute'
+        ? phone
+        : element.parentElement;
     while (
       phone.contains(ancestor) &&
       getComputedStyle(ancestor).overflowX !== 'auto'
@@ -38,8 +43,9 @@ export function listTextDefects() {
     }
     const tokenBox = range.getBoundingClientRect();
     const box = element.getBoundingClientRect();
-    const isHidden = isOutside(tokenBox, box) || tokenBox.top >= box.bottom - TOLERANCE_PX;
-    return token.startsWith('¥') && isHidden && `"${token}" is truncated`;
+    const isHidden =
+      isOutside(tokenBox, box) || tokenBox.top >= box.bottom - TOLERANCE_PX;
+    return token.includes('¥') && isHidden && `"${token}" is truncated`;
   }
 
   function listNodeDefects(node) {

@@ -28,7 +28,7 @@ export function StackHeader({ title, onBack, children }) {
           variant="title"
           weight="medium"
           color="textInverse"
-          numberOfLines={1}
+          numberOfLines={2}
         >
           {title}
         </Text>

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { BrandMark } from '../../assets/BrandMark';
 import { useBusiness } from '../../store/session';
 import { sizes, spacing } from '../../theme';
+import { formatInitials, joinCaption } from '../../utils/formatNames';
 import { InitialsAvatar } from '../Avatar';
 import { Row } from '../Stack';
 import { Text } from '../Text';
@@ -24,7 +25,10 @@ export function TabHeader({ title, children }) {
         <BusinessSwitcher />
         <NotificationBell />
         <Touchable
-          aria-label={t('profile.open')}
+          aria-label={joinCaption(
+            t('profile.open'),
+            formatInitials(business.name),
+          )}
           onPress={() => navigation.navigate('Profile')}
           style={styles.avatar}
         >

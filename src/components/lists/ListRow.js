@@ -4,14 +4,21 @@ import { colors, sizes, spacing } from '../../theme';
 import { Column, Row } from '../Stack';
 import { Caption, Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { useFontScale } from '../useFontScale';
 
-const MIN_TEXT_WIDTH = 88;
+const MIN_TEXT_WIDTH = 96;
+
+/** The style of text that fills a wrapping row, and moves its neighbour down before it gets narrow. */
+function useFlexibleTextStyle() {
+  return [styles.text, { flexBasis: MIN_TEXT_WIDTH * useFontScale() }];
+}
 
 /** Shows `trailing` beside `children`, or beneath them when that would leave them too narrow. */
 export function SplitRow({ trailing, children }) {
+  const textStyle = useFlexibleTextStyle();
   return (
     <View style={styles.split}>
-      <Column gap="xxs" style={styles.text}>
+      <Column gap="xxs" style={textStyle}>
         {children}
       </Column>
       {trailing && (
@@ -55,9 +62,10 @@ export function ListRow({
 
 /** A label with its value, given as `value` text or as `children`. */
 export function DetailRow({ label, value, children }) {
+  const labelStyle = useFlexibleTextStyle();
   return (
-    <Row isSpread gap="lg">
-      <Text color="textSecondary" style={styles.label}>
+    <View style={styles.split}>
+      <Text color="textSecondary" style={labelStyle}>
         {label}
       </Text>
       {children ?? (
@@ -65,7 +73,7 @@ export function DetailRow({ label, value, children }) {
           {value}
         </Text>
       )}
-    </Row>
+    </View>
   );
 }
 
@@ -97,8 +105,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xxs,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH },
+  text: { flexGrow: 1, flexShrink: 1 },
   trailing: { alignItems: 'flex-end' },
-  label: { flexShrink: 0, maxWidth: '55%' },
   heading: { paddingHorizontal: spacing.xxs },
 });

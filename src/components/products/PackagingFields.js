@@ -19,7 +19,8 @@ export function PackagingFields() {
     .filter(({ id, archived }) => !archived || id === crateTypeId)
     .map(({ id, name, depositCents }) => ({
       value: id,
-      label: `${name} ${formatAmount(depositCents)}`,
+      label: name,
+      suffix: formatAmount(depositCents),
     }));
   return (
     <>

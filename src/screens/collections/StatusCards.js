@@ -174,6 +174,6 @@ export function ResultCard({ collection }) {
 }
 
 const styles = StyleSheet.create({
-  centered: { alignItems: 'center' },
+  centered: { alignSelf: 'stretch', alignItems: 'center' },
   result: { paddingVertical: spacing.sm },
 });

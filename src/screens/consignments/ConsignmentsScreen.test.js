@@ -126,7 +126,7 @@ test('counts an offline sale against the truck, without a shortage of own stock'
   await startOffline(business);
   await selectTab('Home');
   await pressButton('New sale');
-  await pressButton('Tomato · For Hillside Farm · 900 jin left');
+  await pressButton('Tomato · Hillside Farm · 900 jin left · Consigned');
   await pressKeys('50');
   await pressButton('Done');
   await selectOption('Cash');

@@ -15,6 +15,7 @@ import {
 import {
   fillField,
   pressButton,
+  pressControl,
   renderApp,
   selectOption,
   selectTab,
@@ -81,7 +82,7 @@ test('lists only the category that is pressed in the legend', async () => {
     await createFinanceEntry(business, { category: 'meals', note: 'Noodles' });
   });
 
-  await pressButton('Freight ¥100.00');
+  await pressControl('checkbox', 'Freight ¥100.00');
 
   await screen.findByText(/Truck/);
   expect(screen.queryByText(/Noodles/)).toBeNull();

@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Amount } from '../../components/Amount';
 import { Card, CardBody } from '../../components/Card';
 import { BarChart } from '../../components/charts/BarChart';
@@ -10,6 +10,7 @@ import { Row } from '../../components/Stack';
 import { Tabs } from '../../components/Tabs';
 import { Caption } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useScaledWidth } from '../../components/useFontScale';
 import { colors, sizes, spacing } from '../../theme';
 import { formatDate, formatRelativeDate } from '../../utils/formatDates';
 import { useRoleLayout } from './roleLayouts';
@@ -44,7 +45,7 @@ export function ChartCard({ summary, dayCount, onDayCountChange }) {
   const { t } = useTranslation();
   const { direction } = useRoleLayout();
   const openRecords = useOpenRecords();
-  const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = useScaledWidth();
   const [selectedSeries, setSelectedSeries] = useState(null);
   const [selectedDate, setSelectedDate] = useState(null);
 
@@ -83,7 +84,7 @@ export function ChartCard({ summary, dayCount, onDayCountChange }) {
   }
 
   const isControlInline =
-    seriesNames.length <= 3 && width / fontScale >= MIN_INLINE_CONTROL_WIDTH;
+    seriesNames.length <= 3 && scaledWidth >= MIN_INLINE_CONTROL_WIDTH;
   const periodControl = (
     <SegmentedControl
       label={t('home.chartPeriod')}

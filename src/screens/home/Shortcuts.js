@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Avatar } from '../../components/Avatar';
-import { Text } from '../../components/Text';
+import { TileLabel } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { colors, radii, shadows, sizes, spacing } from '../../theme';
 import { useRoleLayout } from './roleLayouts';
@@ -24,9 +24,7 @@ function Shortcut({ label, icon: Icon, color, onPress }) {
           <Path d="M0 82C22 60 66 51 112 53v31H0z" fill={colors.tint} />
         </Svg>
       </View>
-      <Text variant="label" style={styles.label}>
-        {label}
-      </Text>
+      <TileLabel label={label} style={styles.label} />
       <Avatar backgroundColor={color}>
         <Icon size={sizes.iconLarge} color={colors.textInverse} />
       </Avatar>

@@ -36,8 +36,8 @@ export function NotificationRow({ notification }) {
       aria-label={joinCaption(
         !isRead && t('notifications.unread'),
         title,
-        message,
         time,
+        message,
       )}
       onPress={openRecord}
       style={styles.row}

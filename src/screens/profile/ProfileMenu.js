@@ -6,7 +6,7 @@ import { IconAvatar } from '../../components/Avatar';
 import { SectionHeading } from '../../components/lists/ListRow';
 import { showError } from '../../components/overlays/Dialog';
 import { pickOption } from '../../components/overlays/OptionSheet';
-import { Text } from '../../components/Text';
+import { TileLabel } from '../../components/Text';
 import { Tile, TileGrid } from '../../components/TileGrid';
 import { LANGUAGE_NAMES } from '../../i18n';
 import { useBusiness } from '../../store/session';
@@ -20,9 +20,7 @@ function MenuTile({ label, icon, tone, onPress }) {
   return (
     <Tile onPress={onPress} style={styles.tile}>
       <IconAvatar icon={icon} tone={tone} />
-      <Text variant="label" align="center">
-        {label}
-      </Text>
+      <TileLabel label={label} align="center" />
     </Tile>
   );
 }

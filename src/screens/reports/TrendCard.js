@@ -45,12 +45,14 @@ function Headline({ report, measure }) {
           isBadge
         />
       </Row>
-      <Caption>
-        {t('reports.previousValue', {
-          period: formatPreviousPeriod(report, today),
-          value: measure.formatValue(previousValue),
-        })}
-      </Caption>
+      {previousValue !== null && (
+        <Caption>
+          {t('reports.previousValue', {
+            period: formatPreviousPeriod(report, today),
+            value: measure.formatValue(previousValue),
+          })}
+        </Caption>
+      )}
       {hasUnsynced && (
         <Caption color="warning">{t('reports.omitsUnsynced')}</Caption>
       )}

@@ -1,6 +1,6 @@
 import { ProductAvatar } from '../../components/products/ProductAvatar';
 import { Column, Row } from '../../components/Stack';
-import { Caption, Text } from '../../components/Text';
+import { Caption, FittedText } from '../../components/Text';
 import { sizes } from '../../theme';
 import { formatQty } from '../../utils/formatNumbers';
 
@@ -20,9 +20,9 @@ export function QuantityFigure({
           <Caption>{label}</Caption>
           {badge}
         </Row>
-        <Text variant="total" color={color}>
+        <FittedText variant="total" color={color}>
           {formatQty(qty, product.unit)}
-        </Text>
+        </FittedText>
       </Column>
     </Row>
   );

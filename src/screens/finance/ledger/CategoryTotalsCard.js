@@ -1,7 +1,7 @@
 import { sumBy } from '@dawnstall/domain/decimal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Amount } from '../../../components/Amount';
 import { Card } from '../../../components/Card';
 import { DonutChart } from '../../../components/charts/DonutChart';
@@ -9,6 +9,7 @@ import { formatFinanceCategory } from '../../../components/finance/categories';
 import { Column, Row } from '../../../components/Stack';
 import { Caption, Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useScaledWidth } from '../../../components/useFontScale';
 import { colors, radii, sizes, spacing } from '../../../theme';
 import {
   formatAmount,
@@ -42,12 +43,13 @@ function formatCenterAmount(amountCents) {
 }
 
 function LegendRow({ slice }) {
-  const { width, fontScale } = useWindowDimensions();
-  const Layout = width / fontScale < MIN_INLINE_WINDOW_WIDTH ? Column : Row;
+  const scaledWidth = useScaledWidth();
+  const Layout = scaledWidth < MIN_INLINE_WINDOW_WIDTH ? Column : Row;
   return (
     <Touchable
       aria-label={`${slice.label} ${formatAmount(slice.value)}`}
-      aria-selected={slice.isSelected}
+      role={slice.isSelected === undefined ? 'button' : 'checkbox'}
+      aria-checked={slice.isSelected}
       onPress={slice.onPress}
     >
       <Row style={[styles.legendRow, slice.isSelected && styles.selected]}>
@@ -106,6 +108,7 @@ export function CategoryTotalsCard({
           ...minorSlices[0],
           label: t('finance.moreCategories', { count: minorSlices.length }),
           value: sumBy(minorSlices, slice => slice.value),
+          isSelected: undefined,
           onPress: () => setIsExpanded(true),
         },
       ]

@@ -3,7 +3,6 @@ import { isIncomingOrder } from '@dawnstall/domain/orders';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { useOrderQuery } from '../../../api/orders';
 import { TextButton } from '../../../components/Button';
 import { CounterpartyBar } from '../../../components/counterparties/CounterpartyBar';
@@ -17,6 +16,7 @@ import { QueryView } from '../../../components/QueryView';
 import { QueueItemActions } from '../../../components/QueueItemActions';
 import { ReceiptActions } from '../../../components/receipts/ReceiptActions';
 import { useAsyncAction } from '../../../components/useAsyncAction';
+import { useScaledWidth } from '../../../components/useFontScale';
 import { useBusiness } from '../../../store/session';
 import { formatInstant } from '../../../utils/formatDates';
 import { formatCounterpartyName } from '../../../utils/formatNames';
@@ -35,12 +35,12 @@ const MIN_FULL_TITLE_WIDTHS = { sale: 390, purchase: 430 };
 
 function OrderHeader({ order }) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = useScaledWidth();
   if (!order) {
     return <StackHeader title={t('orderDetail.title')} />;
   }
   const title =
-    order.number && width / fontScale < MIN_FULL_TITLE_WIDTHS[order.direction]
+    order.number && scaledWidth < MIN_FULL_TITLE_WIDTHS[order.direction]
       ? order.number
       : t(`orderDetail.titles.${order.direction}`, {
           number: order.number ?? order.reference,

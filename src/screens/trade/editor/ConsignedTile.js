@@ -1,7 +1,7 @@
 import Truck from 'lucide-react-native/icons/truck';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
-  formatConsignor,
   formatRemainingQty,
   formatTruckName,
 } from '../../../components/consignments/consignedProducts';
@@ -14,15 +14,17 @@ import { joinCaption } from '../../../utils/formatNames';
 
 /** `showsTruck` is for a consignor who has this product on several trucks. */
 export function ConsignedTile({ product, showsTruck, isSelected, onPress }) {
+  const { t } = useTranslation();
   const { consignedLot } = product;
   const truckName = showsTruck && formatTruckName(consignedLot);
   return (
     <Tile
       aria-label={joinCaption(
         product.name,
-        formatConsignor(consignedLot),
+        consignedLot.consignorName,
         truckName,
         formatRemainingQty(consignedLot),
+        t('consignments.consigned'),
       )}
       isSelected={isSelected}
       onPress={onPress}

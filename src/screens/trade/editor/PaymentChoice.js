@@ -2,11 +2,12 @@ import Calculator from 'lucide-react-native/icons/calculator';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { TextButton } from '../../../components/Button';
 import { ChoiceChips } from '../../../components/Chips';
 import { openOverlay } from '../../../components/overlays/overlayStore';
 import { Row } from '../../../components/Stack';
+import { useScaledWidth } from '../../../components/useFontScale';
 import { spacing } from '../../../theme';
 import { formatAmount } from '../../../utils/formatNumbers';
 import {
@@ -30,7 +31,7 @@ export function PaymentChoice({
   const title = t('sale.paidNow', { context: direction });
   const paymentMode = getPaymentMode(draft);
   const chipMethods =
-    useWindowDimensions().width < MIN_WIDTH_FOR_ALL_METHODS
+    useScaledWidth() < MIN_WIDTH_FOR_ALL_METHODS
       ? methods.slice(0, 3)
       : methods;
   const options = [

@@ -18,7 +18,7 @@ import {
   selectActiveProducts,
 } from '../../../components/products/ProductPickerSheet';
 import { Row } from '../../../components/Stack';
-import { Caption, Text } from '../../../components/Text';
+import { Caption, FittedText, Text } from '../../../components/Text';
 import { Tile, TileGrid } from '../../../components/TileGrid';
 import { colors, sizes, spacing } from '../../../theme';
 import { formatQty, formatUnitPrice } from '../../../utils/formatNumbers';
@@ -51,7 +51,11 @@ const ProductTile = memoizeControl(function ProductTileContent({
       <Text weight="medium" align="center" numberOfLines={2}>
         {product.name}
       </Text>
-      {Boolean(caption) && <Caption align="center">{caption}</Caption>}
+      {Boolean(caption) && (
+        <FittedText variant="caption" color="textSecondary">
+          {caption}
+        </FittedText>
+      )}
     </Tile>
   );
 });
