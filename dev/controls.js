@@ -5,6 +5,7 @@ import {
   closeAllOverlays,
   useOverlayStore,
 } from '../src/components/overlays/overlayStore';
+import { hideToast } from '../src/components/overlays/Toast';
 import { businessScreens } from '../src/navigation/businessScreens';
 import { services } from './services';
 
@@ -33,6 +34,7 @@ function listRouteNames() {
 function openRoute(name, params) {
   const { routeNames, routes } = stackNavigation.getState();
   closeAllOverlays();
+  hideToast();
   stackNavigation.reset({
     routes: routeNames.includes(name)
       ? [routes[0], { name, params }]

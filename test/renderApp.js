@@ -1,6 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../src/App';
+import { createLabelPattern } from './controlNames';
 
 export const PHONE_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
@@ -25,7 +26,7 @@ export async function restartApp(services) {
 // An element can unmount before its `find` query resolves, and would then ignore the event. So
 // these functions query it again in the tick that fires the event, and keep waiting if it is gone.
 export async function pressControl(role, name) {
-  const options = { name, disabled: false };
+  const options = { name: createLabelPattern(name), disabled: false };
   await screen.findAllByRole(role, options);
   const [control] = screen.queryAllByRole(role, options);
   await (control ? fireEvent.press(control) : pressControl(role, name));

@@ -1,6 +1,11 @@
 // Every screen in every general state. SCREENS is a regular expression that selects screens by name.
-import { expect, test } from '../support/fixtures.js';
-import { openScreen, waitUntilIdle } from '../support/screens/navigation.js';
+import { expect } from '../support/fixtures.js';
+import {
+  openScreen,
+  scrollToEnd,
+  waitUntilIdle,
+} from '../support/screens/navigation.js';
+import { listOverlays, openOverlay } from '../support/screens/overlays.js';
 import { createLargestRecords } from '../support/screens/records.js';
 import {
   openAppInState,
@@ -21,19 +26,37 @@ async function captureState(state, { page, language, t, captureScreen }) {
     .filter(({ name }) => SCREEN_NAME_PATTERN.test(name))
     .filter(screen => state.includesScreen?.(screen) ?? true);
   const tour = { page, t, records, screens };
+  const defects = [];
+
+  async function captureAndCheck(name) {
+    await captureScreen(name);
+    const texts = await page.evaluate(listTextDefects);
+    defects.push(...texts.map(text => `${name}: ${text}`));
+  }
+
+  async function captureDetails(screen) {
+    if (await scrollToEnd(page)) {
+      await captureAndCheck(`${screen.name}-end`);
+    }
+    for (const overlay of listOverlays(t, records)) {
+      if (overlay.screenName === screen.name) {
+        await openOverlay(page, records, overlay);
+        await captureAndCheck(`sheet-${overlay.name}`);
+      }
+    }
+  }
+
   await openAppInState(page, records, state);
   await setTextSize(page, 'Default');
   await waitUntilIdle(page);
   await state.prepareApp?.(tour);
-  const defects = [];
   for (const screen of screens) {
-    await test.step(screen.name, async () => {
-      await openScreen(page, screen, state);
-      await state.prepareScreen?.(tour, screen);
-      await captureScreen(screen.name);
-      const screenDefects = await page.evaluate(listTextDefects);
-      defects.push(...screenDefects.map(text => `${screen.name}: ${text}`));
-    });
+    await openScreen(page, screen, state);
+    await state.prepareScreen?.(tour, screen);
+    await captureAndCheck(screen.name);
+    if (state.includesDetails) {
+      await captureDetails(screen);
+    }
   }
   expect(defects).toEqual([]);
 }

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { createLabelPattern } from '../../test/controlNames.js';
 
 export async function storeSession(page, { token, profile }) {
   await page.goto('/legal.html');
@@ -41,7 +42,7 @@ export function getControl(page, role, name) {
 }
 
 export function pressButton(page, name) {
-  return getControl(page, 'button', name).click();
+  return getControl(page, 'button', createLabelPattern(name)).click();
 }
 
 export function pressDialogButton(page, name) {
@@ -49,7 +50,7 @@ export function pressDialogButton(page, name) {
 }
 
 export function selectOption(page, name) {
-  return getControl(page, 'radio', name).click();
+  return getControl(page, 'radio', createLabelPattern(name)).click();
 }
 
 export function selectTab(page, name) {

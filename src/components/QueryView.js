@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { formatError } from '../utils/formatError';
 import { EmptyState } from './EmptyState';
-import { ScreenContent } from './layout/Screen';
+import { Screen, ScreenContent } from './layout/Screen';
+import { StackHeader } from './layout/StackHeader';
 import { Skeleton } from './Skeleton';
 
 export function NotPermittedState() {
@@ -62,4 +63,14 @@ export function QueryView({ query, isInline, children }) {
     <Skeleton />
   );
   return isInline ? state : <ScreenContent>{state}</ScreenContent>;
+}
+
+/** Stands in for a form while the `query` that it needs has no data. */
+export function PendingFormScreen({ title, query }) {
+  return (
+    <Screen>
+      <StackHeader title={title} />
+      <QueryView query={query}>{() => null}</QueryView>
+    </Screen>
+  );
 }

@@ -28,3 +28,20 @@ export async function openScreen(page, screen, options) {
   );
   await waitUntilIdle(page, options);
 }
+
+/** Resolves to false when the screen in front does not scroll. */
+export async function scrollToEnd(page) {
+  const hasScrolled = await page.evaluate(() => {
+    const scrollView = [...document.querySelectorAll('#phone div')].find(
+      element =>
+        element.scrollHeight > element.clientHeight &&
+        getComputedStyle(element).overflowY === 'auto',
+    );
+    if (scrollView) {
+      scrollView.scrollTop = scrollView.scrollHeight;
+    }
+    return Boolean(scrollView);
+  });
+  await waitUntilIdle(page);
+  return hasScrolled;
+}

@@ -5,6 +5,14 @@ import { openScreen } from './navigation.js';
 import { SUBMITTERS_BY_SCREEN } from './submitters.js';
 import { findScreen } from './table.js';
 
+// A clerk has no way to these, and they make no read that the server could refuse.
+const ROUTES_HIDDEN_FROM_CLERK = [
+  'Finance',
+  'AccountForm',
+  'BankAccountForm',
+  'ConsignmentForm',
+  'MemberForm',
+];
 const QUEUED_FORM_NAMES = ['NewSale', 'LossForm', 'FinanceEntryForm'];
 
 /** Sets the preview panel's "Text size", which is hidden at a phone's width. */
@@ -43,11 +51,15 @@ async function queueRecords({ page, t, records }) {
 
 /**
  * The states that any screen can be in. `selectMember` defaults to the owner, `prepareApp` runs
- * once the app is open, and `includesScreen` defaults to every screen.
+ * once the app is open, and `includesScreen` defaults to every screen. `includesDetails` adds the
+ * end of each screen that scrolls, and the sheets and dialogs.
  */
 export const SCREEN_STATES = {
-  loaded: { widths: [320, 390, 430] },
-  'large-text': { prepareApp: ({ page }) => setTextSize(page, 'Largest') },
+  loaded: { widths: [320, 390, 430], includesDetails: true },
+  'large-text': {
+    includesDetails: true,
+    prepareApp: ({ page }) => setTextSize(page, 'Largest'),
+  },
   loading: {
     areReadsStalled: true,
     async prepareApp({ page }) {
@@ -90,7 +102,8 @@ export const SCREEN_STATES = {
   },
   clerk: {
     selectMember: ({ clerk }) => clerk,
-    includesScreen: ({ routeName }) => routeName !== 'Finance',
+    includesScreen: ({ routeName }) =>
+      !ROUTES_HIDDEN_FROM_CLERK.includes(routeName),
   },
   'read-only': {
     planStatus: 'expired',

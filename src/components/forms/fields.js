@@ -2,7 +2,7 @@
 import { useField } from 'formik';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { StyleSheet, Switch } from 'react-native';
-import { colors, sizes } from '../../theme';
+import { colors, sizes, spacing } from '../../theme';
 import { ChoiceChips } from '../Chips';
 import { Column, Row } from '../Stack';
 import { Caption, Text } from '../Text';
@@ -143,6 +143,6 @@ export function SwitchField({ name, label, hint, isDisabled }) {
 }
 
 const styles = StyleSheet.create({
-  pickerText: { flex: 1 },
+  pickerText: { flex: 1, paddingVertical: spacing.sm },
   switchRow: { minHeight: sizes.target },
 });

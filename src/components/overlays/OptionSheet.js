@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet } from 'react-native';
 import { colors, sizes } from '../../theme';
+import { joinCaption } from '../../utils/formatNames';
 import { IconAvatar } from '../Avatar';
 import { RowCard } from '../Card';
 import { ListRow } from '../lists/ListRow';
@@ -16,7 +17,7 @@ function OptionSheet({ title, options, value, isChoice, onClose }) {
             key={option.key ?? option.label}
             role={isChoice ? 'radio' : 'button'}
             aria-checked={isChoice ? option.value === value : undefined}
-            aria-label={option.label}
+            aria-label={joinCaption(option.label, option.caption)}
             leading={
               option.icon && (
                 <IconAvatar icon={option.icon} tone={option.tone} />

@@ -46,7 +46,7 @@ export function Sheet({
           <Text role="heading" variant="title" numberOfLines={2}>
             {title}
           </Text>
-          {Boolean(caption) && <Caption>{caption}</Caption>}
+          {Boolean(caption) && <Caption numberOfLines={leading ? 3 : undefined}>{caption}</Caption>}
         </Column>
         <Row gap="xxs">
           {accessory}

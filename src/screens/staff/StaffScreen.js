@@ -106,13 +106,15 @@ export function StaffScreen({ navigation }) {
           </ScreenContent>
         )}
       </QueryView>
-      <Footer>
-        <Button
-          label={t('staff.invite')}
-          icon={UserPlus}
-          onPress={() => navigation.navigate('MemberForm')}
-        />
-      </Footer>
+      {query.data && (
+        <Footer>
+          <Button
+            label={t('staff.invite')}
+            icon={UserPlus}
+            onPress={() => navigation.navigate('MemberForm')}
+          />
+        </Footer>
+      )}
     </Screen>
   );
 }

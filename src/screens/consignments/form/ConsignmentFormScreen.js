@@ -9,12 +9,10 @@ import {
 import { useProductsQuery } from '../../../api/products';
 import { FormScreen } from '../../../components/forms/FormLayouts';
 import { useForm, useRecordId } from '../../../components/forms/useForm';
-import { Screen } from '../../../components/layout/Screen';
-import { StackHeader } from '../../../components/layout/StackHeader';
 import { useKeyboardVisible } from '../../../components/layout/useKeyboardVisible';
 import { Notice } from '../../../components/Notice';
 import { showToast } from '../../../components/overlays/Toast';
-import { QueryView } from '../../../components/QueryView';
+import { PendingFormScreen } from '../../../components/QueryView';
 import { StepIndicator } from '../../../components/StepIndicator';
 import {
   removeLocalCertificates,
@@ -96,10 +94,7 @@ function FormLoader({ query, createValues, ...formProps }) {
   return initialValues ? (
     <ConsignmentForm initialValues={initialValues} {...formProps} />
   ) : (
-    <Screen>
-      <StackHeader title={formProps.title} />
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+    <PendingFormScreen title={formProps.title} query={query} />
   );
 }
 

@@ -21,6 +21,7 @@ import {
 } from '../../../components/forms/schemas';
 import { useForm } from '../../../components/forms/useForm';
 import { Notice } from '../../../components/Notice';
+import { PendingFormScreen } from '../../../components/QueryView';
 import { useIsOnline } from '../../../store/connection';
 import { formatAccountName } from '../../../utils/formatNames';
 import { formatAmount } from '../../../utils/formatNumbers';
@@ -61,13 +62,11 @@ function createTransferSchema(values, accounts) {
   });
 }
 
-export function TransferForm({ draft, saveEntry }) {
+function LoadedTransferForm({ allAccounts, draft, saveEntry }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const accounts = (
-    useAccountsQuery({ excludedRecordId: draft.id }).data ?? []
-  ).filter(
+  const accounts = allAccounts.filter(
     ({ id, archived, isPending }) =>
       !isPending && (!archived || id === draft.fromAccountId),
   );
@@ -136,5 +135,15 @@ export function TransferForm({ draft, saveEntry }) {
       </AccountField>
       <EntryDetailFields />
     </FormScreen>
+  );
+}
+
+export function TransferForm(props) {
+  const { t } = useTranslation();
+  const query = useAccountsQuery({ excludedRecordId: props.draft.id });
+  return query.data ? (
+    <LoadedTransferForm allAccounts={query.data} {...props} />
+  ) : (
+    <PendingFormScreen title={t('finance.newTransfer')} query={query} />
   );
 }

@@ -15,6 +15,7 @@ import {
   getOrder,
   getStock,
 } from '../../../../server/test/support/trades';
+import { createLabelPattern } from '../../../../test/controlNames';
 import { openOrderDetail } from '../../../../test/openOrderDetail';
 import { pressButton } from '../../../../test/renderApp';
 
@@ -23,7 +24,9 @@ const MENU_LABELS = ['Return or allowance', 'Correct order', 'Sell again'];
 async function listMenuLabels(member, order) {
   await openOrderDetail(member, order);
   await pressButton('More actions');
-  return MENU_LABELS.filter(name => screen.queryByRole('button', { name }));
+  return MENU_LABELS.filter(label =>
+    screen.queryByRole('button', { name: createLabelPattern(label) }),
+  );
 }
 
 test.each([

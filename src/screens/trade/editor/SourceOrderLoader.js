@@ -4,10 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useConsignedLotsQuery } from '../../../api/consignments';
 import { useOrderQuery } from '../../../api/orders';
 import { useProductsQuery } from '../../../api/products';
-import { Screen } from '../../../components/layout/Screen';
-import { StackHeader } from '../../../components/layout/StackHeader';
 import { Notice } from '../../../components/Notice';
-import { QueryView } from '../../../components/QueryView';
+import { PendingFormScreen } from '../../../components/QueryView';
 import { useIsOnline } from '../../../store/connection';
 import { formatOrderNumber } from '../../../utils/formatOrders';
 import { useKnownLots } from '../useKnownLots';
@@ -74,10 +72,7 @@ function OrderLoader({ orderId, ...props }) {
   return order ? (
     <PrefilledForm order={order} {...props} />
   ) : (
-    <Screen>
-      <StackHeader title={props.title} />
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+    <PendingFormScreen title={props.title} query={query} />
   );
 }
 
