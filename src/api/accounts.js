@@ -11,10 +11,12 @@ import { useCollectionQuery, useQueryWithQueue } from './queryHooks';
  * @returns {{ data?: Schemas['Account'][] }} A clerk gets no data.
  */
 export function useAccountsQuery({ excludedRecordId } = {}) {
-  const query = useCollectionQuery('/accounts', {
-    enabled: useCapability('viewFinance'),
-  });
-  return useQueryWithQueue(query, applyQueueToAccounts, { excludedRecordId });
+  const canViewFinance = useCapability('viewFinance');
+  const query = useCollectionQuery('/accounts', { enabled: canViewFinance });
+  return {
+    ...useQueryWithQueue(query, applyQueueToAccounts, { excludedRecordId }),
+    isForbidden: !canViewFinance,
+  };
 }
 
 /** @param {Schemas['AccountInput']} input */

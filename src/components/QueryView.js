@@ -16,15 +16,15 @@ export function NotPermittedState() {
   );
 }
 
-function ErrorState({ error, isCompact, onRetry }) {
+function ErrorState({ query: { error, isForbidden, refetch }, isCompact }) {
   const { t } = useTranslation();
-  if (error.code === 'not_permitted') {
+  if (isForbidden || error.code === 'not_permitted') {
     return <NotPermittedState />;
   }
   const action = {
     label: t('common.retry'),
     variant: 'secondary',
-    onPress: onRetry,
+    onPress: refetch,
   };
   return error.code === 'connection_failed' ? (
     <EmptyState
@@ -47,21 +47,19 @@ function ErrorState({ error, isCompact, onRetry }) {
 
 /**
  * Renders `children(data)` once `query` has data, cached or fresh, and until then the loading,
- * offline or error state. `isInline` is for use inside content that already scrolls.
+ * offline or error state. `isInline` is for use inside content that already scrolls. A query
+ * that is disabled for the member's permission has `isForbidden`.
  */
 export function QueryView({ query, isInline, children }) {
   if (query.data !== undefined) {
     return children(query.data);
   }
-  const state = query.isError ? (
-    <ErrorState
-      error={query.error}
-      isCompact={isInline}
-      onRetry={query.refetch}
-    />
-  ) : (
-    <Skeleton />
-  );
+  const state =
+    query.isError || query.isForbidden ? (
+      <ErrorState query={query} isCompact={isInline} />
+    ) : (
+      <Skeleton />
+    );
   return isInline ? state : <ScreenContent>{state}</ScreenContent>;
 }
 

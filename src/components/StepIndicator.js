@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../theme';
 import { Avatar } from './Avatar';
+import { BarFontScale } from './fontScale';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
@@ -72,14 +73,16 @@ export function StepIndicator({ steps, currentIndex }) {
               isReached={index < currentIndex}
             />
           </Row>
-          <Text
-            variant="chip"
-            weight={index === currentIndex ? 'bold' : 'regular'}
-            color={index === currentIndex ? 'primary' : 'textSecondary'}
-            align="center"
-          >
-            {label}
-          </Text>
+          <BarFontScale>
+            <Text
+              variant="chip"
+              weight={index === currentIndex ? 'bold' : 'regular'}
+              color={index === currentIndex ? 'primary' : 'textSecondary'}
+              align="center"
+            >
+              {label}
+            </Text>
+          </BarFontScale>
         </Column>
       ))}
     </View>

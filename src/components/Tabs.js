@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../theme';
+import { BarFontScale } from './fontScale';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -14,30 +15,32 @@ export function Tabs({ options, value, onChange, isInCard, accessory }) {
       : styles.equalTab;
   return (
     <Row canWrap gap={null} style={[styles.bar, !isInCard && styles.screenBar]}>
-      <Row role="tablist" gap={isInCard ? 'md' : null} style={styles.list}>
-        {options.map(option => {
-          const isSelected = option.value === value;
-          return (
-            <Touchable
-              key={option.value}
-              role="tab"
-              aria-selected={isSelected}
-              aria-label={option.label}
-              onPress={() => onChange(option.value)}
-              style={[styles.tab, !isInCard && screenTabStyle]}
-            >
-              <Text
-                weight={isSelected ? 'bold' : 'medium'}
-                color={isSelected ? 'primary' : 'textSecondary'}
-                align="center"
+      <BarFontScale>
+        <Row role="tablist" gap={isInCard ? 'md' : null} style={styles.list}>
+          {options.map(option => {
+            const isSelected = option.value === value;
+            return (
+              <Touchable
+                key={option.value}
+                role="tab"
+                aria-selected={isSelected}
+                aria-label={option.label}
+                onPress={() => onChange(option.value)}
+                style={[styles.tab, !isInCard && screenTabStyle]}
               >
-                {option.label}
-              </Text>
-              {isSelected && <View style={styles.underline} />}
-            </Touchable>
-          );
-        })}
-      </Row>
+                <Text
+                  weight={isSelected ? 'bold' : 'medium'}
+                  color={isSelected ? 'primary' : 'textSecondary'}
+                  align="center"
+                >
+                  {option.label}
+                </Text>
+                {isSelected && <View style={styles.underline} />}
+              </Touchable>
+            );
+          })}
+        </Row>
+      </BarFontScale>
       {accessory}
     </Row>
   );

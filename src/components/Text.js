@@ -1,5 +1,7 @@
+import { use } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
-import { colors, fontWeights, MAX_FONT_SCALE, typography } from '../theme';
+import { colors, fontWeights, typography } from '../theme';
+import { MaxFontScaleContext } from './fontScale';
 
 /** `variant`, `color` and `weight` are keys of the theme's `typography`, `colors` and `fontWeights`. */
 export function Text({
@@ -12,7 +14,7 @@ export function Text({
 }) {
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={use(MaxFontScaleContext)}
       style={[
         styles.text,
         typography[variant],

@@ -1,14 +1,12 @@
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../theme';
+import { colors, radii, sizes, spacing } from '../theme';
+import { useScaledWidth } from './fontScale';
 import { Touchable } from './Touchable';
-import { useScaledWidth } from './useFontScale';
-
-const MIN_THREE_COLUMN_WIDTH = 320;
 
 /** Lays out `Tile` children three to a row, or two with large text. */
 export function TileGrid({ children }) {
-  const width = useScaledWidth() < MIN_THREE_COLUMN_WIDTH ? '50%' : '33.33%';
+  const width = useScaledWidth() < sizes.narrowWindow ? '50%' : '33.33%';
   return (
     <View style={styles.grid}>
       {Children.toArray(children).map(child => (

@@ -20,6 +20,7 @@ export const sizes = {
   chipWidth: 220,
   chartHeight: 120,
   dialogWidth: 360,
+  narrowWindow: 320,
   shortWindow: 640,
   tallWindow: 760,
 };

@@ -32,7 +32,7 @@ export function formatCompactAmount(amountCents) {
   const yuan = amountCents / 100;
   const scales = t('formats.compactScales', { returnObjects: true });
   const { divisor = 1, suffix = '' } =
-    scales.find(scale => Math.abs(yuan) >= scale.divisor) ?? {};
+    scales.find(scale => Math.round(Math.abs(yuan)) >= scale.divisor) ?? {};
   return `${trimDecimal((yuan / divisor).toFixed(2))}${suffix}`;
 }
 

@@ -41,6 +41,7 @@ test.each([
   [1500000, 'en', '15k'],
   [500000, 'zh-CN', '5000'],
   [1500000, 'zh-CN', '1.5万'],
+  [9999999999, 'zh-CN', '1亿'],
 ])(
   'abbreviates %i cents in %s as %s',
   (amountCents, language, expectedText) => {

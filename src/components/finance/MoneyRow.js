@@ -9,7 +9,7 @@ import { Badge } from '../Badge';
 import { SplitRow } from '../lists/ListRow';
 import { Column, Row } from '../Stack';
 import { SyncBadge } from '../SyncBadge';
-import { Caption, Text } from '../Text';
+import { Caption, FittedText, Text } from '../Text';
 import { Touchable } from '../Touchable';
 
 function ImageCount({ count }) {
@@ -65,26 +65,29 @@ export function MoneyRow({
               {title}
             </Text>
           </SplitRow>
-          <Row isSpread>
-            <Row gap="xs" isFlexible>
+          <SplitRow
+            trailing={
+              <>
+                {balanceCents !== undefined && (
+                  <FittedText variant="caption" color="textSecondary">
+                    {t('finance.balanceOf', {
+                      amount: formatAmount(balanceCents),
+                    })}
+                  </FittedText>
+                )}
+                <SyncBadge queueItem={queueItem}>
+                  {isVoided && <Badge label={t('finance.voided')} />}
+                </SyncBadge>
+              </>
+            }
+          >
+            <Row gap="xs">
               {Boolean(caption) && (
                 <Caption numberOfLines={1}>{caption}</Caption>
               )}
               {imageCount > 0 && <ImageCount count={imageCount} />}
             </Row>
-            <Column gap="xxs" style={styles.status}>
-              {balanceCents !== undefined && (
-                <Caption>
-                  {t('finance.balanceOf', {
-                    amount: formatAmount(balanceCents),
-                  })}
-                </Caption>
-              )}
-              <SyncBadge queueItem={queueItem}>
-                {isVoided && <Badge label={t('finance.voided')} />}
-              </SyncBadge>
-            </Column>
-          </Row>
+          </SplitRow>
         </Column>
       </Row>
     </Touchable>
@@ -98,5 +101,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   voided: { textDecorationLine: 'line-through' },
-  status: { alignItems: 'flex-end' },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { colors, radii, spacing } from '../../theme';
 import { memoizeControl } from '../memoizeControl';
-import { Caption, Text } from '../Text';
+import { Caption, FittedText } from '../Text';
 import { Touchable } from '../Touchable';
 
 const MAX_LARGE_TEXT_LENGTH = 8;
@@ -44,12 +44,12 @@ export const KeypadField = memoizeControl(function KeypadFieldContent({
       >
         {label}
       </Caption>
-      <Text
+      <FittedText
         variant={selectTextVariant(text, isCompact)}
         color={isActive ? 'textInverse' : 'text'}
       >
         {text || '0'}
-      </Text>
+      </FittedText>
     </Touchable>
   );
 });

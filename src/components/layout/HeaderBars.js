@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, spacing } from '../../theme';
+import { BarFontScale } from '../fontScale';
 import { Row } from '../Stack';
 
 /** The navy tier of a header, which extends under the status bar. */
@@ -9,7 +10,7 @@ export function PrimaryBar({ style, children }) {
   return (
     <View style={[styles.primary, { paddingTop: top }]}>
       <Row gap="xs" style={[styles.primaryRow, style]}>
-        {children}
+        <BarFontScale>{children}</BarFontScale>
       </Row>
     </View>
   );
@@ -19,7 +20,7 @@ export function PrimaryBar({ style, children }) {
 export function SecondaryBar({ style, children }) {
   return (
     <Row isSpread style={[styles.secondary, style]}>
-      {children}
+      <BarFontScale>{children}</BarFontScale>
     </Row>
   );
 }

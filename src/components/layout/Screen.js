@@ -2,6 +2,7 @@ import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, shadows, spacing } from '../../theme';
 import { Button } from '../Button';
+import { BarFontScale } from '../fontScale';
 import { Column, Row } from '../Stack';
 import {
   KeyboardAwareScrollView,
@@ -38,7 +39,11 @@ export function ScreenContent({ canRefresh, gap = 'md', children }) {
 /** Stays at the bottom of the screen, above the keyboard and the home bar. */
 export function Footer({ children }) {
   const paddingBottom = Math.max(useBottomInset() + spacing.xs, spacing.md);
-  return <View style={[styles.footer, { paddingBottom }]}>{children}</View>;
+  return (
+    <View style={[styles.footer, { paddingBottom }]}>
+      <BarFontScale>{children}</BarFontScale>
+    </View>
+  );
 }
 
 /** Gives its buttons equal widths. */

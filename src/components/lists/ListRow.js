@@ -1,10 +1,10 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '../../theme';
+import { useFontScale } from '../fontScale';
 import { Column, Row } from '../Stack';
 import { Caption, Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { useFontScale } from '../useFontScale';
 
 const MIN_TEXT_WIDTH = 96;
 
@@ -106,6 +106,6 @@ const styles = StyleSheet.create({
     rowGap: spacing.xxs,
   },
   text: { flexGrow: 1, flexShrink: 1 },
-  trailing: { alignItems: 'flex-end' },
+  trailing: { maxWidth: '100%', alignItems: 'flex-end' },
   heading: { paddingHorizontal: spacing.xxs },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../../theme';
 import { IconButton } from '../Button';
+import { BarFontScale } from '../fontScale';
 import { KeyboardAwareScrollView } from '../layout/KeyboardAwareView';
 import { useBottomInset } from '../layout/useBottomInset';
 import { Column, Row } from '../Stack';
@@ -40,24 +41,30 @@ export function Sheet({
         isFullHeight ? styles.fullHeight : { paddingBottom },
       ]}
     >
-      <Row style={styles.header}>
-        {leading}
-        <Column isFlexible>
-          <Text role="heading" variant="title" numberOfLines={2}>
-            {title}
-          </Text>
-          {Boolean(caption) && <Caption numberOfLines={leading ? 3 : undefined}>{caption}</Caption>}
-        </Column>
-        <Row gap="xxs">
-          {accessory}
-          <IconButton
-            label={t('common.close')}
-            icon={X}
-            color="textSecondary"
-            onPress={onDismiss}
-          />
+      <BarFontScale>
+        <Row style={styles.header}>
+          {leading}
+          <Column isFlexible>
+            <Text role="heading" variant="title" numberOfLines={2}>
+              {title}
+            </Text>
+            {Boolean(caption) && (
+              <Caption numberOfLines={leading ? 3 : undefined}>
+                {caption}
+              </Caption>
+            )}
+          </Column>
+          <Row gap="xxs">
+            {accessory}
+            <IconButton
+              label={t('common.close')}
+              icon={X}
+              color="textSecondary"
+              onPress={onDismiss}
+            />
+          </Row>
         </Row>
-      </Row>
+      </BarFontScale>
       {isFullHeight ? (
         children
       ) : (
@@ -65,7 +72,11 @@ export function Sheet({
           {children}
         </KeyboardAwareScrollView>
       )}
-      {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
+      {footer && (
+        <View style={[styles.content, styles.footer]}>
+          <BarFontScale>{footer}</BarFontScale>
+        </View>
+      )}
     </OverlayFrame>
   );
 }

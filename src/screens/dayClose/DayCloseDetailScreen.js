@@ -10,7 +10,7 @@ import { DetailRow } from '../../components/lists/ListRow';
 import { QueryView } from '../../components/QueryView';
 import { Column } from '../../components/Stack';
 import { CardHeading } from '../../components/Tabs';
-import { Caption, Text } from '../../components/Text';
+import { Caption, FittedText, Text } from '../../components/Text';
 import { useBusiness } from '../../store/session';
 import { radii, sizes, spacing, tones } from '../../theme';
 import { formatDate, formatInstant } from '../../utils/formatDates';
@@ -43,9 +43,9 @@ function ResultCard({ dayClose }) {
         style={[styles.result, { backgroundColor: tones[tone].background }]}
       >
         <Icon size={sizes.avatar} color={tones[tone].foreground} />
-        <Text role="heading" variant="total" color={tone} align="center">
+        <FittedText role="heading" variant="total" color={tone} align="center">
           {label}
-        </Text>
+        </FittedText>
         <Caption align="center">
           {joinCaption(
             formatInstant(dayClose.occurredAt, business, 'monthDayTime'),

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Avatar } from '../../components/Avatar';
+import { BarFontScale } from '../../components/fontScale';
 import { TileLabel } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { colors, radii, shadows, sizes, spacing } from '../../theme';
@@ -24,7 +25,9 @@ function Shortcut({ label, icon: Icon, color, onPress }) {
           <Path d="M0 82C22 60 66 51 112 53v31H0z" fill={colors.tint} />
         </Svg>
       </View>
-      <TileLabel label={label} style={styles.label} />
+      <BarFontScale>
+        <TileLabel label={label} style={styles.label} />
+      </BarFontScale>
       <Avatar backgroundColor={color}>
         <Icon size={sizes.iconLarge} color={colors.textInverse} />
       </Avatar>

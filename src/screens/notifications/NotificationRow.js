@@ -45,7 +45,11 @@ export function NotificationRow({ notification }) {
       <IconAvatar icon={icon} tone={isRead ? 'neutral' : tone} />
       <Column gap="xxs" isFlexible>
         <Row isSpread style={styles.heading}>
-          <Text variant="name" weight={isRead ? 'regular' : 'bold'} numberOfLines={3}>
+          <Text
+            variant="name"
+            weight={isRead ? 'regular' : 'bold'}
+            numberOfLines={3}
+          >
             {title}
           </Text>
           <Row style={styles.status}>

@@ -30,7 +30,7 @@ import {
 import { QueryView } from '../../components/QueryView';
 import { Row } from '../../components/Stack';
 import { SyncBadge } from '../../components/SyncBadge';
-import { Text } from '../../components/Text';
+import { FittedText } from '../../components/Text';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { findQueueItem } from '../../store/offlineQueue';
 import { submitRecord } from '../../sync/submitRecord';
@@ -66,11 +66,14 @@ function PriceRow({ product, priceCents, onPress }) {
         {isChanged && (
           <TrendIcon size={sizes.iconSmall} color={colors.textInverse} />
         )}
-        <Text variant="name" color={isChanged ? 'textInverse' : 'primary'}>
+        <FittedText
+          variant="name"
+          color={isChanged ? 'textInverse' : 'primary'}
+        >
           {priceCents > 0
             ? formatUnitPrice(priceCents, product.unit)
             : t('prices.unset')}
-        </Text>
+        </FittedText>
       </Row>
     </ListRow>
   );
@@ -206,6 +209,7 @@ export function PriceListScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   price: {
+    maxWidth: '100%',
     padding: spacing.sm,
     backgroundColor: colors.tint,
     borderRadius: radii.control,

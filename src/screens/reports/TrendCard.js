@@ -64,12 +64,12 @@ function ColumnLink({ label, valueText, onPress }) {
   return (
     <Touchable onPress={onPress}>
       <Row gap="xs" style={styles.link}>
-        <Column isFlexible>
+        <Row gap={null} isFlexible isSpread canWrap>
           <Caption>{label}</Caption>
-        </Column>
-        <Text variant="label" color="primary">
-          {valueText}
-        </Text>
+          <Text variant="label" color="primary">
+            {valueText}
+          </Text>
+        </Row>
         {onPress && (
           <ChevronRight size={sizes.iconSmall} color={colors.textSecondary} />
         )}

@@ -6,10 +6,10 @@ import { Amount } from '../../../components/Amount';
 import { Card } from '../../../components/Card';
 import { DonutChart } from '../../../components/charts/DonutChart';
 import { formatFinanceCategory } from '../../../components/finance/categories';
+import { useScaledWidth } from '../../../components/fontScale';
 import { Column, Row } from '../../../components/Stack';
 import { Caption, Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { useScaledWidth } from '../../../components/useFontScale';
 import { colors, radii, sizes, spacing } from '../../../theme';
 import {
   formatAmount,

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { TextButton } from '../../../components/Button';
 import { ChoiceChips } from '../../../components/Chips';
+import { useScaledWidth } from '../../../components/fontScale';
 import { openOverlay } from '../../../components/overlays/overlayStore';
 import { Row } from '../../../components/Stack';
-import { useScaledWidth } from '../../../components/useFontScale';
 import { spacing } from '../../../theme';
 import { formatAmount } from '../../../utils/formatNumbers';
 import {
