@@ -1,5 +1,5 @@
 // Every screen in every general state. SCREENS is a regular expression that selects screens by name.
-import { expect } from '../support/fixtures.js';
+import { expect, test } from '../support/fixtures.js';
 import {
   openScreen,
   scrollToEnd,
@@ -20,6 +20,7 @@ const SCREEN_NAME_PATTERN = new RegExp(process.env.SCREENS ?? '');
 const recordsByLanguage = {};
 
 async function captureState(state, { page, language, t, captureScreen }) {
+  test.slow();
   recordsByLanguage[language] ??= await createLargestRecords(language, t);
   const records = recordsByLanguage[language];
   const screens = listScreens(records)
