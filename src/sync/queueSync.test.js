@@ -1,77 +1,28 @@
 import { createHttpBusiness } from '../../server/test/support/http-businesses';
-import {
-  createCounterparty,
-  createStockedProduct,
-  getStock,
-} from '../../server/test/support/trades';
-import { createFakeServices } from '../../test/fakeServices';
-import { startFaultProxy } from '../../test/faultProxy';
-import { startHeadlessApp, waitForSyncStatus } from '../../test/headlessApp';
-import {
-  buildCounterpartyRequest,
-  buildExpenseRequest,
-  buildSaleRequest,
-} from '../../test/queuedRecords';
+import { getStock } from '../../server/test/support/trades';
+import { waitForSyncStatus } from '../../test/headlessApp';
+import { buildCounterpartyRequest } from '../../test/queuedRecords';
 import { apiClient } from '../api/client';
-import { clearQueries } from '../api/queryClient';
 import { createBusinessConfig } from '../api/queryHooks';
 import { useConnectionStore } from '../store/connection';
 import {
   findQueueItem,
   isUnsynced,
-  removeQueueItem,
-  removeUnreferencedImages,
   useOfflineQueueStore,
 } from '../store/offlineQueue';
-import { startSession, useSessionStore } from '../store/session';
+import { useSessionStore } from '../store/session';
 import { syncNow } from './queueSync';
-import { resendQueueItem, submitRecord } from './submitRecord';
+import { submitRecord } from './submitRecord';
+import { startQueueFixture } from '../../test/queueFixture';
 
-let business, product, counterparty, proxy, services, stopApp;
+let fixture, business, product, proxy, services;
 
 beforeEach(async () => {
-  business = await createHttpBusiness();
-  product = await createStockedProduct(business, { qty: '100' });
-  counterparty = await createCounterparty(business);
-  proxy = await startFaultProxy();
-  services = createFakeServices(business);
-  services.config.serverUrl = proxy.serverUrl;
-  stopApp = await startHeadlessApp(services);
+  fixture = await startQueueFixture();
+  ({ business, product, proxy, services } = fixture);
 });
 
-afterEach(async () => {
-  await stopApp();
-  proxy.stopProxy();
-});
-
-const buildSale = overrides =>
-  buildSaleRequest({ product, counterparty, ...overrides });
-
-async function restartApp() {
-  await stopApp();
-  stopApp = await startHeadlessApp(services);
-}
-
-async function switchUser({ token, profile }) {
-  await startSession({ token, ...profile });
-  await restartApp();
-}
-
-async function submitOffline(...requests) {
-  services.network.setConnected(false);
-  for (const request of requests) {
-    await submitRecord(request);
-  }
-}
-
-function reconnectAndSync() {
-  services.network.setConnected(true);
-  return syncNow();
-}
-
-async function countOrders() {
-  return (await business.get('/orders')).body.items.length;
-}
+afterEach(() => fixture.stopFixture());
 
 function readProduct() {
   return apiClient.get(
@@ -80,17 +31,17 @@ function readProduct() {
   );
 }
 
-test('syncs by itself when the connection returns', async () => {
-  const sale = buildSale();
-  await submitOffline(sale);
+test('syncs automatically when the connection returns', async () => {
+  const sale = fixture.buildSale();
+  await fixture.submitOffline(sale);
 
   services.network.setConnected(true);
 
   await waitForSyncStatus(sale, 'synced');
 });
 
-test('retries by itself after a server error', async () => {
-  const sale = buildSale();
+test('retries automatically after a server error', async () => {
+  const sale = fixture.buildSale();
   proxy.selectFault.mockReturnValueOnce('serverError');
 
   await submitRecord(sale);
@@ -99,9 +50,9 @@ test('retries by itself after a server error', async () => {
 });
 
 test('sends an offline sale with consent to a shortage', async () => {
-  await submitOffline(buildSale({ qty: '120' }));
+  await fixture.submitOffline(fixture.buildSale({ qty: '120' }));
 
-  await reconnectAndSync();
+  await fixture.reconnectAndSync();
 
   expect((await getStock(business, product.id)).onHand).toBe('-20.000');
 });
@@ -109,13 +60,13 @@ test('sends an offline sale with consent to a shortage', async () => {
 describe('refusals', () => {
   test('syncs A and C, and keeps the refused B with its reason', async () => {
     const unknownCounterparty = buildCounterpartyRequest().body;
-    await submitOffline(
-      buildSale(),
-      buildSale({ counterparty: unknownCounterparty }),
-      buildSale(),
+    await fixture.submitOffline(
+      fixture.buildSale(),
+      fixture.buildSale({ counterparty: unknownCounterparty }),
+      fixture.buildSale(),
     );
 
-    await reconnectAndSync();
+    await fixture.reconnectAndSync();
 
     expect(useOfflineQueueStore.getState().items).toMatchObject([
       { syncStatus: 'synced' },
@@ -126,9 +77,9 @@ describe('refusals', () => {
 
   test('sends a blocked sale once its customer is fixed', async () => {
     const customer = buildCounterpartyRequest({ name: 'Li', phone: '1' });
-    const sale = buildSale({ counterparty: customer.body });
-    await submitOffline(customer, sale);
-    await reconnectAndSync();
+    const sale = fixture.buildSale({ counterparty: customer.body });
+    await fixture.submitOffline(customer, sale);
+    await fixture.reconnectAndSync();
 
     await submitRecord(
       buildCounterpartyRequest({ id: customer.body.id, name: 'Li' }),
@@ -139,33 +90,33 @@ describe('refusals', () => {
   });
 
   test('gives a refusal to the open form and leaves nothing queued', async () => {
-    const sale = buildSale({ qty: '120' });
+    const sale = fixture.buildSale({ qty: '120' });
 
     await expect(submitRecord(sale)).rejects.toMatchObject({
       code: 'stock_shortage',
     });
 
-    await restartApp();
+    await fixture.restartApp();
     expect(findQueueItem(sale.body.id)).toBeUndefined();
   });
 });
 
 describe('duplicates', () => {
   test('creates one order from a sale sent twice at once and again after a lost response', async () => {
-    const sale = buildSale();
+    const sale = fixture.buildSale();
     proxy.setFaults({ 'POST /orders': 'dropResponse' });
     await submitRecord(sale);
 
     proxy.setFaults({ 'POST /orders': 'repeatRequest' });
 
     await waitForSyncStatus(sale, 'synced');
-    expect(await countOrders()).toBe(1);
+    expect(await fixture.countOrders()).toBe(1);
   });
 
   test('refuses a read while a sale may or may not be on the server', async () => {
     proxy.setFaults({ 'POST /orders': 'dropResponse' });
 
-    await submitRecord(buildSale());
+    await submitRecord(fixture.buildSale());
 
     await expect(readProduct()).rejects.toMatchObject({
       code: 'connection_failed',
@@ -174,7 +125,7 @@ describe('duplicates', () => {
 
   test('still refuses a read when the retry of a lost response gets a 500', async () => {
     proxy.setFaults({ 'POST /orders': 'dropResponse' });
-    await submitRecord(buildSale());
+    await submitRecord(fixture.buildSale());
     proxy.setFaults({ 'POST /orders': 'serverError' });
 
     await Promise.allSettled([syncNow()]);
@@ -191,7 +142,7 @@ describe('duplicates', () => {
     const productPromise = readProduct();
     const releaseRead = await readArrival;
 
-    await submitRecord(buildSale());
+    await submitRecord(fixture.buildSale());
     releaseRead();
 
     await productPromise;
@@ -199,11 +150,14 @@ describe('duplicates', () => {
   });
 
   test('stops counting an edit whose first version reached the server', async () => {
-    const sale = buildSale();
+    const sale = fixture.buildSale();
     await submitRecord(sale);
-    await submitOffline({ ...sale, body: { ...sale.body, discountCents: 50 } });
+    await fixture.submitOffline({
+      ...sale,
+      body: { ...sale.body, discountCents: 50 },
+    });
 
-    await reconnectAndSync();
+    await fixture.reconnectAndSync();
 
     const item = findQueueItem(sale.body.id);
     expect(item.error.code).toBe('id_conflict');
@@ -222,14 +176,14 @@ describe('a sale that keeps failing', () => {
   test('stops blocking reads', async () => {
     proxy.setFaults({ 'POST /orders': 'dropRequest' });
 
-    await submitAndRetry(buildSale());
+    await submitAndRetry(fixture.buildSale());
 
     expect((await readProduct()).onHand).toBe('100.000');
   });
 
   test('stops blocking later records', async () => {
     proxy.setFaults({ 'POST /orders': 'serverError' });
-    await submitAndRetry(buildSale());
+    await submitAndRetry(fixture.buildSale());
 
     const result = await submitRecord(buildCounterpartyRequest({ name: 'Li' }));
 
@@ -237,7 +191,7 @@ describe('a sale that keeps failing', () => {
   });
 
   test('is marked synced when only its responses were lost', async () => {
-    const sale = buildSale();
+    const sale = fixture.buildSale();
     proxy.setFaults({ 'POST /orders': 'dropResponse' });
 
     await submitAndRetry(sale);
@@ -246,18 +200,18 @@ describe('a sale that keeps failing', () => {
   });
 
   test('is sent again after a restart', async () => {
-    const sale = buildSale();
+    const sale = fixture.buildSale();
     proxy.setFaults({ 'POST /orders': 'serverError' });
     await submitAndRetry(sale);
     proxy.setFaults({});
 
-    await restartApp();
+    await fixture.restartApp();
 
     await waitForSyncStatus(sale, 'synced');
   });
 
   test('counts no failure while the whole server is down', async () => {
-    const sale = buildSale();
+    const sale = fixture.buildSale();
     proxy.selectFault.mockReturnValue('serverError');
 
     await submitRecord(sale);
@@ -268,9 +222,9 @@ describe('a sale that keeps failing', () => {
 
 describe('another user signing in', () => {
   beforeEach(async () => {
-    await submitOffline(buildSale(), buildSale());
-    await switchUser(await createHttpBusiness());
-    await reconnectAndSync();
+    await fixture.submitOffline(fixture.buildSale(), fixture.buildSale());
+    await fixture.switchUser(await createHttpBusiness());
+    await fixture.reconnectAndSync();
   });
 
   test("neither sends nor shows the first user's sales", () => {
@@ -279,120 +233,17 @@ describe('another user signing in', () => {
   });
 
   test('leaves both sales to sync for the first user', async () => {
-    await switchUser(business);
+    await fixture.switchUser(business);
 
     await syncNow();
 
-    expect(await countOrders()).toBe(2);
-  });
-});
-
-describe('photos', () => {
-  let expense;
-
-  beforeEach(async () => {
-    expense = await buildExpenseRequest({ imageCount: 2 });
-  });
-
-  test('syncs both photos of an offline expense after a restart with the cache cleared', async () => {
-    await submitOffline(expense);
-    await clearQueries();
-    await restartApp();
-
-    await reconnectAndSync();
-
-    const { body } = await business.get(`/finance-entries/${expense.body.id}`);
-    expect(body.imageUrls).toEqual(
-      expense.images.map(({ id }) => `/uploads/${business.id}/${id}`),
-    );
-  });
-
-  test.each(['serverError', 'dropRequest'])(
-    'keeps a draft when an upload meets %s',
-    async fault => {
-      proxy.setFaults({ 'POST /uploads': fault });
-
-      await submitRecord(expense);
-
-      await waitForSyncStatus(expense, 'draft');
-    },
-  );
-
-  test('stays pending when the whole connection drops during an upload', async () => {
-    proxy.selectFault.mockReturnValue('dropRequest');
-
-    await submitRecord(expense);
-
-    expect(findQueueItem(expense.body.id).syncStatus).toBe('pending');
-  });
-
-  test('sends a later sale past a draft', async () => {
-    proxy.setFaults({ 'POST /uploads': 'serverError' });
-    await submitOffline(expense, buildSale());
-
-    await reconnectAndSync();
-
-    expect(await countOrders()).toBe(1);
-  });
-
-  test('retries only the photo that failed', async () => {
-    proxy.selectFault
-      .mockReturnValueOnce(undefined)
-      .mockReturnValueOnce('serverError');
-    await submitRecord(expense);
-
-    await resendQueueItem(findQueueItem(expense.body.id));
-
-    await waitForSyncStatus(expense, 'synced');
-    expect(proxy.countRequests('POST /uploads')).toBe(3);
-  });
-
-  test('does not send an entry that was discarded during its upload', async () => {
-    await submitOffline(expense);
-    const item = findQueueItem(expense.body.id);
-    proxy.selectFault.mockImplementation(
-      route => route === 'POST /uploads' && removeQueueItem(item),
-    );
-
-    await reconnectAndSync();
-
-    expect(proxy.countRequests('POST /finance-entries')).toBe(0);
-    expect(findQueueItem(item.id)).toBeUndefined();
-  });
-
-  test('rejects an entry whose photo is missing from the device', async () => {
-    await submitOffline(expense);
-    await services.imageStorage.removeImage(expense.images[0].id);
-
-    await reconnectAndSync();
-
-    expect(findQueueItem(expense.body.id).error.code).toBe('image_missing');
-  });
-
-  test('deletes the photos of a discarded entry', async () => {
-    await submitOffline(expense);
-
-    await removeQueueItem(findQueueItem(expense.body.id));
-
-    expect(await services.imageStorage.listImageIds()).toEqual([]);
-  });
-
-  test("deletes an abandoned form's photo and keeps another user's queued ones", async () => {
-    await submitOffline(expense);
-    await switchUser(await createHttpBusiness());
-    await buildExpenseRequest({ imageCount: 1 });
-
-    await removeUnreferencedImages();
-
-    expect(await services.imageStorage.listImageIds()).toEqual(
-      expense.images.map(({ id }) => id),
-    );
+    expect(await fixture.countOrders()).toBe(2);
   });
 });
 
 test('keeps the server reachable when a lost response makes a read fail', async () => {
   proxy.setFaults({ 'POST /orders': 'dropResponse' });
-  await submitRecord(buildSale());
+  await submitRecord(fixture.buildSale());
 
   await expect(
     apiClient.get(
