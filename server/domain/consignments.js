@@ -92,7 +92,7 @@ export function calculateLotFigures(lot, isClosed) {
 }
 
 /** Returns the measure of a lot that `commission` is charged on: cents, thousandths or packages. */
-export function calculateCommissionBase({ kind, unit }, lot) {
+function calculateCommissionBase({ kind, unit }, lot) {
   if (kind === 'percentage') {
     return lot.netSalesCents;
   }
@@ -105,7 +105,7 @@ export function calculateCommissionBase({ kind, unit }, lot) {
 }
 
 /** Rounds once, on the whole consignment. */
-export function calculateCommissionCents(commission, lots) {
+function calculateCommissionCents(commission, lots) {
   const base = sumBy(lots, lot => calculateCommissionBase(commission, lot));
   if (commission.kind === 'percentage') {
     return prorateCents(base, commission.basisPoints, MAX_BASIS_POINTS);

@@ -14,7 +14,7 @@ import { readSuccessBody } from '../support/requests.js';
 import { createStockedProduct } from '../support/trades.js';
 
 /** Of 1,000 jin at 5%, sells 950 at 2.00 and loses 50, with freight of 30.00. */
-async function createSettledTruck() {
+async function createSettledConsignment() {
   const stall = await createTestBusiness();
   const grower = await createTestBusiness({ app: stall.app, role: 'supplier' });
   const consignment = await createSharedConsignment(stall, grower.user.phone);
@@ -30,7 +30,7 @@ async function createSettledTruck() {
 }
 
 test("counts only the commission as the stall's profit", async () => {
-  const { stall } = await createSettledTruck();
+  const { stall } = await createSettledConsignment();
 
   expect(mapRowsByKey(await getReport(stall, 'profit'))).toEqual({
     sales: 190000,
@@ -40,7 +40,7 @@ test("counts only the commission as the stall's profit", async () => {
 });
 
 test("counts a consignor's waiver in profit, but not in purchases", async () => {
-  const { stall, consignment } = await createSettledTruck();
+  const { stall, consignment } = await createSettledConsignment();
 
   await createRepayment(
     stall,
@@ -55,7 +55,7 @@ test("counts a consignor's waiver in profit, but not in purchases", async () => 
 });
 
 test("leaves a consignor's waiver out of the purchases on Home", async () => {
-  const { stall, consignment } = await createSettledTruck();
+  const { stall, consignment } = await createSettledConsignment();
 
   await createRepayment(
     stall,
@@ -68,7 +68,7 @@ test("leaves a consignor's waiver out of the purchases on Home", async () => {
 });
 
 test("counts the stall's waiver in the consignor's profit, but not in purchases", async () => {
-  const { stall, grower, consignment } = await createSettledTruck();
+  const { stall, grower, consignment } = await createSettledConsignment();
   await createCharge(stall, consignment);
   await confirmSettlement(grower, await settleConsignment(stall, consignment));
 
@@ -85,7 +85,7 @@ test("counts the stall's waiver in the consignor's profit, but not in purchases"
 });
 
 test("counts a confirmed settlement as the consignor's sale", async () => {
-  const { grower, settlement } = await createSettledTruck();
+  const { grower, settlement } = await createSettledConsignment();
   await createStockedProduct(grower, { qty: '500', costCents: 100000 });
 
   await confirmSettlement(grower, settlement);
@@ -99,7 +99,7 @@ test("counts a confirmed settlement as the consignor's sale", async () => {
 });
 
 test('gives no known cost to a settlement of goods that the consignor never stocked', async () => {
-  const { grower, settlement } = await createSettledTruck();
+  const { grower, settlement } = await createSettledConsignment();
 
   await confirmSettlement(grower, settlement);
 
@@ -110,7 +110,7 @@ test('gives no known cost to a settlement of goods that the consignor never stoc
 });
 
 test("agrees with the consignor's Home", async () => {
-  const { grower, settlement } = await createSettledTruck();
+  const { grower, settlement } = await createSettledConsignment();
 
   await confirmSettlement(grower, settlement);
 

@@ -6,7 +6,7 @@ import { ProductAvatar } from '../products/ProductAvatar';
 import {
   formatConsignor,
   formatRemainingQty,
-  formatTruckName,
+  formatConsignmentName,
 } from './consignedProducts';
 
 export function ConsignorBadge({ consignorName }) {
@@ -26,7 +26,7 @@ export function ConsignedProductRow({ product, onPress }) {
       leading={<ProductAvatar product={product} />}
       title={product.name}
       caption={joinCaption(
-        formatTruckName(consignedLot),
+        formatConsignmentName(consignedLot),
         formatRemainingQty(consignedLot),
       )}
       badge={<ConsignorBadge consignorName={consignedLot.consignorName} />}

@@ -69,14 +69,14 @@ export function formatConsignor({ consignorName }) {
 
 export function formatRemainingQty({ remainingQty, unit }) {
   if (remainingQty === undefined) {
-    return t('consignments.truckClosed');
+    return t('consignments.consignmentClosed');
   }
   return parseQty(remainingQty) > 0
     ? t('consignments.qtyLeft', { qty: formatQty(remainingQty, unit) })
     : t('consignments.soldOut');
 }
 
-/** Tells apart two trucks of one consignor. */
-export function formatTruckName({ plate, consignmentNumber }) {
+/** Distinguishes two consignments of one consignor. */
+export function formatConsignmentName({ plate, consignmentNumber }) {
   return plate ? formatPlate(plate) : consignmentNumber;
 }

@@ -28,7 +28,7 @@ import {
   selectTab,
 } from '../../../test/renderApp';
 
-/** Hillside Farm's truck had 1,000 jin of Tomato at 5%, of which 100 were sold at 2.00. */
+/** Hillside Farm's consignment had 1,000 jin of Tomato at 5%, of which 100 were sold at 2.00. */
 async function createSellingStall() {
   const business = await createHttpBusiness();
   const counterparty = await createCounterparty(business);
@@ -121,7 +121,7 @@ test('asks for the packages when the commission is per package', async () => {
   ).toBeOnTheScreen();
 });
 
-test('counts an offline sale against the truck, without a shortage of own stock', async () => {
+test('counts an offline sale against the consignment, without a shortage of own stock', async () => {
   const { business } = await createSellingStall();
   await startOffline(business);
   await selectTab('Home');
@@ -155,7 +155,7 @@ test('takes an offline loss from the consigned lot', async () => {
   expect(await screen.findByText('801 jin left')).toBeOnTheScreen();
 });
 
-test('leaves the lines of a closed truck out of Sell again', async () => {
+test('leaves the lines of a closed consignment out of Sell again', async () => {
   await openSaleOfClosedConsignment();
   await pressButton('More actions');
 
@@ -244,13 +244,13 @@ test('shares a settlement as a PDF with its shrinkage', async () => {
   );
 });
 
-test('names the consignor on a sale whose truck is closed', async () => {
+test('names the consignor on a sale whose consignment is closed', async () => {
   await openSaleOfClosedConsignment();
 
   expect(await screen.findByText('For Hillside Farm')).toBeOnTheScreen();
 });
 
-test("opens a shared truck from its notification, without the buyer's name", async () => {
+test("opens a shared consignment from its notification, without the buyer's name", async () => {
   const { consignor } = await createSharedSale();
   await renderApp(createFakeServices(consignor));
   await pressButton(/^Notifications/);
@@ -262,7 +262,7 @@ test("opens a shared truck from its notification, without the buyer's name", asy
   expect(screen.queryByText(/Golden Wok/)).toBeNull();
 });
 
-test('names the consignor in the correction of a sale whose truck is closed', async () => {
+test('names the consignor in the correction of a sale whose consignment is closed', async () => {
   await openSaleOfClosedConsignment();
   await screen.findByText('For Hillside Farm');
   await pressButton('More actions');
@@ -273,7 +273,7 @@ test('names the consignor in the correction of a sale whose truck is closed', as
   expect(screen.getByText('For Hillside Farm')).toBeOnTheScreen();
 });
 
-test('leads with New sale on a truck that has sold nothing', async () => {
+test('leads with New sale on a consignment that has sold nothing', async () => {
   const business = await createHttpBusiness();
   await createConsignment(business);
 
@@ -284,7 +284,7 @@ test('leads with New sale on a truck that has sold nothing', async () => {
   ).toBeOnTheScreen();
 });
 
-test('does not offer to void a truck that has sales', async () => {
+test('does not offer to void a consignment that has sales', async () => {
   await openConsignment((await createSellingStall()).business);
 
   await pressButton('More actions');

@@ -56,7 +56,7 @@ async function buildLots(transaction, input, storedLots = []) {
 }
 
 /** Stores a parsed `ConsignmentInput` under the business lock. Returns its lots. */
-export async function postConsignment(transaction, input) {
+async function postConsignment(transaction, input) {
   const { lines: lots, plate } = await recordShipment(
     transaction,
     'consignment',

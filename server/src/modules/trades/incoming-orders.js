@@ -22,7 +22,7 @@ export function redactPayment(payment) {
 }
 
 /** Returns the fields that turn the seller's order into the recipient's view of it. */
-export function createRecipientFields({
+function createRecipientFields({
   recipientCounterpartyId,
   sellerName,
   businessDate,

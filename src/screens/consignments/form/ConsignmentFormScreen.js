@@ -25,14 +25,14 @@ import {
   createConsignmentSchema,
   createNewConsignmentValues,
   createStoredConsignmentValues,
-  createTruckSchema,
+  createDetailsSchema,
   prepareConsignmentInput,
 } from './consignmentDraft';
 import { ConsignmentSummary } from './ConsignmentSummary';
 import { LotFields } from './LotFields';
-import { TruckFields } from './TruckFields';
+import { DetailsFields } from './DetailsFields';
 
-const STEPS = ['truck', 'lots', 'summary'];
+const STEPS = ['details', 'lots', 'summary'];
 
 /** `saveValues` receives the parsed values of the last step. */
 function ConsignmentForm({ title, initialValues, isEditing, saveValues }) {
@@ -43,7 +43,7 @@ function ConsignmentForm({ title, initialValues, isEditing, saveValues }) {
   const step = STEPS[stepIndex];
   const form = useForm({
     initialValues,
-    schema: step === 'truck' ? createTruckSchema : createConsignmentSchema,
+    schema: step === 'details' ? createDetailsSchema : createConsignmentSchema,
     onSubmit: values =>
       step === 'summary' ? saveValues(values) : setStepIndex(stepIndex + 1),
   });
@@ -78,7 +78,7 @@ function ConsignmentForm({ title, initialValues, isEditing, saveValues }) {
       {!isOnline && (
         <Notice tone="warning" message={t('consignments.needsConnection')} />
       )}
-      {step === 'truck' && <TruckFields isEditing={isEditing} />}
+      {step === 'details' && <DetailsFields isEditing={isEditing} />}
       {step === 'lots' && <LotFields />}
       {step === 'summary' && <ConsignmentSummary values={form.values} />}
     </FormScreen>

@@ -13,7 +13,7 @@ import { formatDate } from '../../../utils/formatDates';
 import { joinCaption } from '../../../utils/formatNames';
 import { formatQty } from '../../../utils/formatNumbers';
 import { formatCommission, formatPackageCount } from '../formatConsignments';
-import { buildCommission, createTruckSchema } from './consignmentDraft';
+import { buildCommission, createDetailsSchema } from './consignmentDraft';
 import { LotRow } from './LotFields';
 
 /** The values have no certificate fields when an appointment or a stored consignment supplies them. */
@@ -35,7 +35,7 @@ function CertificateRows({ values }) {
 export function ConsignmentSummary({ values }) {
   const { t } = useTranslation();
   const { consignor, plate, date, note, lots, ...terms } =
-    createTruckSchema(values).parse(values);
+    createDetailsSchema(values).parse(values);
   const totalQtys = Object.entries(groupBy(lots, lot => lot.unit)).map(
     ([unit, unitLots]) =>
       formatQty(serializeQty(sumBy(unitLots, lot => parseQty(lot.qty))), unit),

@@ -110,7 +110,7 @@ export function createStoredConsignmentValues(consignment) {
   };
 }
 
-export function createTruckSchema({ commissionBasis }) {
+export function createDetailsSchema({ commissionBasis }) {
   return z.looseObject({
     consignor: selectionSchema,
     plate: z
@@ -140,7 +140,7 @@ function findLotsError(values) {
 
 export function createConsignmentSchema(values) {
   const errorText = findLotsError(values);
-  return createTruckSchema(values).extend({
+  return createDetailsSchema(values).extend({
     lots: z.custom(() => !errorText, errorText),
   });
 }

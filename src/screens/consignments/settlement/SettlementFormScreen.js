@@ -8,7 +8,7 @@ import {
 } from '../../../api/consignments';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
-import { formatTruckName } from '../../../components/consignments/consignedProducts';
+import { formatConsignmentName } from '../../../components/consignments/consignedProducts';
 import { CounterpartyBar } from '../../../components/counterparties/CounterpartyBar';
 import { useRecordId } from '../../../components/forms/useForm';
 import {
@@ -57,7 +57,7 @@ function SettlementPreview({ query }) {
     <>
       <CounterpartyBar
         name={counterpartyName}
-        note={formatTruckName(preview)}
+        note={formatConsignmentName(preview)}
       />
       <ScreenContent>
         {unsyncedCount > 0 && (

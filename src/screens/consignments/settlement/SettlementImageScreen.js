@@ -37,7 +37,7 @@ function SettlementImage({ ref, settlement, texts }) {
       <Column gap="md" style={styles.content}>
         <ImageHeadline
           name={texts.consignorName}
-          caption={texts.truck}
+          caption={texts.consignment}
           tone={settlement.changes.amountCents < 0 ? 'warning' : 'success'}
           label={texts.amountLabel}
           amount={texts.amount}

@@ -23,7 +23,7 @@ export function createSettlementDocument(settlement, business) {
     content: html`<section class="summary">
         <div>
           <h2>${texts.consignorName}</h2>
-          <small>${texts.truck}</small>
+          <small>${texts.consignment}</small>
           <p class="closing">
             ${texts.amountLabel}<b>${texts.amount}</b>
             <small>${texts.amountInCapitals}</small>

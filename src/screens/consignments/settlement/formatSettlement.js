@@ -56,7 +56,7 @@ export function formatSettlementTexts(settlement, business) {
     issuerName: isConsignee ? business.name : counterpartyName,
     issuerLocation: isConsignee ? formatIssuerLocation(business) : '',
     consignorName: isConsignee ? counterpartyName : business.name,
-    truck: joinCaption(
+    consignment: joinCaption(
       plate && formatPlate(plate),
       t('consignments.settlement.arrivedOn', {
         date: formatDate(settlement.receivedDate),

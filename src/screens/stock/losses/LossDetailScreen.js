@@ -99,7 +99,7 @@ function LossDetail({ loss, onDiscard }) {
             <RecordLink
               recordType="consignment"
               recordId={consignmentId}
-              title={t('consignments.openTruck')}
+              title={t('consignments.openSource')}
             />
           )}
           {Boolean(stockCountId) && (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   formatRemainingQty,
-  formatTruckName,
+  formatConsignmentName,
 } from '../../../components/consignments/consignedProducts';
 import { ProductAvatar } from '../../../components/products/ProductAvatar';
 import { Row } from '../../../components/Stack';
@@ -16,7 +16,7 @@ import { joinCaption } from '../../../utils/formatNames';
 export function ConsignedTile({ product, showsTruck, isSelected, onPress }) {
   const { t } = useTranslation();
   const { consignedLot } = product;
-  const truckName = showsTruck && formatTruckName(consignedLot);
+  const truckName = showsTruck && formatConsignmentName(consignedLot);
   return (
     <Tile
       aria-label={joinCaption(

@@ -113,7 +113,7 @@ function CommissionFields() {
   );
 }
 
-export function TruckFields({ isEditing }) {
+export function DetailsFields({ isEditing }) {
   const { t } = useTranslation();
   const today = useToday();
   const canBackdate = useCapability('manageRecords') && !isEditing;
