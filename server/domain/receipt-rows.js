@@ -1,3 +1,5 @@
+import { serializeAmount } from './money.js';
+
 export const MISSING_VALUE = '—';
 
 const AMOUNT_FORMAT = new Intl.NumberFormat('en-US', {
@@ -6,6 +8,14 @@ const AMOUNT_FORMAT = new Intl.NumberFormat('en-US', {
 
 export function formatCents(amountCents) {
   return `${amountCents < 0 ? '-' : ''}¥${AMOUNT_FORMAT.format(Math.abs(amountCents) / 100)}`;
+}
+
+/** Returns the amount in Chinese financial numerals. `formatCapitals` is nzh's `toMoney`. */
+export function formatCentsInCapitals(amountCents, formatCapitals) {
+  return formatCapitals(serializeAmount(amountCents), {
+    outSymbol: false,
+    forceZheng: true,
+  });
 }
 
 /** Returns a `{ label, value }` row for each field of `valuesByName` that has a value. */

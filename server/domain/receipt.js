@@ -1,6 +1,5 @@
 // The receipt model: an order as translated, formatted text, ready for any output medium.
 import { addMilliseconds } from './dates.js';
-import { serializeAmount } from './money.js';
 import { calculateDueCents, deriveOrderReference } from './orders.js';
 import { RECEIPT_LABELS } from './receipt-labels.js';
 import {
@@ -8,7 +7,12 @@ import {
   createCreditRows,
   createLine,
 } from './receipt-lines.js';
-import { createRows, formatCents, MISSING_VALUE } from './receipt-rows.js';
+import {
+  createRows,
+  formatCents,
+  formatCentsInCapitals,
+  MISSING_VALUE,
+} from './receipt-rows.js';
 
 function formatLocalTime(instant, { utcOffsetMinutes }) {
   return addMilliseconds(instant, utcOffsetMinutes * 60_000)
@@ -115,10 +119,7 @@ export function createReceipt(
     lines: order.lines.map(line => createLine(line, labels)),
     adjustmentRows: createAdjustmentRows(order, labels),
     total: formatCents(order.totalCents),
-    totalInCapitals: formatCapitals(serializeAmount(order.totalCents), {
-      outSymbol: false,
-      forceZheng: true,
-    }),
+    totalInCapitals: formatCentsInCapitals(order.totalCents, formatCapitals),
     creditRows: createCreditRows(order, { isPublic, labels }),
     paymentRows: isPublic ? [] : createPaymentRows(order, labels),
     balanceRows: createBalanceRows(customer, labels),

@@ -11,28 +11,22 @@ import { refreshAfterWrite } from './queryClient';
 import {
   usePagedQuery,
   useQueryWithQueue,
+  useQueueFallback,
   useResourceQuery,
 } from './queryHooks';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
-
-const NO_PAGES = { pages: [] };
 
 /**
  * `filter` must keep its identity between renders.
  * @returns {{ data?: { orders: Schemas['OrderSummary'][], totalsByDate: object } }}
  */
 export function useOrdersQuery(filter) {
-  const query = usePagedQuery('/orders', filter);
-  // Queued sales are listed even when the server's list has never been fetched.
-  const hasQueuedOrders =
-    listMatchingPendingOrders(useQueueItems(isUnsynced), filter).length > 0;
+  const query = useQueueFallback(usePagedQuery('/orders', filter), items =>
+    listMatchingPendingOrders(items, filter),
+  );
   return useQueryWithQueue(
-    {
-      ...query,
-      data:
-        query.data ?? (query.isError && hasQueuedOrders ? NO_PAGES : undefined),
-    },
+    query,
     useCallback(
       ({ pages }, items) => applyQueueToOrderPages(pages, items, filter),
       [filter],

@@ -1,5 +1,4 @@
 import { html } from '@dawnstall/domain/html';
-import { serializeAmount } from '@dawnstall/domain/money';
 import { parseQty } from '@dawnstall/domain/quantity';
 import {
   AWNING,
@@ -8,7 +7,11 @@ import {
 } from '@dawnstall/domain/receipt-html';
 import { RECEIPT_LABELS } from '@dawnstall/domain/receipt-labels';
 import { formatQty } from '@dawnstall/domain/receipt-lines';
-import { createRows, formatCents } from '@dawnstall/domain/receipt-rows';
+import {
+  createRows,
+  formatCents,
+  formatCentsInCapitals,
+} from '@dawnstall/domain/receipt-rows';
 import { compact, mapValues, pick } from 'es-toolkit';
 import chineseNumerals from 'nzh/cn';
 import { parseSettlementToken } from '../consignments/settlement-token.js';
@@ -78,10 +81,10 @@ function renderTotals({ figures, changes, settlementIndex }, labels) {
       },
       {
         label: labels.totalInCapitals,
-        value: chineseNumerals.toMoney(serializeAmount(Math.abs(amountCents)), {
-          outSymbol: false,
-          forceZheng: true,
-        }),
+        value: formatCentsInCapitals(
+          Math.abs(amountCents),
+          chineseNumerals.toMoney,
+        ),
       },
     ]),
   ];

@@ -12,7 +12,7 @@ import { useIsOnline } from '../../../store/connection';
 const NO_RECORDS = [];
 
 /** When `query` has no data and cannot get any, returns the queued records with `isPartial`. */
-function useQueueFallback(query, applyItems) {
+function useQueuedRecordsFallback(query, applyItems) {
   const isOnline = useIsOnline();
   const fallbackQuery = useQueryWithQueue(
     { ...query, data: NO_RECORDS, isPartial: true },
@@ -26,7 +26,7 @@ function useQueueFallback(query, applyItems) {
 
 /** The stock leaves out `draft`, which is in the queue while a rejected sale is being edited. */
 export function useEditorProductsQuery(draft) {
-  return useQueueFallback(
+  return useQueuedRecordsFallback(
     useProductsQuery({ excludedRecordId: draft.id, isRanked: true }),
     applyQueueToProducts,
   );
@@ -42,7 +42,10 @@ export function useActiveCrateTypes(direction) {
 }
 
 export function useEditorCounterpartiesQuery() {
-  return useQueueFallback(useCounterpartiesQuery(), applyQueueToCounterparties);
+  return useQueuedRecordsFallback(
+    useCounterpartiesQuery(),
+    applyQueueToCounterparties,
+  );
 }
 
 /** Returns the consigned products that a new line can name, of which a purchase has none. */
