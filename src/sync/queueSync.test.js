@@ -2,6 +2,7 @@ import { createHttpBusiness } from '../../server/test/support/http-businesses';
 import { getStock } from '../../server/test/support/trades';
 import { waitForSyncStatus } from '../../test/headlessApp';
 import { buildCounterpartyRequest } from '../../test/queuedRecords';
+import { startQueueFixture } from '../../test/queueFixture';
 import { apiClient } from '../api/client';
 import { createBusinessConfig } from '../api/queryHooks';
 import { useConnectionStore } from '../store/connection';
@@ -13,7 +14,6 @@ import {
 import { useSessionStore } from '../store/session';
 import { syncNow } from './queueSync';
 import { submitRecord } from './submitRecord';
-import { startQueueFixture } from '../../test/queueFixture';
 
 let fixture, business, product, proxy, services;
 

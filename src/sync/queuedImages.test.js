@@ -1,6 +1,7 @@
 import { createHttpBusiness } from '../../server/test/support/http-businesses';
 import { waitForSyncStatus } from '../../test/headlessApp';
 import { buildExpenseRequest } from '../../test/queuedRecords';
+import { startQueueFixture } from '../../test/queueFixture';
 import { clearQueries } from '../api/queryClient';
 import {
   findQueueItem,
@@ -8,7 +9,6 @@ import {
   removeUnreferencedImages,
 } from '../store/offlineQueue';
 import { resendQueueItem, submitRecord } from './submitRecord';
-import { startQueueFixture } from '../../test/queueFixture';
 
 let fixture, business, proxy, services, expense;
 

@@ -29,8 +29,8 @@ import {
   prepareConsignmentInput,
 } from './consignmentDraft';
 import { ConsignmentSummary } from './ConsignmentSummary';
-import { LotFields } from './LotFields';
 import { DetailsFields } from './DetailsFields';
+import { LotFields } from './LotFields';
 
 const STEPS = ['details', 'lots', 'summary'];
 
