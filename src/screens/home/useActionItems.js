@@ -10,6 +10,7 @@ import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCounterpartiesQuery } from '../../api/counterparties';
 import { createPendingOrder } from '../../api/pending/orders';
@@ -77,9 +78,14 @@ function useInvitationActionItems() {
 function useStockActionItems(today) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { oversold = [], ageing = [] } = groupBy(
-    (useProductsQuery().data ?? []).filter(product => !product.archived),
-    product => deriveStockFlag(product, today),
+  const products = useProductsQuery().data;
+  const { oversold = [], ageing = [] } = useMemo(
+    () =>
+      groupBy(
+        (products ?? []).filter(product => !product.archived),
+        product => deriveStockFlag(product, today),
+      ),
+    [products, today],
   );
   const openStock = () => navigation.navigate('Stock');
   const createItem = ({ id, name }) => ({
@@ -135,9 +141,10 @@ function useWalkInActionItems({ saleCount, dueCents }) {
 function useOverdueActionItems(side, debts) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const counterpartiesById = keyBy(
-    useCounterpartiesQuery().data ?? [],
-    ({ id }) => id,
+  const counterparties = useCounterpartiesQuery().data;
+  const counterpartiesById = useMemo(
+    () => keyBy(counterparties ?? [], ({ id }) => id),
+    [counterparties],
   );
   const items = debts
     .filter(({ counterpartyId }) => counterpartyId in counterpartiesById)

@@ -86,12 +86,15 @@ export function calculateRoundingCents(
     : 0;
 }
 
-function calculateTotals(draft) {
-  const discountCents = draft.roundingStepCents
-    ? calculateRoundingCents(draft)
-    : parseTypedAmount(draft.discountText.trim() || '0');
-  return calculateOrderTotals({ ...draft, discountCents });
-}
+const calculateTotals = memoize(
+  draft => {
+    const discountCents = draft.roundingStepCents
+      ? calculateRoundingCents(draft)
+      : parseTypedAmount(draft.discountText.trim() || '0');
+    return calculateOrderTotals({ ...draft, discountCents });
+  },
+  { cache: new WeakMap() },
+);
 
 /** Splits `tenders` into `payments` and `changeCents`. Only cash gives change. */
 export function applyTenders(tenders, payableCents) {
