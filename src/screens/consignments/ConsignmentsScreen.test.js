@@ -327,3 +327,23 @@ test('returns to Home when a consignor blocks the stall from a settlement', asyn
 
   expect(await screen.findByText('No trades yet')).toBeOnTheScreen();
 });
+
+test("lists an attached certificate in a new truck's summary", async () => {
+  const { business } = await createSellingStall();
+  await openProfileMenuItem(business, 'Consignment');
+  await pressButton('Receive truck');
+  await pressButton('Add photo');
+  await pressButton('Choose from library');
+  await screen.findByRole('button', { name: /^Remove photo/ });
+  await pressButton(/^Consignor:/);
+  await pressButton(/Hillside Farm/);
+  await pressButton('Next');
+  await pressButton('Add goods');
+  await pressButton(/^Tomato/);
+  await fillField('Net weight', '500');
+  await pressButton('Done');
+
+  await pressButton('Next');
+
+  expect(await screen.findByText('Attached')).toBeOnTheScreen();
+});
