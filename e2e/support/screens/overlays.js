@@ -24,7 +24,11 @@ export function listOverlays(t, { names }) {
     ['order-menu', 'OrderDetail', [t('orderDetail.moreActions')]],
     ['credit-entry', 'CreditNoteForm', [product]],
     ['count-keypad', 'StockCountForm', [product]],
-    ['cash-count', 'DayClose', [t('dayClose.countAgain')]],
+    [
+      'cash-count',
+      'DayClose',
+      [new RegExp(`${t('dayClose.countAgain')}|${t('dayClose.countCash')}`)],
+    ],
     ['crate-return', 'Crates', [t('crates.return')]],
     ['reversal', 'PaymentDetail', [t('repayments.kinds.payment.reverse')]],
     ['collection-amount', 'NewCollection', [t('collections.changeAmount')]],

@@ -2,6 +2,7 @@ import { scaleLinear } from 'd3-scale';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { colors, sizes, spacing, typography } from '../../theme';
+import { joinCaption } from '../../utils/formatNames';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
@@ -60,7 +61,11 @@ export function ChartFrame({
       {columns.map(({ key, label, axisLabel, value }) => (
         <Touchable
           key={key}
-          aria-label={`${label}: ${axis.formatValue(value)}`}
+          // Voice control finds a button by its visible text, so the name includes it.
+          aria-label={joinCaption(
+            `${label}: ${axis.formatValue(value)}`,
+            axisLabel && !label.includes(axisLabel) && axisLabel,
+          )}
           onPress={() => onSelect(key)}
           style={styles.column}
         >
