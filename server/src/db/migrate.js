@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
+import { noop } from 'es-toolkit';
 import { runner } from 'node-pg-migrate';
 import pg from 'pg';
 import { StartupError } from '../errors.js';
@@ -14,6 +15,8 @@ export async function runWithClient(databaseUrl, callback) {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
+  // An `error` event without a listener ends the process, and can precede `callback`. Queries reject.
+  client.on('error', noop);
   try {
     await client.connect();
   } catch (cause) {
