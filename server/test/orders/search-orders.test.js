@@ -24,7 +24,7 @@ describe('a name', () => {
     await createSale(business, {
       product: await createNamedProduct(business, '山东寿光大白菜'),
       counterparty: await createCounterparty(business, {
-        name: "Li's A&B:*\\ 餐厅",
+        name: "Li's A&B:*\\ 餐厅 İzmir",
       }),
     });
   });
@@ -38,6 +38,7 @@ describe('a name', () => {
     "i's",
     'a&b:*\\',
     '\\ 餐',
+    'İzmir',
   ])('is found by its part %s', async search => {
     expect(await searchNumbers(business, { search })).toEqual(['S270109-001']);
   });

@@ -3,7 +3,7 @@ import { LINE_SUMMARY_COLUMNS } from './queries.js';
 
 function buildSearchCondition(search) {
   const containsSearch = column =>
-    sql`strpos(lower(${column}), ${search.toLowerCase()}) > 0`;
+    sql`strpos(lower(${column}), lower(${search})) > 0`;
   return sql`(reference = ${search.toUpperCase()} OR ${containsSearch(sql`number`)}
     OR ${containsSearch(sql`seller_name`)} OR EXISTS (
       SELECT FROM trade_lines WHERE business_id = trade_order.business_id

@@ -8,7 +8,7 @@ function parseNameSearch(search) {
   const text = search.toLowerCase();
   return /^\p{ASCII}+$/u.test(text)
     ? { nameColumn: sql`search_key`, namePart: text.replaceAll(' ', '') }
-    : { nameColumn: sql`lower(name)`, namePart: text };
+    : { nameColumn: sql`lower(name)`, namePart: sql`lower(${search})` };
 }
 
 function parseSearch(search) {
