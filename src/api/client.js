@@ -12,7 +12,7 @@ const REQUEST_TIMEOUT_MS = 15_000;
 const MAX_RETRY_COUNT = 2;
 
 /** A failed request. `status` is 0 when no response came from the Dawnstall server. */
-export class ApiError extends Error {
+class ApiError extends Error {
   constructor(status, { code, message, details = {} }) {
     super(message);
     this.status = status;

@@ -44,7 +44,7 @@ export async function startSocketServer(business, port = 0, environment = {}) {
   return { port: server.port, stopServer };
 }
 
-export function connectSocket({ port }, authToken) {
+function connectSocket({ port }, authToken) {
   const socket = new Socket(`ws://127.0.0.1:${port}/socket`, { authToken });
   socket.connect();
   onTestFinished(() => socket.disconnect());

@@ -12,17 +12,23 @@ import { Tile } from '../../../components/TileGrid';
 import { colors, radii, sizes, spacing, tones } from '../../../theme';
 import { joinCaption } from '../../../utils/formatNames';
 
-/** `showsTruck` is for a consignor who has this product on several trucks. */
-export function ConsignedTile({ product, showsTruck, isSelected, onPress }) {
+/** `showsConsignmentName` is for a consignor who has this product in several consignments. */
+export function ConsignedTile({
+  product,
+  showsConsignmentName,
+  isSelected,
+  onPress,
+}) {
   const { t } = useTranslation();
   const { consignedLot } = product;
-  const truckName = showsTruck && formatConsignmentName(consignedLot);
+  const consignmentName =
+    showsConsignmentName && formatConsignmentName(consignedLot);
   return (
     <Tile
       aria-label={joinCaption(
         product.name,
         consignedLot.consignorName,
-        truckName,
+        consignmentName,
         formatRemainingQty(consignedLot),
         t('consignments.consigned'),
       )}
@@ -42,7 +48,9 @@ export function ConsignedTile({ product, showsTruck, isSelected, onPress }) {
       <Caption color="warning" weight="bold" align="center" numberOfLines={2}>
         {consignedLot.consignorName}
       </Caption>
-      {showsTruck && <Caption align="center">{truckName}</Caption>}
+      {showsConsignmentName && (
+        <Caption align="center">{consignmentName}</Caption>
+      )}
       <Caption align="center">{formatRemainingQty(consignedLot)}</Caption>
     </Tile>
   );

@@ -179,7 +179,7 @@ export function ProductTiles({
             <ConsignedTile
               key={index}
               product={product}
-              showsTruck={hasSimilarLot(product, consignedProducts)}
+              showsConsignmentName={hasSimilarLot(product, consignedProducts)}
               isSelected={selectedIds.includes(product.id)}
               onPress={() => selectProduct(product)}
             />
