@@ -33,74 +33,74 @@ const SAMPLES = [
   },
 ];
 
-defineTour('market', async ({ page, business, t, language, captureScreen }) => {
-  const languageIndex = language === 'en' ? 0 : 1;
+defineTour(
+  'market',
+  async ({ page, business, t, language, captureScreen, captureAfterText }) => {
+    const languageIndex = language === 'en' ? 0 : 1;
 
-  async function captureAfterText(name, key) {
-    await getText(page, t(key)).waitFor();
-    await captureScreen(name);
-  }
+    await openApp(page, business);
+    await openAppointments(page, t);
+    await captureAfterText('01-empty', t('market.emptyTitle'));
 
-  await openApp(page, business);
-  await openAppointments(page, t);
-  await captureAfterText('01-empty', 'market.emptyTitle');
+    const appointments = [];
+    for (const { names, status, notes, ...fields } of SAMPLES) {
+      const appointment = await bookAppointment(business, {
+        ...fields,
+        produce: names[languageIndex],
+      });
+      await reviewAppointment(business, appointment, {
+        status,
+        reviewNote: notes[languageIndex],
+      });
+      appointments.push(appointment);
+    }
+    await getText(page, t('market.statuses.rejected')).waitFor();
+    await pressButton(page, t('market.newAppointment'));
+    await captureAfterText('02-form', t('market.date'));
 
-  const appointments = [];
-  for (const { names, status, notes, ...fields } of SAMPLES) {
-    const appointment = await bookAppointment(business, {
-      ...fields,
-      produce: names[languageIndex],
+    await fillAppointmentForm(page, t, {
+      plate: '鲁V1234',
+      produce: ['Potato', '土豆'][languageIndex],
     });
-    await reviewAppointment(business, appointment, {
-      status,
-      reviewNote: notes[languageIndex],
+    await addPhoto(page, t);
+    await getText(page, t('market.documentsHint')).scrollIntoViewIfNeeded();
+    await captureScreen('03-form-documents');
+
+    await addPhoto(page, t);
+    await pressButton(page, t('market.submit'));
+    await captureAfterText('04-submitted', t('market.statusHints.submitted'));
+
+    await getText(page, t('market.submitted')).waitFor({ state: 'hidden' });
+    await pressButton(page, t('market.cancel'));
+    await captureAfterText('05-cancel', t('market.cancelTitle'));
+
+    await pressButton(page, t('market.keep'));
+    await pressButton(page, t('common.back'));
+    await captureAfterText('06-list', t('market.upcoming'));
+
+    await pressButton(page, /^粤B/);
+    await captureAfterText('07-rejected', t('market.statusHints.rejected'));
+
+    await pressButton(page, t('common.back'));
+    await pressButton(page, /^鲁V·/);
+    await captureAfterText('08-approved', t('market.statusHints.approved'));
+
+    await pressButton(page, t('market.pass'));
+    await captureAfterText('09-pass', t('market.passHint'));
+
+    await reviewAppointment(business, appointments[0], {
+      status: 'checked_in',
     });
-    appointments.push(appointment);
-  }
-  await getText(page, t('market.statuses.rejected')).waitFor();
-  await pressButton(page, t('market.newAppointment'));
-  await captureAfterText('02-form', 'market.date');
+    await captureAfterText('10-checked-in', t('market.statusHints.checked_in'));
 
-  await fillAppointmentForm(page, t, {
-    plate: '鲁V1234',
-    produce: ['Potato', '土豆'][languageIndex],
-  });
-  await addPhoto(page, t);
-  await getText(page, t('market.documentsHint')).scrollIntoViewIfNeeded();
-  await captureScreen('03-form-documents');
+    await page.reload();
+    await pressButton(page, t('notifications.openUnread'));
+    await captureAfterText('11-notifications', t('common.today'));
 
-  await addPhoto(page, t);
-  await pressButton(page, t('market.submit'));
-  await captureAfterText('04-submitted', 'market.statusHints.submitted');
-
-  await getText(page, t('market.submitted')).waitFor({ state: 'hidden' });
-  await pressButton(page, t('market.cancel'));
-  await captureAfterText('05-cancel', 'market.cancelTitle');
-
-  await pressButton(page, t('market.keep'));
-  await pressButton(page, t('common.back'));
-  await captureAfterText('06-list', 'market.upcoming');
-
-  await pressButton(page, /^粤B/);
-  await captureAfterText('07-rejected', 'market.statusHints.rejected');
-
-  await pressButton(page, t('common.back'));
-  await pressButton(page, /^鲁V·/);
-  await captureAfterText('08-approved', 'market.statusHints.approved');
-
-  await pressButton(page, t('market.pass'));
-  await captureAfterText('09-pass', 'market.passHint');
-
-  await reviewAppointment(business, appointments[0], { status: 'checked_in' });
-  await captureAfterText('10-checked-in', 'market.statusHints.checked_in');
-
-  await page.reload();
-  await pressButton(page, t('notifications.openUnread'));
-  await captureAfterText('11-notifications', 'common.today');
-
-  await disconnectServer(page);
-  await page.reload();
-  await openAppointments(page, t);
-  await pressButton(page, t('market.newAppointment'));
-  await captureAfterText('12-offline', 'market.needsConnection');
-});
+    await disconnectServer(page);
+    await page.reload();
+    await openAppointments(page, t);
+    await pressButton(page, t('market.newAppointment'));
+    await captureAfterText('12-offline', t('market.needsConnection'));
+  },
+);

@@ -19,12 +19,7 @@ const DESKTOP_VIEWPORT = { width: 1400, height: 1800 };
 
 defineTour(
   'printer',
-  async ({ page, business, language, t, captureScreen }) => {
-    async function captureState(name, textKey) {
-      await getText(page, t(textKey)).waitFor();
-      await captureScreen(name);
-    }
-
+  async ({ page, business, language, t, captureScreen, captureAfterText }) => {
     async function capturePaper(name, buttonKey) {
       const papers = page.locator('.paper');
       const paperCount = await papers.count();
@@ -47,23 +42,23 @@ defineTour(
     await selectTab(page, t('common.tabs.Trade'));
     await pressButton(page, new RegExp(order.number));
     await pressButton(page, t('receipts.print'));
-    await captureState('offer', 'printer.setUp');
+    await captureAfterText('offer', t('printer.setUp'));
     await pressButton(page, t('printer.setUp'));
-    await captureState('empty', 'printer.emptyTitle');
+    await captureAfterText('empty', t('printer.emptyTitle'));
 
     await setPrinterFault(page, 'bluetooth_denied');
     await pressButton(page, t('printer.find'));
-    await captureState('denied', 'printer.openSettings');
+    await captureAfterText('denied', t('printer.openSettings'));
     await setPrinterFault(page, 'printer_unreachable');
     await pressButton(page, t('printer.retry'));
-    await captureState('scanning', 'printer.search.scanningTitle');
+    await captureAfterText('scanning', t('printer.search.scanningTitle'));
     await page.clock.runFor(11_000);
-    await captureState('not-found', 'printer.search.emptyTitle');
+    await captureAfterText('not-found', t('printer.search.emptyTitle'));
     await setPrinterFault(page, 'bluetooth_off');
     await pressButton(page, t('printer.search.restart'));
-    await captureState('bluetooth-off', 'printer.enableBluetooth');
+    await captureAfterText('bluetooth-off', t('printer.enableBluetooth'));
     await pressButton(page, t('printer.enableBluetooth'));
-    await captureState('devices', 'printer.search.otherDevices');
+    await captureAfterText('devices', t('printer.search.otherDevices'));
     await selectPrinter(page, t, 'PT-58 Portable');
     await captureScreen('settings');
     await capturePaper('test', 'printer.testPage.print');
@@ -72,7 +67,7 @@ defineTour(
 
     await setPrinterFault(page, 'printer_lost');
     await pressButton(page, t('receipts.print'));
-    await captureState('lost', 'printer.faults.printer_lost.title');
+    await captureAfterText('lost', t('printer.faults.printer_lost.title'));
     await setPrinterFault(page, '');
     await pressButton(page, t('printer.settings'));
     await pressButton(page, t('printer.change'));

@@ -11,12 +11,7 @@ import { defineTour } from '../support/screenshots.js';
 
 defineTour(
   'verification',
-  async ({ page, business, language, t, captureScreen }) => {
-    async function captureState(name, text) {
-      await getText(page, text).waitFor();
-      await captureScreen(name);
-    }
-
+  async ({ page, business, language, t, captureScreen, captureAfterText }) => {
     const databaseUrl = process.env.TEST_DATABASE_URL;
     const { orders, products, counterparties } = await createSampleStall(
       business,
@@ -36,16 +31,16 @@ defineTour(
     await openApp(page, business);
     await selectTab(page, t('common.tabs.Profile'));
     await pressButton(page, t('verification.verifyAll'));
-    await captureState('verified', t('verification.run.titles.verified'));
+    await captureAfterText('verified', t('verification.run.titles.verified'));
 
     const { promise: heldRoute, resolve: holdRoute } = Promise.withResolvers();
     await page.route(/chain\/verification.*cursor/, holdRoute, { times: 1 });
     await pressButton(page, t('verification.run.actions.finished'));
-    await captureState('running', '95%');
+    await captureAfterText('running', '95%');
     await (
       await heldRoute
     ).fulfill({ status: 500, json: { code: 'internal_error' } });
-    await captureState('interrupted', t('verification.run.titles.paused'));
+    await captureAfterText('interrupted', t('verification.run.titles.paused'));
     await pressButton(page, t('verification.run.actions.paused'));
     await getText(page, t('verification.run.titles.verified')).waitFor();
 
@@ -56,12 +51,12 @@ defineTour(
       ...listOrderDeletions(orders[5]),
     );
     await pressButton(page, t('verification.run.actions.finished'));
-    await captureState(
+    await captureAfterText(
       'warning',
       t('verification.checkpoint.titles.tail_truncated'),
     );
     await pressButton(page, t('verification.checkpoint.later'));
-    await captureState(
+    await captureAfterText(
       'findings',
       t('verification.run.titles.failed', { count: 3 }),
     );
@@ -71,8 +66,8 @@ defineTour(
     ).scrollIntoViewIfNeeded();
     await captureScreen('checkpoint');
     await pressButton(page, new RegExp(orders[0].number));
-    await captureState('order', t('verification.altered'));
+    await captureAfterText('order', t('verification.altered'));
     await pressButton(page, new RegExp(t('verification.history.title')));
-    await captureState('history', t('verification.history.actions.pay'));
+    await captureAfterText('history', t('verification.history.actions.pay'));
   },
 );

@@ -3,6 +3,7 @@ import { basename } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import i18next from 'i18next';
 import { test } from './fixtures.js';
+import { getText } from './app.js';
 
 const LANGUAGES = ['en', 'zh-CN'];
 const HEIGHTS_BY_WIDTH = { 320: 640, 390: 844, 430: 932 };
@@ -43,8 +44,9 @@ export function listVariants(widths = [390, 320]) {
 }
 
 /**
- * Runs `visitScreens({ page, business, t, language, captureScreen })` in each of `variants`.
- * `captureScreen(name)` saves build/screenshots/<language>-<width>/<tourName>-<name>.png.
+ * Runs `visitScreens({ page, business, t, language, captureScreen, captureAfterText })` in each of
+ * `variants`. `captureScreen(name)` saves build/screenshots/<language>-<width>/<tourName>-<name>.png,
+ * and `captureAfterText(name, text)` first waits for `text`.
  */
 export function defineTour(tourName, visitScreens, variants = listVariants()) {
   for (const { language, viewport } of variants) {
@@ -63,12 +65,17 @@ export function defineTour(tourName, visitScreens, variants = listVariants()) {
             ),
           });
         }
+        async function captureAfterText(name, text) {
+          await getText(page, text).waitFor();
+          await captureScreen(name);
+        }
         await visitScreens({
           page,
           business,
           language,
           t: await createTranslator(language),
           captureScreen,
+          captureAfterText,
         });
       });
     });
