@@ -2,8 +2,8 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import i18next from 'i18next';
-import { test } from './fixtures.js';
 import { getText } from './app.js';
+import { test } from './fixtures.js';
 
 const LANGUAGES = ['en', 'zh-CN'];
 const HEIGHTS_BY_WIDTH = { 320: 640, 390: 844, 430: 932 };

@@ -75,15 +75,18 @@ async function createStockRecords(owner, { product: name }) {
 async function createSaleRecords(owner, names, product) {
   const counterparty = await createCounterparty(owner, { name: names.company });
   const crateType = await createCrateType(owner, { name: names.product });
-  const sell = options =>
+  const issueSale = options =>
     createSale(owner, { counterparty, product, ...LARGEST_LINE, ...options });
-  const order = await sell();
+  const order = await issueSale();
   const payment = await createRepayment(owner, counterparty, {
     amountCents: 1_234_567_891,
   });
-  await sell({ unitPriceCents: 100, deposits: [buildDeposit(crateType, 999)] });
+  await issueSale({
+    unitPriceCents: 100,
+    deposits: [buildDeposit(crateType, 999)],
+  });
   await linkBankAccount(owner, { holderName: names.company });
-  const collection = await createCollection(owner, await sell());
+  const collection = await createCollection(owner, await issueSale());
   return { counterparty, crateType, order, payment, collection };
 }
 
