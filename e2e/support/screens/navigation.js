@@ -34,6 +34,7 @@ export async function scrollToEnd(page) {
   const hasScrolled = await page.evaluate(() => {
     const scrollView = [...document.querySelectorAll('#phone div')].find(
       element =>
+        !element.closest('[aria-hidden=true]') &&
         element.scrollHeight > element.clientHeight &&
         getComputedStyle(element).overflowY === 'auto',
     );

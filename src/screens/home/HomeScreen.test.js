@@ -39,8 +39,8 @@ test("a second press on a bar lists only that day's sales", async () => {
   const todaySale = await createSale(business);
   await renderApp(createFakeServices(business));
 
-  await pressButton(/: ¥43\.21$/);
-  await pressButton(/: ¥43\.21$/);
+  await pressButton(/: ¥43\.21/);
+  await pressButton(/: ¥43\.21/);
 
   await findButton(/^Status/);
   expect(
