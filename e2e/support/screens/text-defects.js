@@ -3,7 +3,7 @@ export function listTextDefects() {
   const UNTRANSLATED =
     /\b[a-z]\w+\.[a-z]\w+|\{\{|\b(undefined|null|NaN)\b|[a-z]_[a-z]/;
   const AMOUNT_OR_WORD =
-    /[−+]?¥[\d,.]*\d|\d[\d,.]{3,}\d|\b[A-Za-z][a-z]{2,}\b/g;
+    /[−+]?¥[\d,.]*\d|\b\d[\d,.]{3,}\d\b|\b[A-Za-z][a-z]{2,}\b/g;
   const TOLERANCE_PX = 1.5;
   const phone = document.getElementById('phone');
 

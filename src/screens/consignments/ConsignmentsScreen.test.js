@@ -136,7 +136,7 @@ test('counts an offline sale against the consignment, without a shortage of own 
   await screen.findByText('Pending sync');
   await pressButton('Back');
   expect(
-    await screen.findByText('Consigned ¥300.00 · Own ¥0.00'),
+    await screen.findByText('Consigned ¥300.00\nOwn ¥0.00'),
   ).toBeOnTheScreen();
 });
 
