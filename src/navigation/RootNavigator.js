@@ -12,6 +12,7 @@ import { DeleteAccountScreen } from '../screens/profile/DeleteAccountScreen';
 import { useSessionStore } from '../store/session';
 import { colors } from '../theme';
 import { businessScreens } from './businessScreens';
+import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 import { useAccessChangeDialog } from './useAccessChangeDialog';
 import { usePlanEffects } from './usePlanEffects';
 
@@ -24,10 +25,14 @@ const NAVIGATION_THEME = {
 const FORM_ROUTE_NAME = /Form$|^(NewSale|ReceiveStock|StarterCatalogue)$/;
 
 function renderScreenLayout({ route, children }) {
-  return FORM_ROUTE_NAME.test(route.name) ? (
-    <ReadOnlyGuard>{children}</ReadOnlyGuard>
-  ) : (
-    children
+  return (
+    <ScreenErrorBoundary>
+      {FORM_ROUTE_NAME.test(route.name) ? (
+        <ReadOnlyGuard>{children}</ReadOnlyGuard>
+      ) : (
+        children
+      )}
+    </ScreenErrorBoundary>
   );
 }
 

@@ -204,7 +204,7 @@ test('receives an approved appointment as a consignment, adding its product', as
 
   await pressButton('Confirm receipt');
 
-  await screen.findByText('Close truck');
+  await screen.findByText('Owed to consignor');
   expect((await business.get('/consignments')).body.items).toMatchObject([
     { plate: '鲁V12345', lots: [{ productName: 'Pumpkin', qty: '800.000' }] },
   ]);
