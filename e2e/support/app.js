@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { createLabelPattern } from '../../test/controlNames.js';
+import { createLabelPattern } from '../../test/controlNames.mjs';
 
 export async function storeSession(page, { token, profile }) {
   await page.goto('/legal.html');

@@ -15,7 +15,7 @@ import {
   getOrder,
   getStock,
 } from '../../../../server/test/support/trades';
-import { createLabelPattern } from '../../../../test/controlNames';
+import { createLabelPattern } from '../../../../test/controlNames.mjs';
 import { openOrderDetail } from '../../../../test/openOrderDetail';
 import { pressButton } from '../../../../test/renderApp';
 
