@@ -9,6 +9,8 @@ import { EmptyState } from '../EmptyState';
 import { Input } from '../forms/Input';
 import { ListToolbar } from './CardList';
 
+const SEARCH_ICON = <Search size={sizes.icon} color={colors.textSecondary} />;
+
 export function SearchField({ label, value, onChange, style, ...props }) {
   const { t } = useTranslation();
   return (
@@ -22,7 +24,7 @@ export function SearchField({ label, value, onChange, style, ...props }) {
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
-      leading={<Search size={sizes.icon} color={colors.textSecondary} />}
+      leading={SEARCH_ICON}
       trailing={
         value !== '' && (
           <IconButton

@@ -1,4 +1,4 @@
-import { memoize, range, sumBy } from 'es-toolkit';
+import { memoize, range } from 'es-toolkit';
 import Fuse from 'fuse.js';
 import { useMemo } from 'react';
 
@@ -11,15 +11,6 @@ const FUSE_OPTIONS = {
 
 const MAX_FUZZY_CANDIDATE_COUNT = 60;
 
-/** From the best kind of match to the worst. A space precedes each key and word, and follows each key. */
-const MATCHERS = [
-  ({ keys }, pattern) => keys.includes(` ${pattern} `),
-  ({ keys }, pattern) => keys.includes(` ${pattern}`),
-  ({ words }, pattern) => words.includes(` ${pattern}`),
-  ({ keys }, pattern) => keys.includes(pattern),
-  ({ record }, pattern) => record.phone?.includes(pattern),
-];
-
 /** A pinyin keyboard separates the syllables being composed with spaces or apostrophes. */
 function normalizeText(text) {
   return text
@@ -28,18 +19,29 @@ function normalizeText(text) {
     .replace(/[\s'’]/g, '');
 }
 
+/** A space precedes each key and word, and follows each key. */
+const getIndexEntry = memoize(
+  record => ({
+    record,
+    keys: ` ${normalizeText(record.name)} ${record.searchKey ?? ''} `,
+    words: ` ${record.name.toLowerCase()}`,
+    phone: record.phone,
+  }),
+  { cache: new WeakMap() },
+);
+
 export function createSearchIndex(records) {
-  return records.map(record => {
-    const keysText = `${normalizeText(record.name)} ${record.searchKey ?? ''}`;
-    return {
-      record,
-      keys: ` ${keysText} `,
-      words: ` ${record.name.toLowerCase()}`,
-    };
-  });
+  return records.map(getIndexEntry);
 }
 
 const getSearchIndex = memoize(createSearchIndex, { cache: new WeakMap() });
+
+function countMissingPairs(keys, pairs) {
+  return pairs.reduce(
+    (missCount, pair) => (keys.includes(pair) ? missCount : missCount + 1),
+    0,
+  );
+}
 
 /** Fuzzy matching is slow, so it gets the entries that share the most letter pairs with `pattern`. */
 function selectFuzzyCandidates(index, pattern) {
@@ -50,11 +52,33 @@ function selectFuzzyCandidates(index, pattern) {
     pattern.slice(start, start + 2),
   );
   const entriesByMissCount = range(pairs.length + 1).map(() => []);
+  let maxMissCount = pairs.length;
   for (const entry of index) {
-    const missCount = sumBy(pairs, pair => (entry.keys.includes(pair) ? 0 : 1));
-    entriesByMissCount[missCount].push(entry);
+    const missCount = countMissingPairs(entry.keys, pairs);
+    if (missCount <= maxMissCount) {
+      const entries = entriesByMissCount[missCount];
+      entries.push(entry);
+      if (entries.length === MAX_FUZZY_CANDIDATE_COUNT) {
+        maxMissCount = missCount - 1;
+      }
+    }
   }
   return entriesByMissCount.flat().slice(0, MAX_FUZZY_CANDIDATE_COUNT);
+}
+
+/** Lists the tests of an entry that contains `pattern`, from the best kind of match to the worst. */
+function createMatchers(pattern) {
+  const prefix = ` ${pattern}`;
+  const wholeKey = `${prefix} `;
+  // One letter is the initials of every one-word name, which is no exact match.
+  const canBeExact = !/^[a-z]$/.test(pattern);
+  return [
+    ({ keys }) => canBeExact && keys.includes(wholeKey),
+    ({ keys }) => keys.includes(prefix),
+    ({ words }) => words.includes(prefix),
+    ({ keys }) => keys.includes(pattern),
+    ({ phone }) => phone.includes(pattern),
+  ];
 }
 
 /**
@@ -63,19 +87,20 @@ function selectFuzzyCandidates(index, pattern) {
  */
 export function searchIndex(index, searchText) {
   const pattern = normalizeText(searchText);
-  // One letter is the initials of every one-word name, which is no exact match.
-  const matchers = /^[a-z]$/.test(pattern) ? MATCHERS.slice(1) : MATCHERS;
-  const tiers = matchers.map(() => []);
-  for (const entry of index) {
-    const tierIndex = matchers.findIndex(isMatch => isMatch(entry, pattern));
-    tiers[tierIndex]?.push(entry.record);
+  const entries = index.filter(
+    ({ keys, phone }) => keys.includes(pattern) || phone?.includes(pattern),
+  );
+  if (entries.length === 0) {
+    return new Fuse(selectFuzzyCandidates(index, pattern), FUSE_OPTIONS)
+      .search(pattern)
+      .map(({ item }) => item.record);
   }
-  const matches = tiers.flat();
-  return matches.length > 0
-    ? matches
-    : new Fuse(selectFuzzyCandidates(index, pattern), FUSE_OPTIONS)
-        .search(pattern)
-        .map(({ item }) => item.record);
+  const matchers = createMatchers(pattern);
+  const tiers = matchers.map(() => []);
+  for (const entry of entries) {
+    tiers[matchers.findIndex(isMatch => isMatch(entry))].push(entry.record);
+  }
+  return tiers.flat();
 }
 
 /** Returns the `records` that match `searchText`, or all of them when it is blank or null. */

@@ -1,4 +1,5 @@
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import { memo } from 'react';
 import {
   getProduceTint,
   ProduceDrawing,
@@ -11,9 +12,7 @@ import { findMentionedProduceKey } from './matchProduce';
 const DEFAULT_AVATAR = { icon: ShoppingBasket, tone: 'neutral' };
 const DRAWING_SCALE = 0.875;
 
-/** `product` needs only `name` and, where known, `category`. */
-export function ProductAvatar({ product, size = sizes.avatar }) {
-  const produceKey = findMentionedProduceKey(product.name);
+const ProduceAvatar = memo(function ProduceAvatarContent({ produceKey, category, size }) {
   return produceKey ? (
     <Avatar size={size} backgroundColor={getProduceTint(produceKey)}>
       <ProduceDrawing produceKey={produceKey} size={size * DRAWING_SCALE} />
@@ -21,7 +20,18 @@ export function ProductAvatar({ product, size = sizes.avatar }) {
   ) : (
     <IconAvatar
       size={size}
-      {...(BUILT_IN_CATEGORIES.get(product.category) ?? DEFAULT_AVATAR)}
+      {...(BUILT_IN_CATEGORIES.get(category) ?? DEFAULT_AVATAR)}
+    />
+  );
+});
+
+/** `product` needs only `name` and, where known, `category`. */
+export function ProductAvatar({ product, size = sizes.avatar }) {
+  return (
+    <ProduceAvatar
+      produceKey={findMentionedProduceKey(product.name)}
+      category={product.category}
+      size={size}
     />
   );
 }

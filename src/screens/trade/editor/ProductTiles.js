@@ -2,7 +2,7 @@ import { isInStock } from '@dawnstall/domain/stock';
 import { partition } from 'es-toolkit';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Chip } from '../../../components/Chips';
@@ -39,6 +39,14 @@ function formatTileCaption(
     : formatQty(onHand, unit);
 }
 
+const TileCaption = memo(function TileCaptionContent({ text }) {
+  return (
+    <FittedText variant="caption" color="textSecondary">
+      {text}
+    </FittedText>
+  );
+});
+
 const ProductTile = memoizeControl(function ProductTileContent({
   product,
   caption,
@@ -51,11 +59,7 @@ const ProductTile = memoizeControl(function ProductTileContent({
       <Text weight="medium" align="center" numberOfLines={2}>
         {product.name}
       </Text>
-      {Boolean(caption) && (
-        <FittedText variant="caption" color="textSecondary">
-          {caption}
-        </FittedText>
-      )}
+      {Boolean(caption) && <TileCaption text={caption} />}
     </Tile>
   );
 });
@@ -128,10 +132,14 @@ export function ProductTiles({
     [products, consignedProducts],
   );
   const matches = useRankedSearch(activeProducts, searchText);
-  const tileProducts = selectTileProducts(matches, {
-    tileCount,
-    isSearching: matches !== activeProducts,
-  });
+  const tileProducts = useMemo(
+    () =>
+      selectTileProducts(matches, {
+        tileCount,
+        isSearching: matches !== activeProducts,
+      }),
+    [matches, activeProducts, tileCount],
+  );
 
   function selectProduct(product) {
     if (product) {
