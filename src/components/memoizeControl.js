@@ -7,8 +7,8 @@ const HANDLER_NAME = /^on[A-Z]/;
  * Like `memo`, except that a new function in an `on…` prop causes no render: `Component` gets a
  * stable function that calls the latest one. It must therefore not call them while rendering.
  */
-export function memoizeControl(Component) {
-  const MemoizedComponent = memo(Component);
+export function memoizeControl(Component, arePropsEqual) {
+  const MemoizedComponent = memo(Component, arePropsEqual);
   return function MemoizedControl(props) {
     const propsRef = useRef(props);
     useInsertionEffect(() => {

@@ -12,7 +12,11 @@ import { findMentionedProduceKey } from './matchProduce';
 const DEFAULT_AVATAR = { icon: ShoppingBasket, tone: 'neutral' };
 const DRAWING_SCALE = 0.875;
 
-const ProduceAvatar = memo(function ProduceAvatarContent({ produceKey, category, size }) {
+const ProduceAvatar = memo(function ProduceAvatarContent({
+  produceKey,
+  category,
+  size,
+}) {
   return produceKey ? (
     <Avatar size={size} backgroundColor={getProduceTint(produceKey)}>
       <ProduceDrawing produceKey={produceKey} size={size * DRAWING_SCALE} />

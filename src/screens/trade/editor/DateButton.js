@@ -12,14 +12,12 @@ import { spacing } from '../../../theme';
 import { formatRelativeDate } from '../../../utils/formatDates';
 
 /** The header action with which an owner or manager backdates the draft. */
-export function DateButton({ editor: { draft, updateDraft } }) {
+export function DateButton({ occurredAt, updateDraft }) {
   const { t } = useTranslation();
   const business = useBusiness();
   const today = useToday();
   const canBackdate = useCapability('manageRecords');
-  const date = draft.occurredAt
-    ? calculateBusinessDate(draft.occurredAt, business)
-    : today;
+  const date = occurredAt ? calculateBusinessDate(occurredAt, business) : today;
   const label = formatRelativeDate(date, today);
 
   async function changeDate() {

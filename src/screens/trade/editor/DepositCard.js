@@ -5,6 +5,7 @@ import {
 } from '@dawnstall/domain/money';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Amount } from '../../../components/Amount';
@@ -78,9 +79,12 @@ function DepositSheet({ deposit, onClose }) {
 }
 
 /** The draft's crate deposits. It renders nothing for a business that lends no crates. */
-export function DepositCard({ editor: { direction, draft, updateDraft } }) {
+export const DepositCard = memo(function DepositCardContent({
+  direction,
+  deposits = [],
+  updateDraft,
+}) {
   const { t } = useTranslation();
-  const { deposits = [] } = draft;
   const unusedDeposits = useActiveCrateTypes(direction)
     .map(crateType => getDeposit(deposits, crateType))
     .filter(({ count }) => count === 0);
@@ -138,7 +142,7 @@ export function DepositCard({ editor: { direction, draft, updateDraft } }) {
       </RowCard>
     )
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flex: 1, paddingRight: 0 },

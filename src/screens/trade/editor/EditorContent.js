@@ -1,27 +1,41 @@
 import { useTranslation } from 'react-i18next';
 import { ScreenContent } from '../../../components/layout/Screen';
+import { memoizeControl } from '../../../components/memoizeControl';
 import { ErrorNotice, Notice } from '../../../components/Notice';
 import { Skeleton } from '../../../components/Skeleton';
-import { useEditorProductsQuery } from './editorQueries';
 import { LineEditor } from './LineEditor';
 
-/**
- * The scrolling part of an order form. `editor` is the result of `useOrderDraft`, `children`
- * follow the lines, and `lineProps` go to `LineEditor`.
- */
-export function EditorContent({ editor, notice, children, ...lineProps }) {
+const RestoredDraftNotice = memoizeControl(function RestoredDraftNoticeContent({
+  onReset,
+}) {
   const { t } = useTranslation();
-  const productsQuery = useEditorProductsQuery(editor.draft);
+  return (
+    <Notice
+      message={t('sale.draftRestored')}
+      action={{ label: t('sale.startOver'), onPress: onReset }}
+    />
+  );
+});
+
+/**
+ * The scrolling part of an order form. `editor` and `productsQuery` come from `useOrderDraft` and
+ * `useEditorProductsQuery`, `children` follow the lines, and `lineProps` go to `LineEditor`.
+ */
+export function EditorContent({
+  editor,
+  productsQuery,
+  notice,
+  children,
+  ...lineProps
+}) {
+  const { t } = useTranslation();
   const { lines } = editor.draft;
   return (
     <ScreenContent>
       <ErrorNotice error={editor.storageError} />
       {notice}
       {editor.wasRestored && lines.length > 0 && (
-        <Notice
-          message={t('sale.draftRestored')}
-          action={{ label: t('sale.startOver'), onPress: editor.resetDraft }}
-        />
+        <RestoredDraftNotice onReset={editor.resetDraft} />
       )}
       {productsQuery.isPartial && (
         <Notice

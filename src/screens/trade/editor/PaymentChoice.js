@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { TextButton } from '../../../components/Button';
 import { ChoiceChips } from '../../../components/Chips';
 import { useScaledWidth } from '../../../components/fontScale';
+import { memoizeControl } from '../../../components/memoizeControl';
 import { openOverlay } from '../../../components/overlays/overlayStore';
 import { Row } from '../../../components/Stack';
 import { spacing } from '../../../theme';
@@ -21,6 +22,30 @@ import { TenderSheet } from './TenderSheet';
 // A narrower window has room for three method chips; the others stay in the tender sheet.
 const MIN_WIDTH_FOR_ALL_METHODS = 375;
 
+const PaymentModeChips = memoizeControl(function PaymentModeChipsContent({
+  methods,
+  isWalkIn,
+  ...props
+}) {
+  const { t } = useTranslation();
+  const chipMethods =
+    useScaledWidth() < MIN_WIDTH_FOR_ALL_METHODS
+      ? methods.slice(0, 3)
+      : methods;
+  const options = [
+    {
+      value: 'credit',
+      label: isWalkIn ? t('sale.toCollect') : t('sale.credit'),
+    },
+    ...chipMethods.map(value => ({
+      value,
+      label: t(`payments.methods.${value}`),
+    })),
+    { value: 'part', label: t('sale.part') },
+  ];
+  return <ChoiceChips options={options} isStretched {...props} />;
+});
+
 /** The round-off and the ways to pay the draft, whose `figures` come from `calculateDraftFigures`. */
 export function PaymentChoice({
   editor: { direction, draft, updateDraft },
@@ -30,23 +55,6 @@ export function PaymentChoice({
   const { t } = useTranslation();
   const title = t('sale.paidNow', { context: direction });
   const paymentMode = getPaymentMode(draft);
-  const chipMethods =
-    useScaledWidth() < MIN_WIDTH_FOR_ALL_METHODS
-      ? methods.slice(0, 3)
-      : methods;
-  const options = [
-    {
-      value: 'credit',
-      label: draft.counterparty?.isWalkIn
-        ? t('sale.toCollect')
-        : t('sale.credit'),
-    },
-    ...chipMethods.map(value => ({
-      value,
-      label: t(`payments.methods.${value}`),
-    })),
-    { value: 'part', label: t('sale.part') },
-  ];
   const roundingOptions = listRoundingOptions(draft);
   const hasPrepayment = draft.prepaymentBalanceCents > 0;
   const offersChange =
@@ -139,12 +147,12 @@ export function PaymentChoice({
           )}
         </Row>
       )}
-      <ChoiceChips
+      <PaymentModeChips
         label={title}
-        options={options}
+        methods={methods}
+        isWalkIn={draft.counterparty?.isWalkIn}
         value={paymentMode}
         onChange={selectPaymentMode}
-        isStretched
       />
     </>
   );

@@ -1,5 +1,5 @@
 import { isInStock } from '@dawnstall/domain/stock';
-import { partition } from 'es-toolkit';
+import { isEqual, partition } from 'es-toolkit';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, useMemo, useState } from 'react';
@@ -116,7 +116,7 @@ function hasSimilarLot({ id, productId, consignedLot }, consignedProducts) {
 }
 
 /** Search and tiles for the first products. The tile count leaves room for the lines beneath. */
-export function ProductTiles({
+function ProductTilesContent({
   direction,
   products,
   consignedProducts,
@@ -209,6 +209,9 @@ export function ProductTiles({
     </>
   );
 }
+
+// `selectedIds` is a new array after every change to a line, so it is compared by value.
+export const ProductTiles = memoizeControl(ProductTilesContent, isEqual);
 
 const styles = StyleSheet.create({
   search: { flex: 1 },

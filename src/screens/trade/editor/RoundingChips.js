@@ -37,9 +37,10 @@ export function RoundingChips({ options, updateDraft }) {
   return (
     <Row gap="xs" canWrap style={styles.row}>
       <Caption style={styles.label}>{t('sale.roundOff')}</Caption>
-      {options.map(({ stepCents, totalText, isSelected }) => (
+      {/* Keyed by index, so that a new total updates the chips' views instead of replacing them. */}
+      {options.map(({ stepCents, totalText, isSelected }, index) => (
         <Chip
-          key={stepCents}
+          key={index}
           role="checkbox"
           aria-checked={isSelected}
           aria-label={t('sale.roundOffTo', { amount: totalText })}

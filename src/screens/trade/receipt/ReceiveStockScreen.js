@@ -2,7 +2,6 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCounterpartiesQuery } from '../../../api/counterparties';
-import { useProductsQuery } from '../../../api/products';
 import { CounterpartyBar } from '../../../components/counterparties/CounterpartyBar';
 import { Screen } from '../../../components/layout/Screen';
 import { StackHeader } from '../../../components/layout/StackHeader';
@@ -17,6 +16,7 @@ import { DepositCard } from '../editor/DepositCard';
 import { DiscountCard } from '../editor/DiscountCard';
 import { EditorContent } from '../editor/EditorContent';
 import { EditorFooter } from '../editor/EditorFooter';
+import { useEditorProductsQuery } from '../editor/editorQueries';
 import { pickCounterparty } from '../editor/OrderCounterpartySheet';
 import { NO_SUPPLIER } from '../editor/orderDraft';
 import { SourceOrderLoader } from '../editor/SourceOrderLoader';
@@ -98,11 +98,11 @@ function ReceiptForm({ title, initialDraft, replacedOrder, sourceNotice }) {
   const saveLabel = replacedOrder
     ? t('sale.saveCorrection')
     : t('purchases.save');
-  const products = useProductsQuery().data;
+  const productsQuery = useEditorProductsQuery(draft);
 
   function saveDraft() {
     if (draft.lines.some(line => line.unconfirmedField)) {
-      return confirmLines(editor, products);
+      return confirmLines(editor, productsQuery.data);
     }
     return isOwnStock ? saveOwnStock() : savePurchase();
   }
@@ -120,7 +120,10 @@ function ReceiptForm({ title, initialDraft, replacedOrder, sourceNotice }) {
   return (
     <Screen>
       <StackHeader title={title}>
-        <DateButton editor={editor} />
+        <DateButton
+          occurredAt={draft.occurredAt}
+          updateDraft={editor.updateDraft}
+        />
       </StackHeader>
       <CounterpartyBar
         name={
@@ -136,6 +139,7 @@ function ReceiptForm({ title, initialDraft, replacedOrder, sourceNotice }) {
       />
       <EditorContent
         editor={editor}
+        productsQuery={productsQuery}
         notice={
           isOnline || replacedOrder ? (
             notice
@@ -148,7 +152,11 @@ function ReceiptForm({ title, initialDraft, replacedOrder, sourceNotice }) {
         startsTracking={draft.startTracking}
       >
         {!draft.appointmentId && <CertificateCard editor={editor} />}
-        <DepositCard editor={editor} />
+        <DepositCard
+          direction={editor.direction}
+          deposits={draft.deposits}
+          updateDraft={editor.updateDraft}
+        />
         {!isOwnStock && <DiscountCard editor={editor} />}
         {draft.lines.some(line => line.offInventory) &&
           (isOwnStock ? (

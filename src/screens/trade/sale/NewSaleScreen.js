@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextButton } from '../../../components/Button';
 import { CounterpartyBar } from '../../../components/counterparties/CounterpartyBar';
 import { Screen } from '../../../components/layout/Screen';
-import { StackHeader } from '../../../components/layout/StackHeader';
 import { hideToast, showToast } from '../../../components/overlays/Toast';
 import { usePrintOnSave } from '../../../components/receipts/printOnSave';
 import { useAsyncAction } from '../../../components/useAsyncAction';
@@ -13,7 +11,6 @@ import {
   joinCaption,
 } from '../../../utils/formatNames';
 import { formatAmount } from '../../../utils/formatNumbers';
-import { DateButton } from '../editor/DateButton';
 import { DepositCard } from '../editor/DepositCard';
 import { DiscountCard } from '../editor/DiscountCard';
 import { EditorContent } from '../editor/EditorContent';
@@ -25,7 +22,7 @@ import { SourceOrderLoader } from '../editor/SourceOrderLoader';
 import { useDraftDiscardGuard } from '../editor/useOrderDraft';
 import { showSavedOrder } from '../orderForms';
 import { HeldDrafts } from './HeldDrafts';
-import { SaleMenu } from './SaleMenu';
+import { SaleHeader } from './SaleHeader';
 import { submitSale, submitSaleReplacement } from './submitSale';
 import { useSaleDraft } from './useSaleDraft';
 
@@ -38,7 +35,8 @@ function SaleForm({ title, initialDraft, replacedOrder, sourceNotice }) {
   const printSavedSale = usePrintOnSave();
   const editor = useSaleDraft({ initialDraft, replacedOrder });
   const { draft, customer } = editor;
-  const products = useEditorProductsQuery(draft).data ?? [];
+  const productsQuery = useEditorProductsQuery(draft);
+  const products = productsQuery.data ?? [];
   const isPrefilled = draft.id === initialDraft?.id;
   const pickCustomer = () => pickCounterparty(editor);
 
@@ -74,18 +72,16 @@ function SaleForm({ title, initialDraft, replacedOrder, sourceNotice }) {
 
   return (
     <Screen>
-      <StackHeader title={title}>
-        <DateButton editor={editor} />
-        {editor.canHold && (
-          <TextButton
-            label={t('sale.hold')}
-            color="textInverse"
-            isDisabled={submission.isRunning}
-            onPress={editor.openDraft}
-          />
-        )}
-        {!replacedOrder && <SaleMenu editor={editor} />}
-      </StackHeader>
+      <SaleHeader
+        title={title}
+        occurredAt={draft.occurredAt}
+        updateDraft={editor.updateDraft}
+        canHold={editor.canHold}
+        hasMenu={!replacedOrder}
+        isSaving={submission.isRunning}
+        onHold={editor.openDraft}
+        onDiscard={editor.resetDraft}
+      />
       <CounterpartyBar
         name={
           draft.counterparty
@@ -100,6 +96,7 @@ function SaleForm({ title, initialDraft, replacedOrder, sourceNotice }) {
       />
       <EditorContent
         editor={editor}
+        productsQuery={productsQuery}
         isPrefilled={isPrefilled}
         notice={
           <>
@@ -108,7 +105,11 @@ function SaleForm({ title, initialDraft, replacedOrder, sourceNotice }) {
           </>
         }
       >
-        <DepositCard editor={editor} />
+        <DepositCard
+          direction={editor.direction}
+          deposits={draft.deposits}
+          updateDraft={editor.updateDraft}
+        />
         <DiscountCard editor={editor} />
       </EditorContent>
       <EditorFooter

@@ -13,7 +13,7 @@ import { showToast } from '../../../components/overlays/Toast';
 import { useAsyncAction } from '../../../components/useAsyncAction';
 import { useBusiness, useCapability } from '../../../store/session';
 
-export function SaleMenu({ editor }) {
+export function SaleMenu({ canDiscard, onDiscard }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { usesWeighing } = useBusiness();
@@ -48,11 +48,11 @@ export function SaleMenu({ editor }) {
       tone: 'neutral',
       onPress: () => navigation.navigate('Crates'),
     },
-    editor.canHold && {
+    canDiscard && {
       label: t('sale.discard'),
       icon: Trash,
       tone: 'error',
-      onPress: editor.resetDraft,
+      onPress: onDiscard,
     },
   ];
   return (
