@@ -32,6 +32,13 @@ body {
   visibility: hidden;
   contain: strict;
 }
+/* On a phone unchanged lines keep their layout. Chromium repeats it for a nested flex column. */
+#phone [data-testid='order-lines'] {
+  display: block;
+}
+#phone [data-testid='order-lines'] > button {
+  width: 100%;
+}
 #phone [data-scaled] {
   font-size: var(--font-size) !important;
   line-height: var(--line-height) !important;

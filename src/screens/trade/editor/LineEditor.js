@@ -141,7 +141,7 @@ export const LineEditor = memo(function LineEditorContent({
   useEffect(() => addInitialLine(), []);
 
   const lineCard = lines.length > 0 && (
-    <RowCard>
+    <RowCard testID="order-lines">
       {lines.map(line => (
         <LineRow
           key={line.id}
