@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import ToastMessage from 'react-native-toast-message';
@@ -49,7 +50,7 @@ function renderToast({ isVisible, text1: message, props: { action } }) {
 }
 
 /** The library's own keyboard avoidance works only on iOS. */
-export function ToastHost() {
+export const ToastHost = memo(function ToastHostContent() {
   const bottomOffset = useBottomInset() + BOTTOM_OFFSET;
   return (
     <KeyboardAwareView style={[StyleSheet.absoluteFill, styles.layer]}>
@@ -63,7 +64,7 @@ export function ToastHost() {
       </View>
     </KeyboardAwareView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   layer: { flex: 1, pointerEvents: 'box-none' },

@@ -3,15 +3,19 @@ import { StyleSheet } from 'react-native';
 import { Card, CardBody } from '../../../components/Card';
 import { FieldError } from '../../../components/forms/fields';
 import { Input } from '../../../components/forms/Input';
+import { memoizeControl } from '../../../components/memoizeControl';
 import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { fontWeights, sizes } from '../../../theme';
 import { formatAmountInput } from '../../../utils/formatNumbers';
 import { calculateDraftFigures, calculateRoundingCents } from './orderDraft';
 
-export function DiscountCard({ editor: { draft, updateDraft } }) {
+const DiscountField = memoizeControl(function DiscountFieldContent({
+  text,
+  errorText,
+  onChange,
+}) {
   const { t } = useTranslation();
-  const { errorText } = calculateDraftFigures(draft);
   return (
     <Card isPadded={false}>
       <CardBody>
@@ -21,14 +25,8 @@ export function DiscountCard({ editor: { draft, updateDraft } }) {
             aria-label={t('orders.discount')}
             inputMode="decimal"
             placeholder="0.00"
-            value={
-              draft.roundingStepCents
-                ? formatAmountInput(calculateRoundingCents(draft))
-                : draft.discountText
-            }
-            onChangeText={discountText =>
-              updateDraft({ discountText, roundingStepCents: undefined })
-            }
+            value={text}
+            onChangeText={onChange}
             isInvalid={Boolean(errorText)}
             leading={<Text variant="name">¥</Text>}
             style={styles.field}
@@ -38,6 +36,22 @@ export function DiscountCard({ editor: { draft, updateDraft } }) {
         <FieldError message={errorText} />
       </CardBody>
     </Card>
+  );
+});
+
+export function DiscountCard({ editor: { draft, updateDraft } }) {
+  return (
+    <DiscountField
+      text={
+        draft.roundingStepCents
+          ? formatAmountInput(calculateRoundingCents(draft))
+          : draft.discountText
+      }
+      errorText={calculateDraftFigures(draft).errorText}
+      onChange={discountText =>
+        updateDraft({ discountText, roundingStepCents: undefined })
+      }
+    />
   );
 }
 

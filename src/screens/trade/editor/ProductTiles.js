@@ -1,5 +1,5 @@
 import { isInStock } from '@dawnstall/domain/stock';
-import { isEqual, partition } from 'es-toolkit';
+import { isEqual, partition, pick } from 'es-toolkit';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, useMemo, useState } from 'react';
@@ -25,6 +25,10 @@ import { formatQty, formatUnitPrice } from '../../../utils/formatNumbers';
 import { ConsignedTile } from './ConsignedTile';
 
 const MIN_OWN_TILE_COUNT = 2;
+const CAPTION_FIELDS = {
+  sale: ['defaultPriceCents', 'unit'],
+  purchase: ['offInventory', 'onHand', 'unit'],
+};
 
 /** A sale's tile shows the selling price, and a purchase's the quantity on hand. */
 function formatTileCaption(
@@ -39,17 +43,23 @@ function formatTileCaption(
     : formatQty(onHand, unit);
 }
 
-const TileCaption = memo(function TileCaptionContent({ text }) {
+const TileCaption = memo(function TileCaptionContent({
+  direction,
+  ...product
+}) {
+  const text = formatTileCaption(product, direction);
   return (
-    <FittedText variant="caption" color="textSecondary">
-      {text}
-    </FittedText>
+    Boolean(text) && (
+      <FittedText variant="caption" color="textSecondary">
+        {text}
+      </FittedText>
+    )
   );
 });
 
 const ProductTile = memoizeControl(function ProductTileContent({
   product,
-  caption,
+  direction,
   isSelected,
   onPress,
 }) {
@@ -59,7 +69,10 @@ const ProductTile = memoizeControl(function ProductTileContent({
       <Text weight="medium" align="center" numberOfLines={2}>
         {product.name}
       </Text>
-      {Boolean(caption) && <TileCaption text={caption} />}
+      <TileCaption
+        direction={direction}
+        {...pick(product, CAPTION_FIELDS[direction])}
+      />
     </Tile>
   );
 });
@@ -195,7 +208,7 @@ function ProductTilesContent({
             <ProductTile
               key={index}
               product={product}
-              caption={formatTileCaption(product, direction)}
+              direction={direction}
               isSelected={selectedIds.includes(product.id)}
               onPress={() => selectProduct(product)}
             />
