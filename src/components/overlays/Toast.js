@@ -1,5 +1,5 @@
-import { memo } from 'react';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { memo } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import ToastMessage from 'react-native-toast-message';
 import { colors, radii, shadows, sizes, spacing } from '../../theme';
