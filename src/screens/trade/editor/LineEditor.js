@@ -3,7 +3,7 @@ import { memo, useCallback, useEffect, useEffectEvent, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 import { updateProduct } from '../../../api/products';
-import { RowCard } from '../../../components/Card';
+import { Card, Divider } from '../../../components/Card';
 import { createConsignedProduct } from '../../../components/consignments/consignedProducts';
 import { EmptyState } from '../../../components/EmptyState';
 import { OrderLineRow } from '../../../components/orders/OrderLineRow';
@@ -59,18 +59,23 @@ export function replaceLine(lines, { previousLine, line }) {
     : [...lines, ...nextLines];
 }
 
+/** Includes its divider, because `RowCard` would wrap every line again when one changes. */
 const LineRow = memo(function LineRowContent({
   line,
   product,
   startsTracking,
+  hasDivider,
   onEdit,
 }) {
   return (
-    <OrderLineRow
-      line={startsTracking ? { ...line, offInventory: false } : line}
-      category={product.category}
-      onPress={() => onEdit(product, line)}
-    />
+    <>
+      {hasDivider && <Divider isInset />}
+      <OrderLineRow
+        line={startsTracking ? { ...line, offInventory: false } : line}
+        category={product.category}
+        onPress={() => onEdit(product, line)}
+      />
+    </>
   );
 });
 
@@ -141,17 +146,18 @@ export const LineEditor = memo(function LineEditorContent({
   useEffect(() => addInitialLine(), []);
 
   const lineCard = lines.length > 0 && (
-    <RowCard testID="order-lines">
-      {lines.map(line => (
+    <Card isPadded={false} testID="order-lines">
+      {lines.map((line, index) => (
         <LineRow
           key={line.id}
           line={line}
           product={getLineProduct(productsById, line)}
           startsTracking={startsTracking}
+          hasDivider={index > 0}
           onEdit={editLine}
         />
       ))}
-    </RowCard>
+    </Card>
   );
   return (
     <>

@@ -1,5 +1,11 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import {
+  startTransition,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { confirmDiscard } from '../../../components/forms/useDiscardGuard';
 import { showError } from '../../../components/overlays/Dialog';
 import { useQueueItems } from '../../../store/offlineQueue';
@@ -52,12 +58,14 @@ export function useOrderDraft(direction, { initialDraft, isStored }) {
 
   useEffect(() => {
     if (storage && !isLoading && !isClosedRef.current) {
+      // The transition keeps a second render of the form out of the key press's frame.
+      const clearError = () => startTransition(() => setStorageError(null));
       storage
         .writeDrafts(
           draft.lines.length > 0 && !isQueued ? draft : null,
           heldDrafts,
         )
-        .then(() => setStorageError(null), setStorageError);
+        .then(clearError, setStorageError);
     }
   }, [storage, draft, heldDrafts, isLoading, isQueued]);
 
