@@ -1,8 +1,17 @@
 import { tzOffset } from '@date-fns/tz';
 import { calculateBusinessDate } from '@dawnstall/domain/dates';
 
+// A lookup formats a date through Intl, which is slow. An offset changes only on a whole minute.
+const latestOffsetsByTimeZone = new Map();
+
 export function getUtcOffsetMinutes(timeZone, instant) {
-  return tzOffset(timeZone, new Date(instant));
+  const date = new Date(instant);
+  const epochMinute = Math.floor(date / 60_000);
+  if (latestOffsetsByTimeZone.get(timeZone)?.epochMinute !== epochMinute) {
+    const offsetMinutes = tzOffset(timeZone, date);
+    latestOffsetsByTimeZone.set(timeZone, { epochMinute, offsetMinutes });
+  }
+  return latestOffsetsByTimeZone.get(timeZone).offsetMinutes;
 }
 
 export function getBusinessDate({ timeZone, dayCutoffMinutes }, instant) {

@@ -49,13 +49,19 @@ export async function insertSession({ db }, { tokenHash, userId, expiresAt }) {
     VALUES (${tokenHash}, ${userId}, ${expiresAt})`);
 }
 
-export function findUnexpiredSession({ db }, { tokenHash, businessId, now }) {
-  return db.queryRow(sql`
-    SELECT session.user_id, session.token_hash, member.permission
-    FROM sessions session
-    LEFT JOIN members member ON member.user_id = session.user_id
-      AND member.business_id = ${businessId} AND member.status = 'active'
-    WHERE session.token_hash = ${tokenHash} AND session.expires_at > ${now}`);
+/** Returns one row for each of `lookups`, in order. `userId` is null without an unexpired session. */
+export function listUnexpiredSessions({ db }, lookups, now) {
+  return db.queryRows(sql`
+    SELECT session.user_id,
+      (SELECT permission FROM members
+       WHERE user_id = session.user_id AND business_id = "businessId" AND status = 'active')
+    FROM ROWS FROM (
+      json_to_recordset(${JSON.stringify(lookups)}) AS ("tokenHash" text, "businessId" uuid)
+    ) WITH ORDINALITY
+    LEFT JOIN LATERAL (
+      SELECT user_id FROM sessions WHERE token_hash = "tokenHash" AND expires_at > ${now} LIMIT 1
+    ) session ON true
+    ORDER BY ordinality`);
 }
 
 export async function updateSessionExpiry({ db }, tokenHash, expiresAt) {

@@ -1,5 +1,7 @@
 import { hash, randomBytes, randomUUID } from 'node:crypto';
 import { addMilliseconds, DAY_MS } from '@dawnstall/domain/dates';
+import DataLoader from 'dataloader';
+import { memoize } from 'es-toolkit';
 import * as queries from './queries.js';
 
 const SESSION_LIFETIME_MS = 90 * DAY_MS;
@@ -30,14 +32,21 @@ export async function createSession(context, phone) {
   return { token, isNew: user.id === newUserId, user };
 }
 
+/** The requests of one turn of the event loop share a statement. Nothing is cached. */
+const getSessionLoader = memoize(
+  ({ db, clock }) =>
+    new DataLoader(
+      lookups => queries.listUnexpiredSessions({ db }, lookups, clock.getInstant()),
+      { cache: false, batchScheduleFn: setImmediate },
+    ),
+  { cache: new WeakMap(), getCacheKey: context => context.db },
+);
+
 /** Returns the token's session, with the user's `permission` in `businessId` if a member. */
-export function findSession(context, token, businessId) {
-  const now = context.clock.getInstant();
-  return queries.findUnexpiredSession(context, {
-    tokenHash: hashToken(token),
-    businessId,
-    now,
-  });
+export async function findSession(context, token, businessId) {
+  const tokenHash = hashToken(token);
+  const { userId, permission } = await getSessionLoader(context).load({ tokenHash, businessId });
+  return userId && { userId, tokenHash, permission };
 }
 
 export function renewSession(context) {

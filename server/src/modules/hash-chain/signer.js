@@ -1,4 +1,7 @@
 import { createPublicKey, hash, sign, verify } from 'node:crypto';
+import { promisify } from 'node:util';
+
+const signInThreadPool = promisify(sign);
 
 function deriveKeyId(publicKey) {
   return hash(
@@ -21,13 +24,9 @@ export function createChainSigner(privateKey, retiredPublicKeys) {
     currentKeyId,
     currentPublicKey,
     hasKey: keyId => publicKeysById.has(keyId),
-    signHash(revisionHash) {
-      const signature = sign(
-        null,
-        Buffer.from(revisionHash),
-        privateKey,
-      ).toString('base64');
-      return { keyId: currentKeyId, signature };
+    async signHash(revisionHash) {
+      const signature = await signInThreadPool(null, Buffer.from(revisionHash), privateKey);
+      return { keyId: currentKeyId, signature: signature.toString('base64') };
     },
     hasValidSignature(revision) {
       const publicKey = publicKeysById.get(revision.keyId);
