@@ -1,74 +1,10 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import {
-  createCharge,
-  createConsignment,
-  createSharedConsignment,
-  getConsignment,
-  getSettlement,
-  postConsignmentAction,
-  sellConsigned,
-  settleConsignment,
-} from '../../../server/test/support/consignments';
-import {
-  createHttpBusiness,
-  createHttpMember,
-} from '../../../server/test/support/http-businesses';
-import {
-  createCounterparty,
-  createStockedProduct,
-} from '../../../server/test/support/trades';
+import { act, screen } from '@testing-library/react-native';
+import { createCharge, createConsignment, postConsignmentAction } from '../../../server/test/support/consignments';
+import { createHttpBusiness, createHttpMember } from '../../../server/test/support/http-businesses';
+import { createSellingStall, createSharedSale, openConsignment } from '../../../test/consignments';
 import { createFakeServices } from '../../../test/fakeServices';
 import { openProfileMenuItem } from '../../../test/openProfileMenuItem';
-import {
-  fillField,
-  pressButton,
-  pressKeys,
-  renderApp,
-  selectOption,
-  selectTab,
-} from '../../../test/renderApp';
-
-/** Hillside Farm's consignment had 1,000 jin of Tomato at 5%, of which 100 were sold at 2.00. */
-async function createSellingStall() {
-  const business = await createHttpBusiness();
-  const counterparty = await createCounterparty(business);
-  const product = await createStockedProduct(business, {
-    unit: 'jin',
-    qty: '10',
-  });
-  const consignment = await createConsignment(business, { product });
-  const addSale = () => sellConsigned(business, consignment, { counterparty });
-  await addSale();
-  return { business, consignment, addSale };
-}
-
-async function createSharedSale() {
-  const [business, consignor] = await Promise.all([
-    createHttpBusiness(),
-    createHttpBusiness({ role: 'supplier' }),
-  ]);
-  const consignment = await createSharedConsignment(
-    business,
-    consignor.user.phone,
-  );
-  await sellConsigned(business, consignment);
-  return { business, consignor, consignment };
-}
-
-async function openConsignment(member, tabName = 'Selling') {
-  const services = await openProfileMenuItem(member, 'Consignment');
-  await selectTab(tabName);
-  await pressButton(/^Hillside Farm/);
-  return services;
-}
-
-async function openSettlement() {
-  const { business, consignment } = await createSellingStall();
-  const settlement = await settleConsignment(business, consignment);
-  const services = await openConsignment(business, 'Settled');
-  await pressButton('View settlement');
-  return { settlement, services };
-}
+import { fillField, pressButton, pressKeys, renderApp, selectOption, selectTab } from '../../../test/renderApp';
 
 async function openSaleOfClosedConsignment() {
   const { business, consignment } = await createSellingStall();
@@ -188,62 +124,6 @@ test('stops deducting a voided fee', async () => {
   expect(await screen.findByText('¥190.00')).toBeOnTheScreen();
 });
 
-test('shows the new figures instead of posting an outdated preview', async () => {
-  const { business, consignment, addSale } = await createSellingStall();
-  await postConsignmentAction(business, consignment, 'close');
-  const { network } = await openConsignment(business, 'To settle');
-  await pressButton('Settle');
-  await screen.findByText('Post settlement');
-  await act(() => network.setConnected(false));
-  await pressButton('Post settlement');
-  await screen.findByRole('alert');
-  await addSale();
-  await act(() => network.setConnected(true));
-
-  await pressButton('Post settlement');
-
-  await screen.findByText(/The figures have just changed/);
-  expect(await screen.findByText('¥380.00')).toBeOnTheScreen();
-  expect((await getConsignment(business, consignment)).settlements).toEqual([]);
-});
-
-test('pays a settlement from the history of its consignor', async () => {
-  const { business, consignment } = await createSellingStall();
-  const settlement = await settleConsignment(business, consignment);
-  await openProfileMenuItem(business, 'Customers and suppliers');
-  await pressButton(/Hillside Farm/);
-  await pressButton(/^Consignment settlement/);
-  await screen.findByText('Owed to consignor');
-  await pressButton('Record payment');
-
-  await pressButton('Done');
-
-  await screen.findByText('Nothing due');
-  expect((await getSettlement(business, settlement)).paidCents).toBe(19000);
-});
-
-test('shares a settlement with its amount and public link', async () => {
-  const { settlement, services } = await openSettlement();
-  await pressButton('Share');
-
-  await pressButton('Link');
-
-  expect(services.sharing.shareText.mock.lastCall[0].message).toContain(
-    `Owed to consignor ¥190.00\n${process.env.TEST_SERVER_URL}/s/${settlement.token}`,
-  );
-});
-
-test('shares a settlement as a PDF with its shrinkage', async () => {
-  const { services } = await openSettlement();
-  await pressButton('Share');
-
-  await pressButton('PDF');
-
-  expect(services.pdf.shareDocument.mock.lastCall[0].html).toMatch(
-    /Shrinkage<\/dt>\s*<dd>18 crates · 900 jin/,
-  );
-});
-
 test('names the consignor on a sale whose consignment is closed', async () => {
   await openSaleOfClosedConsignment();
 
@@ -293,42 +173,7 @@ test('does not offer to void a consignment that has sales', async () => {
   expect(screen.queryByText('Void truck')).toBeNull();
 });
 
-test('shares a settlement as a spreadsheet', async () => {
-  const { services } = await openSettlement();
-
-  await pressButton('Export to Excel');
-
-  await waitFor(() => expect(services.files.downloadFile).toHaveBeenCalled());
-});
-
-test('labels a settlement among the open items of a repayment', async () => {
-  const { business, consignment } = await createSellingStall();
-  await settleConsignment(business, consignment);
-  await renderApp(createFakeServices(business));
-  await pressButton('Repayment');
-  await selectTab('You owe');
-
-  await pressButton(/Hillside Farm/);
-
-  expect(await screen.findByText(/Consignment settlement/)).toBeOnTheScreen();
-});
-
-test('returns to Home when a consignor blocks the stall from a settlement', async () => {
-  const { business, consignor, consignment } = await createSharedSale();
-  await settleConsignment(business, consignment);
-  await renderApp(createFakeServices(consignor));
-  await pressButton(/Settlement to confirm/);
-  await pressButton(/^Truck C/);
-  await pressButton('More actions');
-  await pressButton('Block stall');
-  await screen.findByText(/will no longer reach you/);
-
-  await pressButton('Block stall');
-
-  expect(await screen.findByText('No trades yet')).toBeOnTheScreen();
-});
-
-test("lists an attached certificate in a new truck's summary", async () => {
+test("lists an attached certificate in a new consignment's summary", async () => {
   const { business } = await createSellingStall();
   await openProfileMenuItem(business, 'Consignment');
   await pressButton('Receive truck');
