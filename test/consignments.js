@@ -1,6 +1,13 @@
-import { createConsignment, createSharedConsignment, sellConsigned } from '../server/test/support/consignments';
+import {
+  createConsignment,
+  createSharedConsignment,
+  sellConsigned,
+} from '../server/test/support/consignments';
 import { createHttpBusiness } from '../server/test/support/http-businesses';
-import { createCounterparty, createStockedProduct } from '../server/test/support/trades';
+import {
+  createCounterparty,
+  createStockedProduct,
+} from '../server/test/support/trades';
 import { openProfileMenuItem } from './openProfileMenuItem';
 import { pressButton, selectTab } from './renderApp';
 

@@ -19,12 +19,14 @@ export function getBusinessDate({ timeZone, dayCutoffMinutes }, instant) {
   return calculateBusinessDate(instant, { utcOffsetMinutes, dayCutoffMinutes });
 }
 
+/** Returns `now` when `deviceInstant` is later or undefined. */
+export function capInstant(deviceInstant, now) {
+  return deviceInstant < now ? deviceInstant : now;
+}
+
 /** Returns the time and author fields of a new record. `deviceInstant` is capped at server time. */
-export function createRecordMetadata(
-  { business, now, userId },
-  deviceInstant = now,
-) {
-  const occurredAt = deviceInstant < now ? deviceInstant : now;
+export function createRecordMetadata({ business, now, userId }, deviceInstant) {
+  const occurredAt = capInstant(deviceInstant, now);
   return {
     occurredAt,
     businessDate: getBusinessDate(business, occurredAt),

@@ -96,11 +96,12 @@ async function runOnConnection(pool, beginStatement, callback) {
     isOpen && !enqueuedWriteError
       ? sendBatchedQuery(client, query)
       : Promise.reject(new Error('transaction has ended'));
-  function enqueueWrite(statement) {
-    sendQuery(createQuery(statement)).catch(error => {
+  function enqueueQuery(query) {
+    sendQuery(query).catch(error => {
       enqueuedWriteError ??= error;
     });
   }
+  const enqueueWrite = statement => enqueueQuery(createQuery(statement));
   const combiner = createStatementCombiner({
     queryRow: createQueryMethods(sendQuery).queryRow,
     enqueueWrite,
@@ -136,7 +137,7 @@ async function runOnConnection(pool, beginStatement, callback) {
   };
   let rollbackError;
   try {
-    transaction.enqueueWrite({ text: beginStatement });
+    enqueueQuery(beginStatement);
     const result = await callback(transaction);
     combiner.flushParts();
     isOpen = false;

@@ -16,13 +16,19 @@ export function listMembersBeyondFreeLimit({ db }, businessId) {
     ORDER BY permission <> 'owner', joined_at, created_at, id OFFSET ${FREE_MEMBER_LIMIT}`);
 }
 
-/** Stores the key, and returns the row that it already had, if any. Needs the business lock. */
-export function claimIdempotencyKey({ db, businessId }, id, requestHash) {
+/** Stores the key, and tells whether it is new. Needs the business lock. */
+export async function claimIdempotencyKey({ db, businessId }, id, requestHash) {
+  const rows = await db.queryTableRows(
+    'idempotency_keys',
+    sql`
+    INSERT INTO idempotency_keys (business_id, id, request_hash)
+    VALUES (${businessId}, ${id}, ${requestHash}) ON CONFLICT DO NOTHING RETURNING true`,
+  );
+  return rows.length > 0;
+}
+
+export function findIdempotencyKey({ db, businessId }, id) {
   return db.queryRow(sql`
-    WITH claimed AS (
-      INSERT INTO idempotency_keys (business_id, id, request_hash)
-      VALUES (${businessId}, ${id}, ${requestHash}) ON CONFLICT DO NOTHING
-    )
     SELECT request_hash FROM idempotency_keys WHERE business_id = ${businessId} AND id = ${id}`);
 }
 

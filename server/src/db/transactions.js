@@ -1,8 +1,13 @@
 import { hash } from 'node:crypto';
 import { RuleError } from '@dawnstall/domain/errors';
 import canonicalize from 'canonicalize';
+import { noop } from 'es-toolkit';
 import { markBusinessChanged } from '../events.js';
-import { claimIdempotencyKey, lockBusiness } from './queries.js';
+import {
+  claimIdempotencyKey,
+  findIdempotencyKey,
+  lockBusiness,
+} from './queries.js';
 import { assertWriteAllowed } from './read-only.js';
 
 /** Runs `callback` with a context whose reads all see the same committed state. */
@@ -67,39 +72,45 @@ async function isRepeatedRequest(transaction, operation, content) {
     canonicalize([operation, content]),
     'base64url',
   );
-  const existingKey = await claimIdempotencyKey(
-    transaction,
-    content.id,
-    requestHash,
-  );
-  if (existingKey && existingKey.requestHash !== requestHash) {
+  if (await claimIdempotencyKey(transaction, content.id, requestHash)) {
+    return false;
+  }
+  const existingKey = await findIdempotencyKey(transaction, content.id);
+  if (existingKey.requestHash !== requestHash) {
     throw new RuleError(
       'id_conflict',
       `id (${content.id}) was used with different content`,
     );
   }
-  return Boolean(existingKey);
+  return true;
 }
 
 /**
- * Runs `create(transaction)` once for each `content.id`; a repeat returns `load(transaction, id)`.
- * `content` is the request without its consent flags.
+ * Runs `create(transaction, prefetchPromise)` once for each `content.id`; a repeat returns
+ * `load(transaction, id)`. `content` is the request without its consent flags. The optional
+ * `prefetch(transaction)` reads in the lock's round trip, so it has no `business` or `now`.
  */
 export function createIdempotently(
   context,
-  { operation, content, create, load },
+  { operation, content, prefetch, create, load },
 ) {
   return context.db.runTransaction(async db => {
-    // The connection runs these in order, so the id is claimed under the lock.
+    const lockingContext = { ...context, db };
+    // The connection runs these in order, so the claim and the prefetch hold the lock.
+    const lockPromise = createLockedContext(context, db);
+    const claimPromise = isRepeatedRequest(lockingContext, operation, content);
+    const prefetchPromise = prefetch?.(lockingContext);
     const [transaction, isRepeat] = await Promise.all([
-      createLockedContext(context, db),
-      isRepeatedRequest({ ...context, db }, operation, content),
+      lockPromise,
+      claimPromise,
+      // Only `create` reports a failed prefetch.
+      prefetchPromise?.catch(noop),
     ]);
     if (isRepeat) {
       return load(transaction, content.id);
     }
     await assertWriteAllowed(transaction);
     markBusinessChanged(transaction);
-    return create(transaction);
+    return create(transaction, prefetchPromise);
   });
 }

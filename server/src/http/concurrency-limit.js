@@ -1,4 +1,4 @@
-import PQueue from 'p-queue';
+import { Semaphore } from 'es-toolkit';
 import { ApiError } from '../errors.js';
 
 const RETRY_AFTER_SECONDS = 1;
@@ -26,31 +26,46 @@ export function createConcurrencyLimit({
     );
   }
 
-  function enqueueTask(queue, task) {
-    if (queue.size >= maxQueueSize) {
-      throw createRefusal();
+  function waitForSlot(semaphore) {
+    return new Promise((resolve, reject) => {
+      const acquisition = semaphore.acquire();
+      const timeout = setTimeout(() => {
+        reject(createRefusal());
+        acquisition.then(() => semaphore.release());
+      }, queueTimeoutMs);
+      acquisition.then(() => {
+        clearTimeout(timeout);
+        resolve();
+      });
+    });
+  }
+
+  async function runInSlot(semaphore, task) {
+    await (semaphore.available > 0
+      ? semaphore.acquire()
+      : waitForSlot(semaphore));
+    try {
+      return await task();
+    } finally {
+      semaphore.release();
     }
-    const controller = new AbortController();
-    const timeout = setTimeout(
-      () => controller.abort(createRefusal()),
-      queueTimeoutMs,
-    );
-    function startTask() {
-      clearTimeout(timeout);
-      return task();
-    }
-    return queue.add(startTask, { signal: controller.signal });
   }
 
   return async function runLimited(key, task) {
-    const queue = queuesByKey.get(key) ?? new PQueue({ concurrency });
+    const queue = queuesByKey.get(key) ?? {
+      semaphore: new Semaphore(concurrency),
+      taskCount: 0,
+    };
+    if (queue.taskCount >= concurrency + maxQueueSize) {
+      throw createRefusal();
+    }
     queuesByKey.set(key, queue);
+    queue.taskCount += 1;
     try {
-      return await (queue.pending < concurrency
-        ? queue.add(task)
-        : enqueueTask(queue, task));
+      return await runInSlot(queue.semaphore, task);
     } finally {
-      if (queuesByKey.get(key)?.pending === 0) {
+      queue.taskCount -= 1;
+      if (queue.taskCount === 0) {
         queuesByKey.delete(key);
       }
     }

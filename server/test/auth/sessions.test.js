@@ -71,3 +71,19 @@ test.each(['', 'Bearer', 'Bearer unknown', 'Basic abc'])(
     expect(describeRefusal(response)).toBe('401 unauthenticated');
   },
 );
+
+test('identifies each of several concurrent requests by its own token', async () => {
+  const app = createTestApp();
+  const users = [await createTestUser(app), await createTestUser(app)];
+  const unknownClient = app.createClient({ Authorization: 'Bearer unknown' });
+
+  const responses = await Promise.all(
+    [users[0], unknownClient, users[1]].map(client => client.get('/profile')),
+  );
+
+  expect(responses.map(({ body }) => body.user?.id)).toEqual([
+    users[0].id,
+    undefined,
+    users[1].id,
+  ]);
+});

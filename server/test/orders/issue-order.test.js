@@ -233,3 +233,21 @@ test('uses no number for a refused sale', async () => {
 
   expect((await createSale(business)).number).toBe('S270109-001');
 });
+
+test.each([
+  ['Pacific/Kiritimati', 12 * 60, '2027-01-01T23:00:00Z', 'S270103-002'],
+  ['Pacific/Pago_Pago', 11 * 60, '2027-01-01T00:00:00Z', 'S261231-002'],
+])(
+  'continues the numbers of a business date that differs from the UTC date in %s',
+  async (timeZone, cutoffMinutes, occurredAt, expectedNumber) => {
+    await pool.query(
+      'UPDATE businesses SET time_zone = $2, day_cutoff_minutes = $3 WHERE id = $1',
+      [business.id, timeZone, cutoffMinutes],
+    );
+    await createSale(business, { occurredAt });
+
+    const order = await createSale(business, { occurredAt });
+
+    expect(order.number).toBe(expectedNumber);
+  },
+);

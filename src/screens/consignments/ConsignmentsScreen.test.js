@@ -1,10 +1,28 @@
 import { act, screen } from '@testing-library/react-native';
-import { createCharge, createConsignment, postConsignmentAction } from '../../../server/test/support/consignments';
-import { createHttpBusiness, createHttpMember } from '../../../server/test/support/http-businesses';
-import { createSellingStall, createSharedSale, openConsignment } from '../../../test/consignments';
+import {
+  createCharge,
+  createConsignment,
+  postConsignmentAction,
+} from '../../../server/test/support/consignments';
+import {
+  createHttpBusiness,
+  createHttpMember,
+} from '../../../server/test/support/http-businesses';
+import {
+  createSellingStall,
+  createSharedSale,
+  openConsignment,
+} from '../../../test/consignments';
 import { createFakeServices } from '../../../test/fakeServices';
 import { openProfileMenuItem } from '../../../test/openProfileMenuItem';
-import { fillField, pressButton, pressKeys, renderApp, selectOption, selectTab } from '../../../test/renderApp';
+import {
+  fillField,
+  pressButton,
+  pressKeys,
+  renderApp,
+  selectOption,
+  selectTab,
+} from '../../../test/renderApp';
 
 async function openSaleOfClosedConsignment() {
   const { business, consignment } = await createSellingStall();

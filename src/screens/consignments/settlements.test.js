@@ -1,6 +1,15 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { getConsignment, getSettlement, postConsignmentAction, settleConsignment } from '../../../server/test/support/consignments';
-import { createSellingStall, createSharedSale, openConsignment } from '../../../test/consignments';
+import {
+  getConsignment,
+  getSettlement,
+  postConsignmentAction,
+  settleConsignment,
+} from '../../../server/test/support/consignments';
+import {
+  createSellingStall,
+  createSharedSale,
+  openConsignment,
+} from '../../../test/consignments';
 import { createFakeServices } from '../../../test/fakeServices';
 import { openProfileMenuItem } from '../../../test/openProfileMenuItem';
 import { pressButton, renderApp, selectTab } from '../../../test/renderApp';

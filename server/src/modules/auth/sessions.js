@@ -36,7 +36,8 @@ export async function createSession(context, phone) {
 const getSessionLoader = memoize(
   ({ db, clock }) =>
     new DataLoader(
-      lookups => queries.listUnexpiredSessions({ db }, lookups, clock.getInstant()),
+      lookups =>
+        queries.listUnexpiredSessions({ db }, lookups, clock.getInstant()),
       { cache: false, batchScheduleFn: setImmediate },
     ),
   { cache: new WeakMap(), getCacheKey: context => context.db },
@@ -45,7 +46,10 @@ const getSessionLoader = memoize(
 /** Returns the token's session, with the user's `permission` in `businessId` if a member. */
 export async function findSession(context, token, businessId) {
   const tokenHash = hashToken(token);
-  const { userId, permission } = await getSessionLoader(context).load({ tokenHash, businessId });
+  const { userId, permission } = await getSessionLoader(context).load({
+    tokenHash,
+    businessId,
+  });
   return userId && { userId, tokenHash, permission };
 }
 

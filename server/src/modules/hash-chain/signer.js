@@ -25,7 +25,11 @@ export function createChainSigner(privateKey, retiredPublicKeys) {
     currentPublicKey,
     hasKey: keyId => publicKeysById.has(keyId),
     async signHash(revisionHash) {
-      const signature = await signInThreadPool(null, Buffer.from(revisionHash), privateKey);
+      const signature = await signInThreadPool(
+        null,
+        Buffer.from(revisionHash),
+        privateKey,
+      );
       return { keyId: currentKeyId, signature: signature.toString('base64') };
     },
     hasValidSignature(revision) {

@@ -2,14 +2,12 @@
 // exhaust its memory. A worker thread that runs out of memory can abort the whole process.
 import { fork } from 'node:child_process';
 import { InputError } from '@dawnstall/domain/errors';
-import { Semaphore } from 'es-toolkit';
+import { limitAsync } from 'es-toolkit';
 
 const ENTRY_URL = new URL('./parser-entry.js', import.meta.url);
 const HEAP_FLAGS = ['--max-old-space-size=160', '--max-semi-space-size=2'];
 const TIMEOUT_MS = 30_000;
 const MAX_PROCESS_COUNT = 2;
-
-const semaphore = new Semaphore(MAX_PROCESS_COUNT);
 
 function requestParse(request) {
   return new Promise((resolve, reject) => {
@@ -39,12 +37,11 @@ function requestParse(request) {
   });
 }
 
+const requestLimitedParse = limitAsync(requestParse, MAX_PROCESS_COUNT);
+
 /** Resolves to the result of `parseImport(request)`. */
 export async function parseInChildProcess(request) {
-  await semaphore.acquire();
-  const { result, refusal, error } = await requestParse(request).finally(() =>
-    semaphore.release(),
-  );
+  const { result, refusal, error } = await requestLimitedParse(request);
   if (!result) {
     throw (
       error ?? new InputError(refusal.code, refusal.message, refusal.details)

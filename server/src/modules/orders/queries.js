@@ -19,20 +19,29 @@ export const LINE_SUMMARY_COLUMNS = sql`
     ${FROM_LINES} ORDER BY line_index LIMIT ${LEADING_LINE_COUNT}
   )) AS leading_lines`;
 
-export async function incrementOrderCount(
+/** Lists the counter of each business date that `instant` can have, in any time zone. */
+export function listOrderCounters({ db, businessId }, direction, instant) {
+  return db.queryTableRows(
+    'order_counters',
+    sql`
+    SELECT business_date, order_count FROM order_counters, CAST(${instant.slice(0, 10)} AS date) AS utc_date
+    WHERE business_id = ${businessId} AND direction = ${direction}
+      AND business_date BETWEEN utc_date - 2 AND utc_date + 2`,
+  );
+}
+
+export function upsertOrderCounter(
   { db, businessId },
-  { direction, businessDate },
+  { direction, businessDate, orderCount },
 ) {
-  const [{ orderCount }] = await db.queryTableRows(
+  db.enqueueTableWrite(
     'order_counters',
     sql`
     INSERT INTO order_counters (business_id, direction, business_date, order_count)
-    VALUES (${businessId}, ${direction}, ${businessDate}, 1)
+    VALUES (${businessId}, ${direction}, ${businessDate}, ${orderCount})
     ON CONFLICT (business_id, direction, business_date) DO UPDATE
-    SET order_count = order_counters.order_count + 1
-    RETURNING order_count`,
+    SET order_count = excluded.order_count`,
   );
-  return orderCount;
 }
 
 export function insertOrder({ db, businessId }, order) {

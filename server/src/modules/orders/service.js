@@ -6,18 +6,33 @@ export { listOrders } from './list.js';
 export { insertOrder, updateOrderState } from './queries.js';
 
 /**
- * Returns the next number, such as `S270109-001`. A rollback releases it, so there are no gaps.
+ * Takes the next number of the direction and business date. `counters` is the result of
+ * `listOrderCounters` under the business lock. A rollback returns the number, so there are no gaps.
  * `consignment` and `settlement`, as `direction`, are series of their own.
  */
-export async function allocateOrderNumber(
+export function assignOrderNumber(
   transaction,
   { direction, businessDate },
+  counters,
 ) {
-  const orderCount = await queries.incrementOrderCount(transaction, {
+  const counter = counters.find(row => row.businessDate === businessDate);
+  const nextCounter = {
     direction,
     businessDate,
-  });
-  return formatOrderNumber({ direction, businessDate, orderCount });
+    orderCount: (counter?.orderCount ?? 0) + 1,
+  };
+  queries.upsertOrderCounter(transaction, nextCounter);
+  return formatOrderNumber(nextCounter);
+}
+
+/** Reads the counters, then calls `assignOrderNumber`. */
+export async function allocateOrderNumber(transaction, record) {
+  const counters = await queries.listOrderCounters(
+    transaction,
+    record.direction,
+    record.occurredAt,
+  );
+  return assignOrderNumber(transaction, record, counters);
 }
 
 export async function getOrderWithLines(context, id) {

@@ -53,7 +53,11 @@ function selectMovements(movements) {
 
 /** Appends `movements` and adds them to their lots. */
 export function insertMovements({ db, businessId }, movements) {
-  const listedMovements = selectMovements(movements);
+  const lotChanges = movements.map(({ lotId, qtyMilli, valueCents }) => ({
+    lotId,
+    qtyMilli,
+    valueCents,
+  }));
   db.enqueueTableWrite(
     'stock_movements',
     sql`
@@ -61,7 +65,7 @@ export function insertMovements({ db, businessId }, movements) {
       qty, value_cents, occurred_at, business_date)
     SELECT ${businessId}, "productId", "lotId", kind, "sourceId", "lineIndex",
       "qtyMilli" * 0.001, "valueCents", "occurredAt", "businessDate"
-    FROM (${listedMovements}) movement`,
+    FROM (${selectMovements(movements)}) movement`,
   );
   // The upsert always updates. It finds each lot by key, whereas UPDATE … FROM may scan the table.
   db.enqueueTableWrite(
@@ -73,7 +77,7 @@ export function insertMovements({ db, businessId }, movements) {
       created_at, remaining_qty + added_qty, remaining_value_cents + added_cents
     FROM (
       SELECT "lotId", sum("qtyMilli") * 0.001 AS added_qty, sum("valueCents") AS added_cents
-      FROM (${listedMovements}) movement GROUP BY "lotId"
+      FROM (${selectMovements(lotChanges)}) movement GROUP BY "lotId"
     ) total, LATERAL (
       SELECT * FROM stock_lots WHERE business_id = ${businessId} AND id = "lotId" LIMIT 1
     ) lot

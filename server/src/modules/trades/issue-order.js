@@ -17,7 +17,7 @@ import { moveConsignedLines } from './consigned-lines.js';
 import { enforceCreditLimit } from './credit-limit.js';
 import { appendOrderRevision, getVerifiedOrder } from './order-revisions.js';
 import { postOrderEntry, storePayment } from './postings.js';
-import { prepareOrder } from './prepare-order.js';
+import { prepareOrder, readOrderReferences } from './prepare-order.js';
 import { applyPrepayments } from './prepay-order.js';
 import { receivePurchaseLines } from './purchase-stock.js';
 import {
@@ -93,15 +93,25 @@ function increasesDebt(sale, replacedOrder) {
   return sale.dueCents > (isSameCustomer ? replacedOrder.dueCents : 0);
 }
 
-async function postSale(transaction, input) {
-  const [preparation, positions] = await Promise.all([
-    prepareOrder(transaction, input),
+function readSaleState(transaction, input) {
+  return Promise.all([
     loadPositions(
       transaction,
       input.lines.map(line => line.productId),
     ),
+    readOrderReferences(transaction, input),
   ]);
-  const { unpaidOrder, counterparty, productsById, tenders } = preparation;
+}
+
+async function postSale(
+  transaction,
+  input,
+  statePromise = readSaleState(transaction, input),
+) {
+  const [positions, references] = await statePromise;
+  const { counterparty, productsById, consignedLots } = references;
+  const preparation = await prepareOrder(transaction, input, references);
+  const { unpaidOrder, tenders } = preparation;
   const shortages = listSaleShortages(input, { productsById, positions });
   if (!input.allowNegativeStock) {
     assertNoShortage(shortages);
@@ -112,7 +122,7 @@ async function postSale(transaction, input) {
     unpaidOrder: { ...unpaidOrder, lines },
   });
   savePositions(transaction, positions);
-  moveConsignedLines(transaction, order, preparation.consignedLots);
+  moveConsignedLines(transaction, order, consignedLots);
   if (increasesDebt(order, input.replacedOrder)) {
     await enforceCreditLimit(transaction, order, {
       counterparty,
@@ -139,9 +149,14 @@ async function postPurchase(transaction, input) {
     input,
     input.lines,
   );
-  const preparation = await prepareOrder(transaction, { ...input, lines });
+  const references = await readOrderReferences(transaction, input);
+  const preparation = await prepareOrder(
+    transaction,
+    { ...input, lines },
+    references,
+  );
   const order = await storeOrder(transaction, input, preparation);
-  await receivePurchaseLines(transaction, order, preparation.productsById);
+  await receivePurchaseLines(transaction, order, references.productsById);
   return order;
 }
 
@@ -149,9 +164,9 @@ async function postPurchase(transaction, input) {
  * Issues a parsed `OrderInput` in a transaction that holds the business lock. A replacement adds
  * `replacedOrder`, the original as it was before its payments were released.
  */
-export function postOrder(transaction, input) {
+export function postOrder(transaction, input, saleStatePromise) {
   return input.direction === 'sale'
-    ? postSale(transaction, input)
+    ? postSale(transaction, input, saleStatePromise)
     : postPurchase(transaction, input);
 }
 
@@ -159,13 +174,11 @@ export function issueOrder(context, input) {
   return createIdempotently(context, {
     operation: 'issueOrder',
     content: omit(input, CONSENT_FLAGS),
-    async create(transaction) {
-      // The count is sent first, so it shares the order's reads and does not include the order.
-      const [, order] = await Promise.all([
-        assertBelowOrderLimit(transaction),
-        postOrder(transaction, input),
-      ]);
-      return order;
+    prefetch: transaction =>
+      input.direction === 'sale' ? readSaleState(transaction, input) : null,
+    async create(transaction, saleStatePromise) {
+      await assertBelowOrderLimit(transaction);
+      return postOrder(transaction, input, saleStatePromise);
     },
     load: getVerifiedOrder,
   });

@@ -5,12 +5,13 @@ import {
 } from '@dawnstall/domain/orders';
 import { assertQtyMatchesWeighings } from '@dawnstall/domain/weighing';
 import { memoize } from 'es-toolkit';
-import { createRecordMetadata } from '../../business-time.js';
+import { capInstant, createRecordMetadata } from '../../business-time.js';
 import { getCounterparty } from '../counterparties/service.js';
 import { getCrateType } from '../crates/service.js';
 import { getChainHead } from '../hash-chain/revisions.js';
 import { resolvePaymentAccount } from '../ledger/accounts.js';
-import { allocateOrderNumber } from '../orders/service.js';
+import { listOrderCounters } from '../orders/queries.js';
+import { assignOrderNumber } from '../orders/service.js';
 import { getProductsById } from '../products/service.js';
 import { listConsignedLots } from './consigned-lines.js';
 
@@ -49,17 +50,19 @@ function resolveTenders(transaction, tenders) {
   );
 }
 
-/** Numbers the order and reads what storing it needs, in one round trip. */
-export async function prepareOrder(transaction, input) {
-  const { id, direction, discountCents, deposits: depositInputs = [] } = input;
-  const metadata = createRecordMetadata(transaction, input.occurredAt);
+/** Reads what the order refers to. It needs the business lock, but neither `business` nor `now`. */
+export async function readOrderReferences(transaction, input) {
+  const { direction, deposits: depositInputs = [] } = input;
+  const occurredAt = capInstant(
+    input.occurredAt,
+    transaction.clock.getInstant(),
+  );
   const [
     counterparty,
     productsById,
-    deposits,
-    tenders,
-    number,
+    counters,
     chainHead,
+    deposits,
     consignedLots,
   ] = await Promise.all([
     getCounterparty(transaction, input.counterpartyId),
@@ -67,14 +70,41 @@ export async function prepareOrder(transaction, input) {
       transaction,
       input.lines.map(line => line.productId),
     ),
+    listOrderCounters(transaction, direction, occurredAt),
+    getChainHead(transaction),
     Promise.all(
       depositInputs.map(deposit => buildDeposit(transaction, deposit)),
     ),
-    resolveTenders(transaction, input.payments),
-    allocateOrderNumber(transaction, { ...metadata, direction }),
-    getChainHead(transaction),
     listConsignedLots(transaction, input),
   ]);
+  return {
+    counterparty,
+    productsById,
+    counters,
+    chainHead,
+    deposits,
+    consignedLots,
+  };
+}
+
+/** Numbers and prices the order, and finds the accounts of its tenders. */
+export async function prepareOrder(transaction, input, references) {
+  const { id, direction, discountCents } = input;
+  const {
+    counterparty,
+    productsById,
+    counters,
+    chainHead,
+    deposits,
+    consignedLots,
+  } = references;
+  const metadata = createRecordMetadata(transaction, input.occurredAt);
+  const tenders = await resolveTenders(transaction, input.payments);
+  const number = assignOrderNumber(
+    transaction,
+    { direction, businessDate: metadata.businessDate },
+    counters,
+  );
   const lines = input.lines.map((line, index) =>
     buildLine(line, productsById.get(line.productId), consignedLots[index]),
   );
@@ -100,12 +130,5 @@ export async function prepareOrder(transaction, input) {
     cancelledAt: null,
     ...metadata,
   };
-  return {
-    unpaidOrder,
-    counterparty,
-    productsById,
-    tenders,
-    chainHead,
-    consignedLots,
-  };
+  return { unpaidOrder, tenders, chainHead };
 }

@@ -5,14 +5,19 @@ import {
   MAX_IMAGE_BYTES,
   MAX_IMAGE_EDGE_PIXELS,
 } from '@dawnstall/domain/images';
-import PQueue from 'p-queue';
+import { limitAsync } from 'es-toolkit';
 import sharp from 'sharp';
 import { ApiError } from '../../errors.js';
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 const JPEG_QUALITY = 85;
-// Leaves two of libuv's four threads to file access and DNS lookups.
-const encodingQueue = new PQueue({ concurrency: 2 });
+// Leaves two of libuv's four threads to signatures, file access and DNS lookups.
+const ENCODING_CONCURRENCY = 2;
+
+const encodeJpeg = limitAsync(
+  image => image.autoOrient().jpeg({ quality: JPEG_QUALITY }).toBuffer(),
+  ENCODING_CONCURRENCY,
+);
 
 function rejectInvalidImage() {
   throw new InputError('image_invalid', 'file is not a complete JPEG image');
@@ -39,9 +44,7 @@ export async function sanitizeJpeg(bytes) {
       `long edge of file (${width}x${height}) exceeds ${MAX_IMAGE_EDGE_PIXELS} px`,
     );
   }
-  return encodingQueue
-    .add(() => image.autoOrient().jpeg({ quality: JPEG_QUALITY }).toBuffer())
-    .catch(rejectInvalidImage);
+  return encodeJpeg(image).catch(rejectInvalidImage);
 }
 
 function getImagePath({ config }, { businessId, id }) {
