@@ -1,5 +1,4 @@
 import { sumBy } from '@dawnstall/domain/decimal';
-import { LEDGER_SIDES } from '@dawnstall/domain/payments';
 import { orderBy, sum, unzip } from 'es-toolkit';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
@@ -12,6 +11,7 @@ import { Badge } from '../../components/Badge';
 import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CounterpartyRow } from '../../components/counterparties/CounterpartyRow';
+import { LedgerSideTabs } from '../../components/counterparties/LedgerSideTabs';
 import { EmptyState } from '../../components/EmptyState';
 import { ImportButton } from '../../components/imports/ImportButton';
 import { KeyFigure } from '../../components/KeyFigure';
@@ -27,7 +27,6 @@ import {
 import { useRankedSearch } from '../../components/lists/useRankedSearch';
 import { Notice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
-import { Tabs } from '../../components/Tabs';
 import { useCapability } from '../../store/session';
 import { formatAmount } from '../../utils/formatNumbers';
 import { AgeingBar } from './AgeingBar';
@@ -155,17 +154,7 @@ export function CounterpartiesScreen({ navigation, route }) {
           />
         )}
       </StackHeader>
-      <Tabs
-        options={[
-          { value: null, label: t('common.all') },
-          ...Object.values(LEDGER_SIDES).map(value => ({
-            value,
-            label: t(`counterparties.sides.${value}.title`),
-          })),
-        ]}
-        value={side}
-        onChange={value => navigation.setParams({ side: value })}
-      />
+      <LedgerSideTabs side={side} hasAllTab />
       <SyncBanner />
       {counterparties.length > 0 && (
         <SearchToolbar

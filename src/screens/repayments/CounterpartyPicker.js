@@ -1,11 +1,11 @@
-import { LEDGER_SIDES } from '@dawnstall/domain/payments';
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { useRoute } from '@react-navigation/native';
 import { orderBy, partition } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCounterpartiesQuery } from '../../api/counterparties';
 import { useAgeing } from '../../api/repayments';
 import { CounterpartyRow } from '../../components/counterparties/CounterpartyRow';
+import { LedgerSideTabs } from '../../components/counterparties/LedgerSideTabs';
 import { SyncBanner } from '../../components/layout/SyncBanner';
 import { CardList } from '../../components/lists/CardList';
 import {
@@ -14,7 +14,6 @@ import {
 } from '../../components/lists/SearchField';
 import { useRankedSearch } from '../../components/lists/useRankedSearch';
 import { QueryView } from '../../components/QueryView';
-import { Tabs } from '../../components/Tabs';
 import { useBusiness } from '../../store/session';
 
 /** Returns the route's `side`, or else the side on which the business's role mostly trades. */
@@ -33,7 +32,6 @@ export function CounterpartyPicker({
   ...listProps
 }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const side = useRouteSide();
   const fieldName = `${side}Cents`;
   const query = useCounterpartiesQuery();
@@ -54,14 +52,7 @@ export function CounterpartyPicker({
   );
   return (
     <>
-      <Tabs
-        options={Object.values(LEDGER_SIDES).map(value => ({
-          value,
-          label: t(`counterparties.sides.${value}.title`),
-        }))}
-        onChange={value => navigation.setParams({ side: value })}
-        value={side}
-      />
+      <LedgerSideTabs side={side} />
       <SyncBanner />
       {candidates.length > 0 && (
         <SearchToolbar

@@ -35,7 +35,7 @@ export const consignmentRoutes = [
     method: 'post',
     path: '/consignments',
     operationId: 'createConsignment',
-    summary: "Receive a consignor's truck",
+    summary: 'Receive a consignment',
     access: 'trade',
     body: schemas.consignmentInputSchema,
     response: schemas.consignmentSchema,

@@ -111,7 +111,7 @@ const paymentSourceSchema = z.object({
     .object({ id: idSchema, number: z.string() })
     .nullable()
     .describe(
-      'The order that last took the whole payment; null for a lump payment',
+      'The order that last took the whole payment; null if no single order did',
     ),
 });
 

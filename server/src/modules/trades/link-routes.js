@@ -35,7 +35,7 @@ export const linkedTradeRoutes = [
     method: 'post',
     path: '/orders/{id}/confirm',
     operationId: 'confirmOrder',
-    summary: 'Confirm an incoming order, which books it as a purchase',
+    summary: 'Confirm an incoming order, which posts it as a purchase',
     access: 'trade',
     params: idParamsSchema,
     response: orderSchema,
