@@ -43,7 +43,7 @@ export async function appendRevision(
     payload,
     prevHash: head.hash,
     hash: revisionHash,
-    ...(await transaction.chainSigner.signHash(revisionHash)),
+    ...transaction.chainSigner.signHash(revisionHash),
   };
   insertRevision(transaction, revision);
   return revision;

@@ -1,7 +1,4 @@
 import { createPublicKey, hash, sign, verify } from 'node:crypto';
-import { promisify } from 'node:util';
-
-const signInThreadPool = promisify(sign);
 
 function deriveKeyId(publicKey) {
   return hash(
@@ -24,13 +21,13 @@ export function createChainSigner(privateKey, retiredPublicKeys) {
     currentKeyId,
     currentPublicKey,
     hasKey: keyId => publicKeysById.has(keyId),
-    async signHash(revisionHash) {
-      const signature = await signInThreadPool(
+    signHash(revisionHash) {
+      const signature = sign(
         null,
         Buffer.from(revisionHash),
         privateKey,
-      );
-      return { keyId: currentKeyId, signature: signature.toString('base64') };
+      ).toString('base64');
+      return { keyId: currentKeyId, signature };
     },
     hasValidSignature(revision) {
       const publicKey = publicKeysById.get(revision.keyId);

@@ -11,7 +11,7 @@ import { ApiError } from '../../errors.js';
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 const JPEG_QUALITY = 85;
-// Leaves two of libuv's four threads to signatures, file access and DNS lookups.
+// Leaves two of libuv's four threads to file access and DNS lookups.
 const ENCODING_CONCURRENCY = 2;
 
 const encodeJpeg = limitAsync(
