@@ -108,6 +108,12 @@ export function useCapability(capability) {
   return hasCapability(useBusiness().permission, capability);
 }
 
+/** Returns whether the member has `capability` and is not read-only. Payments need only the capability. */
+export function useCanWrite(capability = 'trade') {
+  const { permission, isReadOnly } = useBusiness();
+  return !isReadOnly && hasCapability(permission, capability);
+}
+
 /** Returns the current business date, and renders again when it changes. */
 export function useToday() {
   const business = useBusiness();

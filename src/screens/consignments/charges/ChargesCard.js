@@ -18,7 +18,7 @@ import { Sheet } from '../../../components/overlays/Sheet';
 import { showToast } from '../../../components/overlays/Toast';
 import { useAsyncAction } from '../../../components/useAsyncAction';
 import { VoidedNotice } from '../../../components/VoidFooter';
-import { useBusiness, useCapability } from '../../../store/session';
+import { useBusiness, useCanWrite } from '../../../store/session';
 import { formatInstant } from '../../../utils/formatDates';
 import { formatAccountName, joinCaption } from '../../../utils/formatNames';
 import { formatAmount } from '../../../utils/formatNumbers';
@@ -97,7 +97,7 @@ function ChargeSheet({ charge, canVoid, onClose }) {
 }
 
 export function ChargesCard({ consignment: { charges, role } }) {
-  const canVoid = useCapability('manageRecords') && role === 'consignee';
+  const canVoid = useCanWrite('manageRecords') && role === 'consignee';
   return (
     charges.length > 0 && (
       <>

@@ -11,7 +11,7 @@ import { DetailRow, ListRow } from '../../../components/lists/ListRow';
 import { Notice } from '../../../components/Notice';
 import { RowActions } from '../../../components/orders/RowActions';
 import { Caption } from '../../../components/Text';
-import { useBusiness, useCapability } from '../../../store/session';
+import { useBusiness, useCanWrite } from '../../../store/session';
 import { formatInstant } from '../../../utils/formatDates';
 import { formatAmount } from '../../../utils/formatNumbers';
 import { AmountCard } from '../AmountCard';
@@ -138,9 +138,7 @@ export function OverviewTab({ consignment }) {
   const { role, status, totals, lots, settlements, note, closedAt } =
     consignment;
   const canChangeSharing =
-    useCapability('manageRecords') &&
-    role === 'consignee' &&
-    status !== 'voided';
+    useCanWrite('manageRecords') && role === 'consignee' && status !== 'voided';
   const badge = <ConsignmentStatusBadge consignment={consignment} />;
   return (
     <ScreenContent canRefresh>
