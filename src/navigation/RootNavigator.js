@@ -12,6 +12,7 @@ import { DeleteAccountScreen } from '../screens/profile/DeleteAccountScreen';
 import { useSessionStore } from '../store/session';
 import { colors } from '../theme';
 import { businessScreens } from './businessScreens';
+import { CapabilityGuard } from './CapabilityGuard';
 import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 import { useAccessChangeDialog } from './useAccessChangeDialog';
 import { usePlanEffects } from './usePlanEffects';
@@ -22,16 +23,19 @@ const NAVIGATION_THEME = {
   colors: { ...DefaultTheme.colors, background: colors.page },
 };
 /** The routes that add or change a record, other than a payment. */
-const FORM_ROUTE_NAME = /Form$|^(NewSale|ReceiveStock|StarterCatalogue)$/;
+const FORM_ROUTE_NAME =
+  /Form$|^(NewSale|OpeningBalances|ReceiveStock|StarterCatalogue)$/;
 
 function renderScreenLayout({ route, children }) {
   return (
     <ScreenErrorBoundary>
-      {FORM_ROUTE_NAME.test(route.name) ? (
-        <ReadOnlyGuard>{children}</ReadOnlyGuard>
-      ) : (
-        children
-      )}
+      <CapabilityGuard routeName={route.name}>
+        {FORM_ROUTE_NAME.test(route.name) ? (
+          <ReadOnlyGuard>{children}</ReadOnlyGuard>
+        ) : (
+          children
+        )}
+      </CapabilityGuard>
     </ScreenErrorBoundary>
   );
 }

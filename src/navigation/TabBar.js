@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
+import { useCapability } from '../store/session';
 import { colors, radii, sizes, spacing } from '../theme';
 
 const TAB_ICONS = {
@@ -19,6 +20,10 @@ const TAB_ICONS = {
 
 export function TabBar({ state, navigation, insets }) {
   const { t } = useTranslation();
+  const canViewFinance = useCapability('viewFinance');
+  const routes = state.routes.filter(
+    route => route.name !== 'Finance' || canViewFinance,
+  );
   return (
     <View
       role="tablist"
@@ -27,9 +32,9 @@ export function TabBar({ state, navigation, insets }) {
         { paddingBottom: Math.max(insets.bottom, spacing.sm) },
       ]}
     >
-      {state.routes.map((route, index) => {
+      {routes.map(route => {
         const Icon = TAB_ICONS[route.name];
-        const isSelected = index === state.index;
+        const isSelected = route === state.routes[state.index];
         const color = isSelected ? 'primary' : 'textSecondary';
         return (
           <Touchable

@@ -11,11 +11,14 @@ import { HomeScreen } from '../screens/home/HomeScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { StockScreen } from '../screens/stock/StockScreen';
 import { TradeScreen } from '../screens/trade/list/TradeScreen';
-import { useCapability } from '../store/session';
+import { CapabilityGuard } from './CapabilityGuard';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator();
 const renderTabBar = props => <TabBar {...props} />;
+const renderScreenLayout = ({ route, children }) => (
+  <CapabilityGuard routeName={route.name}>{children}</CapabilityGuard>
+);
 
 /** Keeps what offline work needs on the device, whichever screens the user has opened. */
 function OfflineDataLoader() {
@@ -30,20 +33,18 @@ function OfflineDataLoader() {
 }
 
 export function TabNavigator() {
-  const canViewFinance = useCapability('viewFinance');
   return (
     <>
       <OfflineDataLoader />
       <Tab.Navigator
         tabBar={renderTabBar}
+        screenLayout={renderScreenLayout}
         screenOptions={{ headerShown: false }}
       >
         <Tab.Screen name="Home" component={HomeScreen} />
         <Tab.Screen name="Trade" component={TradeScreen} />
         <Tab.Screen name="Stock" component={StockScreen} />
-        {canViewFinance && (
-          <Tab.Screen name="Finance" component={FinanceScreen} />
-        )}
+        <Tab.Screen name="Finance" component={FinanceScreen} />
         <Tab.Screen name="Profile" component={ProfileScreen} />
       </Tab.Navigator>
     </>

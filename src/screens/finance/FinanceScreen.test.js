@@ -6,7 +6,10 @@ import {
   getBalancesByName,
   getLedger,
 } from '../../../server/test/support/finance';
-import { createHttpBusiness } from '../../../server/test/support/http-businesses';
+import {
+  createHttpBusiness,
+  createHttpMember,
+} from '../../../server/test/support/http-businesses';
 import { createSale } from '../../../server/test/support/trades';
 import {
   createFakeServices,
@@ -28,6 +31,20 @@ async function openFinance(createRecords) {
   await renderApp(services);
   await selectTab('Finance');
   return { business, services };
+}
+
+/** Opens Finance as a manager, runs `openScreen`, and then makes the member a clerk. */
+async function demoteManager(openScreen) {
+  const business = await createHttpBusiness();
+  const manager = await createHttpMember(business, 'manager');
+  const services = createFakeServices(manager);
+  await renderApp(services);
+  await selectTab('Finance');
+  await openScreen?.();
+  await act(() => services.network.setConnected(false));
+  await business.patch(`/members/${manager.memberId}`, { permission: 'clerk' });
+  await act(() => services.network.setConnected(true));
+  await pressButton('OK');
 }
 
 async function fillTransferForm() {
@@ -163,4 +180,22 @@ test('fixes a queued expense whose account was deleted', async () => {
 
   await screen.findByRole('button', { name: 'Void entry' });
   expect(await getBalancesByName(business)).toEqual({ 'Cash drawer': -3500 });
+});
+
+test('replaces the open Finance tab when the member is demoted', async () => {
+  await demoteManager();
+
+  expect(await screen.findByText('No access')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'New entry' })).toBeNull();
+});
+
+test('replaces an open account form when the member is demoted', async () => {
+  await demoteManager(async () => {
+    await selectTab('Accounts');
+    await pressButton('Add account');
+    await fillField('Account name', 'Rural Bank');
+  });
+
+  expect(await screen.findByText('No access')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Account name')).toBeNull();
 });

@@ -6,15 +6,12 @@ import { FloatingButton, Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { Notice } from '../../components/Notice';
 import { showError } from '../../components/overlays/Dialog';
-import { NotPermittedState } from '../../components/QueryView';
 import { useAsyncAction } from '../../components/useAsyncAction';
-import { useCapability } from '../../store/session';
 import { CounterpartyPicker, useRouteSide } from './CounterpartyPicker';
 
 export function OpeningBalancesScreen() {
   const { t } = useTranslation();
   const side = useRouteSide();
-  const canManageRecords = useCapability('manageRecords');
   const prompt = useAsyncAction(
     counterparty => promptForOpeningBalance(side, counterparty),
     { onError: showError },
@@ -22,31 +19,23 @@ export function OpeningBalancesScreen() {
   return (
     <Screen>
       <StackHeader title={t('repayments.openingTitle')} />
-      {canManageRecords ? (
-        <>
-          <CounterpartyPicker
-            header={
-              <Notice message={t(`repayments.sides.${side}.openingIntro`)} />
-            }
-            emptyState={
-              <EmptyState
-                illustration="people"
-                title={t('counterparties.emptyTitle')}
-                message={t('repayments.openingEmptyMessage')}
-              />
-            }
-            onSelect={prompt.run}
-            hasFloatingButton
+      <CounterpartyPicker
+        header={<Notice message={t(`repayments.sides.${side}.openingIntro`)} />}
+        emptyState={
+          <EmptyState
+            illustration="people"
+            title={t('counterparties.emptyTitle')}
+            message={t('repayments.openingEmptyMessage')}
           />
-          <FloatingButton
-            label={t(`repayments.sides.${side}.addCounterparty`)}
-            icon={Plus}
-            onPress={prompt.run}
-          />
-        </>
-      ) : (
-        <NotPermittedState />
-      )}
+        }
+        onSelect={prompt.run}
+        hasFloatingButton
+      />
+      <FloatingButton
+        label={t(`repayments.sides.${side}.addCounterparty`)}
+        icon={Plus}
+        onPress={prompt.run}
+      />
     </Screen>
   );
 }
