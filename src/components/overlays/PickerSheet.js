@@ -1,15 +1,29 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
 import { IconAvatar } from '../Avatar';
 import { RowCard } from '../Card';
+import { EmptyState } from '../EmptyState';
 import { CardList } from '../lists/CardList';
 import { ListRow } from '../lists/ListRow';
 import { NoResultsState, SearchField } from '../lists/SearchField';
 import { useRankedSearch } from '../lists/useRankedSearch';
 import { QueryView } from '../QueryView';
 import { Sheet } from './Sheet';
+
+function NoRecordsState() {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      illustration="stall"
+      title={t('common.noRecordsTitle')}
+      message={t('common.noRecordsMessage')}
+      isCompact
+    />
+  );
+}
 
 /**
  * A searchable choice among `selectRecords(query.data)`. `action` (`{ label, icon, onPress }`) is a
@@ -22,6 +36,7 @@ export function PickerSheet({
   selectRecords,
   renderRecord,
   action,
+  emptyState = <NoRecordsState />,
   onClose,
 }) {
   const [searchText, setSearchText] = useState('');
@@ -53,7 +68,7 @@ export function PickerSheet({
             header={actionCard}
             sections={[{ items: matches }]}
             renderItem={renderRecord}
-            emptyState={searchText ? <NoResultsState /> : null}
+            emptyState={searchText ? <NoResultsState /> : emptyState}
           />
         )}
       </QueryView>

@@ -6,6 +6,7 @@ import { useProductsQuery } from '../../../api/products';
 import { useOpenLotsQuery } from '../../../api/stock';
 import { ConsignedProductRow } from '../../../components/consignments/ConsignedProductRow';
 import { useConsignedProducts } from '../../../components/consignments/consignedProducts';
+import { EmptyState } from '../../../components/EmptyState';
 import { PickerField, useFormField } from '../../../components/forms/fields';
 import { pickOption } from '../../../components/overlays/OptionSheet';
 import { openOverlay } from '../../../components/overlays/overlayStore';
@@ -39,6 +40,14 @@ function StockPickerSheet({ onClose }) {
           <ProductRow product={product} onPress={() => onClose(product.id)} />
         );
       }}
+      emptyState={
+        <EmptyState
+          illustration="crate"
+          title={t('losses.noStockTitle')}
+          message={t('losses.noStockMessage')}
+          isCompact
+        />
+      }
       onClose={onClose}
     />
   );
