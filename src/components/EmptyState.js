@@ -13,7 +13,7 @@ export function EmptyState({
   isCompact,
 }) {
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isCompact && styles.compact]}>
       <Illustration
         name={illustration}
         size={isCompact ? sizes.illustrationSmall : sizes.illustration}
@@ -35,6 +35,16 @@ export function EmptyState({
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', gap: spacing.md, padding: spacing.xl },
-  action: { minWidth: '65%', marginTop: spacing.xs },
+  container: {
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xl,
+  },
+  compact: { gap: spacing.sm, paddingVertical: spacing.lg },
+  action: {
+    minWidth: '65%',
+    marginTop: spacing.xs,
+    paddingHorizontal: spacing.xl,
+  },
 });

@@ -15,7 +15,11 @@ import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { useDiscardGuard } from '../../../components/forms/useDiscardGuard';
 import { useRecordId } from '../../../components/forms/useForm';
-import { Footer, Screen } from '../../../components/layout/Screen';
+import {
+  Footer,
+  Screen,
+  ScreenContent,
+} from '../../../components/layout/Screen';
 import { StackHeader } from '../../../components/layout/StackHeader';
 import { SyncBanner } from '../../../components/layout/SyncBanner';
 import { CardList } from '../../../components/lists/CardList';
@@ -75,12 +79,29 @@ function CountRow({ product, line, isSaving, onPress }) {
   );
 }
 
-function StockCountForm({ catalogue, searchText }) {
+function NoCountableProductsState() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ScreenContent canRefresh>
+      <EmptyState
+        illustration="crate"
+        title={t('stock.count.noProductsTitle')}
+        message={t('stock.count.noProductsMessage')}
+        action={{
+          label: t('stock.receive'),
+          onPress: () => navigation.replace('ReceiveStock'),
+        }}
+      />
+    </ScreenContent>
+  );
+}
+
+function StockCountForm({ products, searchText }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const id = useRecordId();
   const [linesByProductId, setLinesByProductId] = useState({});
-  const products = useMemo(() => catalogue.filter(isCountable), [catalogue]);
   const { matches, chips } = useProductFilter(products, searchText);
   const lines = compact(products.map(product => linesByProductId[product.id]));
   const differenceCount = lines.filter(
@@ -119,23 +140,21 @@ function StockCountForm({ catalogue, searchText }) {
     <>
       <CardList
         header={
-          products.length > 0 && (
-            <>
-              <ProgressPanel
-                label={t('stock.count.progress', {
-                  number: lines.length,
-                  total: products.length,
-                })}
-                valueLabel={
-                  lines.length > 0 &&
-                  t('stock.count.differenceCount', { count: differenceCount })
-                }
-                fraction={lines.length / products.length}
-                tone="info"
-              />
-              {chips}
-            </>
-          )
+          <>
+            <ProgressPanel
+              label={t('stock.count.progress', {
+                number: lines.length,
+                total: products.length,
+              })}
+              valueLabel={
+                lines.length > 0 &&
+                t('stock.count.differenceCount', { count: differenceCount })
+              }
+              fraction={lines.length / products.length}
+              tone="info"
+            />
+            {chips}
+          </>
         }
         sections={[{ items: matches }]}
         renderItem={product => (
@@ -146,17 +165,7 @@ function StockCountForm({ catalogue, searchText }) {
             onPress={() => openKeypad(product)}
           />
         )}
-        emptyState={
-          searchText ? (
-            <NoResultsState />
-          ) : (
-            <EmptyState
-              illustration="crate"
-              title={t('stock.count.noProductsTitle')}
-              message={t('stock.count.noProductsMessage')}
-            />
-          )
-        }
+        emptyState={<NoResultsState />}
       />
       <Footer>
         <ErrorNotice error={submission.error} />
@@ -174,17 +183,28 @@ function StockCountForm({ catalogue, searchText }) {
 export function StockCountFormScreen() {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState(null);
+  const query = useProductsQuery();
+  const products = useMemo(
+    () => query.data?.filter(isCountable) ?? [],
+    [query.data],
+  );
   return (
     <Screen>
       <StackHeader title={t('stock.count.title')}>
-        <SearchToggle searchText={searchText} onChange={setSearchText} />
+        {products.length > 0 && (
+          <SearchToggle searchText={searchText} onChange={setSearchText} />
+        )}
       </StackHeader>
       <SyncBanner />
       <ProductSearchBar searchText={searchText} onChange={setSearchText} />
-      <QueryView query={useProductsQuery()}>
-        {catalogue => (
-          <StockCountForm catalogue={catalogue} searchText={searchText} />
-        )}
+      <QueryView query={query}>
+        {() =>
+          products.length > 0 ? (
+            <StockCountForm products={products} searchText={searchText} />
+          ) : (
+            <NoCountableProductsState />
+          )
+        }
       </QueryView>
     </Screen>
   );
