@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useBusiness, useCapability } from '../store/session';
+import { useBusiness, useCanWrite } from '../store/session';
 import { formatInstant } from '../utils/formatDates';
 import { Button } from './Button';
 import { Footer } from './layout/Screen';
@@ -34,7 +34,7 @@ export function VoidFooter({
 
   const voiding = useAsyncAction(confirmAndVoid, { onError: showError });
   return (
-    useCapability('manageRecords') && (
+    useCanWrite('manageRecords') && (
       <Footer>
         <Button
           label={label}

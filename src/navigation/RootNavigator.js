@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useProfileQuery } from '../api/profile';
+import { isWriteRoute } from '../components/plan/writeRoutes';
 import { CreateBusinessScreen } from '../screens/auth/CreateBusinessScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { ReadOnlyGuard } from '../screens/plan/ReadOnlyGuard';
@@ -22,15 +23,12 @@ const NAVIGATION_THEME = {
   ...DefaultTheme,
   colors: { ...DefaultTheme.colors, background: colors.page },
 };
-/** The routes that add or change a record, other than a payment. */
-const FORM_ROUTE_NAME =
-  /Form$|^(NewSale|OpeningBalances|ReceiveStock|StarterCatalogue)$/;
 
 function renderScreenLayout({ route, children }) {
   return (
     <ScreenErrorBoundary>
       <CapabilityGuard routeName={route.name}>
-        {FORM_ROUTE_NAME.test(route.name) ? (
+        {isWriteRoute(route.name) ? (
           <ReadOnlyGuard>{children}</ReadOnlyGuard>
         ) : (
           children

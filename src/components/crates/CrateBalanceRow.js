@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useCounterpartiesQuery } from '../../api/counterparties';
+import { useCanWrite } from '../../store/session';
 import { formatAmount } from '../../utils/formatNumbers';
 import { Chip } from '../Chips';
 import { ListRow } from '../lists/ListRow';
@@ -11,6 +12,7 @@ import { promptForCrateReturn } from './crateActions';
 export function CrateBalanceRow({ balance, ...rowProps }) {
   const { t } = useTranslation();
   const counterparties = useCounterpartiesQuery().data;
+  const canWrite = useCanWrite();
 
   function startReturn() {
     const counterparty = counterparties?.find(
@@ -38,10 +40,12 @@ export function CrateBalanceRow({ balance, ...rowProps }) {
       }
       {...rowProps}
     >
-      <Chip
-        label={t('crates.return', { context: balance.direction })}
-        onPress={startReturn}
-      />
+      {canWrite && (
+        <Chip
+          label={t('crates.return', { context: balance.direction })}
+          onPress={startReturn}
+        />
+      )}
     </ListRow>
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useTranslation } from 'react-i18next';
-import { useCapability } from '../../store/session';
+import { useCanWrite } from '../../store/session';
 import { TextButton } from '../Button';
 
 /** Offers the import of `kind` beneath an empty list, to the members who may import. */
@@ -9,7 +9,7 @@ export function ImportButton({ kind }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    useCapability('manageRecords') && (
+    useCanWrite('manageRecords') && (
       <TextButton
         label={t('imports.open')}
         icon={FileUp}

@@ -4,7 +4,7 @@ import { useConsignedLotsQuery } from '../../api/consignments';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { CardHeading } from '../../components/Tabs';
-import { useBusiness, useCapability } from '../../store/session';
+import { useBusiness, useCanWrite, useCapability } from '../../store/session';
 import { ActionItemList } from './ActionItemList';
 import { LinkCard } from './LinkCard';
 import {
@@ -21,6 +21,7 @@ export function GettingStarted({ actionItems }) {
   const { role } = useBusiness();
   const canViewFinance = useCapability('viewFinance');
   const { shortcuts, setupLinks } = useRoleLayout();
+  const canWrite = useCanWrite();
   const canManageRecords = useCapability('manageRecords');
   const hasConsignedLots = useConsignedLotsQuery().data?.length > 0;
   const [mainAction] = shortcuts;
@@ -42,10 +43,12 @@ export function GettingStarted({ actionItems }) {
           illustration="stall"
           title={t('home.emptyTitle')}
           message={t(`home.emptyMessages.${role}`)}
-          action={{
-            label: t(mainAction.labelKey),
-            onPress: () => navigation.navigate(mainAction.routeName),
-          }}
+          action={
+            canWrite && {
+              label: t(mainAction.labelKey),
+              onPress: () => navigation.navigate(mainAction.routeName),
+            }
+          }
         />
       </Card>
       <LinkCard

@@ -1,15 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
+import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Avatar } from '../../components/Avatar';
 import { BarFontScale } from '../../components/fontScale';
+import { isRouteLocked } from '../../components/plan/writeRoutes';
 import { TileLabel } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useBusiness } from '../../store/session';
 import { colors, radii, shadows, sizes, spacing } from '../../theme';
 import { useRoleLayout } from './roleLayouts';
 
 const SHORTCUT_COLORS = [colors.success, colors.info, colors.orange];
+const LOCKED_APPEARANCE = { icon: Lock, color: colors.secondary };
 
 function Shortcut({ label, icon: Icon, color, onPress }) {
   return (
@@ -38,6 +42,7 @@ function Shortcut({ label, icon: Icon, color, onPress }) {
 export function Shortcuts() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const business = useBusiness();
   const { shortcuts } = useRoleLayout();
   return (
     <View style={styles.row}>
@@ -48,6 +53,7 @@ export function Shortcuts() {
           label={t(labelKey)}
           icon={icon}
           color={SHORTCUT_COLORS[index]}
+          {...(isRouteLocked(routeName, business) && LOCKED_APPEARANCE)}
           onPress={() => navigation.navigate(routeName)}
         />
       ))}
@@ -82,5 +88,9 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
     overflow: 'hidden',
   },
-  label: { alignSelf: 'stretch', paddingLeft: spacing.xs },
+  label: {
+    alignSelf: 'stretch',
+    marginLeft: spacing.xs,
+    marginRight: -spacing.xs,
+  },
 });

@@ -16,6 +16,7 @@ import Store from 'lucide-react-native/icons/store';
 import Tags from 'lucide-react-native/icons/tags';
 import Truck from 'lucide-react-native/icons/truck';
 import Users from 'lucide-react-native/icons/users';
+import { isRouteLocked } from '../../components/plan/writeRoutes';
 
 /** `capability` is the one that the screen's server routes need, by default `trade`. */
 const ITEMS_BY_ROUTE_NAME = {
@@ -109,10 +110,12 @@ const SECTIONS_BY_ROLE = {
   },
 };
 
-/** Returns the `{ name, items }` sections that a member with `permission` sees in a business with `role`. */
-export function listMenuSections({ role, permission }) {
-  const isPermitted = ({ capability = 'trade', isStaffOnly }) =>
+/** Returns the `{ name, items }` sections that the member sees in `business`. */
+export function listMenuSections(business) {
+  const { role, permission } = business;
+  const isPermitted = ({ routeName, capability = 'trade', isStaffOnly }) =>
     hasCapability(permission, capability) &&
+    !isRouteLocked(routeName, business) &&
     !(isStaffOnly && permission === 'owner');
   return Object.entries(SECTIONS_BY_ROLE[role]).map(([name, routeNames]) => ({
     name,

@@ -26,8 +26,10 @@ import {
   SearchToggle,
 } from '../../components/lists/SearchField';
 import { showActionMenu } from '../../components/overlays/OptionSheet';
+import { isRouteLocked } from '../../components/plan/writeRoutes';
 import { QueryView } from '../../components/QueryView';
 import { Row } from '../../components/Stack';
+import { useBusiness, useCanWrite } from '../../store/session';
 import { sizes, spacing } from '../../theme';
 import { ProductSearchBar, useProductFilter } from './ProductFilter';
 import { StockFigures } from './StockFigures';
@@ -57,6 +59,7 @@ const MENU_ITEMS = [
 function EmptyCatalogue() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const canWrite = useCanWrite();
   const isShortWindow = useWindowDimensions().height < sizes.tallWindow;
   return (
     <ScreenContent canRefresh gap={null}>
@@ -64,19 +67,23 @@ function EmptyCatalogue() {
         illustration="crate"
         title={t('stock.emptyTitle')}
         message={t('stock.emptyMessage')}
-        action={{
-          label: t('stock.pickCommonProduce'),
-          onPress: () => navigation.navigate('StarterCatalogue'),
-        }}
+        action={
+          canWrite && {
+            label: t('stock.pickCommonProduce'),
+            onPress: () => navigation.navigate('StarterCatalogue'),
+          }
+        }
         isCompact={isShortWindow}
       />
-      <Row gap={null} canWrap style={styles.links}>
-        <TextButton
-          label={t('stock.addOwnProduct')}
-          onPress={() => navigation.navigate('ProductForm')}
-        />
-        <ImportButton kind="products" />
-      </Row>
+      {canWrite && (
+        <Row gap={null} canWrap style={styles.links}>
+          <TextButton
+            label={t('stock.addOwnProduct')}
+            onPress={() => navigation.navigate('ProductForm')}
+          />
+          <ImportButton kind="products" />
+        </Row>
+      )}
     </ScreenContent>
   );
 }
@@ -84,6 +91,7 @@ function EmptyCatalogue() {
 function StockList({ products, searchText }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const canWrite = useCanWrite();
   const { matches, chips } = useProductFilter(products, searchText);
   return (
     <CardList
@@ -107,11 +115,13 @@ function StockList({ products, searchText }) {
       )}
       emptyState={
         <NoResultsState
-          action={{
-            label: t('products.add'),
-            variant: 'secondary',
-            onPress: () => navigation.navigate('ProductForm'),
-          }}
+          action={
+            canWrite && {
+              label: t('products.add'),
+              variant: 'secondary',
+              onPress: () => navigation.navigate('ProductForm'),
+            }
+          }
         />
       }
     />
@@ -121,13 +131,16 @@ function StockList({ products, searchText }) {
 export function StockScreen({ navigation }) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState(null);
+  const business = useBusiness();
   const query = useProductsQuery();
   const hasConsignedLots = useConsignedLotsQuery().data?.length > 0;
 
   function openMenu() {
     showActionMenu({
       title: t('common.tabs.Stock'),
-      actions: MENU_ITEMS.map(({ labelKey, icon, routeName }) => ({
+      actions: MENU_ITEMS.filter(
+        item => !isRouteLocked(item.routeName, business),
+      ).map(({ labelKey, icon, routeName }) => ({
         label: t(labelKey),
         icon,
         onPress: () => navigation.navigate(routeName),
@@ -139,11 +152,13 @@ export function StockScreen({ navigation }) {
     <Screen>
       <TabHeader title={t('common.tabs.Stock')}>
         <SearchToggle searchText={searchText} onChange={setSearchText} />
-        <IconButton
-          label={t('products.add')}
-          icon={Plus}
-          onPress={() => navigation.navigate('ProductForm')}
-        />
+        {!business.isReadOnly && (
+          <IconButton
+            label={t('products.add')}
+            icon={Plus}
+            onPress={() => navigation.navigate('ProductForm')}
+          />
+        )}
         <IconButton
           label={t('stock.more')}
           icon={Ellipsis}

@@ -1,6 +1,11 @@
 import { DAY_MS } from '@dawnstall/domain/dates';
 import { screen } from '@testing-library/react-native';
-import { createHttpBusiness } from '../../../server/test/support/http-businesses';
+import {
+  createHttpBusiness,
+  createHttpMember,
+  createHttpMemberClient,
+} from '../../../server/test/support/http-businesses';
+import { setPlanStatus } from '../../../server/test/support/plans';
 import { createLoss } from '../../../server/test/support/stock';
 import {
   createLot,
@@ -86,4 +91,21 @@ test('voids a lot that its movement opens', async () => {
     onHand: '0.000',
     valueCents: 0,
   });
+});
+
+test('offers a read-only member no form', async () => {
+  const business = await createHttpBusiness();
+  await createStockedProduct(business);
+  await createHttpMember(business, 'clerk');
+  const member = await createHttpMember(business, 'manager');
+  await setPlanStatus(business, 'expired');
+
+  await openStockTab(await createHttpMemberClient(member, business.id));
+
+  await screen.findByText('Tomato');
+  expect(
+    screen.queryAllByRole('button', {
+      name: /Add product|Record loss|Receive stock/,
+    }),
+  ).toEqual([]);
 });

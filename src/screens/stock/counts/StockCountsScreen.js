@@ -8,7 +8,7 @@ import { StackHeader } from '../../../components/layout/StackHeader';
 import { SyncBanner } from '../../../components/layout/SyncBanner';
 import { CardList } from '../../../components/lists/CardList';
 import { QueryView } from '../../../components/QueryView';
-import { useBusiness, useToday } from '../../../store/session';
+import { useBusiness, useCanWrite, useToday } from '../../../store/session';
 import { formatInstant, formatRelativeDate } from '../../../utils/formatDates';
 import { joinCaption } from '../../../utils/formatNames';
 import { RecordLink } from '../RecordLink';
@@ -39,6 +39,7 @@ function StockCountRow({ stockCount }) {
 
 export function StockCountsScreen({ navigation }) {
   const { t } = useTranslation();
+  const canWrite = useCanWrite();
   const query = useStockCountsQuery();
   return (
     <Screen>
@@ -61,11 +62,13 @@ export function StockCountsScreen({ navigation }) {
           />
         )}
       </QueryView>
-      <FloatingButton
-        label={t('stock.count.start')}
-        icon={Plus}
-        onPress={() => navigation.navigate('StockCountForm')}
-      />
+      {canWrite && (
+        <FloatingButton
+          label={t('stock.count.start')}
+          icon={Plus}
+          onPress={() => navigation.navigate('StockCountForm')}
+        />
+      )}
     </Screen>
   );
 }

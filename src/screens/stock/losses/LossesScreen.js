@@ -17,7 +17,7 @@ import { LossRow } from '../../../components/losses/LossRow';
 import { Notice } from '../../../components/Notice';
 import { PeriodPicker } from '../../../components/periods/PeriodPicker';
 import { QueryView } from '../../../components/QueryView';
-import { useCapability, useToday } from '../../../store/session';
+import { useCanWrite, useCapability, useToday } from '../../../store/session';
 import { FilterChips } from '../FilterChips';
 
 const DEFAULT_DAY_COUNT = 30;
@@ -73,6 +73,7 @@ export function LossesScreen({ navigation, route }) {
     () => ({ startDate, endDate, reason }),
     [startDate, endDate, reason],
   );
+  const canWrite = useCanWrite();
   const query = useLossesQuery(filter);
   return (
     <Screen>
@@ -96,11 +97,13 @@ export function LossesScreen({ navigation, route }) {
       <QueryView query={query}>
         {() => <LossList key={JSON.stringify(filter)} query={query} />}
       </QueryView>
-      <FloatingButton
-        label={t('losses.record')}
-        icon={Plus}
-        onPress={() => navigation.navigate('LossForm')}
-      />
+      {canWrite && (
+        <FloatingButton
+          label={t('losses.record')}
+          icon={Plus}
+          onPress={() => navigation.navigate('LossForm')}
+        />
+      )}
     </Screen>
   );
 }

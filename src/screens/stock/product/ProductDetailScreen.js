@@ -12,6 +12,7 @@ import { CardList } from '../../../components/lists/CardList';
 import { Notice } from '../../../components/Notice';
 import { QueryView } from '../../../components/QueryView';
 import { QueueItemActions } from '../../../components/QueueItemActions';
+import { useCanWrite } from '../../../store/session';
 import { StockFooter } from '../StockFooter';
 import { LotRow, MovementRow } from './ProductRows';
 import { ProductSummaryCard } from './ProductSummaryCard';
@@ -91,13 +92,14 @@ function ProductContent({ product, onDiscard }) {
 
 export function ProductDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
+  const canWrite = useCanWrite();
   const { productId } = route.params;
   const query = useProductsQuery();
   const product = query.data?.find(({ id }) => id === productId);
   return (
     <Screen>
       <StackHeader title={product?.name ?? t('products.product')}>
-        {product && (
+        {product && canWrite && (
           <IconButton
             label={t('products.edit')}
             icon={Pencil}
