@@ -1,3 +1,4 @@
+import { changeLogPurgeJob } from './change-feed/purge.js';
 import { authPurgeJob } from './modules/auth/purge.js';
 import { exportJobs } from './modules/exports/jobs.js';
 import { appointmentDeliveryJob } from './modules/market/delivery.js';
@@ -9,6 +10,7 @@ import { uploadPurgeJob } from './modules/uploads/purge.js';
 
 export const jobs = [
   authPurgeJob,
+  changeLogPurgeJob,
   subscriptionCheckJob,
   onboardingDeliveryJob,
   uploadPurgeJob,

@@ -14,3 +14,19 @@ export function listLogRows({ db }, log, { minId, limit }) {
     SELECT id, record_id, concat(source_id, '/', xmin) AS tag FROM (${log}) log
     WHERE id >= ${minId} ORDER BY id DESC LIMIT ${limit}`);
 }
+
+/** Lists the `businessId` and `collection` of each catalogue log with more than `rowCount` rows. */
+export function listOversizedLogs({ db }, rowCount) {
+  return db.queryRows(sql`
+    SELECT business_id, collection FROM catalogue_changes
+    GROUP BY business_id, collection HAVING count(*) > ${rowCount}`);
+}
+
+/** Deletes all but the newest `rowCount` rows of a catalogue log. */
+export function trimLog({ db }, { businessId, collection }, rowCount) {
+  return db.queryRows(sql`
+    DELETE FROM catalogue_changes
+    WHERE business_id = ${businessId} AND collection = ${collection} AND id <= (
+      SELECT id FROM (${selectCatalogueLog({ businessId }, collection)}) log
+      ORDER BY id DESC OFFSET ${rowCount} LIMIT 1)`);
+}

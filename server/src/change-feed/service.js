@@ -6,7 +6,7 @@ import { difference, uniq } from 'es-toolkit';
 import { readSnapshot } from '../db/transactions.js';
 import { listLogRows, selectCatalogueLog } from './queries.js';
 
-const MAX_LOG_ROW_COUNT = 1_000;
+export const MAX_LOG_ROW_COUNT = 1_000;
 const VERSION_PATTERN = /^(\d{1,15})\.(\d{1,15})\./;
 
 /** `rows` has a row of each log, or undefined for a log that was empty. */

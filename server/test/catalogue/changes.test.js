@@ -1,4 +1,6 @@
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { changeLogPurgeJob } from '../../src/change-feed/purge.js';
+import { runJob } from '../../src/jobs/scheduler.js';
 import { pool } from '../support/app.js';
 import { createTestBusiness, createTestMember } from '../support/businesses.js';
 import { createConsignment } from '../support/consignments.js';
@@ -132,16 +134,59 @@ test('requires a reload after a linked business closes', async () => {
   expect(requiresReload).toBe(true);
 });
 
+function logProductChanges(rowCount) {
+  return pool.query(
+    `INSERT INTO catalogue_changes (business_id, collection, record_id)
+     SELECT $1, 'products', $2 FROM generate_series(1, $3)`,
+    [business.id, product.id, rowCount],
+  );
+}
+
 test('requires a reload after 1,000 changes', async () => {
   const { requiresReload } = await collectChanges(business, 'product', () =>
-    pool.query(
-      `INSERT INTO catalogue_changes (business_id, collection, record_id)
-       SELECT $1, 'products', $2 FROM generate_series(1, 1000)`,
-      [business.id, product.id],
-    ),
+    logProductChanges(1000),
   );
 
   expect(requiresReload).toBe(true);
+});
+
+describe('the purge', () => {
+  const purgeLogs = () => runJob(business.app.context, changeLogPurgeJob);
+
+  test('leaves 1,000 rows of a log', async () => {
+    await logProductChanges(1200);
+
+    await purgeLogs();
+
+    const { rowCount } = await pool.query(
+      `SELECT FROM catalogue_changes WHERE business_id = $1 AND collection = 'products'`,
+      [business.id],
+    );
+    expect(rowCount).toBe(1000);
+  });
+
+  test('makes a version whose changes it deleted require a reload', async () => {
+    const changes = await collectChanges(business, 'product', async () => {
+      await logProductChanges(1200);
+      await purgeLogs();
+    });
+
+    expect(changes.requiresReload).toBe(true);
+  });
+
+  test.each([
+    ['product', createProduct],
+    ['counterparty', createCounterparty],
+  ])('keeps a recent %s change', async (recordType, createRecord) => {
+    await logProductChanges(1200);
+
+    const { items } = await collectChanges(business, recordType, async () => {
+      await createRecord(business, { name: 'Recent' });
+      await purgeLogs();
+    });
+
+    expect(items).toMatchObject([{ name: 'Recent' }]);
+  });
 });
 
 test.each([
