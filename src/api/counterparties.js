@@ -1,5 +1,4 @@
 import { useCallback } from 'react';
-import { useQueueItems } from '../store/offlineQueue';
 import { apiClient } from './client';
 import { applyQueueToCounterparties } from './pending/counterparties';
 import { applyQueueToEntryPages } from './pending/counterpartyEntries';
@@ -7,12 +6,11 @@ import { refreshAfterWrite } from './queryClient';
 import {
   usePagedQuery,
   useQueryWithQueue,
+  useQueueFallback,
   useReplicaQuery,
 } from './queryHooks';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
-
-const NO_PAGES = { pages: [] };
 
 /** @returns {{ data?: Schemas['Counterparty'][] }} All counterparties, archived ones included. */
 export function useCounterpartiesQuery() {
@@ -24,14 +22,10 @@ export function useCounterpartiesQuery() {
 
 /** @returns {{ data?: Schemas['CounterpartyEntry'][] }} Newest first, queued sales included. */
 export function useCounterpartyEntriesQuery(id) {
-  const query = usePagedQuery(`/counterparties/${id}/entries`);
-  const queueItems = useQueueItems(
-    item => item.id === id || item.body.counterpartyId === id,
-  );
-  // Queued records are listed even when the server's history cannot be fetched.
-  const isQueueOnly = query.isError && !query.data && queueItems.length > 0;
   return useQueryWithQueue(
-    isQueueOnly ? { ...query, data: NO_PAGES } : query,
+    useQueueFallback(usePagedQuery(`/counterparties/${id}/entries`), items =>
+      items.filter(item => item.id === id || item.body.counterpartyId === id),
+    ),
     useCallback(
       ({ pages }, items) => applyQueueToEntryPages(pages, items, id),
       [id],
