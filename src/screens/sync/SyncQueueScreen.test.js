@@ -54,18 +54,28 @@ function buildSaleToUnknownCustomer() {
   });
 }
 
-test('a cold start offline has the catalogue, accounts and customers', async () => {
-  await restartApp(services);
+describe('a cold start offline', () => {
+  beforeEach(() => restartApp(services));
 
-  await selectTab('Stock');
-  expect(await screen.findByText('100 kg')).toBeOnTheScreen();
-  await selectTab('Finance');
-  await selectTab('Accounts');
-  expect(await screen.findByText('Cash drawer')).toBeOnTheScreen();
-  await selectTab('Home');
-  await pressButton('New sale');
-  await pressButton('Choose customer');
-  expect(await screen.findByText('Lotus Canteen')).toBeOnTheScreen();
+  test('has the products', async () => {
+    await selectTab('Stock');
+
+    expect(await screen.findByText('100 kg')).toBeOnTheScreen();
+  });
+
+  test('has the accounts', async () => {
+    await selectTab('Finance');
+    await selectTab('Accounts');
+
+    expect(await screen.findByText('Cash drawer')).toBeOnTheScreen();
+  });
+
+  test('has the customers', async () => {
+    await pressButton('New sale');
+    await pressButton('Choose customer');
+
+    expect(await screen.findByText('Lotus Canteen')).toBeOnTheScreen();
+  });
 });
 
 test('Sync now reports that it needs a connection', async () => {
