@@ -7,6 +7,8 @@ const MAX_WAIVER_CENTS = 100_00;
 export const MAX_LISTED_OPEN_ORDERS = 500;
 /** The greatest age, in days, of each ageing bucket but the last, which has no bound. */
 export const AGEING_BOUNDS_DAYS = [7, 30, 60];
+/** The most counterparties that one request for ageing may name. */
+export const MAX_AGEING_IDS = 50;
 
 /** Returns by how many days a debt dated `businessDate` exceeds the terms on `today`, or 0. */
 export function countOverdueDays(businessDate, today, paymentTermDays) {

@@ -1,22 +1,9 @@
-import { MAX_PAGE_SIZE } from '@dawnstall/domain/limits';
-import { keyBy } from 'es-toolkit';
 import { apiClient } from './client';
 import { assignPaymentAccount } from './payments';
 import { refreshAfterWrite } from './queryClient';
-import { useCollectionQuery, useResourceQuery } from './queryHooks';
+import { useResourceQuery } from './queryHooks';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
-
-const keyByCounterparty = items => keyBy(items, item => item.counterpartyId);
-
-/** @returns {Record<string, Schemas['Ageing']>} Keyed by counterparty id, and empty until it loads. */
-export function useAgeing(side) {
-  const { data } = useCollectionQuery('/ageing', {
-    params: { side, limit: MAX_PAGE_SIZE },
-    select: keyByCounterparty,
-  });
-  return data ?? {};
-}
 
 /** @returns {{ data?: Schemas['OpenItems'] }} */
 export function useOpenItemsQuery(counterpartyId, side) {

@@ -44,6 +44,8 @@ const ACCESS_RULES = [
   [/\/(refunds|opening-balance)$/, OWNER_AND_MANAGER],
   // Blocking a sender, which hides its orders as archiving would.
   [/\/(block-sender|blocked-businesses)$/, OWNER_AND_MANAGER],
+  // The total of all debts, which is a finance figure.
+  [/ \/ageing\/totals$/, OWNER_AND_MANAGER],
   // Budgets, which show spending and stock value.
   [/ \/budgets$/, OWNER_AND_MANAGER],
   // Finance, reports and export.

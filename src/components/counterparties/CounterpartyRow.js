@@ -1,5 +1,6 @@
 import Footprints from 'lucide-react-native/icons/footprints';
 import { useTranslation } from 'react-i18next';
+import { useAgeing } from '../../api/ageing';
 import {
   formatCounterpartyName,
   formatPhone,
@@ -83,4 +84,10 @@ export function CounterpartyRow({ counterparty, side, ageing, onPress }) {
       )}
     </ListRow>
   );
+}
+
+/** A `CounterpartyRow` that reads its own ageing. */
+export function CounterpartyRowWithAgeing(props) {
+  const ageing = useAgeing(props.counterparty, props.side);
+  return <CounterpartyRow ageing={ageing} {...props} />;
 }

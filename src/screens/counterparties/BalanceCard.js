@@ -1,6 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
-import { useAgeing } from '../../api/repayments';
+import { useAgeing } from '../../api/ageing';
 import { Badge } from '../../components/Badge';
 import { Card, Divider } from '../../components/Card';
 import {
@@ -49,9 +49,7 @@ export function BalanceCard({ counterparty }) {
   const { t } = useTranslation();
   const { phone, archived, queueItem, balanceCents, paymentTermDays } =
     counterparty;
-  const ageing = useAgeing(balanceCents < 0 ? 'payable' : 'receivable')[
-    counterparty.id
-  ];
+  const ageing = useAgeing(counterparty);
   const hasBothSides =
     counterparty.receivableCents !== 0 && counterparty.payableCents !== 0;
   const caption = joinCaption(

@@ -1,16 +1,16 @@
 import { sumBy } from '@dawnstall/domain/decimal';
-import { orderBy, sum, unzip } from 'es-toolkit';
+import { orderBy } from 'es-toolkit';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAgeingTotals } from '../../api/ageing';
 import { useCounterpartiesQuery } from '../../api/counterparties';
-import { useAgeing } from '../../api/repayments';
 import { Badge } from '../../components/Badge';
 import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { CounterpartyRow } from '../../components/counterparties/CounterpartyRow';
+import { CounterpartyRowWithAgeing } from '../../components/counterparties/CounterpartyRow';
 import { LedgerSideTabs } from '../../components/counterparties/LedgerSideTabs';
 import { EmptyState } from '../../components/EmptyState';
 import { ImportButton } from '../../components/imports/ImportButton';
@@ -44,11 +44,9 @@ function selectCounterparties(counterparties, side) {
   );
 }
 
-function TotalCard({ side, counterparties }) {
+function TotalCard({ side, counterparties, isFiltered }) {
   const { t } = useTranslation();
-  const ageingById = useAgeing(side);
-  const ageings = counterparties.flatMap(({ id }) => ageingById[id] ?? []);
-  const overdueAgeings = ageings.filter(ageing => ageing.overdueCents > 0);
+  const totals = useAgeingTotals(side, isFiltered ? counterparties : undefined);
   return (
     <Card>
       <KeyFigure
@@ -65,18 +63,14 @@ function TotalCard({ side, counterparties }) {
           counterparty => counterparty[`${side}Cents`],
         )}
       />
-      <AgeingBar
-        bucketCents={unzip(ageings.map(ageing => ageing.bucketCents)).map(sum)}
-      />
-      {overdueAgeings.length > 0 && (
+      {totals && <AgeingBar bucketCents={totals.bucketCents} />}
+      {totals?.overdueCount > 0 && (
         <Notice
           tone="warning"
           message={t('counterparties.overdueTotal', {
-            amount: formatAmount(
-              sumBy(overdueAgeings, ageing => ageing.overdueCents),
-            ),
+            amount: formatAmount(totals.overdueCents),
             parties: t(`counterparties.sides.${side}.count`, {
-              count: overdueAgeings.length,
+              count: totals.overdueCount,
             }),
           })}
         />
@@ -107,10 +101,6 @@ export function CounterpartiesScreen({ navigation, route }) {
   const canViewFinance = useCapability('viewFinance');
   const canManageRecords = useCapability('manageRecords');
   const query = useCounterpartiesQuery();
-  const ageingBySide = {
-    receivable: useAgeing('receivable'),
-    payable: useAgeing('payable'),
-  };
   const [searchText, setSearchText] = useState('');
   const counterparties = useMemo(
     () => selectCounterparties(query.data ?? [], side),
@@ -120,13 +110,10 @@ export function CounterpartiesScreen({ navigation, route }) {
   const hasTotal = Boolean(side) && canViewFinance && matches.length > 0;
 
   function renderCounterparty(counterparty) {
-    const ageingSide =
-      side ?? (counterparty.balanceCents < 0 ? 'payable' : 'receivable');
     return (
-      <CounterpartyRow
+      <CounterpartyRowWithAgeing
         counterparty={counterparty}
         side={side}
-        ageing={ageingBySide[ageingSide][counterparty.id]}
         onPress={() =>
           navigation.navigate('CounterpartyDetail', {
             counterpartyId: counterparty.id,
@@ -168,7 +155,13 @@ export function CounterpartiesScreen({ navigation, route }) {
           <CardList
             key={side}
             header={
-              hasTotal && <TotalCard side={side} counterparties={matches} />
+              hasTotal && (
+                <TotalCard
+                  side={side}
+                  counterparties={matches}
+                  isFiltered={matches.length < counterparties.length}
+                />
+              )
             }
             sections={createArchiveSections(matches)}
             renderItem={renderCounterparty}

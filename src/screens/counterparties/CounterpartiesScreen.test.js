@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { DAY_MS } from '@dawnstall/domain/dates';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { createHttpBusiness } from '../../../server/test/support/http-businesses';
 import { createRepayment } from '../../../server/test/support/repayments';
@@ -9,6 +10,8 @@ import {
 } from '../../../server/test/support/trades';
 import { openProfileMenuItem } from '../../../test/openProfileMenuItem';
 import { fillField, pressButton, selectTab } from '../../../test/renderApp';
+import { apiClient } from '../../api/client';
+import { queryClient } from '../../api/queryClient';
 import { submitRecord } from '../../sync/submitRecord';
 
 function openCounterparties(member) {
@@ -178,4 +181,50 @@ test('lists an unsynced sale in the history', async () => {
   expect(
     await screen.findByRole('button', { name: /Sale.*Pending sync.*\+¥2\.00/ }),
   ).toBeOnTheScreen();
+});
+
+describe('with two overdue customers', () => {
+  beforeEach(async () => {
+    const business = await createHttpBusiness();
+    for (const name of ['Golden Wok', 'Lotus Hotpot']) {
+      await createSale(business, {
+        counterparty: await createCounterparty(business, { name }),
+        unitPriceCents: 1000,
+        occurredAt: new Date(Date.now() - 40 * DAY_MS).toISOString(),
+      });
+    }
+    await openCounterparties(business);
+  });
+
+  test('sums the overdue debts of a side', async () => {
+    await selectTab('Owe you');
+
+    expect(await screen.findByText(/^¥20.00 overdue · 2/)).toBeOnTheScreen();
+  });
+
+  test('sums only the overdue debts that match a search', async () => {
+    await selectTab('Owe you');
+
+    await fillField('Search name or phone', 'lotus');
+
+    expect(await screen.findByText(/^¥10.00 overdue · 1/)).toBeOnTheScreen();
+  });
+
+  test('refreshes the ageing of both rows in one request', async () => {
+    await waitFor(() =>
+      expect(screen.getAllByText(/days overdue/)).toHaveLength(2),
+    );
+    const getResource = jest.spyOn(apiClient, 'get');
+
+    await act(() =>
+      queryClient.refetchQueries({
+        predicate: ({ queryKey }) => queryKey[1] === '/ageing',
+      }),
+    );
+
+    const [, { params }] = getResource.mock.calls.findLast(
+      ([path]) => path === '/ageing',
+    );
+    expect(new Set(params.counterpartyIds.split(',')).size).toBe(2);
+  });
 });

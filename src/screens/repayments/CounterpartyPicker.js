@@ -3,8 +3,7 @@ import { orderBy, partition } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCounterpartiesQuery } from '../../api/counterparties';
-import { useAgeing } from '../../api/repayments';
-import { CounterpartyRow } from '../../components/counterparties/CounterpartyRow';
+import { CounterpartyRowWithAgeing } from '../../components/counterparties/CounterpartyRow';
 import { LedgerSideTabs } from '../../components/counterparties/LedgerSideTabs';
 import { SyncBanner } from '../../components/layout/SyncBanner';
 import { CardList } from '../../components/lists/CardList';
@@ -35,7 +34,6 @@ export function CounterpartyPicker({
   const side = useRouteSide();
   const fieldName = `${side}Cents`;
   const query = useCounterpartiesQuery();
-  const ageingById = useAgeing(side);
   const [searchText, setSearchText] = useState('');
   const candidates = useMemo(
     () =>
@@ -70,10 +68,9 @@ export function CounterpartyPicker({
               { title: t('repayments.nothingOwed'), items: settled },
             ]}
             renderItem={candidate => (
-              <CounterpartyRow
+              <CounterpartyRowWithAgeing
                 counterparty={candidate}
                 side={side}
-                ageing={ageingById[candidate.id]}
                 onPress={() => onSelect(candidate)}
               />
             )}

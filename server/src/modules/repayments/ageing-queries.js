@@ -9,6 +9,7 @@ import { DIRECTIONS_BY_SIDE } from '@dawnstall/domain/payments';
 import { without } from 'es-toolkit';
 import sql, { empty, join } from 'sql-template-tag';
 import { buildPageLimit } from '../../db/queries.js';
+import { selectOpeningBalances } from '../payments/service.js';
 import {
   BALANCE_COLUMNS,
   selectOpenItems,
@@ -46,7 +47,7 @@ function selectCentsOlderThan(businessId, { side, today }, dayCount) {
 
 /** `olderCents` holds, for each of `AGEING_BOUNDS_DAYS`, the part of the balance beyond that age. */
 export function listDebtors({ db, businessId }, query) {
-  const { limit, cursor } = query;
+  const { limit, cursor, counterpartyIds } = query;
   const olderColumns = AGEING_BOUNDS_DAYS.map(dayCount =>
     selectCentsOlderThan(businessId, query, dayCount),
   );
@@ -55,8 +56,59 @@ export function listDebtors({ db, businessId }, query) {
       ${selectCentsOlderThan(businessId, query, sql`term_days`)} AS overdue_cents
     FROM (
       ${selectDebtors(businessId, query)} ${cursor ? sql`AND counterparty_id > ${cursor[0]}` : empty}
+        ${counterpartyIds ? sql`AND counterparty_id = ANY (${counterpartyIds}::uuid[])` : empty}
       ORDER BY counterparty_id ${buildPageLimit(limit)}
     ) debtor ORDER BY counterparty_id`);
+}
+
+/** Selects the open items of `side` that are within the last ageing bound or the longest terms. */
+function selectRecentOpenItems(businessId, { side, today }) {
+  const startDate = sql`(
+    SELECT ${today}::date - greatest(max(payment_term_days), ${AGEING_BOUNDS_DAYS.at(-1)}::integer)
+    FROM counterparties WHERE business_id = ${businessId} AND payment_term_days IS NOT NULL)`;
+  return sql`
+    SELECT unpaid_order.* FROM unnest(${UNPAID_STATUSES}::text[]) AS unpaid_status, LATERAL (
+      SELECT counterparty_id, business_date, total_cents - paid_cents - credited_cents AS due_cents
+      FROM trade_orders
+      WHERE status = unpaid_status AND direction = ${DIRECTIONS_BY_SIDE[side]}
+        AND business_id = ${businessId} AND business_date >= ${startDate} OFFSET 0
+    ) unpaid_order
+    UNION ALL
+    SELECT counterparty_id, business_date, due_cents FROM (${selectOpeningBalances(businessId)}) opening
+    WHERE side = ${side} AND business_date >= ${startDate} AND due_cents > 0`;
+}
+
+/** Sums what `listDebtors` returns, in one pass over the balances and the recent open items. */
+export function sumDebts({ db, businessId }, query) {
+  const { side, today } = query;
+  const sumCentsOlderThan = dayCount => sql`
+    greatest(0, sum(cents) FILTER (WHERE business_date >= ${today}::date - ${dayCount}::integer))`;
+  const olderTotals = AGEING_BOUNDS_DAYS.map(
+    (_dayCount, index) => sql`coalesce(sum(older_cents[${index + 1}]), 0)`,
+  );
+  // A balance is dated `infinity`, so that every sum includes it.
+  return db.queryRow(sql`
+    SELECT coalesce(sum(balance_cents), 0)::bigint AS balance_cents,
+      json_build_array(${join(olderTotals)}) AS older_cents,
+      coalesce(sum(overdue_cents) FILTER (WHERE has_terms), 0)::bigint AS overdue_cents,
+      count(*) FILTER (WHERE has_terms AND overdue_cents > 0) AS overdue_count
+    FROM (
+      SELECT sum(cents) FILTER (WHERE cents > 0) AS balance_cents,
+        ARRAY[${join(AGEING_BOUNDS_DAYS.map(sumCentsOlderThan))}] AS older_cents,
+        ${sumCentsOlderThan(sql`coalesce(payment_term_days, ${DEFAULT_PAYMENT_TERM_DAYS})`)} AS overdue_cents,
+        counterparty_id NOT IN (
+          SELECT id FROM counterparties WHERE business_id = ${businessId} AND is_walk_in) AS has_terms
+      FROM (
+        SELECT counterparty_id, 'infinity'::date AS business_date, ${BALANCE_COLUMNS[side]} AS cents
+        FROM counterparty_balances WHERE business_id = ${businessId} AND ${BALANCE_COLUMNS[side]} > 0
+        UNION ALL
+        SELECT counterparty_id, business_date, -due_cents
+        FROM (${selectRecentOpenItems(businessId, query)}) item
+      ) amount
+      LEFT JOIN counterparties
+        ON business_id = ${businessId} AND id = counterparty_id AND payment_term_days IS NOT NULL
+      GROUP BY counterparty_id
+    ) debtor`);
 }
 
 /**

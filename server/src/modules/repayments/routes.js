@@ -1,7 +1,7 @@
 import { createPageSchema } from '../../http/pagination.js';
 import { idParamsSchema } from '../../http/schemas.js';
 import { counterpartySchema } from '../counterparties/schemas.js';
-import { listAgeing } from './ageing.js';
+import { getAgeingTotals, listAgeing } from './ageing.js';
 import { createRepayment } from './create-repayment.js';
 import { getOpenItems, setOpeningBalance } from './open-items.js';
 import { getPaymentDetail } from './payment-detail.js';
@@ -19,6 +19,16 @@ export const repaymentRoutes = [
     query: schemas.ageingQuerySchema,
     response: createPageSchema(schemas.ageingSchema),
     handle: (context, { query }) => listAgeing(context, query),
+  },
+  {
+    method: 'get',
+    path: '/ageing/totals',
+    operationId: 'getAgeingTotals',
+    summary: 'Sum the debts of one side by age',
+    access: 'viewFinance',
+    query: schemas.sideQuerySchema,
+    response: schemas.ageingTotalsSchema,
+    handle: (context, { query }) => getAgeingTotals(context, query),
   },
   {
     method: 'get',

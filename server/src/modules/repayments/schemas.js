@@ -1,4 +1,7 @@
-import { MAX_LISTED_OPEN_ORDERS } from '@dawnstall/domain/credit';
+import {
+  MAX_AGEING_IDS,
+  MAX_LISTED_OPEN_ORDERS,
+} from '@dawnstall/domain/credit';
 import { PERMISSIONS } from '@dawnstall/domain/permissions';
 import { z } from '@hono/zod-openapi';
 import { createPageQuerySchema } from '../../http/pagination.js';
@@ -10,9 +13,17 @@ import { paymentInputSchema } from '../trades/schemas.js';
 
 export const sideQuerySchema = z.object({ side: sideSchema });
 
-export const ageingQuerySchema = createPageQuerySchema([idSchema]).extend(
-  sideQuerySchema.shape,
-);
+export const ageingQuerySchema = createPageQuerySchema([idSchema]).extend({
+  ...sideQuerySchema.shape,
+  counterpartyIds: z
+    .string()
+    .transform(text => text.split(','))
+    .pipe(z.array(idSchema).max(MAX_AGEING_IDS))
+    .optional()
+    .describe(
+      `Limits the list to these, of which up to ${MAX_AGEING_IDS} are separated by commas`,
+    ),
+});
 
 export const ageingSchema = z
   .object({
@@ -25,6 +36,14 @@ export const ageingSchema = z
     oldestUnpaidDate: dateSchema.nullable(),
   })
   .openapi('Ageing');
+
+export const ageingTotalsSchema = z
+  .object({
+    bucketCents: ageingSchema.shape.bucketCents,
+    overdueCents: ageingSchema.shape.overdueCents,
+    overdueCount: z.int().describe('The counterparties with an overdue part'),
+  })
+  .openapi('AgeingTotals');
 
 const openItemSchema = z
   .object({
