@@ -31,6 +31,9 @@ const PROJECT_DIRECTORY = resolve(import.meta.dirname, '..');
 const COPIED_PATHS = [
   'android/app/build.gradle',
   'android/app/src',
+  'android/build.gradle',
+  'android/settings.gradle',
+  'Gemfile',
   'ios/Dawnstall',
   'ios/Dawnstall.xcodeproj',
   'ios/Podfile',
@@ -40,6 +43,7 @@ const COPIED_PATHS = [
 const MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
 const BILLING_MODULE_PATH =
   'android/app/src/main/java/com/dawnstall/app/StoreBillingModule.kt';
+const BILLING_BRIDGE_PATH = 'ios/Dawnstall/NativeStoreBilling.mm';
 const INFO_PLIST_PATH = 'ios/Dawnstall/Info.plist';
 
 let copyDirectory;
@@ -67,16 +71,29 @@ function writeSourceMap(sourcePath) {
   writeFileSync('bundle.map', JSON.stringify({ sections }));
 }
 
+test('accepts the syntax of the unchanged projects', () => {
+  assert.doesNotThrow(checkSyntax);
+});
+
 for (const [path, token] of [
   [BILLING_MODULE_PATH, ')'],
   ['ios/Dawnstall/AppDelegate.swift', ')'],
+  [BILLING_BRIDGE_PATH, ']'],
+  [BILLING_BRIDGE_PATH, 'TurboModule>'],
+  ['android/app/build.gradle', '}'],
+  ['android/build.gradle', '"'],
+  ['android/settings.gradle', ')'],
+  ['ios/Podfile', 'end'],
+  ['Gemfile', "'"],
   [MANIFEST_PATH, '</activity>'],
   [INFO_PLIST_PATH, '</array>'],
 ]) {
   test(`rejects ${path} with a missing ${token}`, () => {
     replaceText(path, token, '');
 
-    assert.throws(checkSyntax, /cannot parse file/);
+    assert.throws(checkSyntax, ({ message }) =>
+      message.startsWith(`cannot parse file (${path})`),
+    );
   });
 }
 

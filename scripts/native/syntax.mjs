@@ -1,22 +1,14 @@
-import assert from 'node:assert/strict';
-import { readdirSync, readFileSync } from 'node:fs';
-import { extname, join } from 'node:path';
-import kotlin from '@ast-grep/lang-kotlin';
-import swift from '@ast-grep/lang-swift';
-import { parse as parseSource, registerDynamicLanguage } from '@ast-grep/napi';
+import { globSync, readdirSync, readFileSync } from 'node:fs';
+import { basename, extname, join } from 'node:path';
 import { DOMParser, onWarningStopParsing } from '@xmldom/xmldom';
 import { parseOpenStep, parse as parsePlist } from 'plist';
-
-registerDynamicLanguage({ kotlin, swift });
-
-/** The parser recovers from an error by inserting an ERROR node or an empty token. */
-function assertValidNode(node) {
-  assert(
-    node.kind() !== 'ERROR' && node.text() !== '',
-    `syntax error at line ${node.range().start.line + 1}`,
-  );
-  node.children().forEach(assertValidNode);
-}
+import {
+  parseGroovy,
+  parseKotlin,
+  parseObjectiveCpp,
+  parseRuby,
+  parseSwift,
+} from './sourceParsers.mjs';
 
 function parseXml(text) {
   return new DOMParser({ onError: onWarningStopParsing }).parseFromString(
@@ -25,9 +17,13 @@ function parseXml(text) {
   );
 }
 
-const PARSERS_BY_EXTENSION = {
-  '.kt': text => assertValidNode(parseSource('kotlin', text).root()),
-  '.swift': text => assertValidNode(parseSource('swift', text).root()),
+const PARSERS_BY_FILE_TYPE = {
+  '.kt': parseKotlin,
+  '.swift': parseSwift,
+  '.mm': parseObjectiveCpp,
+  '.gradle': parseGroovy,
+  Gemfile: parseRuby,
+  Podfile: parseRuby,
   '.json': JSON.parse,
   '.plist': parsePlist,
   '.xcprivacy': parsePlist,
@@ -38,6 +34,10 @@ const PARSERS_BY_EXTENSION = {
   '.xml': parseXml,
 };
 
+function getFileType(path) {
+  return extname(path) || basename(path);
+}
+
 export function listPaths(directory) {
   return readdirSync(directory, { recursive: true }).map(path =>
     join(directory, path),
@@ -46,15 +46,19 @@ export function listPaths(directory) {
 
 export function parseFile(path) {
   try {
-    return PARSERS_BY_EXTENSION[extname(path)](readFileSync(path, 'utf8'));
+    return PARSERS_BY_FILE_TYPE[getFileType(path)](readFileSync(path, 'utf8'));
   } catch (cause) {
     throw new Error(`cannot parse file (${path}): ${cause.message}`, { cause });
   }
 }
 
 export function checkSyntax() {
-  ['android/app/src', 'ios/Dawnstall', 'ios/Dawnstall.xcodeproj']
-    .flatMap(listPaths)
-    .filter(path => extname(path) in PARSERS_BY_EXTENSION)
+  [
+    ...globSync(['android/{,app/}*.gradle', 'Gemfile', 'ios/Podfile']),
+    ...['android/app/src', 'ios/Dawnstall', 'ios/Dawnstall.xcodeproj'].flatMap(
+      listPaths,
+    ),
+  ]
+    .filter(path => getFileType(path) in PARSERS_BY_FILE_TYPE)
     .forEach(parseFile);
 }
