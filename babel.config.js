@@ -1,11 +1,11 @@
-const { BUILD_SETTING_NAMES } = require('./buildSettings');
+const {
+  assertReleaseSettings,
+  BUILD_SETTING_NAMES,
+} = require('./buildSettings');
 
 module.exports = api => {
-  const serverUrl = process.env.DAWNSTALL_SERVER_URL;
-  if (api.env('production') && !serverUrl?.startsWith('https://')) {
-    throw new Error(
-      `DAWNSTALL_SERVER_URL (${serverUrl}) must be an https:// URL in a release build`,
-    );
+  if (api.env('production')) {
+    assertReleaseSettings(process.env);
   }
   return {
     presets: ['module:@react-native/babel-preset'],

@@ -5,7 +5,7 @@ const EMULATOR_HOST = Platform.select({
   ios: 'localhost',
 });
 
-/** Build settings. A release build fails unless DAWNSTALL_SERVER_URL is an HTTPS address. */
+/** Build settings. A release build fails unless each is an HTTPS URL. */
 export const config = {
   serverUrl: process.env.DAWNSTALL_SERVER_URL || `http://${EMULATOR_HOST}:3000`,
   termsUrl: process.env.DAWNSTALL_TERMS_URL,
