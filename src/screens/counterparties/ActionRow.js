@@ -16,7 +16,7 @@ import { Row } from '../../components/Stack';
 import { Caption } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useAsyncAction } from '../../components/useAsyncAction';
-import { useCapability } from '../../store/session';
+import { useCanWrite } from '../../store/session';
 import { spacing } from '../../theme';
 
 const SIDES = Object.values(LEDGER_SIDES);
@@ -37,7 +37,7 @@ export function ActionRow({ counterparty }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, phone, queueItem } = counterparty;
-  const canManage = useCapability('manageRecords') && !queueItem;
+  const canManage = useCanWrite('manageRecords') && !queueItem;
   const prepaidSide = SIDES.find(side => counterparty[`${side}Cents`] < 0);
 
   async function editOpeningBalance() {

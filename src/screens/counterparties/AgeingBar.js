@@ -35,7 +35,7 @@ export function AgeingBar({ bucketCents }) {
             />
           ))}
         </Row>
-        <Row canWrap>
+        <Row canWrap style={styles.legend}>
           {buckets.map(({ cents, backgroundColor, ...range }) => (
             <Column
               key={range.minDays}
@@ -60,6 +60,7 @@ export function AgeingBar({ bucketCents }) {
 
 const styles = StyleSheet.create({
   swatch: { width: spacing.sm, height: spacing.sm, borderRadius: radii.pill },
-  third: { flexGrow: 1, minWidth: '28%' },
-  half: { flexGrow: 1, minWidth: '45%' },
+  legend: { columnGap: 0 },
+  third: { minWidth: '33%', paddingRight: spacing.xs },
+  half: { minWidth: '50%', paddingRight: spacing.xs },
 });

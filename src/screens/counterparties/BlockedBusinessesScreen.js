@@ -15,12 +15,13 @@ import { showError } from '../../components/overlays/Dialog';
 import { showToast } from '../../components/overlays/Toast';
 import { QueryView } from '../../components/QueryView';
 import { useAsyncAction } from '../../components/useAsyncAction';
-import { useBusiness } from '../../store/session';
+import { useBusiness, useCanWrite } from '../../store/session';
 import { formatInstant } from '../../utils/formatDates';
 
 function BlockedBusinessRow({ id, name, blockedAt }) {
   const { t } = useTranslation();
   const date = formatInstant(blockedAt, useBusiness(), 'date');
+  const canUnblock = useCanWrite('manageRecords');
   const unblocking = useAsyncAction(
     async () => {
       await unblockBusiness(id);
@@ -34,11 +35,13 @@ function BlockedBusinessRow({ id, name, blockedAt }) {
       title={name}
       caption={t('linkedTrades.blockedAt', { date })}
     >
-      <TextButton
-        label={t('linkedTrades.unblock')}
-        isDisabled={unblocking.isRunning}
-        onPress={unblocking.run}
-      />
+      {canUnblock && (
+        <TextButton
+          label={t('linkedTrades.unblock')}
+          isDisabled={unblocking.isRunning}
+          onPress={unblocking.run}
+        />
+      )}
     </ListRow>
   );
 }

@@ -1,14 +1,11 @@
 import { sumBy } from '@dawnstall/domain/decimal';
 import { orderBy } from 'es-toolkit';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
-import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAgeingTotals } from '../../api/ageing';
 import { useCounterpartiesQuery } from '../../api/counterparties';
 import { Badge } from '../../components/Badge';
-import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CounterpartyRowWithAgeing } from '../../components/counterparties/CounterpartyRow';
 import { LedgerSideTabs } from '../../components/counterparties/LedgerSideTabs';
@@ -27,9 +24,10 @@ import {
 import { useRankedSearch } from '../../components/lists/useRankedSearch';
 import { Notice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
-import { useCapability } from '../../store/session';
+import { useCanWrite, useCapability } from '../../store/session';
 import { formatAmount } from '../../utils/formatNumbers';
 import { AgeingBar } from './AgeingBar';
+import { CounterpartiesMenu } from './CounterpartiesMenu';
 
 /** A side includes the walk-in and archived counterparties, so that its total equals Home's. */
 function selectCounterparties(counterparties, side) {
@@ -99,7 +97,7 @@ export function CounterpartiesScreen({ navigation, route }) {
   const { t } = useTranslation();
   const side = route.params?.side ?? null;
   const canViewFinance = useCapability('viewFinance');
-  const canManageRecords = useCapability('manageRecords');
+  const canAdd = useCanWrite();
   const query = useCounterpartiesQuery();
   const [searchText, setSearchText] = useState('');
   const counterparties = useMemo(
@@ -126,20 +124,7 @@ export function CounterpartiesScreen({ navigation, route }) {
   return (
     <Screen>
       <StackHeader title={t('counterparties.title')}>
-        {canManageRecords && (
-          <IconButton
-            label={t('repayments.openingTitle')}
-            icon={NotebookPen}
-            onPress={() => navigation.navigate('OpeningBalances', { side })}
-          />
-        )}
-        {canManageRecords && (
-          <IconButton
-            label={t('linkedTrades.blockedTitle')}
-            icon={UserRoundX}
-            onPress={() => navigation.navigate('BlockedBusinesses')}
-          />
-        )}
+        <CounterpartiesMenu side={side} />
       </StackHeader>
       <LedgerSideTabs side={side} hasAllTab />
       <SyncBanner />
@@ -172,15 +157,17 @@ export function CounterpartiesScreen({ navigation, route }) {
                 <NoCounterpartiesState side={side} />
               )
             }
-            hasFloatingButton
+            hasFloatingButton={canAdd}
           />
         )}
       </QueryView>
-      <FloatingButton
-        label={t('common.add')}
-        icon={Plus}
-        onPress={() => navigation.navigate('CounterpartyForm')}
-      />
+      {canAdd && (
+        <FloatingButton
+          label={t('common.add')}
+          icon={Plus}
+          onPress={() => navigation.navigate('CounterpartyForm')}
+        />
+      )}
     </Screen>
   );
 }

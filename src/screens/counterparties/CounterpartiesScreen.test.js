@@ -2,6 +2,7 @@ import { DAY_MS } from '@dawnstall/domain/dates';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { createHttpBusiness } from '../../../server/test/support/http-businesses';
+import { createPurchase } from '../../../server/test/support/purchases';
 import { createRepayment } from '../../../server/test/support/repayments';
 import {
   buildSaleInput,
@@ -227,4 +228,17 @@ describe('with two overdue customers', () => {
     );
     expect(new Set(params.counterpartyIds.split(',')).size).toBe(2);
   });
+});
+
+test('offers a purchase instead of a sale for a supplier', async () => {
+  const business = await createHttpBusiness();
+  await createPurchase(business);
+  await openCounterparties(business);
+
+  await pressButton(/Golden Wok/);
+
+  expect(
+    await screen.findByRole('button', { name: 'Receive stock' }),
+  ).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'New sale' })).toBeNull();
 });

@@ -1,5 +1,6 @@
 import { LEDGER_SIDES } from '@dawnstall/domain/payments';
 import { useNavigation } from '@react-navigation/native';
+import { union } from 'es-toolkit';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import {
@@ -17,10 +18,15 @@ import { createDaySections } from '../../components/lists/createDaySections';
 import { pickOption } from '../../components/overlays/OptionSheet';
 import { QueryView } from '../../components/QueryView';
 import { Column } from '../../components/Stack';
-import { useToday } from '../../store/session';
+import { useBusiness, useCanWrite, useToday } from '../../store/session';
 import { BalanceCard } from './BalanceCard';
 import { EntryRow } from './EntryRow';
 import { LinkCard } from './LinkCard';
+
+const ORDER_FORMS_BY_SIDE = {
+  receivable: { labelKey: 'sale.title', routeName: 'NewSale' },
+  payable: { labelKey: 'purchases.title', routeName: 'ReceiveStock' },
+};
 
 const renderEntry = entry => <EntryRow entry={entry} />;
 
@@ -58,9 +64,14 @@ function History({ counterparty }) {
   );
 }
 
-/** Returns the sides that have a balance, or both when neither has. */
-function listActiveSides(counterparty) {
-  const sides = Object.values(LEDGER_SIDES);
+/** Returns the sides that have a balance, or both when neither has. The latest entry's is first. */
+function useActiveSides(counterparty) {
+  const roleSide = useBusiness().role === 'buyer' ? 'payable' : 'receivable';
+  const latestEntry = useCounterpartyEntriesQuery(counterparty.id).data?.[0];
+  const sides = union(
+    [latestEntry?.side ?? roleSide],
+    Object.values(LEDGER_SIDES),
+  );
   const activeSides = sides.filter(side => counterparty[`${side}Cents`] !== 0);
   return activeSides.length > 0 ? activeSides : sides;
 }
@@ -69,7 +80,10 @@ function Actions({ counterparty }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: counterpartyId, archived, isWalkIn } = counterparty;
-  const options = listActiveSides(counterparty).map(value => ({
+  const canAddOrder = useCanWrite() && !archived;
+  const sides = useActiveSides(counterparty);
+  const { labelKey, routeName } = ORDER_FORMS_BY_SIDE[sides[0]];
+  const options = sides.map(value => ({
     value,
     label: t(`repayments.sides.${value}.title`),
     caption: t(`repayments.sides.${value}.hint`),
@@ -85,14 +99,17 @@ function Actions({ counterparty }) {
     }
   }
 
+  if (isWalkIn && !canAddOrder) {
+    return null;
+  }
   return (
     <Footer>
       <ButtonRow>
-        {!archived && (
+        {canAddOrder && (
           <Button
-            label={t('sale.title')}
+            label={t(labelKey)}
             variant={isWalkIn ? 'primary' : 'secondary'}
-            onPress={() => navigation.navigate('NewSale', { counterpartyId })}
+            onPress={() => navigation.navigate(routeName, { counterpartyId })}
           />
         )}
         {!isWalkIn && (
@@ -106,12 +123,13 @@ function Actions({ counterparty }) {
 export function CounterpartyDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { counterpartyId } = route.params;
+  const canEdit = useCanWrite();
   const query = useCounterpartiesQuery();
   const counterparty = query.data?.find(({ id }) => id === counterpartyId);
   return (
     <Screen>
       <StackHeader title={t('counterparties.detailTitle')}>
-        {counterparty && !counterparty.isWalkIn && (
+        {canEdit && counterparty && !counterparty.isWalkIn && (
           <IconButton
             label={t('counterparties.edit')}
             icon={Pencil}

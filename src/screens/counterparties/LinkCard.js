@@ -10,11 +10,11 @@ import { PaymentRow } from '../../components/orders/PaymentRow';
 import { confirmAction, showError } from '../../components/overlays/Dialog';
 import { showToast } from '../../components/overlays/Toast';
 import { useAsyncAction } from '../../components/useAsyncAction';
-import { useCapability } from '../../store/session';
+import { useCanWrite } from '../../store/session';
 
 export function LinkCard({ counterparty: { id, name } }) {
   const { t } = useTranslation();
-  const canUnlink = useCapability('manageRecords');
+  const canUnlink = useCanWrite('manageRecords');
   const reports = useReportedPaymentsQuery(id).data?.items ?? [];
 
   async function confirmAndUnlink() {
