@@ -60,6 +60,11 @@ module.exports = [
     },
   },
   {
+    // Nothing imports a test, so it is in no cycle, and the rule would walk every module for each.
+    files: ['**/*.{test,spec}.js'],
+    rules: { 'import/no-cycle': 'off' },
+  },
+  {
     ignores: ['index.js', 'src/**', 'server/domain/**'],
     languageOptions: { globals: globals.node },
   },

@@ -70,19 +70,19 @@ function listDirectories(path) {
 }
 
 function createLayerZones(parentPath, layers) {
-  return layers.flatMap((layer, layerIndex) =>
-    layer.flatMap(name =>
-      layers
-        .slice(layerIndex)
-        .flat()
-        .filter(otherName => otherName !== name)
-        .map(otherName => ({
-          target: `${parentPath}/${name}`,
-          from: `${parentPath}/${otherName}`,
-          message: `${name} may import only from a lower layer.`,
-        })),
-    ),
-  );
+  return layers
+    .flatMap((layer, layerIndex) =>
+      layer.map(name => ({
+        target: `${parentPath}/${name}`,
+        from: layers
+          .slice(layerIndex)
+          .flat()
+          .filter(otherName => otherName !== name)
+          .map(otherName => `${parentPath}/${otherName}`),
+        message: `${name} may import only from a lower layer.`,
+      })),
+    )
+    .filter(zone => zone.from.length > 0);
 }
 
 const lowestServerLayer = listDirectories('server/src/modules').filter(
