@@ -1,3 +1,4 @@
+import { createConsignment } from '../../server/test/support/consignments.js';
 import { createHttpBusiness } from '../../server/test/support/http-businesses.js';
 import { createRecipientCounterparty } from '../../server/test/support/http-linked-trades.js';
 import { listAllItems } from '../../server/test/support/requests.js';
@@ -10,6 +11,7 @@ import {
   selectTab,
 } from '../support/app.js';
 import { expect, test } from '../support/fixtures.js';
+import { addPhoto } from '../support/images.js';
 import { openAppointments } from '../support/market.js';
 import { createTranslator } from '../support/screenshots.js';
 import {
@@ -95,4 +97,26 @@ test("follows a certificate from the supplier's appointment to the buyer's recei
       await fetchImageBytes(`/r/${await image.getAttribute('src')}`),
     ).toEqual(await fetchImageBytes(certUrl, farm.headers));
   });
+});
+
+test('adds a certificate to a received consignment', async ({
+  page,
+  business,
+}) => {
+  await createConsignment(business);
+  await openApp(page, business);
+  await selectTab(page, 'Me');
+  await pressButton(page, 'Consignment');
+  await pressButton(page, /^Hillside Farm/);
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Edit truck');
+
+  await addPhoto(page);
+  await pressButton(page, 'Next');
+  await getText(page, 'Add goods').waitFor();
+  await pressButton(page, 'Next');
+  await pressButton(page, 'Save');
+
+  await pressButton(page, 'Buyers and certificates');
+  await expect(getText(page, 'Quality certificate')).toBeVisible();
 });

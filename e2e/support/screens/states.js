@@ -5,8 +5,6 @@ import { openScreen } from './navigation.js';
 import { SUBMITTERS_BY_SCREEN } from './submitters.js';
 import { findScreen } from './table.js';
 
-// A clerk has no way to these, and they make no read that the server could refuse.
-const ROUTES_HIDDEN_FROM_CLERK = ['ConsignmentForm'];
 const QUEUED_FORM_NAMES = ['NewSale', 'LossForm', 'FinanceEntryForm'];
 
 /** Sets the preview panel's "Text size", which is hidden at a phone's width. */
@@ -94,11 +92,7 @@ export const SCREEN_STATES = {
       await page.locator('[aria-busy=true]:visible').first().waitFor();
     },
   },
-  clerk: {
-    selectMember: ({ clerk }) => clerk,
-    includesScreen: ({ routeName }) =>
-      !ROUTES_HIDDEN_FROM_CLERK.includes(routeName),
-  },
+  clerk: { selectMember: ({ clerk }) => clerk },
   'read-only': {
     planStatus: 'expired',
     selectMember: ({ manager }) => manager,

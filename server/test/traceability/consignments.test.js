@@ -12,13 +12,14 @@ import {
   settleConsignment,
 } from '../support/consignments.js';
 import { createCredit } from '../support/corrections.js';
-import { describeRefusal } from '../support/requests.js';
+import { describeRefusal, readSuccessBody } from '../support/requests.js';
 import {
   cancelOrder,
   createLot,
   createProduct,
   createSale,
 } from '../support/trades.js';
+import { createUpload } from '../support/uploads.js';
 import {
   addBuyer,
   createApprovedAppointment,
@@ -40,6 +41,15 @@ beforeEach(async () => {
     appointmentId: appointment.id,
   });
 });
+
+function patchCertificates({ id, counterpartyId, commission, lots }, urls) {
+  return stall.patch(`/consignments/${id}`, {
+    consignorId: counterpartyId,
+    commission,
+    lots,
+    ...urls,
+  });
+}
 
 test("takes the appointment's plate and origin", () => {
   expect(consignment).toMatchObject({
@@ -73,6 +83,38 @@ test('gives the buyer of consigned goods their certificate', async () => {
 
   expect(await listCertUrls(recipient, sale)).toEqual([appointment.certUrl]);
   expect(await getImageStatus(recipient, appointment.certUrl)).toBe(200);
+});
+
+test('gives an earlier buyer the certificate that an edit adds', async () => {
+  const uncertified = await createConsignment(stall, {
+    consignor: { id: consignment.counterpartyId },
+    product: { id: consignment.lots[0].productId },
+  });
+  const { recipient, counterparty } = await addBuyer(stall);
+  const sale = await sellConsigned(stall, uncertified, { counterparty });
+  const { url: certUrl } = await createUpload(stall);
+
+  await patchCertificates(uncertified, { certUrl });
+
+  expect(await listCertUrls(recipient, sale)).toEqual([certUrl]);
+  expect(await getImageStatus(recipient, certUrl)).toBe(200);
+});
+
+test('removes a null certificate in an edit, and keeps an omitted one', async () => {
+  const response = patchCertificates(consignment, { originUrl: null });
+
+  expect(await readSuccessBody(response)).toMatchObject({
+    certUrl: appointment.certUrl,
+    originUrl: null,
+  });
+});
+
+test("refuses another business's photo in an edit", async () => {
+  const { url: certUrl } = await createUpload(await createTestBusiness());
+
+  const response = await patchCertificates(consignment, { certUrl });
+
+  expect(describeRefusal(response)).toBe('404 not_found');
 });
 
 test('lists buyers net of cancellations, returns and waste', async () => {

@@ -7,6 +7,7 @@ import { readSnapshot } from '../../db/transactions.js';
 import { requireRecord } from '../../errors.js';
 import { createPage } from '../../http/pagination.js';
 import { findRecipient } from '../links/counterparty-queries.js';
+import { getCertificateUrls } from '../traceability/shipments.js';
 import { listCharges } from './charge-queries.js';
 import {
   calculateFigures,
@@ -70,11 +71,13 @@ export function getConsignment(context, id) {
   return readSnapshot(context, async snapshot => {
     const consignment = await getVisibleConsignment(snapshot, id);
     const isOwn = consignment.businessId === context.businessId;
-    const [charges, recipient] = await Promise.all([
+    const [charges, recipient, certificateUrls] = await Promise.all([
       listCharges(snapshot, consignment),
       isOwn && findRecipient(snapshot, consignment.consignorId),
+      getCertificateUrls(snapshot, id),
     ]);
     return serializeSummary(context, consignment, {
+      ...certificateUrls,
       note: isOwn ? consignment.note : null,
       canShare: Boolean(recipient),
       charges: charges

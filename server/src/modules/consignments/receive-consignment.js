@@ -12,7 +12,10 @@ import { findConsignedLot, replaceLots } from '../consigned-stock/service.js';
 import { getCounterparty } from '../counterparties/service.js';
 import { allocateOrderNumber } from '../orders/service.js';
 import { getProductsById } from '../products/service.js';
-import { recordShipment } from '../traceability/shipments.js';
+import {
+  recordShipment,
+  updateCertificates,
+} from '../traceability/shipments.js';
 import * as queries from './queries.js';
 import { getConsignment } from './read-consignments.js';
 import { assertStatusNotIn, changeConsignment } from './transactions.js';
@@ -112,5 +115,6 @@ export function updateConsignment(context, id, input) {
     assertUsedLotsKept(consignment.lots, lots);
     queries.updateTerms(transaction, id, input);
     await replaceLots(transaction, id, lots);
+    await updateCertificates(transaction, 'consignment', { ...input, id });
   });
 }

@@ -73,6 +73,10 @@ function hasDistinctIds(lots) {
   return new Set(ids).size === ids.length;
 }
 
+const certificateUpdateSchema = imageUrlSchema
+  .nullish()
+  .describe('Omit it to keep the stored photo. Null removes the photo');
+
 export const consignmentUpdateSchema = z
   .object({
     consignorId: idSchema,
@@ -84,6 +88,8 @@ export const consignmentUpdateSchema = z
       .min(1)
       .max(MAX_CONSIGNMENT_LOTS)
       .refine(hasDistinctIds, 'expected distinct lot ids'),
+    certUrl: certificateUpdateSchema,
+    originUrl: certificateUpdateSchema,
   })
   .openapi('ConsignmentUpdate');
 
@@ -204,6 +210,8 @@ const consignmentSummarySchema = z
 export const consignmentSchema = consignmentSummarySchema
   .extend({
     note: z.string().nullable().describe('Null for the consignor'),
+    certUrl: z.string().nullable().describe('Null for the consignor'),
+    originUrl: z.string().nullable().describe('Null for the consignor'),
     canShare: z.boolean().describe('True when the consignor uses the app'),
     charges: z.array(chargeSchema).describe('Without advances for a clerk'),
     settlements: z

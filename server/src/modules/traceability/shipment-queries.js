@@ -39,6 +39,20 @@ export function insertShipment({ db, businessId, now }, shipment) {
       ${shipment.plate}, ${shipment.certUrl}, ${shipment.originUrl}, ${now})`);
 }
 
+export function findCertificateUrls({ db, businessId }, id) {
+  return db.queryRow(sql`
+    SELECT cert_url, origin_url FROM shipments WHERE id = ${id} AND business_id = ${businessId}`);
+}
+
+export function upsertCertificateUrls({ db, businessId, now }, shipment) {
+  db.enqueueWrite(sql`
+    INSERT INTO shipments (business_id, id, record_type, cert_url, origin_url, created_at)
+    VALUES (${businessId}, ${shipment.id}, ${shipment.recordType}, ${shipment.certUrl},
+      ${shipment.originUrl}, ${now})
+    ON CONFLICT (id, business_id) DO UPDATE
+    SET cert_url = excluded.cert_url, origin_url = excluded.origin_url`);
+}
+
 /** Keeps each value that the shipment `replacementId` already has. */
 export function copyShipment({ db, businessId, now }, id, replacementId) {
   db.enqueueWrite(sql`

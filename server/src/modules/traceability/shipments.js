@@ -1,5 +1,5 @@
 import { assertReceivable } from '@dawnstall/domain/appointments';
-import { compact } from 'es-toolkit';
+import { compact, isEqual } from 'es-toolkit';
 import { requireRecord } from '../../errors.js';
 import { reassignReceivedLots } from '../stock/receipts.js';
 import { attachUploads } from '../uploads/service.js';
@@ -13,6 +13,14 @@ async function getReceivableAppointment(transaction, id) {
   );
   assertReceivable(appointment);
   return appointment;
+}
+
+function attachCertificates(transaction, { id, certUrl, originUrl }) {
+  return attachUploads(transaction, compact([certUrl, originUrl]), {
+    recordType: 'shipment',
+    recordId: id,
+    capability: 'trade',
+  });
 }
 
 /**
@@ -31,11 +39,7 @@ export async function recordShipment(
   const appointment = appointmentId
     ? await getReceivableAppointment(transaction, appointmentId)
     : {};
-  await attachUploads(transaction, compact([certUrl, originUrl]), {
-    recordType: 'shipment',
-    recordId: id,
-    capability: 'trade',
-  });
+  await attachCertificates(transaction, { id, certUrl, originUrl });
   queries.insertShipment(transaction, {
     id,
     recordType,
@@ -51,6 +55,29 @@ export async function recordShipment(
       origin: line.origin ?? appointment.origin ?? null,
     })),
   };
+}
+
+/** Returns the `certUrl` and `originUrl` of the business's own record `id`, each null if absent. */
+export async function getCertificateUrls(context, id) {
+  const urls = await queries.findCertificateUrls(context, id);
+  return urls ?? { certUrl: null, originUrl: null };
+}
+
+/** Replaces the certificates of the record `id`. An undefined URL keeps the stored one; null removes it. */
+export async function updateCertificates(transaction, recordType, input) {
+  const { id } = input;
+  const storedUrls = await getCertificateUrls(transaction, id);
+  const { certUrl = storedUrls.certUrl, originUrl = storedUrls.originUrl } =
+    input;
+  if (!isEqual({ certUrl, originUrl }, storedUrls)) {
+    await attachCertificates(transaction, input);
+    queries.upsertCertificateUrls(transaction, {
+      id,
+      recordType,
+      certUrl,
+      originUrl,
+    });
+  }
 }
 
 /** Gives the purchase `replacementId` the appointment, certificates and buyers of `purchaseId`. */

@@ -19,7 +19,7 @@ import {
   uploadCertificates,
 } from '../../../components/traceability/CertificateFields';
 import { useIsOnline } from '../../../store/connection';
-import { useBusiness } from '../../../store/session';
+import { useBusiness, useCapability } from '../../../store/session';
 import { useBackdating } from '../useBackdating';
 import {
   createConsignmentSchema,
@@ -27,6 +27,7 @@ import {
   createStoredConsignmentValues,
   createDetailsSchema,
   prepareConsignmentInput,
+  uploadChangedCertificates,
 } from './consignmentDraft';
 import { ConsignmentSummary } from './ConsignmentSummary';
 import { DetailsFields } from './DetailsFields';
@@ -135,17 +136,28 @@ function NewConsignmentForm({ params }) {
 function StoredConsignmentForm({ id }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const business = useBusiness();
+  const canManage = useCapability('manageRecords');
+  const query = useConsignmentQuery(id);
+  const title = t('consignments.edit');
 
   async function saveValues(values) {
-    await updateConsignment(id, await prepareConsignmentInput(values));
+    await updateConsignment(id, {
+      ...(await prepareConsignmentInput(values)),
+      ...(await uploadChangedCertificates(values, business.id)),
+    });
+    removeLocalCertificates(values);
     showToast(t('consignments.form.saved'));
     navigation.goBack();
   }
 
+  if (!canManage) {
+    return <PendingFormScreen title={title} query={{ isForbidden: true }} />;
+  }
   return (
     <FormLoader
-      title={t('consignments.edit')}
-      query={useConsignmentQuery(id)}
+      title={title}
+      query={query}
       createValues={createStoredConsignmentValues}
       saveValues={saveValues}
       isEditing

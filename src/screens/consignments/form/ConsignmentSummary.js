@@ -16,7 +16,7 @@ import { formatCommission, formatPackageCount } from '../formatConsignments';
 import { buildCommission, createDetailsSchema } from './consignmentDraft';
 import { LotRow } from './LotFields';
 
-/** The values have no certificate fields when an appointment or a stored consignment supplies them. */
+/** The values have no certificate fields when an appointment supplies them. */
 function CertificateRows({ values }) {
   const { t } = useTranslation();
   return CERTIFICATE_TYPES.filter(type => values[`${type}Images`]).map(type => (

@@ -13,7 +13,7 @@ import {
 import { serializeAmount } from '@dawnstall/domain/money';
 import { parseQty, serializeQty } from '@dawnstall/domain/quantity';
 import { convertQty, listCompatibleUnits } from '@dawnstall/domain/units';
-import { pick } from 'es-toolkit';
+import { mapValues, pick, pickBy } from 'es-toolkit';
 import { t } from 'i18next';
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
@@ -24,7 +24,10 @@ import {
   selectionSchema,
   tryParse,
 } from '../../../components/forms/schemas';
-import { createCertificateValues } from '../../../components/traceability/CertificateFields';
+import {
+  createCertificateValues,
+  uploadCertificates,
+} from '../../../components/traceability/CertificateFields';
 import { assertDependenciesSynced } from '../../../sync/assertDependenciesSynced';
 import { trimDecimal } from '../../../utils/formatNumbers';
 
@@ -106,6 +109,8 @@ export function createStoredConsignmentValues(consignment) {
     ...createCommissionValues(consignment.commission),
     date: consignment.businessDate,
     note: consignment.note ?? '',
+    ...createCertificateValues(consignment),
+    storedCertificateUrls: pick(consignment, ['certUrl', 'originUrl']),
     lots: consignment.lots,
   };
 }
@@ -173,4 +178,17 @@ export async function prepareConsignmentInput(values) {
       pick(lot, ['id', 'productId', 'qty', 'unit', 'packageCount', 'origin']),
     ),
   };
+}
+
+/**
+ * Resolves to the certificate URLs that an edit changed, with null for a removed one. It omits the
+ * others, so that a form opened from the cache keeps a photo that another device has added.
+ */
+export async function uploadChangedCertificates(values, businessId) {
+  const urls = await uploadCertificates(values, businessId);
+  return pickBy(
+    mapValues(urls, url => url ?? null),
+    (url, fieldName) =>
+      url !== (values.storedCertificateUrls[fieldName] ?? null),
+  );
 }
