@@ -30,6 +30,17 @@ export function pickCounterpartyFields(counterparty) {
   return pick(counterparty, ['id', 'name', 'isWalkIn']);
 }
 
+/** Returns an empty draft for `counterpartyId`, or undefined if `counterparties` lacks it. */
+export function createCounterpartyDraft(counterparties, counterpartyId) {
+  const counterparty = counterparties?.find(({ id }) => id === counterpartyId);
+  return (
+    counterparty && {
+      ...createEmptyDraft(),
+      counterparty: pickCounterpartyFields(counterparty),
+    }
+  );
+}
+
 /**
  * `paymentMode` is `credit`, `part` or the method that pays in full. The optional fields are:
  * - `deposits`: the order's crate deposits, each with its `crateTypeName`

@@ -18,7 +18,7 @@ import { EditorContent } from '../editor/EditorContent';
 import { EditorFooter } from '../editor/EditorFooter';
 import { useEditorProductsQuery } from '../editor/editorQueries';
 import { pickCounterparty } from '../editor/OrderCounterpartySheet';
-import { NO_SUPPLIER } from '../editor/orderDraft';
+import { createCounterpartyDraft, NO_SUPPLIER } from '../editor/orderDraft';
 import { SourceOrderLoader } from '../editor/SourceOrderLoader';
 import { useDraftDiscardGuard, useOrderDraft } from '../editor/useOrderDraft';
 import { showSavedOrder } from '../orderForms';
@@ -38,9 +38,15 @@ const OWN_STOCK_FIELDS = {
   startTracking: true,
 };
 
-/** `useOrderDraft` with the defaults of the business's role. */
-function useReceiptDraft(initialDraft) {
+/** `useOrderDraft` with the route's `counterpartyId` and the defaults of the business's role. */
+function useReceiptDraft(sourceDraft) {
   const { role } = useBusiness();
+  const counterparties = useCounterpartiesQuery().data;
+  const { counterpartyId } = useRoute().params ?? {};
+  const [initialDraft] = useState(
+    () =>
+      sourceDraft ?? createCounterpartyDraft(counterparties, counterpartyId),
+  );
   const editor = useOrderDraft('purchase', {
     initialDraft,
     isStored: !initialDraft,
@@ -50,8 +56,7 @@ function useReceiptDraft(initialDraft) {
     (role === 'supplier' && !initialDraft ? NO_SUPPLIER : null);
   const isOwnStock = counterparty?.id === NO_SUPPLIER.id;
   const { payableCents = 0 } =
-    useCounterpartiesQuery().data?.find(({ id }) => id === counterparty?.id) ??
-    {};
+    counterparties?.find(({ id }) => id === counterparty?.id) ?? {};
   return {
     ...editor,
     payableCents,

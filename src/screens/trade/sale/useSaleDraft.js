@@ -12,9 +12,8 @@ import {
 } from '../editor/editorQueries';
 import {
   calculateDraftFigures,
-  createEmptyDraft,
+  createCounterpartyDraft,
   getPaymentMode,
-  pickCounterpartyFields,
 } from '../editor/orderDraft';
 import { useOrderDraft } from '../editor/useOrderDraft';
 import { createDraftFromQueueItem } from './saleRequest';
@@ -38,16 +37,12 @@ export function useSaleDraft({ initialDraft, replacedOrder }) {
   const counterparties = useEditorCounterpartiesQuery().data;
   const [options] = useState(() => {
     const queueItem = findQueueItem(recordId);
-    const selection = counterparties?.find(({ id }) => id === counterpartyId);
     return {
       isStored: !queueItem && !replacedOrder,
       initialDraft: queueItem
         ? createDraftFromQueueItem(queueItem)
         : (initialDraft ??
-          (selection && {
-            ...createEmptyDraft(),
-            counterparty: pickCounterpartyFields(selection),
-          })),
+          createCounterpartyDraft(counterparties, counterpartyId)),
     };
   });
   const editor = useOrderDraft('sale', options);
