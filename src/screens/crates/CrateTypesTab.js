@@ -6,13 +6,13 @@ import { FloatingButton } from '../../components/layout/Screen';
 import { CardList } from '../../components/lists/CardList';
 import { createArchiveSections } from '../../components/lists/createArchiveSections';
 import { ListRow } from '../../components/lists/ListRow';
-import { useCapability } from '../../store/session';
+import { useCanWrite } from '../../store/session';
 import { formatAmount } from '../../utils/formatNumbers';
 
 export function CrateTypesTab({ crateTypes }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const canManage = useCapability('manageRecords');
+  const canManage = useCanWrite('manageRecords');
 
   function renderCrateType({ id, name, depositCents }) {
     const openForm = () =>

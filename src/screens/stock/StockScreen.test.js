@@ -3,9 +3,7 @@ import { screen } from '@testing-library/react-native';
 import {
   createHttpBusiness,
   createHttpMember,
-  createHttpMemberClient,
 } from '../../../server/test/support/http-businesses';
-import { setPlanStatus } from '../../../server/test/support/plans';
 import { createLoss } from '../../../server/test/support/stock';
 import {
   createLot,
@@ -14,6 +12,7 @@ import {
   createStockedProduct,
   getStock,
 } from '../../../server/test/support/trades';
+import { createReadOnlyManager } from '../../../test/createReadOnlyManager';
 import { fillField, pressButton, selectOption } from '../../../test/renderApp';
 import { openStockTab } from '../../../test/stock';
 
@@ -96,11 +95,8 @@ test('voids a lot that its movement opens', async () => {
 test('offers a read-only member no form', async () => {
   const business = await createHttpBusiness();
   await createStockedProduct(business);
-  await createHttpMember(business, 'clerk');
-  const member = await createHttpMember(business, 'manager');
-  await setPlanStatus(business, 'expired');
 
-  await openStockTab(await createHttpMemberClient(member, business.id));
+  await openStockTab(await createReadOnlyManager(business));
 
   await screen.findByText('Tomato');
   expect(

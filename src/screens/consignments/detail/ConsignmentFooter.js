@@ -3,17 +3,18 @@ import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { ActionFooter } from '../../../components/ActionFooter';
-import { useCapability } from '../../../store/session';
+import { useCanWrite } from '../../../store/session';
 import { confirmAndSendCommand } from './consignmentCommands';
 
 function useMainAction(consignment) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const canManage = useCapability('manageRecords');
+  const canTrade = useCanWrite();
+  const canManage = useCanWrite('manageRecords');
   const { id: consignmentId, role, status, needsSettlement } = consignment;
   const settlementId = consignment.settlements?.at(-1)?.id;
 
-  if (role === 'consignee' && status === 'open') {
+  if (role === 'consignee' && canTrade && status === 'open') {
     return canManage && consignment.lots.some(isLotInUse)
       ? {
           label: t('consignments.commands.close.label'),
@@ -43,6 +44,7 @@ function useMainAction(consignment) {
 export function ConsignmentFooter({ consignment }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const canTrade = useCanWrite();
   const {
     id: consignmentId,
     counterpartyName: consignorName,
@@ -50,15 +52,16 @@ export function ConsignmentFooter({ consignment }) {
     status,
   } = consignment;
   const actions = compact([
-    role === 'consignee' && {
-      label: t('consignments.charges.add'),
-      variant: 'secondary',
-      onPress: () =>
-        navigation.navigate('ConsignmentChargeForm', {
-          consignmentId,
-          consignorName,
-        }),
-    },
+    role === 'consignee' &&
+      canTrade && {
+        label: t('consignments.charges.add'),
+        variant: 'secondary',
+        onPress: () =>
+          navigation.navigate('ConsignmentChargeForm', {
+            consignmentId,
+            consignorName,
+          }),
+      },
     useMainAction(consignment),
   ]);
   return (

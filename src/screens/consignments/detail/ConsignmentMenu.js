@@ -13,13 +13,14 @@ import { IconButton } from '../../../components/Button';
 import { showError } from '../../../components/overlays/Dialog';
 import { showActionMenu } from '../../../components/overlays/OptionSheet';
 import { useAsyncAction } from '../../../components/useAsyncAction';
-import { useCapability } from '../../../store/session';
+import { useCanWrite } from '../../../store/session';
 import { confirmAndSendCommand } from './consignmentCommands';
 
 function useMenuActions(consignment) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const canManage = useCapability('manageRecords');
+  const canTrade = useCanWrite();
+  const canManage = useCanWrite('manageRecords');
   const { id: consignmentId, role, status, lots } = consignment;
   const request = useAsyncAction(
     async command => {
@@ -47,14 +48,15 @@ function useMenuActions(consignment) {
   const canChange = canManage && (status === 'open' || status === 'closed');
   const isUnused = !lots.some(isLotInUse);
   return compact([
-    status === 'open' && {
-      label: t('losses.record'),
-      icon: PackageX,
-      onPress: () =>
-        navigation.navigate('LossForm', {
-          productId: lots.length === 1 ? lots[0].id : undefined,
-        }),
-    },
+    canTrade &&
+      status === 'open' && {
+        label: t('losses.record'),
+        icon: PackageX,
+        onPress: () =>
+          navigation.navigate('LossForm', {
+            productId: lots.length === 1 ? lots[0].id : undefined,
+          }),
+      },
     canChange && {
       label: t('consignments.edit'),
       icon: Pencil,

@@ -13,7 +13,7 @@ import { CardList } from '../../../components/lists/CardList';
 import { ListRow } from '../../../components/lists/ListRow';
 import { QueryView } from '../../../components/QueryView';
 import { Tabs } from '../../../components/Tabs';
-import { useBusiness } from '../../../store/session';
+import { useBusiness, useCanWrite } from '../../../store/session';
 import { ConsignmentRow } from './ConsignmentRow';
 
 const FILTERS_BY_TAB = {
@@ -41,6 +41,7 @@ function renderItem(item) {
 function ConsignmentList({ tab, query }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const canTrade = useCanWrite();
   // A consignment that changed after its settlement keeps the status `settled`.
   const changedItems = useConsignmentActionItems().filter(
     ({ id, kind }) =>
@@ -49,11 +50,12 @@ function ConsignmentList({ tab, query }) {
       !query.hasNextPage &&
       !query.data.some(consignment => consignment.id === id),
   );
-  const receiveAction = tab === 'open' && {
-    label: t('consignments.receive'),
-    icon: Plus,
-    onPress: () => navigation.navigate('ConsignmentForm'),
-  };
+  const receiveAction = canTrade &&
+    tab === 'open' && {
+      label: t('consignments.receive'),
+      icon: Plus,
+      onPress: () => navigation.navigate('ConsignmentForm'),
+    };
   return (
     <>
       <CardList

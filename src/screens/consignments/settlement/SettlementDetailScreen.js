@@ -18,6 +18,7 @@ import { PaymentsCard } from '../../../components/orders/PaymentsCard';
 import { VerificationCard } from '../../../components/orders/VerificationCard';
 import { QueryView } from '../../../components/QueryView';
 import { formatPlate } from '../../../components/vehicles/formatPlate';
+import { useCanWrite } from '../../../store/session';
 import { formatDate } from '../../../utils/formatDates';
 import { joinCaption } from '../../../utils/formatNames';
 import { AmountCard } from '../AmountCard';
@@ -62,7 +63,8 @@ function SettlementDetail({ settlement }) {
   const navigation = useNavigation();
   const { consignmentId, role, changes, lots, plate, isAltered } = settlement;
   const order = convertSettlementToOrder(settlement);
-  const actions = listSettlementActions(settlement, navigation);
+  const canAnswer = useCanWrite('manageRecords');
+  const actions = listSettlementActions(settlement, navigation, { canAnswer });
   return (
     <>
       <CounterpartyBar

@@ -61,19 +61,20 @@ function promptToDispute({ id, counterpartyName: name, disputeReason }) {
 }
 
 /** Returns the `ActionFooter` actions. An altered settlement can be neither confirmed nor shared. */
-export function listSettlementActions(settlement, navigation) {
+export function listSettlementActions(settlement, navigation, { canAnswer }) {
   const { id, isAltered } = settlement;
   if (isAwaitingOwnConfirmation(settlement)) {
     return compact([
-      {
+      canAnswer && {
         label: t('linkedTrades.dispute'),
         variant: 'secondary',
         onPress: () => promptToDispute(settlement),
       },
-      !isAltered && {
-        label: t('consignments.settlement.confirm'),
-        onPress: () => promptToConfirm(settlement),
-      },
+      canAnswer &&
+        !isAltered && {
+          label: t('consignments.settlement.confirm'),
+          onPress: () => promptToConfirm(settlement),
+        },
     ]);
   }
   const order = convertSettlementToOrder(settlement);

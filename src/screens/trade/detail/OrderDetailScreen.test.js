@@ -5,6 +5,7 @@ import {
   getOrder,
   getStock,
 } from '../../../../server/test/support/trades';
+import { createReadOnlyManager } from '../../../../test/createReadOnlyManager';
 import { openOrderDetail } from '../../../../test/openOrderDetail';
 import { createStall } from '../../../../test/orderForms';
 import {
@@ -110,4 +111,13 @@ test('opens the detail of a payment', async () => {
   await pressButton(/^Cash/);
 
   expect(await screen.findByText('Recorded by')).toBeOnTheScreen();
+});
+
+test('offers a read-only manager a payment but no cancellation', async () => {
+  const { business, order } = await createOrder();
+
+  await openOrderDetail(await createReadOnlyManager(business), order);
+
+  expect(await screen.findByText('Record payment')).toBeOnTheScreen();
+  expect(screen.queryByText('Cancel order')).toBeNull();
 });

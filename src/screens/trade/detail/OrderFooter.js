@@ -3,12 +3,14 @@ import {
   isIncomingOrder,
 } from '@dawnstall/domain/orders';
 import { useNavigation } from '@react-navigation/native';
+import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { ActionFooter } from '../../../components/ActionFooter';
 import {
   canCollectOrder,
   CollectButton,
 } from '../../../components/collections/CollectButton';
+import { useCanWrite } from '../../../store/session';
 import {
   promptToConfirmOrder,
   promptToDisputeOrder,
@@ -20,6 +22,17 @@ import { formatPaymentAction, recordPayment } from './orderActions';
 function useFooterActions(order) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const canTrade = useCanWrite();
+  const isAwaitingAnswer = isIncomingOrder(order) && !order.cancelledAt;
+  const paymentAction = !order.queueItem &&
+    !isAwaitingAnswer &&
+    calculatePayableCents(order) > 0 && {
+      label: formatPaymentAction(order),
+      onPress: () => recordPayment(order),
+    };
+  if (!canTrade) {
+    return compact([paymentAction]);
+  }
   if (order.needsStockRemoval) {
     return [
       {
@@ -28,7 +41,7 @@ function useFooterActions(order) {
       },
     ];
   }
-  if (isIncomingOrder(order) && !order.cancelledAt) {
+  if (isAwaitingAnswer) {
     return [
       {
         label: t('linkedTrades.dispute'),
@@ -43,24 +56,21 @@ function useFooterActions(order) {
   }
   const orderForm = getOrderForm(order.direction);
   return [
-    !order.queueItem && calculatePayableCents(order) > 0
-      ? {
-          label: formatPaymentAction(order),
-          onPress: () => recordPayment(order),
-        }
-      : {
-          label: orderForm.label,
-          onPress: () => navigation.replace(orderForm.routeName),
-        },
+    paymentAction || {
+      label: orderForm.label,
+      onPress: () => navigation.replace(orderForm.routeName),
+    },
   ];
 }
 
 export function OrderFooter({ order }) {
   const actions = useFooterActions(order);
   return (
-    <ActionFooter
-      leading={canCollectOrder(order) && <CollectButton order={order} />}
-      actions={actions}
-    />
+    actions.length > 0 && (
+      <ActionFooter
+        leading={canCollectOrder(order) && <CollectButton order={order} />}
+        actions={actions}
+      />
+    )
   );
 }

@@ -10,7 +10,7 @@ import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/Button';
 import { showActionMenu } from '../../../components/overlays/OptionSheet';
-import { useCapability } from '../../../store/session';
+import { useCanWrite } from '../../../store/session';
 import { formatCounterpartyName } from '../../../utils/formatNames';
 import { confirmAndBlockSender } from '../linked/linkedOrderActions';
 import { getOrderForm } from '../orderForms';
@@ -21,7 +21,8 @@ export function OrderMenu({ order }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canCancel = useCanCancelOrder(order);
-  const canManage = useCapability('manageRecords');
+  const canTrade = useCanWrite();
+  const canManage = useCanWrite('manageRecords');
   const canBlock = canManage && isIncomingOrder(order);
   const canAmend = canCancel && !order.isAltered;
   const { id, counterpartyId, direction } = order;
@@ -42,16 +43,17 @@ export function OrderMenu({ order }) {
       onPress: () =>
         openCorrectionForm(order, navigation, { canCredit: canManage }),
     },
-    !isReceivedOrder(order) && {
-      label: t('orderDetail.copy', { context: direction }),
-      caption: t('orderDetail.copyHint'),
-      icon: Repeat,
-      tone: 'success',
-      onPress: () =>
-        navigation.navigate(getOrderForm(direction).routeName, {
-          copyOrderId: id,
-        }),
-    },
+    canTrade &&
+      !isReceivedOrder(order) && {
+        label: t('orderDetail.copy', { context: direction }),
+        caption: t('orderDetail.copyHint'),
+        icon: Repeat,
+        tone: 'success',
+        onPress: () =>
+          navigation.navigate(getOrderForm(direction).routeName, {
+            copyOrderId: id,
+          }),
+      },
     counterpartyId && {
       label: t('counterparties.detailTitle'),
       caption: formatCounterpartyName(order.counterparty),

@@ -1,6 +1,10 @@
 import { isReceivedOrder } from '@dawnstall/domain/orders';
 import { canCancelOrder } from '@dawnstall/domain/permissions';
-import { useBusiness, useSessionStore } from '../../../store/session';
+import {
+  useBusiness,
+  useCanWrite,
+  useSessionStore,
+} from '../../../store/session';
 
 export function useCanCancelOrder(order) {
   const member = {
@@ -8,6 +12,7 @@ export function useCanCancelOrder(order) {
     userId: useSessionStore(state => state.user?.id),
   };
   return (
+    useCanWrite() &&
     !order.queueItem &&
     !order.cancelledAt &&
     !isReceivedOrder(order) &&

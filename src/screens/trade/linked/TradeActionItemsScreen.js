@@ -22,7 +22,7 @@ import { PaymentMethodAvatar } from '../../../components/PaymentMethodAvatar';
 import { QueryView } from '../../../components/QueryView';
 import { Caption } from '../../../components/Text';
 import { useAsyncAction } from '../../../components/useAsyncAction';
-import { useBusiness } from '../../../store/session';
+import { useBusiness, useCanWrite } from '../../../store/session';
 import { formatInstant } from '../../../utils/formatDates';
 import { joinCaption } from '../../../utils/formatNames';
 import { confirmAllOrders, removeStock } from './linkedOrderActions';
@@ -31,6 +31,7 @@ function ActionItemRow({ kind, item }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const business = useBusiness();
+  const canTrade = useCanWrite();
   const { id, method, orderNumber } = item;
   return (
     <>
@@ -60,7 +61,7 @@ function ActionItemRow({ kind, item }) {
       </ListRow>
       {kind === 'payment_to_accept' && <ReportActions payment={item} />}
       {kind === 'payment_without_account' && <AccountActions payment={item} />}
-      {kind === 'stock_to_remove' && (
+      {canTrade && kind === 'stock_to_remove' && (
         <RowActions
           actions={[
             {
@@ -94,6 +95,7 @@ function ConfirmAllFooter({ items }) {
 export function TradeActionItemsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { kind } = route.params;
+  const canTrade = useCanWrite();
   const query = useTradeActionItemsQuery();
   const group = query.data?.groups.find(candidate => candidate.kind === kind);
   const section = group && {
@@ -130,7 +132,7 @@ export function TradeActionItemsScreen({ navigation, route }) {
           />
         )}
       </QueryView>
-      {group && kind === 'order_to_confirm' && (
+      {canTrade && group && kind === 'order_to_confirm' && (
         <ConfirmAllFooter items={group.items} />
       )}
     </Screen>

@@ -21,6 +21,7 @@ import { useDebouncedSearch } from '../../../components/lists/useDebouncedSearch
 import { OrderList } from '../../../components/orders/OrderList';
 import { useTradeActionItems } from '../../../components/orders/useTradeActionItems';
 import { Tabs } from '../../../components/Tabs';
+import { useCanWrite } from '../../../store/session';
 import { getOrderForm } from '../orderForms';
 import { OrderFilters } from './OrderFilters';
 import { useUncollectedItem } from './useUncollectedItem';
@@ -70,6 +71,7 @@ export function TradeScreen({ navigation, route }) {
   );
 
   const { height } = useWindowDimensions();
+  const hasFloatingButton = useCanWrite() && searchText === null;
   const orderForm = getOrderForm(direction);
   const incomingItem = useTradeActionItems().find(
     ({ id }) => id === 'order_to_confirm',
@@ -138,13 +140,15 @@ export function TradeScreen({ navigation, route }) {
         header={actionItem && <ActionItemCard item={actionItem} />}
         filter={filter}
         emptyState={emptyState}
-        hasFloatingButton
+        hasFloatingButton={hasFloatingButton}
       />
-      <FloatingButton
-        label={orderForm.label}
-        icon={Plus}
-        onPress={() => navigation.navigate(orderForm.routeName)}
-      />
+      {hasFloatingButton && (
+        <FloatingButton
+          label={orderForm.label}
+          icon={Plus}
+          onPress={() => navigation.navigate(orderForm.routeName)}
+        />
+      )}
     </Screen>
   );
 }
