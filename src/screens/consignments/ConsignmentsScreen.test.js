@@ -13,6 +13,7 @@ import {
   createSharedSale,
   openConsignment,
 } from '../../../test/consignments';
+import { createReadOnlyManager } from '../../../test/createReadOnlyManager';
 import { createFakeServices } from '../../../test/fakeServices';
 import { openProfileMenuItem } from '../../../test/openProfileMenuItem';
 import {
@@ -38,7 +39,7 @@ async function editCommissionBasis() {
   await openConsignment(business);
   await pressButton('More actions');
   await pressButton('Edit truck');
-  await selectOption('Per pack');
+  await selectOption('Per crate');
   await fillField('Commission rate', '2');
   await pressButton('Next');
   await screen.findByText('Add goods');
@@ -65,13 +66,13 @@ test('recalculates the amount owed when the commission is edited', async () => {
 test('asks for the packages when the commission is per package', async () => {
   await editCommissionBasis();
   await pressButton(/^Tomato/);
-  await fillField('Packages', '');
+  await fillField('Crates or bags', '');
   await pressButton('Done');
 
   await pressButton('Next');
 
   expect(
-    await screen.findByText(/needs the packages of every product/),
+    await screen.findByText(/needs the crate count of every product/),
   ).toBeOnTheScreen();
 });
 
@@ -126,6 +127,17 @@ test('shows a clerk the quantities but not the amount owed', async () => {
 
   expect(await screen.findByText('900 jin')).toBeOnTheScreen();
   expect(screen.queryByText(/Owed to consignor|Close truck/)).toBeNull();
+});
+
+test('offers a read-only manager no action on a consignment', async () => {
+  const { business } = await createSellingStall();
+
+  await openConsignment(await createReadOnlyManager(business));
+
+  await screen.findByText('900 jin');
+  expect(
+    screen.queryByRole('button', { name: /Close truck|Add fee|More actions/ }),
+  ).toBeNull();
 });
 
 test('stops deducting a voided fee', async () => {
@@ -209,4 +221,20 @@ test("lists an attached certificate in a new consignment's summary", async () =>
   await pressButton('Next');
 
   expect(await screen.findByText('Attached')).toBeOnTheScreen();
+});
+
+test('closes the edit form to a manager who becomes a clerk', async () => {
+  const { business } = await createSellingStall();
+  const manager = await createHttpMember(business, 'manager');
+  const { network } = await openConsignment(manager);
+  await pressButton('More actions');
+  await pressButton('Edit truck');
+  await act(() => network.setConnected(false));
+  await business.patch(`/members/${manager.memberId}`, { permission: 'clerk' });
+
+  await act(() => network.setConnected(true));
+
+  await screen.findByText('Your permission has changed');
+  await pressButton('OK');
+  expect(await screen.findByText('No access')).toBeOnTheScreen();
 });

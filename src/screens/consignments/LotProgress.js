@@ -16,6 +16,8 @@ import {
   listLotSalesRows,
 } from './formatConsignments';
 
+// Fits a five-digit quantity, so that the package counts beside it form a column.
+const MIN_QTY_WIDTH = 72;
 const PART_COLORS = {
   sold: colors.success,
   lost: colors.orange,
@@ -65,9 +67,15 @@ function PartRow({ part: { name, label, qty, packageCount }, unit }) {
         )}
         <Text color="textSecondary">{label}</Text>
       </Row>
-      <Row>
+      <Row style={styles.figures}>
         <Caption>{formatPackageCount(packageCount)}</Caption>
-        <Text weight={name ? 'medium' : 'bold'}>{formatQty(qty, unit)}</Text>
+        <Text
+          weight={name ? 'medium' : 'bold'}
+          align="right"
+          style={styles.qty}
+        >
+          {formatQty(qty, unit)}
+        </Text>
       </Row>
     </Row>
   );
@@ -119,6 +127,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     overflow: 'hidden',
   },
+  figures: { marginLeft: 'auto' },
+  qty: { minWidth: MIN_QTY_WIDTH },
   segment: { minWidth: spacing.xs },
   swatch: {
     width: spacing.sm + spacing.xxs,

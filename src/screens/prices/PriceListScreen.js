@@ -30,42 +30,51 @@ import {
 import { QueryView } from '../../components/QueryView';
 import { Row } from '../../components/Stack';
 import { SyncBadge } from '../../components/SyncBadge';
-import { FittedText } from '../../components/Text';
+import { Caption, FittedText } from '../../components/Text';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { findQueueItem } from '../../store/offlineQueue';
+import { useCanWrite } from '../../store/session';
 import { submitRecord } from '../../sync/submitRecord';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { formatAmount, formatUnitPrice } from '../../utils/formatNumbers';
 import { PriceKeypadSheet } from './PriceKeypadSheet';
 
+function PreviousPrice({ previousCents, priceCents }) {
+  const { t } = useTranslation();
+  const TrendIcon = priceCents > previousCents ? TrendingUp : TrendingDown;
+  return (
+    <>
+      <TrendIcon size={sizes.iconSmall} color={colors.textSecondary} />
+      <Caption>
+        {t('prices.previous', { amount: formatAmount(previousCents) })}
+      </Caption>
+    </>
+  );
+}
+
 function PriceRow({ product, priceCents, onPress }) {
   const { t } = useTranslation();
   const isChanged = priceCents !== product.defaultPriceCents;
-  const TrendIcon =
-    priceCents > product.defaultPriceCents ? TrendingUp : TrendingDown;
   return (
     <ListRow
       leading={<ProductAvatar product={product} />}
       title={product.name}
-      caption={
-        isChanged
-          ? t('prices.previous', {
-              amount: formatAmount(product.defaultPriceCents),
-            })
-          : formatAvailability(product)
-      }
+      caption={!isChanged && formatAvailability(product)}
       badge={
-        !isChanged &&
-        product.priceQueueItem && (
-          <SyncBadge queueItem={product.priceQueueItem} />
+        isChanged ? (
+          <PreviousPrice
+            previousCents={product.defaultPriceCents}
+            priceCents={priceCents}
+          />
+        ) : (
+          product.priceQueueItem && (
+            <SyncBadge queueItem={product.priceQueueItem} />
+          )
         )
       }
       onPress={onPress}
     >
-      <Row gap="xs" style={[styles.price, isChanged && styles.changedPrice]}>
-        {isChanged && (
-          <TrendIcon size={sizes.iconSmall} color={colors.textInverse} />
-        )}
+      <Row style={[styles.price, isChanged && styles.changedPrice]}>
         <FittedText
           variant="name"
           color={isChanged ? 'textInverse' : 'primary'}
@@ -108,6 +117,7 @@ function submitPriceList(recordId, products, centsById) {
 /** With a `recordId` param, it edits that rejected price list from the offline queue. */
 export function PriceListScreen({ navigation, route }) {
   const { t } = useTranslation();
+  const canEdit = useCanWrite();
   const recordId = useRecordId(route.params?.recordId);
   const query = useProductsQuery({ isRanked: true });
   const products = useMemo(
@@ -161,10 +171,12 @@ export function PriceListScreen({ navigation, route }) {
       illustration="crate"
       title={t('prices.emptyTitle')}
       message={t('prices.emptyMessage')}
-      action={{
-        label: t('products.add'),
-        onPress: () => navigation.navigate('ProductForm'),
-      }}
+      action={
+        canEdit && {
+          label: t('products.add'),
+          onPress: () => navigation.navigate('ProductForm'),
+        }
+      }
     />
   );
   return (
@@ -181,12 +193,14 @@ export function PriceListScreen({ navigation, route }) {
       <QueryView query={query}>
         {() => (
           <CardList
-            sections={[{ title: t('prices.hint'), items: matches }]}
+            sections={[
+              { title: canEdit ? t('prices.hint') : undefined, items: matches },
+            ]}
             renderItem={product => (
               <PriceRow
                 product={product}
                 priceCents={getPriceCents(product)}
-                onPress={() => editPrices(product)}
+                onPress={canEdit ? () => editPrices(product) : undefined}
               />
             )}
             emptyState={emptyState}

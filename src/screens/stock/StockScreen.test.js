@@ -1,9 +1,6 @@
 import { DAY_MS } from '@dawnstall/domain/dates';
 import { screen } from '@testing-library/react-native';
-import {
-  createHttpBusiness,
-  createHttpMember,
-} from '../../../server/test/support/http-businesses';
+import { createHttpBusiness } from '../../../server/test/support/http-businesses';
 import { createLoss } from '../../../server/test/support/stock';
 import {
   createLot,

@@ -89,7 +89,6 @@ export function ChargeFormScreen({ navigation, route }) {
       <ChoiceField
         name="kind"
         label={t('consignments.charges.kind')}
-        hint={t('consignments.charges.hint')}
         options={kinds.map(value => ({
           value,
           label: t(`consignments.chargeKinds.${value}`),
@@ -108,6 +107,7 @@ export function ChargeFormScreen({ navigation, route }) {
         />
       )}
       <EntryDetailFields />
+      <Notice message={t('consignments.charges.hint')} />
     </FormScreen>
   );
 }

@@ -29,7 +29,6 @@ export function LotRow({ lot, onPress }) {
         lot.origin,
         lot.isNewProduct && t('consignments.form.newProduct'),
       )}
-      hasChevron={Boolean(onPress)}
       onPress={onPress}
     >
       {lot.qty ? (

@@ -13,7 +13,11 @@ import { StyleSheet } from 'react-native';
 import { useLastPrice } from '../../../api/suggestions';
 import { AmountPanel } from '../../../components/AmountPanel';
 import { IconButton, TextButton } from '../../../components/Button';
-import { createProductReference } from '../../../components/consignments/consignedProducts';
+import {
+  createProductReference,
+  formatConsignor,
+  formatRemainingQty,
+} from '../../../components/consignments/consignedProducts';
 import { Input } from '../../../components/forms/Input';
 import { createTextSchema } from '../../../components/forms/schemas';
 import { Keypad } from '../../../components/keypad/Keypad';
@@ -42,6 +46,14 @@ import { useLineKeypad } from './useLineKeypad';
 
 const MAX_VISIBLE_TERMS = 6;
 const originSchema = createTextSchema({ emptyValue: undefined });
+
+/** The unit control narrows the caption, so a consigned lot's quantity gets its own line. */
+function formatCaption(product) {
+  const { consignedLot } = product;
+  return consignedLot
+    ? `${formatRemainingQty(consignedLot)}\n${formatConsignor(consignedLot)}`
+    : formatAvailability(product);
+}
 
 /** Formats a weight in both units, such as `251.5 jin (125.75 kg)`. */
 function formatEquivalentQty(qty, unit) {
@@ -156,7 +168,7 @@ export function LineKeypadSheet({ onClose, ...props }) {
   return (
     <Sheet
       title={product.name}
-      caption={formatAvailability(product)}
+      caption={formatCaption(product)}
       leading={<ProductAvatar product={product} />}
       accessory={
         units.length > 1 && (

@@ -37,7 +37,9 @@ export function SaleMenu({ canDiscard, onDiscard }) {
       label: usesWeighing
         ? t('sale.turnWeighingOff')
         : t('sale.turnWeighingOn'),
-      caption: t('business.weighingHint'),
+      caption: usesWeighing
+        ? t('sale.weighingOffHint')
+        : t('business.weighingHint'),
       icon: Weight,
       tone: 'success',
       onPress: weighingToggle.run,

@@ -6,6 +6,7 @@ import { DetailRow } from '../../../components/lists/ListRow';
 import { confirmAction } from '../../../components/overlays/Dialog';
 import { Column } from '../../../components/Stack';
 import { Caption, Text } from '../../../components/Text';
+import { selectBusiness, useSessionStore } from '../../../store/session';
 import { assertDependenciesSynced } from '../../../sync/assertDependenciesSynced';
 import { submitRecord } from '../../../sync/submitRecord';
 import { formatAmount, formatQty } from '../../../utils/formatNumbers';
@@ -43,7 +44,10 @@ function confirmCreditLimit({ creditLimitCents, receivableCents }, draft) {
   };
   return confirmAction({
     title: t('sale.creditLimitTitle'),
-    message: t('sale.creditLimitMessage', { name: draft.counterparty.name }),
+    message: t('sale.creditLimitMessage', {
+      name: draft.counterparty.name,
+      context: selectBusiness(useSessionStore.getState()).permission,
+    }),
     confirmLabel: t('sale.sellAnyway'),
     cancelLabel: t('common.goBack'),
     content: Object.entries(amountsByLabel).map(([label, cents]) => (
