@@ -47,7 +47,7 @@ export function useCategoryTotalsQuery({ startDate, endDate }) {
 /** @returns {{ data?: (Schemas['AccountEntry'] & { balanceCents: number })[] }} */
 export function useAccountStatementQuery({ id, defaultMethod }) {
   return useQueryWithQueue(
-    usePagedQuery(`/accounts/${id}/entries`),
+    usePagedQuery(`/accounts/${id}/entries`, {}, { refreshesFromStart: true }),
     useCallback(
       ({ pages }, items) =>
         applyQueueToStatementPages(pages, items, { id, defaultMethod }),

@@ -14,8 +14,8 @@ import { useSessionStore } from '../store/session';
 import { replicaStorage } from './replicaStorage';
 
 const STORAGE_PREFIX = 'query';
-/** A refetch requests every page that a list holds, so a list keeps no more once it is closed. */
-export const RETAINED_PAGE_COUNT = 2;
+/** The pages of a list that are stored, and kept in memory once it is closed. */
+const RETAINED_PAGE_COUNT = 2;
 
 export function trimPages({ pages, pageParams }) {
   return {

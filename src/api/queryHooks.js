@@ -6,11 +6,13 @@ import { isUnsynced, useQueueItems } from '../store/offlineQueue';
 import { useSessionStore } from '../store/session';
 import { apiClient } from './client';
 import {
-  queryClient,
-  replicaPersister,
-  RETAINED_PAGE_COUNT,
-  trimPages,
-} from './queryClient';
+  closeWindow,
+  extendWindow,
+  findPageBeforeWindow,
+  isAfterWindow,
+  moveWindow,
+} from './pageWindow';
+import { queryClient, replicaPersister } from './queryClient';
 import { applyChanges, sortByName } from './replicas';
 
 const NO_PAGES = { pages: [] };
@@ -31,7 +33,7 @@ function fetchResource({ queryKey: [businessId, path, params], pageParam }) {
   );
 }
 
-async function fetchAllPages({ queryKey }) {
+export async function fetchAllPages({ queryKey }) {
   const items = [];
   let cursor;
   do {
@@ -90,35 +92,41 @@ export function useReplicaQuery(path, changesPath) {
   return { ...query, data: query.data?.items };
 }
 
-function dropLaterPages(queryHash, maxObserverCount) {
-  const query = queryClient.getQueryCache().get(queryHash);
-  if (
-    query?.state.data?.pages.length > RETAINED_PAGE_COUNT &&
-    query.getObserversCount() <= maxObserverCount
-  ) {
-    // Unlike `setQueryData`, this leaves a stale query stale.
-    query.setState({ data: trimPages(query.state.data) });
-  }
-}
-
 /**
- * Reads a list one page at a time. Search results are not stored on the device. A list calls
- * `dropLaterPages` when it is back at its top.
+ * Reads a list one page at a time. Search results are not stored on the device. The list calls
+ * `setViewport` as it scrolls, so that a refresh reads only the pages around the visible rows. With
+ * `refreshesFromStart` it reads the earlier pages too, as a running balance or a ranking needs.
  */
-export function usePagedQuery(path, params) {
+export function usePagedQuery(path, params, { refreshesFromStart } = {}) {
   const queryKey = [...useQueryKey(path, params), 'pages'];
   const queryHash = hashKey(queryKey);
   const query = useInfiniteQuery({
     queryKey,
-    queryFn: fetchResource,
+    queryFn: context =>
+      (!refreshesFromStart &&
+        findPageBeforeWindow(queryHash, context.pageParam)) ||
+      fetchResource(context),
     initialPageParam: null,
-    getNextPageParam: page => page.nextCursor,
+    getNextPageParam: (page, pages) =>
+      isAfterWindow(queryHash, pages.length) ? null : page.nextCursor,
     meta: { isTransient: Boolean(params?.search) },
   });
-  useEffect(() => () => dropLaterPages(queryHash, 0), [queryHash]);
+  useEffect(() => () => closeWindow(queryHash), [queryHash]);
+
+  /** Waits for a refresh in progress, which `query.fetchNextPage` would cancel. */
+  async function fetchNextPage() {
+    if (queryClient.isFetching({ queryKey, exact: true }) > 0) {
+      await query.refetch({ cancelRefetch: false });
+    }
+    extendWindow(queryHash);
+    await query.fetchNextPage({ cancelRefetch: false });
+  }
+
   return {
     ...query,
-    dropLaterPages: () => dropLaterPages(queryHash, 1),
+    hasNextPage: Boolean(query.data?.pages.at(-1).nextCursor),
+    fetchNextPage,
+    setViewport: viewport => moveWindow(queryHash, viewport),
   };
 }
 

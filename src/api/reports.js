@@ -10,7 +10,9 @@ import { usePagedQuery, useResourceQuery } from './queryHooks';
  * @returns {{ data?: Schemas['SalesReport'] | Schemas['LossReport'] | Schemas['ProfitReport'] | Schemas['PriceReport'] }}
  */
 export function useReportQuery(name, params) {
-  const query = usePagedQuery(`/reports/${name}`, params);
+  const query = usePagedQuery(`/reports/${name}`, params, {
+    refreshesFromStart: true,
+  });
   const pages = query.data?.pages;
   return {
     ...query,

@@ -58,7 +58,11 @@ export function useStatementQuery(request) {
   const { counterpartyId, ledger } = request;
   const { path, params } = getEndpoint(request);
   return useQueryWithQueue(
-    usePagedQuery(path, { ...params, limit: PAGE_SIZE }),
+    usePagedQuery(
+      path,
+      { ...params, limit: PAGE_SIZE },
+      { refreshesFromStart: true },
+    ),
     useCallback(
       ({ pages }, items) =>
         joinPages(

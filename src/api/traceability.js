@@ -1,4 +1,5 @@
-import { usePagedQuery, useResourceQuery } from './queryHooks';
+import { useSessionStore } from '../store/session';
+import { fetchAllPages, usePagedQuery, useResourceQuery } from './queryHooks';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
@@ -14,22 +15,15 @@ export function useLotTraceQuery(lotId) {
   return useResourceQuery(`/lots/${lotId}/trace`);
 }
 
-function listPageItems({ data }) {
-  return data?.pages.flatMap(page => page.items);
-}
-
 /** @returns {{ data?: Schemas['LotBuyer'][], fetchAllBuyers: () => Promise<Schemas['LotBuyer'][]> }} */
 export function useLotBuyersQuery(lotId) {
-  const query = usePagedQuery(`/lots/${lotId}/buyers`);
-
-  /** Refetches first, because a cached page could leave a recent buyer out of a recall. */
-  async function fetchAllBuyers() {
-    let result = await query.refetch({ throwOnError: true });
-    while (result.hasNextPage) {
-      result = await query.fetchNextPage({ throwOnError: true });
-    }
-    return listPageItems(result);
-  }
-
-  return { ...query, data: listPageItems(query), fetchAllBuyers };
+  const businessId = useSessionStore(state => state.businessId);
+  const path = `/lots/${lotId}/buyers`;
+  const query = usePagedQuery(path, {}, { refreshesFromStart: true });
+  return {
+    ...query,
+    data: query.data?.pages.flatMap(page => page.items),
+    // A cached page could leave a recent buyer out of a recall.
+    fetchAllBuyers: () => fetchAllPages({ queryKey: [businessId, path] }),
+  };
 }

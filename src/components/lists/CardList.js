@@ -9,8 +9,14 @@ import { ErrorNotice } from '../Notice';
 import { ListCell } from './ListCell';
 import { SectionHeading } from './ListRow';
 
-// A record added at the top must appear, instead of being scrolled out of view.
-const SCROLL_ANCHORING = { disabled: true };
+// A paged list keeps its first visible cell in place when records are added above it. At the top
+// that is this empty cell, so a new record appears instead of being scrolled out of view.
+const TOP_CELL = { type: 'top', key: 'top' };
+const NO_SCROLL_ANCHORING = { disabled: true };
+const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
+// When a search shortens a list above the keyboard, FlashList 2.3 can leave a pooled cell past the
+// end of the data, and throws on rendering it. A paged list's search mounts a new list instead.
+const SEARCHABLE_POOL_SIZE = 0;
 
 function flattenSections(sections) {
   return sections
@@ -63,8 +69,12 @@ export function CardList({
   const paddingBottom =
     useBottomInset() +
     (hasFloatingButton ? sizes.button + spacing.xl : spacing.xs);
+  const cells = flattenSections(sections);
 
   function renderCell({ item: cell }) {
+    if (cell === TOP_CELL) {
+      return null;
+    }
     return cell.type === 'heading' ? (
       <SectionHeading title={cell.title} style={styles.heading}>
         {cell.accessory}
@@ -89,13 +99,23 @@ export function CardList({
     }
   }
 
+  function reportViewport({ viewableItems }) {
+    if (viewableItems.length > 0) {
+      pagedQuery?.setViewport({
+        visibleIds: viewableItems.flatMap(({ item }) => item?.item?.id ?? []),
+        isAtTop: viewableItems[0].item === TOP_CELL,
+      });
+    }
+  }
+
   return (
     <FlashList
-      data={flattenSections(sections)}
+      data={pagedQuery && cells.length > 0 ? [TOP_CELL, ...cells] : cells}
       renderItem={renderCell}
       keyExtractor={cell => String(cell.key)}
       getItemType={cell => cell.type}
       CellRendererComponent={ListCell}
+      maxItemsInRecyclePool={pagedQuery ? undefined : SEARCHABLE_POOL_SIZE}
       ListHeaderComponent={
         <View style={[styles.header, header && styles.filledHeader]}>
           {header}
@@ -103,11 +123,14 @@ export function CardList({
       }
       ListEmptyComponent={emptyState}
       ListFooterComponent={pagedQuery && <PagingFooter query={pagedQuery} />}
-      onStartReached={pagedQuery?.dropLaterPages}
+      onViewableItemsChanged={reportViewport}
+      viewabilityConfig={VIEWABILITY_CONFIG}
       onEndReached={fetchNextPage}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      maintainVisibleContentPosition={
+        pagedQuery ? undefined : NO_SCROLL_ANCHORING
+      }
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
     />

@@ -1,0 +1,102 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { act, renderHook, waitFor } from '@testing-library/react-native';
+import { createFakeStorage } from '../../test/fakeServices';
+import { configureDeviceStorage } from '../store/deviceStorage';
+import { apiClient } from './client';
+import { queryClient, refreshQueries } from './queryClient';
+import { usePagedQuery } from './queryHooks';
+
+const LOADED_PAGE_COUNT = 7;
+
+let revision;
+
+beforeEach(() => {
+  revision = 0;
+  configureDeviceStorage({ storage: createFakeStorage() });
+  // Each page has one item, whose id is the page's index.
+  jest.spyOn(apiClient, 'get').mockImplementation(async (_path, { params }) => {
+    const id = params.cursor ?? 0;
+    return { items: [{ id, revision }], nextCursor: id + 1 };
+  });
+});
+afterEach(() => queryClient.clear());
+
+function renderList(options) {
+  return renderHook(() => usePagedQuery('/orders', {}, options), {
+    wrapper: props => <QueryClientProvider client={queryClient} {...props} />,
+  });
+}
+
+async function renderScrolledList(visibleId, options) {
+  const list = await renderList(options);
+  for (let pageCount = 1; pageCount < LOADED_PAGE_COUNT; pageCount += 1) {
+    await act(() => list.result.current.fetchNextPage());
+  }
+  await act(() => list.result.current.setViewport({ visibleIds: [visibleId] }));
+  return list;
+}
+
+function changeRecords() {
+  revision += 1;
+  return refreshQueries();
+}
+
+function expectRevisions({ result }, expectedRevisions) {
+  return waitFor(() =>
+    expect(
+      result.current.data.pages.map(page => page.items[0].revision),
+    ).toEqual(expectedRevisions),
+  );
+}
+
+test('refreshes only the pages around the visible one', async () => {
+  const list = await renderScrolledList(4);
+
+  await act(changeRecords);
+
+  await expectRevisions(list, [0, 0, 0, 1, 1, 1]);
+});
+
+test('refreshes a skipped page before it is scrolled into view', async () => {
+  const list = await renderScrolledList(4);
+  await act(changeRecords);
+
+  await act(() => list.result.current.setViewport({ visibleIds: [3] }));
+
+  await expectRevisions(list, [0, 0, 1, 1, 1]);
+});
+
+test('refreshes the skipped first pages when the list is opened again', async () => {
+  const list = await renderScrolledList(4);
+  await act(changeRecords);
+  await list.unmount();
+
+  await expectRevisions(await renderList(), [1, 1]);
+});
+
+test('completes a refresh before it loads the next page', async () => {
+  const list = await renderScrolledList(4);
+
+  await act(() =>
+    Promise.all([changeRecords(), list.result.current.fetchNextPage()]),
+  );
+
+  await expectRevisions(list, [0, 0, 0, 1, 1, 1, 1]);
+});
+
+test('refreshes the earlier pages with refreshesFromStart', async () => {
+  const list = await renderScrolledList(4, { refreshesFromStart: true });
+
+  await act(changeRecords);
+
+  await expectRevisions(list, [1, 1, 1, 1, 1, 1]);
+});
+
+test('refreshes every page of a query that two lists show', async () => {
+  const list = await renderScrolledList(4);
+  await renderList();
+
+  await act(changeRecords);
+
+  await expectRevisions(list, [1, 1, 1, 1, 1, 1, 1]);
+});
