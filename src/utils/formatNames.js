@@ -1,6 +1,11 @@
 import { DEFAULT_ACCOUNTS } from '@dawnstall/domain/payments';
 import { t } from 'i18next';
-import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
+import {
+  formatIncompletePhoneNumber,
+  parsePhoneNumberFromString,
+} from 'libphonenumber-js/mobile';
+
+const NICKNAME_PREFIX = /^[小老阿](?=\S$)/;
 
 export function formatCounterpartyName({ name, isWalkIn }) {
   return isWalkIn ? t('counterparties.walkIn') : name;
@@ -22,6 +27,11 @@ export function formatPhone(phone) {
   );
 }
 
+/** Groups the digits of a phone number while it is typed. */
+export function formatPhoneInput(text) {
+  return formatIncompletePhoneNumber(text.normalize('NFKC'), 'CN');
+}
+
 export function formatMemberName(member) {
   if (!member) {
     return t('dayClose.noMember');
@@ -32,9 +42,10 @@ export function formatMemberName(member) {
   return member.phone ? formatPhone(member.phone) : t('dayClose.formerMember');
 }
 
-/** Returns the first character of the first two words, for an avatar. */
+/** Returns the first character of the first two words, or a nickname's surname, for an avatar. */
 export function formatInitials(name) {
   return name
+    .replace(NICKNAME_PREFIX, '')
     .split(/\s+/)
     .slice(0, 2)
     .map(word => Array.from(word)[0])

@@ -4,6 +4,7 @@ import {
   formatCounterpartyName,
   formatInitials,
   formatPhone,
+  formatPhoneInput,
   joinCaption,
 } from './formatNames';
 
@@ -37,8 +38,17 @@ test.each([
 });
 
 test.each([
+  ['1380', '138 0'],
+  ['138 ', '138'],
+  ['＋８６13800000001', '+86 138 0000 0001'],
+])('formats the typed phone number "%s" as "%s"', (text, expectedText) => {
+  expect(formatPhoneInput(text)).toBe(expectedText);
+});
+
+test.each([
   ['chen fresh produce', 'CF'],
   ['李记饺子馆', '李'],
+  ['小周', '周'],
   ['𠮷野家', '𠮷'],
 ])('abbreviates %s as %s', (name, expectedInitials) => {
   expect(formatInitials(name)).toBe(expectedInitials);

@@ -45,7 +45,11 @@ export function SignInBanner() {
           </Text>
         </Row>
         {hasArt && (
-          <Text color="textInverse" allowFontScaling={false}>
+          <Text
+            variant={width > sizes.narrowWindow ? 'body' : 'caption'}
+            color="textInverse"
+            allowFontScaling={false}
+          >
             {t('auth.tagline')}
           </Text>
         )}

@@ -26,7 +26,7 @@ import { useAsyncAction } from '../../components/useAsyncAction';
 import { useRemainingSeconds } from '../../components/useRemainingSeconds';
 import { useSessionStore } from '../../store/session';
 import { colors, spacing } from '../../theme';
-import { formatPhone } from '../../utils/formatNames';
+import { formatPhone, formatPhoneInput } from '../../utils/formatNames';
 import { LegalNotice } from './LegalNotice';
 import { SignInBanner } from './SignInBanner';
 
@@ -100,6 +100,9 @@ export function SignInScreen() {
               placeholder={t('auth.phonePlaceholder')}
               inputMode="tel"
               autoComplete="tel"
+              onChangeText={text =>
+                form.setFieldValue('phone', formatPhoneInput(text))
+              }
               onSubmitEditing={() => codeRequest.run()}
               leading={
                 !form.values.phone.startsWith('+') && (
