@@ -73,6 +73,14 @@ const FORMATTERS_BY_TYPE = {
     joinCaption(t('sync.types.counterparty'), body.name, body.phone),
 };
 
+export function formatQueuedRecord(queueItem) {
+  return FORMATTERS_BY_TYPE[queueItem.type](queueItem);
+}
+
+export function formatQueueTime({ body, createdAt }, business) {
+  return formatInstant(body.occurredAt ?? createdAt, business);
+}
+
 export function formatQueueError({ syncStatus, error }) {
   return syncStatus === 'conflict'
     ? t('sync.conflictMessage')
@@ -83,11 +91,8 @@ export function formatQueueError({ syncStatus, error }) {
 export function formatQueueItem(queueItem, business) {
   return [
     t('sync.shareTitle'),
-    joinCaption(
-      business.name,
-      formatInstant(queueItem.body.occurredAt ?? queueItem.createdAt, business),
-    ),
-    FORMATTERS_BY_TYPE[queueItem.type](queueItem),
+    joinCaption(business.name, formatQueueTime(queueItem, business)),
+    formatQueuedRecord(queueItem),
     t('sync.shareReason', { reason: formatQueueError(queueItem) }),
   ].join('\n');
 }

@@ -9,20 +9,28 @@ import {
 import { useSessionStore } from '../../store/session';
 import { Button } from '../Button';
 import { CardBody, RowCard } from '../Card';
-import { formatQueueItem } from '../formatQueueItem';
+import {
+  formatQueuedRecord,
+  formatQueueItem,
+  formatQueueTime,
+} from '../formatQueueItem';
 import { ButtonRow } from '../layout/Screen';
 import { Notice } from '../Notice';
 import { confirmAction, showError } from '../overlays/Dialog';
 import { openOverlay } from '../overlays/overlayStore';
 import { Sheet } from '../overlays/Sheet';
-import { Text } from '../Text';
+import { Caption, Text } from '../Text';
 import { useAsyncAction } from '../useAsyncAction';
 
-/** Uses the device's time zone, because the business's is no longer known. */
+/** Replaces the business's time zone, which is no longer known. */
+function getDeviceTimeZone() {
+  return { utcOffsetMinutes: -new Date().getTimezoneOffset() };
+}
+
 function describeQueueItem(item) {
   return formatQueueItem(
     { ...item, error: { code: 'not_a_member' } },
-    { utcOffsetMinutes: -new Date().getTimezoneOffset() },
+    getDeviceTimeZone(),
   );
 }
 
@@ -69,7 +77,8 @@ function OrphanedItemsSheet({ items, onClose }) {
       <RowCard>
         {items.map(item => (
           <CardBody key={item.id}>
-            <Text>{describeQueueItem(item)}</Text>
+            <Text>{formatQueuedRecord(item)}</Text>
+            <Caption>{formatQueueTime(item, getDeviceTimeZone())}</Caption>
           </CardBody>
         ))}
       </RowCard>
