@@ -1,10 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Illustration } from '../assets/Illustration';
 import { sizes, spacing } from '../theme';
 import { Button } from './Button';
 import { Text } from './Text';
 
-/** An illustration, what is missing and the next step. `action` holds the props of a `Button`. */
+/**
+ * An illustration, what is missing and the next step. `action` holds the props of a `Button`.
+ * A short window always gets the `isCompact` size.
+ */
 export function EmptyState({
   illustration,
   title,
@@ -12,15 +15,17 @@ export function EmptyState({
   action,
   isCompact,
 }) {
+  const { height } = useWindowDimensions();
+  const isSmall = isCompact || height < sizes.tallWindow;
   return (
-    <View style={[styles.container, isCompact && styles.compact]}>
+    <View style={[styles.container, isSmall && styles.compact]}>
       <Illustration
         name={illustration}
-        size={isCompact ? sizes.illustrationSmall : sizes.illustration}
+        size={isSmall ? sizes.illustrationSmall : sizes.illustration}
       />
       <Text
         role="heading"
-        variant={isCompact ? 'title' : 'heading'}
+        variant={isSmall ? 'title' : 'heading'}
         color="primary"
         align="center"
       >

@@ -1,7 +1,18 @@
 import { use } from 'react';
-import { Text as NativeText, StyleSheet } from 'react-native';
-import { colors, fontWeights, typography } from '../theme';
+import {
+  Text as NativeText,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
+import { colors, fontWeights, sizes, typography } from '../theme';
 import { MaxFontScaleContext } from './fontScale';
+
+/** Adds a word joiner, because a sentence could otherwise wrap between the minus sign and its amount. */
+function joinMinusSigns(children) {
+  return typeof children === 'string'
+    ? children.replace(/(.−)¥/g, '$1\u2060¥')
+    : children;
+}
 
 /** `variant`, `color` and `weight` are keys of the theme's `typography`, `colors` and `fontWeights`. */
 export function Text({
@@ -10,6 +21,7 @@ export function Text({
   weight,
   align,
   style,
+  children,
   ...props
 }) {
   return (
@@ -23,7 +35,9 @@ export function Text({
         style,
       ]}
       {...props}
-    />
+    >
+      {joinMinusSigns(children)}
+    </NativeText>
   );
 }
 
@@ -38,9 +52,11 @@ export function FittedText(props) {
 
 /** A tile's label, which shrinks instead of breaking a word. */
 export function TileLabel({ label, ...props }) {
+  const isNarrowWindow = useWindowDimensions().width <= sizes.narrowWindow;
   return (
     <FittedText
-      variant="label"
+      variant={isNarrowWindow ? 'caption' : 'label'}
+      weight="medium"
       numberOfLines={label.split(' ').length}
       {...props}
     >

@@ -56,7 +56,7 @@ export function CounterpartyRow({ counterparty, side, ageing, onPress }) {
       title={formatCounterpartyName(counterparty)}
       caption={
         isWalkIn
-          ? t('counterparties.walkInHint')
+          ? balanceCents === 0 && t('counterparties.walkInHint')
           : joinCaption(
               phone && formatPhone(phone),
               counterparty.linkedBusinessId && t('linkedTrades.linked'),

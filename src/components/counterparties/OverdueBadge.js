@@ -1,4 +1,3 @@
-import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../Badge';
 
@@ -7,7 +6,6 @@ export function OverdueBadge({ dayCount }) {
   return (
     <Badge
       tone="error"
-      icon={Clock}
       label={t('counterparties.overdueDays', { count: dayCount })}
     />
   );

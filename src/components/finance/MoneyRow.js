@@ -83,7 +83,7 @@ export function MoneyRow({
           >
             <Row gap="xs">
               {Boolean(caption) && (
-                <Caption numberOfLines={1}>{caption}</Caption>
+                <Caption numberOfLines={2}>{caption}</Caption>
               )}
               {imageCount > 0 && <ImageCount count={imageCount} />}
             </Row>

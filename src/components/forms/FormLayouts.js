@@ -24,10 +24,10 @@ function SubmitControls({ submission, label, isDisabled }) {
 }
 
 /** Explains a failed submit beside its button, because the invalid field may be out of view. */
-function ValidationSummary({ form: { errors, submitCount } }) {
+function ValidationSummary({ form: { errors, submitCount, submission } }) {
   const { t } = useTranslation();
   const errorCount = Object.keys(errors).length;
-  return submitCount > 0 && errorCount > 0 ? (
+  return submitCount > 0 && errorCount > 0 && !submission.error ? (
     <Caption color="error" align="center">
       {t('common.invalidFields', { count: errorCount })}
     </Caption>

@@ -44,7 +44,7 @@ export function Sheet({
       <BarFontScale>
         <Row style={styles.header}>
           {leading}
-          <Column isFlexible>
+          <Column isFlexible style={!leading && styles.titles}>
             <Text role="heading" variant="title" numberOfLines={2}>
               {title}
             </Text>
@@ -95,6 +95,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
     paddingVertical: spacing.md,
   },
+  titles: { paddingVertical: spacing.xs },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
   footer: { paddingTop: spacing.md },
 });

@@ -29,11 +29,15 @@ function RecentOrders({ orders }) {
       />
     );
   }
+  const recentOrders = orders.slice(0, RECENT_ORDERS_FILTER.limit);
+  const shouldMarkPurchase =
+    direction === 'sale' ||
+    recentOrders.some(order => order.direction === 'sale');
   return (
     <>
-      {orders.slice(0, RECENT_ORDERS_FILTER.limit).map(order => (
+      {recentOrders.map(order => (
         <Fragment key={order.id}>
-          <OrderRow order={order} shouldMarkPurchase />
+          <OrderRow order={order} shouldMarkPurchase={shouldMarkPurchase} />
           <Divider isInset />
         </Fragment>
       ))}

@@ -88,9 +88,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
     overflow: 'hidden',
   },
-  label: {
-    alignSelf: 'stretch',
-    marginLeft: spacing.xs,
-    marginRight: -spacing.xs,
-  },
+  label: { alignSelf: 'stretch', paddingLeft: spacing.xs },
 });

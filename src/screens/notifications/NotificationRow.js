@@ -45,11 +45,7 @@ export function NotificationRow({ notification }) {
       <IconAvatar icon={icon} tone={isRead ? 'neutral' : tone} />
       <Column gap="xxs" isFlexible>
         <Row isSpread style={styles.heading}>
-          <Text
-            variant="name"
-            weight={isRead ? 'regular' : 'bold'}
-            numberOfLines={3}
-          >
+          <Text variant="name" weight={isRead ? 'regular' : 'bold'}>
             {title}
           </Text>
           <Row style={styles.status}>

@@ -9,7 +9,7 @@ import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Truck from 'lucide-react-native/icons/truck';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useConsignedLotsQuery } from '../../api/consignments';
 import { useProductsQuery } from '../../api/products';
 import { IconButton, TextButton } from '../../components/Button';
@@ -30,7 +30,7 @@ import { isRouteLocked } from '../../components/plan/writeRoutes';
 import { QueryView } from '../../components/QueryView';
 import { Row } from '../../components/Stack';
 import { useBusiness, useCanWrite } from '../../store/session';
-import { sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { ProductSearchBar, useProductFilter } from './ProductFilter';
 import { StockFigures } from './StockFigures';
 import { StockFooter } from './StockFooter';
@@ -60,7 +60,6 @@ function EmptyCatalogue() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canWrite = useCanWrite();
-  const isShortWindow = useWindowDimensions().height < sizes.tallWindow;
   return (
     <ScreenContent canRefresh gap={null}>
       <EmptyState
@@ -73,7 +72,6 @@ function EmptyCatalogue() {
             onPress: () => navigation.navigate('StarterCatalogue'),
           }
         }
-        isCompact={isShortWindow}
       />
       {canWrite && (
         <Row gap={null} canWrap style={styles.links}>
@@ -151,7 +149,9 @@ export function StockScreen({ navigation }) {
   return (
     <Screen>
       <TabHeader title={t('common.tabs.Stock')}>
-        <SearchToggle searchText={searchText} onChange={setSearchText} />
+        {(query.data?.length !== 0 || searchText !== null) && (
+          <SearchToggle searchText={searchText} onChange={setSearchText} />
+        )}
         {!business.isReadOnly && (
           <IconButton
             label={t('products.add')}
