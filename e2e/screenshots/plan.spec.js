@@ -28,6 +28,7 @@ defineTour('plan', async ({ page, business, t, captureScreen }) => {
   await getText(page, t('plan.fixPayment')).waitFor();
   await captureScreen('5-grace');
   await pressButton(page, t('common.back'));
+  await getText(page, t('profile.signedInAs')).scrollIntoViewIfNeeded();
   await captureScreen('6-grace-panel');
 });
 

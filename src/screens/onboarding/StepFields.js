@@ -88,6 +88,9 @@ function SettlementFields() {
       <TextField
         name="settlement.accountNumber"
         label={t(`onboarding.fields.${values.settlement.accountType}Number`)}
+        placeholder={t(
+          `onboarding.placeholders.${values.settlement.accountType}Number`,
+        )}
         inputMode="numeric"
         onChangeText={text =>
           setFieldValue('settlement.accountNumber', groupDigits(text))

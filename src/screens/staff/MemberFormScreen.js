@@ -93,6 +93,7 @@ function InvitationForm({ onDone }) {
       <TextField
         name="phone"
         label={t('staff.phone')}
+        placeholder={t('staff.phonePlaceholder')}
         hint={t('staff.phoneHint')}
         inputMode="tel"
         autoFocus
