@@ -89,10 +89,13 @@ export const DepositCard = memo(function DepositCardContent({
     .map(crateType => getDeposit(deposits, crateType))
     .filter(({ count }) => count === 0);
   const saveDeposit = deposit =>
-    updateDraft({ deposits: setDeposit(deposits, deposit) });
+    updateDraft(draft => ({ deposits: setDeposit(draft.deposits ?? [], deposit) }));
 
   async function editDeposit(deposit) {
-    saveDeposit((await openOverlay(DepositSheet, { deposit })) ?? deposit);
+    const editedDeposit = await openOverlay(DepositSheet, { deposit });
+    if (editedDeposit) {
+      saveDeposit(editedDeposit);
+    }
   }
 
   async function addDeposit() {

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
-import { buildLine } from '../../../../server/test/support/trades';
+import { buildLine, createCrateType } from '../../../../server/test/support/trades';
 import { simulateFullStorage } from '../../../../test/fakeServices';
 import {
   addSaleLine,
@@ -86,6 +86,42 @@ test.each(['Save sale', 'Hold'])(
     ).toHaveTextContent('¥10.00');
   },
 );
+
+describe('after a double tap opens two keypads', () => {
+  async function pressButtonTwice(name) {
+    const button = await screen.findByRole('button', { name });
+    await fireEvent.press(button);
+    await fireEvent.press(button);
+  }
+
+  test('a line takes the quantity that is confirmed last', async () => {
+    await openNewSale();
+    await addSaleLine('5');
+    await pressButtonTwice(/5 kg × ¥2.00/);
+
+    for (const qty of ['6', '7']) {
+      await pressKeys(qty);
+      await pressButton('Done');
+    }
+
+    expect(getTotal()).toHaveTextContent('¥14.00');
+  });
+
+  test('closing the second keeps the deposit that the first confirmed', async () => {
+    const { business, services } = await createStall();
+    await createCrateType(business, { depositCents: 2000 });
+    await renderApp(services);
+    await pressButton('New sale');
+    await addSaleLine('5');
+    await pressButtonTwice('Add crate deposit');
+    await pressKeys('3');
+    await pressButton('Done');
+
+    await pressButton('Close');
+
+    expect(getTotal()).toHaveTextContent('¥70.00');
+  });
+});
 
 test('refuses a line beyond the 200th', async () => {
   const { services, product } = await createStall();

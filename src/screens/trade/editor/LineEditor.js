@@ -59,6 +59,18 @@ export function replaceLine(lines, { previousLine, line }) {
     : [...lines, ...nextLines];
 }
 
+/** The line may have changed or gone since its keypad opened, as after a double tap. */
+function applyLineEdit(draft, crateType, { lineId, line }) {
+  const change = {
+    previousLine: draft.lines.find(({ id }) => id === lineId),
+    line,
+  };
+  return {
+    lines: replaceLine(draft.lines, change),
+    deposits: adjustDeposits(draft, crateType, change),
+  };
+}
+
 /** Includes its divider, because `RowCard` would wrap every line again when one changes. */
 const LineRow = memo(function LineRowContent({
   line,
@@ -109,20 +121,19 @@ export const LineEditor = memo(function LineEditorContent({
   );
 
   const editLine = useCallback(
-    async (product, previousLine) => {
+    async (product, initialLine) => {
       const crateType = crateTypes.find(({ id }) => id === product.crateTypeId);
       const line = await openOverlay(LineKeypadSheet, {
         direction,
         counterparty,
         product,
         crateType,
-        initialLine: previousLine,
+        initialLine,
       });
       if (line !== undefined) {
-        updateDraft(draft => ({
-          lines: replaceLine(draft.lines, { previousLine, line }),
-          deposits: adjustDeposits(draft, crateType, { previousLine, line }),
-        }));
+        updateDraft(draft =>
+          applyLineEdit(draft, crateType, { lineId: initialLine?.id, line }),
+        );
         storeFirstTare(product, line);
       }
     },
