@@ -32,6 +32,7 @@ export function Input({
   isInvalid,
   style,
   inputStyle,
+  onFocus,
   ...props
 }) {
   const [isFocused, setIsFocused] = useState(false);
@@ -41,7 +42,10 @@ export function Input({
       <TextInput
         placeholderTextColor={colors.placeholder}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
-        onFocus={() => setIsFocused(true)}
+        onFocus={() => {
+          setIsFocused(true);
+          onFocus?.();
+        }}
         onBlur={() => setIsFocused(false)}
         style={[styles.input, inputStyle]}
         {...props}

@@ -34,7 +34,10 @@ export function createSearchIndex(records) {
   return records.map(getIndexEntry);
 }
 
-const getSearchIndex = memoize(createSearchIndex, { cache: new WeakMap() });
+/** A field calls this on focus, so that the index is built before the first key. */
+export const getSearchIndex = memoize(createSearchIndex, {
+  cache: new WeakMap(),
+});
 
 function countMissingPairs(keys, pairs) {
   return pairs.reduce(

@@ -16,10 +16,11 @@ export function openOverlay(Component, props) {
   return new Promise(resolve => {
     function closeOverlay(result) {
       Keyboard.dismiss();
+      // Resolved first, so that the caller's update shares a render with the overlay's removal.
+      resolve(result);
       useOverlayStore.setState(({ overlays }) => ({
         overlays: overlays.filter(overlay => overlay.id !== id),
       }));
-      resolve(result);
     }
     useOverlayStore.setState(({ overlays }) => ({
       overlays: [...overlays, { id, Component, props, closeOverlay }],

@@ -89,7 +89,9 @@ export const DepositCard = memo(function DepositCardContent({
     .map(crateType => getDeposit(deposits, crateType))
     .filter(({ count }) => count === 0);
   const saveDeposit = deposit =>
-    updateDraft(draft => ({ deposits: setDeposit(draft.deposits ?? [], deposit) }));
+    updateDraft(draft => ({
+      deposits: setDeposit(draft.deposits ?? [], deposit),
+    }));
 
   async function editDeposit(deposit) {
     const editedDeposit = await openOverlay(DepositSheet, { deposit });

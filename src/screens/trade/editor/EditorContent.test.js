@@ -1,6 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
-import { buildLine, createCrateType } from '../../../../server/test/support/trades';
+import {
+  buildLine,
+  createCrateType,
+} from '../../../../server/test/support/trades';
 import { simulateFullStorage } from '../../../../test/fakeServices';
 import {
   addSaleLine,

@@ -7,7 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Chip } from '../../../components/Chips';
 import { SearchField } from '../../../components/lists/SearchField';
-import { useRankedSearch } from '../../../components/lists/useRankedSearch';
+import {
+  getSearchIndex,
+  useRankedSearch,
+} from '../../../components/lists/useRankedSearch';
 import { memoizeControl } from '../../../components/memoizeControl';
 import { openOverlay } from '../../../components/overlays/overlayStore';
 import { NewProductSheet } from '../../../components/products/NewProductSheet';
@@ -179,6 +182,7 @@ function ProductTilesContent({
             label={t('products.search')}
             value={searchText}
             onChange={setSearchText}
+            onFocus={() => getSearchIndex(activeProducts)}
             style={styles.search}
           />
           {activeProducts.length > tileCount && (

@@ -73,11 +73,12 @@ export function getTenders({ paymentMode, tenders, partTender }) {
   return tenders ?? (paymentMode === 'part' ? [partTender] : []);
 }
 
+const getLineCents = memoize(calculateLineCents, { cache: new WeakMap() });
+
 /** Memoised, because the total and each round-off option need it on every key press. */
-const calculateSubtotalCents = memoize(
-  lines => sumBy(lines, calculateLineCents),
-  { cache: new WeakMap() },
-);
+const calculateSubtotalCents = memoize(lines => sumBy(lines, getLineCents), {
+  cache: new WeakMap(),
+});
 
 export function calculateUndiscountedCents({ lines, deposits = [] }) {
   return (

@@ -1,8 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import {
-  startTransition,
   useCallback,
   useEffect,
+  useEffectEvent,
   useRef,
   useState,
 } from 'react';
@@ -56,16 +56,20 @@ export function useOrderDraft(direction, { initialDraft, isStored }) {
       );
   }, [storage]);
 
+  // Setting an unchanged state can still render the form once more.
+  const clearStorageError = useEffectEvent(() => {
+    if (storageError) {
+      setStorageError(null);
+    }
+  });
   useEffect(() => {
     if (storage && !isLoading && !isClosedRef.current) {
-      // The transition keeps a second render of the form out of the key press's frame.
-      const clearError = () => startTransition(() => setStorageError(null));
       storage
         .writeDrafts(
           draft.lines.length > 0 && !isQueued ? draft : null,
           heldDrafts,
         )
-        .then(clearError, setStorageError);
+        .then(() => clearStorageError(), setStorageError);
     }
   }, [storage, draft, heldDrafts, isLoading, isQueued]);
 
