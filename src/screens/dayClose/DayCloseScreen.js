@@ -21,7 +21,12 @@ import { QueryView } from '../../components/QueryView';
 import { CardHeading } from '../../components/Tabs';
 import { Text } from '../../components/Text';
 import { useIsOnline } from '../../store/connection';
-import { useBusiness, useCapability, useToday } from '../../store/session';
+import {
+  useBusiness,
+  useCanWrite,
+  useCapability,
+  useToday,
+} from '../../store/session';
 import { spacing } from '../../theme';
 import { formatRelativeDate } from '../../utils/formatDates';
 import { CashCountSheet } from './CashCountSheet';
@@ -36,6 +41,7 @@ function DrawerView({ preview, takingsQuery }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const canClose = useCanWrite('viewFinance');
   const { expectedCents, pendingCount, lastClose } = preview;
   const isClosed = lastClose?.businessDate === useToday();
 
@@ -78,19 +84,21 @@ function DrawerView({ preview, takingsQuery }) {
           {rows => <TakingsCards rows={rows} />}
         </QueryView>
       </ScreenContent>
-      <Footer>
-        <Button
-          label={
-            isOnline
-              ? t(isClosed ? 'dayClose.countAgain' : 'dayClose.countCash')
-              : t('dayClose.needsConnection')
-          }
-          icon={Banknote}
-          variant={isClosed ? 'secondary' : 'primary'}
-          isDisabled={!isOnline}
-          onPress={countCash}
-        />
-      </Footer>
+      {canClose && (
+        <Footer>
+          <Button
+            label={
+              isOnline
+                ? t(isClosed ? 'dayClose.countAgain' : 'dayClose.countCash')
+                : t('dayClose.needsConnection')
+            }
+            icon={Banknote}
+            variant={isClosed ? 'secondary' : 'primary'}
+            isDisabled={!isOnline}
+            onPress={countCash}
+          />
+        </Footer>
+      )}
     </>
   );
 }

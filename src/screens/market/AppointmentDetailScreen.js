@@ -18,7 +18,7 @@ import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { CertificateTiles } from '../../components/traceability/CertificateTiles';
 import { VehiclePlate } from '../../components/vehicles/VehiclePlate';
-import { useBusiness } from '../../store/session';
+import { useBusiness, useCanWrite } from '../../store/session';
 import { formatDate, formatInstant } from '../../utils/formatDates';
 import { formatQty } from '../../utils/formatNumbers';
 import { AppointmentStatusPanel } from './AppointmentStatus';
@@ -48,11 +48,47 @@ function CargoCard({ appointment }) {
   );
 }
 
-function AppointmentDetail({ appointment }) {
+function AppointmentFooter({ appointment }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const market = useMarketQuery().data;
+  const canBook = useCanWrite();
   const hasPass = appointment.status === 'approved';
+  if (!canBook && !hasPass) {
+    return null;
+  }
+  return (
+    <Footer>
+      <ButtonRow>
+        {canBook && (
+          <Button
+            label={t('market.bookAgain')}
+            variant={
+              appointment.status === 'rejected' ? 'primary' : 'secondary'
+            }
+            isDisabled={market?.isAvailable === false}
+            onPress={() =>
+              navigation.navigate('AppointmentForm', { template: appointment })
+            }
+          />
+        )}
+        {hasPass && (
+          <Button
+            label={t('market.pass')}
+            icon={QrCodeIcon}
+            onPress={() =>
+              navigation.navigate('EntryPass', {
+                appointmentId: appointment.id,
+              })
+            }
+          />
+        )}
+      </ButtonRow>
+    </Footer>
+  );
+}
+
+function AppointmentDetail({ appointment }) {
   return (
     <>
       <ScreenContent canRefresh>
@@ -74,31 +110,7 @@ function AppointmentDetail({ appointment }) {
         <CargoCard appointment={appointment} />
         <CancellationControls appointment={appointment} />
       </ScreenContent>
-      <Footer>
-        <ButtonRow>
-          <Button
-            label={t('market.bookAgain')}
-            variant={
-              appointment.status === 'rejected' ? 'primary' : 'secondary'
-            }
-            isDisabled={market?.isAvailable === false}
-            onPress={() =>
-              navigation.navigate('AppointmentForm', { template: appointment })
-            }
-          />
-          {hasPass && (
-            <Button
-              label={t('market.pass')}
-              icon={QrCodeIcon}
-              onPress={() =>
-                navigation.navigate('EntryPass', {
-                  appointmentId: appointment.id,
-                })
-              }
-            />
-          )}
-        </ButtonRow>
-      </Footer>
+      <AppointmentFooter appointment={appointment} />
     </>
   );
 }

@@ -22,6 +22,7 @@ import { Column, Row } from '../../components/Stack';
 import { Caption, Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatPlate } from '../../components/vehicles/formatPlate';
+import { useCanWrite } from '../../store/session';
 import { colors, radii, spacing } from '../../theme';
 import { joinCaption } from '../../utils/formatNames';
 import { AppointmentStatusBadge, useDisplayStatus } from './AppointmentStatus';
@@ -33,6 +34,11 @@ function AppointmentRow({ appointment, today }) {
   const navigation = useNavigation();
   const { status } = useDisplayStatus(appointment);
   const { id: appointmentId, date, slot, plate, produce } = appointment;
+  const canReceive =
+    useCanWrite() &&
+    status === 'checked_in' &&
+    !appointment.receipt &&
+    date >= addDays(today, -1);
   const openDetail = () =>
     navigation.navigate('AppointmentDetail', { appointmentId });
   return (
@@ -57,18 +63,16 @@ function AppointmentRow({ appointment, today }) {
           </Column>
         </Row>
       </Touchable>
-      {status === 'checked_in' &&
-        !appointment.receipt &&
-        date >= addDays(today, -1) && (
-          <Column style={styles.rowButton}>
-            <TextButton
-              label={t('traceability.receiveGoods')}
-              icon={PackagePlus}
-              color="primary"
-              onPress={openDetail}
-            />
-          </Column>
-        )}
+      {canReceive && (
+        <Column style={styles.rowButton}>
+          <TextButton
+            label={t('traceability.receiveGoods')}
+            icon={PackagePlus}
+            color="primary"
+            onPress={openDetail}
+          />
+        </Column>
+      )}
       {status === 'approved' && (
         <Column style={styles.rowButton}>
           <TextButton
@@ -92,7 +96,8 @@ function AppointmentList({ query, isAvailable }) {
     appointment => isAppointmentOpen(appointment) && appointment.endsAt > now,
   );
   const hasAppointments = query.data.length > 0;
-  const createAction = {
+  const canBook = useCanWrite() && isAvailable;
+  const createAction = canBook && {
     label: t('market.newAppointment'),
     icon: Plus,
     onPress: () => navigation.navigate('AppointmentForm'),
@@ -135,7 +140,7 @@ function AppointmentList({ query, isAvailable }) {
         pagedQuery={query}
         hasFloatingButton
       />
-      {hasAppointments && isAvailable && <FloatingButton {...createAction} />}
+      {hasAppointments && canBook && <FloatingButton {...createAction} />}
     </>
   );
 }

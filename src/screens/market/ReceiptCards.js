@@ -12,7 +12,7 @@ import { ListRow, SectionHeading } from '../../components/lists/ListRow';
 import { openOverlay } from '../../components/overlays/overlayStore';
 import { NewProductSheet } from '../../components/products/NewProductSheet';
 import { ProductAvatar } from '../../components/products/ProductAvatar';
-import { useBusiness } from '../../store/session';
+import { useBusiness, useCanWrite } from '../../store/session';
 import { formatQty } from '../../utils/formatNumbers';
 import {
   createConsignmentLines,
@@ -142,12 +142,9 @@ function ReceiptLinks({ receipt: { recordType, recordId, lots } }) {
 
 /** What the appointment's cargo was received as, or else the ways to receive it. */
 export function ReceiptCards({ appointment }) {
+  const canReceive = useCanWrite() && isAppointmentAdmitted(appointment);
   if (appointment.receipt) {
     return <ReceiptLinks receipt={appointment.receipt} />;
   }
-  return (
-    isAppointmentAdmitted(appointment) && (
-      <ReceiptChoices appointment={appointment} />
-    )
-  );
+  return canReceive && <ReceiptChoices appointment={appointment} />;
 }

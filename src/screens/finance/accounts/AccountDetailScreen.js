@@ -10,19 +10,16 @@ import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { StatementRow } from '../../../components/finance/AccountEntryRow';
 import { KeyFigure } from '../../../components/KeyFigure';
-import {
-  FloatingButton,
-  Screen,
-  ScreenContent,
-} from '../../../components/layout/Screen';
+import { Screen, ScreenContent } from '../../../components/layout/Screen';
 import { StackHeader } from '../../../components/layout/StackHeader';
 import { SyncBanner } from '../../../components/layout/SyncBanner';
 import { CardList } from '../../../components/lists/CardList';
 import { Notice } from '../../../components/Notice';
 import { QueryView } from '../../../components/QueryView';
-import { useToday } from '../../../store/session';
+import { useCanWrite, useToday } from '../../../store/session';
 import { formatRelativeDate } from '../../../utils/formatDates';
 import { formatAccountName } from '../../../utils/formatNames';
+import { AddButton } from '../AddButton';
 
 function BalanceCard({ account: { kind, balanceCents, archived } }) {
   const { t } = useTranslation();
@@ -89,6 +86,7 @@ function Statement({ account }) {
 export function AccountDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { accountId } = route.params;
+  const canEdit = useCanWrite();
   const accountsQuery = useAccountsQuery();
   const account = accountsQuery.data?.find(({ id }) => id === accountId);
   if (!account) {
@@ -108,25 +106,23 @@ export function AccountDetailScreen({ navigation, route }) {
   return (
     <Screen>
       <StackHeader title={formatAccountName(account.name)}>
-        <IconButton
-          label={t('finance.editAccount')}
-          icon={Pencil}
-          onPress={() =>
-            navigation.navigate('AccountForm', { recordId: accountId })
-          }
-        />
+        {canEdit && (
+          <IconButton
+            label={t('finance.editAccount')}
+            icon={Pencil}
+            onPress={() =>
+              navigation.navigate('AccountForm', { recordId: accountId })
+            }
+          />
+        )}
       </StackHeader>
       <SyncBanner />
       <Statement account={account} />
-      <FloatingButton
+      <AddButton
         label={t('finance.kinds.transfer')}
         icon={ArrowLeftRight}
-        onPress={() =>
-          navigation.navigate('FinanceEntryForm', {
-            kind: 'transfer',
-            fromAccountId: accountId,
-          })
-        }
+        routeName="FinanceEntryForm"
+        params={{ kind: 'transfer', fromAccountId: accountId }}
       />
     </Screen>
   );

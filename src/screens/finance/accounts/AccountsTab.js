@@ -1,20 +1,20 @@
 import { sumBy } from '@dawnstall/domain/decimal';
 import { useNavigation } from '@react-navigation/native';
-import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { useAccountsQuery } from '../../../api/accounts';
 import { Amount } from '../../../components/Amount';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { KeyFigure } from '../../../components/KeyFigure';
-import { FloatingButton } from '../../../components/layout/Screen';
 import { CardList } from '../../../components/lists/CardList';
 import { createArchiveSections } from '../../../components/lists/createArchiveSections';
 import { ListRow } from '../../../components/lists/ListRow';
 import { Notice } from '../../../components/Notice';
 import { PaymentMethodAvatar } from '../../../components/PaymentMethodAvatar';
 import { QueryView } from '../../../components/QueryView';
+import { useCanWrite } from '../../../store/session';
 import { formatAccountName } from '../../../utils/formatNames';
+import { AddButton } from '../AddButton';
 
 function AccountRow({ account }) {
   const { t } = useTranslation();
@@ -43,6 +43,8 @@ function AccountRow({ account }) {
 function AccountsHeader({ accounts }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const canWrite = useCanWrite();
+  const totalCents = sumBy(accounts, account => account.balanceCents);
   const cashAccount = accounts.find(
     account => account.defaultMethod === 'cash',
   );
@@ -51,10 +53,12 @@ function AccountsHeader({ accounts }) {
       <Card>
         <KeyFigure
           label={t('finance.totalBalance')}
-          cents={sumBy(accounts, account => account.balanceCents)}
+          cents={totalCents}
+          color={totalCents < 0 ? 'error' : 'primary'}
         />
       </Card>
-      {cashAccount.openingBalanceCents === 0 &&
+      {canWrite &&
+        cashAccount.openingBalanceCents === 0 &&
         cashAccount.balanceCents <= 0 && (
           <Notice
             message={t('finance.openingCashPrompt')}
@@ -75,7 +79,6 @@ const renderAccount = account => <AccountRow account={account} />;
 
 export function AccountsTab() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   return (
     <>
       <QueryView query={useAccountsQuery()}>
@@ -88,11 +91,7 @@ export function AccountsTab() {
           />
         )}
       </QueryView>
-      <FloatingButton
-        label={t('finance.addAccount')}
-        icon={Plus}
-        onPress={() => navigation.navigate('AccountForm')}
-      />
+      <AddButton label={t('finance.addAccount')} routeName="AccountForm" />
     </>
   );
 }

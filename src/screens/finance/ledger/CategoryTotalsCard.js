@@ -45,10 +45,11 @@ function formatCenterAmount(amountCents) {
 function LegendRow({ slice }) {
   const scaledWidth = useScaledWidth();
   const Layout = scaledWidth < MIN_INLINE_WINDOW_WIDTH ? Column : Row;
+  const isExpander = slice.isSelected === undefined;
   return (
     <Touchable
       aria-label={`${slice.label} ${formatAmount(slice.value)}`}
-      role={slice.isSelected === undefined ? 'button' : 'checkbox'}
+      role={isExpander ? 'button' : 'checkbox'}
       aria-checked={slice.isSelected}
       onPress={slice.onPress}
     >
@@ -58,7 +59,7 @@ function LegendRow({ slice }) {
           <Text
             variant="label"
             weight="regular"
-            color="textSecondary"
+            color={isExpander ? 'info' : 'textSecondary'}
             numberOfLines={2}
           >
             {slice.label}
@@ -148,7 +149,7 @@ const styles = StyleSheet.create({
   content: { padding: spacing.sm },
   legendRow: {
     minHeight: sizes.target,
-    paddingHorizontal: spacing.xs,
+    padding: spacing.xs,
     borderRadius: radii.control,
   },
   selected: { backgroundColor: colors.tint },

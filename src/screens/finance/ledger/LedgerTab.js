@@ -1,11 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { groupBy } from 'es-toolkit';
-import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { useCategoryTotalsQuery } from '../../../api/ledger';
 import { ChoiceChips } from '../../../components/Chips';
-import { FloatingButton } from '../../../components/layout/Screen';
 import { ListToolbar } from '../../../components/lists/CardList';
+import { AddButton } from '../AddButton';
 import { CategoryTotalsCard } from './CategoryTotalsCard';
 import { LedgerList } from './LedgerList';
 
@@ -13,7 +11,6 @@ const FILTER_KINDS = ['expense', 'income', 'payment'];
 
 export function LedgerTab({ period, kind, category, onFilterChange }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const totalsByKind = groupBy(
     useCategoryTotalsQuery(period).data ?? [],
     total => total.kind,
@@ -61,14 +58,10 @@ export function LedgerTab({ period, kind, category, onFilterChange }) {
         emptyTitle={t('finance.emptyLedgerTitle')}
         emptyMessage={t('finance.emptyLedgerMessage')}
       />
-      <FloatingButton
+      <AddButton
         label={t('finance.newEntry')}
-        icon={Plus}
-        onPress={() =>
-          navigation.navigate('FinanceEntryForm', {
-            kind: kind === 'income' ? kind : 'expense',
-          })
-        }
+        routeName="FinanceEntryForm"
+        params={{ kind: kind === 'income' ? kind : 'expense' }}
       />
     </>
   );

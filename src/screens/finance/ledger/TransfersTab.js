@@ -1,12 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
-import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { FloatingButton } from '../../../components/layout/Screen';
+import { AddButton } from '../AddButton';
 import { LedgerList } from './LedgerList';
 
 export function TransfersTab({ period }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   return (
     <>
       <LedgerList
@@ -15,12 +12,10 @@ export function TransfersTab({ period }) {
         emptyTitle={t('finance.emptyTransfersTitle')}
         emptyMessage={t('finance.emptyTransfersMessage')}
       />
-      <FloatingButton
+      <AddButton
         label={t('finance.newTransfer')}
-        icon={Plus}
-        onPress={() =>
-          navigation.navigate('FinanceEntryForm', { kind: 'transfer' })
-        }
+        routeName="FinanceEntryForm"
+        params={{ kind: 'transfer' }}
       />
     </>
   );

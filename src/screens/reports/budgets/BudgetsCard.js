@@ -6,6 +6,7 @@ import { Card, CardBody } from '../../../components/Card';
 import { QueryView } from '../../../components/QueryView';
 import { CardHeading } from '../../../components/Tabs';
 import { Caption } from '../../../components/Text';
+import { useCanWrite } from '../../../store/session';
 import { ExpensePanel, listBudgetedExpenses, LossPanel } from './BudgetPanels';
 
 const MAX_EXPENSE_COUNT = 3;
@@ -29,13 +30,14 @@ function BudgetProgress({ budgets }) {
 export function BudgetsCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const canEdit = useCanWrite('manageRecords');
   return (
     <Card isPadded={false}>
       <CardHeading
         title={t('budgets.title')}
         accessory={
           <TextButton
-            label={t('budgets.manage')}
+            label={canEdit ? t('budgets.manage') : t('common.seeAll')}
             onPress={() => navigation.navigate('Budgets')}
           />
         }

@@ -20,7 +20,7 @@ import { QueryView } from '../../../components/QueryView';
 import { Row } from '../../../components/Stack';
 import { Caption, Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { useToday } from '../../../store/session';
+import { useCanWrite, useToday } from '../../../store/session';
 import { spacing } from '../../../theme';
 import { formatAmount } from '../../../utils/formatNumbers';
 import { describeCategory } from '../rowSubjects';
@@ -30,30 +30,35 @@ import { ExpenseBudgetSheet, LossThresholdSheet } from './BudgetSheets';
 /** The panel in `children` opens the figures behind it, and the pencil changes the limit. */
 function LimitRow({ name, caption, onOpen, onEdit, children }) {
   const { t } = useTranslation();
+  const canEdit = useCanWrite('manageRecords');
   return (
     <Row gap="xs" style={styles.limitRow}>
       <Touchable onPress={onOpen} style={styles.progress}>
         {children}
         <Caption>{caption}</Caption>
       </Touchable>
-      <IconButton
-        label={t('budgets.change', { name })}
-        icon={Pencil}
-        color="secondary"
-        onPress={onEdit}
-      />
+      {canEdit && (
+        <IconButton
+          label={t('budgets.change', { name })}
+          icon={Pencil}
+          color="secondary"
+          onPress={onEdit}
+        />
+      )}
     </Row>
   );
 }
 
-function UnsetLimitRow(props) {
+function UnsetLimitRow({ onPress, ...props }) {
   const { t } = useTranslation();
-  return (
-    <ListRow {...props}>
+  return useCanWrite('manageRecords') ? (
+    <ListRow onPress={onPress} {...props}>
       <Text weight="medium" color="info">
         {t('budgets.set')}
       </Text>
     </ListRow>
+  ) : (
+    <ListRow {...props} />
   );
 }
 
