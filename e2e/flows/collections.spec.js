@@ -68,10 +68,10 @@ test('a collection that stays pending can be reopened and withdrawn', async ({
   await pressButton(page, 'Check later');
   await pressButton(page, /^Golden Wok.*Pending/);
 
-  await pressButton(page, 'Withdraw');
-  await pressButton(page.getByRole('alertdialog'), 'Withdraw');
+  await pressButton(page, 'Cancel request');
+  await pressButton(page.getByRole('alertdialog'), 'Cancel request');
 
-  await expect(getText(page, 'Request withdrawn')).toBeVisible();
+  await expect(getText(page, 'Request cancelled')).toBeVisible();
 });
 
 test('a missing bank link leads to its form, which stores nothing on the device', async ({
