@@ -81,10 +81,10 @@ export function PriceHistoryScreen({ navigation, route }) {
       <CardList
         header={
           <>
-            <TrendCard names={['price']}>
+            <TrendCard title={t('reports.measures.price')}>
               <Trend
                 report={report}
-                measure={createPriceMeasure(unit)}
+                measure={createPriceMeasure(unit, report.totals.unitPriceCents)}
                 seriesList={report.buckets.length > 1 && seriesList}
                 onOpenPeriod={period =>
                   navigation.push('PriceHistory', { ...params, ...period })
@@ -120,6 +120,7 @@ export function PriceHistoryScreen({ navigation, route }) {
                 unit,
                 rowKey: supplier.key,
                 title,
+                subtitle: report.productName,
               })
             }
           />

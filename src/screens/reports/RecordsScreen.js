@@ -124,7 +124,7 @@ function listDaySections(records, today) {
 
 /** The records behind the row `rowKey` of a report, each with its share of the row. */
 export function RecordsScreen({ navigation, route }) {
-  const { title, rowKey, ...filter } = route.params;
+  const { title, subtitle, rowKey, ...filter } = route.params;
   const today = useToday();
   const period = useReportPeriod();
   const query = useReportQuery('records', { ...filter, key: rowKey });
@@ -132,7 +132,10 @@ export function RecordsScreen({ navigation, route }) {
     filter.report === 'purchases' &&
     query.data?.items.some(record => record.quantities.length > 0);
   return (
-    <ReportLayout title={title} subtitle={t(`reports.titles.${filter.report}`)}>
+    <ReportLayout
+      title={title}
+      subtitle={subtitle ?? t(`reports.titles.${filter.report}`)}
+    >
       <QueryView query={query}>
         {({ items, totalCents, recordCount }) => (
           <CardList

@@ -48,7 +48,7 @@ test('raises a new budget on Home once it is exceeded', async () => {
 
   await pressButton('Save');
 
-  await screen.findByText('¥100.00 spent of ¥80.00');
+  await screen.findByText('¥100.00 spent, budget ¥80.00');
   await pressButton('Back');
   await pressButton('Back');
   await selectTab('Home');

@@ -117,8 +117,8 @@ export function Trend({ report, measure, seriesList, onOpenPeriod }) {
   );
 }
 
-/** A card with a tab for each measure in `names`. */
-export function TrendCard({ names, value, onChange, children }) {
+/** A card with an optional `title`, and a tab for each measure when `names` has several. */
+export function TrendCard({ title, names = [], value, onChange, children }) {
   const { t } = useTranslation();
   const options = names.map(name => ({
     value: name,
@@ -126,10 +126,9 @@ export function TrendCard({ names, value, onChange, children }) {
   }));
   return (
     <Card isPadded={false}>
-      {options.length > 1 ? (
+      {Boolean(title) && <CardHeading title={title} />}
+      {options.length > 1 && (
         <Tabs options={options} value={value} onChange={onChange} isInCard />
-      ) : (
-        <CardHeading title={options[0].label} />
       )}
       <CardBody>{children}</CardBody>
     </Card>

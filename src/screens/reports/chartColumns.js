@@ -16,7 +16,7 @@ function getAxisFormat({ bucketUnit, buckets, period }) {
   }
   return bucketUnit === 'day' && buckets.length <= MAX_SHORT_LABEL_COUNT
     ? { formatName: 'weekday', maxCount: MAX_SHORT_LABEL_COUNT }
-    : { formatName: 'monthDay', maxCount: MAX_DATE_LABEL_COUNT };
+    : { formatName: 'shortMonthDay', maxCount: MAX_DATE_LABEL_COUNT };
 }
 
 /** Names the year only for a period that is charted by month. */

@@ -1,5 +1,6 @@
 // A measure is a figure that a report charts: the `field` of its totals and buckets, with its axis.
 // `prefersLower` colours a rise as unfavourable, and null leaves it neutral.
+import { serializeAmount } from '@dawnstall/domain/money';
 import { t } from 'i18next';
 import { AMOUNT_AXIS } from '../../components/charts/BarChart';
 import {
@@ -11,6 +12,7 @@ import {
 const NO_VALUE = '–';
 /** A larger rise is shown as an amount. */
 const MAX_CHANGE_RATIO = 9.99;
+const MIN_COMPACT_TICK_CENTS = 100_000;
 
 function formatAmountChange(difference, previousValue) {
   const ratio = difference / previousValue;
@@ -29,10 +31,18 @@ export function createAmountMeasure(name, prefersLower, field = 'amountCents') {
   };
 }
 
-export function createPriceMeasure(unit) {
+function formatPriceTick(cents) {
+  return cents < MIN_COMPACT_TICK_CENTS
+    ? serializeAmount(cents)
+    : AMOUNT_AXIS.formatTick(cents);
+}
+
+/** The axis spans at least a tenth of `averageCents`, so that its tick labels differ. */
+export function createPriceMeasure(unit, averageCents = 0) {
   return {
     ...createAmountMeasure('price', true, 'unitPriceCents'),
-    minSpan: 10,
+    minSpan: Math.max(10, averageCents / 10),
+    formatTick: formatPriceTick,
     formatValue: cents =>
       cents === null ? NO_VALUE : formatUnitPrice(cents, unit),
   };

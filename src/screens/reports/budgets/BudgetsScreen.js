@@ -67,10 +67,13 @@ function LossRow({ loss }) {
   const navigation = useNavigation();
   const { startDate, endDate, thresholdBasisPoints: basisPoints } = loss;
   const editThreshold = () => openOverlay(LossThresholdSheet, { basisPoints });
-  const caption = t('budgets.lostOf', {
-    amount: formatAmount(loss.lossCents),
-    total: formatAmount(loss.lossCents + loss.soldCostCents),
-  });
+  const caption = t(
+    loss.lossCents === 0 ? 'reports.empty.losses' : 'budgets.lostOf',
+    {
+      amount: formatAmount(loss.lossCents),
+      total: formatAmount(loss.lossCents + loss.soldCostCents),
+    },
+  );
   return basisPoints === null ? (
     <UnsetLimitRow
       leading={<IconAvatar icon={PackageX} tone="error" />}
