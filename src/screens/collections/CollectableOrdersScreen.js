@@ -8,6 +8,7 @@ import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { SyncBanner } from '../../components/layout/SyncBanner';
 import { CardList } from '../../components/lists/CardList';
+import { createDaySections } from '../../components/lists/createDaySections';
 import { ListRow } from '../../components/lists/ListRow';
 import {
   NoResultsState,
@@ -17,6 +18,7 @@ import { useDebouncedSearch } from '../../components/lists/useDebouncedSearch';
 import { QueryView } from '../../components/QueryView';
 import { Tabs } from '../../components/Tabs';
 import { Caption } from '../../components/Text';
+import { useToday } from '../../store/session';
 import { formatCounterpartyName } from '../../utils/formatNames';
 import { formatLineSummary } from '../../utils/formatOrders';
 
@@ -27,6 +29,7 @@ function isCollectable({ direction, confirmedAt, queueItem }) {
 
 export function CollectableOrdersScreen({ navigation }) {
   const { t } = useTranslation();
+  const today = useToday();
   const [direction, setDirection] = useState('sale');
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedSearch(searchText);
@@ -41,7 +44,6 @@ export function CollectableOrdersScreen({ navigation }) {
     <ListRow
       title={formatCounterpartyName(order.counterparty)}
       caption={formatLineSummary(order)}
-      hasChevron
       onPress={() => navigation.replace('NewCollection', { orderId: order.id })}
     >
       <Amount cents={order.dueCents} variant="title" />
@@ -79,7 +81,7 @@ export function CollectableOrdersScreen({ navigation }) {
         {({ orders }) => (
           <CardList
             key={direction}
-            sections={[{ items: orders.filter(isCollectable) }]}
+            sections={createDaySections(orders.filter(isCollectable), today)}
             renderItem={renderOrder}
             emptyState={emptyState}
             pagedQuery={query}

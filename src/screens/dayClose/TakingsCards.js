@@ -36,6 +36,7 @@ const GROUPINGS = {
 };
 
 function GroupRow({ group, grouping }) {
+  const figures = grouping.listFigures(group.rows);
   return (
     <CardBody>
       <Row gap="md" style={styles.group}>
@@ -46,10 +47,12 @@ function GroupRow({ group, grouping }) {
               {group.label}
             </Text>
           </SplitRow>
-          {grouping.listFigures(group.rows).map(({ label, cents }) => (
+          {figures.map(({ label, cents }) => (
             <Row key={label} isSpread>
               <Caption>{label}</Caption>
-              <Amount cents={cents} variant="caption" color="textSecondary" />
+              {figures.length > 1 && (
+                <Amount cents={cents} variant="caption" color="textSecondary" />
+              )}
             </Row>
           ))}
         </Column>

@@ -70,11 +70,15 @@ function LoadedTransferForm({ allAccounts, draft, saveEntry }) {
     ({ id, archived, isPending }) =>
       !isPending && (!archived || id === draft.fromAccountId),
   );
+  const fromAccountId = draft.fromAccountId ?? accounts[0]?.id ?? null;
+  const destinations = accounts.filter(({ id }) => id !== fromAccountId);
   const form = useForm({
     initialValues: {
       ...createCommonValues(draft),
-      fromAccount: draft.fromAccountId ?? accounts[0]?.id ?? null,
-      toAccount: draft.toAccountId ?? null,
+      fromAccount: fromAccountId,
+      toAccount:
+        draft.toAccountId ??
+        (destinations.length === 1 ? destinations[0].id : null),
     },
     schema: values => createTransferSchema(values, accounts),
     onSubmit({ fromAccount, toAccount, ...fields }) {
