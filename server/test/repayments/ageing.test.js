@@ -138,6 +138,15 @@ describe('the totals', () => {
     });
   });
 
+  test('count no more of a recent sale than the balance', async () => {
+    await createRepayment(business, await createAgedDebtor([1, 40]), {
+      amountCents: 1200,
+      itemIds: [],
+    });
+
+    expect((await getTotals()).bucketCents).toEqual([800, 0, 0, 0]);
+  });
+
   test("offset no other debtor's sales with a prepayment", async () => {
     await createAgedDebtor([40]);
     await createRepayment(business, await createAgedDebtor([1, 40]), {

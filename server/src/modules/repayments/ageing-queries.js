@@ -78,37 +78,43 @@ function selectRecentOpenItems(businessId, { side, today }) {
     WHERE side = ${side} AND business_date >= ${startDate} AND due_cents > 0`;
 }
 
-/** Sums what `listDebtors` returns, in one pass over the balances and the recent open items. */
+/**
+ * Sums what `listDebtors` returns. Each figure is the side's total minus its recent part, so a debtor
+ * with only old items costs no more than the read of its balance.
+ */
 export function sumDebts({ db, businessId }, query) {
   const { side, today } = query;
-  const sumCentsOlderThan = dayCount => sql`
-    greatest(0, sum(cents) FILTER (WHERE business_date >= ${today}::date - ${dayCount}::integer))`;
+  const selectBalances = sql`
+    SELECT counterparty_id, ${BALANCE_COLUMNS[side]} AS balance_cents, counterparty_id IS DISTINCT FROM (
+      SELECT id FROM counterparties WHERE business_id = ${businessId} AND is_walk_in) AS has_terms
+    FROM counterparty_balances WHERE business_id = ${businessId} AND ${BALANCE_COLUMNS[side]} > 0`;
+  const sumCentsWithin = dayCount => sql`
+    coalesce(sum(due_cents) FILTER (WHERE business_date >= ${today}::date - ${dayCount}::integer), 0)`;
   const olderTotals = AGEING_BOUNDS_DAYS.map(
-    (_dayCount, index) => sql`coalesce(sum(older_cents[${index + 1}]), 0)`,
+    (_dayCount, index) => sql`
+      total_cents - coalesce(sum(least(balance_cents, newer_cents[${index + 1}])), 0)`,
   );
-  // A balance is dated `infinity`, so that every sum includes it.
   return db.queryRow(sql`
-    SELECT coalesce(sum(balance_cents), 0)::bigint AS balance_cents,
-      json_build_array(${join(olderTotals)}) AS older_cents,
-      coalesce(sum(overdue_cents) FILTER (WHERE has_terms), 0)::bigint AS overdue_cents,
-      count(*) FILTER (WHERE has_terms AND overdue_cents > 0) AS overdue_count
+    SELECT total_cents AS balance_cents, ageing.*
     FROM (
-      SELECT sum(cents) FILTER (WHERE cents > 0) AS balance_cents,
-        ARRAY[${join(AGEING_BOUNDS_DAYS.map(sumCentsOlderThan))}] AS older_cents,
-        ${sumCentsOlderThan(sql`coalesce(payment_term_days, ${DEFAULT_PAYMENT_TERM_DAYS})`)} AS overdue_cents,
-        counterparty_id NOT IN (
-          SELECT id FROM counterparties WHERE business_id = ${businessId} AND is_walk_in) AS has_terms
+      SELECT coalesce(sum(balance_cents), 0)::bigint AS total_cents,
+        coalesce(sum(balance_cents) FILTER (WHERE has_terms), 0) AS credit_cents,
+        count(*) FILTER (WHERE has_terms) AS debtor_count
+      FROM (${selectBalances}) balance
+    ) total, LATERAL (
+      SELECT json_build_array(${join(olderTotals)}) AS older_cents,
+        (credit_cents - coalesce(sum(least(balance_cents, current_cents)) FILTER (WHERE has_terms), 0))::bigint
+          AS overdue_cents,
+        debtor_count - count(*) FILTER (WHERE has_terms AND current_cents >= balance_cents) AS overdue_count
       FROM (
-        SELECT counterparty_id, 'infinity'::date AS business_date, ${BALANCE_COLUMNS[side]} AS cents
-        FROM counterparty_balances WHERE business_id = ${businessId} AND ${BALANCE_COLUMNS[side]} > 0
-        UNION ALL
-        SELECT counterparty_id, business_date, -due_cents
+        SELECT counterparty_id, ARRAY[${join(AGEING_BOUNDS_DAYS.map(sumCentsWithin))}] AS newer_cents,
+          ${sumCentsWithin(sql`coalesce(payment_term_days, ${DEFAULT_PAYMENT_TERM_DAYS})`)} AS current_cents
         FROM (${selectRecentOpenItems(businessId, query)}) item
-      ) amount
-      LEFT JOIN counterparties
-        ON business_id = ${businessId} AND id = counterparty_id AND payment_term_days IS NOT NULL
-      GROUP BY counterparty_id
-    ) debtor`);
+        LEFT JOIN counterparties
+          ON business_id = ${businessId} AND id = counterparty_id AND payment_term_days IS NOT NULL
+        GROUP BY counterparty_id
+      ) recent, LATERAL (${selectBalances} AND counterparty_id = recent.counterparty_id LIMIT 1) balance
+    ) ageing`);
 }
 
 /**
