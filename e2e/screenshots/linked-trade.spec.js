@@ -152,6 +152,7 @@ defineTour('seller', async ({ page, business, language, t, captureScreen }) => {
   await pressButton(page, t('common.back'));
   await pressButton(page, t('common.back'));
   await pressButton(page, new RegExp(`^${t('counterparties.receivable')}`));
+  await pressButton(page, t('orderDetail.moreActions'));
   await pressButton(page, t('linkedTrades.blockedTitle'));
   await getText(page, t('linkedTrades.unblock')).waitFor();
   await captureScreen('5-blocked');

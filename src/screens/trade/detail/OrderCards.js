@@ -1,4 +1,4 @@
-import { isReceivedOrder } from '@dawnstall/domain/orders';
+import { isIncomingOrder, isReceivedOrder } from '@dawnstall/domain/orders';
 import { useTranslation } from 'react-i18next';
 import { useProductsQuery } from '../../../api/products';
 import { Amount } from '../../../components/Amount';
@@ -27,6 +27,9 @@ function getCancellationContext(order) {
 export function TotalCard({ order }) {
   const { t } = useTranslation();
   const business = useBusiness();
+  // An incoming order is no debt yet, so it shows only what the seller has deducted.
+  const hasProgress =
+    !isIncomingOrder(order) || order.dueCents < order.totalCents;
   return (
     <Card>
       <KeyFigure
@@ -44,7 +47,7 @@ export function TotalCard({ order }) {
           })}
         />
       ) : (
-        <PaymentProgress order={order} />
+        hasProgress && <PaymentProgress order={order} />
       )}
       {order.link && order.link.sellerNumber !== order.number && (
         <DetailRow

@@ -30,8 +30,8 @@ import { OrderProvenance } from './OrderProvenance';
 import { ReplacementLinks } from './ReplacementLinks';
 import { useCanCancelOrder } from './useCanCancelOrder';
 
-// Below these widths, the header's three actions leave room for the number alone.
-const MIN_FULL_TITLE_WIDTHS = { sale: 390, purchase: 430 };
+// Below these widths, the header's actions leave room for the number alone.
+const MIN_FULL_TITLE_WIDTHS = { incoming: 320, sale: 390, purchase: 430 };
 
 function OrderHeader({ order }) {
   const { t } = useTranslation();
@@ -39,15 +39,18 @@ function OrderHeader({ order }) {
   if (!order) {
     return <StackHeader title={t('orderDetail.title')} />;
   }
+  const isIncoming = isIncomingOrder(order);
+  const minWidth =
+    MIN_FULL_TITLE_WIDTHS[isIncoming ? 'incoming' : order.direction];
   const title =
-    order.number && scaledWidth < MIN_FULL_TITLE_WIDTHS[order.direction]
+    order.number && scaledWidth < minWidth
       ? order.number
       : t(`orderDetail.titles.${order.direction}`, {
           number: order.number ?? order.reference,
         });
   return (
     <StackHeader title={title}>
-      {!isIncomingOrder(order) && <ReceiptActions order={order} />}
+      {!isIncoming && <ReceiptActions order={order} />}
       <OrderMenu order={order} />
     </StackHeader>
   );
@@ -62,7 +65,7 @@ function useConfirmationNote({
 }) {
   const { t } = useTranslation();
   const business = useBusiness();
-  if (confirmedAt) {
+  if (confirmedAt && !cancelledAt) {
     const isSameDate =
       calculateBusinessDate(confirmedAt, business) === businessDate;
     return t('orderDetail.confirmedAt', {
@@ -100,6 +103,19 @@ function PendingActionNotice({ order }) {
     />
   ) : (
     <LinkNotice order={order} />
+  );
+}
+
+/** A pending payment needs an answer, so the payments then precede the lines. */
+function ItemCards({ order }) {
+  const hasPendingPayment = order.reservedCents > 0;
+  return (
+    <>
+      {hasPendingPayment && <PaymentsCard order={order} />}
+      <LinesCard order={order} />
+      <CreditNoteCards order={order} />
+      {!hasPendingPayment && <PaymentsCard order={order} />}
+    </>
   );
 }
 
@@ -152,9 +168,7 @@ export function OrderDetailScreen({ navigation, route }) {
               <PendingActionNotice order={order} />
               <TotalCard order={order} />
               <ReplacementLinks order={order} />
-              <LinesCard order={order} />
-              <CreditNoteCards order={order} />
-              <PaymentsCard order={order} />
+              <ItemCards order={order} />
               <OrderProvenance order={order} />
               {order.isAltered === false && <VerificationCard order={order} />}
               {order.queueItem?.syncStatus === 'pending' && (

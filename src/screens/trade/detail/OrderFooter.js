@@ -4,7 +4,8 @@ import {
 } from '@dawnstall/domain/orders';
 import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
+import { useOrderQuery } from '../../../api/orders';
 import { ActionFooter } from '../../../components/ActionFooter';
 import {
   canCollectOrder,
@@ -19,8 +20,14 @@ import {
 import { getOrderForm } from '../orderForms';
 import { formatPaymentAction, recordPayment } from './orderActions';
 
+function createRemovalAction({ id }) {
+  return {
+    label: t('linkedTrades.removeStock'),
+    onPress: () => removeStock(id),
+  };
+}
+
 function useFooterActions(order) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const canTrade = useCanWrite();
   const isAwaitingAnswer = isIncomingOrder(order) && !order.cancelledAt;
@@ -34,12 +41,7 @@ function useFooterActions(order) {
     return compact([paymentAction]);
   }
   if (order.needsStockRemoval) {
-    return [
-      {
-        label: t('linkedTrades.removeStock'),
-        onPress: () => removeStock(order.id),
-      },
-    ];
+    return [createRemovalAction(order)];
   }
   if (isAwaitingAnswer) {
     return [
@@ -63,7 +65,7 @@ function useFooterActions(order) {
   ];
 }
 
-export function OrderFooter({ order }) {
+function DefaultFooter({ order }) {
   const actions = useFooterActions(order);
   return (
     actions.length > 0 && (
@@ -72,5 +74,38 @@ export function OrderFooter({ order }) {
         actions={actions}
       />
     )
+  );
+}
+
+/** Confirming the replacement also removes the order's stock, so it is the main action. */
+function ReplacedOrderFooter({ order }) {
+  const navigation = useNavigation();
+  const replacement = useOrderQuery(order.replacedByOrderId).data;
+  if (
+    !replacement ||
+    !isIncomingOrder(replacement) ||
+    replacement.cancelledAt
+  ) {
+    return <DefaultFooter order={order} />;
+  }
+  return (
+    <ActionFooter
+      actions={[
+        { ...createRemovalAction(order), variant: 'secondary' },
+        {
+          label: t('orderDetail.openReplacement'),
+          onPress: () =>
+            navigation.replace('OrderDetail', { orderId: replacement.id }),
+        },
+      ]}
+    />
+  );
+}
+
+export function OrderFooter({ order }) {
+  return useCanWrite() && order.needsStockRemoval && order.replacedByOrderId ? (
+    <ReplacedOrderFooter order={order} />
+  ) : (
+    <DefaultFooter order={order} />
   );
 }

@@ -101,3 +101,15 @@ test("removes a linked buyer's returned goods from stock in one tap", async () =
   const { onHand } = await getStock(recipient, purchase.lines[0].productId);
   expect(onHand).toBe('6.000');
 });
+
+test('leads a linked buyer from a corrected order to its replacement', async () => {
+  const { seller, recipient, sale } = await createConfirmedSale();
+  await createReplacement(seller, sale);
+  await openOrderDetail(recipient, await getOrder(recipient, sale.id));
+
+  await pressButton('See new order');
+
+  expect(
+    await screen.findByRole('button', { name: 'Confirm' }),
+  ).toBeOnTheScreen();
+});

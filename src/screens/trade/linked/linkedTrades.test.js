@@ -124,7 +124,7 @@ test("reports a repayment from the supplier's balance", async () => {
   await pressButton('Next');
   await pressButton('Report payment');
 
-  expect(await screen.findByText('Waiting for the seller')).toBeOnTheScreen();
+  expect(await screen.findByText('Sent to seller')).toBeOnTheScreen();
 });
 
 test('unlinks a counterparty', async () => {
