@@ -52,14 +52,14 @@ export function CheckpointCard({ checkpoint, failure }) {
         ) : (
           <CardBody>
             <Caption>{t('verification.checkpoint.explanation')}</Caption>
+            {/* A member's device may have seen revisions that the owner's has not. */}
+            {canAcknowledge && (
+              <TextButton
+                label={t('verification.checkpoint.acknowledgeForStaff')}
+                {...buttonProps}
+              />
+            )}
           </CardBody>
-        )}
-        {/* A member's device may have seen revisions that the owner's has not. */}
-        {canAcknowledge && !failure && (
-          <TextButton
-            label={t('verification.checkpoint.acknowledgeForStaff')}
-            {...buttonProps}
-          />
         )}
       </RowCard>
     </>

@@ -47,6 +47,7 @@ export function OrderHistoryScreen({ route }) {
             renderItem={revision => (
               <RevisionRow
                 revision={revision}
+                direction={order?.direction}
                 counterpartyName={counterpartyName}
               />
             )}

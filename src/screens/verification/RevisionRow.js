@@ -27,8 +27,21 @@ const ACTION_AVATARS = {
   cancel: { icon: Ban, tone: 'neutral' },
 };
 
+function AmountLine({ label, cents }) {
+  return (
+    <Caption
+      color="text"
+      weight="medium"
+    >{`${label} ${formatAmount(cents)}`}</Caption>
+  );
+}
+
 /** One revision of an order. A user who is no member acted for `counterpartyName`. */
-export function RevisionRow({ revision: { change, hash }, counterpartyName }) {
+export function RevisionRow({
+  revision: { change, hash },
+  direction,
+  counterpartyName,
+}) {
   const { t } = useTranslation();
   const business = useBusiness();
   if (!change) {
@@ -50,12 +63,12 @@ export function RevisionRow({ revision: { change, hash }, counterpartyName }) {
   return (
     <ListRow
       leading={<IconAvatar icon={FilePen} {...ACTION_AVATARS[action]} />}
-      title={joinCaption(
-        t([
+      title={t(
+        [
           `verification.history.actions.${action}`,
           'verification.history.actions.other',
-        ]),
-        action === 'issue' && formatAmount(change.totalCents),
+        ],
+        { context: direction },
       )}
       caption={joinCaption(
         formatInstant(change.recordedAt, business, 'time'),
@@ -63,15 +76,25 @@ export function RevisionRow({ revision: { change, hash }, counterpartyName }) {
       )}
       badge={
         <Column gap="xxs" isFlexible>
+          {action === 'issue' && (
+            <AmountLine
+              label={t('verification.fields.totalCents')}
+              cents={change.totalCents}
+            />
+          )}
           {credits.map(({ kind, amountCents }, index) => (
-            <Caption key={index} color="text" weight="medium">
-              {`${t(`creditNotes.kinds.${kind}`)} ${formatAmount(amountCents)}`}
-            </Caption>
+            <AmountLine
+              key={index}
+              label={t(`creditNotes.kinds.${kind}`, { context: direction })}
+              cents={amountCents}
+            />
           ))}
           {payments.map(({ id, method, amountCents }) => (
-            <Caption key={id} color="text" weight="medium">
-              {`${t(`payments.methods.${method}`)} ${formatAmount(amountCents)}`}
-            </Caption>
+            <AmountLine
+              key={id}
+              label={t(`payments.methods.${method}`)}
+              cents={amountCents}
+            />
           ))}
           <ShortHash hash={hash} />
         </Column>

@@ -40,7 +40,7 @@ test("leads from the first altered record to that order's history", async () => 
   await pressButton(/Changed outside Dawnstall/);
   await pressButton(/^Order history/);
 
-  expect(await screen.findByText('Order issued · ¥2.00')).toBeOnTheScreen();
+  expect(await screen.findByText('Total ¥2.00')).toBeOnTheScreen();
 });
 
 test('resumes an interrupted run after a restart', async () => {
