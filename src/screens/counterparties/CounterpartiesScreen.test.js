@@ -230,6 +230,18 @@ describe('with two overdue customers', () => {
   });
 });
 
+test('preselects the supplier in Receive stock', async () => {
+  const business = await createHttpBusiness();
+  await createPurchase(business);
+  await openCounterparties(business);
+  await pressButton(/Golden Wok/);
+
+  await pressButton('Receive stock');
+
+  await screen.findByText('Save purchase');
+  expect(screen.getByRole('button', { name: /Golden Wok/ })).toBeOnTheScreen();
+});
+
 test('offers a purchase instead of a sale for a supplier', async () => {
   const business = await createHttpBusiness();
   await createPurchase(business);
