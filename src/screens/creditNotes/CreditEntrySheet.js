@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { AmountPanel } from '../../components/AmountPanel';
 import { IconButton } from '../../components/Button';
 import { Chip, ChoiceChips } from '../../components/Chips';
+import { BarFontScale } from '../../components/fontScale';
 import { tryParse } from '../../components/forms/schemas';
 import { Keypad } from '../../components/keypad/Keypad';
 import { KeypadField } from '../../components/keypad/KeypadField';
@@ -144,35 +145,37 @@ export function CreditEntrySheet({
         />
       }
     >
-      <KindControls
-        direction={order.direction}
-        mode={mode}
-        unit={unit}
-        onChange={changeMode}
-      />
-      <Row>
-        {fieldNames.map(name => (
-          <KeypadField
-            key={name}
-            label={t(`creditNotes.fields.${name}`, { unit })}
-            {...keypad.getFieldProps(name)}
-          />
-        ))}
-        {mode.kind !== 'allowance' && (
-          <Chip
-            label={t('creditNotes.returnAll')}
-            onPress={() => keypad.setText('qty', remainingQty)}
+      <BarFontScale>
+        <KindControls
+          direction={order.direction}
+          mode={mode}
+          unit={unit}
+          onChange={changeMode}
+        />
+        <Row>
+          {fieldNames.map(name => (
+            <KeypadField
+              key={name}
+              label={t(`creditNotes.fields.${name}`, { unit })}
+              {...keypad.getFieldProps(name)}
+            />
+          ))}
+          {mode.kind !== 'allowance' && (
+            <Chip
+              label={t('creditNotes.returnAll')}
+              onPress={() => keypad.setText('qty', remainingQty)}
+            />
+          )}
+        </Row>
+        {errorText ? (
+          <Notice tone="error" message={errorText} />
+        ) : (
+          <AmountPanel
+            label={t('creditNotes.value')}
+            cents={credits?.at(-1).amountCents ?? 0}
           />
         )}
-      </Row>
-      {errorText ? (
-        <Notice tone="error" message={errorText} />
-      ) : (
-        <AmountPanel
-          label={t('creditNotes.value')}
-          cents={credits?.at(-1).amountCents ?? 0}
-        />
-      )}
+      </BarFontScale>
     </Sheet>
   );
 }

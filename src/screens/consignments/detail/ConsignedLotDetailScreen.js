@@ -36,8 +36,8 @@ function ConsignedLotDetail({ consignment, lotId }) {
           leading={<IconAvatar icon={Handshake} />}
           title={t('traceability.receiptTypes.consignment')}
           caption={joinCaption(
-            consignment.counterpartyName,
             consignment.number,
+            consignment.counterpartyName,
           )}
           hasChevron
           onPress={() =>

@@ -5,7 +5,6 @@ import { v4 as createUuid } from 'uuid';
 import { updateProduct } from '../../../api/products';
 import { Card, Divider } from '../../../components/Card';
 import { createConsignedProduct } from '../../../components/consignments/consignedProducts';
-import { EmptyState } from '../../../components/EmptyState';
 import { OrderLineRow } from '../../../components/orders/OrderLineRow';
 import { showMessage } from '../../../components/overlays/Dialog';
 import { openOverlay } from '../../../components/overlays/overlayStore';
@@ -16,6 +15,7 @@ import {
 } from './editorQueries';
 import { convertTareText } from './lineInput';
 import { LineKeypadSheet } from './LineKeypadSheet';
+import { NoLinesState } from './NoLinesState';
 import { ProductTiles } from './ProductTiles';
 
 /** A line can outlive its product or its open lot; it must stay editable, and keep its owner. */
@@ -182,16 +182,7 @@ export const LineEditor = memo(function LineEditorContent({
         onSelect={addLine}
       />
       {lines.length === 0 ? (
-        <EmptyState
-          illustration="crate"
-          title={t('sale.emptyTitle')}
-          message={
-            products.length > 0
-              ? t('sale.emptyMessage', { context: direction })
-              : t('sale.emptyCatalogueMessage', { context: direction })
-          }
-          isCompact
-        />
+        <NoLinesState direction={direction} hasProducts={products.length > 0} />
       ) : (
         !isPrefilled && lineCard
       )}

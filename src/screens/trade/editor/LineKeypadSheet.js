@@ -18,6 +18,7 @@ import {
   formatConsignor,
   formatRemainingQty,
 } from '../../../components/consignments/consignedProducts';
+import { BarFontScale } from '../../../components/fontScale';
 import { Input } from '../../../components/forms/Input';
 import { createTextSchema } from '../../../components/forms/schemas';
 import { Keypad } from '../../../components/keypad/Keypad';
@@ -200,49 +201,51 @@ export function LineKeypadSheet({ onClose, ...props }) {
         )
       }
     >
-      <LineFields
-        keypad={keypad}
-        direction={direction}
-        hasCrateType={Boolean(crateType)}
-      />
-      {(texts.qty.includes('+') || lastPriceCents > 0) && (
-        <Row isSpread style={styles.hints}>
-          <Column isFlexible>
-            <Caption>{formatTerms(texts.qty)}</Caption>
-          </Column>
-          {lastPriceCents > 0 && (
-            <TextButton
-              label={t('sale.lastPrice', {
-                context: direction,
-                amount: formatAmount(lastPriceCents),
-              })}
-              onPress={() => setPrice(lastPriceCents)}
+      <BarFontScale>
+        <LineFields
+          keypad={keypad}
+          direction={direction}
+          hasCrateType={Boolean(crateType)}
+        />
+        {(texts.qty.includes('+') || lastPriceCents > 0) && (
+          <Row isSpread style={styles.hints}>
+            <Column isFlexible>
+              <Caption>{formatTerms(texts.qty)}</Caption>
+            </Column>
+            {lastPriceCents > 0 && (
+              <TextButton
+                label={t('sale.lastPrice', {
+                  context: direction,
+                  amount: formatAmount(lastPriceCents),
+                })}
+                onPress={() => setPrice(lastPriceCents)}
+              />
+            )}
+          </Row>
+        )}
+        {direction === 'purchase' && (
+          <Input
+            aria-label={t('purchases.origin')}
+            leading={<Text color="textSecondary">{t('purchases.origin')}</Text>}
+            placeholder={t('common.optional')}
+            maxLength={MAX_NAME_LENGTH}
+            enterKeyHint="done"
+            value={originText}
+            onChangeText={setOriginText}
+          />
+        )}
+        <Row>
+          <Column isFlexible>{renderResult()}</Column>
+          {initialLine && (
+            <IconButton
+              label={t('sale.removeLine')}
+              icon={Trash}
+              color="error"
+              onPress={() => onClose(null)}
             />
           )}
         </Row>
-      )}
-      {direction === 'purchase' && (
-        <Input
-          aria-label={t('purchases.origin')}
-          leading={<Text color="textSecondary">{t('purchases.origin')}</Text>}
-          placeholder={t('common.optional')}
-          maxLength={MAX_NAME_LENGTH}
-          enterKeyHint="done"
-          value={originText}
-          onChangeText={setOriginText}
-        />
-      )}
-      <Row>
-        <Column isFlexible>{renderResult()}</Column>
-        {initialLine && (
-          <IconButton
-            label={t('sale.removeLine')}
-            icon={Trash}
-            color="error"
-            onPress={() => onClose(null)}
-          />
-        )}
-      </Row>
+      </BarFontScale>
     </Sheet>
   );
 }
