@@ -46,14 +46,18 @@ export function openTradeChannel(
     // A broadcast is the only frame without a ref.
     socket.onMessage(({ event, ref }) => ref === null && onEvent(event)),
   ];
+  let channel;
+  let isClosed = false;
 
   function joinChannel() {
-    const channel = socket.channel(`trade:${businessId}`, {
+    channel = socket.channel(`trade:${businessId}`, {
       clientId: headers.common[CLIENT_ID_HEADER],
     });
     channel.onClose(() => {
-      onAccessError();
-      joinChannel();
+      if (!isClosed) {
+        onAccessError();
+        joinChannel();
+      }
     });
     channel.join().receive('ok', onJoin).receive('error', onAccessError);
   }
@@ -62,7 +66,10 @@ export function openTradeChannel(
   joinChannel();
 
   return function closeTradeChannel() {
+    isClosed = true;
     socket.off(listenerRefs);
     socket.disconnect();
+    // Only leaving cancels the timeout of a join that has had no reply.
+    channel.leave();
   };
 }
