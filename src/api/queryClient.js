@@ -40,11 +40,18 @@ const PERSISTER_OPTIONS = {
   filters: { predicate: query => !query.meta?.isTransient },
 };
 
+/** A query that a full device cannot store is still in memory, and its next fetch writes it again. */
+function ignoreStorageFailure(error) {
+  if (error.code !== 'storage_failed') {
+    throw error;
+  }
+}
+
 const persister = createQueryPersister({
   ...PERSISTER_OPTIONS,
   storage: {
     getItem: readValue,
-    setItem: writeValue,
+    setItem: (key, query) => writeValue(key, query).catch(ignoreStorageFailure),
     removeItem: removeValue,
     entries: () => readEntries(`${STORAGE_PREFIX}-`),
   },
@@ -52,7 +59,11 @@ const persister = createQueryPersister({
 
 export const replicaPersister = createQueryPersister({
   ...PERSISTER_OPTIONS,
-  storage: replicaStorage,
+  storage: {
+    ...replicaStorage,
+    setItem: (key, query) =>
+      replicaStorage.setItem(key, query).catch(ignoreStorageFailure),
+  },
 });
 
 export const queryClient = new QueryClient({
