@@ -4,6 +4,8 @@ import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { queryClient } from './api/queryClient';
 import { OverlayHost } from './components/overlays/OverlayHost';
+// Inline requires would initialise i18next only after StartupScreen's first render.
+import './i18n';
 import { RootNavigator } from './navigation/RootNavigator';
 import { StartupScreen } from './screens/auth/StartupScreen';
 import { ServicesContext } from './services/ServicesContext';
