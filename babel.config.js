@@ -8,7 +8,13 @@ module.exports = api => {
     assertReleaseSettings(process.env);
   }
   return {
-    presets: ['module:@react-native/babel-preset'],
+    presets: [
+      [
+        'module:@react-native/babel-preset',
+        // A test loads each module on first use, as Metro's inline requires do on a phone.
+        api.env('test') ? { lazyImportExportTransform: () => true } : {},
+      ],
+    ],
     plugins: [
       // zod uses `export * as`, which the preset does not transform.
       '@babel/plugin-transform-export-namespace-from',

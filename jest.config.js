@@ -14,8 +14,11 @@ const ES_MODULE_PACKAGES = [
 /** These tests render nothing and reach no code that depends on the platform, so they run once. */
 const PLATFORM_INDEPENDENT_TESTS = [
   '<rootDir>/src/(api|i18n|store|utils)/',
-  '<rootDir>/src/sync/(eventRefresh|exhaustedResources|queue)',
+  '<rootDir>/src/sync/(eventRefresh|exhaustedResources|queue|submitRecord)',
 ];
+
+const SOURCE_PATTERN = '^.+\\.(js|ts|tsx)$';
+const BABEL_TRANSFORM = ['babel-jest', { inputSourceMap: false }];
 
 function createProject(platform) {
   return {
@@ -34,9 +37,15 @@ function createProject(platform) {
     roots: ['<rootDir>/src', '<rootDir>/test'],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
-    transform: { '\\.mjs$': 'babel-jest' },
+    // Merging the libraries' own source maps is a large part of transforming them.
+    transform: {
+      [SOURCE_PATTERN]: BABEL_TRANSFORM,
+      '\\.mjs$': BABEL_TRANSFORM,
+    },
     transformIgnorePatterns: [
       `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,
+      // React's prebuilt renderer is 800 kB of CommonJS.
+      '/Renderer/implementations/',
     ],
   };
 }

@@ -1,5 +1,12 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
+import {
+  getClockOffsetMs,
+  shiftClock,
+} from '../server/test/support/test-clock.js';
+
+// Each worker loads this file, and so does the main process, which runs the server.
+shiftClock(getClockOffsetMs());
 
 // The headless shell starts no browser interface, and so needs a third less CPU time.
 const CHROMIUM_NAMES = [
@@ -43,7 +50,11 @@ export default defineConfig({
     },
   },
   projects: [
-    { name: 'flows', testDir: './flows' },
+    {
+      name: 'flows',
+      testDir: './flows',
+      use: { shouldExtendFallbackTimeouts: true },
+    },
     {
       name: 'screenshots',
       testDir: './screenshots',

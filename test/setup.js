@@ -1,7 +1,18 @@
 import '@shopify/flash-list/jestSetup';
 import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
+import {
+  getClockOffsetMs,
+  shiftClock,
+} from '../server/test/support/test-clock';
+import { extendTimeouts, FALLBACK_TIMEOUTS_MS } from './fallbackTimeouts.mjs';
+import { trackRequests } from './pendingRequests';
 
+// The preset's mock would record each of React's calls, several for every rendered component.
+performance.now = Date.now;
+
+shiftClock(getClockOffsetMs());
+extendTimeouts(FALLBACK_TIMEOUTS_MS);
 configure({ asyncUtilTimeout: 45_000 });
 
 // The query cache's five-minute timers would keep this file's copy of the app in the worker's memory.
@@ -21,7 +32,13 @@ timeoutManager.setTimeoutProvider({
   clearInterval,
 });
 
-afterAll(() => queryTimers.forEach(timer => clearTimeout(timer)));
+const waitForRequests = trackRequests();
+
+// A response handler may load a module, which Jest refuses once the file has ended.
+afterAll(async () => {
+  await waitForRequests();
+  queryTimers.forEach(timer => clearTimeout(timer));
+});
 
 // The app runs against a real server, so updates arrive outside `act`, as they do on a phone.
 beforeAll(() => {

@@ -56,7 +56,7 @@ function expectAgreedDebt(sellerPage, buyerPage, amount) {
 }
 
 test('takes produce from supplier to stall to buyer, with both ledgers agreeing', async ({
-  browser,
+  createPage,
   page: stallPage,
   business: stall,
 }) => {
@@ -69,8 +69,8 @@ test('takes produce from supplier to stall to buyer, with both ledgers agreeing'
   await createStockedProduct(farm, { qty: '500' });
   await createRecipientCounterparty(farm, stall);
   await createRecipientCounterparty(stall, buyer);
-  const farmPage = await browser.newPage();
-  const buyerPage = await browser.newPage();
+  const farmPage = await createPage();
+  const buyerPage = await createPage();
   await Promise.all([
     openApp(farmPage, farm),
     openApp(stallPage, stall),

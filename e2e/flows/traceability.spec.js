@@ -41,7 +41,7 @@ async function fetchImageBytes(path, headers) {
 }
 
 test("follows a certificate from the supplier's appointment to the buyer's receipt page", async ({
-  browser,
+  createPage,
   page: buyerPage,
   business: stall,
 }) => {
@@ -57,7 +57,7 @@ test("follows a certificate from the supplier's appointment to the buyer's recei
   });
 
   await test.step('the farm receives its appointment as stock', async () => {
-    const farmPage = await browser.newPage();
+    const farmPage = await createPage();
     await openApp(farmPage, farm);
     await openAppointments(farmPage, t);
     await pressButton(farmPage, /^鲁V·12345/);
@@ -69,7 +69,7 @@ test("follows a certificate from the supplier's appointment to the buyer's recei
 
   await test.step("the stall confirms the farm's sale", async () => {
     await sellTomatoes(farm, stall, '1000');
-    const stallPage = await browser.newPage();
+    const stallPage = await createPage();
     await openIncomingOrder(stallPage, stall);
     await expect(getControl(stallPage, 'button', 'Origin proof')).toBeVisible();
     await pressButton(stallPage, 'Confirm');

@@ -1,4 +1,5 @@
 // Stores notifications in the database of a running development server, for the app's tests.
+import { HOUR_MS } from '@dawnstall/domain/dates';
 import { queryDatabase } from './query-database.js';
 
 /** Gives the owner of `business` a notification that `order` oversold `productName`. */
@@ -10,7 +11,7 @@ export async function insertNotification(
   await queryDatabase(
     `INSERT INTO notifications (business_id, user_id, type, record_type, record_id, permissions,
          params, created_at, read_at)
-       VALUES ($1, $2, $3, 'order', $4, '{owner}', $5, now() - $6 * interval '1 hour', $7)`,
+       VALUES ($1, $2, $3, 'order', $4, '{owner}', $5, $6, $7)`,
     [
       business.id,
       business.user.id,
@@ -23,7 +24,7 @@ export async function insertNotification(
         unit: 'kg',
         ...params,
       },
-      ageHours,
+      new Date(Date.now() - ageHours * HOUR_MS),
       isRead ? new Date() : null,
     ],
   );
