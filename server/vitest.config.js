@@ -1,5 +1,6 @@
-import { availableParallelism } from 'node:os';
+import { partition } from 'es-toolkit';
 import { defineConfig } from 'vitest/config';
+import { BaseSequencer } from 'vitest/node';
 
 /** These files mock a module, or run a job that would change the rows of a concurrent test. */
 const EXCLUSIVE_FILES = [
@@ -15,9 +16,21 @@ const TIMEOUTS = {
   expect: { poll: { timeout: 30_000 } },
 };
 
+/** Without cached durations Vitest runs small files last, but these are small and slow. */
+const SLOW_FILE_PATTERN = /test\/(model|platform|exports\/processes)/;
+
+class SlowFirstSequencer extends BaseSequencer {
+  async sort(files) {
+    return partition(await super.sort(files), file =>
+      SLOW_FILE_PATTERN.test(file.moduleId),
+    ).flat();
+  }
+}
+
 export default defineConfig({
   test: {
     globalSetup: 'test/support/global-setup.js',
+    sequence: { sequencer: SlowFirstSequencer },
     projects: [
       {
         test: {
@@ -27,7 +40,8 @@ export default defineConfig({
           exclude: EXCLUSIVE_FILES,
           // A worker imports the server once; that takes longer than the tests of most files.
           isolate: false,
-          maxWorkers: Math.min(availableParallelism(), 3),
+          // Workers often wait for PostgreSQL or a child process, so three keep two cores busy.
+          maxWorkers: 3,
         },
       },
       {

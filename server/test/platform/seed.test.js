@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, expect, inject, test } from 'vitest';
+import { afterAll, beforeAll, expect, inject, test, vi } from 'vitest';
 import { createDevConfig } from '../../dev/config.js';
 import { dropDatabase, replaceDatabaseName } from '../../dev/databases.js';
 import { startDevServer } from '../../dev/server.js';
@@ -7,6 +7,7 @@ import { systemClock } from '../../src/clock.js';
 import { createPool } from '../../src/db/database.js';
 import { createLogger } from '../../src/logger.js';
 import { getVerifiedOrder } from '../../src/modules/trades/order-revisions.js';
+import { TEST_INSTANT } from '../support/app.js';
 import { assertLedgerInvariants } from '../support/invariants.js';
 
 const SEED_TIMEOUT_MS = 180_000;
@@ -33,9 +34,13 @@ async function listOrders() {
   ).rows;
 }
 
-beforeAll(runDevStartup, SEED_TIMEOUT_MS);
+beforeAll(async () => {
+  vi.spyOn(systemClock, 'getInstant').mockReturnValue(TEST_INSTANT);
+  await runDevStartup();
+}, SEED_TIMEOUT_MS);
 
 afterAll(async () => {
+  vi.restoreAllMocks();
   await pool.end();
   await dropDatabase(config.DATABASE_URL);
 }, SEED_TIMEOUT_MS);
