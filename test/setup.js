@@ -13,7 +13,9 @@ performance.now = Date.now;
 
 shiftClock(getClockOffsetMs());
 extendTimeouts(FALLBACK_TIMEOUTS_MS);
-configure({ asyncUtilTimeout: 45_000 });
+
+// With an empty cache, a file's first wait includes transforming the modules that it renders.
+configure({ asyncUtilTimeout: 90_000 });
 
 // The query cache's five-minute timers would keep this file's copy of the app in the worker's memory.
 const queryTimers = [];

@@ -47,6 +47,12 @@ async function searchOrders(text) {
   await fillField('Search number, name or product', text);
 }
 
+function findScrollView(element) {
+  return element.type === 'RCTScrollView'
+    ? element
+    : findScrollView(element.parent);
+}
+
 test('lists purchases on their own tab', async () => {
   const { purchase } = await openTradeList();
 
@@ -110,7 +116,7 @@ test('loads the next page at the end of the list', async () => {
   await selectTab('Trade');
   await screen.findByText(/50 orders/);
 
-  await fireEvent.scroll(screen.getByText(/50 orders/), {
+  await fireEvent.scroll(findScrollView(screen.getByText(/50 orders/)), {
     nativeEvent: {
       contentOffset: { x: 0, y: 4800 },
       contentSize: { width: 400, height: 5100 },
