@@ -11,9 +11,9 @@ export function useCrateTypesQuery() {
   return useCollectionQuery('/crate-types');
 }
 
-function useDirectionBalancesQuery(direction) {
+function useDirectionBalancesQuery(direction, counterpartyId) {
   return useCollectionQuery('/crate-balances', {
-    params: { direction, limit: MAX_PAGE_SIZE },
+    params: { direction, counterpartyId, limit: MAX_PAGE_SIZE },
   });
 }
 
@@ -26,9 +26,12 @@ function addBalanceKeys(balances, direction) {
 }
 
 /** @returns {{ data?: Schemas['CrateBalance'][] }} Both directions, each with `direction` and `id`. */
-export function useCrateBalancesQuery() {
-  const query = useDirectionBalancesQuery('sale');
-  const purchaseBalances = useDirectionBalancesQuery('purchase').data;
+export function useCrateBalancesQuery({ counterpartyId } = {}) {
+  const query = useDirectionBalancesQuery('sale', counterpartyId);
+  const purchaseBalances = useDirectionBalancesQuery(
+    'purchase',
+    counterpartyId,
+  ).data;
   const data = useMemo(
     () =>
       query.data && [

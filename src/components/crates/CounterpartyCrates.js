@@ -7,9 +7,7 @@ import { CrateBalanceRow } from './CrateBalanceRow';
 /** A card of the counterparty's unreturned crates. Renders nothing when there are none. */
 export function CounterpartyCrates({ counterpartyId }) {
   const { t } = useTranslation();
-  const balances = (useCrateBalancesQuery().data ?? []).filter(
-    balance => balance.counterpartyId === counterpartyId,
-  );
+  const balances = useCrateBalancesQuery({ counterpartyId }).data ?? [];
   return (
     balances.length > 0 && (
       <RowCard>
