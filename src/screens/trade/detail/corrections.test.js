@@ -9,8 +9,10 @@ import {
   createHttpMember,
 } from '../../../../server/test/support/http-businesses';
 import { createConfirmedSale } from '../../../../server/test/support/http-linked-trades';
+import { createRepayment } from '../../../../server/test/support/repayments';
 import {
   cancelOrder,
+  createCounterparty,
   createSale,
   getOrder,
   getStock,
@@ -75,6 +77,25 @@ test('offers a credit note instead of correcting a credited order', async () => 
 
   expect(await screen.findByText('Save credit note')).toBeOnTheScreen();
 });
+
+test.each([
+  ['sale', 'receivable'],
+  ['purchase', 'payable'],
+])(
+  'offers the whole prepayment for the correction of an unpaid %s',
+  async (direction, side) => {
+    const business = await createHttpBusiness();
+    const counterparty = await createCounterparty(business);
+    await createRepayment(business, counterparty, { side, amountCents: 70200 });
+    const order = await createSale(business, { counterparty, direction });
+    await openOrderDetail(business, order);
+    await pressButton('More actions');
+
+    await pressButton('Correct order');
+
+    expect(await screen.findByText('Use prepaid ¥702.00')).toBeOnTheScreen();
+  },
+);
 
 test('opens the original order from its replacement', async () => {
   const business = await createHttpBusiness();

@@ -27,7 +27,7 @@ export function createDraftFromOrder(order) {
 export function createReplacementDraft(order) {
   return {
     ...createDraftFromOrder(order),
-    replacedOrder: pick(order, ['counterpartyId', 'payments']),
+    replacedOrder: pick(order, ['counterpartyId', 'payments', 'dueCents']),
     startTracking: false,
   };
 }

@@ -48,7 +48,7 @@ export function createCounterpartyDraft(counterparties, counterpartyId) {
  * - `tenders`: the amounts handed over, of which cash may exceed what is due. An older draft has
  *   one `partTender` instead.
  * - `skipsPrepayment`: leaves the counterparty's prepayment unused
- * - `replacedOrder`: the `counterpartyId` and `payments` of the order being corrected
+ * - `replacedOrder`: the `counterpartyId`, `payments` and `dueCents` of the order being corrected
  * - `appointmentId`, `certUrl` and `originUrl`: the shipment of a receipt
  * - `occurredAt` when backdated, `heldAt` when held, and a purchase's `startTracking`
  *
@@ -147,6 +147,13 @@ function calculateCarriedCents(replacedOrder, counterpartyId) {
       (source === 'manual' && allocatedCents === amountCents),
   );
   return sumBy(payments, payment => payment.allocatedCents);
+}
+
+/** Returns the part of the balance of `counterpartyId` that saving the correction will cancel. */
+export function getReplacedDebtCents({ replacedOrder }, counterpartyId) {
+  return replacedOrder && replacedOrder.counterpartyId === counterpartyId
+    ? replacedOrder.dueCents
+    : 0;
 }
 
 /** `payableCents` is what carried payments and the prepayment leave for the tenders. */

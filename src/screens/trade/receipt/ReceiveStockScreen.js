@@ -18,7 +18,11 @@ import { EditorContent } from '../editor/EditorContent';
 import { EditorFooter } from '../editor/EditorFooter';
 import { useEditorProductsQuery } from '../editor/editorQueries';
 import { pickCounterparty } from '../editor/OrderCounterpartySheet';
-import { createCounterpartyDraft, NO_SUPPLIER } from '../editor/orderDraft';
+import {
+  createCounterpartyDraft,
+  getReplacedDebtCents,
+  NO_SUPPLIER,
+} from '../editor/orderDraft';
 import { SourceOrderLoader } from '../editor/SourceOrderLoader';
 import { useDraftDiscardGuard, useOrderDraft } from '../editor/useOrderDraft';
 import { showSavedOrder } from '../orderForms';
@@ -55,8 +59,10 @@ function useReceiptDraft(sourceDraft) {
     editor.draft.counterparty ??
     (role === 'supplier' && !initialDraft ? NO_SUPPLIER : null);
   const isOwnStock = counterparty?.id === NO_SUPPLIER.id;
-  const { payableCents = 0 } =
-    counterparties?.find(({ id }) => id === counterparty?.id) ?? {};
+  const supplier = counterparties?.find(({ id }) => id === counterparty?.id);
+  const payableCents =
+    (supplier?.payableCents ?? 0) -
+    getReplacedDebtCents(editor.draft, supplier?.id);
   return {
     ...editor,
     payableCents,

@@ -14,6 +14,7 @@ import {
   calculateDraftFigures,
   createCounterpartyDraft,
   getPaymentMode,
+  getReplacedDebtCents,
 } from '../editor/orderDraft';
 import { useOrderDraft } from '../editor/useOrderDraft';
 import { createDraftFromQueueItem } from './saleRequest';
@@ -23,12 +24,14 @@ function isPaidInFull(draft) {
   return getPaymentMode(draft) !== 'credit' && paidCents >= totalCents;
 }
 
-/** Returns the part of the balance of `counterpartyId` that comes from the draft's own queue item. */
+/** Returns the part of the balance of `counterpartyId` that the draft's queue item or original adds. */
 function useOwnDebtCents(draft, counterpartyId) {
   const [queueItem] = useQueueItems(
     ({ id, body }) => id === draft.id && body.counterpartyId === counterpartyId,
   );
-  return queueItem ? calculateAddedDebtCents(createPendingOrder(queueItem)) : 0;
+  return queueItem
+    ? calculateAddedDebtCents(createPendingOrder(queueItem))
+    : getReplacedDebtCents(draft, counterpartyId);
 }
 
 /** `useOrderDraft` with the route's params, the walk-in default and the `customer`'s credit figures. */
