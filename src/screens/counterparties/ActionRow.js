@@ -13,7 +13,7 @@ import { promptForRefund } from '../../components/counterparties/RefundSheet';
 import { showError } from '../../components/overlays/Dialog';
 import { pickOption } from '../../components/overlays/OptionSheet';
 import { Row } from '../../components/Stack';
-import { Caption } from '../../components/Text';
+import { TileLabel } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { useCanWrite } from '../../store/session';
@@ -26,9 +26,12 @@ function Action({ label, icon, onPress }) {
   return (
     <Touchable aria-label={label} onPress={action.run} style={styles.action}>
       <IconAvatar icon={icon} tone="info" />
-      <Caption color="text" align="center">
-        {label}
-      </Caption>
+      <TileLabel
+        label={label}
+        variant="caption"
+        align="center"
+        style={styles.label}
+      />
     </Touchable>
   );
 }
@@ -88,4 +91,5 @@ export function ActionRow({ counterparty }) {
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
   action: { flex: 1, alignItems: 'center', gap: spacing.xs },
+  label: { alignSelf: 'stretch' },
 });

@@ -48,12 +48,20 @@ function GroupRow({ group, grouping }) {
             </Text>
           </SplitRow>
           {figures.map(({ label, cents }) => (
-            <Row key={label} isSpread>
+            <SplitRow
+              key={label}
+              trailing={
+                figures.length > 1 && (
+                  <Amount
+                    cents={cents}
+                    variant="caption"
+                    color="textSecondary"
+                  />
+                )
+              }
+            >
               <Caption>{label}</Caption>
-              {figures.length > 1 && (
-                <Amount cents={cents} variant="caption" color="textSecondary" />
-              )}
-            </Row>
+            </SplitRow>
           ))}
         </Column>
       </Row>

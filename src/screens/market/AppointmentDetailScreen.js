@@ -15,7 +15,7 @@ import { SyncBanner } from '../../components/layout/SyncBanner';
 import { DetailRow } from '../../components/lists/ListRow';
 import { QueryView } from '../../components/QueryView';
 import { Column, Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { FittedText, Text } from '../../components/Text';
 import { CertificateTiles } from '../../components/traceability/CertificateTiles';
 import { VehiclePlate } from '../../components/vehicles/VehiclePlate';
 import { useBusiness, useCanWrite } from '../../store/session';
@@ -100,9 +100,9 @@ function AppointmentDetail({ appointment }) {
               </Text>
               <VehiclePlate plate={appointment.plate} variant="title" />
             </Row>
-            <Text variant="figure" color="primary">
+            <FittedText variant="figure" color="primary">
               {formatSlot(appointment.slot)}
-            </Text>
+            </FittedText>
           </Column>
           <AppointmentStatusPanel appointment={appointment} />
         </Card>

@@ -53,7 +53,10 @@ function AppointmentRow({ appointment, today }) {
               </Text>
               <AppointmentStatusBadge appointment={appointment} />
             </Row>
-            <Text weight="medium">{`${formatEntryDate(date, today)} ${formatSlot(slot)}`}</Text>
+            <Row gap="xs" canWrap>
+              <Text weight="medium">{formatEntryDate(date, today)}</Text>
+              <Text weight="medium">{formatSlot(slot)}</Text>
+            </Row>
             <Caption numberOfLines={2}>
               {joinCaption(
                 formatCargo(appointment),

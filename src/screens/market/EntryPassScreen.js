@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useAppointmentQuery } from '../../api/appointments';
 import { IconAvatar } from '../../components/Avatar';
 import { Divider } from '../../components/Card';
+import { BarFontScale } from '../../components/fontScale';
 import { Screen, ScreenContent } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { QrCode } from '../../components/QrCode';
@@ -116,7 +117,10 @@ export function EntryPassScreen({ route }) {
       <QueryView query={query}>
         {appointment => (
           <ScreenContent>
-            <EntryPass appointment={appointment} />
+            {/* Larger text would move the QR code off the first screenful. */}
+            <BarFontScale>
+              <EntryPass appointment={appointment} />
+            </BarFontScale>
           </ScreenContent>
         )}
       </QueryView>

@@ -8,7 +8,7 @@ import { ExportButton } from '../../components/exports/ExportButton';
 import { CardList } from '../../components/lists/CardList';
 import { ListRow } from '../../components/lists/ListRow';
 import { QueryView } from '../../components/QueryView';
-import { Caption, Text } from '../../components/Text';
+import { Caption, FittedText } from '../../components/Text';
 import { colors } from '../../theme';
 import { formatCounterpartyName } from '../../utils/formatNames';
 import { formatQty, formatUnit } from '../../utils/formatNumbers';
@@ -55,7 +55,9 @@ function SupplierRow({ supplier, unit, series, isCheapest, onPress }) {
       }
       onPress={() => onPress(name)}
     >
-      <Text variant="name">{measure.formatValue(supplier.unitPriceCents)}</Text>
+      <FittedText variant="name">
+        {measure.formatValue(supplier.unitPriceCents)}
+      </FittedText>
       <Change
         value={supplier.unitPriceCents}
         previousValue={supplier.previousUnitPriceCents}

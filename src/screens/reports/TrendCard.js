@@ -140,6 +140,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.target,
     marginBottom: spacing.xs,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     borderRadius: radii.control,
     backgroundColor: colors.tint,
   },

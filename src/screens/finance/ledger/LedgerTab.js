@@ -2,6 +2,7 @@ import { groupBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { useCategoryTotalsQuery } from '../../../api/ledger';
 import { ChoiceChips } from '../../../components/Chips';
+import { BarFontScale } from '../../../components/fontScale';
 import { ListToolbar } from '../../../components/lists/CardList';
 import { AddButton } from '../AddButton';
 import { CategoryTotalsCard } from './CategoryTotalsCard';
@@ -20,24 +21,26 @@ export function LedgerTab({ period, kind, category, onFilterChange }) {
   return (
     <>
       <ListToolbar>
-        <ChoiceChips
-          label={t('finance.kind')}
-          options={[
-            { value: 'all', label: t('common.all') },
-            ...FILTER_KINDS.map(value => ({
-              value,
-              label: t(`finance.filters.${value}`),
-            })),
-          ]}
-          value={kind ?? 'all'}
-          onChange={value =>
-            onFilterChange({
-              kind: value === 'all' ? undefined : value,
-              category: undefined,
-            })
-          }
-          isStretched
-        />
+        <BarFontScale>
+          <ChoiceChips
+            label={t('finance.kind')}
+            options={[
+              { value: 'all', label: t('common.all') },
+              ...FILTER_KINDS.map(value => ({
+                value,
+                label: t(`finance.filters.${value}`),
+              })),
+            ]}
+            value={kind ?? 'all'}
+            onChange={value =>
+              onFilterChange({
+                kind: value === 'all' ? undefined : value,
+                category: undefined,
+              })
+            }
+            isStretched
+          />
+        </BarFontScale>
       </ListToolbar>
       <LedgerList
         period={period}
