@@ -1,4 +1,5 @@
 import { AGEING_BOUNDS_DAYS } from '@dawnstall/domain/credit';
+import { sum } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Amount } from '../../components/Amount';
@@ -17,12 +18,16 @@ const BUCKETS = [
   maxDays: AGEING_BOUNDS_DAYS[index],
 }));
 
-/** A debt split by age, as one bar above the amount of each bucket that has any. */
-export function AgeingBar({ bucketCents }) {
+/**
+ * A debt split by age, as one bar above the amount of each bucket that has any. `bucketCents` omits
+ * the unsynced sales in `totalCents`, which go to the newest bucket.
+ */
+export function AgeingBar({ bucketCents, totalCents }) {
   const { t } = useTranslation();
+  const unsyncedCents = Math.max(totalCents - sum(bucketCents), 0);
   const buckets = BUCKETS.map((bucket, index) => ({
     ...bucket,
-    cents: bucketCents[index],
+    cents: bucketCents[index] + (index === 0 ? unsyncedCents : 0),
   })).filter(({ cents }) => cents > 0);
   return (
     buckets.length > 0 && (
@@ -35,7 +40,7 @@ export function AgeingBar({ bucketCents }) {
             />
           ))}
         </Row>
-        <Row canWrap style={styles.legend}>
+        <Row gap={null} canWrap style={styles.legend}>
           {buckets.map(({ cents, backgroundColor, ...range }) => (
             <Column
               key={range.minDays}
@@ -60,7 +65,7 @@ export function AgeingBar({ bucketCents }) {
 
 const styles = StyleSheet.create({
   swatch: { width: spacing.sm, height: spacing.sm, borderRadius: radii.pill },
-  legend: { columnGap: 0 },
+  legend: { rowGap: spacing.sm },
   third: { minWidth: '33%', paddingRight: spacing.xs },
   half: { minWidth: '50%', paddingRight: spacing.xs },
 });

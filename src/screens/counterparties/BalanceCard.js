@@ -114,7 +114,16 @@ export function BalanceCard({ counterparty }) {
           ]}
         />
       )}
-      {ageing && <AgeingBar bucketCents={ageing.bucketCents} />}
+      {ageing && (
+        <AgeingBar
+          bucketCents={ageing.bucketCents}
+          totalCents={
+            balanceCents < 0
+              ? counterparty.payableCents
+              : counterparty.receivableCents
+          }
+        />
+      )}
       {Number.isInteger(counterparty.creditLimitCents) && (
         <CreditLimitPanel counterparty={counterparty} />
       )}

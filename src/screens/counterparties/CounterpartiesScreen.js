@@ -45,6 +45,10 @@ function selectCounterparties(counterparties, side) {
 function TotalCard({ side, counterparties, isFiltered }) {
   const { t } = useTranslation();
   const totals = useAgeingTotals(side, isFiltered ? counterparties : undefined);
+  const totalCents = sumBy(
+    counterparties,
+    counterparty => counterparty[`${side}Cents`],
+  );
   return (
     <Card>
       <KeyFigure
@@ -56,12 +60,11 @@ function TotalCard({ side, counterparties, isFiltered }) {
             })}
           />
         }
-        cents={sumBy(
-          counterparties,
-          counterparty => counterparty[`${side}Cents`],
-        )}
+        cents={totalCents}
       />
-      {totals && <AgeingBar bucketCents={totals.bucketCents} />}
+      {totals && (
+        <AgeingBar bucketCents={totals.bucketCents} totalCents={totalCents} />
+      )}
       {totals?.overdueCount > 0 && (
         <Notice
           tone="warning"
