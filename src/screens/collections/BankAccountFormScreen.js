@@ -19,6 +19,7 @@ import { ListRow } from '../../components/lists/ListRow';
 import { Notice } from '../../components/Notice';
 import { showToast } from '../../components/overlays/Toast';
 import { PaymentMethodAvatar } from '../../components/PaymentMethodAvatar';
+import { PendingFormScreen } from '../../components/QueryView';
 import { formatChannelName } from './ChannelRow';
 
 const { parseAccountNumber } = createNumberParsers({ validateLuhn });
@@ -33,9 +34,8 @@ function createAccountSchema({ accountType }) {
   });
 }
 
-export function BankAccountFormScreen({ navigation }) {
+function BankAccountForm({ navigation, providerName }) {
   const { t } = useTranslation();
-  const providerName = useBankLinkQuery().data?.providerName;
   const form = useForm({
     initialValues: {
       accountType: 'personal',
@@ -87,5 +87,18 @@ export function BankAccountFormScreen({ navigation }) {
       />
       <Notice tone="neutral" message={t('collections.bank.privacy')} />
     </FormScreen>
+  );
+}
+
+export function BankAccountFormScreen({ navigation }) {
+  const { t } = useTranslation();
+  const query = useBankLinkQuery();
+  return query.data ? (
+    <BankAccountForm
+      navigation={navigation}
+      providerName={query.data.providerName}
+    />
+  ) : (
+    <PendingFormScreen title={t('collections.setup.bank')} query={query} />
   );
 }

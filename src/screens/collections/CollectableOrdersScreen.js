@@ -63,7 +63,6 @@ export function CollectableOrdersScreen({ navigation }) {
   return (
     <Screen>
       <StackHeader title={t('collections.pickOrder')} />
-      <SyncBanner />
       <Tabs
         options={ORDER_DIRECTIONS.map(value => ({
           value,
@@ -72,6 +71,7 @@ export function CollectableOrdersScreen({ navigation }) {
         value={direction}
         onChange={setDirection}
       />
+      <SyncBanner />
       <SearchToolbar
         label={t('collections.searchOrders')}
         value={searchText}

@@ -12,6 +12,7 @@ import {
 import { RecordFormScreen } from '../../components/forms/RecordFormScreen';
 import { useForm } from '../../components/forms/useForm';
 import { useRecordForm } from '../../components/forms/useRecordForm';
+import { PendingFormScreen } from '../../components/QueryView';
 import { useCapability } from '../../store/session';
 import { formatPhone } from '../../utils/formatNames';
 import { CreditFields, creditFieldSchemas } from './CreditFields';
@@ -34,12 +35,12 @@ function createFormValues({
   };
 }
 
-export function CounterpartyFormScreen({ navigation }) {
+function CounterpartyForm({ navigation, counterparties }) {
   const { t } = useTranslation();
   const canManageRecords = useCapability('manageRecords');
   const { id, record, saveRecord } = useRecordForm({
     type: 'counterparty',
-    records: useCounterpartiesQuery().data,
+    records: counterparties,
     updateRecord: updateCounterparty,
   });
   const form = useForm({
@@ -62,5 +63,15 @@ export function CounterpartyFormScreen({ navigation }) {
       />
       {canManageRecords && <CreditFields />}
     </RecordFormScreen>
+  );
+}
+
+export function CounterpartyFormScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const query = useCounterpartiesQuery();
+  return route.params?.recordId && !query.data ? (
+    <PendingFormScreen title={t('counterparties.edit')} query={query} />
+  ) : (
+    <CounterpartyForm navigation={navigation} counterparties={query.data} />
   );
 }

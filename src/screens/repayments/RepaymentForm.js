@@ -69,7 +69,6 @@ function OpenItemList({ counterparty, side, openItems, draft }) {
   const allocationsById = keyBy(draft.plan.allocations, ({ item }) => item.id);
   const selectedIds = draft.itemIds ?? items.map(item => item.id);
   const notices = [
-    !isOnline && t('repayments.offline'),
     draft.isReport && t('repayments.reportHint'),
     items.length === 0 && t('repayments.noOpenItems'),
     items.length >= MAX_LISTED_OPEN_ORDERS &&
@@ -79,6 +78,9 @@ function OpenItemList({ counterparty, side, openItems, draft }) {
     <CardList
       header={
         <Column gap="md">
+          {!isOnline && (
+            <Notice tone="warning" message={t('repayments.offline')} />
+          )}
           {notices.map(message => (
             <Notice key={message} message={message} />
           ))}

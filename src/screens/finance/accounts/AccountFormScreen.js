@@ -20,6 +20,7 @@ import {
 } from '../../../components/forms/schemas';
 import { useForm, useRecordId } from '../../../components/forms/useForm';
 import { showToast } from '../../../components/overlays/Toast';
+import { PendingFormScreen } from '../../../components/QueryView';
 import { formatAccountName } from '../../../utils/formatNames';
 import { formatAmountInput } from '../../../utils/formatNumbers';
 
@@ -37,10 +38,10 @@ function createFormValues({
   };
 }
 
-export function AccountFormScreen({ navigation, route }) {
+function AccountForm({ navigation, route, storedAccounts }) {
   const { t } = useTranslation();
   const id = useRecordId(route.params?.recordId);
-  const accounts = (useAccountsQuery().data ?? []).map(account => ({
+  const accounts = storedAccounts.map(account => ({
     ...account,
     name: formatAccountName(account.name),
   }));
@@ -104,5 +105,15 @@ export function AccountFormScreen({ navigation, route }) {
         hint={t('finance.openingBalanceHint')}
       />
     </RecordFormScreen>
+  );
+}
+
+export function AccountFormScreen(props) {
+  const { t } = useTranslation();
+  const query = useAccountsQuery();
+  return query.data ? (
+    <AccountForm storedAccounts={query.data} {...props} />
+  ) : (
+    <PendingFormScreen title={t('finance.account')} query={query} />
   );
 }

@@ -80,18 +80,18 @@ const renderAccount = account => <AccountRow account={account} />;
 export function AccountsTab() {
   const { t } = useTranslation();
   return (
-    <>
-      <QueryView query={useAccountsQuery()}>
-        {accounts => (
+    <QueryView query={useAccountsQuery()}>
+      {accounts => (
+        <>
           <CardList
             header={<AccountsHeader accounts={accounts} />}
             sections={createArchiveSections(accounts)}
             renderItem={renderAccount}
             hasFloatingButton
           />
-        )}
-      </QueryView>
-      <AddButton label={t('finance.addAccount')} routeName="AccountForm" />
-    </>
+          <AddButton label={t('finance.addAccount')} routeName="AccountForm" />
+        </>
+      )}
+    </QueryView>
   );
 }
