@@ -60,10 +60,14 @@ export function installPreviewControls() {
     clearAllCaches: clearQueries,
     /** Leaves every later read pending, until the page is reloaded. */
     stallReads: () => stallRequests(({ method }) => method === 'get'),
-    /** Leaves every later write to the server or the device pending, until the page is reloaded. */
+    /** Leaves every later write to the server or the offline queue pending, until the page is reloaded. */
     stallWrites() {
       stallRequests(({ method }) => method !== 'get');
-      services.storage.setItem = createPendingPromise;
+      // Other keys stay writable, because the profile and checkpoint queries wait for their writes.
+      const { storage } = services;
+      const setItem = storage.setItem.bind(storage);
+      storage.setItem = (key, value) =>
+        key.startsWith('queue/') ? createPendingPromise() : setItem(key, value);
     },
   };
 }
