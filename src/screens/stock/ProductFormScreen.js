@@ -16,6 +16,7 @@ import {
   ProductFields,
   useProductSchema,
 } from '../../components/products/ProductFields';
+import { PendingFormScreen } from '../../components/QueryView';
 import { formatAmountInput, trimDecimal } from '../../utils/formatNumbers';
 import { CategoryField } from './CategoryField';
 
@@ -28,7 +29,7 @@ function createFormValues(product) {
   };
 }
 
-export function ProductFormScreen({ navigation }) {
+function ProductForm({ products, onRemoved }) {
   const { t } = useTranslation();
   const {
     id,
@@ -36,7 +37,7 @@ export function ProductFormScreen({ navigation }) {
     saveRecord,
   } = useRecordForm({
     type: 'product',
-    records: useProductsQuery().data,
+    records: products,
     updateRecord: updateProduct,
   });
   const form = useForm({
@@ -51,7 +52,7 @@ export function ProductFormScreen({ navigation }) {
       title={product ? t('products.edit') : t('products.add')}
       record={product}
       removeRecord={removeProduct}
-      onRemoved={() => navigation.popToTop()}
+      onRemoved={onRemoved}
     >
       <ProductFields
         isUnitFixed={product?.hasMovements}
@@ -70,5 +71,18 @@ export function ProductFormScreen({ navigation }) {
         isDisabled={hasStock}
       />
     </RecordFormScreen>
+  );
+}
+
+export function ProductFormScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const query = useProductsQuery();
+  return route.params?.recordId && !query.data ? (
+    <PendingFormScreen title={t('products.edit')} query={query} />
+  ) : (
+    <ProductForm
+      products={query.data}
+      onRemoved={() => navigation.popToTop()}
+    />
   );
 }
