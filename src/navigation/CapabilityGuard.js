@@ -18,6 +18,7 @@ const RESTRICTIONS_BY_ROUTE = {
     titleKey: 'common.tabs.Finance',
     Header: TabHeader,
   },
+  ImportForm: { capability: 'manageRecords', titleKey: 'imports.title' },
   MemberForm: { capability: 'manageBusiness', titleKey: 'staff.title' },
   OpeningBalances: {
     capability: 'manageRecords',
