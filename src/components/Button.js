@@ -79,7 +79,7 @@ export const TextButton = memoizeControl(function TextButtonContent({
   return (
     <Touchable aria-label={label} style={styles.plain} {...props}>
       {Icon && <Icon size={sizes.icon} color={colors[color]} />}
-      <Text weight="medium" color={color}>
+      <Text weight="medium" color={color} align="center">
         {label}
       </Text>
     </Touchable>

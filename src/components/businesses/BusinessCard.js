@@ -21,8 +21,10 @@ export function BusinessCard({ children }) {
           background="primary"
         />
         <Column gap="xxs" isFlexible>
-          <Text variant="title">{name}</Text>
-          <Caption>
+          <Text variant="title" numberOfLines={3}>
+            {name}
+          </Text>
+          <Caption numberOfLines={3}>
             {joinCaption(
               t(`business.permissions.${permission}`),
               t(`business.roles.${role}`),

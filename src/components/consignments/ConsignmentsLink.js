@@ -34,7 +34,9 @@ function LinkPanel({ tab, names, caption }) {
             ? t('consignments.sellingCount', { count: names.length })
             : t('consignments.noneSelling')}
         </Text>
-        <Caption>{caption ?? namesText ?? t('consignments.linkHint')}</Caption>
+        <Caption numberOfLines={caption ? undefined : 2}>
+          {caption ?? namesText ?? t('consignments.linkHint')}
+        </Caption>
       </Column>
       <ChevronRight size={sizes.icon} color={colors.textSecondary} />
     </Touchable>

@@ -8,6 +8,8 @@ import { showMessage } from '../overlays/Dialog';
 import { Caption } from '../Text';
 import { promptForCrateReturn } from './crateActions';
 
+const MIN_TEXT_WIDTH = 128;
+
 /** A `ListRow` with the deposit of `balance` and the button that returns its crates. */
 export function CrateBalanceRow({ balance, ...rowProps }) {
   const { t } = useTranslation();
@@ -38,6 +40,7 @@ export function CrateBalanceRow({ balance, ...rowProps }) {
             : t('crates.noDeposit')}
         </Caption>
       }
+      minTextWidth={MIN_TEXT_WIDTH}
       {...rowProps}
     >
       {canWrite && (

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AmountPanel } from '../AmountPanel';
+import { BarFontScale } from '../fontScale';
 import { Keypad } from '../keypad/Keypad';
 import { KeypadField } from '../keypad/KeypadField';
 import { useKeypadFields } from '../keypad/useKeypadFields';
@@ -46,26 +47,28 @@ export function CrateCountSheet({
       }
       {...sheetProps}
     >
-      <ErrorNotice error={submission.error} />
-      {children}
-      <Row>
-        <KeypadField
-          label={t('crates.returnedCount')}
-          {...keypad.getFieldProps('count')}
-        />
-      </Row>
-      {isWithinLimit ? (
-        <AmountPanel
-          label={t('crates.depositCredited')}
-          cents={calculateCents(count)}
-        />
-      ) : (
-        <Notice
-          tone="error"
-          message={t('crates.countLimit', { count: maxCount })}
-        />
-      )}
-      {Boolean(hint) && <Caption>{hint}</Caption>}
+      <BarFontScale>
+        <ErrorNotice error={submission.error} />
+        {children}
+        <Row>
+          <KeypadField
+            label={t('crates.returnedCount')}
+            {...keypad.getFieldProps('count')}
+          />
+        </Row>
+        {isWithinLimit ? (
+          <AmountPanel
+            label={t('crates.depositCredited')}
+            cents={calculateCents(count)}
+          />
+        ) : (
+          <Notice
+            tone="error"
+            message={t('crates.countLimit', { count: maxCount })}
+          />
+        )}
+        {Boolean(hint) && <Caption>{hint}</Caption>}
+      </BarFontScale>
     </Sheet>
   );
 }

@@ -111,6 +111,7 @@ export function PickerField({
             variant="name"
             weight="regular"
             color={valueLabel ? 'text' : 'placeholder'}
+            numberOfLines={3}
             style={styles.pickerText}
           >
             {valueLabel ?? placeholder}
@@ -143,6 +144,6 @@ export function SwitchField({ name, label, hint, isDisabled }) {
 }
 
 const styles = StyleSheet.create({
-  pickerText: { flex: 1, paddingVertical: spacing.sm },
+  pickerText: { flex: 1, marginVertical: spacing.sm },
   switchRow: { minHeight: sizes.target },
 });

@@ -6,6 +6,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { createLocalImage } from '../../store/localImages';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { formatError } from '../../utils/formatError';
+import { BarFontScale } from '../fontScale';
 import { Field } from '../forms/fields';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -80,9 +81,11 @@ export function ImageField({ name, label, maxCount }) {
             ) : (
               <Camera size={sizes.iconLarge} color={colors.primary} />
             )}
-            <Text variant="chip" color="primary" align="center">
-              {t('images.add')}
-            </Text>
+            <BarFontScale>
+              <Text variant="chip" color="primary" align="center">
+                {t('images.add')}
+              </Text>
+            </BarFontScale>
           </Touchable>
         )}
       </ImageGallery>

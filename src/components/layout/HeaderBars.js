@@ -27,7 +27,11 @@ export function SecondaryBar({ style, children }) {
 
 const styles = StyleSheet.create({
   primary: { backgroundColor: colors.primary },
-  primaryRow: { minHeight: sizes.header, paddingHorizontal: spacing.sm },
+  primaryRow: {
+    minHeight: sizes.header,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
   secondary: {
     minHeight: sizes.target,
     paddingHorizontal: spacing.lg,

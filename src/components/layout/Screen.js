@@ -64,7 +64,9 @@ export function FloatingButton(props) {
   const bottom = useBottomInset() + spacing.lg;
   return (
     <View style={[styles.floating, { bottom }]}>
-      <Button style={styles.floatingButton} {...props} />
+      <BarFontScale>
+        <Button style={styles.floatingButton} {...props} />
+      </BarFontScale>
     </View>
   );
 }

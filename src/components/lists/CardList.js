@@ -145,7 +145,14 @@ export function ListToolbar({ children }) {
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingTop: spacing.md },
   filledHeader: { paddingBottom: spacing.md },
-  toolbar: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  // Overlaps the list's top padding, so that rows scroll out of view below a margin.
+  toolbar: {
+    zIndex: 1,
+    marginBottom: -spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+    backgroundColor: colors.page,
+  },
   heading: { paddingBottom: spacing.sm },
   row: {
     backgroundColor: colors.card,

@@ -9,13 +9,13 @@ import { Touchable } from '../Touchable';
 const MIN_TEXT_WIDTH = 96;
 
 /** The style of text that fills a wrapping row, and moves its neighbour down before it gets narrow. */
-function useFlexibleTextStyle() {
-  return [styles.text, { flexBasis: MIN_TEXT_WIDTH * useFontScale() }];
+export function useFlexibleTextStyle(minWidth = MIN_TEXT_WIDTH) {
+  return [styles.text, { flexBasis: minWidth * useFontScale() }];
 }
 
 /** Shows `trailing` beside `children`, or beneath them when that would leave them too narrow. */
-export function SplitRow({ trailing, children }) {
-  const textStyle = useFlexibleTextStyle();
+export function SplitRow({ trailing, minTextWidth, children }) {
+  const textStyle = useFlexibleTextStyle(minTextWidth);
   return (
     <View style={styles.split}>
       <Column gap="xxs" style={textStyle}>
@@ -37,6 +37,7 @@ export function ListRow({
   caption,
   badge,
   hasChevron,
+  minTextWidth,
   children,
   style,
   ...props
@@ -45,7 +46,7 @@ export function ListRow({
     <Touchable style={[styles.row, style]} {...props}>
       {leading}
       <Column isFlexible>
-        <SplitRow trailing={children}>
+        <SplitRow trailing={children} minTextWidth={minTextWidth}>
           <Text variant="name" numberOfLines={2}>
             {title}
           </Text>

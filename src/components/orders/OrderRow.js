@@ -10,6 +10,7 @@ import { formatAmount } from '../../utils/formatNumbers';
 import { formatLineSummary, formatOrderNumber } from '../../utils/formatOrders';
 import { Amount } from '../Amount';
 import { Badge } from '../Badge';
+import { useFlexibleTextStyle } from '../lists/ListRow';
 import { Row } from '../Stack';
 import { Caption, Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -20,14 +21,15 @@ export function OrderRow({ order, shouldMarkPurchase }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const business = useBusiness();
+  const textStyle = useFlexibleTextStyle();
   const color = order.status === 'cancelled' ? 'textSecondary' : 'text';
   return (
     <Touchable
       onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
       style={styles.row}
     >
-      <Row isSpread>
-        <Row style={styles.name}>
+      <Row canWrap style={styles.line}>
+        <Row style={textStyle}>
           {shouldMarkPurchase && order.direction === 'purchase' && (
             <View>
               <Badge tone="info" label={t('orders.purchaseBadge')} />
@@ -39,8 +41,14 @@ export function OrderRow({ order, shouldMarkPurchase }) {
         </Row>
         <Amount cents={order.totalCents} variant="title" color={color} />
       </Row>
-      <Row isSpread>
-        <Text variant="label" weight="regular" color={color} numberOfLines={1}>
+      <Row canWrap style={styles.line}>
+        <Text
+          variant="label"
+          weight="regular"
+          color={color}
+          numberOfLines={1}
+          style={textStyle}
+        >
           {formatLineSummary(order)}
         </Text>
         {order.dueCents > 0 && !isIncomingOrder(order) && (
@@ -68,6 +76,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm + spacing.xxs,
   },
-  name: { flexShrink: 1 },
+  line: { justifyContent: 'flex-end', rowGap: spacing.xxs },
   due: { flexShrink: 0 },
 });

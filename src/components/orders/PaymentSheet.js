@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { formatAmount, formatAmountInput } from '../../utils/formatNumbers';
 import { AmountPanel } from '../AmountPanel';
 import { ChoiceChips } from '../Chips';
+import { BarFontScale } from '../fontScale';
 import { requirePositive } from '../forms/schemas';
 import { Keypad } from '../keypad/Keypad';
 import { KeypadField } from '../keypad/KeypadField';
@@ -58,31 +59,33 @@ export function PaymentSheet({
         />
       }
     >
-      <ErrorNotice error={submission.error} />
-      <ChoiceChips
-        label={t('payments.method')}
-        options={methods.map(value => ({
-          value,
-          label: t(`payments.methods.${value}`),
-        }))}
-        value={method}
-        onChange={setMethod}
-        isStretched
-      />
-      <Row>
-        <KeypadField
-          label={t('payments.amount')}
-          {...keypad.getFieldProps('amount')}
+      <BarFontScale>
+        <ErrorNotice error={submission.error} />
+        <ChoiceChips
+          label={t('payments.method')}
+          options={methods.map(value => ({
+            value,
+            label: t(`payments.methods.${value}`),
+          }))}
+          value={method}
+          onChange={setMethod}
+          isStretched
         />
-      </Row>
-      <AmountPanel
-        label={
-          amountCents > dueCents
-            ? t('payments.excess')
-            : t('payments.remainingDue')
-        }
-        cents={Math.abs(dueCents - amountCents)}
-      />
+        <Row>
+          <KeypadField
+            label={t('payments.amount')}
+            {...keypad.getFieldProps('amount')}
+          />
+        </Row>
+        <AmountPanel
+          label={
+            amountCents > dueCents
+              ? t('payments.excess')
+              : t('payments.remainingDue')
+          }
+          cents={Math.abs(dueCents - amountCents)}
+        />
+      </BarFontScale>
     </Sheet>
   );
 }

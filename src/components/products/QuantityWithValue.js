@@ -1,7 +1,7 @@
 import { parseQty } from '@dawnstall/domain/quantity';
 import { formatQty } from '../../utils/formatNumbers';
 import { Amount } from '../Amount';
-import { Text } from '../Text';
+import { FittedText } from '../Text';
 
 /** The right side of a stock row. `valueCents` is undefined for a member who may not see it. */
 export function QuantityWithValue({
@@ -14,10 +14,9 @@ export function QuantityWithValue({
   const sign = hasPlusSign && parseQty(qty) > 0 ? '+' : '';
   return (
     <>
-      <Text
-        variant="name"
-        color={color}
-      >{`${sign}${formatQty(qty, unit)}`}</Text>
+      <FittedText variant="name" color={color}>
+        {sign + formatQty(qty, unit)}
+      </FittedText>
       {valueCents !== undefined && (
         <Amount
           cents={valueCents}

@@ -36,7 +36,7 @@ export function PlateField() {
       {typedPlate !== '' && !isStandardPlate(typedPlate) && (
         <Caption color="warning">{t('market.plateWarning')}</Caption>
       )}
-      {recentPlates.length > 0 && (
+      {recentPlates.some(plate => plate !== typedPlate) && (
         <ChipScroller>
           {recentPlates.map(plate => (
             <Chip
