@@ -1,14 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
 import { ProductAvatar } from '../../components/products/ProductAvatar';
-import { Caption, Text } from '../../components/Text';
+import { Caption, TileLabel } from '../../components/Text';
 import { Tile } from '../../components/TileGrid';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { formatUnit } from '../../utils/formatNumbers';
 
 export function ProduceTile({ product, isSelected, onPress }) {
-  // One line for each word makes a long word shrink instead of breaking.
-  const wordCount = product.name.split(' ').length;
   return (
     <Tile
       role="checkbox"
@@ -19,15 +17,7 @@ export function ProduceTile({ product, isSelected, onPress }) {
       style={styles.tile}
     >
       <ProductAvatar product={product} size={sizes.avatarLarge} />
-      <Text
-        weight="medium"
-        align="center"
-        numberOfLines={wordCount}
-        adjustsFontSizeToFit
-        style={styles.name}
-      >
-        {product.name}
-      </Text>
+      <TileLabel label={product.name} align="center" style={styles.name} />
       <Caption>{formatUnit(product.unit)}</Caption>
       {isSelected && (
         <View style={styles.checkMark}>

@@ -44,18 +44,16 @@ export function NotificationRow({ notification }) {
     >
       <IconAvatar icon={icon} tone={isRead ? 'neutral' : tone} />
       <Column gap="xxs" isFlexible>
-        <Row isSpread style={styles.heading}>
+        <Row isSpread>
           <Text variant="name" weight={isRead ? 'regular' : 'bold'}>
             {title}
           </Text>
-          <Row style={styles.status}>
-            <Caption>{time}</Caption>
-            {!isRead && <UnreadDot />}
-          </Row>
+          {!isRead && <UnreadDot style={styles.dot} />}
         </Row>
         <Text variant="label" weight="regular" color="textSecondary">
           {message}
         </Text>
+        <Caption>{time}</Caption>
       </Column>
     </Touchable>
   );
@@ -68,6 +66,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  heading: { alignItems: 'flex-start' },
-  status: { flexShrink: 0, paddingTop: spacing.xxs },
+  dot: { alignSelf: 'flex-start', marginTop: spacing.sm - spacing.xxs },
 });

@@ -4,6 +4,7 @@ import { BusinessCard } from '../../components/businesses/BusinessCard';
 import { Button } from '../../components/Button';
 import { Footer, Screen, ScreenContent } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
+import { SyncBanner } from '../../components/layout/SyncBanner';
 import { Notice } from '../../components/Notice';
 import { confirmAction, showError } from '../../components/overlays/Dialog';
 import { showToast } from '../../components/overlays/Toast';
@@ -39,6 +40,7 @@ export function MembershipScreen() {
   return (
     <Screen>
       <StackHeader title={t('staff.ownPermission')} />
+      <SyncBanner />
       <ScreenContent>
         <BusinessCard>
           <Caption>{t('staff.ownPermissionHint')}</Caption>

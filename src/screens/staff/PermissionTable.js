@@ -60,12 +60,7 @@ export function PermissionTable({ title, permissions }) {
       >
         {permissions.map(permission => (
           <View key={permission} style={styles.cell}>
-            <Text
-              variant="chip"
-              color="textSecondary"
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
+            <Text variant="chip" color="textSecondary" allowFontScaling={false}>
               {t(`business.permissions.${permission}`)}
             </Text>
           </View>

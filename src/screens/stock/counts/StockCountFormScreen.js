@@ -28,7 +28,7 @@ import {
   NoResultsState,
   SearchToggle,
 } from '../../../components/lists/SearchField';
-import { ErrorNotice } from '../../../components/Notice';
+import { ErrorNotice, Notice } from '../../../components/Notice';
 import { confirmAction } from '../../../components/overlays/Dialog';
 import { openOverlay } from '../../../components/overlays/overlayStore';
 import { showToast } from '../../../components/overlays/Toast';
@@ -37,6 +37,7 @@ import { ProgressPanel } from '../../../components/ProgressPanel';
 import { QueryView } from '../../../components/QueryView';
 import { Text } from '../../../components/Text';
 import { useAsyncAction } from '../../../components/useAsyncAction';
+import { useIsOnline } from '../../../store/connection';
 import { formatQty } from '../../../utils/formatNumbers';
 import { ProductSearchBar, useProductFilter } from '../ProductFilter';
 import { CountKeypadSheet } from './CountKeypadSheet';
@@ -100,6 +101,7 @@ function NoCountableProductsState() {
 function StockCountForm({ products, searchText }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const id = useRecordId();
   const [linesByProductId, setLinesByProductId] = useState({});
   const { matches, chips } = useProductFilter(products, searchText);
@@ -141,6 +143,7 @@ function StockCountForm({ products, searchText }) {
       <CardList
         header={
           <>
+            {!isOnline && <Notice message={t('stock.count.offlineHint')} />}
             <ProgressPanel
               label={t('stock.count.progress', {
                 number: lines.length,

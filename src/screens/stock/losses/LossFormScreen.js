@@ -130,6 +130,7 @@ export function LossFormScreen({ navigation, route }) {
           value,
           label: t(`losses.stages.${value}`),
         }))}
+        isStretched
       />
       <ImageField name="images" label={t('losses.photo')} maxCount={1} />
       {selectedProduct && !consignedLot && (
