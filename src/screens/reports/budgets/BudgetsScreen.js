@@ -32,7 +32,7 @@ function LimitRow({ name, caption, onOpen, onEdit, children }) {
   const { t } = useTranslation();
   const canEdit = useCanWrite('manageRecords');
   return (
-    <Row gap="xs" style={styles.limitRow}>
+    <Row gap="xs" style={[styles.limitRow, canEdit && styles.editable]}>
       <Touchable onPress={onOpen} style={styles.progress}>
         {children}
         <Caption>{caption}</Caption>
@@ -200,6 +200,7 @@ export function BudgetsScreen() {
 }
 
 const styles = StyleSheet.create({
-  limitRow: { padding: spacing.md, paddingRight: spacing.xs },
+  limitRow: { padding: spacing.md },
+  editable: { paddingRight: spacing.xs },
   progress: { flex: 1, gap: spacing.xs },
 });
