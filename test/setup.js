@@ -1,5 +1,4 @@
 import '@shopify/flash-list/jestSetup';
-import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import {
   getClockOffsetMs,
@@ -17,21 +16,15 @@ extendTimeouts(FALLBACK_TIMEOUTS_MS);
 // With an empty cache, a file's first wait includes transforming the modules that it renders.
 configure({ asyncUtilTimeout: 90_000 });
 
-// The query cache's five-minute timers would keep this file's copy of the app in the worker's memory.
-const queryTimers = [];
-
-function registerTimer(timer) {
-  queryTimers.push(timer);
-  return timer.unref();
-}
-
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) =>
-    registerTimer(setTimeout(callback, delayMs)),
-  setInterval: (callback, delayMs) =>
-    registerTimer(setInterval(callback, delayMs)),
-  clearTimeout,
-  clearInterval,
+// The query cache's five-minute timers would keep this file's copy of the app in the worker's memory,
+// and Phoenix's polling of a closed socket would delay the worker's exit.
+const timeouts = [];
+globalThis.setTimeout = new Proxy(setTimeout, {
+  apply(startTimer, _receiver, args) {
+    const timeout = startTimer(...args);
+    timeouts.push(timeout);
+    return timeout.unref();
+  },
 });
 
 const waitForRequests = trackRequests();
@@ -39,7 +32,7 @@ const waitForRequests = trackRequests();
 // A response handler may load a module, which Jest refuses once the file has ended.
 afterAll(async () => {
   await waitForRequests();
-  queryTimers.forEach(timer => clearTimeout(timer));
+  timeouts.forEach(timeout => clearTimeout(timeout));
 });
 
 // The app runs against a real server, so updates arrive outside `act`, as they do on a phone.
