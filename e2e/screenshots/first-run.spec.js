@@ -8,6 +8,7 @@ import {
   reconnectServer,
   selectTab,
 } from '../support/app.js';
+import { setTextSize } from '../support/screens/states.js';
 import { defineTour } from '../support/screenshots.js';
 
 defineTour('first-run', async ({ page, t, captureScreen }) => {
@@ -24,6 +25,12 @@ defineTour('first-run', async ({ page, t, captureScreen }) => {
   await reconnectServer(page);
   await pressButton(page, t('common.retry'));
   await page.locator('#sms').waitFor();
+  await pressButton(page, t('common.continue'));
+  await page.getByRole('alert').waitFor();
+  await captureScreen('sign-in-invalid');
+  await setTextSize(page, 'Largest');
+  await captureScreen('sign-in-large-text');
+  await setTextSize(page, 'Default');
   await fillField(page, t('auth.code'), await readAuthCode(phone));
   await pressButton(page, t('common.continue'));
   await pressButton(page, t('business.create'));
@@ -41,4 +48,14 @@ defineTour('first-run', async ({ page, t, captureScreen }) => {
   await captureScreen('stock');
   await selectTab(page, t('common.tabs.Profile'));
   await captureScreen('profile');
+});
+
+defineTour('startup', async ({ page, t, captureAfterText }) => {
+  await page.addInitScript(() => {
+    Storage.prototype.getItem = () => {
+      throw new Error('simulated storage failure');
+    };
+  });
+  await page.goto('/');
+  await captureAfterText('failure', t('auth.startupFailedTitle'));
 });
