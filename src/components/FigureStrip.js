@@ -4,14 +4,14 @@ import { Amount } from './Amount';
 import { Caption, Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** Figures side by side, each `{ label, cents or text, color, onPress }`. Long ones wrap. */
+/** Figures side by side, each `{ label, cents or text, color, hasPlusSign, onPress }`. Long ones wrap. */
 export function FigureStrip({ figures }) {
   return (
     <View style={styles.clip}>
       <View style={styles.strip}>
         {figures
           .filter(Boolean)
-          .map(({ label, cents, text, color, onPress }) => (
+          .map(({ label, cents, text, color, hasPlusSign, onPress }) => (
             <Touchable key={label} onPress={onPress} style={styles.figure}>
               <Caption>{label}</Caption>
               {text === undefined ? (
@@ -19,6 +19,7 @@ export function FigureStrip({ figures }) {
                   cents={cents}
                   variant="title"
                   color={color}
+                  hasPlusSign={hasPlusSign}
                   hasSmallCents
                 />
               ) : (

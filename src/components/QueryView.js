@@ -60,7 +60,11 @@ export function QueryView({ query, isInline, children }) {
     ) : (
       <Skeleton />
     );
-  return isInline ? state : <ScreenContent>{state}</ScreenContent>;
+  return isInline ? (
+    state
+  ) : (
+    <ScreenContent hasFloatingButton>{state}</ScreenContent>
+  );
 }
 
 /** Stands in for a form while the `query` that it needs has no data. */

@@ -9,7 +9,9 @@ import { useServices } from '../services/ServicesContext';
 import { isUnsynced, removeQueueItem } from '../store/offlineQueue';
 import { useBusiness } from '../store/session';
 import { resendQueueItem } from '../sync/submitRecord';
+import { sizes } from '../theme';
 import { TextButton } from './Button';
+import { useScaledWidth } from './fontScale';
 import { formatQueueError, formatQueueItem } from './formatQueueItem';
 import { Notice } from './Notice';
 import { confirmAction, showError } from './overlays/Dialog';
@@ -66,6 +68,7 @@ export function QueueItemActions({ queueItem, onDiscard }) {
     label: t('plan.view'),
     onPress: () => navigation.navigate('Plan', { refusal: queueItem.error }),
   };
+  const hasIcons = useScaledWidth() > sizes.narrowWindow;
   const isDraft = queueItem.syncStatus === 'draft';
   return (
     <Column gap="xs">
@@ -78,7 +81,7 @@ export function QueueItemActions({ queueItem, onDiscard }) {
         {isUnsynced(queueItem) && !isStalled && (
           <TextButton
             label={isDraft ? t('sync.edit') : t('sync.fix')}
-            icon={Pencil}
+            icon={hasIcons && Pencil}
             onPress={() =>
               navigation.navigate(FORM_SCREENS[queueItem.type], {
                 recordId: queueItem.id,
@@ -89,13 +92,13 @@ export function QueueItemActions({ queueItem, onDiscard }) {
         {isUnsynced(queueItem) && (
           <TextButton
             label={isDraft ? t('common.retry') : t('sync.resend')}
-            icon={RefreshCw}
+            icon={hasIcons && RefreshCw}
             onPress={resend.run}
           />
         )}
         <TextButton
           label={t('common.discard')}
-          icon={Trash}
+          icon={hasIcons && Trash}
           color="error"
           onPress={discard.run}
         />
@@ -106,7 +109,7 @@ export function QueueItemActions({ queueItem, onDiscard }) {
                 ? t('sync.share')
                 : t('sync.shareWithOwner')
             }
-            icon={Share2}
+            icon={hasIcons && Share2}
             onPress={share.run}
           />
         )}

@@ -1,6 +1,6 @@
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, shadows, spacing } from '../../theme';
+import { colors, radii, shadows, sizes, spacing } from '../../theme';
 import { Button } from '../Button';
 import { BarFontScale } from '../fontScale';
 import { Column, Row } from '../Stack';
@@ -20,9 +20,15 @@ export function Screen({ style, children }) {
   );
 }
 
-export function ScreenContent({ canRefresh, gap = 'md', children }) {
+export function ScreenContent({
+  canRefresh,
+  gap = 'md',
+  hasFloatingButton,
+  children,
+}) {
   const refreshControl = useRefreshControl();
-  const paddingBottom = useBottomInset() + spacing.lg;
+  const paddingBottom =
+    useBottomInset() + spacing.lg + (hasFloatingButton ? sizes.button : 0);
   return (
     <KeyboardAwareScrollView
       refreshControl={canRefresh ? refreshControl : undefined}

@@ -94,6 +94,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
   },
   rounded: { borderRadius: radii.card },
   message: { flex: 1 },

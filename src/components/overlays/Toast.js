@@ -69,7 +69,8 @@ export const ToastHost = memo(function ToastHostContent() {
 const styles = StyleSheet.create({
   layer: { flex: 1, pointerEvents: 'box-none' },
   toast: {
-    width: '92%',
+    alignSelf: 'stretch',
+    marginHorizontal: spacing.lg,
     paddingHorizontal: spacing.lg,
     backgroundColor: colors.primary,
     borderRadius: radii.card,

@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { sendAuthCode, signIn } from '../../api/auth';
 import { Button, TextButton } from '../../components/Button';
+import { BarFontScale } from '../../components/fontScale';
 import { TextField } from '../../components/forms/fields';
 import {
   createFieldSchema,
@@ -125,15 +126,17 @@ export function SignInScreen() {
               maxLength={AUTH_CODE_LENGTH}
               onSubmitEditing={() => form.submission.run()}
               trailing={
-                <TextButton
-                  label={
-                    isResendBlocked
-                      ? t('auth.resendIn', { seconds: remainingSeconds })
-                      : t('auth.sendCode')
-                  }
-                  isDisabled={isResendBlocked || codeRequest.isRunning}
-                  onPress={codeRequest.run}
-                />
+                <BarFontScale>
+                  <TextButton
+                    label={
+                      isResendBlocked
+                        ? t('auth.resendIn', { seconds: remainingSeconds })
+                        : t('auth.sendCode')
+                    }
+                    isDisabled={isResendBlocked || codeRequest.isRunning}
+                    onPress={codeRequest.run}
+                  />
+                </BarFontScale>
               }
             />
             <RequestError request={codeRequest} />

@@ -68,6 +68,7 @@ function StockCountDetail({ stockCount }) {
               differenceCents !== undefined && {
                 label: t('stock.count.differenceValue'),
                 cents: differenceCents,
+                hasPlusSign: true,
                 color: differenceCents < 0 ? 'error' : 'text',
               },
             ]}
