@@ -55,7 +55,11 @@ export function installPreviewControls() {
   window.preview = {
     listRouteNames,
     openRoute,
-    isFetching: () => queryClient.isFetching() > 0,
+    listFetchingQueries: () =>
+      queryClient
+        .getQueryCache()
+        .findAll({ fetchStatus: 'fetching' })
+        .map(query => query.queryHash),
     clearMemoryCache: () => queryClient.clear(),
     clearAllCaches: clearQueries,
     /** Leaves every later read pending, until the page is reloaded. */

@@ -1,9 +1,11 @@
 const IDLE_FRAME_COUNT = 3;
+const IDLE_TIMEOUT_MS = 45_000;
 
 /** Waits for consecutive frames without a DOM change or, unless `areReadsStalled`, a read. */
 export function waitUntilIdle(page, { areReadsStalled = false } = {}) {
   return page.evaluate(
     async options => {
+      const deadlineMs = performance.now() + options.timeoutMs;
       let frameCount = 0;
       const observer = new MutationObserver(() => {
         frameCount = 0;
@@ -11,12 +13,22 @@ export function waitUntilIdle(page, { areReadsStalled = false } = {}) {
       observer.observe(document.body, { subtree: true, childList: true });
       while (frameCount < options.frameCount) {
         await new Promise(requestAnimationFrame);
-        const isBusy = !options.areReadsStalled && window.preview.isFetching();
+        const queryHashes = window.preview.listFetchingQueries();
+        if (performance.now() > deadlineMs) {
+          throw new Error(
+            `page is not idle after ${options.timeoutMs} ms; fetching queries: [${queryHashes}]`,
+          );
+        }
+        const isBusy = !options.areReadsStalled && queryHashes.length > 0;
         frameCount = isBusy ? 0 : frameCount + 1;
       }
       observer.disconnect();
     },
-    { areReadsStalled, frameCount: IDLE_FRAME_COUNT },
+    {
+      areReadsStalled,
+      frameCount: IDLE_FRAME_COUNT,
+      timeoutMs: IDLE_TIMEOUT_MS,
+    },
   );
 }
 
