@@ -51,10 +51,8 @@ function useReceiptDraft(sourceDraft) {
     () =>
       sourceDraft ?? createCounterpartyDraft(counterparties, counterpartyId),
   );
-  const editor = useOrderDraft('purchase', {
-    initialDraft,
-    isStored: !initialDraft,
-  });
+  const isStored = !initialDraft;
+  const editor = useOrderDraft('purchase', { initialDraft, isStored });
   const counterparty =
     editor.draft.counterparty ??
     (role === 'supplier' && !initialDraft ? NO_SUPPLIER : null);
@@ -65,6 +63,7 @@ function useReceiptDraft(sourceDraft) {
     getReplacedDebtCents(editor.draft, supplier?.id);
   return {
     ...editor,
+    isStored,
     payableCents,
     isOwnStock,
     draft: {
@@ -155,7 +154,12 @@ function ReceiptForm({ title, initialDraft, replacedOrder, sourceNotice }) {
           isOnline || replacedOrder ? (
             notice
           ) : (
-            <Notice tone="warning" message={t('purchases.needsConnection')} />
+            <Notice
+              tone="warning"
+              message={t('purchases.needsConnection', {
+                context: editor.isStored ? undefined : 'unstored',
+              })}
+            />
           )
         }
         isPrefilled={Boolean(initialDraft)}
