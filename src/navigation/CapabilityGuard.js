@@ -13,6 +13,11 @@ const RESTRICTIONS_BY_ROUTE = {
     capability: 'manageBusiness',
     titleKey: 'collections.setup.bank',
   },
+  CrateTypeForm: { capability: 'manageRecords', titleKey: 'crates.title' },
+  CreditNoteForm: {
+    capability: 'manageRecords',
+    titleKey: 'creditNotes.title',
+  },
   Finance: {
     capability: 'viewFinance',
     titleKey: 'common.tabs.Finance',

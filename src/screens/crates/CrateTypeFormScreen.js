@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -15,16 +16,17 @@ import {
 } from '../../components/forms/schemas';
 import { useForm, useRecordId } from '../../components/forms/useForm';
 import { showToast } from '../../components/overlays/Toast';
+import { PendingFormScreen } from '../../components/QueryView';
 import { formatAmountInput } from '../../utils/formatNumbers';
 
 function createFormValues({ name = '', depositCents, archived = false } = {}) {
   return { name, depositCents: formatAmountInput(depositCents), archived };
 }
 
-export function CrateTypeFormScreen({ navigation, route }) {
+function CrateTypeForm({ recordId, crateTypes = [] }) {
   const { t } = useTranslation();
-  const id = useRecordId(route.params?.recordId);
-  const crateTypes = useCrateTypesQuery().data ?? [];
+  const navigation = useNavigation();
+  const id = useRecordId(recordId);
   const [crateType] = useState(() =>
     crateTypes.find(candidate => candidate.id === id),
   );
@@ -66,5 +68,16 @@ export function CrateTypeFormScreen({ navigation, route }) {
         hint={crateType ? t('crates.depositEditHint') : t('crates.depositHint')}
       />
     </RecordFormScreen>
+  );
+}
+
+export function CrateTypeFormScreen({ route }) {
+  const { t } = useTranslation();
+  const recordId = route.params?.recordId;
+  const query = useCrateTypesQuery();
+  return recordId && !query.data ? (
+    <PendingFormScreen title={t('crates.editType')} query={query} />
+  ) : (
+    <CrateTypeForm recordId={recordId} crateTypes={query.data} />
   );
 }

@@ -11,7 +11,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Footer, ScreenContent } from '../../components/layout/Screen';
 import { ListRow } from '../../components/lists/ListRow';
 import { Notice } from '../../components/Notice';
-import { useCapability } from '../../store/session';
+import { useBusiness, useCanWrite } from '../../store/session';
 
 const STEP_AVATARS = {
   charge: { icon: ReceiptText, tone: 'info' },
@@ -23,7 +23,8 @@ const STEP_AVATARS = {
 export function CratesIntroduction() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const canManage = useCapability('manageRecords');
+  const { isReadOnly } = useBusiness();
+  const canManage = useCanWrite('manageRecords');
   return (
     <>
       <ScreenContent>
@@ -51,7 +52,12 @@ export function CratesIntroduction() {
             onPress={() => navigation.navigate('CrateTypeForm')}
           />
         ) : (
-          <Notice tone="neutral" message={t('crates.managerOnly')} />
+          <Notice
+            tone="neutral"
+            message={
+              isReadOnly ? t('plan.readOnly.banner') : t('crates.managerOnly')
+            }
+          />
         )}
       </Footer>
     </>

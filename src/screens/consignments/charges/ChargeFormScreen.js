@@ -37,7 +37,8 @@ export function ChargeFormScreen({ navigation, route }) {
   const { consignmentId, consignorName } = route.params;
   const business = useBusiness();
   const isOnline = useIsOnline();
-  const kinds = useCapability('manageRecords') ? CHARGE_KINDS : FEE_KINDS;
+  const canAdvance = useCapability('manageRecords');
+  const kinds = canAdvance ? CHARGE_KINDS : FEE_KINDS;
   const id = useRecordId();
   const { today, getOccurredAt } = useBackdating();
   const { options, findAccount, hasBalances } = useAccountChoices(METHODS);
@@ -79,7 +80,11 @@ export function ChargeFormScreen({ navigation, route }) {
   return (
     <FormScreen
       form={form}
-      title={t('consignments.charges.formTitle')}
+      title={
+        canAdvance
+          ? t('consignments.charges.formTitle')
+          : t('consignments.charges.add')
+      }
       subheader={<CounterpartyBar name={consignorName} />}
       submitLabel={t('common.save')}
     >
