@@ -112,7 +112,7 @@ defineTour(
     await page.reload();
     await selectTab(page, t('common.tabs.Stock'));
     await pressRow(produce);
-    await pressButton(page, t('purchases.title'));
+    await getControl(page, 'button', t('purchases.title')).click();
     await pressKeys(page, '500');
     await pressButton(page, t('common.next'));
     await pressKeys(page, '2');
@@ -141,9 +141,9 @@ defineTour(
     await pressRow(t('consignments.consignor'));
     await pressRow(supplier);
     await fillField(page, t('consignments.form.rate'), '5');
-    await pressButton(page, t('common.next'));
+    await pressButton(page, t('consignments.form.next'));
     await captureAtText('15-consignment', produce);
-    await pressButton(page, t('common.next'));
+    await pressButton(page, t('consignments.form.next'));
     await pressButton(page, t('consignments.form.confirm'));
     await captureAtText(
       '16-consigned',
