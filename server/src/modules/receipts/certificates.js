@@ -12,14 +12,14 @@ const LABELS = {
     certUrl: 'Quality certificate',
     originUrl: 'Origin proof',
     close: 'Close',
-    note: 'Attached when the goods were received. These photos are not part of the signed record.',
+    note: 'Added by the business that received the goods. These photos are not part of the signed record.',
   },
   'zh-CN': {
     title: '产地与合格证',
     certUrl: '质量合格证',
     originUrl: '产地证明',
     close: '关闭',
-    note: '照片在收货入库时上传，不属于签名记录的内容。',
+    note: '照片由收货的商户上传，不属于签名记录的内容。',
   },
 };
 

@@ -57,12 +57,12 @@ function formatCaption(product) {
 }
 
 /** Formats a weight in both units, such as `251.5 jin (125.75 kg)`. */
-function formatEquivalentQty(qty, unit) {
+function formatEquivalentQty(qty, unit, separator) {
   const otherUnit = listCompatibleUnits(unit).find(
     candidate => candidate !== unit,
   );
   return otherUnit
-    ? `${formatQty(qty, unit)} (${formatQty(serializeQty(convertQty(parseQty(qty), unit, otherUnit)), otherUnit)})`
+    ? `${formatQty(qty, unit)}${separator}(${formatQty(serializeQty(convertQty(parseQty(qty), unit, otherUnit)), otherUnit)})`
     : formatQty(qty, unit);
 }
 
@@ -119,7 +119,12 @@ export function LineKeypadSheet({ onClose, ...props }) {
   const errorText =
     (!isTypingGross && keypad.errorText) || (wasSubmitted && missingText);
   const units = listCompatibleUnits(unit);
-  const qtyLabel = formatEquivalentQty(line?.qty ?? '0', unit);
+  // An existing line's remove button leaves room for one unit a row.
+  const qtyLabel = formatEquivalentQty(
+    line?.qty ?? '0',
+    unit,
+    initialLine ? '\n' : ' ',
+  );
   const setPrice = cents => keypad.setText('price', formatAmountInput(cents));
 
   function pressKey(key) {
