@@ -11,6 +11,10 @@ function findQuery(queryHash) {
   return queryClient.getQueryCache().get(queryHash);
 }
 
+function hasStalePage(pages) {
+  return pages.some(page => page.isStale);
+}
+
 /** Lists that share a query may show different pages of it. */
 function getWindow(query) {
   return (
@@ -70,24 +74,28 @@ export function moveWindow(queryHash, viewport) {
   windowsByQuery.set(query, { startIndex, endIndex });
   // A fetch in progress may have skipped the page without having marked it yet.
   const mayBeStale =
-    pages[startIndex].isStale || query.state.fetchStatus === 'fetching';
+    hasStalePage(pages.slice(startIndex, endIndex)) ||
+    query.state.fetchStatus === 'fetching';
   if (startIndex < previousStartIndex && mayBeStale) {
     queryClient.refetchQueries({ queryKey: query.queryKey, exact: true });
   }
 }
 
 /** Keeps only the first pages of a query that no list shows any more. */
-export function closeWindow(queryHash) {
-  const query = findQuery(queryHash);
-  if (!query?.state.data) {
-    return;
-  }
+function closeWindow(query) {
   windowsByQuery.delete(query);
   if (query.getObserversCount() === 0) {
     // Unlike `setQueryData`, this leaves a stale query stale.
     query.setState({ data: trimPages(query.state.data) });
   }
-  if (query.state.data.pages[0].isStale) {
+  if (hasStalePage(query.state.data.pages)) {
     queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
   }
 }
+
+// An effect's clean-up would run too early: on a change of filter, the query still has its observer.
+queryClient.getQueryCache().subscribe(({ type, query }) => {
+  if (type === 'observerRemoved' && query.state.data?.pageParams) {
+    closeWindow(query);
+  }
+});

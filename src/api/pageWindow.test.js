@@ -22,7 +22,8 @@ beforeEach(() => {
 afterEach(() => queryClient.clear());
 
 function renderList(options) {
-  return renderHook(() => usePagedQuery('/orders', {}, options), {
+  return renderHook(filter => usePagedQuery('/orders', filter, options), {
+    initialProps: {},
     wrapper: props => <QueryClientProvider client={queryClient} {...props} />,
   });
 }
@@ -72,6 +73,30 @@ test('refreshes the skipped first pages when the list is opened again', async ()
   await list.unmount();
 
   await expectRevisions(await renderList(), [1, 1]);
+});
+
+test('keeps only the first pages of a filter that was replaced', async () => {
+  const list = await renderScrolledList(4);
+  await list.rerender({ status: 'paid' });
+  await act(changeRecords);
+
+  await list.rerender({});
+
+  await expectRevisions(list, [1, 1]);
+});
+
+test('refreshes a skipped page that follows a refreshed one', async () => {
+  const list = await renderScrolledList(0);
+  await act(() => {
+    const refreshPromise = changeRecords();
+    list.result.current.setViewport({ visibleIds: [4] });
+    return refreshPromise;
+  });
+  await expectRevisions(list, [1, 0, 0, 1, 1, 1]);
+
+  await act(() => list.result.current.setViewport({ visibleIds: [1] }));
+
+  await expectRevisions(list, [1, 1, 1]);
 });
 
 test('completes a refresh before it loads the next page', async () => {

@@ -1,12 +1,11 @@
 import { MAX_PAGE_SIZE } from '@dawnstall/domain/limits';
 import { hashKey, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { uniqBy } from 'es-toolkit';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { isUnsynced, useQueueItems } from '../store/offlineQueue';
 import { useSessionStore } from '../store/session';
 import { apiClient } from './client';
 import {
-  closeWindow,
   extendWindow,
   findPageBeforeWindow,
   isAfterWindow,
@@ -111,7 +110,6 @@ export function usePagedQuery(path, params, { refreshesFromStart } = {}) {
       isAfterWindow(queryHash, pages.length) ? null : page.nextCursor,
     meta: { isTransient: Boolean(params?.search) },
   });
-  useEffect(() => () => closeWindow(queryHash), [queryHash]);
 
   /** Waits for a refresh in progress, which `query.fetchNextPage` would cancel. */
   async function fetchNextPage() {
