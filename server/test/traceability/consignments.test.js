@@ -1,4 +1,5 @@
 import { beforeEach, expect, test } from 'vitest';
+import { uploadPurgeJob } from '../../src/modules/uploads/purge.js';
 import { createTestBusiness } from '../support/businesses.js';
 import {
   buildConsignedLine,
@@ -107,6 +108,23 @@ test('removes a null certificate in an edit, and keeps an omitted one', async ()
     certUrl: appointment.certUrl,
     originUrl: null,
   });
+});
+
+test('purges the photo that an edit removes', async () => {
+  const { url: certUrl } = await createUpload(stall);
+  await patchCertificates(consignment, { certUrl });
+
+  await patchCertificates(consignment, { certUrl: null });
+  await uploadPurgeJob.run(stall.app.context);
+
+  expect(await getImageStatus(stall, certUrl)).toBe(404);
+});
+
+test("keeps the appointment's photo that an edit removes", async () => {
+  await patchCertificates(consignment, { certUrl: null });
+  await uploadPurgeJob.run(stall.app.context);
+
+  expect(await getImageStatus(stall, appointment.certUrl)).toBe(200);
 });
 
 test("refuses another business's photo in an edit", async () => {

@@ -1,8 +1,8 @@
 import { assertReceivable } from '@dawnstall/domain/appointments';
-import { compact, isEqual } from 'es-toolkit';
+import { compact, isEqual, without } from 'es-toolkit';
 import { requireRecord } from '../../errors.js';
 import { reassignReceivedLots } from '../stock/receipts.js';
-import { attachUploads } from '../uploads/service.js';
+import { attachUploads, detachUploads } from '../uploads/service.js';
 import * as queries from './shipment-queries.js';
 
 async function getReceivableAppointment(transaction, id) {
@@ -71,6 +71,11 @@ export async function updateCertificates(transaction, recordType, input) {
     input;
   if (!isEqual({ certUrl, originUrl }, storedUrls)) {
     await attachCertificates(transaction, input);
+    await detachUploads(
+      transaction,
+      without(Object.values(storedUrls), certUrl, originUrl, null),
+      { recordType: 'shipment', recordId: id },
+    );
     queries.upsertCertificateUrls(transaction, {
       id,
       recordType,
