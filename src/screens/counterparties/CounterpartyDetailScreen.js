@@ -30,10 +30,9 @@ const ORDER_FORMS_BY_SIDE = {
 
 const renderEntry = entry => <EntryRow entry={entry} />;
 
-function History({ counterparty }) {
+function History({ counterparty, query }) {
   const { t } = useTranslation();
   const today = useToday();
-  const query = useCounterpartyEntriesQuery(counterparty.id);
   return (
     <CardList
       header={
@@ -65,9 +64,8 @@ function History({ counterparty }) {
 }
 
 /** Returns the sides that have a balance, or both when neither has. The latest entry's is first. */
-function useActiveSides(counterparty) {
+function useActiveSides(counterparty, latestEntry) {
   const roleSide = useBusiness().role === 'buyer' ? 'payable' : 'receivable';
-  const latestEntry = useCounterpartyEntriesQuery(counterparty.id).data?.[0];
   const sides = union(
     [latestEntry?.side ?? roleSide],
     Object.values(LEDGER_SIDES),
@@ -76,12 +74,12 @@ function useActiveSides(counterparty) {
   return activeSides.length > 0 ? activeSides : sides;
 }
 
-function Actions({ counterparty }) {
+function Actions({ counterparty, latestEntry }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: counterpartyId, archived, isWalkIn } = counterparty;
   const canAddOrder = useCanWrite() && !archived;
-  const sides = useActiveSides(counterparty);
+  const sides = useActiveSides(counterparty, latestEntry);
   const { labelKey, routeName } = ORDER_FORMS_BY_SIDE[sides[0]];
   const options = sides.map(value => ({
     value,
@@ -120,6 +118,17 @@ function Actions({ counterparty }) {
   );
 }
 
+/** Observes the entries once, because a query with two observers refreshes all its pages. */
+function CounterpartyDetail({ counterparty }) {
+  const query = useCounterpartyEntriesQuery(counterparty.id);
+  return (
+    <>
+      <History counterparty={counterparty} query={query} />
+      <Actions counterparty={counterparty} latestEntry={query.data?.[0]} />
+    </>
+  );
+}
+
 export function CounterpartyDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { counterpartyId } = route.params;
@@ -145,10 +154,7 @@ export function CounterpartyDetailScreen({ navigation, route }) {
       <QueryView query={query}>
         {() =>
           counterparty ? (
-            <>
-              <History counterparty={counterparty} />
-              <Actions counterparty={counterparty} />
-            </>
+            <CounterpartyDetail counterparty={counterparty} />
           ) : (
             <EmptyState
               illustration="search"
