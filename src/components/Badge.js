@@ -4,7 +4,7 @@ import { Row } from './Stack';
 import { Text } from './Text';
 
 /** A status word on a tinted background. `tone` is a key of the theme's `tones`. */
-export function Badge({ label, icon: Icon, tone = 'neutral' }) {
+export function Badge({ label, icon: Icon, tone = 'neutral', numberOfLines }) {
   return (
     <Row
       gap="xs"
@@ -13,7 +13,7 @@ export function Badge({ label, icon: Icon, tone = 'neutral' }) {
       {Icon && (
         <Icon size={typography.label.fontSize} color={tones[tone].foreground} />
       )}
-      <Text variant="chip" color={tone}>
+      <Text variant="chip" color={tone} numberOfLines={numberOfLines}>
         {label}
       </Text>
     </Row>

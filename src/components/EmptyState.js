@@ -19,10 +19,12 @@ export function EmptyState({
   const isSmall = isCompact || height < sizes.tallWindow;
   return (
     <View style={[styles.container, isSmall && styles.compact]}>
-      <Illustration
-        name={illustration}
-        size={isSmall ? sizes.illustrationSmall : sizes.illustration}
-      />
+      {Boolean(illustration) && (
+        <Illustration
+          name={illustration}
+          size={isSmall ? sizes.illustrationSmall : sizes.illustration}
+        />
+      )}
       <Text
         role="heading"
         variant={isSmall ? 'title' : 'heading'}

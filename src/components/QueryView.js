@@ -1,4 +1,8 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { sizes } from '../theme';
 import { formatError } from '../utils/formatError';
 import { EmptyState } from './EmptyState';
 import { Screen, ScreenContent } from './layout/Screen';
@@ -18,6 +22,10 @@ export function NotPermittedState() {
 
 function ErrorState({ query: { error, isForbidden, refetch }, isCompact }) {
   const { t } = useTranslation();
+  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const isShortWindow = useWindowDimensions().height <= sizes.shortWindow;
+  // In a short tab, the illustration would move Retry behind the floating button.
+  const hasIllustration = !isAboveTabBar || !isShortWindow;
   if (isForbidden || error.code === 'not_permitted') {
     return <NotPermittedState />;
   }
@@ -28,7 +36,7 @@ function ErrorState({ query: { error, isForbidden, refetch }, isCompact }) {
   };
   return error.code === 'connection_failed' ? (
     <EmptyState
-      illustration="offline"
+      illustration={hasIllustration && 'offline'}
       title={t('common.offlineTitle')}
       message={t('common.offlineMessage')}
       action={action}
@@ -36,7 +44,7 @@ function ErrorState({ query: { error, isForbidden, refetch }, isCompact }) {
     />
   ) : (
     <EmptyState
-      illustration="error"
+      illustration={hasIllustration && 'error'}
       title={t('common.loadFailed')}
       message={formatError(error)}
       action={action}

@@ -15,6 +15,7 @@ export function ConsignorBadge({ consignorName }) {
       tone="warning"
       icon={Truck}
       label={formatConsignor({ consignorName })}
+      numberOfLines={1}
     />
   );
 }

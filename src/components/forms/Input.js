@@ -1,13 +1,7 @@
-import { useState } from 'react';
+import { use, useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
-import {
-  colors,
-  MAX_FONT_SCALE,
-  radii,
-  sizes,
-  spacing,
-  typography,
-} from '../../theme';
+import { colors, radii, sizes, spacing, typography } from '../../theme';
+import { MaxFontScaleContext } from '../fontScale';
 import { Row } from '../Stack';
 
 export function InputFrame({ isFocused, isInvalid, style, children }) {
@@ -41,7 +35,7 @@ export function Input({
       {leading}
       <TextInput
         placeholderTextColor={colors.placeholder}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={use(MaxFontScaleContext)}
         onFocus={() => {
           setIsFocused(true);
           onFocus?.();

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { Divider } from '../Card';
+import { BarFontScale } from '../fontScale';
 import { useBottomInset } from '../layout/useBottomInset';
 import { useRefreshControl } from '../layout/useRefreshControl';
 import { ErrorNotice } from '../Notice';
@@ -139,7 +140,11 @@ export function CardList({
 
 /** Search and filters that stay above a list while it scrolls or reloads. */
 export function ListToolbar({ children }) {
-  return <View style={[styles.header, styles.toolbar]}>{children}</View>;
+  return (
+    <View style={[styles.header, styles.toolbar]}>
+      <BarFontScale>{children}</BarFontScale>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

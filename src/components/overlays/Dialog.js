@@ -3,11 +3,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { colors, radii, sizes, spacing, tones } from '../../theme';
 import { formatError } from '../../utils/formatError';
 import { Button } from '../Button';
-import { ButtonRow } from '../layout/Screen';
 import { Row } from '../Stack';
 import { Text } from '../Text';
 import { OverlayFrame } from './OverlayFrame';
@@ -52,18 +51,22 @@ function Dialog({
         <Text>{message}</Text>
         {content}
       </ScrollView>
-      <View style={styles.actions}>
-        <ButtonRow>
-          {cancelLabel !== undefined && (
-            <Button label={cancelLabel} variant="secondary" onPress={onClose} />
-          )}
+      <Row canWrap style={styles.actions}>
+        {cancelLabel !== undefined && (
           <Button
-            label={confirmLabel}
-            variant={isDestructive ? 'destructive' : 'primary'}
-            onPress={() => onClose(true)}
+            label={cancelLabel}
+            variant="secondary"
+            onPress={onClose}
+            style={styles.button}
           />
-        </ButtonRow>
-      </View>
+        )}
+        <Button
+          label={confirmLabel}
+          variant={isDestructive ? 'destructive' : 'primary'}
+          onPress={() => onClose(true)}
+          style={styles.button}
+        />
+      </Row>
     </OverlayFrame>
   );
 }
@@ -105,4 +108,5 @@ const styles = StyleSheet.create({
   section: { gap: spacing.md, padding: spacing.lg },
   title: { flex: 1 },
   actions: { padding: spacing.lg, paddingTop: spacing.xs },
+  button: { flexGrow: 1, flexShrink: 1 },
 });

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { removeLocalImages } from '../../store/localImages';
 import { uploadImage } from '../../sync/imageUploads';
+import { BarFontScale } from '../fontScale';
 import { ImageField } from '../images/ImageField';
 import { Column, Row } from '../Stack';
 import { Caption } from '../Text';
@@ -43,16 +44,18 @@ export function CertificateFields() {
   const { t } = useTranslation();
   return (
     <Column gap="md">
-      <Row style={styles.row}>
-        {CERTIFICATE_TYPES.map(type => {
-          const label = t(`market.documents.${type}`);
-          return (
-            <Column key={type} role="group" aria-label={label} isFlexible>
-              <ImageField name={`${type}Images`} label={label} maxCount={1} />
-            </Column>
-          );
-        })}
-      </Row>
+      <BarFontScale>
+        <Row style={styles.row}>
+          {CERTIFICATE_TYPES.map(type => {
+            const label = t(`market.documents.${type}`);
+            return (
+              <Column key={type} role="group" aria-label={label} isFlexible>
+                <ImageField name={`${type}Images`} label={label} maxCount={1} />
+              </Column>
+            );
+          })}
+        </Row>
+      </BarFontScale>
       <Caption>{t('traceability.certificatesAudience')}</Caption>
     </Column>
   );

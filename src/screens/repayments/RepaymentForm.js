@@ -9,7 +9,6 @@ import { useState } from 'react';
 import { createRepayment } from '../../api/repayments';
 import { TextButton } from '../../components/Button';
 import { Chip } from '../../components/Chips';
-import { BarFontScale } from '../../components/fontScale';
 import { pickDate } from '../../components/forms/DateField';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import { useRecordId } from '../../components/forms/useForm';
@@ -185,17 +184,15 @@ export function RepaymentForm(props) {
   return (
     <>
       <ListToolbar>
-        <BarFontScale>
-          <Row>
-            <KeypadField
-              label={t(`repayments.sides.${side}.amount`)}
-              text={draft.amountText}
-              isActive={isKeypadOpen}
-              onPress={() => setIsKeypadOpen(true)}
-            />
-            {canBackdate && <DateChip draft={draft} />}
-          </Row>
-        </BarFontScale>
+        <Row>
+          <KeypadField
+            label={t(`repayments.sides.${side}.amount`)}
+            text={draft.amountText}
+            isActive={isKeypadOpen}
+            onPress={() => setIsKeypadOpen(true)}
+          />
+          {canBackdate && <DateChip draft={draft} />}
+        </Row>
       </ListToolbar>
       <OpenItemList {...props} draft={draft} />
       {isKeypadOpen ? (

@@ -2,7 +2,6 @@ import { groupBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { useCategoryTotalsQuery } from '../../../api/ledger';
 import { ChoiceChips } from '../../../components/Chips';
-import { BarFontScale } from '../../../components/fontScale';
 import { ListToolbar } from '../../../components/lists/CardList';
 import { AddButton } from '../AddButton';
 import { CategoryTotalsCard } from './CategoryTotalsCard';
@@ -21,26 +20,24 @@ export function LedgerTab({ period, kind, category, onFilterChange }) {
   return (
     <>
       <ListToolbar>
-        <BarFontScale>
-          <ChoiceChips
-            label={t('finance.kind')}
-            options={[
-              { value: 'all', label: t('common.all') },
-              ...FILTER_KINDS.map(value => ({
-                value,
-                label: t(`finance.filters.${value}`),
-              })),
-            ]}
-            value={kind ?? 'all'}
-            onChange={value =>
-              onFilterChange({
-                kind: value === 'all' ? undefined : value,
-                category: undefined,
-              })
-            }
-            isStretched
-          />
-        </BarFontScale>
+        <ChoiceChips
+          label={t('finance.kind')}
+          options={[
+            { value: 'all', label: t('common.all') },
+            ...FILTER_KINDS.map(value => ({
+              value,
+              label: t(`finance.filters.${value}`),
+            })),
+          ]}
+          value={kind ?? 'all'}
+          onChange={value =>
+            onFilterChange({
+              kind: value === 'all' ? undefined : value,
+              category: undefined,
+            })
+          }
+          isStretched
+        />
       </ListToolbar>
       <LedgerList
         period={period}
