@@ -1,18 +1,12 @@
 import { ApiError } from '../src/errors.js';
-import { rejectInvalidInput } from '../src/middleware/errors.js';
+import { parseInput } from '../src/middleware/errors.js';
 
 /** Creates the handler of a fake's control route. `handle(body)` returns the JSON response. */
 export function createControlHandler(bodySchema, handle) {
   return async honoContext => {
-    const validation = bodySchema.safeParse(
-      await honoContext.req.json().catch(() => null),
-    );
-    rejectInvalidInput({
-      ...validation,
-      error: validation.error,
-      target: 'json',
-    });
-    return honoContext.json((await handle(validation.data)) ?? {});
+    const json = await honoContext.req.json().catch(() => null);
+    const body = parseInput('json', bodySchema, json);
+    return honoContext.json((await handle(body)) ?? {});
   };
 }
 

@@ -3,11 +3,7 @@ import { createDatabase } from './db/database.js';
 import { addEventPublishing } from './events.js';
 import { createRequestLimits } from './http/request-limits.js';
 import { idSchema } from './http/schemas.js';
-import {
-  createErrorHandler,
-  rejectInvalidInput,
-  rejectUnknownRoute,
-} from './middleware/errors.js';
+import { createErrorHandler, rejectUnknownRoute } from './middleware/errors.js';
 import { createRequestLogMiddleware } from './middleware/request-log.js';
 import { createChainSigner } from './modules/hash-chain/signer.js';
 import { getEventPublisher } from './realtime/publisher.js';
@@ -16,7 +12,7 @@ import { registerRoute } from './routing/register-route.js';
 import { registerWebhookRoute } from './routing/register-webhook-route.js';
 
 function createRouter() {
-  const router = new OpenAPIHono({ defaultHook: rejectInvalidInput });
+  const router = new OpenAPIHono();
   routes.forEach(route =>
     route.signedBy
       ? registerWebhookRoute(router, route)

@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { RuleError } from '@dawnstall/domain/errors';
-import canonicalize from 'canonicalize';
 import { noop } from 'es-toolkit';
+import { serializeCanonicalJson } from '../canonical-json.js';
 import { markBusinessChanged } from '../events.js';
 import {
   claimIdempotencyKey,
@@ -69,7 +69,7 @@ export function runLinkedTransaction(context, otherBusinessId, callback) {
 async function isRepeatedRequest(transaction, operation, content) {
   const requestHash = hash(
     'sha256',
-    canonicalize([operation, content]),
+    serializeCanonicalJson([operation, content]),
     'base64url',
   );
   if (await claimIdempotencyKey(transaction, content.id, requestHash)) {

@@ -43,19 +43,19 @@ export function createErrorHandler(logger) {
   };
 }
 
-export function rejectInvalidInput(validation) {
-  if (!validation.success) {
-    const issues = validation.error.issues
-      .slice(0, MAX_REPORTED_ISSUES)
-      .map(({ path, message }) => ({
-        path: path.join('.') || validation.target,
-        message,
-      }));
-    const message = issues
-      .map(issue => `${issue.path}: ${issue.message}`)
-      .join('; ');
-    throw new ApiError(400, 'invalid_input', message, { issues });
+/** Returns the parsed `value`, or throws a 400. `target` names the part of the request. */
+export function parseInput(target, schema, value) {
+  const { success, data, error } = schema.safeParse(value);
+  if (success) {
+    return data;
   }
+  const issues = error.issues
+    .slice(0, MAX_REPORTED_ISSUES)
+    .map(({ path, message }) => ({ path: path.join('.') || target, message }));
+  const message = issues
+    .map(issue => `${issue.path}: ${issue.message}`)
+    .join('; ');
+  throw new ApiError(400, 'invalid_input', message, { issues });
 }
 
 export function rejectUnknownRoute({ req }) {

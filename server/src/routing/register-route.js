@@ -6,6 +6,7 @@ import {
   createMultipartLimit,
   limitJsonBody,
 } from '../middleware/body-limit.js';
+import { addOperation } from './add-operation.js';
 
 const BUSINESS_HEADER = {
   in: 'header',
@@ -53,7 +54,8 @@ export function registerRoute(app, route) {
     ...operation
   } = route;
   const isInsideBusiness = access !== 'public' && access !== 'user';
-  app.openapi(
+  addOperation(
+    app,
     {
       ...operation,
       'x-access': access,

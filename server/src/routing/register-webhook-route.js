@@ -7,6 +7,7 @@ import {
   TIMESTAMP_HEADER,
   TIMESTAMP_TOLERANCE_SECONDS,
 } from '../providers/signature.js';
+import { addOperation } from './add-operation.js';
 
 const SIGNATURE_PARAMETERS = Object.entries({
   [TIMESTAMP_HEADER]: `Unix time in seconds, within ${TIMESTAMP_TOLERANCE_SECONDS} s of the server's clock`,
@@ -33,7 +34,8 @@ export function registerWebhookRoute(
   app,
   { access, signedBy, body, handle, ...operation },
 ) {
-  app.openapi(
+  addOperation(
+    app,
     {
       ...operation,
       'x-access': access,

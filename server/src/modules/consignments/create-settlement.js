@@ -6,8 +6,8 @@ import {
 import { RuleError } from '@dawnstall/domain/errors';
 import { assertAmountInRange } from '@dawnstall/domain/money';
 import { parseQty, serializeQty } from '@dawnstall/domain/quantity';
-import canonicalize from 'canonicalize';
 import { groupBy, pick, sumBy } from 'es-toolkit';
+import { serializeCanonicalJson } from '../../canonical-json.js';
 import { createIdempotently, readSnapshot } from '../../db/transactions.js';
 import { listCharges } from './charge-queries.js';
 import {
@@ -76,7 +76,7 @@ async function buildSettlement(context, consignment) {
 }
 
 function calculateFiguresHash({ consignorId }, settlement) {
-  return hash('sha256', canonicalize([consignorId, settlement]));
+  return hash('sha256', serializeCanonicalJson([consignorId, settlement]));
 }
 
 export function previewSettlement(context, consignmentId) {

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import canonicalize from 'canonicalize';
+import { serializeCanonicalJson } from '../../canonical-json.js';
 import { findChainHead, insertRevision } from './queries.js';
 
 const FORMAT_VERSION = 1;
@@ -25,7 +25,7 @@ export async function appendRevision(
 ) {
   const head = chainHead ?? (await getChainHead(transaction));
   const sequenceNumber = head.sequenceNumber + 1;
-  const payload = canonicalize({
+  const payload = serializeCanonicalJson({
     formatVersion: FORMAT_VERSION,
     businessId: transaction.businessId,
     sequenceNumber,

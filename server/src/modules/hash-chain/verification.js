@@ -1,5 +1,5 @@
-import canonicalize from 'canonicalize';
 import diff from 'microdiff';
+import { serializeCanonicalJson } from '../../canonical-json.js';
 import { findNewestRevision } from './queries.js';
 import { GENESIS_HASH } from './revisions.js';
 import { readSignedPayload } from './signed-payload.js';
@@ -17,7 +17,10 @@ function isLinked(revision, storedHashes) {
 }
 
 function listDifferences(signedRecord, record) {
-  const changes = diff(signedRecord, JSON.parse(canonicalize(record)));
+  const changes = diff(
+    signedRecord,
+    JSON.parse(serializeCanonicalJson(record)),
+  );
   return changes.map(({ path, oldValue = null, value = null }) => ({
     path,
     recordedValue: oldValue,
