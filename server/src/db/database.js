@@ -77,12 +77,12 @@ function createQueryMethods(sendQuery) {
   return { queryRows, queryRow };
 }
 
-/** Sends `query` in one socket write with the others that are issued in this turn of the event loop. */
+/** Sends `query` in one socket write with the others that are issued before the next tick. */
 function sendBatchedQuery(client, query) {
   const { stream } = client.connection;
   if (!stream.writableCorked) {
     stream.cork();
-    setImmediate(() => stream.uncork());
+    process.nextTick(() => stream.uncork());
   }
   return client.query(query);
 }
@@ -100,6 +100,18 @@ async function runOnConnection(pool, beginStatement, callback) {
     sendQuery(query).catch(error => {
       enqueuedWriteError ??= error;
     });
+  }
+  // COMMIT shares a socket write with the last writes. One that pg could not serialise has failed
+  // by the next tick; one that PostgreSQL refuses turns COMMIT into ROLLBACK.
+  async function sendCommit() {
+    const { stream } = client.connection;
+    stream.cork();
+    await new Promise(resolve => process.nextTick(resolve));
+    const resultPromise = enqueuedWriteError
+      ? Promise.reject(enqueuedWriteError)
+      : client.query('COMMIT');
+    stream.uncork();
+    return resultPromise;
   }
   const enqueueWrite = statement => enqueueQuery(createQuery(statement));
   const combiner = createStatementCombiner({
@@ -141,13 +153,7 @@ async function runOnConnection(pool, beginStatement, callback) {
     const result = await callback(transaction);
     combiner.flushParts();
     isOpen = false;
-    // COMMIT travels with the last writes. One that pg could not serialise has failed by the next
-    // tick; one that PostgreSQL refuses turns COMMIT into ROLLBACK.
-    await new Promise(resolve => process.nextTick(resolve));
-    if (enqueuedWriteError) {
-      throw enqueuedWriteError;
-    }
-    const { command } = await sendBatchedQuery(client, 'COMMIT');
+    const { command } = await sendCommit();
     if (command !== 'COMMIT') {
       throw new Error('transaction was rolled back after a failed statement');
     }
