@@ -36,8 +36,11 @@ body {
 #phone [data-testid='order-lines'] {
   display: block;
 }
+/* A phone does not draw the lines outside its screen again. */
 #phone [data-testid='order-lines'] > button {
   width: 100%;
+  content-visibility: auto;
+  contain-intrinsic-height: auto 42px;
 }
 #phone [data-scaled] {
   font-size: var(--font-size) !important;

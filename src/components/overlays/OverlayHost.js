@@ -1,11 +1,22 @@
+import { sortBy, unionBy } from 'es-toolkit';
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { selectActiveOverlay, useOverlayStore } from './overlayStore';
 import { ToastHost } from './Toast';
+
+const Overlay = memo(function OverlayContent({ Component, props, onClose }) {
+  return <Component {...props} onClose={onClose} />;
+});
 
 /** Shows all sheets, dialogs and toasts above `children`, because iOS cannot stack modals freely. */
 export function OverlayHost({ children }) {
   const overlays = useOverlayStore(state => state.overlays);
   const activeOverlay = useOverlayStore(selectActiveOverlay);
+  // A closed overlay is hidden at once and unmounted later, so that its result is drawn first.
+  const mountedOverlays = sortBy(
+    unionBy(overlays, useDeferredValue(overlays), ({ id }) => id),
+    ['id'],
+  );
   return (
     <View style={styles.host}>
       <View
@@ -15,14 +26,22 @@ export function OverlayHost({ children }) {
       >
         {children}
       </View>
-      {overlays.map(({ id, Component, props, closeOverlay, isSuspended }) => (
+      {mountedOverlays.map(overlay => (
         <View
-          key={id}
-          aria-hidden={id !== activeOverlay?.id}
+          key={overlay.id}
+          aria-hidden={overlay !== activeOverlay}
           collapsable={false}
-          style={isSuspended ? styles.suspended : StyleSheet.absoluteFill}
+          style={
+            overlays.includes(overlay) && !overlay.isSuspended
+              ? StyleSheet.absoluteFill
+              : styles.hidden
+          }
         >
-          <Component {...props} onClose={closeOverlay} />
+          <Overlay
+            Component={overlay.Component}
+            props={overlay.props}
+            onClose={overlay.closeOverlay}
+          />
         </View>
       ))}
       <ToastHost />
@@ -32,5 +51,5 @@ export function OverlayHost({ children }) {
 
 const styles = StyleSheet.create({
   host: { flex: 1, overflow: 'hidden' },
-  suspended: { display: 'none' },
+  hidden: { display: 'none' },
 });

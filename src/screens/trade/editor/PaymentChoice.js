@@ -1,6 +1,7 @@
 import Calculator from 'lucide-react-native/icons/calculator';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { TextButton } from '../../../components/Button';
@@ -55,7 +56,8 @@ export function PaymentChoice({
   const { t } = useTranslation();
   const title = t('sale.paidNow', { context: direction });
   const paymentMode = getPaymentMode(draft);
-  const roundingOptions = listRoundingOptions(draft);
+  // Deferred, so that a new total is drawn before its round-off options.
+  const roundingOptions = listRoundingOptions(useDeferredValue(draft));
   const hasPrepayment = draft.prepaymentBalanceCents > 0;
   const offersChange =
     direction === 'sale' &&

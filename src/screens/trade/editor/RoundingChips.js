@@ -1,4 +1,5 @@
-import { uniqBy } from 'es-toolkit';
+import { isEqual, uniqBy } from 'es-toolkit';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chip } from '../../../components/Chips';
@@ -32,7 +33,7 @@ export function listRoundingOptions(draft) {
   );
 }
 
-export function RoundingChips({ options, updateDraft }) {
+function RoundingChipsContent({ options, updateDraft }) {
   const { t } = useTranslation();
   return (
     <Row gap="xs" canWrap style={styles.row}>
@@ -58,6 +59,8 @@ export function RoundingChips({ options, updateDraft }) {
     </Row>
   );
 }
+
+export const RoundingChips = memo(RoundingChipsContent, isEqual);
 
 const styles = StyleSheet.create({
   row: { flexShrink: 1 },
