@@ -36,8 +36,8 @@ export function NotificationRow({ notification }) {
       aria-label={joinCaption(
         !isRead && t('notifications.unread'),
         title,
-        time,
         message,
+        time,
       )}
       onPress={openRecord}
       style={styles.row}
