@@ -47,11 +47,20 @@ function ignoreStorageFailure(error) {
   }
 }
 
+/** A response can arrive after the session has ended and its stored queries have been removed. */
+function createQueryWriter(writeQuery) {
+  return async (key, query) => {
+    if (useSessionStore.getState().token) {
+      await writeQuery(key, query).catch(ignoreStorageFailure);
+    }
+  };
+}
+
 const persister = createQueryPersister({
   ...PERSISTER_OPTIONS,
   storage: {
     getItem: readValue,
-    setItem: (key, query) => writeValue(key, query).catch(ignoreStorageFailure),
+    setItem: createQueryWriter(writeValue),
     removeItem: removeValue,
     entries: () => readEntries(`${STORAGE_PREFIX}-`),
   },
@@ -61,8 +70,7 @@ export const replicaPersister = createQueryPersister({
   ...PERSISTER_OPTIONS,
   storage: {
     ...replicaStorage,
-    setItem: (key, query) =>
-      replicaStorage.setItem(key, query).catch(ignoreStorageFailure),
+    setItem: createQueryWriter(replicaStorage.setItem),
   },
 });
 

@@ -4,10 +4,16 @@ import { useSessionStore } from './session';
 
 /** Returns access to one stored value. It outlives sign-out, and is erased with the account. */
 export function getChainStorage(name, businessId) {
-  const key = `chain:${useSessionStore.getState().user.id}:${businessId}:${name}`;
+  const userId = useSessionStore.getState().user.id;
+  const key = `chain:${userId}:${businessId}:${name}`;
   return {
     read: () => readValue(key),
-    write: value => writeValue(key, value),
+    async write(value) {
+      // A response can arrive after the account has been deleted.
+      if (useSessionStore.getState().user?.id === userId) {
+        await writeValue(key, value);
+      }
+    },
     remove: () => removeValue(key),
   };
 }

@@ -1,6 +1,6 @@
 // What the device keeps after a removal, a demotion and the account's deletion.
 import { randomUUID } from 'node:crypto';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   createHttpBusiness,
   createHttpMember,
@@ -15,6 +15,8 @@ import {
   restartApp,
   selectTab,
 } from '../../../test/renderApp';
+import { apiClient } from '../../api/client';
+import { refreshQueries } from '../../api/queryClient';
 import { createQueueItem, saveQueueItem } from '../../store/offlineQueue';
 
 const STOCK_VALUE_JSON = '"valueCents":76543';
@@ -127,4 +129,25 @@ test('deletes an account that has no business', async () => {
   expect(
     await screen.findByText('Your account has been deleted'),
   ).toBeOnTheScreen();
+});
+
+test('stores no response that arrives after the account is deleted', async () => {
+  const { manager, services } = await startManagerApp();
+  const responseResolvers = new Map();
+  const interceptorId = apiClient.interceptors.response.use(body =>
+    body.checkpoint
+      ? new Promise(resolve => responseResolvers.set(body, resolve))
+      : body,
+  );
+  await act(() => {
+    refreshQueries();
+  });
+  await waitFor(() => expect(responseResolvers.size).toBeGreaterThan(0));
+  await submitDeletion(manager.user.phone);
+  await screen.findByText('Your account has been deleted');
+  apiClient.interceptors.response.eject(interceptorId);
+
+  await act(() => responseResolvers.forEach((resolve, body) => resolve(body)));
+
+  expect(await services.storage.getAllKeys()).toEqual([]);
 });
