@@ -6,18 +6,26 @@ const MAX_JSON_BYTES = 1024 * 1024;
 const MULTIPART_OVERHEAD_BYTES = 2048;
 
 function createBodyLimit(maxSize, code, message) {
-  const enforceBodyLimit = bodyLimit({
+  const limitStreamedBody = bodyLimit({
     maxSize,
-    onError() {
+    onError(honoContext) {
+      // The rest of the body stays unread, so the connection cannot carry another request.
+      honoContext.header('Connection', 'close');
       throw new ApiError(413, code, message);
     },
   });
-  // bodyLimit reads `request.body`, for which the Node adapter builds a `Request` and a web stream.
-  // A declared length within the limit needs neither, because Node's HTTP parser enforces it.
-  return (honoContext, next) =>
-    Number(honoContext.req.header('content-length')) <= maxSize
-      ? next()
-      : enforceBodyLimit(honoContext, next);
+  // bodyLimit opens `request.body` as a web stream, which is slow and keeps Node from discarding a
+  // refused body. A declared length needs no stream, because Node's HTTP parser enforces it.
+  return (honoContext, next) => {
+    const contentLength = honoContext.req.header('content-length');
+    if (contentLength === undefined) {
+      return limitStreamedBody(honoContext, next);
+    }
+    if (Number(contentLength) > maxSize) {
+      throw new ApiError(413, code, message);
+    }
+    return next();
+  };
 }
 
 export const limitJsonBody = createBodyLimit(
