@@ -9,6 +9,7 @@ const LOCK_TIMEOUT_MS = 10_000;
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 // A new connection must prepare and plan every statement again.
 const IDLE_CONNECTION_TIMEOUT_MS = 300_000;
+const IN_FAILED_TRANSACTION_SQL_STATE = '25P02';
 
 const { builtins } = pg.types;
 const parseTimestamp = pg.types.getTypeParser(builtins.TIMESTAMPTZ);
@@ -91,14 +92,28 @@ async function runOnConnection(pool, beginStatement, callback) {
   const client = await pool.connect();
   let isOpen = true;
   let enqueuedWriteError;
-  // A branch of a rejected Promise.all may still be running; it must not write after ROLLBACK.
-  const sendQuery = query =>
-    isOpen && !enqueuedWriteError
-      ? sendBatchedQuery(client, query)
-      : Promise.reject(new Error('transaction has ended'));
+  let connectionError;
+  // When pg cannot serialise a value, it closes the prepared statement but goes on using its name.
+  function detectConnectionError(error) {
+    if (!(error instanceof pg.DatabaseError)) {
+      connectionError = error;
+    }
+  }
+  function sendQuery(query) {
+    // A branch of a rejected Promise.all may still be running; it must not write after ROLLBACK.
+    if (!isOpen || enqueuedWriteError) {
+      return Promise.reject(new Error('transaction has ended'));
+    }
+    const resultPromise = sendBatchedQuery(client, query);
+    resultPromise.catch(detectConnectionError);
+    return resultPromise;
+  }
   function enqueueQuery(query) {
     sendQuery(query).catch(error => {
-      enqueuedWriteError ??= error;
+      // That state would hide the error of the earlier statement that caused it.
+      if (error.code !== IN_FAILED_TRANSACTION_SQL_STATE) {
+        enqueuedWriteError ??= error;
+      }
     });
   }
   // COMMIT shares a socket write with the last writes. One that pg could not serialise has failed
@@ -147,7 +162,6 @@ async function runOnConnection(pool, beginStatement, callback) {
     runTransaction: nestedCallback => nestedCallback(transaction),
     readSnapshot: nestedCallback => nestedCallback(transaction),
   };
-  let rollbackError;
   try {
     enqueueQuery(beginStatement);
     const result = await callback(transaction);
@@ -163,11 +177,11 @@ async function runOnConnection(pool, beginStatement, callback) {
     // A statement after a failed write reports only that the transaction is aborted.
     const firstError = enqueuedWriteError ?? error;
     await client.query('ROLLBACK').catch(cause => {
-      rollbackError = cause;
+      connectionError = cause;
     });
     throw firstError;
   } finally {
-    client.release(rollbackError);
+    client.release(connectionError);
   }
 }
 

@@ -61,6 +61,28 @@ test('reports a failed enqueued write instead of the statement behind it', async
   await expect(result).rejects.toThrow('division by zero');
 });
 
+test('reports a failed read instead of the enqueued write behind it', async () => {
+  const result = connectDatabase().runTransaction(async transaction => {
+    const rowPromise = transaction.queryRow(FAILING_STATEMENT);
+    transaction.enqueueWrite(sql`SELECT 1`);
+    await Promise.allSettled([rowPromise, transaction.queryRow(sql`SELECT 2`)]);
+    return rowPromise;
+  });
+
+  await expect(result).rejects.toThrow('division by zero');
+});
+
+test('runs a statement again after its values could not be serialised', async () => {
+  const db = connectDatabase();
+  const selectValue = value =>
+    db.runTransaction(transaction =>
+      transaction.queryRow(sql`SELECT ${{ value }}::json -> 'value' AS value`),
+    );
+  await selectValue(1n).catch(() => {});
+
+  expect(await selectValue(4)).toEqual({ value: 4 });
+});
+
 test('commits nothing when an enqueued write cannot be serialised', async () => {
   const db = connectDatabase();
   const phone = generatePhone();
