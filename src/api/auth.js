@@ -8,6 +8,8 @@ export function sendAuthCode(phone) {
 }
 
 export async function signIn({ phone, code }) {
+  // The process can end between a sign-out and the removal of that user's stored queries.
+  await clearQueries();
   await startSession(await apiClient.post('/auth/verify', { phone, code }));
 }
 

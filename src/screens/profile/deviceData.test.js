@@ -4,8 +4,10 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   createHttpBusiness,
   createHttpMember,
+  readAuthCode,
   createHttpSession,
 } from '../../../server/test/support/http-businesses';
+import { generatePhone } from '../../../server/test/support/requests';
 import { createStockedProduct } from '../../../server/test/support/trades';
 import { createFakeServices } from '../../../test/fakeServices';
 import {
@@ -18,6 +20,7 @@ import {
 import { apiClient } from '../../api/client';
 import { refreshQueries } from '../../api/queryClient';
 import { createQueueItem, saveQueueItem } from '../../store/offlineQueue';
+import { clearSession } from '../../store/session';
 
 const STOCK_VALUE_JSON = '"valueCents":76543';
 
@@ -150,4 +153,21 @@ test('stores no response that arrives after the account is deleted', async () =>
   await act(() => responseResolvers.forEach((resolve, body) => resolve(body)));
 
   expect(await services.storage.getAllKeys()).toEqual([]);
+});
+
+test('drops the reads of an interrupted sign-out when the next user signs in', async () => {
+  const { services } = await startManagerApp();
+  await screen.unmount();
+  await clearSession();
+  await renderApp(services);
+  const phone = generatePhone();
+  await fillField('Phone number', phone);
+  await pressButton('Send code');
+  await screen.findByText(/^Code sent to/);
+  await fillField('Verification code', await readAuthCode(phone));
+
+  await pressButton('Continue');
+
+  await screen.findByRole('heading', { name: 'Create business' });
+  expect(await readStoredText(services)).not.toContain(STOCK_VALUE_JSON);
 });
