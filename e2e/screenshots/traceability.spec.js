@@ -1,4 +1,7 @@
-import { sellConsigned } from '../../server/test/support/consignments.js';
+import {
+  createConsignment,
+  sellConsigned,
+} from '../../server/test/support/consignments.js';
 import { createHttpMember } from '../../server/test/support/http-businesses.js';
 import { listAllItems } from '../../server/test/support/requests.js';
 import { createLoss } from '../../server/test/support/stock.js';
@@ -8,12 +11,14 @@ import {
   createSale,
 } from '../../server/test/support/trades.js';
 import {
+  disconnectServer,
   fillField,
   getControl,
   getText,
   openApp,
   pressButton,
   pressKeys,
+  selectOption,
   selectTab,
 } from '../support/app.js';
 import { addPhoto } from '../support/images.js';
@@ -153,5 +158,51 @@ defineTour(
     await sellConsigned(await createHttpMember(business, 'clerk'), consignment);
     await pressButton(page, t('traceability.buyersAndCertificates'));
     await captureAtText('17-consigned-lot', t('traceability.commission'));
+  },
+);
+
+defineTour(
+  'lot-offline',
+  async ({ page, business, t, language, captureAfterText }) => {
+    const { produce, supplier, buyers } = NAMES[language];
+    const pressRow = text => pressButton(page, new RegExp(`^${text}`));
+
+    async function openLot() {
+      await pressRow(buyers[0]);
+      await pressRow(t('traceability.orderLots', { count: 1 }));
+    }
+
+    const consignment = await createConsignment(business, {
+      consignor: await createCounterparty(business, { name: supplier }),
+      product: await createProduct(business, { name: produce, unit: 'jin' }),
+    });
+    await sellConsigned(business, consignment, {
+      counterparty: await createCounterparty(business, { name: buyers[0] }),
+    });
+    await openApp(page, business);
+    await selectTab(page, t('common.tabs.Trade'));
+    await openLot();
+    await selectTab(page, t('traceability.tabs.buyers'));
+    await getText(page, t('traceability.buyerCount', { count: 1 })).waitFor();
+    await disconnectServer(page);
+    await pressButton(page, t('common.back'));
+    await pressButton(page, t('common.back'));
+    await pressButton(page, t('sale.title'));
+    await pressRow(`${produce} · ${supplier}`);
+    await pressKeys(page, '250');
+    await pressButton(page, t('common.done'));
+    await selectOption(page, t('payments.methods.cash'));
+    await pressButton(page, t('sale.save'));
+    await getText(page, t('sync.statuses.pending')).waitFor();
+    await pressButton(page, t('common.back'));
+    await openLot();
+    await captureAfterText('1-details', '¥35.00');
+    await selectTab(page, t('traceability.tabs.buyers'));
+    await captureAfterText(
+      '2-buyers',
+      t('traceability.buyerCount', { count: 2 }),
+    );
+    await pressRow(t('counterparties.walkIn'));
+    await captureAfterText('3-buyer', t('sync.statuses.pending'));
   },
 );

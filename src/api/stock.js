@@ -1,6 +1,12 @@
 import { useCallback } from 'react';
 import { apiClient } from './client';
-import { applyQueueToLots, applyQueueToMovementPages } from './pending/stock';
+import {
+  applyDrawsToLot,
+  applyQueueToLots,
+  applyQueueToMovementPages,
+  listOwnedLotDraws,
+} from './pending/stock';
+import { listConsignedLotDraws } from './pending/traceability';
 import { refreshAfterWrite, refreshQueries } from './queryClient';
 import {
   useCollectionQuery,
@@ -22,9 +28,31 @@ export function useOpenLotsQuery(product) {
   );
 }
 
+/** Returns the function that lists what the queue's `items` draw from an owned or consigned lot. */
+export function useListLotDraws({ id, productId, unit, consignmentId } = {}) {
+  const openLots = useCollectionQuery(`/products/${productId}/lots`, {
+    enabled: Boolean(productId) && !consignmentId,
+  }).data;
+  return useCallback(
+    items =>
+      consignmentId
+        ? listConsignedLotDraws(items, { id, unit })
+        : listOwnedLotDraws(items, { id, productId, unit }, openLots ?? []),
+    [id, productId, unit, consignmentId, openLots],
+  );
+}
+
 /** @returns {{ data?: Schemas['Lot'] }} */
 export function useLotQuery(id) {
-  return useResourceQuery(`/lots/${id}`);
+  const query = useResourceQuery(`/lots/${id}`);
+  const listDraws = useListLotDraws(query.data);
+  return useQueryWithQueue(
+    query,
+    useCallback(
+      (lot, items) => applyDrawsToLot(lot, listDraws(items)),
+      [listDraws],
+    ),
+  );
 }
 
 /** @returns {{ data?: Schemas['StockMovement'][] }} One that is still queued has a `queueItem`. */

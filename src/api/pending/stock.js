@@ -52,30 +52,70 @@ export function applyQueueToMovementPages(pages, items, product) {
   return [...pendingMovements, ...storedMovements];
 }
 
-/** Takes each queued draw from the lot that it names, or else from the oldest lots. */
-export function applyQueueToLots(lots, items, product) {
-  const draws = listPendingDraws(items, product);
-  const sumDrawsMilli = lotId =>
-    sumBy(
-      draws.filter(draw => draw.lotId === lotId),
-      draw => draw.qtyMilli,
-    );
-  let unassignedMilli = sumDrawsMilli(undefined);
-  const openLots = [];
-  for (const lot of lots) {
-    const storedMilli = parseQty(lot.remainingQty);
-    const availableMilli = Math.max(storedMilli - sumDrawsMilli(lot.id), 0);
-    const remainingMilli = Math.max(availableMilli - unassignedMilli, 0);
-    unassignedMilli -= availableMilli - remainingMilli;
-    if (remainingMilli > 0) {
-      openLots.push({
-        ...lot,
-        remainingQty: serializeQty(remainingMilli),
-        remainingValueCents:
-          lot.remainingValueCents &&
-          prorateCents(lot.remainingValueCents, remainingMilli, storedMilli),
-      });
+/** Returns what a queued sale earns from the business's own stock of `productId`. */
+function sumOwnSalesCents({ lines }, productId) {
+  return sumBy(lines, line =>
+    line.productId === productId && !line.consignedLotId
+      ? line.lineCents - line.discountCents
+      : 0,
+  );
+}
+
+/**
+ * Takes each queued record from the lot that it names, or else from the oldest of `lots`. Returns
+ * each lot's `remainingMilli`, `valueCents` and `draws`.
+ */
+function allocateDraws(lots, items, product) {
+  const balances = lots.map(lot => ({
+    lot,
+    remainingMilli: parseQty(lot.remainingQty),
+    valueCents: lot.remainingValueCents ?? 0,
+    draws: [],
+  }));
+  for (const record of listPendingDraws(items, product)) {
+    const { kind, lotId } = record;
+    const order = kind === 'sale' ? record : undefined;
+    let openMilli = record.qtyMilli;
+    let openCents = order ? sumOwnSalesCents(order, product.id) : 0;
+    for (const balance of balances) {
+      const { lot, remainingMilli, valueCents } = balance;
+      const qtyMilli = Math.min(openMilli, remainingMilli);
+      if (qtyMilli > 0 && (!lotId || lotId === lot.id)) {
+        const costCents = prorateCents(valueCents, qtyMilli, remainingMilli);
+        const revenueCents = prorateCents(openCents, qtyMilli, openMilli);
+        balance.draws.push({ kind, order, qtyMilli, revenueCents, costCents });
+        balance.remainingMilli -= qtyMilli;
+        balance.valueCents -= costCents;
+        openMilli -= qtyMilli;
+        openCents -= revenueCents;
+      }
     }
   }
-  return openLots;
+  return balances;
+}
+
+/** `openLots` are those of the lot's product, as the server last sent them. */
+export function listOwnedLotDraws(items, { id, productId, unit }, openLots) {
+  return allocateDraws(openLots, items, { id: productId, unit })
+    .filter(({ lot }) => lot.id === id)
+    .flatMap(balance => balance.draws);
+}
+
+/** A clerk's lot has no `remainingValueCents`. */
+export function applyDrawsToLot(lot, draws) {
+  return {
+    ...lot,
+    remainingQty: serializeQty(
+      parseQty(lot.remainingQty) - sumBy(draws, draw => draw.qtyMilli),
+    ),
+    remainingValueCents:
+      lot.remainingValueCents &&
+      lot.remainingValueCents - sumBy(draws, draw => draw.costCents),
+  };
+}
+
+export function applyQueueToLots(lots, items, product) {
+  return allocateDraws(lots, items, product)
+    .filter(balance => balance.remainingMilli > 0)
+    .map(({ lot, draws }) => applyDrawsToLot(lot, draws));
 }

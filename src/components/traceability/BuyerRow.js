@@ -8,6 +8,7 @@ import {
   joinCaption,
 } from '../../utils/formatNames';
 import { formatQty } from '../../utils/formatNumbers';
+import { formatOrderNumber } from '../../utils/formatOrders';
 import { InitialsAvatar } from '../Avatar';
 import { Button } from '../Button';
 import { RowCard } from '../Card';
@@ -15,6 +16,7 @@ import { callPhone } from '../counterparties/callPhone';
 import { ListRow } from '../lists/ListRow';
 import { openOverlay } from '../overlays/overlayStore';
 import { Sheet } from '../overlays/Sheet';
+import { SyncBadge } from '../SyncBadge';
 import { Caption, Text } from '../Text';
 import { formatBuyerContact, formatOmittedOrders } from './formatRecallList';
 
@@ -43,15 +45,16 @@ function BuyerSheet({ buyer, unit, onClose }) {
       }
     >
       <RowCard>
-        {buyer.orders.map(({ id, number, businessDate, qty }) => (
+        {buyer.orders.map(order => (
           <ListRow
-            key={id}
-            title={number}
-            caption={formatDate(businessDate, 'weekdayDate')}
+            key={order.id}
+            title={formatOrderNumber(order)}
+            caption={formatDate(order.businessDate, 'weekdayDate')}
+            badge={order.queueItem && <SyncBadge queueItem={order.queueItem} />}
             hasChevron
-            onPress={() => onClose(id)}
+            onPress={() => onClose(order.id)}
           >
-            <Text variant="name">{formatQty(qty, unit)}</Text>
+            <Text variant="name">{formatQty(order.qty, unit)}</Text>
           </ListRow>
         ))}
       </RowCard>

@@ -53,9 +53,11 @@ function RecallListFooter({ lot, plate, fetchBuyers }) {
 
 function BuyerList({ lot, trace }) {
   const { t } = useTranslation();
-  const query = useLotBuyersQuery(lot.id);
+  const query = useLotBuyersQuery(lot);
+  // The list has the buyers of queued sales, and the trace those on pages that are not loaded.
+  const buyerCount = Math.max(trace.buyerCount, query.data?.length ?? 0);
   const section = {
-    title: t('traceability.buyerCount', { count: trace.buyerCount }),
+    title: t('traceability.buyerCount', { count: buyerCount }),
     accessory: (
       <Caption>
         {t('traceability.soldQty', { qty: formatQty(trace.soldQty, lot.unit) })}
@@ -123,7 +125,7 @@ function SourceCards({ trace: { appointment, sources } }) {
 export function LotTraceTabs({ lot, summary, footer, children }) {
   const { t } = useTranslation();
   const [tab, setTab] = useState('details');
-  const query = useLotTraceQuery(lot.id);
+  const query = useLotTraceQuery(lot);
   return (
     <>
       <Tabs

@@ -8,6 +8,7 @@ import {
   joinCaption,
 } from '../../utils/formatNames';
 import { formatQty } from '../../utils/formatNumbers';
+import { formatOrderNumber } from '../../utils/formatOrders';
 import { formatPlate } from '../vehicles/formatPlate';
 
 export function formatBuyerContact({ phone }) {
@@ -25,11 +26,11 @@ function formatBuyer(buyer, index, unit) {
     formatBuyerContact(buyer),
     formatQty(buyer.qty, unit),
   );
-  const orderLines = buyer.orders.map(({ number, businessDate, qty }) =>
+  const orderLines = buyer.orders.map(order =>
     joinCaption(
-      number,
-      formatDate(businessDate, 'monthDay'),
-      formatQty(qty, unit),
+      formatOrderNumber(order),
+      formatDate(order.businessDate, 'monthDay'),
+      formatQty(order.qty, unit),
     ),
   );
   return [heading, ...orderLines, formatOmittedOrders(buyer)]

@@ -28,7 +28,7 @@ function ConsignedLotDetail({ consignment, lotId }) {
   }
   return (
     <LotTraceTabs
-      lot={{ ...lot, consignmentId, businessDate, plate }}
+      lot={{ ...lot, consignment, consignmentId, businessDate, plate }}
       summary={<LotCard lot={lot} isClosed={Boolean(closedAt)} />}
     >
       <RowCard>

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   createHttpBusiness,
   createHttpMember,
@@ -9,7 +9,12 @@ import {
   createStockedProduct,
 } from '../../../../server/test/support/trades';
 import { openOrderDetail } from '../../../../test/openOrderDetail';
-import { pressButton, selectTab } from '../../../../test/renderApp';
+import { addSaleLine } from '../../../../test/orderForms';
+import {
+  pressButton,
+  selectOption,
+  selectTab,
+} from '../../../../test/renderApp';
 
 async function openSoldLot(permission) {
   const business = await createHttpBusiness();
@@ -47,4 +52,24 @@ test('shows a clerk the buyers without the profit', async () => {
   await selectTab('Details');
 
   expect(screen.queryByText('Profit so far')).not.toBeOnTheScreen();
+});
+
+test('counts an offline sale in the remainder and the buyers', async () => {
+  const { network } = await openSoldLot('manager');
+  await act(() => network.setConnected(false));
+  await pressButton('Back');
+  await pressButton('Back');
+  await pressButton('New sale');
+  await addSaleLine('5');
+  await selectOption('Cash');
+  await pressButton('Save sale');
+  await screen.findByText('Pending sync');
+  await pressButton('Back');
+  await pressButton(/^Golden Wok/);
+
+  await pressButton(/^Trace the lot/);
+
+  expect(await screen.findByText('¥65.00')).toBeOnTheScreen();
+  await selectTab('Buyers');
+  expect(await screen.findByText('2 buyers')).toBeOnTheScreen();
 });
