@@ -1,4 +1,9 @@
-import { createProduct } from '../../server/test/support/trades.js';
+import { createHttpBusiness } from '../../server/test/support/http-businesses.js';
+import { createPurchase } from '../../server/test/support/purchases.js';
+import {
+  createCounterparty,
+  createProduct,
+} from '../../server/test/support/trades.js';
 import {
   disconnectServer,
   fillField,
@@ -21,20 +26,20 @@ const NAMES = {
   'zh-CN': { supplier: '绿谷农场', product: '艾草', origin: '寿光' },
 };
 
+async function enterLine(page, t, { name, qty, cost }) {
+  await page.getByRole('searchbox').fill(name);
+  await pressButton(page, new RegExp(name));
+  await pressKeys(page, qty);
+  await pressButton(page, t('common.next'));
+  await pressKeys(page, cost);
+}
+
 defineTour(
   'purchase',
   async ({ page, business, language, t, captureScreen }) => {
     const names = NAMES[language];
     const { products } = await createSampleStall(business, language);
     await createProduct(business, { name: names.product, offInventory: true });
-
-    async function enterLine(productName, qty, cost) {
-      await page.getByRole('searchbox').fill(productName);
-      await pressButton(page, new RegExp(productName));
-      await pressKeys(page, qty);
-      await pressButton(page, t('common.next'));
-      await pressKeys(page, cost);
-    }
 
     async function openReceiveStock() {
       await selectTab(page, t('common.tabs.Trade'));
@@ -49,11 +54,15 @@ defineTour(
     await pressButton(page, t('purchases.chooseSupplier'));
     await captureScreen('2-supplier');
     await pressButton(page, new RegExp(t('purchases.ownStock')));
-    await enterLine(products[0].name, '1200', '1.8');
+    await enterLine(page, t, {
+      name: products[0].name,
+      qty: '1200',
+      cost: '1.8',
+    });
     await fillField(page, t('purchases.origin'), names.origin);
     await captureScreen('3-keypad');
     await pressButton(page, t('common.done'));
-    await enterLine(names.product, '40', '9');
+    await enterLine(page, t, { name: names.product, qty: '40', cost: '9' });
     await pressButton(page, t('common.done'));
     await page.reload();
     await openReceiveStock();
@@ -82,4 +91,24 @@ defineTour('purchase-offline', async ({ page, business, t, captureScreen }) => {
   await pressButton(page, t('purchases.title'));
   await getText(page, t('purchases.needsConnection')).waitFor();
   await captureScreen('no-catalogue');
+});
+
+defineTour('harvest', async ({ page, language, t, captureAfterText }) => {
+  const names = NAMES[language];
+  const business = await createHttpBusiness({ role: 'supplier' });
+  await createPurchase(business, {
+    product: await createProduct(business, { name: names.product }),
+    counterparty: await createCounterparty(business, { name: names.supplier }),
+  });
+  await openApp(page, business);
+  await pressButton(page, t('home.addHarvest'));
+  await enterLine(page, t, { name: names.product, qty: '400', cost: '1.2' });
+  await pressButton(page, t('common.done'));
+  await captureAfterText('1-filled', t('traceability.certificates'));
+  await page.reload();
+  await selectTab(page, t('common.tabs.Profile'));
+  await pressButton(page, t('counterparties.title'));
+  await pressButton(page, new RegExp(names.supplier));
+  await pressButton(page, t('purchases.title'));
+  await captureAfterText('2-held', t('traceability.receiptTypes.stockReceipt'));
 });

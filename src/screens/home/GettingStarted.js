@@ -46,7 +46,8 @@ export function GettingStarted({ actionItems }) {
           action={
             canWrite && {
               label: t(mainAction.labelKey),
-              onPress: () => navigation.navigate(mainAction.routeName),
+              onPress: () =>
+                navigation.navigate(mainAction.routeName, mainAction.params),
             }
           }
         />

@@ -47,14 +47,14 @@ export function Shortcuts() {
   return (
     <View style={styles.row}>
       <View style={styles.backdrop} />
-      {shortcuts.map(({ labelKey, icon, routeName }, index) => (
+      {shortcuts.map(({ labelKey, icon, routeName, params }, index) => (
         <Shortcut
           key={labelKey}
           label={t(labelKey)}
           icon={icon}
           color={SHORTCUT_COLORS[index]}
           {...(isRouteLocked(routeName, business) && LOCKED_APPEARANCE)}
-          onPress={() => navigation.navigate(routeName)}
+          onPress={() => navigation.navigate(routeName, params)}
         />
       ))}
     </View>

@@ -1,4 +1,5 @@
-// A link is `{ labelKey, icon, routeName }`. One shown as a row adds `hintKey` and `tone`.
+// A link is `{ labelKey, icon, routeName }`. One shown as a row adds `hintKey` and `tone`, and a
+// shortcut may add route `params`.
 import Banknote from 'lucide-react-native/icons/banknote';
 import Calculator from 'lucide-react-native/icons/calculator';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
@@ -91,6 +92,16 @@ export const CONSIGNMENTS_LINK = {
 
 export const CLERK_LINKS = [RECORD_EXPENSE, RECORD_LOSS];
 
+/** Opens the receipt form under the shortcut's own label. */
+function createReceiptShortcut(labelKey, icon) {
+  return {
+    labelKey,
+    icon,
+    routeName: 'ReceiveStock',
+    params: { titleKey: labelKey },
+  };
+}
+
 const SELLER_LAYOUT = {
   direction: 'sale',
   setupLinks: [ADD_PRODUCTS, ADD_CUSTOMERS],
@@ -102,7 +113,7 @@ const LAYOUTS_BY_ROLE = {
     ...SELLER_LAYOUT,
     shortcuts: [
       NEW_SALE,
-      { labelKey: 'home.addHarvest', icon: Sprout, routeName: 'ReceiveStock' },
+      createReceiptShortcut('home.addHarvest', Sprout),
       REPAYMENT,
     ],
     managerLinks: [APPOINTMENTS_LINK, REPORTS_LINK],
@@ -111,7 +122,7 @@ const LAYOUTS_BY_ROLE = {
     ...SELLER_LAYOUT,
     shortcuts: [
       NEW_SALE,
-      { labelKey: 'stock.receive', icon: Truck, routeName: 'ReceiveStock' },
+      createReceiptShortcut('stock.receive', Truck),
       REPAYMENT,
     ],
     managerLinks: [DAY_CLOSE_LINK, REPORTS_LINK],
@@ -122,7 +133,7 @@ const LAYOUTS_BY_ROLE = {
     managerLinks: [REPORTS_LINK],
     clerkLinks: CLERK_LINKS,
     shortcuts: [
-      { labelKey: 'home.newPurchase', icon: Plus, routeName: 'ReceiveStock' },
+      createReceiptShortcut('home.newPurchase', Plus),
       { ...RECORD_EXPENSE, labelKey: 'home.addExpense' },
       {
         labelKey: 'repayments.sides.payable.title',

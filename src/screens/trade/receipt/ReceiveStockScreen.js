@@ -26,6 +26,7 @@ import {
 import { SourceOrderLoader } from '../editor/SourceOrderLoader';
 import { useDraftDiscardGuard, useOrderDraft } from '../editor/useOrderDraft';
 import { showSavedOrder } from '../orderForms';
+import { HeldDrafts } from '../sale/HeldDrafts';
 import { confirmLines, createAppointmentDraft } from './appointmentDraft';
 import { AppointmentCard, CertificateCard } from './ShipmentCards';
 import { submitOwnStock, submitPurchase } from './submitReceipt';
@@ -42,6 +43,19 @@ const OWN_STOCK_FIELDS = {
   startTracking: true,
 };
 
+/** A supplier receives its own harvest, unless the user or an appointment says otherwise. */
+function applyRoleDefaults(draft, role) {
+  const counterparty =
+    draft.counterparty ??
+    (role === 'supplier' && !draft.appointmentId ? NO_SUPPLIER : null);
+  return {
+    startTracking: role !== 'buyer',
+    ...draft,
+    counterparty,
+    ...(counterparty?.id === NO_SUPPLIER.id && OWN_STOCK_FIELDS),
+  };
+}
+
 /** `useOrderDraft` with the route's `counterpartyId` and the defaults of the business's role. */
 function useReceiptDraft(sourceDraft) {
   const { role } = useBusiness();
@@ -51,28 +65,24 @@ function useReceiptDraft(sourceDraft) {
     () =>
       sourceDraft ?? createCounterpartyDraft(counterparties, counterpartyId),
   );
-  const isStored = !initialDraft;
+  // Such a draft is valid only while its order or appointment is unchanged.
+  const isStored = !sourceDraft?.replacedOrder && !sourceDraft?.appointmentId;
   const editor = useOrderDraft('purchase', { initialDraft, isStored });
-  const counterparty =
-    editor.draft.counterparty ??
-    (role === 'supplier' && !initialDraft ? NO_SUPPLIER : null);
-  const isOwnStock = counterparty?.id === NO_SUPPLIER.id;
-  const supplier = counterparties?.find(({ id }) => id === counterparty?.id);
+  const draft = applyRoleDefaults(editor.draft, role);
+  const supplier = counterparties?.find(
+    ({ id }) => id === draft.counterparty?.id,
+  );
   const payableCents =
-    (supplier?.payableCents ?? 0) -
-    getReplacedDebtCents(editor.draft, supplier?.id);
+    (supplier?.payableCents ?? 0) - getReplacedDebtCents(draft, supplier?.id);
   return {
     ...editor,
     isStored,
     payableCents,
-    isOwnStock,
-    draft: {
-      startTracking: role !== 'buyer',
-      ...editor.draft,
-      counterparty,
-      prepaymentBalanceCents: Math.max(-payableCents, 0),
-      ...(isOwnStock && OWN_STOCK_FIELDS),
-    },
+    isOwnStock: draft.counterparty?.id === NO_SUPPLIER.id,
+    draft: { ...draft, prepaymentBalanceCents: Math.max(-payableCents, 0) },
+    heldDrafts: editor.heldDrafts.map(heldDraft =>
+      applyRoleDefaults(heldDraft, role),
+    ),
   };
 }
 
@@ -83,6 +93,7 @@ function ReceiptForm({ title, initialDraft, replacedOrder, sourceNotice }) {
   const isOnline = useIsOnline();
   const editor = useReceiptDraft(initialDraft);
   const { draft, isOwnStock, payableCents } = editor;
+  const isPrefilled = draft.id === initialDraft?.id;
   const pickSupplier = () =>
     pickCounterparty(editor, { requiresSupplier: Boolean(replacedOrder) });
 
@@ -120,7 +131,7 @@ function ReceiptForm({ title, initialDraft, replacedOrder, sourceNotice }) {
   const notice = draft.appointmentId ? (
     <AppointmentCard appointmentId={draft.appointmentId} lines={draft.lines} />
   ) : (
-    sourceNotice
+    isPrefilled && sourceNotice
   );
   const submission = useAsyncAction(
     draft.counterparty ? saveDraft : pickSupplier,
@@ -151,18 +162,21 @@ function ReceiptForm({ title, initialDraft, replacedOrder, sourceNotice }) {
         editor={editor}
         productsQuery={productsQuery}
         notice={
-          isOnline || replacedOrder ? (
-            notice
-          ) : (
-            <Notice
-              tone="warning"
-              message={t('purchases.needsConnection', {
-                context: editor.isStored ? undefined : 'unstored',
-              })}
-            />
-          )
+          <>
+            <HeldDrafts editor={editor} isDisabled={submission.isRunning} />
+            {isOnline || replacedOrder ? (
+              notice
+            ) : (
+              <Notice
+                tone="warning"
+                message={t('purchases.needsConnection', {
+                  context: editor.isStored ? undefined : 'unstored',
+                })}
+              />
+            )}
+          </>
         }
-        isPrefilled={Boolean(initialDraft)}
+        isPrefilled={isPrefilled}
         initialProductId={route.params?.productId}
         startsTracking={draft.startTracking}
       >
@@ -194,12 +208,12 @@ function ReceiptForm({ title, initialDraft, replacedOrder, sourceNotice }) {
 }
 
 /**
- * With a `productId` param, it opens that product's keypad. See `createAppointmentDraft` and
- * `SourceOrderLoader` for the others.
+ * With a `productId` param, it opens that product's keypad, and `titleKey` replaces its title. See
+ * `createAppointmentDraft` and `SourceOrderLoader` for the others.
  */
 export function ReceiveStockScreen({ route: { params } }) {
   const { t } = useTranslation();
-  const title = t('purchases.title');
+  const title = t(params?.titleKey ?? 'purchases.title');
   const [appointmentDraft] = useState(
     () => params?.appointmentId && createAppointmentDraft(params),
   );

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createPurchase } from '../../../../server/test/support/purchases';
 import {
   createProduct,
   getStock,
@@ -9,6 +10,7 @@ import {
   pressButton,
   pressKeys,
   renderApp,
+  restartApp,
   selectOption,
   selectTab,
 } from '../../../../test/renderApp';
@@ -151,4 +153,51 @@ test('attaches a certificate to a purchase', async () => {
   await savePurchase();
 
   expect(await screen.findByText('Origin and certificates')).toBeOnTheScreen();
+});
+
+test.each([
+  ['buyer', 'New purchase'],
+  ['supplier', 'Add harvest'],
+])("is titled like a %s's shortcut, %s", async (role, name) => {
+  await renderApp((await createStall({ role })).services);
+
+  await pressButton(name);
+
+  expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
+});
+
+describe('opened from a supplier', () => {
+  async function openFromSupplier() {
+    await selectTab('Me');
+    await pressButton('Customers and suppliers');
+    await pressButton(/Golden Wok/);
+    await pressButton('Receive stock');
+  }
+
+  async function restartAfterAddingLine() {
+    const { business, services, product, counterparty } = await createStall();
+    await createPurchase(business, { product, counterparty });
+    await renderApp(services);
+    await openFromSupplier();
+    await addLine(/^Tomato/);
+    await restartApp(services);
+  }
+
+  test('restores the lines after a restart', async () => {
+    await restartAfterAddingLine();
+
+    await pressButton('Receive stock');
+
+    await screen.findByText('Your unsaved entries are back.');
+    expect(getTotal()).toHaveTextContent('¥15.00');
+  });
+
+  test('holds the stored draft instead of replacing it', async () => {
+    await restartAfterAddingLine();
+    await openFromSupplier();
+
+    await pressButton('Resume unsaved entries: Golden Wok, ¥15.00');
+
+    await waitFor(() => expect(getTotal()).toHaveTextContent('¥15.00'));
+  });
 });

@@ -14,16 +14,30 @@ import {
   joinCaption,
 } from '../../../utils/formatNames';
 import { formatAmount } from '../../../utils/formatNumbers';
-import { calculateDraftFigures } from '../editor/orderDraft';
+import { calculateDraftFigures, NO_SUPPLIER } from '../editor/orderDraft';
 
-function HeldDraft({ draft, ...props }) {
+function useDraftName({ counterparty }, direction) {
+  const { t } = useTranslation();
+  if (direction === 'sale') {
+    return formatCounterpartyName(counterparty ?? { isWalkIn: true });
+  }
+  return counterparty?.id === NO_SUPPLIER.id
+    ? t('traceability.receiptTypes.stockReceipt')
+    : (counterparty?.name ?? t('purchases.noSupplier'));
+}
+
+function HeldDraft({ draft, direction, ...props }) {
   const { t } = useTranslation();
   const business = useBusiness();
-  const name = formatCounterpartyName(draft.counterparty ?? { isWalkIn: true });
+  const name = useDraftName(draft, direction);
   const { totalCents } = calculateDraftFigures(draft);
   return (
     <Touchable
-      aria-label={t('sale.resume', { name, amount: formatAmount(totalCents) })}
+      aria-label={t('sale.resume', {
+        context: direction,
+        name,
+        amount: formatAmount(totalCents),
+      })}
       style={styles.draft}
       {...props}
     >
@@ -48,8 +62,11 @@ function HeldDraft({ draft, ...props }) {
   );
 }
 
-/** The held sales, oldest first. Resuming one holds the open sale. */
-export function HeldDrafts({ editor: { heldDrafts, openDraft }, isDisabled }) {
+/** The held drafts, oldest first. Resuming one holds the open draft. */
+export function HeldDrafts({
+  editor: { direction, heldDrafts, openDraft },
+  isDisabled,
+}) {
   return (
     heldDrafts.length > 0 && (
       <ChipScroller>
@@ -57,6 +74,7 @@ export function HeldDrafts({ editor: { heldDrafts, openDraft }, isDisabled }) {
           <HeldDraft
             key={draft.id}
             draft={draft}
+            direction={direction}
             isDisabled={isDisabled}
             onPress={() => openDraft(draft)}
           />
