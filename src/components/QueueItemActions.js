@@ -28,6 +28,11 @@ const FORM_SCREENS = {
   counterparty: 'CounterpartyForm',
 };
 
+const DISCARD_MESSAGE_KEYS = {
+  stalled: 'sync.discardStalledMessage',
+  conflict: 'sync.discardConflictMessage',
+};
+
 /** Shows why `queueItem` did not sync, with the ways to resolve it. */
 export function QueueItemActions({ queueItem, onDiscard }) {
   const { t } = useTranslation();
@@ -40,9 +45,7 @@ export function QueueItemActions({ queueItem, onDiscard }) {
   async function confirmAndDiscard() {
     const isConfirmed = await confirmAction({
       title: t('sync.discardTitle'),
-      message: isStalled
-        ? t('sync.discardStalledMessage')
-        : t('sync.discardMessage'),
+      message: t(DISCARD_MESSAGE_KEYS[queueItem.syncStatus] ?? 'sync.discardMessage'),
       confirmLabel: t('common.discard'),
       isDestructive: true,
     });

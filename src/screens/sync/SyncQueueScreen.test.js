@@ -18,7 +18,7 @@ import {
 } from '../../../test/renderApp';
 import { submitRecord } from '../../sync/submitRecord';
 
-let product, services;
+let business, product, services;
 
 async function waitForStoredCollections() {
   for (const path of ['/products', '/counterparties', '/accounts']) {
@@ -31,7 +31,7 @@ async function waitForStoredCollections() {
 }
 
 beforeEach(async () => {
-  const business = await createHttpBusiness();
+  business = await createHttpBusiness();
   product = await createStockedProduct(business, { qty: '100' });
   await createCounterparty(business, { name: 'Lotus Canteen' });
   services = createFakeServices(business);
@@ -131,4 +131,15 @@ test('discards a rejected sale after confirmation', async () => {
   await pressButton('Discard');
 
   expect(await screen.findByText('All synced')).toBeOnTheScreen();
+});
+
+test('states that discarding a conflicting edit keeps the synced record', async () => {
+  const { id } = await createCounterparty(business, { name: 'Jade Garden' });
+  await openRejectedItem([buildCounterpartyRequest({ id })]);
+
+  await pressButton('Discard');
+
+  expect(
+    await screen.findByText(/The first version stays in the book/),
+  ).toBeOnTheScreen();
 });
