@@ -6,7 +6,7 @@ export const COLUMN_GAP = 2;
 export const BLANK_LINE = { text: '' };
 
 const UNPRINTABLE_CHARACTERS =
-  /[\p{Cc}\p{Cf}\p{Variation_Selector}\p{Extended_Pictographic}\p{Emoji_Modifier}]/gu;
+  /[\p{Cc}\p{Cf}\p{Variation_Selector}\p{Extended_Pictographic}\p{Emoji_Modifier}\p{Regional_Indicator}]/gu;
 
 /** A control character would reach the printer as a command. Its font lacks `¥`, accents and emoji. */
 function sanitizeText(text) {

@@ -19,6 +19,7 @@ test.each([
   ['line breaks', 'Wok\r\n\tPaid', 'Wok Paid'],
   ['format characters', 'Wok\u202e\u200b', 'Wok'],
   ['emoji', '陈记 👩🏽‍🌾❤️', '陈记'],
+  ['flag emoji', '陈记 🇨🇳', '陈记'],
   ['accents', 'Jalapeño', 'Jalapeno'],
 ])('removes %s', (_, text, expectedText) => {
   expect(listTexts(layout.centerText(text))).toEqual([expectedText]);
