@@ -45,7 +45,9 @@ export function QueueItemActions({ queueItem, onDiscard }) {
   async function confirmAndDiscard() {
     const isConfirmed = await confirmAction({
       title: t('sync.discardTitle'),
-      message: t(DISCARD_MESSAGE_KEYS[queueItem.syncStatus] ?? 'sync.discardMessage'),
+      message: t(
+        DISCARD_MESSAGE_KEYS[queueItem.syncStatus] ?? 'sync.discardMessage',
+      ),
       confirmLabel: t('common.discard'),
       isDestructive: true,
     });
