@@ -9,10 +9,22 @@ export function useMarketQuery() {
   return useResourceQuery('/market');
 }
 
-/** @returns {{ data?: Schemas['Appointment'][] }} The loaded pages, latest slot first. */
-export function useAppointmentsQuery() {
-  const query = usePagedQuery('/appointments');
+function useAppointmentPagesQuery(options) {
+  return usePagedQuery('/appointments', {}, options);
+}
+
+function flattenPages(query) {
   return { ...query, data: query.data?.pages.flatMap(page => page.items) };
+}
+
+/** @returns {{ data?: Schemas['Appointment'][] }} The loaded pages, latest slot first. */
+export function useAppointmentListQuery() {
+  return flattenPages(useAppointmentPagesQuery());
+}
+
+/** Shares the data of `useAppointmentListQuery` with a caller that draws no list. */
+export function useAppointmentsQuery() {
+  return flattenPages(useAppointmentPagesQuery({ isBackground: true }));
 }
 
 /**
@@ -20,12 +32,18 @@ export function useAppointmentsQuery() {
  * @returns {{ data?: Schemas['Appointment'] }}
  */
 export function useAppointmentQuery(id) {
-  const listQuery = useAppointmentsQuery();
-  const listedAppointment = listQuery.data?.find(item => item.id === id);
+  const listQuery = useAppointmentPagesQuery({ isBackground: true });
+  const hasId = item => item.id === id;
+  const page = listQuery.data?.pages.find(({ items }) => items.some(hasId));
+  const listedAppointment = page?.items.find(hasId);
+  const isPageCurrent = page && !page.isStale;
   const query = useResourceQuery(`/appointments/${id}`, {
-    enabled: !listedAppointment && !listQuery.isPending,
+    enabled: !isPageCurrent && !listQuery.isPending,
   });
-  return { ...query, data: listedAppointment ?? query.data };
+  return {
+    ...query,
+    data: isPageCurrent ? listedAppointment : (query.data ?? listedAppointment),
+  };
 }
 
 /** @param {Schemas['AppointmentInput']} input */

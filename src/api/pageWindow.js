@@ -15,12 +15,21 @@ function hasStalePage(pages) {
   return pages.some(page => page.isStale);
 }
 
+function isListObserver(observer) {
+  return !observer.options.meta.isBackground;
+}
+
+function countLists(query) {
+  return query?.observers.filter(isListObserver).length ?? 0;
+}
+
 /** Lists that share a query may show different pages of it. */
 function getWindow(query) {
-  return (
-    (query?.getObserversCount() === 1 && windowsByQuery.get(query)) ||
-    UNBOUNDED_WINDOW
-  );
+  const listCount = countLists(query);
+  if (listCount === 0) {
+    return TOP_WINDOW;
+  }
+  return (listCount === 1 && windowsByQuery.get(query)) || UNBOUNDED_WINDOW;
 }
 
 /** A visible row may be in no page, as a queued record is. */
@@ -37,11 +46,12 @@ function calculateWindow(pages, { visibleIds, isAtTop }) {
   };
 }
 
-/** Returns the loaded page of `pageParam` if it precedes the window. */
+/** Returns the loaded page of `pageParam` if it precedes the window and no observer needs it. */
 export function findPageBeforeWindow(queryHash, pageParam) {
   const query = findQuery(queryHash);
   const index = query?.state.data?.pageParams.indexOf(pageParam);
-  return index >= 0 && index < getWindow(query).startIndex
+  const minIndex = query?.observers.every(isListObserver) ? 0 : 1;
+  return index >= minIndex && index < getWindow(query).startIndex
     ? { ...query.state.data.pages[index], isStale: true }
     : undefined;
 }
@@ -84,7 +94,7 @@ export function moveWindow(queryHash, viewport) {
 /** Keeps only the first pages of a query that no list shows any more. */
 function closeWindow(query) {
   windowsByQuery.delete(query);
-  if (query.getObserversCount() === 0) {
+  if (countLists(query) === 0) {
     // Unlike `setQueryData`, this leaves a stale query stale.
     query.setState({ data: trimPages(query.state.data) });
   }
@@ -94,8 +104,12 @@ function closeWindow(query) {
 }
 
 // An effect's clean-up would run too early: on a change of filter, the query still has its observer.
-queryClient.getQueryCache().subscribe(({ type, query }) => {
-  if (type === 'observerRemoved' && query.state.data?.pageParams) {
+queryClient.getQueryCache().subscribe(({ type, query, observer }) => {
+  if (
+    type === 'observerRemoved' &&
+    query.state.data?.pageParams &&
+    isListObserver(observer)
+  ) {
     closeWindow(query);
   }
 });

@@ -2,10 +2,12 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { createFakeStorage } from '../../test/fakeServices';
 import { configureDeviceStorage } from '../store/deviceStorage';
+import { useAppointmentQuery } from './appointments';
 import { apiClient } from './client';
 import { queryClient, refreshQueries } from './queryClient';
 import { usePagedQuery } from './queryHooks';
 
+const LIST_PATH = '/appointments';
 const LOADED_PAGE_COUNT = 7;
 
 let revision;
@@ -13,18 +15,24 @@ let revision;
 beforeEach(() => {
   revision = 0;
   configureDeviceStorage({ storage: createFakeStorage() });
-  // Each page has one item, whose id is the page's index.
-  jest.spyOn(apiClient, 'get').mockImplementation(async (_path, { params }) => {
+  // Each page has one item, whose id is the page's index. Any other path is an item's detail.
+  jest.spyOn(apiClient, 'get').mockImplementation(async (path, { params }) => {
     const id = params.cursor ?? 0;
-    return { items: [{ id, revision }], nextCursor: id + 1 };
+    return path === LIST_PATH
+      ? { items: [{ id, revision }], nextCursor: id + 1 }
+      : { revision };
   });
 });
 afterEach(() => queryClient.clear());
 
+const wrapper = props => (
+  <QueryClientProvider client={queryClient} {...props} />
+);
+
 function renderList(options) {
-  return renderHook(filter => usePagedQuery('/orders', filter, options), {
+  return renderHook(filter => usePagedQuery(LIST_PATH, filter, options), {
     initialProps: {},
-    wrapper: props => <QueryClientProvider client={queryClient} {...props} />,
+    wrapper,
   });
 }
 
@@ -124,4 +132,45 @@ test('refreshes every page of a query that two lists show', async () => {
   await act(changeRecords);
 
   await expectRevisions(list, [1, 1, 1, 1, 1, 1, 1]);
+});
+
+describe('with a background observer', () => {
+  const renderObserver = () => renderList({ isBackground: true });
+
+  test('refreshes the first page and those around the visible one', async () => {
+    await renderObserver();
+    const list = await renderScrolledList(4);
+
+    await act(changeRecords);
+
+    await expectRevisions(list, [1, 0, 0, 1, 1, 1]);
+  });
+
+  test('keeps only the first pages once the list is closed', async () => {
+    const observer = await renderObserver();
+    const list = await renderScrolledList(4);
+
+    await list.unmount();
+
+    await expectRevisions(observer, [0, 0]);
+  });
+
+  test('keeps the window once the observer is removed', async () => {
+    const observer = await renderObserver();
+    const list = await renderScrolledList(4);
+    await observer.unmount();
+
+    await act(changeRecords);
+
+    await expectRevisions(list, [0, 0, 0, 1, 1, 1]);
+  });
+
+  test('reads the detail of an appointment whose page was skipped', async () => {
+    await renderScrolledList(4);
+    const detail = await renderHook(() => useAppointmentQuery(1), { wrapper });
+
+    await act(changeRecords);
+
+    await waitFor(() => expect(detail.result.current.data.revision).toBe(1));
+  });
 });

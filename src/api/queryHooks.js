@@ -94,9 +94,14 @@ export function useReplicaQuery(path, changesPath) {
 /**
  * Reads a list one page at a time. Search results are not stored on the device. The list calls
  * `setViewport` as it scrolls, so that a refresh reads only the pages around the visible rows. With
- * `refreshesFromStart` it reads the earlier pages too, as a running balance or a ranking needs.
+ * `refreshesFromStart` it reads the earlier pages too, as a running balance or a ranking needs. A
+ * caller that draws no list sets `isBackground`, which keeps the first page current.
  */
-export function usePagedQuery(path, params, { refreshesFromStart } = {}) {
+export function usePagedQuery(
+  path,
+  params,
+  { refreshesFromStart, isBackground } = {},
+) {
   const queryKey = [...useQueryKey(path, params), 'pages'];
   const queryHash = hashKey(queryKey);
   const query = useInfiniteQuery({
@@ -108,7 +113,7 @@ export function usePagedQuery(path, params, { refreshesFromStart } = {}) {
     initialPageParam: null,
     getNextPageParam: (page, pages) =>
       isAfterWindow(queryHash, pages.length) ? null : page.nextCursor,
-    meta: { isTransient: Boolean(params?.search) },
+    meta: { isTransient: Boolean(params?.search), isBackground },
   });
 
   /** Waits for a refresh in progress, which `query.fetchNextPage` would cancel. */

@@ -7,7 +7,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import QrCodeIcon from 'lucide-react-native/icons/qr-code';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useAppointmentsQuery, useMarketQuery } from '../../api/appointments';
+import {
+  useAppointmentListQuery,
+  useMarketQuery,
+} from '../../api/appointments';
 import { TextButton } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { SecondaryBar } from '../../components/layout/HeaderBars';
@@ -150,7 +153,7 @@ function AppointmentList({ query, isAvailable }) {
 
 export function AppointmentsScreen() {
   const { t } = useTranslation();
-  const query = useAppointmentsQuery();
+  const query = useAppointmentListQuery();
   const { isAvailable = true, displayName } = useMarketQuery().data ?? {};
   return (
     <Screen>
