@@ -37,7 +37,7 @@ const SERVER_LAYERS = [
 
 /** Every server module that is not listed here is in the lowest layer. */
 const UPPER_SERVER_LAYERS = [
-  ['traceability'],
+  ['traceability', 'crate-holders'],
   [
     'trades',
     'inventory',

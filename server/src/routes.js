@@ -7,6 +7,7 @@ import { settlementRoutes } from './modules/consignments/settlement-routes.js';
 import { correctionRoutes } from './modules/corrections/routes.js';
 import { counterpartyRoutes } from './modules/counterparties/routes.js';
 import { counterpartyHistoryRoutes } from './modules/counterparty-history/routes.js';
+import { crateHolderRoutes } from './modules/crate-holders/routes.js';
 import { crateMovementRoutes } from './modules/crate-movements/routes.js';
 import { crateRoutes } from './modules/crates/routes.js';
 import { dayCloseRoutes } from './modules/day-closes/routes.js';
@@ -51,6 +52,7 @@ export const routes = [
   ...correctionRoutes,
   ...counterpartyRoutes,
   ...counterpartyHistoryRoutes,
+  ...crateHolderRoutes,
   ...crateMovementRoutes,
   ...crateRoutes,
   ...dayCloseRoutes,

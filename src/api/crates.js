@@ -2,7 +2,11 @@ import { MAX_PAGE_SIZE } from '@dawnstall/domain/limits';
 import { useMemo } from 'react';
 import { apiClient } from './client';
 import { refreshAfterWrite } from './queryClient';
-import { useCollectionQuery, usePagedQuery } from './queryHooks';
+import {
+  useCollectionQuery,
+  usePagedQuery,
+  useReplicaQuery,
+} from './queryHooks';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
@@ -11,22 +15,41 @@ export function useCrateTypesQuery() {
   return useCollectionQuery('/crate-types');
 }
 
+function addBalanceKeys(balance, direction) {
+  return {
+    ...balance,
+    direction,
+    id: [direction, balance.counterpartyId, balance.crateTypeId].join(),
+  };
+}
+
+function listHolderBalances({ balances, ...counterparty }) {
+  return balances.map(({ direction, ...balance }) =>
+    addBalanceKeys(
+      { ...balance, counterpartyId: counterparty.id, counterparty },
+      direction,
+    ),
+  );
+}
+
+/** @returns {{ data?: Schemas['CrateBalance'][] }} Both directions, each with `direction` and `id`. */
+export function useCrateBalancesQuery() {
+  const query = useReplicaQuery('/crate-holders', '/crate-holder-changes');
+  const data = useMemo(
+    () => query.data?.flatMap(listHolderBalances),
+    [query.data],
+  );
+  return { ...query, data };
+}
+
 function useDirectionBalancesQuery(direction, counterpartyId) {
   return useCollectionQuery('/crate-balances', {
     params: { direction, counterpartyId, limit: MAX_PAGE_SIZE },
   });
 }
 
-function addBalanceKeys(balances, direction) {
-  return balances.map(balance => ({
-    ...balance,
-    direction,
-    id: [direction, balance.counterpartyId, balance.crateTypeId].join(),
-  }));
-}
-
-/** @returns {{ data?: Schemas['CrateBalance'][] }} Both directions, each with `direction` and `id`. */
-export function useCrateBalancesQuery({ counterpartyId } = {}) {
+/** Reads one counterparty's items of `useCrateBalancesQuery`, without loading the others'. */
+export function useCounterpartyCratesQuery(counterpartyId) {
   const query = useDirectionBalancesQuery('sale', counterpartyId);
   const purchaseBalances = useDirectionBalancesQuery(
     'purchase',
@@ -35,8 +58,10 @@ export function useCrateBalancesQuery({ counterpartyId } = {}) {
   const data = useMemo(
     () =>
       query.data && [
-        ...addBalanceKeys(query.data, 'sale'),
-        ...addBalanceKeys(purchaseBalances ?? [], 'purchase'),
+        ...query.data.map(balance => addBalanceKeys(balance, 'sale')),
+        ...(purchaseBalances ?? []).map(balance =>
+          addBalanceKeys(balance, 'purchase'),
+        ),
       ],
     [query.data, purchaseBalances],
   );

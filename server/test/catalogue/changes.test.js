@@ -3,6 +3,7 @@ import { changeLogPurgeJob } from '../../src/change-feed/purge.js';
 import { runJob } from '../../src/jobs/scheduler.js';
 import { pool } from '../support/app.js';
 import { createTestBusiness, createTestMember } from '../support/businesses.js';
+import { collectChanges, getChanges } from '../support/change-feeds.js';
 import { createConsignment } from '../support/consignments.js';
 import { createLinkedPair } from '../support/linked-trades.js';
 import { readSuccessBody } from '../support/requests.js';
@@ -12,19 +13,6 @@ import {
   createSale,
   createStockedProduct,
 } from '../support/trades.js';
-
-function getChanges(member, recordType, version = '') {
-  return readSuccessBody(
-    member.get(`/${recordType}-changes?version=${version}`),
-  );
-}
-
-/** Resolves to the changes that `member` reads after `writeRecords()`. */
-async function collectChanges(member, recordType, writeRecords) {
-  const { version } = await getChanges(member, recordType);
-  await writeRecords();
-  return getChanges(member, recordType, version);
-}
 
 let business, product;
 beforeEach(async () => {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useCrateBalancesQuery } from '../../api/crates';
+import { useCounterpartyCratesQuery } from '../../api/crates';
 import { RowCard } from '../Card';
 import { CrateAvatar } from './CrateAvatar';
 import { CrateBalanceRow } from './CrateBalanceRow';
@@ -7,7 +7,7 @@ import { CrateBalanceRow } from './CrateBalanceRow';
 /** A card of the counterparty's unreturned crates. Renders nothing when there are none. */
 export function CounterpartyCrates({ counterpartyId }) {
   const { t } = useTranslation();
-  const balances = useCrateBalancesQuery({ counterpartyId }).data ?? [];
+  const balances = useCounterpartyCratesQuery(counterpartyId).data ?? [];
   return (
     balances.length > 0 && (
       <RowCard>

@@ -1,8 +1,7 @@
 import { sumBy } from '@dawnstall/domain/decimal';
-import { keyBy, orderBy, partition } from 'es-toolkit';
+import { orderBy, partition } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCounterpartiesQuery } from '../../api/counterparties';
 import { useCrateBalancesQuery } from '../../api/crates';
 import { Card } from '../../components/Card';
 import { CounterpartyAvatar } from '../../components/counterparties/CounterpartyRow';
@@ -50,15 +49,15 @@ function TotalsCard({ balances }) {
 
 /** Searches by the counterparty's name or pinyin. Without `searchText`, the largest count is first. */
 function useBalanceSearch(balances, searchText) {
-  const counterparties = useCounterpartiesQuery().data;
-  const searchableBalances = useMemo(() => {
-    const counterpartiesById = keyBy(counterparties ?? [], ({ id }) => id);
-    return orderBy(balances, ['count'], ['desc']).map(balance => ({
-      ...balance,
-      name: formatCounterpartyName(balance.counterparty),
-      searchKey: counterpartiesById[balance.counterpartyId]?.searchKey,
-    }));
-  }, [balances, counterparties]);
+  const searchableBalances = useMemo(
+    () =>
+      orderBy(balances, ['count'], ['desc']).map(balance => ({
+        ...balance,
+        name: formatCounterpartyName(balance.counterparty),
+        searchKey: balance.counterparty.searchKey,
+      })),
+    [balances],
+  );
   return useRankedSearch(searchableBalances, searchText);
 }
 

@@ -47,6 +47,26 @@ test('adds the first crate type from the introduction', async () => {
   expect(await screen.findByText('¥5.00 deposit each')).toBeOnTheScreen();
 });
 
+test('totals only the balances that match a pinyin search', async () => {
+  const business = await createLendingBusiness();
+  await createSale(business, {
+    counterparty: await createCounterparty(business, { name: '老王' }),
+    deposits: [
+      buildDeposit(
+        await createCrateType(business, { name: 'Foam box' }),
+        2,
+        500,
+      ),
+    ],
+  });
+  await openProfileMenuItem(business, 'Crates');
+  await screen.findByText('¥130.00');
+
+  await fillField('Search by name', 'laowang');
+
+  expect(await screen.findByText('¥10.00')).toBeOnTheScreen();
+});
+
 test('previews the same credit that the server posts', async () => {
   await openProfileMenuItem(await createLendingBusiness(), 'Crates');
   await pressButton('Take back');

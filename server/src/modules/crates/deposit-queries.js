@@ -56,11 +56,8 @@ export function listOpenDeposits({ db, businessId }, filter) {
     ${RETURN_ORDER}`);
 }
 
-export function listCrateBalanceRows(
-  { db, businessId },
-  { limit, cursor, ...filter },
-) {
-  return db.queryRows(sql`
+export function selectCrateBalances(businessId, { cursor, ...filter }) {
+  return sql`
     SELECT counterparty_id, crate_type_id, sum(outstanding_count) AS count,
       sum(deposit_cents)::bigint AS deposit_cents,
       json_agg(json_build_object('count', outstanding_count, 'unitPriceCents', unit_price_cents,
@@ -71,6 +68,11 @@ export function listCrateBalanceRows(
         AS crate_type_name
     FROM (${selectOpenDeposits(businessId, filter)}) deposit
     ${cursor ? sql`WHERE (counterparty_id, crate_type_id) > (${join(cursor)})` : empty}
-    GROUP BY counterparty_id, crate_type_id
+    GROUP BY counterparty_id, crate_type_id`;
+}
+
+export function listCrateBalanceRows({ db, businessId }, { limit, ...filter }) {
+  return db.queryRows(sql`
+    ${selectCrateBalances(businessId, filter)}
     ORDER BY counterparty_id, crate_type_id LIMIT ${limit + 1}`);
 }
