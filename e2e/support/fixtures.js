@@ -21,18 +21,25 @@ async function addClockScripts(page, shouldExtendFallbackTimeouts) {
 
 export const test = baseTest.extend({
   shouldExtendFallbackTimeouts: [false, { option: true }],
+  shouldAllowRenderErrors: [false, { option: true }],
 
   /** A new business, as a client for the factories in server/test/support. */
   // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
   business: async ({}, provide) => provide(await createHttpBusiness()),
 
   /** Fails the test on an uncaught error in the app, or one that React logs for an error boundary. */
-  async page({ page, shouldExtendFallbackTimeouts }, provide) {
+  async page(
+    { page, shouldExtendFallbackTimeouts, shouldAllowRenderErrors },
+    provide,
+  ) {
     await addClockScripts(page, shouldExtendFallbackTimeouts);
     const errors = [];
     page.on('pageerror', error => errors.push(error.stack));
     page.on('console', message => {
-      if (/^(Type|Range|Reference)Error/.test(message.text())) {
+      if (
+        !shouldAllowRenderErrors &&
+        /^(Type|Range|Reference)Error/.test(message.text())
+      ) {
         errors.push(message.text());
       }
     });

@@ -1,16 +1,22 @@
 import { screen } from '@testing-library/react-native';
 import { createHttpBusiness } from '../../server/test/support/http-businesses';
 import { createFakeServices } from '../../test/fakeServices';
-import { pressButton, renderApp } from '../../test/renderApp';
+import { pressButton, renderApp, selectTab } from '../../test/renderApp';
 import * as notificationsApi from '../api/notifications';
+import * as summaryApi from '../api/summary';
+
+function mockFailingHook(apiModule, hookName) {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  return jest.spyOn(apiModule, hookName).mockImplementation(() => {
+    throw new Error('render failed');
+  });
+}
 
 async function openFailingScreen() {
-  jest.spyOn(console, 'error').mockImplementation(() => {});
-  const failingHook = jest
-    .spyOn(notificationsApi, 'useNotificationsQuery')
-    .mockImplementation(() => {
-      throw new Error('render failed');
-    });
+  const failingHook = mockFailingHook(
+    notificationsApi,
+    'useNotificationsQuery',
+  );
   await renderApp(createFakeServices(await createHttpBusiness()));
   await pressButton('Notifications');
   await screen.findByText('This screen ran into a problem');
@@ -34,4 +40,14 @@ test('renders the screen again on retry', async () => {
   expect(
     await screen.findByRole('heading', { name: 'Notifications' }),
   ).toBeOnTheScreen();
+});
+
+test('keeps the other tabs usable after a render error on Home', async () => {
+  mockFailingHook(summaryApi, 'useSummaryQuery');
+  await renderApp(createFakeServices(await createHttpBusiness()));
+  await screen.findByText('This screen ran into a problem');
+
+  await selectTab('Trade');
+
+  expect(await screen.findByRole('tab', { name: 'Sales' })).toBeOnTheScreen();
 });

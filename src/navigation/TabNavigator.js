@@ -12,12 +12,15 @@ import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { StockScreen } from '../screens/stock/StockScreen';
 import { TradeScreen } from '../screens/trade/list/TradeScreen';
 import { CapabilityGuard } from './CapabilityGuard';
+import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator();
 const renderTabBar = props => <TabBar {...props} />;
 const renderScreenLayout = ({ route, children }) => (
-  <CapabilityGuard routeName={route.name}>{children}</CapabilityGuard>
+  <ScreenErrorBoundary>
+    <CapabilityGuard routeName={route.name}>{children}</CapabilityGuard>
+  </ScreenErrorBoundary>
 );
 
 /** Keeps what offline work needs on the device, whichever screens the user has opened. */
