@@ -11,31 +11,41 @@ import { ListToolbar } from './CardList';
 
 const SEARCH_ICON = <Search size={sizes.icon} color={colors.textSecondary} />;
 
-export function SearchField({ label, value, onChange, style, ...props }) {
+export function SearchInput({ label, canClear, onClear, style, ...props }) {
   const { t } = useTranslation();
   return (
     <Input
       role="searchbox"
       aria-label={label}
       placeholder={label}
-      value={value}
-      onChangeText={onChange}
       maxLength={MAX_NAME_LENGTH}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
       leading={SEARCH_ICON}
       trailing={
-        value !== '' && (
+        canClear && (
           <IconButton
             label={t('common.clearSearch')}
             icon={X}
             color="textSecondary"
-            onPress={() => onChange('')}
+            onPress={onClear}
           />
         )
       }
       style={[styles.field, style]}
+      {...props}
+    />
+  );
+}
+
+export function SearchField({ value, onChange, ...props }) {
+  return (
+    <SearchInput
+      value={value}
+      canClear={value !== ''}
+      onChangeText={onChange}
+      onClear={() => onChange('')}
       {...props}
     />
   );

@@ -4,12 +4,12 @@ import { useMemo } from 'react';
 
 // A phone number that is only similar belongs to someone else, so `phone` is not a fuzzy key.
 const FUSE_OPTIONS = {
-  keys: ['record.name', 'record.searchKey'],
+  keys: ['keys'],
   threshold: 0.3,
   ignoreLocation: true,
 };
 
-const MAX_FUZZY_CANDIDATE_COUNT = 60;
+const MAX_FUZZY_CANDIDATE_COUNT = 20;
 
 /** A pinyin keyboard separates the syllables being composed with spaces or apostrophes. */
 function normalizeText(text) {
@@ -39,11 +39,17 @@ export const getSearchIndex = memoize(createSearchIndex, {
   cache: new WeakMap(),
 });
 
-function countMissingPairs(keys, pairs) {
-  return pairs.reduce(
-    (missCount, pair) => (keys.includes(pair) ? missCount : missCount + 1),
-    0,
-  );
+/** Stops counting above `maxMissCount`. It starts at the last pair, because names share prefixes. */
+function countMissingPairs(keys, pairs, maxMissCount) {
+  let missCount = 0;
+  for (
+    let index = pairs.length - 1;
+    index >= 0 && missCount <= maxMissCount;
+    index--
+  ) {
+    missCount += keys.includes(pairs[index]) ? 0 : 1;
+  }
+  return missCount;
 }
 
 /** Fuzzy matching is slow, so it gets the entries that share the most letter pairs with `pattern`. */
@@ -57,7 +63,7 @@ function selectFuzzyCandidates(index, pattern) {
   const entriesByMissCount = range(pairs.length + 1).map(() => []);
   let maxMissCount = pairs.length;
   for (const entry of index) {
-    const missCount = countMissingPairs(entry.keys, pairs);
+    const missCount = countMissingPairs(entry.keys, pairs, maxMissCount);
     if (missCount <= maxMissCount) {
       const entries = entriesByMissCount[missCount];
       entries.push(entry);
