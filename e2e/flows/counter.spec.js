@@ -145,6 +145,15 @@ test.describe('offline, after a night of selling Zucchini to Zhao', () => {
     ]);
   });
 
+  test('empties the search once a product is chosen', async ({ page }) => {
+    await page.getByRole('searchbox').fill('xhs');
+
+    await pressButton(page, /^西红柿/);
+    await pressButton(page, 'Close');
+
+    await expect(page.getByRole('searchbox')).toHaveValue('');
+  });
+
   test("offers the first listed customer's last price", async ({ page }) => {
     await pressButton(page, 'Choose customer');
     await pressButton(page, /Zhao|Golden Wok/);

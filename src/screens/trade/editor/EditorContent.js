@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScreenContent } from '../../../components/layout/Screen';
 import { memoizeControl } from '../../../components/memoizeControl';
@@ -16,6 +17,24 @@ const RestoredDraftNotice = memoizeControl(function RestoredDraftNoticeContent({
     />
   );
 });
+
+function DraftLines({ editor, children, ...lineProps }) {
+  // Deferred, so that a new total is drawn without waiting for the lines.
+  const lines = useDeferredValue(editor.draft.lines);
+  return (
+    <>
+      <LineEditor
+        direction={editor.direction}
+        draftId={editor.draft.id}
+        counterparty={editor.draft.counterparty}
+        lines={lines}
+        updateDraft={editor.updateDraft}
+        {...lineProps}
+      />
+      {lines.length > 0 && children}
+    </>
+  );
+}
 
 /**
  * The scrolling part of an order form. `editor` and `productsQuery` come from `useOrderDraft` and
@@ -47,18 +66,13 @@ export function EditorContent({
       {editor.isLoading || !productsQuery.data ? (
         <Skeleton />
       ) : (
-        <>
-          <LineEditor
-            direction={editor.direction}
-            draftId={editor.draft.id}
-            counterparty={editor.draft.counterparty}
-            lines={lines}
-            updateDraft={editor.updateDraft}
-            products={productsQuery.data}
-            {...lineProps}
-          />
-          {lines.length > 0 && children}
-        </>
+        <DraftLines
+          editor={editor}
+          products={productsQuery.data}
+          {...lineProps}
+        >
+          {children}
+        </DraftLines>
       )}
     </ScreenContent>
   );

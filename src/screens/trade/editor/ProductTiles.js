@@ -1,12 +1,9 @@
 import { isInStock } from '@dawnstall/domain/stock';
 import { isEqual, partition, pick } from 'es-toolkit';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, useMemo, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Chip } from '../../../components/Chips';
-import { SearchField } from '../../../components/lists/SearchField';
 import {
   getSearchIndex,
   useRankedSearch,
@@ -20,12 +17,12 @@ import {
   ProductPickerSheet,
   selectActiveProducts,
 } from '../../../components/products/ProductPickerSheet';
-import { Row } from '../../../components/Stack';
 import { Caption, FittedText, Text } from '../../../components/Text';
 import { Tile, TileGrid } from '../../../components/TileGrid';
 import { colors, sizes, spacing } from '../../../theme';
 import { formatQty, formatUnitPrice } from '../../../utils/formatNumbers';
 import { ConsignedTile } from './ConsignedTile';
+import { ProductSearchBar } from './ProductSearchBar';
 
 const MIN_OWN_TILE_COUNT = 2;
 const CAPTION_FIELDS = {
@@ -143,6 +140,9 @@ function ProductTilesContent({
   const { t } = useTranslation();
   const tileCount = useWindowDimensions().height >= sizes.tallWindow ? 8 : 5;
   const [searchText, setSearchText] = useState('');
+  const searchInputRef = useRef(null);
+  // Deferred, so that the first key's results are drawn before the clear button.
+  const canClearSearch = useDeferredValue(searchText !== '');
   const activeProducts = useMemo(
     () => [...consignedProducts, ...selectActiveProducts(products)],
     [products, consignedProducts],
@@ -157,9 +157,14 @@ function ProductTilesContent({
     [matches, activeProducts, tileCount],
   );
 
+  function clearSearch() {
+    searchInputRef.current?.clear();
+    setSearchText('');
+  }
+
   function selectProduct(product) {
     if (product) {
-      setSearchText('');
+      clearSearch();
       onSelect(product);
     }
   }
@@ -177,22 +182,17 @@ function ProductTilesContent({
   return (
     <>
       {activeProducts.length > 0 && (
-        <Row>
-          <SearchField
-            label={t('products.search')}
-            value={searchText}
-            onChange={setSearchText}
-            onFocus={() => getSearchIndex(activeProducts)}
-            style={styles.search}
-          />
-          {activeProducts.length > tileCount && (
-            <Chip
-              label={t('common.all')}
-              icon={LayoutGrid}
-              onPress={() => selectFromSheet(ProductPickerSheet)}
-            />
-          )}
-        </Row>
+        <ProductSearchBar
+          inputRef={searchInputRef}
+          canClear={canClearSearch}
+          onChangeText={setSearchText}
+          onClear={clearSearch}
+          onFocus={() => getSearchIndex(activeProducts)}
+          onShowAll={
+            activeProducts.length > tileCount &&
+            (() => selectFromSheet(ProductPickerSheet))
+          }
+        />
       )}
       {searchText !== '' && matches.length === 0 && (
         <Caption>{t('sale.noMatchingProduct')}</Caption>
@@ -231,7 +231,6 @@ function ProductTilesContent({
 export const ProductTiles = memoizeControl(ProductTilesContent, isEqual);
 
 const styles = StyleSheet.create({
-  search: { flex: 1 },
   addTile: {
     justifyContent: 'center',
     paddingVertical: spacing.md,
