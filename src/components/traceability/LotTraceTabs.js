@@ -144,7 +144,7 @@ export function LotTraceTabs({ lot, summary, footer, children }) {
         <>
           <ScreenContent canRefresh>
             {summary}
-            {query.data?.profit && (
+            {query.data?.profit && !lot.voidedAt && (
               <LotProfitCard lot={lot} trace={query.data} />
             )}
             {children}

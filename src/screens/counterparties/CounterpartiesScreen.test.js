@@ -9,6 +9,7 @@ import {
   createCounterparty,
   createSale,
 } from '../../../server/test/support/trades';
+import { createWeighedSale } from '../../../server/test/support/weighed-sales';
 import { openProfileMenuItem } from '../../../test/openProfileMenuItem';
 import { fillField, pressButton, selectTab } from '../../../test/renderApp';
 import { apiClient } from '../../api/client';
@@ -158,6 +159,23 @@ test("dials the counterparty's phone", async () => {
   await pressButton('Call');
 
   expect(openUrl).toHaveBeenCalledWith('tel:+8613900001000');
+});
+
+test('lists returned crates in the history', async () => {
+  const business = await createHttpBusiness();
+  await createWeighedSale(business);
+  await openProfileMenuItem(business, 'Crates');
+  await pressButton('Take back');
+  await pressButton('Save');
+  await screen.findByText('No crates out');
+  await pressButton('Back');
+
+  await pressButton('Customers and suppliers');
+  await pressButton(/Golden Wok/);
+
+  expect(
+    await screen.findByRole('button', { name: /^Crates returned/ }),
+  ).toBeOnTheScreen();
 });
 
 test('lists an unsynced sale in the history', async () => {

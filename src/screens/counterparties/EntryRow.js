@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Flag from 'lucide-react-native/icons/flag';
+import Package from 'lucide-react-native/icons/package';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Truck from 'lucide-react-native/icons/truck';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -25,6 +26,7 @@ const ORDER_AVATARS = {
 const ICONS_BY_KIND = {
   opening_balance: Flag,
   credit_note: BadgePercent,
+  crate_return: Package,
   waiver: Eraser,
   settlement: Truck,
 };

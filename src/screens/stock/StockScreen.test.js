@@ -89,6 +89,21 @@ test('voids a lot that its movement opens', async () => {
   });
 });
 
+test('shows no profit for a voided lot', async () => {
+  const business = await createHttpBusiness();
+  await createStockedProduct(business);
+  await openStockTab(business);
+  await pressButton(/^Tomato/);
+  await pressButton(/^Received/);
+  await screen.findByText('Profit so far');
+
+  await pressButton('Void lot');
+  await pressButton('Void');
+
+  await screen.findByText(/^Voided on/);
+  expect(screen.queryByText('Profit so far')).not.toBeOnTheScreen();
+});
+
 test('offers a read-only member no form', async () => {
   const business = await createHttpBusiness();
   await createStockedProduct(business);

@@ -33,7 +33,7 @@ function RemainingCard({ lot }) {
         label={t('stock.lot.receivedQty', {
           qty: formatQty(lot.qty, lot.unit),
         })}
-        valueLabel={t('stock.age', { count: ageDays })}
+        valueLabel={!lot.voidedAt && t('stock.age', { count: ageDays })}
         fraction={parseQty(lot.remainingQty) / parseQty(lot.qty)}
         tone="info"
       />
