@@ -1,6 +1,7 @@
 import { sortBy, unionBy } from 'es-toolkit';
 import { memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSessionStore } from '../../store/session';
 import { selectActiveOverlay, useOverlayStore } from './overlayStore';
 import { ToastHost } from './Toast';
 
@@ -13,8 +14,12 @@ export function OverlayHost({ children }) {
   const overlays = useOverlayStore(state => state.overlays);
   const activeOverlay = useOverlayStore(selectActiveOverlay);
   // A closed overlay is hidden at once and unmounted later, so that its result is drawn first.
+  const deferredOverlays = useDeferredValue(overlays);
+  // It must not render without its business, as after the session has expired.
+  const businessId = useSessionStore(state => state.businessId);
+  const isSameBusiness = useDeferredValue(businessId) === businessId;
   const mountedOverlays = sortBy(
-    unionBy(overlays, useDeferredValue(overlays), ({ id }) => id),
+    unionBy(overlays, isSameBusiness ? deferredOverlays : [], ({ id }) => id),
     ['id'],
   );
   return (
