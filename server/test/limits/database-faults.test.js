@@ -18,6 +18,18 @@ import {
   startLimitedServer,
 } from './fixtures.js';
 
+test.each([
+  ['lock_timeout', '10s'],
+  ['statement_timeout', '15s'],
+  ['idle_in_transaction_session_timeout', '1min'],
+])('sets %s to %s by default', async (settingName, expectedValue) => {
+  const { rows } = await pool.query('SELECT current_setting($1) AS value', [
+    settingName,
+  ]);
+
+  expect(rows).toEqual([{ value: expectedValue }]);
+});
+
 describe.each(['lock_timeout', 'statement_timeout'])(
   'a write that exceeds %s',
   settingName => {

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { range } from 'es-toolkit';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { WebSocket } from 'ws';
+import { sendFrame } from '../../src/realtime/protocol.js';
 import { createTestBusiness } from '../support/businesses.js';
 import { addMember } from '../support/members.js';
 import {
@@ -130,6 +131,14 @@ test('keeps a socket that answers a ping', async () => {
   await once(socket, 'ping');
 
   expect(socket.readyState).toBe(WebSocket.OPEN);
+});
+
+test('terminates a socket with more than 1 MiB of unread output', () => {
+  const socket = { bufferedAmount: 1024 * 1024 + 1, terminate: vi.fn() };
+
+  sendFrame(socket, { topic: 'phoenix', event: 'phx_reply' });
+
+  expect(socket.terminate).toHaveBeenCalledOnce();
 });
 
 test('closes a socket whose session has expired', async () => {

@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { authPurgeJob } from '../../src/modules/auth/purge.js';
 import { uploadPurgeJob } from '../../src/modules/uploads/purge.js';
 import { attachUploads } from '../../src/modules/uploads/service.js';
+import { jobs } from '../../src/scheduled-jobs.js';
 import { createTestApp, pool, TEST_INSTANT } from '../support/app.js';
 import {
   createTestBusiness,
@@ -145,6 +146,10 @@ describe('a member with 1,000 unattached uploads', () => {
 
     expect((await postUpload(clerk)).status).toBe(201);
   });
+});
+
+test('schedules the purges of uploads, codes and sessions', () => {
+  expect(jobs).toEqual(expect.arrayContaining([uploadPurgeJob, authPurgeJob]));
 });
 
 describe('auth purge', () => {
