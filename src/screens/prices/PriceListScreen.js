@@ -30,7 +30,7 @@ import {
 import { QueryView } from '../../components/QueryView';
 import { Row } from '../../components/Stack';
 import { SyncBadge } from '../../components/SyncBadge';
-import { Caption, FittedText } from '../../components/Text';
+import { FittedText } from '../../components/Text';
 import { useAsyncAction } from '../../components/useAsyncAction';
 import { findQueueItem } from '../../store/offlineQueue';
 import { useCanWrite } from '../../store/session';
@@ -45,9 +45,9 @@ function PreviousPrice({ previousCents, priceCents }) {
   return (
     <>
       <TrendIcon size={sizes.iconSmall} color={colors.textSecondary} />
-      <Caption>
+      <FittedText variant="caption" color="textSecondary">
         {t('prices.previous', { amount: formatAmount(previousCents) })}
-      </Caption>
+      </FittedText>
     </>
   );
 }
