@@ -18,15 +18,21 @@ function useValueFormatter() {
   const business = useBusiness();
   const counterparties = useCounterpartiesQuery().data ?? [];
   const formattersByField = {
-    qty: trimDecimal,
     grossWeights: trimDecimal,
     tare: trimDecimal,
     replacesOrderId: deriveOrderReference,
     replacedByOrderId: deriveOrderReference,
     kind: kind =>
-      t([`creditNotes.kinds.${kind}`, `consignments.chargeKinds.${kind}`], {
-        defaultValue: kind,
-      }),
+      t(
+        [
+          `creditNotes.kinds.${kind}`,
+          `consignments.chargeKinds.${kind}`,
+          `verification.commissionKinds.${kind}`,
+        ],
+        { defaultValue: kind },
+      ),
+    direction: direction => t(`verification.directions.${direction}`),
+    basisPoints: basisPoints => `${basisPoints / 100}%`,
     unit: formatUnit,
     method: method => t(`payments.methods.${method}`),
     status: status =>
@@ -56,6 +62,9 @@ function useValueFormatter() {
     }
     if (fieldName.endsWith('Cents')) {
       return formatAmount(value);
+    }
+    if (/qty$/i.test(fieldName)) {
+      return trimDecimal(String(value));
     }
     if (fieldName.endsWith('At')) {
       return formatInstant(value, business);

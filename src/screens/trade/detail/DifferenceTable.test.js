@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { settleConsignment } from '../../../../server/test/support/consignments';
 import { queryDatabase } from '../../../../server/test/support/query-database';
 import {
   buildDeposit,
@@ -6,6 +7,7 @@ import {
   createCrateType,
   createSale,
 } from '../../../../server/test/support/trades';
+import { createSellingStall, openConsignment } from '../../../../test/consignments';
 import { createStall } from '../../../../test/orderForms';
 import { pressButton, renderApp, selectTab } from '../../../../test/renderApp';
 
@@ -30,4 +32,19 @@ test.each([
 
   expect(await screen.findByText(recordedValue)).toBeOnTheScreen();
   expect(screen.getByText(fieldLabel)).toBeOnTheScreen();
+});
+
+test("names a settlement's altered commission kind", async () => {
+  const { business, consignment } = await createSellingStall();
+  const settlement = await settleConsignment(business, consignment);
+  await queryDatabase(
+    "UPDATE settlements SET figures = jsonb_set(figures::jsonb, '{commission}', $2) WHERE id = $1",
+    [settlement.id, { kind: 'per_weight', rateCents: 10, unit: 'kg' }],
+  );
+  await openConsignment(business, 'Settled');
+
+  await pressButton('View settlement');
+
+  expect(await screen.findByText('By weight')).toBeOnTheScreen();
+  expect(screen.queryAllByText(/Other detail/)).toHaveLength(0);
 });
