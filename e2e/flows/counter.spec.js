@@ -163,6 +163,31 @@ test.describe('offline, after a night of selling Zucchini to Zhao', () => {
   });
 });
 
+test("never shows a held sale's lines in the next sale", async ({
+  page,
+  business,
+}) => {
+  await createSampleStall(business, 'en');
+  await openApp(page, business);
+  await pressButton(page, 'New sale');
+  await addPlainLine(page);
+  await expect(page.getByTestId('order-lines')).toBeVisible();
+  const renderedTexts = await page.evaluateHandle(() => {
+    const texts = [];
+    new MutationObserver(() => texts.push(document.body.textContent)).observe(
+      document.body,
+      { childList: true, subtree: true },
+    );
+    return texts;
+  });
+
+  await pressButton(page, 'Hold');
+
+  await expect(getText(page, 'Nothing added yet')).toBeVisible();
+  const texts = await renderedTexts.jsonValue();
+  expect(texts.find(text => text.includes('Held'))).not.toContain('× ¥2.35');
+});
+
 test('prints a weighed sale on Save while offline', async ({
   page,
   business,

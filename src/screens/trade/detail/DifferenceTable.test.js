@@ -7,7 +7,10 @@ import {
   createCrateType,
   createSale,
 } from '../../../../server/test/support/trades';
-import { createSellingStall, openConsignment } from '../../../../test/consignments';
+import {
+  createSellingStall,
+  openConsignment,
+} from '../../../../test/consignments';
 import { createStall } from '../../../../test/orderForms';
 import { pressButton, renderApp, selectTab } from '../../../../test/renderApp';
 

@@ -1,3 +1,4 @@
+import { MAX_ORDER_LINES } from '@dawnstall/domain/limits';
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScreenContent } from '../../../components/layout/Screen';
@@ -18,9 +19,15 @@ const RestoredDraftNotice = memoizeControl(function RestoredDraftNoticeContent({
   );
 });
 
+/** Defers the lines, so that a new total is drawn first. It never returns another draft's lines. */
+function useDeferredLines({ id, lines }) {
+  const deferredId = useDeferredValue(id);
+  const deferredLines = useDeferredValue(lines);
+  return deferredId === id ? deferredLines : lines;
+}
+
 function DraftLines({ editor, children, ...lineProps }) {
-  // Deferred, so that a new total is drawn without waiting for the lines.
-  const lines = useDeferredValue(editor.draft.lines);
+  const lines = useDeferredLines(editor.draft);
   return (
     <>
       <LineEditor
@@ -28,6 +35,7 @@ function DraftLines({ editor, children, ...lineProps }) {
         draftId={editor.draft.id}
         counterparty={editor.draft.counterparty}
         lines={lines}
+        canAddLine={editor.draft.lines.length < MAX_ORDER_LINES}
         updateDraft={editor.updateDraft}
         {...lineProps}
       />

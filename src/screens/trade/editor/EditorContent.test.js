@@ -1,10 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
+import { createHttpBusiness } from '../../../../server/test/support/http-businesses';
 import {
   buildLine,
   createCrateType,
+  createProduct,
 } from '../../../../server/test/support/trades';
-import { simulateFullStorage } from '../../../../test/fakeServices';
+import {
+  createFakeServices,
+  simulateFullStorage,
+} from '../../../../test/fakeServices';
 import {
   addSaleLine,
   createStall,
@@ -140,6 +145,19 @@ test('refuses a line beyond the 200th', async () => {
   await fireEvent.press(await screen.findByText('Tomato'));
 
   expect(await screen.findByText('This order is full')).toBeOnTheScreen();
+});
+
+test('keeps a filled search field when the last product is deleted', async () => {
+  const business = await createHttpBusiness();
+  const product = await createProduct(business, { name: 'Tomato' });
+  await renderApp(createFakeServices(business));
+  await pressButton('New sale');
+  await fillField('Search name or pinyin', 'tom');
+
+  await business.delete(`/products/${product.id}`);
+
+  await screen.findByText(/^No product matches/);
+  expect(screen.getByRole('searchbox')).toBeOnTheScreen();
 });
 
 test('sells offline on a phone that has never fetched the catalogue', async () => {

@@ -100,6 +100,7 @@ export const LineEditor = memo(function LineEditorContent({
   draftId,
   counterparty,
   lines,
+  canAddLine,
   updateDraft,
   products,
   initialProductId,
@@ -141,7 +142,7 @@ export const LineEditor = memo(function LineEditorContent({
   );
 
   function addLine(product) {
-    return lines.length < MAX_ORDER_LINES
+    return canAddLine
       ? editLine(product)
       : showMessage({
           title: t('sale.lineLimitTitle'),

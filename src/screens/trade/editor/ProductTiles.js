@@ -181,7 +181,8 @@ function ProductTilesContent({
 
   return (
     <>
-      {activeProducts.length > 0 && (
+      {/* The uncontrolled input would lose `searchText` if it unmounted. */}
+      {(activeProducts.length > 0 || searchText !== '') && (
         <ProductSearchBar
           inputRef={searchInputRef}
           canClear={canClearSearch}
