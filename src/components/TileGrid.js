@@ -1,4 +1,3 @@
-import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../theme';
 import { useScaledWidth } from './fontScale';
@@ -6,24 +5,18 @@ import { Touchable } from './Touchable';
 
 /** Lays out `Tile` children three to a row, or two with large text. */
 export function TileGrid({ children }) {
-  const width = useScaledWidth() < sizes.narrowWindow ? '50%' : '33.33%';
-  return (
-    <View style={styles.grid}>
-      {Children.toArray(children).map(child => (
-        <View key={child.key} style={[styles.cell, { width }]}>
-          {child}
-        </View>
-      ))}
-    </View>
-  );
+  return <View style={styles.grid}>{children}</View>;
 }
 
 export function Tile({ isSelected, style, ...props }) {
+  const width = useScaledWidth() < sizes.narrowWindow ? '50%' : '33.33%';
   return (
-    <Touchable
-      style={[styles.tile, isSelected && styles.selected, style]}
-      {...props}
-    />
+    <View style={[styles.cell, { width }]}>
+      <Touchable
+        style={[styles.tile, isSelected && styles.selected, style]}
+        {...props}
+      />
+    </View>
   );
 }
 

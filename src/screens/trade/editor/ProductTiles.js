@@ -1,7 +1,7 @@
 import { isInStock } from '@dawnstall/domain/stock';
-import { isEqual, partition, pick } from 'es-toolkit';
+import { isEqual, partition } from 'es-toolkit';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, useDeferredValue, useMemo, useRef, useState } from 'react';
+import { useDeferredValue, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import {
@@ -11,71 +11,18 @@ import {
 import { memoizeControl } from '../../../components/memoizeControl';
 import { openOverlay } from '../../../components/overlays/overlayStore';
 import { NewProductSheet } from '../../../components/products/NewProductSheet';
-import { ProductAvatar } from '../../../components/products/ProductAvatar';
 import {
-  formatAvailability,
   ProductPickerSheet,
   selectActiveProducts,
 } from '../../../components/products/ProductPickerSheet';
-import { Caption, FittedText, Text } from '../../../components/Text';
+import { Caption, Text } from '../../../components/Text';
 import { Tile, TileGrid } from '../../../components/TileGrid';
 import { colors, sizes, spacing } from '../../../theme';
-import { formatQty, formatUnitPrice } from '../../../utils/formatNumbers';
 import { ConsignedTile } from './ConsignedTile';
 import { ProductSearchBar } from './ProductSearchBar';
+import { ProductTile } from './ProductTile';
 
 const MIN_OWN_TILE_COUNT = 2;
-const CAPTION_FIELDS = {
-  sale: ['defaultPriceCents', 'unit'],
-  purchase: ['offInventory', 'onHand', 'unit'],
-};
-
-/** A sale's tile shows the selling price, and a purchase's the quantity on hand. */
-function formatTileCaption(
-  { defaultPriceCents, offInventory, onHand, unit },
-  direction,
-) {
-  if (direction === 'sale') {
-    return defaultPriceCents > 0 && formatUnitPrice(defaultPriceCents, unit);
-  }
-  return offInventory
-    ? formatAvailability({ offInventory })
-    : formatQty(onHand, unit);
-}
-
-const TileCaption = memo(function TileCaptionContent({
-  direction,
-  ...product
-}) {
-  const text = formatTileCaption(product, direction);
-  return (
-    Boolean(text) && (
-      <FittedText variant="caption" color="textSecondary">
-        {text}
-      </FittedText>
-    )
-  );
-});
-
-const ProductTile = memoizeControl(function ProductTileContent({
-  product,
-  direction,
-  isSelected,
-  onPress,
-}) {
-  return (
-    <Tile onPress={onPress} isSelected={isSelected}>
-      <ProductAvatar product={product} size={sizes.avatarSmall} />
-      <Text weight="medium" align="center" numberOfLines={2}>
-        {product.name}
-      </Text>
-      <TileCaption
-        direction={direction}
-        {...pick(product, CAPTION_FIELDS[direction])}
-      />
-    </Tile>
-  );
-});
 
 const AddProductTile = memoizeControl(function AddProductTileContent({
   addsOffInventory,
