@@ -11,7 +11,7 @@ const NEWEST_FIRST = sql`ORDER BY business_date DESC, occurred_at DESC, sequence
 /** Keeps cancelled sales and omits those that synced after `cutoff`, so the result is constant. */
 function selectSalesBefore(businessId, { businessDate, instant }) {
   return sql`
-    SELECT * FROM (
+    SELECT id, business_id, counterparty_id, occurred_at, sequence_number, status FROM (
       SELECT * FROM trade_orders
       WHERE business_id = ${businessId} AND created_at < ${instant}
         AND (business_date, occurred_at) < (${businessDate}, ${instant})
@@ -29,29 +29,33 @@ function selectLines(orders) {
     ) line`;
 }
 
-function selectLastPrices(orders) {
+function selectLastPrices(lines) {
   return sql`
     SELECT counterparty_id, product_id, unit, unit_price_cents FROM (
-      SELECT DISTINCT ON (counterparty_id, product_id) * FROM (${selectLines(orders)}) line
+      SELECT DISTINCT ON (counterparty_id, product_id) * FROM (${lines}) line
       WHERE status <> 'cancelled' AND unit_price_cents > 0
       ORDER BY counterparty_id, product_id, occurred_at DESC, sequence_number DESC, line_index DESC
     ) price ORDER BY occurred_at DESC LIMIT ${MAX_PRICE_COUNT}`;
 }
 
-export function listFrequentProducts({ db, businessId }, cutoff) {
-  return db.queryRows(sql`
-    SELECT product_id AS id FROM (${selectLines(selectSalesBefore(businessId, cutoff))}) line
-    GROUP BY product_id ORDER BY count(*) DESC, max(sequence_number) DESC, product_id`);
-}
-
-export function listFrequentCounterparties({ db, businessId }, cutoff) {
-  return db.queryRows(sql`
-    SELECT counterparty_id AS id FROM (${selectSalesBefore(businessId, cutoff)}) sale
-    GROUP BY counterparty_id ORDER BY count(*) DESC, max(sequence_number) DESC`);
-}
-
-export function listLastPricesBefore({ db, businessId }, cutoff) {
-  return db.queryRows(selectLastPrices(selectSalesBefore(businessId, cutoff)));
+/** One statement, so that the sales and their lines are read once. */
+export function findSaleRankings({ db, businessId }, cutoff) {
+  return db.queryRow(sql`
+    WITH sale AS (${selectSalesBefore(businessId, cutoff)}),
+      sale_line AS (${selectLines(sql`TABLE sale`)})
+    SELECT
+      to_json(ARRAY(
+        SELECT product_id FROM sale_line
+        GROUP BY product_id ORDER BY count(*) DESC, max(sequence_number) DESC, product_id
+      )) AS product_ids,
+      to_json(ARRAY(
+        SELECT counterparty_id FROM sale
+        GROUP BY counterparty_id ORDER BY count(*) DESC, max(sequence_number) DESC
+      )) AS counterparty_ids,
+      to_json(ARRAY(
+        SELECT price FROM (${selectLastPrices(sql`TABLE sale_line`)})
+          AS price ("counterpartyId", "productId", unit, "unitPriceCents")
+      )) AS last_prices`);
 }
 
 export function listCounterpartyPrices(
@@ -59,11 +63,11 @@ export function listCounterpartyPrices(
   { counterpartyId, direction },
 ) {
   return db.queryRows(
-    selectLastPrices(sql`
+    selectLastPrices(selectLines(sql`
       SELECT * FROM (
         SELECT * FROM trade_orders WHERE counterparty_id = ${counterpartyId}
         ${NEWEST_FIRST} LIMIT ${COUNTERPARTY_ORDER_COUNT}
-      ) recent WHERE business_id = ${businessId} AND direction = ${direction}`),
+      ) recent WHERE business_id = ${businessId} AND direction = ${direction}`)),
   );
 }
 

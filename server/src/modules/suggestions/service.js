@@ -20,15 +20,8 @@ export async function getSaleRankings(context) {
     await queries.findBusiness(context),
     context.clock.getInstant(),
   );
-  const products = await queries.listFrequentProducts(context, cutoff);
-  const counterparties = await queries.listFrequentCounterparties(
-    context,
-    cutoff,
-  );
   return {
-    productIds: products.map(({ id }) => id),
-    counterpartyIds: counterparties.map(({ id }) => id),
-    lastPrices: await queries.listLastPricesBefore(context, cutoff),
+    ...(await queries.findSaleRankings(context, cutoff)),
     expiresAt: addMilliseconds(cutoff.instant, DAY_MS),
   };
 }
