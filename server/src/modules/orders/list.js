@@ -16,6 +16,8 @@ const UNPAID_STATUSES = ['issued', 'confirmed', 'partially_paid'];
 const UNBOUNDED_PERIOD = { startDate: '1970-01-01', endDate: '9999-12-31' };
 const SORT_FIELDS = ['businessDate', 'occurredAt', 'sequenceNumber'];
 const MAX_WINDOW_DAYS = 3650;
+// A window is sized for this many more orders than the page lacks, so that it is usually the last.
+const WINDOW_MARGIN_ROW_COUNT = 8;
 // A search that matches this many names or dates scans the newest orders first.
 const SCAN_KEY_COUNT = 32;
 
@@ -45,8 +47,9 @@ async function searchDateWindows(context, filter, { rowCount, cursor }) {
       { rowCount: rowCount - sortKeys.length, cursor },
     );
     sortKeys.push(...windowKeys);
+    const targetRowCount = rowCount - sortKeys.length + WINDOW_MARGIN_ROW_COUNT;
     dayCount = Math.min(
-      Math.ceil((dayCount * rowCount) / Math.max(windowKeys.length, 1)),
+      Math.ceil((dayCount * targetRowCount) / Math.max(windowKeys.length, 1)),
       MAX_WINDOW_DAYS,
     );
   }
@@ -123,11 +126,13 @@ export async function listOrders(context, { limit, cursor, ...query }) {
       context,
       sortKeys.map(order => order.id),
     ),
-    listDayTotals(
-      context,
-      { ...filter, searchSources },
-      uniq(sortKeys.map(order => order.businessDate)),
-    ),
+    query.status === 'cancelled'
+      ? []
+      : listDayTotals(
+          context,
+          { ...filter, searchSources },
+          uniq(sortKeys.map(order => order.businessDate)),
+        ),
   ]);
   const ordersById = keyBy(
     [...incomingOrders, ...ownOrders],

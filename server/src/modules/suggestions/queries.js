@@ -63,11 +63,13 @@ export function listCounterpartyPrices(
   { counterpartyId, direction },
 ) {
   return db.queryRows(
-    selectLastPrices(selectLines(sql`
+    selectLastPrices(
+      selectLines(sql`
       SELECT * FROM (
         SELECT * FROM trade_orders WHERE counterparty_id = ${counterpartyId}
         ${NEWEST_FIRST} LIMIT ${COUNTERPARTY_ORDER_COUNT}
-      ) recent WHERE business_id = ${businessId} AND direction = ${direction}`)),
+      ) recent WHERE business_id = ${businessId} AND direction = ${direction}`),
+    ),
   );
 }
 
