@@ -8,14 +8,21 @@ export function TileGrid({ children }) {
   return <View style={styles.grid}>{children}</View>;
 }
 
-export function Tile({ isSelected, style, ...props }) {
+/** A tile without its grid cell. */
+export function TileButton({ isSelected, style, ...props }) {
+  return (
+    <Touchable
+      style={[styles.tile, isSelected && styles.selected, style]}
+      {...props}
+    />
+  );
+}
+
+export function Tile(props) {
   const width = useScaledWidth() < sizes.narrowWindow ? '50%' : '33.33%';
   return (
     <View style={[styles.cell, { width }]}>
-      <Touchable
-        style={[styles.tile, isSelected && styles.selected, style]}
-        {...props}
-      />
+      <TileButton {...props} />
     </View>
   );
 }

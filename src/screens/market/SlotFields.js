@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { ChipScroller } from '../../components/Chips';
 import { Field, useFormField } from '../../components/forms/fields';
 import { Text } from '../../components/Text';
-import { Tile, TileGrid } from '../../components/TileGrid';
+import { Tile, TileButton, TileGrid } from '../../components/TileGrid';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { formatDate } from '../../utils/formatDates';
 import { joinCaption } from '../../utils/formatNames';
@@ -13,9 +13,9 @@ import { useBookingCalendar } from './useBookingCalendar';
 
 const RELATIVE_DATE_COUNT = 2;
 
-function OptionTile({ heading, label, isSelected, onPress }) {
+function OptionTile({ Component = Tile, heading, label, isSelected, onPress }) {
   return (
-    <Tile
+    <Component
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
@@ -40,7 +40,7 @@ function OptionTile({ heading, label, isSelected, onPress }) {
       >
         {label}
       </Text>
-    </Tile>
+    </Component>
   );
 }
 
@@ -63,6 +63,7 @@ export function SlotFields() {
           {dates.map((date, index) => (
             <OptionTile
               key={date}
+              Component={TileButton}
               heading={
                 index < RELATIVE_DATE_COUNT
                   ? formatEntryDate(date, today)
