@@ -7,6 +7,7 @@ import {
   findQueueItem,
   removeQueueItem,
   removeUnreferencedImages,
+  useOfflineQueueStore,
 } from '../store/offlineQueue';
 import { resendQueueItem, submitRecord } from './submitRecord';
 
@@ -50,6 +51,25 @@ test('stays pending when the whole connection drops during an upload', async () 
   await submitRecord(expense);
 
   expect(findQueueItem(expense.body.id).syncStatus).toBe('pending');
+});
+
+test('repeats an upload when the signal returns just after it failed', async () => {
+  await fixture.submitOffline(expense);
+  proxy.selectFault.mockImplementation(route => {
+    if (route === 'POST /uploads') {
+      proxy.setFaults({});
+      return 'dropRequest';
+    }
+  });
+  const syncStatuses = new Set();
+  const unsubscribe = useOfflineQueueStore.subscribe(({ items }) =>
+    items.forEach(item => syncStatuses.add(item.syncStatus)),
+  );
+
+  await fixture.reconnectAndSync();
+
+  unsubscribe();
+  expect([...syncStatuses]).toEqual(['pending', 'synced']);
 });
 
 test('sends a later sale past a draft', async () => {
