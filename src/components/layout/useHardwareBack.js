@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { use, useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
-import { selectActiveOverlay, useOverlayStore } from '../overlays/overlayStore';
+import {
+  OverlayIdContext,
+  selectActiveOverlay,
+  useOverlayStore,
+} from '../overlays/overlayStore';
 
-const hasActiveOverlay = () =>
-  Boolean(selectActiveOverlay(useOverlayStore.getState()));
+const getActiveOverlay = () => selectActiveOverlay(useOverlayStore.getState());
 
 function useHardwareBack(onBack, isEnabled) {
   const consumeBackPress = useEffectEvent(() => {
@@ -25,13 +28,14 @@ function useHardwareBack(onBack, isEnabled) {
   }, []);
 }
 
-/** Android calls the newest listener first, so the topmost overlay takes the back button. */
+/** Makes Android back call `onBack` while this overlay is on top. A closed one stays mounted briefly. */
 export function useOverlayBack(onBack) {
-  useHardwareBack(onBack, hasActiveOverlay);
+  const overlayId = use(OverlayIdContext);
+  useHardwareBack(onBack, () => getActiveOverlay()?.id === overlayId);
 }
 
 /** Makes Android back call `onBack`, if it is defined, instead of closing the screen. */
 export function useScreenBack(onBack) {
   const navigation = useNavigation();
-  useHardwareBack(onBack, () => navigation.isFocused() && !hasActiveOverlay());
+  useHardwareBack(onBack, () => navigation.isFocused() && !getActiveOverlay());
 }

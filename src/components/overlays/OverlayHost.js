@@ -2,11 +2,24 @@ import { sortBy, unionBy } from 'es-toolkit';
 import { memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSessionStore } from '../../store/session';
-import { selectActiveOverlay, useOverlayStore } from './overlayStore';
+import {
+  OverlayIdContext,
+  selectActiveOverlay,
+  useOverlayStore,
+} from './overlayStore';
 import { ToastHost } from './Toast';
 
-const Overlay = memo(function OverlayContent({ Component, props, onClose }) {
-  return <Component {...props} onClose={onClose} />;
+const Overlay = memo(function OverlayContent({
+  id,
+  Component,
+  props,
+  onClose,
+}) {
+  return (
+    <OverlayIdContext value={id}>
+      <Component {...props} onClose={onClose} />
+    </OverlayIdContext>
+  );
 });
 
 /** Shows all sheets, dialogs and toasts above `children`, because iOS cannot stack modals freely. */
@@ -43,6 +56,7 @@ export function OverlayHost({ children }) {
           }
         >
           <Overlay
+            id={overlay.id}
             Component={overlay.Component}
             props={overlay.props}
             onClose={overlay.closeOverlay}

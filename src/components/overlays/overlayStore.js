@@ -1,8 +1,11 @@
+import { createContext } from 'react';
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
 /** The open sheets and dialogs, topmost last. */
 export const useOverlayStore = create(() => ({ overlays: [] }));
+
+export const OverlayIdContext = createContext(null);
 
 let nextOverlayId = 0;
 

@@ -13,6 +13,7 @@ import {
   pressKeys,
   selectOption,
 } from '../../../../test/renderApp';
+import { showMessage } from '../../../components/overlays/Dialog';
 
 async function saveSale() {
   await pressButton('Save sale');
@@ -167,5 +168,20 @@ if (Platform.OS === 'android') {
 
     expect(screen.queryByRole('button', { name: 'Done' })).toBeNull();
     expect(screen.getByRole('heading', { name: 'New sale' })).toBeOnTheScreen();
+  });
+
+  test('closes a dialog and the sheet beneath it on two immediate back presses', async () => {
+    await openNewSale();
+    await pressButton(/^Tomato/);
+    await screen.findByRole('button', { name: 'Done' });
+    showMessage({ title: 'Title', message: 'Message' });
+    await screen.findByText('Message');
+
+    await act(() => {
+      DeviceEventEmitter.emit('hardwareBackPress');
+      DeviceEventEmitter.emit('hardwareBackPress');
+    });
+
+    expect(screen.queryByRole('button', { name: 'Done' })).toBeNull();
   });
 }
