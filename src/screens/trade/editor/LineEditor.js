@@ -1,5 +1,12 @@
 import { MAX_ORDER_LINES } from '@dawnstall/domain/limits';
-import { memo, useCallback, useEffect, useEffectEvent, useMemo } from 'react';
+import {
+  memo,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 import { updateProduct } from '../../../api/products';
@@ -59,7 +66,7 @@ export function replaceLine(lines, { previousLine, line }) {
     : [...lines, ...nextLines];
 }
 
-/** The line may have changed or gone since its keypad opened, as after a double tap. */
+/** Finds the line by `lineId`, because the deferred row that opened the keypad may be stale. */
 function applyLineEdit(draft, crateType, { lineId, line }) {
   const change = {
     previousLine: draft.lines.find(({ id }) => id === lineId),
@@ -121,8 +128,14 @@ export const LineEditor = memo(function LineEditorContent({
     [products, consignedProducts],
   );
 
+  // A double tap on a slow phone would open two keypads, and could exceed MAX_ORDER_LINES.
+  const isKeypadOpenRef = useRef(false);
   const editLine = useCallback(
     async (product, initialLine) => {
+      if (isKeypadOpenRef.current) {
+        return;
+      }
+      isKeypadOpenRef.current = true;
       const crateType = crateTypes.find(({ id }) => id === product.crateTypeId);
       const line = await openOverlay(LineKeypadSheet, {
         direction,
@@ -131,6 +144,7 @@ export const LineEditor = memo(function LineEditorContent({
         crateType,
         initialLine,
       });
+      isKeypadOpenRef.current = false;
       if (line !== undefined) {
         updateDraft(draft =>
           applyLineEdit(draft, crateType, { lineId: initialLine?.id, line }),
