@@ -1,4 +1,4 @@
-import axios from 'axios';
+import axios, { AxiosError } from 'axios';
 import { delay } from 'es-toolkit';
 import { useConnectionStore } from '../store/connection';
 import { clearSession, useSessionStore } from '../store/session';
@@ -26,7 +26,10 @@ export function isRefusal({ status }) {
   return status >= 400 && status < 500 && status !== 401 && status !== 429;
 }
 
-export const apiClient = axios.create({ timeout: REQUEST_TIMEOUT_MS });
+export const apiClient = axios.create({
+  timeout: REQUEST_TIMEOUT_MS,
+  transitional: { clarifyTimeoutError: true },
+});
 
 export function configureApiClient({ serverUrl }) {
   apiClient.defaults.baseURL = serverUrl;
@@ -57,9 +60,9 @@ async function prepareRequest(request) {
   return addSessionHeaders(request);
 }
 
-function createConnectionError(message) {
+function createConnectionError(message, details) {
   useConnectionStore.setState({ isServerReachable: false });
-  return new ApiError(0, { code: 'connection_failed', message });
+  return new ApiError(0, { code: 'connection_failed', message, details });
 }
 
 function readResponseBody({ config, data, status }) {
@@ -79,7 +82,9 @@ async function throwApiError(error) {
     throw new ApiError(0, { code: 'connection_failed', message });
   }
   if (typeof response?.data?.code !== 'string') {
-    throw createConnectionError(message);
+    throw createConnectionError(message, {
+      isTimeout: error.code === AxiosError.ETIMEDOUT,
+    });
   }
   useConnectionStore.setState({ isServerReachable: true });
   const sentAuthorization = response.config.headers.Authorization;

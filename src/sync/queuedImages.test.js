@@ -2,6 +2,7 @@ import { createHttpBusiness } from '../../server/test/support/http-businesses';
 import { waitForSyncStatus } from '../../test/headlessApp';
 import { buildExpenseRequest } from '../../test/queuedRecords';
 import { startQueueFixture } from '../../test/queueFixture';
+import { apiClient } from '../api/client';
 import { clearQueries } from '../api/queryClient';
 import {
   findQueueItem,
@@ -53,14 +54,12 @@ test('stays pending when the whole connection drops during an upload', async () 
   expect(findQueueItem(expense.body.id).syncStatus).toBe('pending');
 });
 
-test('repeats an upload when the signal returns just after it failed', async () => {
+test('repeats each upload whose connection returns just after it dropped', async () => {
   await fixture.submitOffline(expense);
-  proxy.selectFault.mockImplementation(route => {
-    if (route === 'POST /uploads') {
-      proxy.setFaults({});
-      return 'dropRequest';
-    }
-  });
+  const uploadFaults = ['dropRequest', undefined, 'dropRequest'];
+  proxy.selectFault.mockImplementation(
+    route => route === 'POST /uploads' && uploadFaults.shift(),
+  );
   const syncStatuses = new Set();
   const unsubscribe = useOfflineQueueStore.subscribe(({ items }) =>
     items.forEach(item => syncStatuses.add(item.syncStatus)),
@@ -70,6 +69,22 @@ test('repeats an upload when the signal returns just after it failed', async () 
 
   unsubscribe();
   expect([...syncStatuses]).toEqual(['pending', 'synced']);
+});
+
+test('does not repeat an upload that timed out', async () => {
+  await fixture.submitOffline(expense);
+  proxy.setFaults({ 'POST /uploads': new Promise(() => {}) });
+  const shortenTimeout = jest.fn(request => ({ ...request, timeout: 50 }));
+  const interceptorId = apiClient.interceptors.request.use(
+    shortenTimeout,
+    null,
+    { runWhen: ({ url }) => url === '/uploads' },
+  );
+
+  await fixture.reconnectAndSync();
+
+  apiClient.interceptors.request.eject(interceptorId);
+  expect(shortenTimeout).toHaveBeenCalledTimes(1);
 });
 
 test('sends a later sale past a draft', async () => {

@@ -49,7 +49,7 @@ async function recordUploadFailure(item, error) {
 }
 
 /** Stores each `url` as it arrives, so a retry sends only the rest. Resolves to true on success. */
-async function uploadImages(item, { isRetry } = {}) {
+async function uploadImages(item, { retriedImageId } = {}) {
   let { images } = item;
   for (const { id } of images.filter(image => !image.url)) {
     unblockReads();
@@ -57,10 +57,11 @@ async function uploadImages(item, { isRetry } = {}) {
       const uploadedImage = await uploadImage(id, item.businessId);
       images = images.map(image => (image.id === id ? uploadedImage : image));
     } catch (error) {
-      if (error.status === 0 && !isRetry) {
-        // A passing health check may mean only that the signal has returned since the upload.
+      const isDropped = error.status === 0 && !error.details.isTimeout;
+      if (isDropped && id !== retriedImageId) {
+        // A passing health check may mean only that the connection has returned since the upload.
         await checkHealth();
-        return uploadImages({ ...item, images }, { isRetry: true });
+        return uploadImages({ ...item, images }, { retriedImageId: id });
       }
       await recordUploadFailure(item, error);
       return false;
