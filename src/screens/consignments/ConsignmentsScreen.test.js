@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import {
   createCharge,
   createConsignment,
@@ -118,6 +118,17 @@ test('leaves the lines of a closed consignment out of Sell again', async () => {
 
   expect(await screen.findByText(/no longer selling/)).toBeOnTheScreen();
   expect(screen.queryByText('For Hillside Farm')).toBeNull();
+});
+
+test('updates the closing dialog when another phone sells', async () => {
+  const { business, addSale } = await createSellingStall();
+  await openConsignment(business);
+  await pressButton('Close truck');
+  const dialog = await screen.findByLabelText('Close this truck?');
+
+  await addSale();
+
+  expect(await within(dialog).findByText(/800 jin/)).toBeOnTheScreen();
 });
 
 test('shows a clerk the quantities but not the amount owed', async () => {

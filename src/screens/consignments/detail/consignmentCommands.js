@@ -1,5 +1,8 @@
 import { t } from 'i18next';
-import { sendConsignmentCommand } from '../../../api/consignments';
+import {
+  sendConsignmentCommand,
+  useConsignmentQuery,
+} from '../../../api/consignments';
 import { formatRemainingQty } from '../../../components/consignments/consignedProducts';
 import { DetailRow } from '../../../components/lists/ListRow';
 import { confirmAction } from '../../../components/overlays/Dialog';
@@ -7,19 +10,20 @@ import { showToast } from '../../../components/overlays/Toast';
 
 const DESTRUCTIVE_COMMANDS = ['void', 'block'];
 
-function renderRemainingQty(lot) {
-  return (
+/** Follows the query, because a sale or a refetch can change the lots while the dialog is open. */
+function RemainingQtyRows({ consignmentId }) {
+  return useConsignmentQuery(consignmentId).data?.lots.map(lot => (
     <DetailRow
       key={lot.id}
       label={lot.productName}
       value={formatRemainingQty(lot)}
     />
-  );
+  ));
 }
 
 /** Sends `command` once the user has confirmed its consequence. Resolves to whether it was sent. */
 export async function confirmAndSendCommand(
-  { id, counterpartyName: name, lots },
+  { id, counterpartyName: name },
   command,
 ) {
   const translate = key =>
@@ -29,7 +33,7 @@ export async function confirmAndSendCommand(
     message: translate('message'),
     confirmLabel: translate('label'),
     isDestructive: DESTRUCTIVE_COMMANDS.includes(command),
-    content: command === 'close' && lots.map(renderRemainingQty),
+    content: command === 'close' && <RemainingQtyRows consignmentId={id} />,
   });
   if (isConfirmed) {
     await sendConsignmentCommand(id, command);
