@@ -138,6 +138,13 @@ defineTour('crates', async ({ page, business, language, t, captureScreen }) => {
   await pressButton(page, t('counterparties.detailTitle'));
   await getText(page, t('crates.return')).scrollIntoViewIfNeeded();
   await captureScreen('7-counterparty');
+  await pressButton(page, t('crates.return'));
+  await pressButton(page, t('common.save'));
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await getText(page, t('payments.entries.crate_return')).evaluate(element =>
+    element.scrollIntoView({ block: 'center' }),
+  );
+  await captureScreen('8-returned');
 });
 
 defineTour(

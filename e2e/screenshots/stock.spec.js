@@ -95,3 +95,17 @@ defineTour('count', async tour => {
   await pressButton(page, t('common.back'));
   await captureScreen('6-history');
 });
+
+defineTour('voided-lot', async tour => {
+  const { page, t, captureScreen, captureAfterText } = tour;
+  const [tomato] = await openSampleStock(tour);
+  await pressButton(page, new RegExp(`^${tomato.name}`));
+  await pressButton(page, new RegExp(t('stock.sellFirst', { count: 4 })));
+  await pressButton(page, t('stock.lot.void'));
+  await captureScreen('1-confirm');
+  await pressButton(page, t('common.void'));
+  await captureAfterText(
+    '2-voided',
+    new RegExp(t('stock.voidedAt', { time: '.+' })),
+  );
+});
