@@ -18,8 +18,9 @@ test('a close is exact before and after an expense on the same phone syncs', asy
 }) => {
   await setOpeningCash(business, 200000);
   await openApp(page, business);
+  // A 429 keeps the entry pending, whereas five 500s would mark it as stalled.
   await page.route('**/finance-entries', route =>
-    route.fulfill({ status: 500, json: { code: 'internal_error' } }),
+    route.fulfill({ status: 429, json: { code: 'rate_limited' } }),
   );
   await selectTab(page, 'Finance');
   await pressButton(page, 'New entry');

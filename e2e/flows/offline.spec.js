@@ -87,7 +87,6 @@ test.describe('a sale of 25 out of 80 kg', () => {
     await pressButton(page, 'Back');
     await selectTab(page, 'Stock');
     await expect(getText(page, '55 kg')).toBeVisible();
-    await page.unrouteAll({ behavior: 'ignoreErrors' });
   });
 });
 

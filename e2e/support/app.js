@@ -71,11 +71,17 @@ export async function pressKeys(page, digits) {
   }
 }
 
-/** Waits until the catalogue, counterparties and accounts are stored for offline use. */
+/** Waits until the reads that the offline forms need are stored. */
 export function waitForOfflineData(page) {
   return page.waitForFunction(() =>
-    ['"/products"', '"/counterparties"', '"/accounts"'].every(path =>
-      Object.keys(localStorage).some(key => key.includes(path)),
+    [
+      '/products',
+      '/counterparties',
+      '/accounts',
+      '/crate-types',
+      'saleRankings',
+    ].every(queryName =>
+      Object.keys(localStorage).some(key => key.includes(`"${queryName}"`)),
     ),
   );
 }

@@ -44,6 +44,8 @@ export const test = baseTest.extend({
       }
     });
     await provide(page);
+    // A route handler that is still running when the page closes would fail the test.
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
     expect(errors).toEqual([]);
   },
 

@@ -16,7 +16,7 @@ const UNPAID_STATUSES = ['issued', 'confirmed', 'partially_paid'];
 const UNBOUNDED_PERIOD = { startDate: '1970-01-01', endDate: '9999-12-31' };
 const SORT_FIELDS = ['businessDate', 'occurredAt', 'sequenceNumber'];
 const MAX_WINDOW_DAYS = 3650;
-// A window is sized for this many more orders than the page lacks, so that it is usually the last.
+// Added to the missing `rowCount` when a date window is sized, so that one more query usually fills the page.
 const WINDOW_MARGIN_ROW_COUNT = 8;
 // A search that matches this many names or dates scans the newest orders first.
 const SCAN_KEY_COUNT = 32;
