@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useCounterpartiesQuery } from '../../api/counterparties';
 import { useCanWrite } from '../../store/session';
+import { sizes } from '../../theme';
 import { formatAmount } from '../../utils/formatNumbers';
 import { Chip } from '../Chips';
+import { useScaledWidth } from '../fontScale';
 import { ListRow } from '../lists/ListRow';
 import { showMessage } from '../overlays/Dialog';
 import { Caption } from '../Text';
@@ -11,10 +13,11 @@ import { promptForCrateReturn } from './crateActions';
 const MIN_TEXT_WIDTH = 128;
 
 /** A `ListRow` with the deposit of `balance` and the button that returns its crates. */
-export function CrateBalanceRow({ balance, ...rowProps }) {
+export function CrateBalanceRow({ balance, leading, ...rowProps }) {
   const { t } = useTranslation();
   const counterparties = useCounterpartiesQuery().data;
   const canWrite = useCanWrite();
+  const hasAvatar = useScaledWidth() > sizes.narrowWindow;
 
   function startReturn() {
     const counterparty = counterparties?.find(
@@ -31,6 +34,7 @@ export function CrateBalanceRow({ balance, ...rowProps }) {
 
   return (
     <ListRow
+      leading={hasAvatar && leading}
       badge={
         <Caption>
           {balance.depositCents > 0
