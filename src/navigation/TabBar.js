@@ -5,6 +5,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useBottomBarLayout } from '../components/layout/bottomBars';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { useCapability } from '../store/session';
@@ -21,12 +22,14 @@ const TAB_ICONS = {
 export function TabBar({ state, navigation, insets }) {
   const { t } = useTranslation();
   const canViewFinance = useCapability('viewFinance');
+  const measureBar = useBottomBarLayout();
   const routes = state.routes.filter(
     route => route.name !== 'Finance' || canViewFinance,
   );
   return (
     <View
       role="tablist"
+      onLayout={measureBar}
       style={[
         styles.bar,
         { paddingBottom: Math.max(insets.bottom, spacing.sm) },

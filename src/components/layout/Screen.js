@@ -4,6 +4,7 @@ import { colors, radii, shadows, sizes, spacing } from '../../theme';
 import { Button } from '../Button';
 import { BarFontScale } from '../fontScale';
 import { Column, Row } from '../Stack';
+import { useBottomBarLayout } from './bottomBars';
 import {
   KeyboardAwareScrollView,
   KeyboardAwareView,
@@ -45,8 +46,9 @@ export function ScreenContent({
 /** Stays at the bottom of the screen, above the keyboard and the home bar. */
 export function Footer({ children }) {
   const paddingBottom = Math.max(useBottomInset() + spacing.xs, spacing.md);
+  const measureBar = useBottomBarLayout();
   return (
-    <View style={[styles.footer, { paddingBottom }]}>
+    <View onLayout={measureBar} style={[styles.footer, { paddingBottom }]}>
       <BarFontScale>{children}</BarFontScale>
     </View>
   );
@@ -68,8 +70,9 @@ export function ButtonRow({ children }) {
 /** The main action of a list. The list leaves room for it with `hasFloatingButton`. */
 export function FloatingButton(props) {
   const bottom = useBottomInset() + spacing.lg;
+  const measureBar = useBottomBarLayout(bottom);
   return (
-    <View style={[styles.floating, { bottom }]}>
+    <View onLayout={measureBar} style={[styles.floating, { bottom }]}>
       <BarFontScale>
         <Button style={styles.floatingButton} {...props} />
       </BarFontScale>

@@ -4,13 +4,14 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import ToastMessage from 'react-native-toast-message';
 import { colors, radii, shadows, sizes, spacing } from '../../theme';
 import { TextButton } from '../Button';
+import { useBottomBarsHeight } from '../layout/bottomBars';
 import { KeyboardAwareView } from '../layout/KeyboardAwareView';
 import { useBottomInset } from '../layout/useBottomInset';
 import { Row } from '../Stack';
 import { Text } from '../Text';
+import { selectActiveOverlay, useOverlayStore } from './overlayStore';
 
-// Clears the tallest footer, so that a toast never covers a screen's main button.
-const BOTTOM_OFFSET = 152;
+const MAX_SHEET_FOOTER_HEIGHT = 140;
 const VISIBILITY_MS = 4_000;
 const ACTION_VISIBILITY_MS = 10_000;
 
@@ -49,19 +50,35 @@ function renderToast({ isVisible, text1: message, props: { action } }) {
   );
 }
 
+/** Ends above the bars of the screen or sheet in front, so that a toast never covers its main button. */
+function ToastArea({ children }) {
+  const bottomInset = useBottomInset();
+  const barsHeight = useBottomBarsHeight();
+  const hasOverlay = useOverlayStore(state =>
+    Boolean(selectActiveOverlay(state)),
+  );
+  const marginBottom = hasOverlay
+    ? bottomInset + MAX_SHEET_FOOTER_HEIGHT
+    : Math.max(bottomInset, barsHeight);
+  return (
+    <View testID="toast-area" style={[styles.layer, { marginBottom }]}>
+      {children}
+    </View>
+  );
+}
+
 /** The library's own keyboard avoidance works only on iOS. */
 export const ToastHost = memo(function ToastHostContent() {
-  const bottomOffset = useBottomInset() + BOTTOM_OFFSET;
   return (
     <KeyboardAwareView style={[StyleSheet.absoluteFill, styles.layer]}>
-      <View style={styles.layer}>
+      <ToastArea>
         <ToastMessage
           config={{ success: renderToast }}
           position="bottom"
-          bottomOffset={bottomOffset}
+          bottomOffset={spacing.md}
           avoidKeyboard={false}
         />
-      </View>
+      </ToastArea>
     </KeyboardAwareView>
   );
 });

@@ -1,0 +1,37 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createHttpBusiness } from '../../../server/test/support/http-businesses';
+import { createFakeServices } from '../../../test/fakeServices';
+import {
+  PHONE_METRICS,
+  pressButton,
+  renderApp,
+  selectTab,
+} from '../../../test/renderApp';
+
+const TAB_BAR_HEIGHT = 84;
+
+async function renderMeasuredTabBar() {
+  await renderApp(createFakeServices(await createHttpBusiness()));
+  await selectTab('Me');
+  await fireEvent(screen.getByRole('tab', { name: 'Me' }).parent, 'layout', {
+    nativeEvent: { layout: { height: TAB_BAR_HEIGHT } },
+  });
+}
+
+test('places toasts above the tab bar', async () => {
+  await renderMeasuredTabBar();
+
+  expect(screen.getByTestId('toast-area')).toHaveStyle({
+    marginBottom: TAB_BAR_HEIGHT,
+  });
+});
+
+test('places toasts above the home bar when a screen covers the tab bar', async () => {
+  await renderMeasuredTabBar();
+
+  await pressButton('Reports');
+
+  expect(screen.getByTestId('toast-area')).toHaveStyle({
+    marginBottom: PHONE_METRICS.insets.bottom,
+  });
+});
