@@ -7,8 +7,9 @@ import {
 import { extendTimeouts, FALLBACK_TIMEOUTS_MS } from './fallbackTimeouts.mjs';
 import { trackRequests } from './pendingRequests';
 
-// The preset's mock would record each of React's calls, several for every rendered component.
-performance.now = Date.now;
+// React captures stack traces for 10,000 elements in each second of this clock, which would take a
+// sixth of the run. A stopped clock also disables time slicing, which the Playwright flows cover.
+performance.now = () => 0;
 
 shiftClock(getClockOffsetMs());
 extendTimeouts(FALLBACK_TIMEOUTS_MS);
