@@ -30,55 +30,50 @@ export function hideToast() {
   ToastMessage.hide();
 }
 
-function renderToast({ isVisible, text1: message, props: { action } }) {
+/** Returns the height of the bars in front, so that a toast never covers a main button. */
+function useBottomOffset() {
+  const bottomInset = useBottomInset();
+  const barsHeight = useBottomBarsHeight();
+  return useOverlayStore(selectActiveOverlay)
+    ? bottomInset + MAX_SHEET_FOOTER_HEIGHT
+    : Math.max(bottomInset, barsHeight);
+}
+
+function Toast({ message, action }) {
+  const marginBottom = useBottomOffset();
   function runAction() {
     hideToast();
     action.onPress();
   }
   return (
-    isVisible && (
-      <Row style={styles.toast}>
-        <CircleCheck size={sizes.icon} color={colors.textInverse} />
-        <Text variant="label" color="textInverse" style={styles.message}>
-          {message}
-        </Text>
-        {action && (
-          <TextButton label={action.label} color="accent" onPress={runAction} />
-        )}
-      </Row>
-    )
+    <Row testID="toast" style={[styles.toast, { marginBottom }]}>
+      <CircleCheck size={sizes.icon} color={colors.textInverse} />
+      <Text variant="label" color="textInverse" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <TextButton label={action.label} color="accent" onPress={runAction} />
+      )}
+    </Row>
   );
 }
 
-/** Ends above the bars of the screen or sheet in front, so that a toast never covers its main button. */
-function ToastArea({ children }) {
-  const bottomInset = useBottomInset();
-  const barsHeight = useBottomBarsHeight();
-  const hasOverlay = useOverlayStore(state =>
-    Boolean(selectActiveOverlay(state)),
-  );
-  const marginBottom = hasOverlay
-    ? bottomInset + MAX_SHEET_FOOTER_HEIGHT
-    : Math.max(bottomInset, barsHeight);
-  return (
-    <View testID="toast-area" style={[styles.layer, { marginBottom }]}>
-      {children}
-    </View>
-  );
+function renderToast({ isVisible, text1, props }) {
+  return isVisible && <Toast message={text1} action={props.action} />;
 }
 
 /** The library's own keyboard avoidance works only on iOS. */
 export const ToastHost = memo(function ToastHostContent() {
   return (
     <KeyboardAwareView style={[StyleSheet.absoluteFill, styles.layer]}>
-      <ToastArea>
+      <View style={styles.layer}>
         <ToastMessage
           config={{ success: renderToast }}
           position="bottom"
           bottomOffset={spacing.md}
           avoidKeyboard={false}
         />
-      </ToastArea>
+      </View>
     </KeyboardAwareView>
   );
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createHttpBusiness } from '../../../server/test/support/http-businesses';
 import { createFakeServices } from '../../../test/fakeServices';
 import {
@@ -7,6 +7,7 @@ import {
   renderApp,
   selectTab,
 } from '../../../test/renderApp';
+import { showToast } from './Toast';
 
 const TAB_BAR_HEIGHT = 84;
 
@@ -18,20 +19,25 @@ async function renderMeasuredTabBar() {
   });
 }
 
-test('places toasts above the tab bar', async () => {
+async function findNewToast() {
+  await act(() => showToast('Saved'));
+  return screen.findByTestId('toast');
+}
+
+test('shows a toast above the tab bar', async () => {
   await renderMeasuredTabBar();
 
-  expect(screen.getByTestId('toast-area')).toHaveStyle({
+  expect(await findNewToast()).toHaveStyle({
     marginBottom: TAB_BAR_HEIGHT,
   });
 });
 
-test('places toasts above the home bar when a screen covers the tab bar', async () => {
+test('shows a toast above the home bar when a screen covers the tab bar', async () => {
   await renderMeasuredTabBar();
 
   await pressButton('Reports');
 
-  expect(screen.getByTestId('toast-area')).toHaveStyle({
+  expect(await findNewToast()).toHaveStyle({
     marginBottom: PHONE_METRICS.insets.bottom,
   });
 });
