@@ -15,7 +15,10 @@ const MAX_SHEET_FOOTER_HEIGHT = 140;
 const VISIBILITY_MS = 4_000;
 const ACTION_VISIBILITY_MS = 10_000;
 
-/** Confirms a success. `action` (`{ label, onPress }`) offers the next step. */
+/**
+ * Confirms a success. `action` (`{ label, onPress }`) offers the next step. Without one, touches
+ * reach the screen beneath the toast.
+ */
 export function showToast(message, action) {
   ToastMessage.show({
     type: 'success',
@@ -46,7 +49,10 @@ function Toast({ message, action }) {
     action.onPress();
   }
   return (
-    <Row testID="toast" style={[styles.toast, { marginBottom }]}>
+    <Row
+      testID="toast"
+      style={[styles.toast, !action && styles.passive, { marginBottom }]}
+    >
       <CircleCheck size={sizes.icon} color={colors.textInverse} />
       <Text variant="label" color="textInverse" style={styles.message}>
         {message}
@@ -88,5 +94,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     boxShadow: shadows.floating,
   },
+  passive: { pointerEvents: 'none' },
   message: { flex: 1, paddingVertical: spacing.lg },
 });

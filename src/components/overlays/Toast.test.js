@@ -41,3 +41,9 @@ test('shows a toast above the home bar when a screen covers the tab bar', async 
     marginBottom: PHONE_METRICS.insets.bottom,
   });
 });
+
+test('lets touches through a toast without an action', async () => {
+  await renderMeasuredTabBar();
+
+  expect(await findNewToast()).toHaveStyle({ pointerEvents: 'none' });
+});
