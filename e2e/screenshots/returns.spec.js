@@ -142,7 +142,7 @@ defineTour('crates', async ({ page, business, language, t, captureScreen }) => {
   await pressButton(page, t('common.save'));
   await page.getByRole('dialog').waitFor({ state: 'detached' });
   await getText(page, t('payments.entries.crate_return')).evaluate(element =>
-    element.scrollIntoView({ block: 'center' }),
+    element.scrollIntoView({ block: 'center', container: 'nearest' }),
   );
   await captureScreen('8-returned');
 });

@@ -33,6 +33,19 @@ export function waitForEntranceAnimations(page) {
   );
 }
 
+/** A toast is opaque before its slide ends. `translateY` turns negative in the last few pixels. */
+function waitForToastPosition(page) {
+  return page.waitForFunction(() =>
+    [
+      ...document.querySelectorAll(
+        '[data-testid=toastAnimatedContainer]:has(div)',
+      ),
+    ].every(
+      element => new DOMMatrix(getComputedStyle(element).transform).m42 < 0,
+    ),
+  );
+}
+
 /** Returns the variants of each language at each of `widths`. */
 export function listVariants(widths = [390, 320]) {
   return LANGUAGES.flatMap(language =>
@@ -56,6 +69,7 @@ export function defineTour(tourName, visitScreens, variants = listVariants()) {
       test(tourName, async ({ page, business }) => {
         async function captureScreen(name) {
           await waitForEntranceAnimations(page);
+          await waitForToastPosition(page);
           await page.screenshot({
             path: fileURLToPath(
               new URL(
