@@ -195,6 +195,8 @@ defineTour(
     await pressButton(page, t('sale.save'));
     await getText(page, t('sync.statuses.pending')).waitFor();
     await pressButton(page, t('common.back'));
+    // At 320 wide the toast and its action cover the order's row.
+    await page.getByTestId('toast').waitFor({ state: 'detached' });
     await openLot();
     await captureAfterText('1-details', '¥35.00');
     await selectTab(page, t('traceability.tabs.buyers'));
